@@ -1,0 +1,59 @@
+const never = (name, from, to) => ({ name, severity: 'error', from, to });
+
+const FEATURE = '^app/src/features/([^/]+)/';
+const INSIDE_A_FEATURE = '^app/src/features/[^/]+/(?!index\\.ts$)';
+
+module.exports = {
+  forbidden: [
+    never('no-cycles', {}, { circular: true }),
+    never(
+      'domain-stands-alone',
+      { path: '^domain/' },
+      { path: '^(app|server)/' },
+    ),
+    never(
+      'domain-does-no-io',
+      { path: '^domain/' },
+      { dependencyTypes: ['core'] },
+    ),
+    never('app-not-server', { path: '^app/' }, { path: '^server/' }),
+    never('server-not-app', { path: '^server/' }, { path: '^app/' }),
+    never(
+      'features-meet-at-their-index',
+      { path: FEATURE },
+      { path: INSIDE_A_FEATURE, pathNot: '^app/src/features/$1/' },
+    ),
+    never(
+      'pages-use-a-features-index',
+      { path: '^app/(App\\.tsx|src/pages/)' },
+      { path: INSIDE_A_FEATURE },
+    ),
+    never(
+      'shared-code-knows-no-feature',
+      { path: '^app/src/(components|hooks|infrastructure|navigation)/' },
+      { path: '^app/src/(features|pages)/' },
+    ),
+    never(
+      'use-cases-know-no-screens',
+      { path: '^app/src/(features/[^/]+/application|infrastructure)/' },
+      { path: '^app/src/(.+/)?(screens|components|hooks|navigation)/' },
+    ),
+    never(
+      'hooks-know-no-screens',
+      { path: '^app/src/(.+/)?hooks/' },
+      { path: '^app/src/.+/screens/' },
+    ),
+    never(
+      'screens-go-through-hooks',
+      { path: '^app/src/features/[^/]+/screens/' },
+      {
+        path: '^app/src/(features/[^/]+/)?(application|infrastructure)/',
+        dependencyTypesNot: ['type-only'],
+      },
+    ),
+  ],
+  options: {
+    exclude: '/(tests|testing|node_modules)/|^node_modules/',
+    tsPreCompilationDeps: true,
+  },
+};
