@@ -1,0 +1,149 @@
+import { refuse } from '../errors';
+import {
+  defineRecord,
+  dotted,
+  field,
+  type DiaryEvent,
+  type RecordOf,
+  type Role,
+} from '../records';
+import {
+  DEFECT_STATUSES,
+  defectSteps,
+  mayMoveDefectTo,
+  type DefectStatus,
+} from './steps';
+
+const fields = {
+  projectId: field.project(),
+  title: field.text('Title'),
+  location: field.note('Location', { long: false }),
+  photoIds: field.files('Photos', 'photo'),
+  assigneeMemberId: field.member('Assignee').optional(),
+  dueDate: field.date('Due date').optional(),
+  sourceItpId: field.ref('ITP', 'itp').optional().fixed(),
+  sourceStageId: field.key('ITP stage').optional().fixed(),
+  sourceItemId: field.key('ITP item').optional().fixed(),
+  /** An entry whose `from` and `status` are the same adds a note or photos. */
+  history: field.log('History', {
+    from: field.choice('From', DEFECT_STATUSES),
+    status: field.choice('Status', DEFECT_STATUSES),
+    note: field.note('Note'),
+    photoIds: field.files('Photos', 'photo'),
+  }),
+  status: field
+    .choice('Status', DEFECT_STATUSES)
+    .orElse(() => 'open')
+    .serverSet(),
+  closedBy: field.member('Closed by').optional().serverSet(),
+  closedAt: field.instant('Closed').optional().serverSet(),
+};
+
+export type Defect = RecordOf<typeof fields>;
+
+type DefectEntry = Defect['history'][number];
+
+/** Takes the entry's step. A stale entry keeps its note and photos, and moves nothing. */
+function step(defect: Defect, entry: DefectEntry, role: Role): Defect {
+  const { from, status, note } = entry;
+  if (from !== status && !mayMoveDefectTo(role, status)) {
+    throw refuse.notAllowed(
+      'Only an admin or member closes or reopens a defect.',
+    );
+  }
+  if (from !== status && !defectSteps(from, role).includes(status)) {
+    throw refuse.invalid(
+      `A defect cannot go from ${DEFECT_STATUSES[from]} to ${DEFECT_STATUSES[status]}.`,
+    );
+  }
+  if (from !== status && status === 'open' && !note.trim()) {
+    throw refuse.invalid('Reopening a defect needs a note.');
+  }
+  if (from === status || from !== defect.status) {
+    const unmoved = { ...entry, from: defect.status, status: defect.status };
+    return { ...defect, history: [...defect.history, unmoved] };
+  }
+  const closed = status === 'closed';
+  return {
+    ...defect,
+    status,
+    history: [...defect.history, entry],
+    closedBy: closed ? entry.by : null,
+    closedAt: closed ? entry.at : null,
+  };
+}
+
+const DIARY_STEPS: Partial<
+  Record<DefectStatus, [kind: string, title: string]>
+> = {
+  ready_for_check: ['defectReady', 'Defect ready for check'],
+  closed: ['defectClosed', 'Defect closed'],
+  open: ['defectReopened', 'Defect reopened'],
+};
+
+function defectEvents(defect: Defect): DiaryEvent[] {
+  const saying = (title: string) => () => ({
+    title,
+    detail: dotted(defect.title, defect.location),
+  });
+  const raised = {
+    key: 'raised',
+    kind: 'defectRaised',
+    at: defect.createdAt,
+    by: defect.createdBy,
+    photoIds: defect.photoIds,
+    describe: saying('Defect raised'),
+  };
+  const moves = defect.history.flatMap(
+    ({ id, from, status, at, by, photoIds }) => {
+      const [kind, title] = (from !== status && DIARY_STEPS[status]) || [];
+      return kind && title
+        ? [
+            {
+              key: `step ${id}`,
+              kind,
+              at,
+              by,
+              photoIds,
+              describe: saying(title),
+            },
+          ]
+        : [];
+    },
+  );
+  return [raised, ...moves];
+}
+
+export const defectType = defineRecord(fields, {
+  table: 'defect',
+  noun: 'defect',
+  title: defect => defect.title,
+  writers: ['admin', 'member', 'subcontractor'],
+  allows: ({ role, memberId }, before, patch) =>
+    role !== 'subcontractor' ||
+    (before?.assigneeMemberId === memberId &&
+      Object.keys(patch).every(name => ['history', 'photoIds'].includes(name))),
+  forSubcontractor: (defect, { memberId }) =>
+    defect.assigneeMemberId === memberId ? defect : undefined,
+  assignee: defect => defect.assigneeMemberId,
+  parentKey: defect => defect.sourceItpId,
+  // A bare `status` is shorthand for one history entry.
+  expand(payload, id, before) {
+    const from = before?.status ?? 'open';
+    const { status = from, history } = payload;
+    const told = Array.isArray(history) && history.length > 0;
+    return told || status === from
+      ? payload
+      : { ...payload, history: [{ id, from, status }] };
+  },
+  rules(defect, { before, actor }) {
+    const settled = before?.history ?? [];
+    return defect.history
+      .slice(settled.length)
+      .reduce<Defect>((next, entry) => step(next, entry, actor.role), {
+        ...defect,
+        history: settled,
+      });
+  },
+  diary: defectEvents,
+});

@@ -1,0 +1,2 @@
+export * from './defect';
+export * from './steps';

@@ -1,0 +1,24 @@
+import type { Role } from '../records';
+
+export const DEFECT_STATUSES = {
+  open: 'Open',
+  in_progress: 'In progress',
+  ready_for_check: 'Ready for check',
+  closed: 'Closed',
+};
+
+export type DefectStatus = keyof typeof DEFECT_STATUSES;
+
+const NEXT: Record<DefectStatus, readonly DefectStatus[]> = {
+  open: ['in_progress', 'ready_for_check'],
+  in_progress: ['ready_for_check'],
+  ready_for_check: ['closed', 'open'],
+  closed: ['open'],
+};
+
+/** Subcontractors neither close nor reopen. */
+export const mayMoveDefectTo = (role: Role, status: DefectStatus): boolean =>
+  role !== 'subcontractor' || (status !== 'closed' && status !== 'open');
+
+export const defectSteps = (from: DefectStatus, role: Role): DefectStatus[] =>
+  NEXT[from].filter(status => mayMoveDefectTo(role, status));

@@ -1,0 +1,53 @@
+/** An error that a user can meet: an HTTP status, a stable code and what to tell them. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+  ) {
+    super(message);
+    this.name = 'Refusal';
+  }
+}
+
+const fixed = (status: number, code: string, message: string) => () =>
+  new Refusal(status, code, message);
+
+const explained = (status: number, code: string) => (message: string) =>
+  new Refusal(status, code, message);
+
+/** Every refusal of the app and the API. */
+export const refuse = {
+  malformed: explained(400, 'malformed'),
+  codeNotRecognised: fixed(401, 'code_not_recognised', 'Code not recognised'),
+  signedOut: fixed(401, 'signed_out', 'Your session has ended. Sign in again.'),
+  notAllowed: explained(403, 'not_allowed'),
+  noCompany: fixed(403, 'no_company', 'Create or join a company first.'),
+  signUpClosed: fixed(
+    403,
+    'sign_up_closed',
+    'This server takes no new companies. Ask your site manager to invite you.',
+  ),
+  linkExpired: fixed(403, 'link_expired', 'This link has expired.'),
+  notFound: (what: string) =>
+    new Refusal(404, 'not_found', `${what} was not found.`),
+  conflict: explained(409, 'conflict'),
+  alreadySigned: explained(409, 'already_signed'),
+  tooLarge: explained(413, 'too_large'),
+  invalid: explained(422, 'invalid'),
+  notReadyToSign: explained(422, 'not_ready_to_sign'),
+  badFile: explained(422, 'bad_file'),
+  waitingFor: (what: string) =>
+    new Refusal(424, 'waiting', `Waiting for ${what}.`),
+  tooManyRequests: fixed(
+    429,
+    'too_many_requests',
+    'Too many tries. Wait a few minutes, then try again.',
+  ),
+  serverFault: fixed(
+    500,
+    'server_fault',
+    'The server could not do that. Nothing was lost; try again.',
+  ),
+  unavailable: explained(503, 'unavailable'),
+};

@@ -1,0 +1,67 @@
+import Joi from 'joi';
+import { refuse } from '../errors';
+import {
+  defineRecord,
+  field,
+  MEGABYTE,
+  notInDiary,
+  type FileKind,
+  type RecordOf,
+} from '../records';
+
+interface FileFormat {
+  noun: string;
+  mediaType: string;
+  extension: string;
+  maxMegabytes: number;
+}
+
+const PDF = { mediaType: 'application/pdf', extension: 'pdf' };
+
+export const FILE_FORMATS: Record<FileKind, FileFormat> = {
+  photo: {
+    noun: 'photo',
+    mediaType: 'image/jpeg',
+    extension: 'jpg',
+    maxMegabytes: 20,
+  },
+  signature: {
+    noun: 'signature',
+    mediaType: 'image/png',
+    extension: 'png',
+    maxMegabytes: 20,
+  },
+  pdf: { ...PDF, noun: 'PDF', maxMegabytes: 100 },
+  drawing: { ...PDF, noun: 'drawing', maxMegabytes: 100 },
+};
+
+export function checkFileSize(kind: FileKind, size: number): void {
+  const { noun, maxMegabytes } = FILE_FORMATS[kind];
+  if (size > maxMegabytes * MEGABYTE) {
+    throw refuse.tooLarge(`A ${noun} is limited to ${maxMegabytes} MB.`);
+  }
+}
+
+const fields = {
+  projectId: field.project(),
+  kind: field.choice<FileKind>('Kind', {
+    photo: 'Photo',
+    pdf: 'PDF',
+    signature: 'Signature',
+    drawing: 'Drawing',
+  }),
+  size: field.count('Size'),
+  sha256: field.data<string>('SHA-256', Joi.string().pattern(/^[0-9a-f]{64}$/)),
+  uploaded: field.flag('Uploaded').serverSet(),
+};
+
+/** The spec's File. Its bytes are stored apart, under its id. */
+export type SiteFile = RecordOf<typeof fields>;
+
+export const fileType = defineRecord(fields, {
+  table: 'file',
+  noun: 'file',
+  title: file => FILE_FORMATS[file.kind].noun,
+  writers: [],
+  diary: notInDiary,
+});

@@ -1,0 +1,112 @@
+import { refuse } from '../errors';
+import {
+  counted,
+  defineRecord,
+  derivedId,
+  dotted,
+  field,
+  STAFF,
+  type RecordOf,
+  type RuleContext,
+} from '../records';
+import { itpTitle, itpType, type Itp } from './itp';
+import { resultsField } from './results';
+import { checkResults, stageInTheWay, tallyResults } from './signing';
+import { signOffFields, witnessSignOff } from './signOff';
+
+const fields = {
+  projectId: field.project().serverSet(),
+  itpId: field.ref('ITP', 'itp').fixed(),
+  stageId: field.key('Stage').fixed(),
+  stageTitle: field.text('Stage title').serverSet(),
+  results: resultsField,
+  ...signOffFields,
+};
+
+export type ItpStageResult = RecordOf<typeof fields>;
+
+export const stageResultId = (itpId: string, stageId: string) =>
+  derivedId(itpId, stageId);
+
+export const signedStageIds = (stageResults: readonly ItpStageResult[]) =>
+  new Set(stageResults.filter(one => one.locked).map(one => one.stageId));
+
+/** Holds a signature until the stages in its way are signed, and completes the ITP with the last one. */
+async function admitSignature(
+  itp: Itp,
+  index: number,
+  signed: ItpStageResult,
+  { reader, put }: RuleContext<ItpStageResult>,
+): Promise<void> {
+  const all = [
+    ...(await reader.list(itpStageResultType, { parentKey: itp.id })),
+    signed,
+  ];
+  const done = signedStageIds(all);
+  const blocker = stageInTheWay(itp.stages, index, done);
+  if (blocker) {
+    throw refuse.waitingFor(`the stage “${blocker.title}” to be signed first`);
+  }
+  if (itp.stages.every(stage => done.has(stage.id))) {
+    // Signatures can arrive out of order: the latest made completes the ITP.
+    const last = all.reduce((a, b) =>
+      (a.signedAt ?? '') > (b.signedAt ?? '') ? a : b,
+    );
+    put(itpType, {
+      ...itp,
+      status: 'complete',
+      completedAt: last.signedAt,
+      completedBy: last.signedBy,
+    });
+  }
+}
+
+export const itpStageResultType = defineRecord(fields, {
+  table: 'itpStageResult',
+  noun: 'ITP stage',
+  title: stage => stage.stageTitle,
+  writers: STAFF,
+  derivedId: stage => stageResultId(stage.itpId, stage.stageId),
+  parentKey: stage => stage.itpId,
+  isLocked: stage => stage.locked,
+  async rules(merged, context): Promise<ItpStageResult> {
+    const itp = await context.reader.get(itpType, merged.itpId);
+    const stage = itp?.stages.find(({ id }) => id === merged.stageId);
+    if (!itp || !stage) {
+      throw refuse.invalid(`This ITP has no stageId ${merged.stageId}.`);
+    }
+    checkResults(stage.items, merged.results, merged.locked);
+    const next = witnessSignOff(
+      { ...merged, projectId: itp.projectId, stageTitle: stage.title },
+      context,
+    );
+    if (next.locked) {
+      await admitSignature(itp, itp.stages.indexOf(stage), next, context);
+    }
+    return next;
+  },
+  diary: stage =>
+    stage.signedAt
+      ? [
+          {
+            key: 'signed',
+            kind: 'stageSigned',
+            at: stage.signedAt,
+            by: stage.signedBy,
+            byName: stage.signerName ?? undefined,
+            photoIds: stage.results.flatMap(result => result.photoIds),
+            async describe(reader) {
+              const itp = await reader.get(itpType, stage.itpId);
+              const { fail } = tallyResults(stage.results);
+              return {
+                title: `${stage.stageTitle} signed`,
+                detail: dotted(
+                  itp && itpTitle(itp),
+                  fail > 0 && counted(fail, 'failed item'),
+                ),
+              };
+            },
+          },
+        ]
+      : [],
+});

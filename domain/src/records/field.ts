@@ -1,0 +1,101 @@
+import Joi from 'joi';
+import type { Merge } from './merge';
+
+export type FileKind = 'photo' | 'pdf' | 'signature' | 'drawing';
+
+/** What a field holds. Forms, reference checks, conflicts and CSV columns all work from this. */
+export type FieldShape =
+  | { kind: 'text'; long: boolean }
+  | { kind: 'email' | 'flag' | 'date' | 'instant' | 'data' }
+  | { kind: 'number'; whole: boolean }
+  | { kind: 'choice'; choices: Readonly<Record<string, string>> }
+  | { kind: 'ref'; table: string }
+  | { kind: 'file'; fileKinds: readonly FileKind[] }
+  | { kind: 'group'; fields: Fields };
+
+interface FieldParts<Value, Input> {
+  label: string;
+  shape: FieldShape;
+  /** Whether it holds a list of its shape. */
+  many: boolean;
+  schema: Joi.Schema;
+  required: boolean;
+  setBy: 'anyone' | 'creator' | 'server';
+  initial?(): Value;
+  merge?(current: Value | undefined, incoming: Input, merge: Merge): Value;
+}
+
+/** One field of a record. `Value` is what is stored, and `Input` what a change may carry. */
+export class Field<Value = unknown, Input = Value> {
+  constructor(readonly is: Readonly<FieldParts<Value, Input>>) {}
+
+  /** May be null, and is null unless given. */
+  optional(): Field<Value | null, Input | null> {
+    const { label, shape, many, setBy, schema } = this.is;
+    return new Field<Value | null, Input | null>({
+      label,
+      shape,
+      many,
+      setBy,
+      schema: schema.allow(null),
+      required: false,
+      initial: () => null,
+    });
+  }
+
+  orElse(initial: () => NoInfer<Value>): Field<Value, Input> {
+    return new Field({ ...this.is, required: false, initial });
+  }
+
+  /** Set when the record is made, and never changed. */
+  fixed(): Field<Value, Input> {
+    return new Field({ ...this.is, setBy: 'creator' });
+  }
+
+  /** Set by the record's rules. A value in a payload is ignored. */
+  serverSet(): Field<Value, never> {
+    return new Field<Value, never>({
+      ...this.is,
+      required: false,
+      setBy: 'server',
+    });
+  }
+
+  /** Replaces "the later arrival wins". `schema` describes the input, where that differs from what is stored. */
+  mergedBy<Patch>(
+    merge: (current: Value | undefined, incoming: Patch, m: Merge) => Value,
+    schema = this.is.schema,
+  ): Field<Value, Patch> {
+    return new Field<Value, Patch>({ ...this.is, schema, merge });
+  }
+
+  /** The schema as one key of an object, with its label and default. */
+  keySchema(): Joi.Schema {
+    const { schema, label, required, initial, setBy } = this.is;
+    if (setBy === 'server') {
+      return Joi.any().strip();
+    }
+    const labelled = schema.label(label);
+    if (required) {
+      return labelled.required();
+    }
+    return initial ? labelled.default(() => initial() as object) : labelled;
+  }
+}
+
+export type Fields = Record<string, Field>;
+
+export type ValuesOf<F> = {
+  [K in keyof F]: F[K] extends Field<infer Value, infer _> ? Value : never;
+};
+
+export type InputsOf<F> = {
+  [K in keyof F]?: F[K] extends Field<infer _, infer Input> ? Input : never;
+};
+
+export const objectSchema = (fields: Fields): Joi.ObjectSchema =>
+  Joi.object(
+    Object.fromEntries(
+      Object.entries(fields).map(([name, one]) => [name, one.keySchema()]),
+    ),
+  );

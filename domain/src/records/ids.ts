@@ -1,0 +1,19 @@
+import { v4, v5, validate } from 'uuid';
+
+export const newId = (): string => v4();
+
+/** The id that every device gives to "the same" record: UUID v5 of `name` in `namespace`. */
+export const derivedId = (namespace: string, name: string): string =>
+  v5(name, namespace);
+
+export const isId = (value: string): boolean =>
+  validate(value) && value === value.toLowerCase();
+
+const TYPEABLE = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
+
+/** A random code for people to type, so without I, O, 0 and 1. */
+export function randomCode(length: number): string {
+  // The first byte of a v4 UUID is wholly random, and 32 divides 256.
+  const letter = () => TYPEABLE.charAt(parseInt(v4().slice(0, 2), 16) % 32);
+  return Array.from({ length }, letter).join('');
+}

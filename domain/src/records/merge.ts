@@ -1,0 +1,102 @@
+import { isBlank, sameValue, type Bag } from './json';
+
+/** Who last changed a value, from which device, at which count of the server. */
+export interface Stamp {
+  seq: number;
+  by: string;
+  device: string;
+}
+
+/** A record's stamps by path, such as `weather` or `results/ITEM/outcome`. Only the server keeps them. */
+export type Stamps = Record<string, Stamp>;
+
+/** Two values that met. One stands on the record; the other is kept as a conflict. */
+export interface Clash {
+  reason: 'same_field' | 'unseen_by_signer' | 'after_signing';
+  path: string;
+  label: string;
+  standing: unknown;
+  standingBy: string | null;
+  other: unknown;
+  otherBy: string;
+  /** The update that would put the other value in place; null where the record is locked. */
+  restore: Bag | null;
+}
+
+export interface MergeOrigin {
+  stamp: Stamp;
+  baseSeq: number;
+  /** The device's time of the change. */
+  at: string;
+  creating: boolean;
+}
+
+/** One value of a record, as a merge needs to know it. */
+export interface Slot<V> {
+  path: string;
+  label: string;
+  asUpdate(value: V): Bag;
+  /** Whether this value stands against a later arrival. */
+  holds?(value: V): boolean;
+}
+
+/** The working state of merging one change into one record. */
+export class Merge {
+  readonly stamps: Stamps;
+  readonly clashes: Clash[] = [];
+  /** Whether some of the change gave way to what was there. */
+  lost = false;
+
+  constructor(
+    readonly record: Bag,
+    readonly patch: Bag,
+    readonly origin: MergeOrigin,
+    stamps: Stamps,
+  ) {
+    this.stamps = { ...stamps };
+  }
+
+  /** The stamp of a change that another device made and this one had not seen. */
+  unseen(path: string): Stamp | undefined {
+    const stamp = this.stamps[path];
+    const { stamp: own, baseSeq } = this.origin;
+    const foreign = stamp?.device !== own.device || stamp.by !== own.by;
+    return stamp && foreign && stamp.seq > baseSeq ? stamp : undefined;
+  }
+
+  touch(path: string): void {
+    this.stamps[path] = this.origin.stamp;
+  }
+
+  /** The later arrival wins, and an unseen value that it replaces is kept as a clash. */
+  value<V>(slot: Slot<V>, current: V | undefined, incoming: V): V {
+    // A blank in a create is a default, not somebody clearing the value.
+    const unsaid = this.origin.creating && isBlank(incoming);
+    if (current !== undefined && (unsaid || sameValue(current, incoming))) {
+      return current;
+    }
+    const rival = this.unseen(slot.path);
+    if (rival && current !== undefined && !isBlank(current)) {
+      const mine = { value: incoming, by: this.origin.stamp.by };
+      const theirs = { value: current, by: rival.by };
+      const theyHold = slot.holds?.(current) ?? false;
+      const [standing, other] = theyHold ? [theirs, mine] : [mine, theirs];
+      this.clashes.push({
+        reason: 'same_field',
+        path: slot.path,
+        label: slot.label,
+        standing: standing.value,
+        standingBy: standing.by,
+        other: other.value,
+        otherBy: other.by,
+        restore: slot.asUpdate(other.value),
+      });
+      if (theyHold) {
+        this.lost = true;
+        return current;
+      }
+    }
+    this.touch(slot.path);
+    return incoming;
+  }
+}

@@ -1,0 +1,61 @@
+import {
+  indexKeys,
+  type RecordFilter,
+  type RecordReader,
+  type RecordType,
+  type SiteRecord,
+} from './recordType';
+
+export interface RecordWrite {
+  type: RecordType;
+  record: SiteRecord;
+}
+
+export const recordKey = (table: string, id: string) => `${table}/${id}`;
+
+/** Unsaved writes laid over a reader, which is asked for each record once. */
+export class RecordOverlay implements RecordReader {
+  private readonly written = new Map<string, RecordWrite>();
+  private readonly read = new Map<string, SiteRecord | undefined>();
+
+  constructor(private readonly base: RecordReader) {}
+
+  async get<R extends SiteRecord>(type: RecordType<R>, id: string) {
+    const key = recordKey(type.table, id);
+    if (!this.read.has(key)) {
+      this.read.set(key, await this.base.get(type, id));
+    }
+    return this.read.get(key) as R | undefined;
+  }
+
+  async list<R extends SiteRecord>(
+    type: RecordType<R>,
+    filter: RecordFilter = {},
+  ) {
+    const saved = (await this.base.list(type, filter)).filter(
+      record => !this.written.has(recordKey(type.table, record.id)),
+    );
+    const unsaved = this.writes()
+      .filter(write => write.type === type && matches(write, filter))
+      .map(write => write.record as R);
+    return [...saved, ...unsaved];
+  }
+
+  put<R extends SiteRecord>(type: RecordType<R>, record: R): void {
+    const key = recordKey(type.table, record.id);
+    this.written.set(key, { type, record });
+    this.read.set(key, record);
+  }
+
+  writes(): RecordWrite[] {
+    return [...this.written.values()];
+  }
+}
+
+function matches({ type, record }: RecordWrite, filter: RecordFilter) {
+  const { projectId, parentKey } = indexKeys(type, record);
+  return (
+    (filter.projectId ?? projectId) === projectId &&
+    (filter.parentKey ?? parentKey) === parentKey
+  );
+}

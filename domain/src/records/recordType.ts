@@ -1,0 +1,166 @@
+import Joi from 'joi';
+import {
+  objectSchema,
+  type Fields,
+  type InputsOf,
+  type ValuesOf,
+} from './field';
+import type { Bag } from './json';
+
+export type Role = 'admin' | 'member' | 'subcontractor';
+
+export const ADMINS: readonly Role[] = ['admin'];
+export const STAFF: readonly Role[] = ['admin', 'member'];
+
+export interface Actor {
+  memberId: string;
+  companyId: string;
+  role: Role;
+}
+
+/** What every record has. */
+export interface SiteRecord {
+  id: string;
+  companyId: string;
+  createdBy: string;
+  /** The device's time when it was made. */
+  createdAt: string;
+}
+
+export type RecordOf<F> = SiteRecord & ValuesOf<F>;
+
+export interface RecordFilter {
+  projectId?: string;
+  /** Matches what the type's `parentKey` gives. */
+  parentKey?: string;
+}
+
+/** How rules read other records, on the device and on the server alike. */
+export interface RecordReader {
+  get<R extends SiteRecord>(
+    type: RecordType<R>,
+    id: string,
+  ): Promise<R | undefined>;
+  list<R extends SiteRecord>(
+    type: RecordType<R>,
+    filter?: RecordFilter,
+  ): Promise<R[]>;
+}
+
+/** What only the server knows of a change. */
+export interface Receipt {
+  at: string;
+  device: string;
+  /** How far the device's clock was ahead of the server's. */
+  clockSkewMs: number | null;
+}
+
+export interface RuleContext<R> {
+  before: R | undefined;
+  actor: Actor;
+  /** The device's time of the change. */
+  at: string;
+  /** Null on the device. */
+  receipt: Receipt | null;
+  reader: RecordReader;
+  /** Writes another record along with this one. */
+  put<Other extends SiteRecord>(type: RecordType<Other>, record: Other): void;
+}
+
+export interface DiaryText {
+  title: string;
+  detail: string;
+}
+
+/** Something that a record says happened on site. */
+export interface DiaryEvent {
+  /** Stable, and unique within the record. */
+  key: string;
+  kind: string;
+  at: string;
+  by: string | null;
+  /** The name to show, where it isn't that of a member. */
+  byName?: string;
+  /** When it was written down, where that can be later than `at`. */
+  enteredAt?: string;
+  photoIds?: readonly string[];
+  describe(reader: RecordReader): DiaryText | Promise<DiaryText>;
+}
+
+/** What a subcontractor has been let into. */
+export interface SubcontractorReach {
+  memberId: string;
+  projectIds: ReadonlySet<string>;
+}
+
+interface Behaviour<R, Patch> {
+  table: string;
+  /** Lower case unless an acronym: "delivery", "ITP". */
+  noun: string;
+  /** Names one record in a list, a conflict or an archive. */
+  title(record: R): string;
+  /** Roles that may push it. Empty where only the server writes it. */
+  writers: readonly Role[];
+  /** Narrows `writers` for one change. */
+  allows?(actor: Actor, before: R | undefined, patch: Patch): boolean;
+  /** The part that a subcontractor reads. Without this, they read none. */
+  forSubcontractor?(
+    record: R,
+    reach: SubcontractorReach,
+  ): Partial<R> | undefined;
+  /** A member to whom the record opens its project. */
+  assignee?(record: R): string | null;
+  /** For records that two devices may both create: the id that both must give it. */
+  derivedId?(record: R): string;
+  /** What `RecordFilter.parentKey` finds it by. */
+  parentKey?(record: R): string | null;
+  /** Rewrites a shorthand in a payload before it is validated. */
+  expand?(payload: Bag, changeId: string, before: R | undefined): Bag;
+  /** Whether it is signed, and so never changes again. */
+  isLocked?(record: R): boolean;
+  /** Checks the merged record, fills its server-set fields and writes what follows from it. Throws a Refusal. */
+  rules?(record: R, context: RuleContext<R>): R | Promise<R>;
+  /** Its diary entries; `notInDiary` where it has none. */
+  diary(record: R): DiaryEvent[];
+}
+
+/** A record type, declared once. Storage, sync, export and the diary work from it. */
+export interface RecordType<
+  R extends SiteRecord = SiteRecord,
+  Patch extends object = object,
+> extends Behaviour<R, Patch> {
+  fields: Fields;
+  schemas: { create: Joi.ObjectSchema<Bag>; update: Joi.ObjectSchema<Bag> };
+}
+
+export const notInDiary = (): DiaryEvent[] => [];
+
+const ignored = Joi.any().strip();
+
+export function defineRecord<F extends Fields>(
+  fields: F,
+  behaviour: Behaviour<RecordOf<F>, InputsOf<F>>,
+): RecordType<RecordOf<F>, InputsOf<F>> {
+  const create = objectSchema(fields).keys({
+    id: ignored,
+    companyId: ignored,
+    createdBy: ignored,
+    createdAt: ignored,
+  });
+  const update = create.fork(Object.keys(fields), key => key.optional());
+  return { ...behaviour, fields, schemas: { create, update } };
+}
+
+/** A record's fields by name, for code that works from the declaration. */
+export const asBag = (record: object): Bag => record as Bag;
+
+/** The columns that the device and the server index a record by. */
+export function indexKeys(type: RecordType, record: SiteRecord) {
+  const { projectId, status } = asBag(record);
+  const text = (value: unknown) => (typeof value === 'string' ? value : null);
+  return {
+    projectId: type.table === 'project' ? record.id : text(projectId),
+    parentKey: type.parentKey?.(record) ?? null,
+    status: text(status),
+  };
+}

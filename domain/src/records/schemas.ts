@@ -1,0 +1,79 @@
+import Joi from 'joi';
+import { refuse, type Refusal } from '../errors/refusal';
+import { isCalendarDate } from '../time';
+import { isId } from './ids';
+import { LIMITS } from './limits';
+
+/** A string that must pass `accepts`; `problem` completes a sentence that starts with its label. */
+export const stringThat = (
+  accepts: (value: string) => boolean,
+  problem: string,
+  base = Joi.string(),
+) =>
+  base.custom((value: string, helpers) =>
+    accepts(value) ? value : helpers.message({ custom: `{#label} ${problem}` }),
+  );
+
+const fitsLimit = (text: string) =>
+  text.length <= LIMITS.textCharacters ||
+  (text.length <= 2 * LIMITS.textCharacters &&
+    [...text].length <= LIMITS.textCharacters);
+
+export const textSchema = stringThat(
+  text => !text.includes('\0'),
+  'holds a NUL character',
+  stringThat(fitsLimit, 'is limited to 4,000 characters'),
+);
+
+export const idSchema = stringThat(isId, 'must be a lower-case UUID');
+
+/** The id of a stage, an item or an entry: unique only within its record. */
+export const keySchema = stringThat(
+  key => /^[\w.:-]{1,64}$/.test(key),
+  'must be 1 to 64 letters, digits or dashes',
+);
+
+export const dateSchema = stringThat(
+  isCalendarDate,
+  'must be a date, such as 2027-01-31',
+);
+
+const INSTANT =
+  /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+
+/** Stored in UTC with milliseconds, so that instants sort as text. */
+export const instantSchema = stringThat(
+  text =>
+    INSTANT.test(text) &&
+    isCalendarDate(text.slice(0, 10)) &&
+    !Number.isNaN(Date.parse(text)),
+  'must be an ISO 8601 time with its offset',
+).custom((text: string) => new Date(text).toISOString());
+
+export const emailSchema = Joi.string()
+  .max(254)
+  .email({ tlds: false })
+  .custom((email: string) => email.toLowerCase())
+  .messages({ 'string.email': '{#label} must look like name@example.com' });
+
+export const PLAIN_WORDS: Joi.ValidationOptions = {
+  convert: false,
+  errors: { wrap: { label: false } },
+};
+
+/** Returns the value with its defaults, or throws a refusal that names the field. */
+export function checked<T>(
+  schema: Joi.Schema<T>,
+  value: unknown,
+  refusal: (message: string) => Refusal = refuse.invalid,
+): T {
+  const result = schema.validate(value, PLAIN_WORDS);
+  if (!result.error) {
+    return result.value;
+  }
+  const path = result.error.details[0]?.path.join('.') ?? '';
+  const message = result.error.message.slice(0, 300);
+  throw refusal(
+    message.includes(path) ? message : `${message} (${path.slice(0, 100)})`,
+  );
+}

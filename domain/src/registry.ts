@@ -1,0 +1,41 @@
+import { defectType } from './defects';
+import { deliveryType, diaryDayType } from './diary';
+import { refuse } from './errors';
+import { fileType } from './files';
+import {
+  itpStageResultType,
+  itpTemplateType,
+  itpTemplateVersionType,
+  itpType,
+} from './itp';
+import { projectType } from './projects';
+import type { RecordType } from './records';
+import { conflictType } from './sync/conflict';
+import { companyType, memberType } from './team';
+
+export const RECORD_TYPES: readonly RecordType[] = [
+  companyType,
+  conflictType,
+  defectType,
+  deliveryType,
+  diaryDayType,
+  fileType,
+  itpStageResultType,
+  itpTemplateType,
+  itpTemplateVersionType,
+  itpType,
+  memberType,
+  projectType,
+];
+
+const byTable = new Map(RECORD_TYPES.map(type => [type.table, type]));
+
+export const findRecordType = (table: string) => byTable.get(table);
+
+export function recordTypeOf(table: string): RecordType {
+  const type = findRecordType(table);
+  if (!type) {
+    throw refuse.invalid(`There is no table named ${table}.`);
+  }
+  return type;
+}

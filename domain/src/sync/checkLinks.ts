@@ -1,0 +1,69 @@
+import { refuse } from '../errors';
+import { fileType, type SiteFile } from '../files';
+import {
+  indexKeys,
+  type Actor,
+  type FileLink,
+  type RecordLink,
+  type RecordReader,
+} from '../records';
+import { recordTypeOf } from '../registry';
+
+/** Checks that each linked record has arrived, and returns the projects that they belong to. */
+export async function linkedProjects(
+  links: readonly RecordLink[],
+  reader: RecordReader,
+): Promise<Set<string>> {
+  const projectIds = new Set<string>();
+  for (const { table, id } of links) {
+    const type = recordTypeOf(table);
+    const record = await reader.get(type, id);
+    if (!record) {
+      throw refuse.waitingFor(`the ${type.noun} that this refers to`);
+    }
+    const { projectId } = indexKeys(type, record);
+    if (projectId) {
+      projectIds.add(projectId);
+    }
+  }
+  return projectIds;
+}
+
+/** A record's use of a file, which may arrive before the file does. */
+export interface FileClaim extends Pick<FileLink, 'id' | 'fileKinds'> {
+  projectId: string | null;
+  /** Set where the file must be this member's own upload. */
+  uploaderId: string | null;
+}
+
+export const claimsOf = (
+  links: readonly FileLink[],
+  projectId: string | null,
+  actor: Actor,
+): FileClaim[] =>
+  links.map(({ id, fileKinds }) => ({
+    id,
+    fileKinds,
+    projectId,
+    // Otherwise a subcontractor could read any file by attaching it to their own defect.
+    uploaderId: actor.role === 'subcontractor' ? actor.memberId : null,
+  }));
+
+export const claimFits = (claim: FileClaim, file: SiteFile): boolean =>
+  claim.fileKinds.includes(file.kind) &&
+  (claim.projectId ?? file.projectId) === file.projectId &&
+  (claim.uploaderId ?? file.createdBy) === file.createdBy;
+
+export async function checkClaims(
+  claims: readonly FileClaim[],
+  reader: RecordReader,
+): Promise<void> {
+  for (const claim of claims) {
+    const file = await reader.get(fileType, claim.id);
+    if (file && !claimFits(claim, file)) {
+      throw refuse.notAllowed(
+        `File ${claim.id} is of another kind, project or owner.`,
+      );
+    }
+  }
+}

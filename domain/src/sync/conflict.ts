@@ -1,0 +1,54 @@
+import Joi from 'joi';
+import {
+  defineRecord,
+  field,
+  notInDiary,
+  STAFF,
+  type Bag,
+  type RecordOf,
+} from '../records';
+
+const kept = <Value>(label: string) =>
+  field.data<Value>(label, Joi.any()).serverSet();
+
+const fields = {
+  projectId: field.project().optional().serverSet(),
+  table: kept<string>('Record type'),
+  recordId: kept<string>('Record'),
+  reason: field
+    .choice('Reason', {
+      same_field: 'Changed on two devices',
+      unseen_by_signer: 'Not seen by the signer',
+      after_signing: 'Arrived after signing',
+    })
+    .serverSet(),
+  path: kept<string>('Path'),
+  label: kept<string>('Field'),
+  standing: kept<unknown>('Value that stands'),
+  standingBy: field.member('Value that stands, by').optional().serverSet(),
+  other: kept<unknown>('Other value'),
+  otherBy: field.member('Other value, by').serverSet(),
+  restore: kept<Bag | null>('Update that restores the other value'),
+  status: field
+    .choice('Status', { open: 'Open', settled: 'Settled' })
+    .orElse(() => 'open'),
+  settledBy: field.member('Settled by').optional().serverSet(),
+  settledAt: field.instant('Settled').optional().serverSet(),
+};
+
+export type Conflict = RecordOf<typeof fields>;
+
+/** Work that met someone else's and does not stand on the record. It is kept here whole. */
+export const conflictType = defineRecord(fields, {
+  table: 'conflict',
+  noun: 'conflict',
+  title: conflict => conflict.label,
+  writers: STAFF,
+  allows: (_actor, before) => before !== undefined,
+  parentKey: conflict => conflict.recordId,
+  rules: (conflict, { actor, at }) =>
+    conflict.status === 'settled'
+      ? { ...conflict, settledBy: actor.memberId, settledAt: at }
+      : { ...conflict, settledBy: null, settledAt: null },
+  diary: notInDiary,
+});

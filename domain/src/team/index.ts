@@ -1,0 +1,4 @@
+export * from './company';
+export * from './demo';
+export * from './member';
+export * from './signIn';

@@ -1,0 +1,78 @@
+import { refuse } from '../errors';
+import {
+  ADMINS,
+  defineRecord,
+  field,
+  notInDiary,
+  type Actor,
+  type RecordOf,
+  type Role,
+} from '../records';
+
+export const ROLES: Record<Role, string> = {
+  admin: 'Admin',
+  member: 'Member',
+  subcontractor: 'Subcontractor',
+};
+
+export const MEMBER_STATUSES = {
+  invited: 'Invited',
+  active: 'Active',
+  removed: 'Removed',
+};
+
+const fields = {
+  email: field.email('Email').fixed(),
+  displayName: field.note('Name', { long: false }),
+  role: field.choice('Role', ROLES).orElse(() => 'member'),
+  status: field.choice('Status', MEMBER_STATUSES).orElse(() => 'invited'),
+  projectIds: field.list(field.ref('Projects', 'project'), { max: 1000 }),
+  userId: field.key('User').optional().serverSet(),
+};
+
+export type Member = RecordOf<typeof fields>;
+
+export const memberName = (member: Member): string =>
+  member.displayName || member.email;
+
+export const actorOf = (member: Member): Actor => ({
+  memberId: member.id,
+  companyId: member.companyId,
+  role: member.role,
+});
+
+const isActiveAdmin = (member: Member) =>
+  member.role === 'admin' && member.status === 'active';
+
+export const memberType = defineRecord(fields, {
+  table: 'member',
+  noun: 'member',
+  title: memberName,
+  writers: ADMINS,
+  parentKey: member => member.email,
+  forSubcontractor: (member, { memberId }) =>
+    member.id === memberId ? member : undefined,
+  async rules(member, { before, reader }): Promise<Member> {
+    const others = async (parentKey?: string) =>
+      (await reader.list(memberType, { parentKey })).filter(
+        other => other.id !== member.id,
+      );
+    if (!before && (await others(member.email)).length > 0) {
+      throw refuse.invalid(`${member.email} is already in the team.`);
+    }
+    // Only signing in makes an invited person active.
+    const present = member.userId ? 'active' : 'invited';
+    const next: Member = {
+      ...member,
+      status: member.status === 'removed' ? 'removed' : present,
+    };
+    const stepsDown = before && isActiveAdmin(before) && !isActiveAdmin(next);
+    if (stepsDown && !(await others()).some(isActiveAdmin)) {
+      throw refuse.notAllowed(
+        'The last admin cannot be removed or demoted. Make someone else an admin first.',
+      );
+    }
+    return next;
+  },
+  diary: notInDiary,
+});
