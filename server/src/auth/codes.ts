@@ -1,0 +1,65 @@
+import { newId, refuse } from '@site-records/domain';
+import type { ServerContext } from '../context';
+
+const LIFETIME_MS = 10 * 60_000;
+const TRIES = 5;
+const CODES_PER_LIFETIME = 10;
+
+const oldestLive = () => new Date(Date.now() - LIFETIME_MS).toISOString();
+
+/** Sends a new code, which replaces any earlier one. */
+export async function issueCode(
+  { db, installation, admission }: ServerContext,
+  email: string,
+): Promise<void> {
+  const code = admission.newCode();
+  await db.transaction().execute(async trx => {
+    await trx
+      .deleteFrom('signInCodes')
+      .where('createdAt', '<', oldestLive())
+      .execute();
+    const earlier = await trx
+      .updateTable('signInCodes')
+      .set({ codeHash: null })
+      .where('email', '=', email)
+      .executeTakeFirstOrThrow();
+    if (earlier.numUpdatedRows >= CODES_PER_LIFETIME) {
+      throw refuse.tooManyRequests();
+    }
+    await trx
+      .insertInto('signInCodes')
+      .values({
+        id: newId(),
+        email,
+        codeHash: installation.mac('code', email, code),
+        tries: 0,
+        createdAt: new Date().toISOString(),
+      })
+      .execute();
+  });
+  await admission.deliverCode(email, code);
+}
+
+/** Uses up the code, or one of its tries. */
+export async function redeemCode(
+  { db, installation }: ServerContext,
+  email: string,
+  code: string,
+): Promise<void> {
+  const hash = installation.mac('code', email, code);
+  const tried = await db
+    .updateTable('signInCodes')
+    .set(eb => ({
+      tries: eb('tries', '+', 1),
+      codeHash: eb.fn<string | null>('nullif', ['codeHash', eb.val(hash)]),
+    }))
+    .where('email', '=', email)
+    .where('codeHash', 'is not', null)
+    .where('tries', '<', TRIES)
+    .where('createdAt', '>=', oldestLive())
+    .returning('codeHash')
+    .execute();
+  if (!tried.some(row => row.codeHash === null)) {
+    throw refuse.codeNotRecognised();
+  }
+}

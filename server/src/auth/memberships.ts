@@ -1,0 +1,85 @@
+import {
+  companyType,
+  derivedId,
+  memberType,
+  newId,
+  refuse,
+  type Member,
+} from '@site-records/domain';
+import type { ServerContext } from '../context';
+
+/** An email's places in companies: active ones before invitations, then oldest first. */
+export async function membershipsOf(
+  { db }: ServerContext,
+  email: string,
+): Promise<Member[]> {
+  const rows = await db
+    .selectFrom('records')
+    .select('data')
+    .where('tableName', '=', memberType.table)
+    .where('parentKey', '=', email)
+    .execute();
+  const rank = (member: Member) => `${member.status} ${member.createdAt}`;
+  return rows
+    .map(row => JSON.parse(row.data) as Member)
+    .filter(member => member.status !== 'removed')
+    .sort((a, b) => rank(a).localeCompare(rank(b)));
+}
+
+/** Takes up the invitation, if it still is one. */
+export function joinCompany(
+  { ledger, installation }: ServerContext,
+  { id, companyId }: Member,
+): Promise<Member> {
+  return ledger.write(companyId, async entry => {
+    const member = await entry.get(memberType, id);
+    if (!member || member.status === 'removed') {
+      throw refuse.signedOut();
+    }
+    const userId = derivedId(installation.id, member.email);
+    const joined: Member = { ...member, status: 'active', userId };
+    if (member.status === 'invited') {
+      entry.put(memberType, joined);
+    }
+    return joined;
+  });
+}
+
+export function foundCompany(
+  { ledger, installation, settings }: ServerContext,
+  founder: { email: string; name: string; displayName: string },
+): Promise<Member> {
+  const { email, name, displayName } = founder;
+  const [companyId, memberId] = [newId(), newId()];
+  const head = {
+    companyId,
+    createdBy: memberId,
+    createdAt: new Date().toISOString(),
+  };
+  return ledger.write(companyId, async entry => {
+    // Once codes go by mail, strangers can get them.
+    if (settings.smtpUrl && !settings.openSignup) {
+      const other = await entry.trx
+        .selectFrom('companies')
+        .select('id')
+        .where('id', '!=', companyId)
+        .executeTakeFirst();
+      if (other) {
+        throw refuse.signUpClosed();
+      }
+    }
+    const member: Member = {
+      ...head,
+      id: memberId,
+      userId: derivedId(installation.id, email),
+      email,
+      displayName,
+      role: 'admin',
+      status: 'active',
+      projectIds: [],
+    };
+    entry.put(companyType, { ...head, id: companyId, name });
+    entry.put(memberType, member);
+    return member;
+  });
+}

@@ -1,0 +1,62 @@
+import {
+  codeCheckFields,
+  codeRequestFields,
+  newCompanyFields,
+  objectSchema,
+  type ValuesOf,
+} from '@site-records/domain';
+import type { FastifyInstance } from 'fastify';
+import type { ServerContext } from '../context';
+import { issueCode, redeemCode } from './codes';
+import { foundCompany, joinCompany, membershipsOf } from './memberships';
+import { openSession } from './sessions';
+
+// A whole crew may sign in from behind one address.
+const config = { rateLimit: { max: 300, timeWindow: '10 minutes' } };
+
+export function signInRoutes(open: FastifyInstance, context: ServerContext) {
+  open.post<{ Body: ValuesOf<typeof codeRequestFields> }>(
+    '/auth/code',
+    { config, schema: { body: objectSchema(codeRequestFields) } },
+    async ({ body }) => {
+      await issueCode(context, body.email);
+      return { sent: true };
+    },
+  );
+
+  open.post<{ Body: ValuesOf<typeof codeCheckFields> }>(
+    '/auth/verify',
+    { config, schema: { body: objectSchema(codeCheckFields) } },
+    async ({ body }) => {
+      await redeemCode(context, body.email, body.code.replace(/\s/g, ''));
+      const email = context.admission.accountFor(body.email);
+      const [first] = await membershipsOf(context, email);
+      const member = first ? await joinCompany(context, first) : null;
+      return openSession(context, email, member);
+    },
+  );
+}
+
+export function accountRoutes(
+  guarded: FastifyInstance,
+  context: ServerContext,
+) {
+  guarded.post<{ Body: ValuesOf<typeof newCompanyFields> }>(
+    '/companies',
+    { config, schema: { body: objectSchema(newCompanyFields) } },
+    async ({ body, session: { email } }) =>
+      openSession(
+        context,
+        email,
+        await foundCompany(context, { ...body, email }),
+      ),
+  );
+
+  guarded.post('/auth/sign-out', async ({ session }) => {
+    await context.db
+      .deleteFrom('sessions')
+      .where('tokenHash', '=', session.tokenHash)
+      .execute();
+    return { signedOut: true };
+  });
+}

@@ -1,0 +1,93 @@
+import { createHash, randomBytes } from 'node:crypto';
+import {
+  actorOf,
+  memberType,
+  refuse,
+  type Actor,
+  type Member,
+  type SignInReply,
+} from '@site-records/domain';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { ServerContext } from '../context';
+
+const LIFETIME_MS = 180 * 24 * 60 * 60_000;
+
+export interface Session {
+  tokenHash: string;
+  email: string;
+  /** Null until the person creates or joins a company. */
+  member: Member | null;
+}
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on routes behind `requireSession`. */
+    session: Session;
+  }
+}
+
+const hashOf = (token: string) =>
+  createHash('sha256').update(token).digest('hex');
+
+export async function openSession(
+  { db, installation }: ServerContext,
+  email: string,
+  member: Member | null,
+): Promise<SignInReply> {
+  const token = randomBytes(32).toString('base64url');
+  await db
+    .insertInto('sessions')
+    .values({
+      tokenHash: hashOf(token),
+      email,
+      companyId: member?.companyId ?? null,
+      memberId: member?.id ?? null,
+      expiresAt: new Date(Date.now() + LIFETIME_MS).toISOString(),
+    })
+    .execute();
+  return { token, member, installationId: installation.id };
+}
+
+async function findSession(
+  { db, ledger }: ServerContext,
+  authorization = '',
+): Promise<Session> {
+  const tokenHash = hashOf(authorization.replace(/^Bearer /i, ''));
+  const row = await db
+    .selectFrom('sessions')
+    .selectAll()
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', new Date().toISOString())
+    .executeTakeFirst();
+  if (!row) {
+    throw refuse.signedOut();
+  }
+  const { email, companyId, memberId } = row;
+  if (!companyId || !memberId) {
+    return { tokenHash, email, member: null };
+  }
+  // The member is read on every request, so a removal or a new role counts at once.
+  const member = await ledger.read(companyId).get(memberType, memberId);
+  if (member?.status !== 'active') {
+    throw refuse.signedOut();
+  }
+  return { tokenHash, email, member };
+}
+
+/** Refuses every request in this scope that has no live token, before its body is read. */
+export function requireSession(
+  scope: FastifyInstance,
+  context: ServerContext,
+): void {
+  scope.decorateRequest('session');
+  scope.addHook('onRequest', async request => {
+    request.session = await findSession(context, request.headers.authorization);
+  });
+}
+
+export function actorIn({ session }: FastifyRequest): Actor {
+  if (!session.member) {
+    throw refuse.noCompany();
+  }
+  return actorOf(session.member);
+}

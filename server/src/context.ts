@@ -1,0 +1,25 @@
+import type { Installation } from './database/installation';
+import type { Database } from './database/schema';
+import type { BlobStore } from './files/blobStore';
+import type { Ledger } from './ledger/ledger';
+import type { Settings } from './settings';
+
+/** How people are let in. `serve` and `demo` differ here. */
+export interface Admission {
+  newCode(): string;
+  deliverCode(email: string, code: string): Promise<void>;
+  /** The account that an email signs in to. */
+  accountFor(email: string): string;
+}
+
+/** What every part of a running server shares. */
+export interface ServerContext {
+  settings: Settings;
+  /** Holds `web/`, the browser build, and `fonts/`. */
+  assetsDir: string;
+  db: Database;
+  ledger: Ledger;
+  blobs: BlobStore;
+  installation: Installation;
+  admission: Admission;
+}

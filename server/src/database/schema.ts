@@ -1,0 +1,52 @@
+import type { Kysely } from 'kysely';
+
+/** Instants are ISO text and documents are JSON text, so that any SQL database holds them alike. */
+export interface Tables {
+  /** Facts about this installation, such as its id and epoch. */
+  installation: { name: string; value: string };
+  /** `counter` numbers the company's writes, and is raised inside each write's transaction. */
+  companies: { id: string; counter: number };
+  records: {
+    companyId: string;
+    tableName: string;
+    id: string;
+    seq: number;
+    projectId: string | null;
+    parentKey: string | null;
+    data: string;
+    stamps: string;
+  };
+  /** The audit trail, and the final answer that a repeated item gets. */
+  changes: {
+    companyId: string;
+    id: string;
+    memberId: string;
+    tableName: string;
+    recordId: string;
+    op: string;
+    payload: string;
+    device: string;
+    deviceTime: string;
+    clockSkewMs: number | null;
+    receivedAt: string;
+    result: string;
+  };
+  /** Uses of files that had not arrived, to check when they do. */
+  fileClaims: { companyId: string; fileId: string; claim: string };
+  signInCodes: {
+    id: string;
+    email: string;
+    codeHash: string | null;
+    tries: number;
+    createdAt: string;
+  };
+  sessions: {
+    tokenHash: string;
+    email: string;
+    companyId: string | null;
+    memberId: string | null;
+    expiresAt: string;
+  };
+}
+
+export type Database = Kysely<Tables>;

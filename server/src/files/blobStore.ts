@@ -1,0 +1,14 @@
+import type { Readable } from 'node:stream';
+import type { SiteFile } from '@site-records/domain';
+
+export type BlobKey = Pick<SiteFile, 'companyId' | 'id'>;
+
+export type BlobSpec = BlobKey & Pick<SiteFile, 'size' | 'sha256'>;
+
+/** Where the bytes of files live. */
+export interface BlobStore {
+  /** Stores the bytes durably, but only if they are the size and hash that `spec` gives. */
+  put(spec: BlobSpec, bytes: AsyncIterable<Uint8Array>): Promise<void>;
+  has(key: BlobKey): Promise<boolean>;
+  read(key: BlobKey): Promise<Readable>;
+}

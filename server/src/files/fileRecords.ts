@@ -1,0 +1,81 @@
+import {
+  checkFileSize,
+  fileType,
+  projectType,
+  refuse,
+  type Actor,
+  type FileAnnouncement,
+  type SiteFile,
+} from '@site-records/domain';
+import type { ServerContext } from '../context';
+import { checkContent } from './checkContent';
+import { settleFileClaims } from './claims';
+
+/** Makes the File record. Announcing the same file again changes nothing. */
+export function announceFile(
+  { ledger }: ServerContext,
+  { companyId, memberId }: Actor,
+  announced: FileAnnouncement,
+): Promise<SiteFile> {
+  checkFileSize(announced.kind, announced.size);
+  return ledger.write(companyId, async entry => {
+    const file: SiteFile = {
+      createdAt: new Date().toISOString(),
+      ...announced,
+      companyId,
+      createdBy: memberId,
+      uploaded: false,
+    };
+    const known = await entry.get(fileType, file.id);
+    if (known) {
+      const identity = [
+        'projectId',
+        'kind',
+        'size',
+        'sha256',
+        'createdBy',
+      ] as const;
+      if (identity.some(name => known[name] !== file[name])) {
+        throw refuse.conflict('Another file already has this id.');
+      }
+      return known;
+    }
+    if (!(await entry.get(projectType, file.projectId))) {
+      throw refuse.waitingFor('the project that this file belongs to');
+    }
+    await settleFileClaims(entry, file);
+    entry.put(fileType, file);
+    return file;
+  });
+}
+
+export async function completeFile(
+  { ledger, blobs }: ServerContext,
+  file: SiteFile,
+): Promise<void> {
+  if (file.uploaded) {
+    return;
+  }
+  if (!(await blobs.has(file))) {
+    throw refuse.badFile('No bytes with this size and sha256 have arrived.');
+  }
+  await checkContent(file.kind, await blobs.read(file));
+  await ledger.write(file.companyId, async entry =>
+    entry.put(fileType, { ...file, uploaded: true }),
+  );
+}
+
+/** The file, if this member may know of it. */
+export async function visibleFile(
+  { ledger }: ServerContext,
+  actor: Actor,
+  id: string,
+): Promise<SiteFile> {
+  const file = await ledger.read(actor.companyId).get(fileType, id);
+  const hidden =
+    actor.role === 'subcontractor' && file?.createdBy !== actor.memberId;
+  if (!file || hidden) {
+    throw refuse.notFound('That file');
+  }
+  return file;
+}

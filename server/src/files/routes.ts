@@ -1,0 +1,56 @@
+import {
+  fileType,
+  idSchema,
+  instantSchema,
+  objectSchema,
+  refuse,
+  type FileAnnouncement,
+} from '@site-records/domain';
+import type { FastifyInstance } from 'fastify';
+import Joi from 'joi';
+import { actorIn } from '../auth/sessions';
+import type { ServerContext } from '../context';
+import { blobLink } from './blobRoutes';
+import { announceFile, completeFile, visibleFile } from './fileRecords';
+
+const body = objectSchema(fileType.fields).keys({
+  id: idSchema.required(),
+  createdAt: instantSchema,
+});
+
+const byId = { schema: { params: Joi.object({ id: idSchema }) } };
+
+type ById = { Params: { id: string } };
+
+export function fileRoutes(guarded: FastifyInstance, context: ServerContext) {
+  guarded.post<{ Body: FileAnnouncement }>(
+    '/files',
+    { schema: { body } },
+    async request => {
+      const file = await announceFile(context, actorIn(request), request.body);
+      return { uploadUrl: blobLink(context, request, 'upload', file) };
+    },
+  );
+
+  guarded.post<ById>('/files/:id/complete', byId, async request => {
+    const file = await visibleFile(
+      context,
+      actorIn(request),
+      request.params.id,
+    );
+    await completeFile(context, file);
+    return { uploaded: true };
+  });
+
+  guarded.get<ById>('/files/:id', byId, async request => {
+    const file = await visibleFile(
+      context,
+      actorIn(request),
+      request.params.id,
+    );
+    if (!file.uploaded) {
+      throw refuse.waitingFor('the device that holds this file to upload it');
+    }
+    return { downloadUrl: blobLink(context, request, 'download', file) };
+  });
+}

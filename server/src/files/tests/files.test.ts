@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import { photoBytes, sampleJob, signatureBytes } from '../../testing/sampleJob';
+import { testServer } from '../../testing/testServer';
+
+let server, admin, projectId, photo;
+beforeAll(async () => {
+  server = await testServer();
+  admin = await server.newCompany();
+  ({ projectId } = await sampleJob(admin));
+  photo = await photoBytes();
+});
+afterAll(() => server.stop());
+
+test('an uploaded file comes back byte for byte, after a restart too', async () => {
+  const { id, status } = await admin.upload(projectId, 'photo', photo);
+  expect(status).toBe(200);
+  await server.restart();
+  expect(await admin.one('file', id)).toMatchObject({
+    uploaded: true,
+    size: photo.length,
+  });
+  expect((await admin.download(id)).equals(photo)).toBe(true);
+});
+
+test('bytes that do not match the announcement are never stored', async () => {
+  const id = randomUUID();
+  const { body } = await admin.announce(projectId, 'photo', photo, id);
+  for (const wrong of [
+    Buffer.alloc(photo.length),
+    Buffer.alloc(photo.length + 1),
+  ]) {
+    expect(
+      (await fetch(body.uploadUrl, { method: 'PUT', body: wrong })).status,
+    ).toBe(422);
+  }
+  expect((await admin.post(`/files/${id}/complete`)).status).toBe(422);
+});
+
+test.each([
+  [
+    'photo',
+    async () => photo.subarray(0, photo.length / 2),
+    'The picture is damaged or cut short.',
+  ],
+  ['signature', () => signatureBytes(''), 'The signature is blank or solid.'],
+  [
+    'drawing',
+    async () => Buffer.from('<html></html>'),
+    'The file is not a PDF.',
+  ],
+])('a %s that is not one is refused', async (kind, bytes, message) => {
+  expect(await admin.upload(projectId, kind, await bytes())).toMatchObject({
+    status: 422,
+    body: { message },
+  });
+});
+
+test('a drawing over 100 MB is refused before it uploads', async () => {
+  const size = 100 * 2 ** 20 + 1;
+  const file = {
+    id: randomUUID(),
+    projectId,
+    kind: 'drawing',
+    size,
+    sha256: '0'.repeat(64),
+  };
+  expect(await admin.post('/files', file)).toMatchObject({
+    status: 413,
+    body: { message: 'A drawing is limited to 100 MB.' },
+  });
+});
+
+test('another company cannot get a file, and an upload link does not download it', async () => {
+  const { id } = await admin.upload(projectId, 'photo', photo);
+  expect((await (await server.newCompany()).get(`/files/${id}`)).status).toBe(
+    404,
+  );
+  const { body } = await admin.announce(projectId, 'photo', photo, id);
+  expect((await fetch(body.uploadUrl)).status).toBe(403);
+});

@@ -1,0 +1,76 @@
+import { constants } from 'node:zlib';
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import { checked, Refusal } from '@site-records/domain';
+import Fastify, { type FastifyInstance } from 'fastify';
+import type Joi from 'joi';
+import { accountRoutes, signInRoutes } from '../auth/routes';
+import { requireSession } from '../auth/sessions';
+import type { ServerContext } from '../context';
+import { blobRoutes } from '../files/blobRoutes';
+import { fileRoutes } from '../files/routes';
+import { syncRoutes } from '../sync/routes';
+import { serveBrowserApp } from './browserApp';
+import { replyWithRefusal } from './errors';
+
+export type Routes = (scope: FastifyInstance, context: ServerContext) => void;
+
+/** Routes that anyone may call. */
+const OPEN_ROUTES: Routes[] = [signInRoutes, blobRoutes];
+
+/** Routes that need a token. */
+const GUARDED_ROUTES: Routes[] = [accountRoutes, syncRoutes, fileRoutes];
+
+const PAGE_POLICY = {
+  'default-src': ["'self'"],
+  'script-src': ["'self'", "'wasm-unsafe-eval'"],
+  'style-src': ["'self'", "'unsafe-inline'"],
+  'img-src': ["'self'", 'blob:', 'data:'],
+  'connect-src': ["'self'", 'blob:', 'data:'],
+  'font-src': ["'self'", 'data:'],
+  'object-src': ["'none'"],
+  'frame-ancestors': ["'none'"],
+};
+
+export async function buildHttp(
+  context: ServerContext,
+  extend?: Routes,
+): Promise<FastifyInstance> {
+  const http = Fastify();
+  http.setErrorHandler(replyWithRefusal);
+  http.setValidatorCompiler<Joi.Schema>(({ schema, httpPart }) => {
+    const whole = schema.required().label(httpPart ?? 'request');
+    return (data: unknown) => {
+      try {
+        return { value: checked(whole, data) };
+      } catch (error) {
+        return { error: error as Refusal };
+      }
+    };
+  });
+  await http.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: PAGE_POLICY },
+  });
+  await http.register(compress, {
+    encodings: ['gzip'],
+    requestEncodings: ['gzip'],
+    zlibOptions: { level: constants.Z_BEST_SPEED },
+  });
+  await http.register(rateLimit, { global: false });
+  extend?.(http, context);
+
+  http.get('/health', async () => ({ ready: true }));
+  for (const routes of OPEN_ROUTES) {
+    await http.register(async scope => routes(scope, context));
+  }
+  await http.register(async scope => {
+    requireSession(scope, context);
+    scope.addHook('onRequest', async (_request, reply) => {
+      reply.header('cache-control', 'no-store');
+    });
+    GUARDED_ROUTES.forEach(routes => routes(scope, context));
+  });
+  await serveBrowserApp(http, context.assetsDir);
+  return http;
+}

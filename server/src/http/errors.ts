@@ -1,0 +1,31 @@
+import { MEGABYTE, refuse, Refusal } from '@site-records/domain';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
+  if (error instanceof Refusal) {
+    return error;
+  }
+  const status = error.statusCode ?? 500;
+  if (status === 413) {
+    const megabytes = (request.routeOptions.bodyLimit ?? 0) / MEGABYTE;
+    return refuse.tooLarge(`This request is limited to ${megabytes} MB.`);
+  }
+  if (status === 429) {
+    return refuse.tooManyRequests();
+  }
+  if (status < 500) {
+    return refuse.malformed(error.message);
+  }
+  console.error(`${request.method} ${request.routeOptions.url} failed:`, error);
+  return refuse.serverFault();
+}
+
+/** Every error leaves as `{code, message}` from the catalogue. */
+export function replyWithRefusal(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+) {
+  const { status, code, message } = asRefusal(error, request);
+  return reply.status(status).type('application/json').send({ code, message });
+}

@@ -1,0 +1,121 @@
+import {
+  chunked,
+  indexKeys,
+  recordKey,
+  RecordOverlay,
+  type RecordWrite,
+  type Stamps,
+} from '@site-records/domain';
+import type { Database, Tables } from '../database/schema';
+import { StoredRecords } from './storedRecords';
+
+/** One company's write transaction. Records that are `put` are saved, and numbered, when it ends. */
+export class LedgerEntry extends RecordOverlay {
+  private readonly newStamps = new Map<string, Stamps>();
+  /** Run once the transaction is on disk. */
+  readonly afterCommit: (() => void)[] = [];
+
+  constructor(
+    readonly trx: Database,
+    readonly companyId: string,
+    /** Above every seq that a device has seen, and no higher than any that this transaction gives. */
+    readonly firstSeq: number,
+    readonly stored = new StoredRecords(trx, companyId),
+  ) {
+    super(stored);
+  }
+
+  async stamps(table: string, id: string): Promise<Stamps> {
+    return (
+      this.newStamps.get(recordKey(table, id)) ?? this.stored.stamps(table, id)
+    );
+  }
+
+  putStamps(table: string, id: string, stamps: Stamps): void {
+    this.newStamps.set(recordKey(table, id), stamps);
+  }
+}
+
+/** Runs inside every write transaction, before it is saved, with the records that it wrote. */
+export type LedgerWatcher = (
+  writes: readonly RecordWrite[],
+  entry: LedgerEntry,
+) => Promise<void>;
+
+/** The only way that records are written. */
+export class Ledger {
+  private readonly watchers: LedgerWatcher[] = [];
+
+  constructor(private readonly db: Database) {}
+
+  watch(watcher: LedgerWatcher): void {
+    this.watchers.push(watcher);
+  }
+
+  read(companyId: string): StoredRecords {
+    return new StoredRecords(this.db, companyId);
+  }
+
+  /** SQLite has one connection: inside `work`, query only through `entry`. */
+  async write<T>(
+    companyId: string,
+    work: (entry: LedgerEntry) => Promise<T>,
+  ): Promise<T> {
+    const done = await this.db.transaction().execute(async trx => {
+      // Writing the counter's row first makes a company's writers take turns, so seqs commit in order.
+      const { counter } = await trx
+        .insertInto('companies')
+        .values({ id: companyId, counter: 0 })
+        .onConflict(row => row.column('id').doUpdateSet({ id: companyId }))
+        .returning('counter')
+        .executeTakeFirstOrThrow();
+      const entry = new LedgerEntry(trx, companyId, counter + 1);
+      const result = await work(entry);
+      for (const watcher of this.watchers) {
+        await watcher(entry.writes(), entry);
+      }
+      await save(entry);
+      return { result, entry };
+    });
+    done.entry.afterCommit.forEach(callback => callback());
+    return done.result;
+  }
+}
+
+async function save(entry: LedgerEntry): Promise<void> {
+  const { trx, companyId, firstSeq } = entry;
+  const rows: Tables['records'][] = [];
+  for (const { type, record } of entry.writes()) {
+    const { projectId, parentKey } = indexKeys(type, record);
+    rows.push({
+      companyId,
+      tableName: type.table,
+      id: record.id,
+      seq: firstSeq + rows.length,
+      projectId,
+      parentKey,
+      data: JSON.stringify(record),
+      stamps: JSON.stringify(await entry.stamps(type.table, record.id)),
+    });
+  }
+  for (const some of chunked(rows)) {
+    await trx
+      .insertInto('records')
+      .values(some)
+      .onConflict(row =>
+        row.columns(['companyId', 'tableName', 'id']).doUpdateSet(eb => ({
+          seq: eb.ref('excluded.seq'),
+          projectId: eb.ref('excluded.projectId'),
+          parentKey: eb.ref('excluded.parentKey'),
+          data: eb.ref('excluded.data'),
+          stamps: eb.ref('excluded.stamps'),
+        })),
+      )
+      .execute();
+  }
+  await trx
+    .updateTable('companies')
+    .set({ counter: firstSeq - 1 + rows.length })
+    .where('id', '=', companyId)
+    .execute();
+}

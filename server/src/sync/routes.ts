@@ -1,0 +1,65 @@
+import {
+  idSchema,
+  instantSchema,
+  keySchema,
+  LIMITS,
+  textSchema,
+  type PushReply,
+  type PushRequest,
+} from '@site-records/domain';
+import type { FastifyInstance } from 'fastify';
+import Joi from 'joi';
+import { actorIn } from '../auth/sessions';
+import type { ServerContext } from '../context';
+import { pullPage } from './pull';
+import { pushItems, type RawItem } from './push';
+
+const pushBody = Joi.object({
+  items: Joi.array()
+    .max(LIMITS.pushItems)
+    .items(Joi.object({ id: idSchema.required() }).unknown())
+    .required(),
+  device: Joi.object({
+    id: keySchema.required(),
+    label: textSchema.max(200).required(),
+  }),
+  sentAt: instantSchema,
+});
+
+const pullQuery = Joi.object({ since: Joi.string().allow('').default('') });
+
+export function syncRoutes(guarded: FastifyInstance, context: ServerContext) {
+  guarded.post<{ Body: Omit<PushRequest, 'items'> & { items: RawItem[] } }>(
+    '/sync/push',
+    { bodyLimit: LIMITS.pushBytes, schema: { body: pushBody } },
+    async (request): Promise<PushReply> => {
+      const { items, device, sentAt } = request.body;
+      const actor = actorIn(request);
+      const sender = {
+        actor,
+        device: device ?? {
+          id: request.session.tokenHash.slice(0, 16),
+          label: 'API client',
+        },
+        clockSkewMs: sentAt ? Date.parse(sentAt) - Date.now() : null,
+      };
+      return {
+        results:
+          items.length === 0
+            ? []
+            : await context.ledger.write(actor.companyId, entry =>
+                pushItems(entry, items, sender),
+              ),
+      };
+    },
+  );
+
+  guarded.get<{ Querystring: { since: string } }>(
+    '/sync/pull',
+    { schema: { querystring: pullQuery } },
+    async (request, reply) =>
+      reply
+        .type('application/json')
+        .send(await pullPage(context, actorIn(request), request.query.since)),
+  );
+}

@@ -1,0 +1,75 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { admitByCode } from '../auth/admission';
+import { readSettings } from '../settings';
+import { startServer } from '../startServer';
+import { apiClient } from './apiClient';
+
+export const DIST = join(__dirname, '../../../dist');
+
+/** The real server on a free loopback port and a temp folder. Sign-in codes land in `codes`. */
+export async function testServer(env = {}) {
+  const dataDir = mkdtempSync(join(tmpdir(), 'site-records-test-'));
+  const codes = new Map();
+  const start = port => {
+    const settings = readSettings({ PORT: port, DATA_DIR: dataDir, ...env });
+    const admission = admitByCode(settings);
+    if (!settings.smtpUrl) {
+      admission.deliverCode = async (email, code) =>
+        void codes.set(email, code);
+    }
+    return startServer({ settings, assetsDir: DIST, admission });
+  };
+  let running = await start('0');
+  const { url } = running;
+
+  async function signIn(email) {
+    const anonymous = apiClient(url);
+    await anonymous.post('/auth/code', { email });
+    const code = codes.get(email);
+    return apiClient(
+      url,
+      (await anonymous.post('/auth/verify', { email, code })).body,
+    );
+  }
+
+  return {
+    url,
+    dataDir,
+    codes,
+    signIn,
+    get context() {
+      return running.context;
+    },
+    /** A new company, with its admin signed in. */
+    async newCompany(email = `admin-${crypto.randomUUID()}@example.com`) {
+      const reply = await (
+        await signIn(email)
+      ).post('/companies', {
+        name: 'Sample Builders',
+        displayName: 'Sample Admin',
+      });
+      return apiClient(url, reply.body);
+    },
+    /** Invites someone to `admin`'s company and signs them in. */
+    async newMember(admin, role, more = {}) {
+      const email = `${role}-${crypto.randomUUID()}@example.com`;
+      await admin.create('member', {
+        email,
+        role,
+        displayName: `Sample ${role}`,
+        ...more,
+      });
+      return signIn(email);
+    },
+    async restart() {
+      await running.stop();
+      running = await start(new URL(url).port);
+    },
+    async stop() {
+      await running.stop();
+      rmSync(dataDir, { recursive: true });
+    },
+  };
+}
