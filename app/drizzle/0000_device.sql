@@ -1,0 +1,59 @@
+CREATE TABLE `diaryMarks` (
+	`recordId` text NOT NULL,
+	`tableName` text NOT NULL,
+	`at` text NOT NULL,
+	`projectId` text NOT NULL,
+	PRIMARY KEY(`recordId`, `tableName`, `at`)
+);
+--> statement-breakpoint
+CREATE INDEX `marksByTime` ON `diaryMarks` (`projectId`,`at`);--> statement-breakpoint
+CREATE TABLE `facts` (
+	`name` text PRIMARY KEY NOT NULL,
+	`value` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `outbox` (
+	`position` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`op` text NOT NULL,
+	`tableName` text NOT NULL,
+	`recordId` text NOT NULL,
+	`payload` text NOT NULL,
+	`baseSeq` integer NOT NULL,
+	`at` text NOT NULL,
+	`clockSkewMs` integer,
+	`state` text NOT NULL,
+	`attempts` integer DEFAULT 0 NOT NULL,
+	`lastError` text
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `outbox_id_unique` ON `outbox` (`id`);--> statement-breakpoint
+CREATE INDEX `outboxByState` ON `outbox` (`state`,`recordId`);--> statement-breakpoint
+CREATE TABLE `files` (
+	`id` text PRIMARY KEY NOT NULL,
+	`projectId` text NOT NULL,
+	`kind` text NOT NULL,
+	`size` integer NOT NULL,
+	`sha256` text NOT NULL,
+	`createdAt` text NOT NULL,
+	`state` text NOT NULL,
+	`attempts` integer DEFAULT 0 NOT NULL,
+	`lastError` text
+);
+--> statement-breakpoint
+CREATE INDEX `filesByState` ON `files` (`state`);--> statement-breakpoint
+CREATE TABLE `records` (
+	`tableName` text NOT NULL,
+	`id` text NOT NULL,
+	`projectId` text,
+	`parentKey` text,
+	`status` text,
+	`seq` integer NOT NULL,
+	`server` text,
+	`local` text,
+	PRIMARY KEY(`tableName`, `id`)
+);
+--> statement-breakpoint
+CREATE INDEX `recordsByProject` ON `records` (`tableName`,`projectId`,`status`);--> statement-breakpoint
+CREATE INDEX `recordsByParent` ON `records` (`tableName`,`parentKey`,`projectId`);--> statement-breakpoint
+CREATE INDEX `recordsChangedHere` ON `records` (`tableName`) WHERE local is not null;

@@ -1,0 +1,28 @@
+const SHIPPED_UNCOMPILED = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'expo[^/]*',
+  'lucide-react-native',
+  'nativewind',
+  'standard-navigation',
+];
+
+/** Component tests: the native tree, on real SQLite. */
+module.exports = {
+  displayName: 'screens',
+  preset: '@react-native/jest-preset',
+  testMatch: ['<rootDir>/**/*.test.tsx'],
+  transform: {
+    '\\.(m?js|tsx?)$': [
+      'babel-jest',
+      { configFile: `${__dirname}/babel.config.js` },
+    ],
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${SHIPPED_UNCOMPILED.join('|')})/)`,
+  ],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/fakeHardware.tsx'],
+};

@@ -1,0 +1,9 @@
+import type { SqliteDriver } from '../platform';
+import { expoDriver } from './expoDriver';
+
+export async function openSqlite(name: string): Promise<SqliteDriver> {
+  const driver = await expoDriver(`${name}.db`);
+  await driver.query('PRAGMA journal_mode = WAL', []);
+  await driver.query('PRAGMA synchronous = FULL', []);
+  return driver;
+}

@@ -1,0 +1,95 @@
+import type { Change, FileKind } from '@site-records/domain';
+import { sql } from 'drizzle-orm';
+import {
+  index,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text,
+} from 'drizzle-orm/sqlite-core';
+
+/** Every record type, as JSON. The user sees `local` where there is one, and otherwise `server`. */
+export const recordRows = sqliteTable(
+  'records',
+  {
+    table: text('tableName').notNull(),
+    id: text().notNull(),
+    projectId: text(),
+    parentKey: text(),
+    status: text(),
+    seq: integer().notNull(),
+    /** The server's last state; null until it has the record. */
+    server: text(),
+    /** That state with the outbox applied on top; null if the outbox leaves it alone. */
+    local: text(),
+  },
+  row => [
+    primaryKey({ columns: [row.table, row.id] }),
+    index('recordsByProject').on(row.table, row.projectId, row.status),
+    index('recordsByParent').on(row.table, row.parentKey, row.projectId),
+    index('recordsChangedHere')
+      .on(row.table)
+      .where(sql`local is not null`),
+  ],
+);
+
+/** When each record has a diary entry: an index only, rebuilt with the record. */
+export const diaryMarks = sqliteTable(
+  'diaryMarks',
+  {
+    recordId: text().notNull(),
+    table: text('tableName').notNull(),
+    at: text().notNull(),
+    projectId: text().notNull(),
+  },
+  row => [
+    primaryKey({ columns: [row.recordId, row.table, row.at] }),
+    index('marksByTime').on(row.projectId, row.at),
+  ],
+);
+
+const tries = () => ({
+  attempts: integer().notNull().default(0),
+  lastError: text(),
+});
+
+export const outboxItems = sqliteTable(
+  'outbox',
+  {
+    position: integer().primaryKey({ autoIncrement: true }),
+    id: text().notNull().unique(),
+    op: text().$type<Change['op']>().notNull(),
+    table: text('tableName').notNull(),
+    recordId: text().notNull(),
+    payload: text().notNull(),
+    baseSeq: integer().notNull(),
+    at: text().notNull(),
+    clockSkewMs: integer(),
+    /** `sent` is acknowledged but not yet pulled back; `failed` was refused for good. */
+    state: text({ enum: ['pending', 'sent', 'done', 'failed'] }).notNull(),
+    ...tries(),
+  },
+  row => [index('outboxByState').on(row.state, row.recordId)],
+);
+
+/** Files made on this device. A `draft` is queued once a saved record refers to it. */
+export const ownFiles = sqliteTable(
+  'files',
+  {
+    id: text().primaryKey(),
+    projectId: text().notNull(),
+    kind: text().$type<FileKind>().notNull(),
+    size: integer().notNull(),
+    sha256: text().notNull(),
+    createdAt: text().notNull(),
+    state: text({ enum: ['draft', 'pending', 'uploaded', 'failed'] }).notNull(),
+    ...tries(),
+  },
+  row => [index('filesByState').on(row.state)],
+);
+
+/** Small values that stay on the device: the cursor, drafts, the project last opened. */
+export const factRows = sqliteTable('facts', {
+  name: text().primaryKey(),
+  value: text().notNull(),
+});

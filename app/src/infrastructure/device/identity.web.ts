@@ -1,0 +1,9 @@
+import { expo } from '../../../app.json';
+
+/** The system that the user agent names first, such as "Linux; Android 15". */
+const system = () => /\(([^)]{1,100})\)/.exec(navigator.userAgent)?.[1];
+
+export const deviceLabel = (): string =>
+  `Browser (${system() ?? 'unknown system'}), app ${expo.version}`;
+
+export const fixedServerUrl: string | null = window.location.origin;

@@ -1,0 +1,6 @@
+// The service worker lets the app reload with no connection. It exists only in a built app.
+if (!__DEV__ && window.isSecureContext) {
+  navigator.serviceWorker.register('/sw.js').catch(console.warn);
+}
+
+export {};

@@ -1,0 +1,24 @@
+import { AppState } from 'react-native';
+import { photoPicker } from '../camera/photoPicker';
+import { openSqlite } from '../database/openSqlite';
+import { watchConnection } from '../device/connection';
+import { deviceLabel, fixedServerUrl } from '../device/identity';
+import { secretStore } from '../device/secretStore';
+import { openVault } from '../files/vault';
+import type { Platform } from '../platform';
+import { shareFile } from '../sharing/shareFile';
+
+/** The phone's adapters, or in the browser their `.web` twins. */
+export const appPlatform: Platform = {
+  openSqlite,
+  openVault,
+  secrets: secretStore,
+  photos: photoPicker,
+  share: shareFile,
+  watchConnection,
+  isInFront: () => AppState.currentState !== 'background',
+  deviceLabel,
+  serverUrl: fixedServerUrl,
+  fetch: (url, init) => fetch(url, init),
+  now: () => new Date(),
+};

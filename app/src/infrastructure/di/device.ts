@@ -1,0 +1,107 @@
+import 'reflect-metadata';
+import { derivedId, newId, type Actor } from '@site-records/domain';
+import {
+  container as root,
+  instanceCachingFactory,
+  type InjectionToken,
+} from 'tsyringe';
+import { ServerApi } from '../api/serverApi';
+import { readFact, writeFact } from '../database/facts';
+import { LocalDatabase } from '../database/localDatabase';
+import { migrateDevice } from '../database/migrate';
+import { FileShelf } from '../files/fileShelf';
+import type { FileVault, Platform } from '../platform';
+import { LocalRecords } from '../records/localRecords';
+import { RecordWriter } from '../records/recordWriter';
+import { SyncEngine } from '../sync/syncEngine';
+
+/** Who is signed in, and where. It is kept in the secret store. */
+export interface SignedIn extends Actor {
+  serverUrl: string;
+  installationId: string;
+  token: string;
+  email: string;
+}
+
+interface Services {
+  platform: Platform;
+  account: SignedIn;
+  db: LocalDatabase;
+  vault: FileVault;
+  api: ServerApi;
+  records: LocalRecords;
+  writer: RecordWriter;
+  files: FileShelf;
+  sync: SyncEngine;
+}
+
+/** One signed-in member's services. Use cases take it as their first argument. */
+export interface Device extends Readonly<Services> {
+  close(): Promise<void>;
+}
+
+const tokenOf = <Name extends keyof Services>(name: Name) =>
+  name as InjectionToken<Services[Name]>;
+
+function deviceIdOf(db: LocalDatabase): Promise<string> {
+  return db.write(async tx => {
+    const known = await readFact<string>(tx.sql, 'deviceId');
+    const id = known ?? newId();
+    if (!known) {
+      await writeFact(tx, 'deviceId', id);
+    }
+    return id;
+  });
+}
+
+/** Builds the device's own container. Its database and files belong to one installation and member, and outlive sign-out. */
+export async function openDevice(
+  platform: Platform,
+  account: SignedIn,
+): Promise<Device> {
+  const storageName = derivedId(account.installationId, account.memberId);
+  const db = new LocalDatabase(await platform.openSqlite(storageName));
+  await migrateDevice(db);
+  const deviceId = await deviceIdOf(db);
+  const vault = await platform.openVault(storageName);
+
+  const container = root.createChildContainer();
+  const get = <Name extends keyof Services>(name: Name) =>
+    container.resolve(tokenOf(name));
+  const factories: { [Name in keyof Services]: () => Services[Name] } = {
+    platform: () => platform,
+    account: () => account,
+    db: () => db,
+    vault: () => vault,
+    api: () => new ServerApi(platform, account.serverUrl, account.token),
+    records: () => new LocalRecords(db.sql),
+    writer: () => new RecordWriter(db, account, platform.now),
+    files: () => new FileShelf(db, vault, get('api'), platform),
+    sync: () =>
+      new SyncEngine({
+        db,
+        vault,
+        platform,
+        deviceId,
+        actor: account,
+        api: get('api'),
+      }),
+  };
+  const names = Object.keys(factories) as (keyof Services)[];
+  for (const name of names) {
+    container.register(name, {
+      useFactory: instanceCachingFactory<unknown>(factories[name]),
+    });
+  }
+
+  return {
+    ...(Object.fromEntries(
+      names.map(name => [name, get(name)]),
+    ) as unknown as Services),
+    async close() {
+      await get('sync').stop();
+      await db.close();
+      await container.dispose();
+    },
+  };
+}

@@ -1,0 +1,107 @@
+import {
+  checkFileSize,
+  FILE_FORMATS,
+  fileType,
+  legalFileName,
+  newId,
+  type FileKind,
+} from '@site-records/domain';
+import { Unreachable, type ServerApi } from '../api/serverApi';
+import type { LocalDatabase } from '../database/localDatabase';
+import { ownFiles } from '../database/schema';
+import type { FileVault, Platform } from '../platform';
+import { LocalRecords } from '../records/localRecords';
+
+export const vaultName = ({ id, kind }: { id: string; kind: FileKind }) =>
+  `${id}.${FILE_FORMATS[kind].extension}`;
+
+/** What is known of a file, whichever device made it. Null if it has not been heard of yet. */
+export async function describeFile(records: LocalRecords, id: string) {
+  const own = await records.ownFile(id);
+  const file = own ?? (await records.get(fileType, id));
+  if (!file) {
+    return null;
+  }
+  const { kind, size, sha256 } = file;
+  const uploaded = 'state' in file ? file.state === 'uploaded' : file.uploaded;
+  return { id, kind, size, sha256, uploaded };
+}
+
+/** Photos, signatures and PDFs: kept on the device, and fetched from the server when first wanted. */
+export class FileShelf {
+  private readonly opening = new Map<string, Promise<string>>();
+
+  constructor(
+    private readonly db: LocalDatabase,
+    private readonly vault: FileVault,
+    private readonly api: ServerApi,
+    private readonly platform: Platform,
+  ) {}
+
+  /** Copies a file into durable storage, and returns its id. It uploads once a saved record refers to it. */
+  async keep(
+    projectId: string,
+    kind: FileKind,
+    sourceUri: string,
+  ): Promise<string> {
+    const id = newId();
+    const digest = await this.vault.keep(vaultName({ id, kind }), sourceUri);
+    checkFileSize(kind, digest.size);
+    const createdAt = this.platform.now().toISOString();
+    await this.db.write(async tx => {
+      await tx.sql
+        .insert(ownFiles)
+        .values({ id, projectId, kind, ...digest, createdAt, state: 'draft' });
+      tx.changed.add('files');
+    });
+    return id;
+  }
+
+  /** A local URI for the file. One that is not held is downloaded, and checked against its hash. */
+  open(id: string): Promise<string> {
+    const opening =
+      this.opening.get(id) ??
+      this.find(id).finally(() => this.opening.delete(id));
+    this.opening.set(id, opening);
+    return opening;
+  }
+
+  async share(id: string, title: string): Promise<void> {
+    const uri = await this.open(id);
+    const { mediaType, extension } =
+      FILE_FORMATS[(await this.described(id)).kind];
+    const fileName = `${legalFileName(title)}.${extension}`;
+    await this.platform.share({ uri, fileName, mediaType });
+  }
+
+  private async described(id: string) {
+    const file = await describeFile(new LocalRecords(this.db.sql), id);
+    if (!file) {
+      throw new Error('This file is still on the device that made it.');
+    }
+    return file;
+  }
+
+  private async find(id: string): Promise<string> {
+    const file = await this.described(id);
+    const name = vaultName(file);
+    const held = await this.vault.uriOf(name);
+    if (held) {
+      return held;
+    }
+    const link = await this.api.get<{ downloadUrl: string }>(
+      `/files/${id}`,
+      'downloadUrl',
+    );
+    await this.vault
+      .download(name, this.api.onOwnServer(link.downloadUrl), file.sha256)
+      .catch(() => {
+        throw new Unreachable();
+      });
+    const fetched = await this.vault.uriOf(name);
+    if (!fetched) {
+      throw new Error('The download did not arrive intact. Try again.');
+    }
+    return fetched;
+  }
+}

@@ -1,0 +1,4 @@
+export const pathOfUri = (uri: string): string =>
+  decodeURIComponent(uri.replace(/^file:\/\//, ''));
+
+export const uriOfPath = (path: string): string => `file://${encodeURI(path)}`;

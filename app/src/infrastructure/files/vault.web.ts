@@ -1,0 +1,61 @@
+import { bytesToHex } from '@noble/hashes/utils';
+import { get, promisifyRequest, set, type UseStore } from 'idb-keyval';
+import type { FileVault } from '../platform';
+
+async function sha256Of(blob: Blob): Promise<string> {
+  const digest = await crypto.subtle.digest(
+    'SHA-256',
+    await blob.arrayBuffer(),
+  );
+  return bytesToHex(new Uint8Array(digest));
+}
+
+/** Like idb-keyval's own store, but a write is on disk before it resolves. */
+async function durableStore(name: string): Promise<UseStore> {
+  const opening = indexedDB.open(`files ${name}`);
+  opening.onupgradeneeded = () => opening.result.createObjectStore('files');
+  const db = await promisifyRequest(opening);
+  return async (mode, use) =>
+    use(
+      db
+        .transaction('files', mode, { durability: 'strict' })
+        .objectStore('files'),
+    );
+}
+
+/** Files as blobs in IndexedDB. */
+export async function openVault(vaultName: string): Promise<FileVault> {
+  const store = await durableStore(vaultName);
+  const uris = new Map<string, string>();
+
+  return {
+    async keep(name, sourceUri) {
+      const blob = await (await fetch(sourceUri)).blob();
+      await set(name, blob, store);
+      URL.revokeObjectURL(sourceUri);
+      return { size: blob.size, sha256: await sha256Of(blob) };
+    },
+
+    async uriOf(name) {
+      const blob = uris.has(name) ? undefined : await get<Blob>(name, store);
+      if (blob) {
+        uris.set(name, URL.createObjectURL(blob));
+      }
+      return uris.get(name) ?? null;
+    },
+
+    async upload(name, url) {
+      const body = await get<Blob>(name, store);
+      return (await fetch(url, { method: 'PUT', body })).status;
+    },
+
+    async download(name, url, sha256) {
+      const blob = await (await fetch(url)).blob();
+      const intact = (await sha256Of(blob)) === sha256;
+      if (intact) {
+        await set(name, blob, store);
+      }
+      return intact;
+    },
+  };
+}

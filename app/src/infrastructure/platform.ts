@@ -1,0 +1,64 @@
+export type SqlValue = string | number | null;
+
+export interface SqliteDriver {
+  /** Runs one statement, and returns its rows as arrays. */
+  query(sql: string, params: SqlValue[]): Promise<unknown[][]>;
+  close(): Promise<void>;
+}
+
+export interface FileDigest {
+  size: number;
+  sha256: string;
+}
+
+/** Durable storage for files, by name. Names are relative, because an update can move the app's folder. */
+export interface FileVault {
+  /** Copies in the file at a `file:`, `blob:` or `data:` URI. */
+  keep(name: string, sourceUri: string): Promise<FileDigest>;
+  /** A URI that this platform can show or share; null if the file is not held. */
+  uriOf(name: string): Promise<string | null>;
+  /** PUTs the file, and returns the reply's status. */
+  upload(name: string, url: string): Promise<number>;
+  /** Keeps the download only if it has this hash, and says whether it did. */
+  download(name: string, url: string, sha256: string): Promise<boolean>;
+}
+
+export interface SecretStore {
+  read(name: string): Promise<string | null>;
+  write(name: string, value: string): Promise<void>;
+  erase(name: string): Promise<void>;
+}
+
+export type PhotoSource = 'camera' | 'library';
+
+export interface PhotoPicker {
+  /** URIs of what the user chose; none if they cancelled. */
+  pick(source: PhotoSource, most: number): Promise<string[]>;
+  /** Re-encodes a picture as an upright JPEG, at most 2,048 px on its long edge. */
+  prepare(uri: string): Promise<string>;
+}
+
+export interface SharedFile {
+  uri: string;
+  fileName: string;
+  mediaType: string;
+}
+
+/** Everything that differs between a phone, a browser and plain Node. */
+export interface Platform {
+  openSqlite(name: string): Promise<SqliteDriver>;
+  openVault(name: string): Promise<FileVault>;
+  secrets: SecretStore;
+  photos: PhotoPicker;
+  share(file: SharedFile): Promise<void>;
+  /** Calls back whenever a sync is newly worth trying. Returns a function that stops it. */
+  watchConnection(onChange: () => void): () => void;
+  /** Whether someone is looking at the app. */
+  isInFront(): boolean;
+  /** For the audit trail, such as "Pixel 8, Android 15, app 1.0". */
+  deviceLabel(): string;
+  /** The server's address, where the platform fixes it. */
+  serverUrl: string | null;
+  fetch(url: string, init: RequestInit): Promise<Response>;
+  now(): Date;
+}

@@ -1,0 +1,131 @@
+import {
+  findRecordType,
+  type RecordFilter,
+  type RecordReader,
+  type RecordType,
+  type RecordWrite,
+  type SiteRecord,
+  type Span,
+} from '@site-records/domain';
+import { and, count, eq, gte, inArray, lt, sql } from 'drizzle-orm';
+import { factTopic, readFact } from '../database/facts';
+import type { Sql, Topic } from '../database/localDatabase';
+import { diaryMarks, ownFiles, recordRows } from '../database/schema';
+
+/** A record as the user saw it. An update sends `seq` back, so that the server can tell what they had not seen. */
+export type Seen<R> = R & { seq: number };
+
+export interface LocalFilter extends RecordFilter {
+  statuses?: readonly string[];
+}
+
+const shown = {
+  seq: recordRows.seq,
+  json: sql<string>`coalesce(${recordRows.local}, ${recordRows.server})`,
+};
+
+const parse = <R>({ json, seq }: { json: string; seq: number }): Seen<R> =>
+  Object.assign(JSON.parse(json), { seq });
+
+const markedIn = (projectId: string, { from, until }: Span) =>
+  and(
+    eq(diaryMarks.projectId, projectId),
+    gte(diaryMarks.at, from),
+    lt(diaryMarks.at, until),
+  );
+
+/** Reads what the device holds. It tells `onRead` each topic that it reads, so that a screen refreshes on those alone. */
+export class LocalRecords implements RecordReader {
+  constructor(
+    private readonly db: Sql,
+    private readonly onRead: (topic: Topic) => void = () => {},
+  ) {}
+
+  /** For a query that the methods here don't cover. Name what it reads. */
+  reading(...topics: Topic[]): Sql {
+    topics.forEach(this.onRead);
+    return this.db;
+  }
+
+  private matching(type: RecordType, filter: LocalFilter) {
+    const { projectId, parentKey, statuses } = filter;
+    this.onRead(type.table);
+    return and(
+      eq(recordRows.table, type.table),
+      projectId === undefined ? undefined : eq(recordRows.projectId, projectId),
+      parentKey === undefined ? undefined : eq(recordRows.parentKey, parentKey),
+      statuses && inArray(recordRows.status, [...statuses]),
+    );
+  }
+
+  async get<R extends SiteRecord>(type: RecordType<R>, id: string) {
+    const [row] = await this.db
+      .select(shown)
+      .from(recordRows)
+      .where(and(this.matching(type, {}), eq(recordRows.id, id)));
+    return row && parse<R>(row);
+  }
+
+  /** Oldest first. */
+  async list<R extends SiteRecord>(
+    type: RecordType<R>,
+    filter: LocalFilter = {},
+  ) {
+    const rows = await this.db
+      .select(shown)
+      .from(recordRows)
+      .where(this.matching(type, filter));
+    return rows
+      .map(row => parse<R>(row))
+      .sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1));
+  }
+
+  async count(type: RecordType, filter: LocalFilter = {}): Promise<number> {
+    const [row] = await this.db
+      .select({ total: count() })
+      .from(recordRows)
+      .where(this.matching(type, filter));
+    return row?.total ?? 0;
+  }
+
+  /** The times of a project's diary entries. */
+  async diaryTimes(projectId: string, span: Span): Promise<string[]> {
+    const rows = await this.reading('diaryMarks')
+      .select({ at: diaryMarks.at })
+      .from(diaryMarks)
+      .where(markedIn(projectId, span));
+    return rows.map(row => row.at);
+  }
+
+  /** The records, of any type, that have a diary entry within `span`. */
+  async inDiary(projectId: string, span: Span): Promise<RecordWrite[]> {
+    const rows = await this.reading('diaryMarks')
+      .selectDistinct({ table: recordRows.table, ...shown })
+      .from(diaryMarks)
+      .crossJoin(recordRows)
+      .where(
+        and(
+          markedIn(projectId, span),
+          eq(recordRows.table, diaryMarks.table),
+          eq(recordRows.id, diaryMarks.recordId),
+        ),
+      );
+    return rows.flatMap(row => {
+      const type = findRecordType(row.table);
+      return type ? [{ type, record: parse<SiteRecord>(row) }] : [];
+    });
+  }
+
+  /** A file that was made on this device. */
+  async ownFile(id: string) {
+    const [row] = await this.reading('files')
+      .select()
+      .from(ownFiles)
+      .where(eq(ownFiles.id, id));
+    return row;
+  }
+
+  fact<T>(name: string): Promise<T | null> {
+    return readFact<T>(this.reading(factTopic(name)), name);
+  }
+}

@@ -1,0 +1,59 @@
+const FIRST_RETRY_MS = 1000;
+const LONGEST_RETRY_MS = 60_000;
+
+/** Runs one job, never twice at once, and after a failure tries again unaided, with back-off and jitter. */
+export class Lane {
+  private running: Promise<void> = Promise.resolve();
+  private queued: Promise<void> | null = null;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private failures = 0;
+  private started = false;
+
+  constructor(private readonly job: () => Promise<void>) {}
+
+  /** Resolves when a run that began after this call has ended, well or not. */
+  run(): Promise<void> {
+    this.queued ??= this.running.then(() => {
+      this.queued = null;
+      clearTimeout(this.timer);
+      return this.job().then(
+        () => {
+          this.failures = 0;
+        },
+        () => this.retryLater(),
+      );
+    });
+    this.running = this.queued;
+    return this.queued;
+  }
+
+  /** Runs unless it is backing off. */
+  nudge(): void {
+    if (this.started && this.failures === 0) {
+      void this.run();
+    }
+  }
+
+  start(): void {
+    this.started = true;
+  }
+
+  async stop(): Promise<void> {
+    this.started = false;
+    clearTimeout(this.timer);
+    await this.running;
+  }
+
+  private retryLater(): void {
+    const ceiling = Math.min(
+      LONGEST_RETRY_MS,
+      FIRST_RETRY_MS * 2 ** this.failures++,
+    );
+    if (this.started) {
+      this.timer = setTimeout(
+        () => void this.run(),
+        ceiling * (0.5 + Math.random() / 2),
+      );
+    }
+  }
+}

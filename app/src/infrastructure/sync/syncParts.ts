@@ -1,0 +1,15 @@
+import type { Actor } from '@site-records/domain';
+import type { ServerApi } from '../api/serverApi';
+import type { LocalDatabase } from '../database/localDatabase';
+import type { FileVault, Platform } from '../platform';
+
+/** What syncing works with. */
+export interface SyncParts {
+  db: LocalDatabase;
+  api: ServerApi;
+  vault: FileVault;
+  platform: Platform;
+  actor: Actor;
+  /** Made once for each device database. */
+  deviceId: string;
+}
