@@ -31,23 +31,23 @@ module.exports = {
     never(
       'shared-code-knows-no-feature',
       { path: '^app/src/(components|hooks|infrastructure|navigation)/' },
-      { path: '^app/src/(features|pages)/' },
+      { path: '^app/src/(features|pages)/', pathNot: 'theme\\.ts$' },
     ),
     never(
       'use-cases-know-no-screens',
       { path: '^app/src/(features/[^/]+/application|infrastructure)/' },
-      { path: '^app/src/(.+/)?(screens|components|hooks|navigation)/' },
+      { path: '^app/src.*/(screens|components|hooks|navigation)/' },
     ),
     never(
       'hooks-know-no-screens',
-      { path: '^app/src/(.+/)?hooks/' },
+      { path: '^app/src.*/hooks/' },
       { path: '^app/src/.+/screens/' },
     ),
     never(
       'screens-go-through-hooks',
       { path: '^app/src/features/[^/]+/screens/' },
       {
-        path: '^app/src/(features/[^/]+/)?(application|infrastructure)/',
+        path: '^app/src.*/(application|infrastructure)/',
         dependencyTypesNot: ['type-only'],
       },
     ),

@@ -7,6 +7,7 @@ const SHIPPED_UNCOMPILED = [
   'lucide-react-native',
   'nativewind',
   'standard-navigation',
+  'uuid',
 ];
 
 /** Component tests: the native tree, on real SQLite. */
@@ -23,6 +24,7 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!(${SHIPPED_UNCOMPILED.join('|')})/)`,
   ],
+  moduleNameMapper: { '^fflate$': require.resolve('fflate') },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/fakeHardware.tsx'],
 };

@@ -4,11 +4,20 @@ const { withNativeWind } = require('nativewind/metro');
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 config.resolver.sourceExts.push('sql');
-config.resolver.resolveRequest = (context, name, platform) =>
-  name === 'react-native-reanimated' &&
-  context.originModulePath.includes('react-native-css-interop')
-    ? { type: 'sourceFile', filePath: require.resolve('./no-reanimated.js') }
-    : context.resolveRequest(context, name, platform);
+config.resolver.resolveRequest = (context, name, platform) => {
+  if (
+    name === 'react-native-reanimated' &&
+    context.originModulePath.includes('react-native-css-interop')
+  ) {
+    return {
+      type: 'sourceFile',
+      filePath: require.resolve('./no-reanimated.js'),
+    };
+  }
+  // tsyringe's tslib has a default entry that only Node can import.
+  const entry = name === 'tslib' ? 'tslib/tslib.es6.js' : name;
+  return context.resolveRequest(context, entry, platform);
+};
 
 module.exports = withNativeWind(config, {
   input: './global.css',

@@ -65,7 +65,7 @@ async function vaultAt(
 }
 
 const needsAPerson = async (): Promise<never> => {
-  throw new Error('A headless device has no camera or share sheet.');
+  throw new Error('A headless device has no camera, pickers or share sheet.');
 };
 
 /** The app's real stack without its screens, on Node, in `folder`. The demo, tests and benchmarks run on it. */
@@ -84,6 +84,7 @@ export function nodePlatform(
       erase: async name => void secrets.delete(name),
     },
     photos: { pick: needsAPerson, prepare: async uri => uri },
+    documents: { pick: needsAPerson, read: needsAPerson },
     share: needsAPerson,
     watchConnection: () => () => {},
     isInFront: () => true,

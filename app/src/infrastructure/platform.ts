@@ -38,6 +38,20 @@ export interface PhotoPicker {
   prepare(uri: string): Promise<string>;
 }
 
+export interface PickedDocument {
+  /** One that the vault can keep. */
+  uri: string;
+  name: string;
+  size: number;
+}
+
+export interface DocumentPicker {
+  /** Null if the user cancelled. */
+  pick(kind: 'pdf' | 'any'): Promise<PickedDocument | null>;
+  /** The document's first `most` bytes. */
+  read(document: PickedDocument, most: number): Promise<Uint8Array>;
+}
+
 export interface SharedFile {
   uri: string;
   fileName: string;
@@ -50,6 +64,7 @@ export interface Platform {
   openVault(name: string): Promise<FileVault>;
   secrets: SecretStore;
   photos: PhotoPicker;
+  documents: DocumentPicker;
   share(file: SharedFile): Promise<void>;
   /** Calls back whenever a sync is newly worth trying. Returns a function that stops it. */
   watchConnection(onChange: () => void): () => void;

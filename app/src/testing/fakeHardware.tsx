@@ -1,0 +1,40 @@
+// Stands in for native modules, and for nothing else.
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('../infrastructure/di/appPlatform', () => ({}));
+jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const size = height => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: size(844),
+    measureFirstChildLayout: size(844),
+    measureItemLayout: size(100),
+  };
+});
+
+/** A pad on which one press draws a signature. */
+jest.mock('react-native-signature-canvas', () => {
+  const { useImperativeHandle } = require('react');
+  const { Pressable } = require('react-native');
+  const strokes = [
+    {
+      points: [
+        { x: 0, y: 0 },
+        { x: 200, y: 40 },
+      ],
+    },
+  ];
+  return ({ ref, onEnd, onGetData, onOK }) => {
+    useImperativeHandle(ref, () => ({
+      getData: () => onGetData(JSON.stringify(strokes)),
+      readSignature: () => onOK('data:image/png;base64,aW5r'),
+    }));
+    return <Pressable aria-label="Signature pad" onPress={onEnd} />;
+  };
+});

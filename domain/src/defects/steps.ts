@@ -22,3 +22,9 @@ export const mayMoveDefectTo = (role: Role, status: DefectStatus): boolean =>
 
 export const defectSteps = (from: DefectStatus, role: Role): DefectStatus[] =>
   NEXT[from].filter(status => mayMoveDefectTo(role, status));
+
+export const UNCLOSED_DEFECTS: readonly DefectStatus[] = [
+  'open',
+  'in_progress',
+  'ready_for_check',
+];

@@ -1,6 +1,11 @@
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import { LIMITS, refuse, type FileKind } from '@site-records/domain';
+import {
+  checkPdfStart,
+  LIMITS,
+  refuse,
+  type FileKind,
+} from '@site-records/domain';
 import sharp from 'sharp';
 
 const INK_SHARE = { least: 0.001, most: 0.6 };
@@ -39,12 +44,9 @@ async function checkSignature(bytes: Readable) {
 }
 
 async function checkPdf(bytes: Readable) {
-  // Readers accept a PDF whose header is anywhere in its first 1,024 bytes.
   const [start] = (await bytes.take(1).toArray()) as Buffer[];
   bytes.destroy();
-  if (!start?.subarray(0, 1024).includes('%PDF-')) {
-    throw refuse.badFile('The file is not a PDF.');
-  }
+  checkPdfStart(start);
 }
 
 const CHECKS: Record<FileKind, (bytes: Readable) => Promise<unknown>> = {

@@ -4,6 +4,7 @@ import { openSqlite } from '../database/openSqlite';
 import { watchConnection } from '../device/connection';
 import { deviceLabel, fixedServerUrl } from '../device/identity';
 import { secretStore } from '../device/secretStore';
+import { documentPicker } from '../files/documentPicker';
 import { openVault } from '../files/vault';
 import type { Platform } from '../platform';
 import { shareFile } from '../sharing/shareFile';
@@ -14,6 +15,7 @@ export const appPlatform: Platform = {
   openVault,
   secrets: secretStore,
   photos: photoPicker,
+  documents: documentPicker,
   share: shareFile,
   watchConnection,
   isInFront: () => AppState.currentState !== 'background',

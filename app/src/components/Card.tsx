@@ -1,0 +1,80 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import type { Tone } from '../pages/theme';
+import { Icon, IconTile, type Glyph } from './Icon';
+import { Words } from './Words';
+
+interface Props {
+  children: ReactNode;
+  onPress?(): void;
+  /** Outlines it in amber: something here needs doing. */
+  flagged?: boolean;
+  testID?: string;
+  className?: string;
+}
+
+export function Card({
+  children,
+  onPress,
+  flagged,
+  testID,
+  className = 'gap-3 p-4',
+}: Props) {
+  const edge = flagged ? 'border-2 border-hold' : 'border border-border';
+  const look = `rounded-2xl bg-card ${edge} ${className}`;
+  return onPress ? (
+    <Pressable
+      role="button"
+      testID={testID}
+      onPress={() => onPress()}
+      className={`${look} active:opacity-70`}
+    >
+      {children}
+    </Pressable>
+  ) : (
+    <View testID={testID} className={look}>
+      {children}
+    </View>
+  );
+}
+
+interface RowProps {
+  title: string;
+  detail?: string;
+  icon?: Glyph;
+  tone?: Tone;
+  /** Pills, under the text. */
+  children?: ReactNode;
+  onPress?(): void;
+}
+
+/** One row of a list: an icon tile, a title over a detail, and a chevron if it opens something. */
+export function RowCard({
+  title,
+  detail,
+  icon,
+  tone,
+  children,
+  onPress,
+}: RowProps) {
+  return (
+    <Card onPress={onPress} className="flex-row items-center gap-3 p-4">
+      {icon && <IconTile of={icon} tone={tone} />}
+      <View className="flex-1 gap-0.5">
+        <Words kind="strong" numberOfLines={2}>
+          {title}
+        </Words>
+        {!!detail && (
+          <Words kind="small" ink="quiet" numberOfLines={2}>
+            {detail}
+          </Words>
+        )}
+        {!!children && (
+          <View className="mt-1 flex-row flex-wrap gap-2">{children}</View>
+        )}
+      </View>
+      {onPress && <Icon of={ChevronRight} ink="quiet" />}
+    </Card>
+  );
+}

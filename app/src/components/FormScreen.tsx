@@ -1,0 +1,46 @@
+import type { Bag } from '@site-records/domain';
+import type { ReactNode } from 'react';
+import type { FieldsForm } from '../hooks/useFieldsForm';
+import { Button } from './Button';
+import { Notice } from './Notice';
+import { Screen, type ScreenProps } from './Screen';
+
+type Form = Pick<FieldsForm<Bag>, 'failure' | 'busy' | 'submit'> & {
+  errors: object;
+  discardDraft?(): void;
+};
+
+/** The button that submits a form, under whatever stopped it last time. */
+export function SubmitBar({ form, label }: { form: Form; label: string }) {
+  const invalid = Object.keys(form.errors).length > 0;
+  const problem = invalid ? 'Check the marked fields.' : form.failure;
+  return (
+    <>
+      {!!problem && <Notice tone="fail" text={problem} />}
+      <Button label={label} busy={form.busy} onPress={form.submit} />
+    </>
+  );
+}
+
+export function DraftNotice({ form }: { form: Form }) {
+  return form.discardDraft ? (
+    <Notice text="This is the draft that you left unsaved.">
+      <Button kind="link" label="Discard" onPress={form.discardDraft} />
+    </Notice>
+  ) : null;
+}
+
+interface Props extends Omit<ScreenProps, 'bar'> {
+  form: Form;
+  submitLabel: string;
+  children: ReactNode;
+}
+
+export function FormScreen({ form, submitLabel, children, ...frame }: Props) {
+  return (
+    <Screen {...frame} bar={<SubmitBar form={form} label={submitLabel} />}>
+      <DraftNotice form={form} />
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { Pressable } from 'react-native';
+import { useRole } from '../hooks/useRecords';
+import { offeredTo, useFeatures } from '../navigation/feature';
+import { useGo } from '../navigation/useGo';
+import { Icon } from './Icon';
+import { MenuSheet } from './MenuSheet';
+
+interface Props {
+  projectId: string;
+  date?: string;
+  onClose(): void;
+}
+
+/** Everything that this member can add to a project. */
+export function QuickActionsSheet({ projectId, date, onClose }: Props) {
+  const go = useGo();
+  const actions = useFeatures().flatMap(feature => feature.quickActions ?? []);
+  const options = offeredTo(useRole(), actions).map(({ title, icon, to }) => ({
+    title,
+    icon,
+    onPress: () => go.to(...to(projectId, date)),
+  }));
+  return <MenuSheet title="Add" options={options} onClose={onClose} />;
+}
+
+export function RoundAddButton({
+  label,
+  onPress,
+}: {
+  label: string;
+  onPress(): void;
+}) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      className="h-16 w-16 items-center justify-center rounded-full bg-primary shadow-lg active:opacity-80"
+    >
+      <Icon of={Plus} ink="on-solid" size={28} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,132 @@
+import type { Bag } from '@site-records/domain';
+import { getIn } from 'formik';
+import type { FieldsForm } from '../../hooks/useFieldsForm';
+import { useSiteZone } from '../../hooks/useRecords';
+import { CheckField } from './CheckField';
+import { ChoiceField } from './ChoiceField';
+import { DateField, InstantField } from './DateField';
+import type { FieldProps } from './Labelled';
+import { NumberField, type TypedNumber } from './NumberField';
+import { PdfField } from './PdfField';
+import { PhotosField } from './PhotosField';
+import { RecordField } from './RecordField';
+import { TextField, type TextFieldProps } from './TextField';
+
+/** The props that tie an input to one of a form's values. `path` may be nested, such as `stages.0.title`. */
+export function bound<Value, Values extends Bag = Bag>(
+  form: Pick<FieldsForm<Values>, 'set'> & { values: object; errors: object },
+  path: string,
+): Omit<FieldProps<Value>, 'label'> {
+  const error: unknown = getIn(form.errors, path);
+  return {
+    value: getIn(form.values, path) as Value,
+    onChange: value => form.set(path, value),
+    error: typeof error === 'string' ? error : undefined,
+  };
+}
+
+function SiteInstantField({
+  projectId,
+  ...field
+}: FieldProps<string | null> & { projectId?: string }) {
+  const timeZone = useSiteZone(projectId);
+  return timeZone ? <InstantField {...field} timeZone={timeZone} /> : null;
+}
+
+interface Props<Values extends Bag> {
+  form: FieldsForm<Values>;
+  name: keyof Values & string;
+  /** Needed for times, photos and links to records. */
+  projectId?: string;
+  hint?: string;
+  /** Passed on to a text input. */
+  input?: Partial<TextFieldProps>;
+}
+
+/** The input that a field's declaration calls for, with its label and error. */
+export function FormField<Values extends Bag>({
+  form,
+  name,
+  projectId,
+  hint,
+  input,
+}: Props<Values>) {
+  const declared = form.fields[name]?.is;
+  if (!declared) {
+    throw new Error(`The form has no field ${name}.`);
+  }
+  const { shape, label, many, initial } = declared;
+  const props = <Value,>() => ({ label, hint, ...bound<Value>(form, name) });
+  const clearable = initial?.() === null;
+
+  switch (shape.kind) {
+    case 'text':
+      return (
+        <TextField
+          multiline={shape.long}
+          {...props<string>()}
+          value={props<string | null>().value ?? ''}
+          {...input}
+        />
+      );
+    case 'email':
+      return (
+        <TextField
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          {...props<string>()}
+          {...input}
+        />
+      );
+    case 'number':
+      return <NumberField whole={shape.whole} {...props<TypedNumber>()} />;
+    case 'flag':
+      return <CheckField {...props<boolean>()} />;
+    case 'choice':
+      return (
+        <ChoiceField
+          choices={Object.entries(shape.choices)}
+          {...props<string>()}
+        />
+      );
+    case 'date':
+      return <DateField clearable={clearable} {...props<string | null>()} />;
+    case 'instant':
+      return (
+        <SiteInstantField projectId={projectId} {...props<string | null>()} />
+      );
+    case 'ref':
+      return (
+        <RecordField
+          table={shape.table}
+          projectId={projectId}
+          clearable={clearable}
+          {...props<string | null>()}
+        />
+      );
+    case 'file': {
+      const [kind] = shape.fileKinds;
+      const one = props<string | null>();
+      if (projectId && !many && (kind === 'pdf' || kind === 'drawing')) {
+        return <PdfField {...one} projectId={projectId} kind={kind} />;
+      }
+      if (!projectId || kind !== 'photo') {
+        break;
+      }
+      return many ? (
+        <PhotosField projectId={projectId} {...props<string[]>()} />
+      ) : (
+        <PhotosField
+          {...one}
+          projectId={projectId}
+          most={1}
+          value={one.value ? [one.value] : []}
+          onChange={ids => one.onChange(ids[0] ?? null)}
+        />
+      );
+    }
+  }
+  throw new Error(`The field ${name} needs an input of its own.`);
+}

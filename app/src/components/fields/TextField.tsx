@@ -1,0 +1,33 @@
+import { TextInput, type TextInputProps } from 'react-native';
+import { useLook } from '../../hooks/useLook';
+import { boxOf, Labelled, type FieldProps } from './Labelled';
+
+export interface TextFieldProps
+  extends FieldProps<string>, Omit<TextInputProps, 'value' | 'onChange'> {
+  /** Leaves the label to screen readers, where what is around the field says it. */
+  unlabelled?: boolean;
+}
+
+export function TextField({
+  label,
+  value,
+  onChange,
+  error,
+  hint,
+  unlabelled,
+  ...input
+}: TextFieldProps) {
+  return (
+    <Labelled label={unlabelled ? undefined : label} error={error} hint={hint}>
+      <TextInput
+        aria-label={label}
+        value={value}
+        onChangeText={text => onChange(text.replaceAll('\0', ''))}
+        placeholderTextColor={useLook().colours.quiet}
+        textAlignVertical={input.multiline ? 'top' : 'center'}
+        className={`${boxOf(error)} py-2.5 font-sans text-base text-foreground ${input.multiline ? 'min-h-20' : ''}`}
+        {...input}
+      />
+    </Labelled>
+  );
+}

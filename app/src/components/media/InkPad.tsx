@@ -1,0 +1,35 @@
+import { useRef } from 'react';
+import SignatureView, {
+  type SignatureViewRef,
+} from 'react-native-signature-canvas';
+import { PAPER } from '../../pages/theme';
+import { isSignature, type InkPadProps } from './mediaProps';
+
+const BARE_CANVAS = `
+  body, html { width: 100%; height: 100%; }
+  .m-signature-pad { box-shadow: none; border: none; margin: 0; width: 100%; height: 100%; }
+  .m-signature-pad--body { border: none; }
+  .m-signature-pad--footer { display: none; }`;
+
+export function InkPad({ onBegin, onEnd }: InkPadProps) {
+  const pad = useRef<SignatureViewRef>(null);
+  return (
+    <SignatureView
+      ref={pad}
+      webStyle={BARE_CANVAS}
+      imageType="image/png"
+      penColor={PAPER.ink}
+      backgroundColor={PAPER.paper}
+      minWidth={1}
+      onBegin={onBegin}
+      onEnd={() => pad.current?.getData()}
+      onGetData={json =>
+        isSignature(JSON.parse(json))
+          ? pad.current?.readSignature()
+          : onEnd(null)
+      }
+      onOK={onEnd}
+      onEmpty={() => onEnd(null)}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { useFileFacts } from '../../hooks/useFile';
+import { Button } from '../Button';
+import { Sheet } from '../Sheet';
+import { Words } from '../Words';
+import { StoredImage } from './StoredImage';
+
+function Thumbnail({
+  id,
+  label,
+  onPress,
+}: {
+  id: string;
+  label: string;
+  onPress(): void;
+}) {
+  const facts = useFileFacts(id);
+  const waiting = facts !== undefined && !facts?.uploaded;
+  return (
+    <Pressable
+      role="button"
+      aria-label={waiting ? `${label}, not uploaded` : label}
+      onPress={onPress}
+      className="active:opacity-70"
+    >
+      <StoredImage
+        id={id}
+        label={label}
+        className="h-[72px] w-[72px] rounded-xl bg-muted"
+      />
+      {waiting && (
+        <View className="absolute bottom-0 w-full rounded-b-xl bg-hold py-0.5">
+          <Words kind="tag" ink="on-solid" className="text-center">
+            Not uploaded
+          </Words>
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+interface Props {
+  ids: readonly string[];
+  onRemove?(id: string): void;
+}
+
+/** Thumbnails, each with its "not uploaded" badge. A tap shows the photo large. */
+export function PhotoStrip({ ids, onRemove }: Props) {
+  const [openId, setOpenId] = useState<string | null>(null);
+  const labelOf = (id: string) => `Photo ${ids.indexOf(id) + 1}`;
+  const close = () => setOpenId(null);
+  return ids.length === 0 ? null : (
+    <View className="flex-row flex-wrap gap-2">
+      {ids.map(id => (
+        <Thumbnail
+          key={id}
+          id={id}
+          label={labelOf(id)}
+          onPress={() => setOpenId(id)}
+        />
+      ))}
+      {openId && (
+        <Sheet
+          title={`${labelOf(openId)} of ${ids.length}`}
+          onClose={close}
+          bar={
+            onRemove && (
+              <Button
+                kind="danger"
+                icon={Trash}
+                label="Remove photo"
+                onPress={() => {
+                  close();
+                  onRemove(openId);
+                }}
+              />
+            )
+          }
+        >
+          <StoredImage
+            id={openId}
+            label={labelOf(openId)}
+            fit="contain"
+            className="h-[440px] w-full rounded-xl bg-muted"
+          />
+        </Sheet>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,91 @@
+import {
+  field,
+  formatAtSite,
+  memberType,
+  siteOffset,
+} from '@site-records/domain';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState, type ReactNode } from 'react';
+import { useDevice } from '../../hooks/useDevice';
+import { useFieldsForm } from '../../hooks/useFieldsForm';
+import { useNow } from '../../hooks/useNow';
+import { useRecord } from '../../hooks/useRecords';
+import type { Signature } from '../../infrastructure/files/keepSignature';
+import { Button } from '../Button';
+import { FormField } from '../fields/FormField';
+import { Notice } from '../Notice';
+import { Sheet } from '../Sheet';
+import { Words } from '../Words';
+import { SignatureBox } from './SignatureBox';
+
+const fields = { signerName: field.text('Name') };
+
+interface Props {
+  title: string;
+  /** What signing does, such as "Once signed, this stage cannot be changed." */
+  consequence: string;
+  timeZone: string;
+  onSign(signature: Signature): Promise<unknown>;
+  onClose(): void;
+  /** What is being signed, above the name. */
+  children?: ReactNode;
+}
+
+function SignForm({
+  name,
+  title,
+  consequence,
+  timeZone,
+  onSign,
+  onClose,
+  children,
+}: Props & { name: string }) {
+  const now = useNow();
+  const [drawing, setDrawing] = useState(false);
+  const [png, setPng] = useState<string | null>(null);
+  const form = useFieldsForm({
+    fields,
+    initial: { signerName: name },
+    async onSubmit({ signerName }) {
+      if (!png) {
+        throw new Error('Draw your signature in the box first.');
+      }
+      await onSign({ signerName, png });
+      onClose();
+    },
+  });
+  const time = formatAtSite(now, timeZone, 'ddd D MMM YYYY, h:mm a');
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      still={drawing}
+      bar={
+        <>
+          {!!form.failure && <Notice tone="fail" text={form.failure} />}
+          <Button
+            icon={Lock}
+            label="Sign and lock"
+            busy={form.busy}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      {children}
+      <FormField form={form} name="signerName" />
+      <SignatureBox onChange={setPng} onDrawing={setDrawing} />
+      <Words kind="caption" ink="quiet">
+        {`${time} (UTC${siteOffset(now, timeZone)}). ${consequence}`}
+      </Words>
+    </Sheet>
+  );
+}
+
+/** Takes a name and a signature for something that is about to be locked. */
+export function SignSheet(props: Props) {
+  const me = useRecord(memberType, useDevice().account.memberId);
+  return me.isPending ? null : (
+    <SignForm {...props} name={me.data?.displayName ?? ''} />
+  );
+}

@@ -1,0 +1,37 @@
+import { companyType, counted, dotted, ROLES } from '@site-records/domain';
+import { useContext } from 'react';
+import { useAction } from '../../../hooks/useAction';
+import { useDevice, useDoor } from '../../../hooks/useDevice';
+import { LookContext } from '../../../hooks/useLook';
+import { useMemberNames, useRecord, useRole } from '../../../hooks/useRecords';
+import { useSyncStatus } from '../../../hooks/useSyncStatus';
+import { offeredTo, useFeatures } from '../../../navigation/feature';
+import { useGo } from '../../../navigation/useGo';
+import { endSession } from '../application/signIn';
+
+export function useAccount() {
+  const device = useDevice();
+  const { enter } = useDoor();
+  const go = useGo();
+  const role = useRole();
+  const { memberId, companyId, email } = device.account;
+  const { pending, failed } = useSyncStatus();
+  const links = useFeatures().flatMap(feature => feature.accountLinks ?? []);
+  return {
+    company: useRecord(companyType, companyId).data?.name,
+    name: useMemberNames()(memberId) || email,
+    detail: dotted(ROLES[role], email),
+    links: offeredTo(role, links).map(link => ({
+      ...link,
+      open: () => go.to(...link.to),
+    })),
+    look: useContext(LookContext),
+    unsentWarning:
+      pending + failed > 0 &&
+      `If you sign out, ${counted(pending + failed, 'unsent item')} will wait on this device until you sign in here again.`,
+    signOut: useAction(async () => {
+      endSession(device);
+      await enter(null);
+    }),
+  };
+}

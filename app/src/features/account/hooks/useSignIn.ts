@@ -1,0 +1,88 @@
+import {
+  codeCheckFields,
+  codeRequestFields,
+  field,
+  newCompanyFields,
+  type SignInReply,
+} from '@site-records/domain';
+import { useState } from 'react';
+import { tell, useAction } from '../../../hooks/useAction';
+import { useDoor } from '../../../hooks/useDevice';
+import { useFieldsForm } from '../../../hooks/useFieldsForm';
+import {
+  accountOf,
+  askForCode,
+  checkCode,
+  createCompany,
+  serverUrlOf,
+} from '../application/signIn';
+
+const emailFields = {
+  ...codeRequestFields,
+  server: field.text('Server address'),
+};
+
+/** Email, then the code, then for someone new their company. */
+export function useSignIn() {
+  const { platform, enter } = useDoor();
+  const [sent, setSent] = useState<{ serverUrl: string; email: string } | null>(
+    null,
+  );
+  const [newcomerToken, setNewcomerToken] = useState<string | null>(null);
+  const { serverUrl = '', email = '' } = sent ?? {};
+
+  async function admit(reply: SignInReply) {
+    const account = accountOf(serverUrl, reply);
+    await (account ? enter(account) : setNewcomerToken(reply.token));
+  }
+
+  const emailForm = useFieldsForm({
+    fields: emailFields,
+    initial: { server: platform.serverUrl ?? '', email: '' },
+    async onSubmit(values) {
+      const asked = {
+        serverUrl: serverUrlOf(values.server),
+        email: values.email,
+      };
+      await askForCode(platform, asked.serverUrl, asked.email);
+      setSent(asked);
+    },
+  });
+
+  const codeForm = useFieldsForm({
+    fields: codeCheckFields,
+    initial: { code: '' },
+    onSubmit: async ({ code }) =>
+      admit(await checkCode(platform, serverUrl, email, code)),
+  });
+
+  const companyForm = useFieldsForm({
+    fields: newCompanyFields,
+    initial: { name: '', displayName: '' },
+    onSubmit: async company =>
+      admit(
+        await createCompany(platform, serverUrl, newcomerToken ?? '', company),
+      ),
+  });
+
+  const resend = useAction(async () => {
+    await askForCode(platform, serverUrl, email);
+    tell('A new code is on its way.');
+  });
+
+  const afterEmail = newcomerToken ? 'company' : 'code';
+  return {
+    step: sent ? afterEmail : 'email',
+    email,
+    asksForServer: platform.serverUrl === null,
+    emailForm,
+    codeForm,
+    companyForm,
+    resend,
+    startAgain() {
+      setSent(null);
+      setNewcomerToken(null);
+      codeForm.setAll({ code: '' });
+    },
+  };
+}

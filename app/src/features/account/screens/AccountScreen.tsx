@@ -1,0 +1,37 @@
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { Button } from '../../../components/Button';
+import { RowCard } from '../../../components/Card';
+import { ChoiceField } from '../../../components/fields/ChoiceField';
+import { Notice } from '../../../components/Notice';
+import { Screen } from '../../../components/Screen';
+import { SyncBanner } from '../../../components/SyncBanner';
+import { LOOK_CHOICES, type LookChoice } from '../../../hooks/useLook';
+import { useAccount } from '../hooks/useAccount';
+
+export function AccountScreen() {
+  const view = useAccount();
+  return (
+    <Screen title="Account" subtitle={view.company}>
+      <SyncBanner />
+      <RowCard icon={CircleUser} title={view.name} detail={view.detail} />
+      {view.links.map(({ title, icon, open }) => (
+        <RowCard key={title} icon={icon} title={title} onPress={open} />
+      ))}
+      <ChoiceField
+        label="Theme"
+        choices={Object.entries(LOOK_CHOICES) as [LookChoice, string][]}
+        value={view.look.choice}
+        onChange={view.look.choose}
+      />
+      {view.unsentWarning && <Notice text={view.unsentWarning} />}
+      <Button
+        kind="plain"
+        icon={LogOut}
+        label="Sign out"
+        busy={view.signOut.busy}
+        onPress={view.signOut.run}
+      />
+    </Screen>
+  );
+}

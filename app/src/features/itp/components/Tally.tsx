@@ -1,0 +1,28 @@
+import { counted, tallyResults, type ItemResult } from '@site-records/domain';
+import ImageIcon from 'lucide-react-native/icons/image';
+import { View } from 'react-native';
+import { Notice } from '../../../components/Notice';
+import { Pill } from '../../../components/Pill';
+import { OUTCOME_LOOKS } from './outcomeLooks';
+
+/** What is about to be signed, in figures. A failed item is never hidden. */
+export function Tally({ results }: { results: readonly ItemResult[] }) {
+  const { pass, fail, na, photos } = tallyResults(results);
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-2">
+        {pass > 0 && <Pill {...OUTCOME_LOOKS.pass} label={`${pass} pass`} />}
+        {fail > 0 && <Pill {...OUTCOME_LOOKS.fail} label={`${fail} fail`} />}
+        {na > 0 && <Pill label={`${na} N/A`} />}
+        {photos > 0 && (
+          <Pill icon={ImageIcon} label={counted(photos, 'photo')} />
+        )}
+      </View>
+      {fail > 0 && (
+        <Notice
+          text={`${counted(fail, 'item')} failed. The PDF will say so.`}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import Archive from 'lucide-react-native/icons/archive';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Pill } from '../../../components/Pill';
+import { Words } from '../../../components/Words';
+import type { ProjectCounts } from '../application/readProjects';
+
+function Count({ label, value }: { label: string; value: number }) {
+  return (
+    <View testID={label} className="flex-1 rounded-xl bg-muted px-3 py-2.5">
+      <Words kind="heading">{value}</Words>
+      <Words kind="caption" ink="quiet">
+        {label}
+      </Words>
+    </View>
+  );
+}
+
+export function ProjectCountsCard({
+  project,
+  openDefects,
+  openItps,
+  onPress,
+}: ProjectCounts & { onPress(): void }) {
+  return (
+    <Card onPress={onPress}>
+      <View>
+        <View className="flex-row items-center gap-2">
+          <Words kind="heading" numberOfLines={2} className="flex-1">
+            {project.name}
+          </Words>
+          {project.status === 'archived' && (
+            <Pill icon={Archive} label="Archived" />
+          )}
+        </View>
+        {!!project.siteAddress && (
+          <View className="flex-row items-center gap-1">
+            <Icon of={MapPin} ink="quiet" size={14} />
+            <Words
+              kind="small"
+              ink="quiet"
+              numberOfLines={1}
+              className="flex-1"
+            >
+              {project.siteAddress}
+            </Words>
+          </View>
+        )}
+      </View>
+      <View className="flex-row gap-2">
+        <Count label="Open defects" value={openDefects} />
+        <Count label="Open ITPs" value={openItps} />
+      </View>
+    </Card>
+  );
+}

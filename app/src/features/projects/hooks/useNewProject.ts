@@ -1,0 +1,26 @@
+import { projectType, siteDate } from '@site-records/domain';
+import { useDevice } from '../../../hooks/useDevice';
+import { useDraftForm } from '../../../hooks/useDraftForm';
+import { useNow } from '../../../hooks/useNow';
+import { useGo } from '../../../navigation/useGo';
+import { createProject, deviceTimeZone } from '../application/createProject';
+
+export function useNewProject() {
+  const device = useDevice();
+  const { back } = useGo();
+  const timeZone = deviceTimeZone();
+  const form = useDraftForm('new project', {
+    fields: projectType.fields,
+    initial: {
+      name: '',
+      siteAddress: '',
+      startDate: siteDate(useNow(), timeZone),
+      timeZone,
+    },
+    async onSubmit(project) {
+      await createProject(device, project);
+      back();
+    },
+  });
+  return { form, back };
+}

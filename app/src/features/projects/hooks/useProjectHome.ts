@@ -1,0 +1,38 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { projectType } from '@site-records/domain';
+import { useCallback, useState } from 'react';
+import { tellError } from '../../../hooks/useAction';
+import { useLastProjectId } from '../../../hooks/useFact';
+import { useRecord, useRole } from '../../../hooks/useRecords';
+import { useFeatures } from '../../../navigation/feature';
+import { useGo, useParams } from '../../../navigation/useGo';
+import { useSections } from './useSections';
+
+export function useProjectHome() {
+  const { projectId } = useParams<'ProjectHome'>();
+  const go = useGo();
+  const [adding, setAdding] = useState(false);
+  const [, setLastProjectId] = useLastProjectId();
+  useFocusEffect(
+    useCallback(() => {
+      setLastProjectId(projectId).catch(tellError);
+    }, [projectId, setLastProjectId]),
+  );
+  return {
+    projectId,
+    project: useRecord(projectType, projectId),
+    cards: useFeatures().flatMap(feature => feature.homeCards ?? []),
+    tiles: useSections().map(tile => {
+      const [only, ...more] = tile.links;
+      const open = () =>
+        only && more.length === 0
+          ? go.to(...only.to(projectId))
+          : go.to('ProjectSection', { projectId, section: tile.section });
+      return { ...tile, open };
+    }),
+    mayAdd: useRole() !== 'subcontractor',
+    adding,
+    setAdding,
+    back: () => go.to('Projects'),
+  };
+}

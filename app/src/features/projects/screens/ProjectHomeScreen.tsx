@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import {
+  QuickActionsSheet,
+  RoundAddButton,
+} from '../../../components/QuickActions';
+import { Screen } from '../../../components/Screen';
+import { SyncBanner } from '../../../components/SyncBanner';
+import { WaitingScreen } from '../../../components/Waiting';
+import { SectionTile } from '../components/SectionCards';
+import { useProjectHome } from '../hooks/useProjectHome';
+
+export function ProjectHomeScreen() {
+  const { projectId, project, cards, tiles, mayAdd, adding, setAdding, back } =
+    useProjectHome();
+  if (!project.data) {
+    return <WaitingScreen title="Project" read={project} onBack={back} />;
+  }
+  return (
+    <Screen
+      title={project.data.name}
+      subtitle={project.data.siteAddress}
+      onBack={back}
+      floating={
+        mayAdd && (
+          <RoundAddButton label="Quick add" onPress={() => setAdding(true)} />
+        )
+      }
+    >
+      <SyncBanner />
+      {cards.map((HomeCard, index) => (
+        <HomeCard key={index} projectId={projectId} />
+      ))}
+      <View className="-m-1.5 flex-row flex-wrap">
+        {tiles.map(tile => (
+          <SectionTile key={tile.section} {...tile} projectId={projectId} />
+        ))}
+      </View>
+      {adding && (
+        <QuickActionsSheet
+          projectId={projectId}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import type { Feature } from '../../navigation/feature';
+import { SyncQueueScreen } from './screens/SyncQueueScreen';
+
+declare module '../../navigation/routes' {
+  interface Routes {
+    SyncQueue: undefined;
+  }
+}
+
+export const syncFeature: Feature = {
+  screens: [
+    {
+      name: 'SyncQueue',
+      component: SyncQueueScreen,
+      path: 'queue',
+      title: 'Sync queue',
+    },
+  ],
+};

@@ -1,0 +1,24 @@
+const readerIds = new WeakMap<object, number>();
+let readers = 0;
+
+/** A minifier renames functions, so a read is known by its identity. */
+function idOf(read: object): number {
+  const id = readerIds.get(read) ?? ++readers;
+  readerIds.set(read, id);
+  return id;
+}
+
+/** Every React Query key. */
+export const keyFor = {
+  read: (read: object, args: readonly unknown[]) => [
+    'read',
+    idOf(read),
+    ...args,
+  ],
+  fileUri: (id: string | null, available: boolean) => [
+    'fileUri',
+    id,
+    available,
+  ],
+  server: (path: string) => ['server', path],
+};

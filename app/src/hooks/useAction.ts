@@ -1,0 +1,29 @@
+import { useCallback, useRef, useState } from 'react';
+import { showMessage } from 'react-native-flash-message';
+import { messageOf } from '../infrastructure/api/serverApi';
+
+export const tell = (message: string) =>
+  showMessage({ message, duration: 2500 });
+
+export const tellError = (error: unknown) =>
+  showMessage({ message: messageOf(error), type: 'danger', duration: 7000 });
+
+/** Runs what a tap starts. It ignores a second tap while busy, and shows any error. */
+export function useAction<Args extends unknown[]>(
+  action: (...args: Args) => Promise<unknown>,
+) {
+  const [busy, setBusy] = useState(false);
+  const latest = useRef({ action, running: false });
+  latest.current.action = action;
+  const run = useCallback(async (...args: Args) => {
+    const state = latest.current;
+    if (!state.running) {
+      state.running = true;
+      setBusy(true);
+      await state.action(...args).catch(tellError);
+      state.running = false;
+      setBusy(false);
+    }
+  }, []);
+  return { run, busy };
+}

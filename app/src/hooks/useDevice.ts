@@ -1,0 +1,24 @@
+import { createContext, useContext, type Context } from 'react';
+import type { Device, SignedIn } from '../infrastructure/di/device';
+import type { Platform } from '../infrastructure/platform';
+
+export interface Door {
+  platform: Platform;
+  /** Remembers the account and opens its records; null goes back to Sign in. */
+  enter(account: SignedIn | null): Promise<void>;
+}
+
+export const DoorContext = createContext<Door | null>(null);
+export const DeviceContext = createContext<Device | null>(null);
+
+function useProvided<T>(context: Context<T | null>): T {
+  const value = useContext(context);
+  if (!value) {
+    throw new Error('This hook is used outside its provider.');
+  }
+  return value;
+}
+
+export const useDoor = () => useProvided(DoorContext);
+
+export const useDevice = () => useProvided(DeviceContext);

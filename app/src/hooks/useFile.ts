@@ -1,0 +1,28 @@
+import { useQuery } from '@tanstack/react-query';
+import { describeFile } from '../infrastructure/files/fileShelf';
+import type { LocalRecords } from '../infrastructure/records/localRecords';
+import { keyFor } from './queryKeys';
+import { useDevice } from './useDevice';
+import { useRead } from './useRead';
+
+const RETRY_MS = 5000;
+
+const read = async (records: LocalRecords, id: string | null) =>
+  id ? describeFile(records, id) : null;
+
+/** What is known of a file, without fetching it. */
+export const useFileFacts = (id: string | null) => useRead(read, id).data;
+
+/** A file's local URI, fetched if need be, and tried again until it comes. */
+export function useFileUri(id: string) {
+  const { files } = useDevice();
+  const facts = useFileFacts(id);
+  return useQuery({
+    queryKey: keyFor.fileUri(id, facts?.uploaded ?? false),
+    queryFn: () => files.open(id),
+    enabled: facts !== undefined,
+    placeholderData: (earlier, query) =>
+      query?.queryKey[1] === id ? earlier : undefined,
+    refetchInterval: query => (query.state.error ? RETRY_MS : false),
+  });
+}

@@ -1,0 +1,57 @@
+import {
+  hashKey,
+  QueryClient,
+  useQuery,
+  type Query,
+} from '@tanstack/react-query';
+import type { Topic } from '../infrastructure/database/localDatabase';
+import type { Device } from '../infrastructure/di/device';
+import { LocalRecords } from '../infrastructure/records/localRecords';
+import { keyFor } from './queryKeys';
+import { useDevice } from './useDevice';
+
+const topicsRead = new WeakMap<object, Set<Topic>>();
+
+/** A query cache over the device's database. A write refreshes the reads that touched its tables. */
+export function queryClientFor({ db }: Device): QueryClient {
+  const client = new QueryClient({
+    defaultOptions: {
+      // Everything here is local, so being offline pauses nothing.
+      queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+      mutations: { networkMode: 'always' },
+    },
+  });
+  db.onChange(async changed => {
+    const touched = (query: Query) =>
+      [...(topicsRead.get(query) ?? [])].some(topic => changed.has(topic));
+    const stale = new Set(
+      client.getQueryCache().findAll({ predicate: touched }),
+    );
+    // Invalidating does not restart a first load, which may have read the old rows.
+    await client.cancelQueries({
+      predicate: query => stale.has(query) && query.state.data === undefined,
+    });
+    await client.invalidateQueries({ predicate: query => stale.has(query) });
+  });
+  return client;
+}
+
+/** Runs a read, and again whenever a table that it read changes. `read` must be a module-level function, and `args` JSON. */
+export function useRead<Args extends unknown[], Data>(
+  read: (records: LocalRecords, ...args: Args) => Promise<Data>,
+  ...args: Args
+) {
+  const { db } = useDevice();
+  return useQuery({
+    queryKey: keyFor.read(read, args),
+    async queryFn({ client, queryKey }) {
+      const topics = new Set<Topic>();
+      topicsRead.set(
+        client.getQueryCache().get(hashKey(queryKey)) ?? {},
+        topics,
+      );
+      const records = new LocalRecords(db.sql, topic => topics.add(topic));
+      return (await read(records, ...args)) ?? null;
+    },
+  });
+}

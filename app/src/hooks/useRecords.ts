@@ -1,0 +1,59 @@
+import {
+  memberName,
+  memberType,
+  projectType,
+  recordTypeOf,
+  type RecordType,
+  type SiteRecord,
+} from '@site-records/domain';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import type {
+  LocalFilter,
+  LocalRecords,
+  Seen,
+} from '../infrastructure/records/localRecords';
+import { useDevice } from './useDevice';
+import { useRead } from './useRead';
+
+const readOne = async (
+  records: LocalRecords,
+  table: string,
+  id: string | null,
+) => (id ? records.get(recordTypeOf(table), id) : null);
+
+const readList = (records: LocalRecords, table: string, filter: LocalFilter) =>
+  records.list(recordTypeOf(table), filter);
+
+/** Its data is null if the device does not hold the record. */
+export const useRecord = <R extends SiteRecord>(
+  type: RecordType<R>,
+  id?: string | null,
+) => useRead(readOne, type.table, id ?? null) as UseQueryResult<Seen<R> | null>;
+
+/** Oldest first. */
+export const useRecordList = <R extends SiteRecord>(
+  type: RecordType<R>,
+  filter: LocalFilter = {},
+) => useRead(readList, type.table, filter) as UseQueryResult<Seen<R>[]>;
+
+export function useRole() {
+  const { account } = useDevice();
+  return useRecord(memberType, account.memberId).data?.role ?? account.role;
+}
+
+/** Gives a member's name by id; empty where there is none. */
+export function useMemberNames() {
+  const members = useRecordList(memberType).data;
+  return useCallback(
+    (id: string | null | undefined) => {
+      const member = members?.find(one => one.id === id);
+      return member ? memberName(member) : '';
+    },
+    [members],
+  );
+}
+
+/** The project's zone; undefined until the project is read. */
+export const useSiteZone = (projectId: string | null | undefined) =>
+  useRecord(projectType, projectId).data?.timeZone;

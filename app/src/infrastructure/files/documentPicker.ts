@@ -1,0 +1,43 @@
+import { read, stat } from '@dr.pogodin/react-native-fs';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+} from '@react-native-documents/picker';
+import { newId } from '@site-records/domain';
+import { strToU8 } from 'fflate';
+import type { DocumentPicker } from '../platform';
+import { pathOfUri } from './paths';
+
+function unlessCancelled(error: unknown): [] {
+  if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+    return [];
+  }
+  throw error;
+}
+
+export const documentPicker: DocumentPicker = {
+  async pick(kind) {
+    const type = kind === 'pdf' ? types.pdf : types.allFiles;
+    const [picked] = await pick({ type }).catch(unlessCancelled);
+    if (!picked) {
+      return null;
+    }
+    // Android gives a content:// URI, which only this library can read.
+    const [copy] = await keepLocalCopy({
+      files: [{ uri: picked.uri, fileName: newId() }],
+      destination: 'cachesDirectory',
+    });
+    if (copy.status === 'error') {
+      throw new Error(`That file could not be read: ${copy.copyError}`);
+    }
+    const { size } = await stat(pathOfUri(copy.localUri));
+    return { uri: copy.localUri, name: picked.name ?? 'Document', size };
+  },
+
+  // "ascii" here means one character for each byte.
+  read: async ({ uri, size }, most) =>
+    strToU8(await read(pathOfUri(uri), Math.min(size, most), 0, 'ascii'), true),
+};

@@ -1,0 +1,71 @@
+import type { Role, SiteRecord } from '@site-records/domain';
+import { createContext, useContext, type ComponentType } from 'react';
+import type { Glyph } from '../components/Icon';
+import type { LocalRecords } from '../infrastructure/records/localRecords';
+import type { Tone } from '../pages/theme';
+import type { Destination, RouteName, TabName } from './routes';
+
+export interface ScreenEntry {
+  name: RouteName;
+  component: ComponentType;
+  /** Its URL. Parameters that the path does not name go in the query. */
+  path: string;
+  title: string;
+  /** The tab whose stack holds it; the first such screen is the tab's root. Without one it covers the tabs. */
+  tab?: TabName;
+}
+
+interface Offer {
+  title: string;
+  icon: Glyph;
+  /** Lower comes first. */
+  order: number;
+  /** Who is offered it. Admins and members, unless given. */
+  roles?: readonly Role[];
+}
+
+export type Section = 'quality' | 'safety' | 'documents' | 'diary' | 'team';
+
+/** A way in from one of the project home's tiles. */
+export interface SectionLink extends Offer {
+  section: Section;
+  to(projectId: string): Destination;
+  /** Such as "19 ITPs". It must be a module-level function. */
+  summary(records: LocalRecords, projectId: string): Promise<string>;
+}
+
+/** Offered by the project home's "+" and the diary's Add. `date` is the diary day being looked at. */
+export interface QuickAction extends Offer {
+  to(projectId: string, date?: string): Destination;
+}
+
+export interface AccountLink extends Offer {
+  to: Destination;
+}
+
+/** What a feature adds to the app. Each exports one from its `index.ts`. */
+export interface Feature {
+  screens: readonly ScreenEntry[];
+  sectionLinks?: readonly SectionLink[];
+  quickActions?: readonly QuickAction[];
+  accountLinks?: readonly AccountLink[];
+  /** Cards above the project home's tiles. */
+  homeCards?: readonly ComponentType<{ projectId: string }>[];
+  /** By the kind of diary entry. */
+  diaryLooks?: Record<string, { icon: Glyph; tone: Tone }>;
+  /** By table: the screen that shows a record. */
+  opens?: Record<string, { to(record: SiteRecord): Destination }['to']>;
+}
+
+export const FeaturesContext = createContext<readonly Feature[]>([]);
+
+export const useFeatures = () => useContext(FeaturesContext);
+
+/** What a role is offered, in order. */
+export const offeredTo = <T extends Offer>(
+  role: Role,
+  offers: readonly T[],
+): T[] =>
+  offers
+    .filter(offer => offer.roles?.includes(role) ?? role !== 'subcontractor')
+    .sort((a, b) => a.order - b.order);

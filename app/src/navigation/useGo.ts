@@ -1,0 +1,61 @@
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
+import type { SiteRecord } from '@site-records/domain';
+import { useMemo } from 'react';
+import { useFeatures } from './feature';
+import type { Destination, RouteName, Routes } from './routes';
+
+export const useParams = <Name extends RouteName>() =>
+  (useRoute().params ?? {}) as NonNullable<Routes[Name]>;
+
+/** Moves between screens by name, wherever they are in the tabs and stacks. */
+export function useGo() {
+  const navigation = useNavigation();
+  const features = useFeatures();
+  return useMemo(() => {
+    const screens = features.flatMap(feature => feature.screens);
+
+    function to(...[name, params]: Destination): void {
+      const tab = screens.find(screen => screen.name === name)?.tab;
+      const inTab = { screen: name, params, initial: false, pop: true };
+      navigation.dispatch(
+        tab
+          ? CommonActions.navigate(
+              'Tabs',
+              { screen: tab, params: inTab },
+              { pop: true },
+            )
+          : StackActions.push(name, params),
+      );
+    }
+
+    return {
+      to,
+      /** In place of this screen, which covers the tabs. */
+      instead(...destination: Destination): void {
+        const [name, params] = destination;
+        if (screens.find(screen => screen.name === name)?.tab) {
+          to(...destination);
+        } else {
+          navigation.dispatch(StackActions.replace(name, params));
+        }
+      },
+      back: () => navigation.goBack(),
+      /** Changes this screen's own parameters. */
+      change: (params: object) =>
+        navigation.dispatch(CommonActions.setParams(params)),
+      toRecord(table: string, record: SiteRecord): void {
+        const open = features.find(feature => feature.opens?.[table])?.opens?.[
+          table
+        ];
+        if (open) {
+          to(...open(record));
+        }
+      },
+    };
+  }, [navigation, features]);
+}

@@ -1,0 +1,84 @@
+import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { Waiting } from '../components/Waiting';
+import { SignInScreen } from '../features/account';
+import { DeviceContext, DoorContext } from '../hooks/useDevice';
+import { queryClientFor } from '../hooks/useRead';
+import {
+  openDevice,
+  type Device,
+  type SignedIn,
+} from '../infrastructure/di/device';
+import type { Platform } from '../infrastructure/platform';
+import { Navigation } from './Navigation';
+
+const ACCOUNT_SECRET = 'account';
+
+type Stage =
+  | { at: 'opening'; error: Error | null }
+  | { at: 'signIn' }
+  | { at: 'inside'; device: Device; queries: QueryClient };
+
+/** Shows Sign in, or opens the signed-in member's records and starts syncing them. */
+export function Entrance({ platform }: { platform: Platform }) {
+  const [stage, setStage] = useState<Stage>({ at: 'opening', error: null });
+  const open = useRef<Device | null>(null);
+
+  const close = useCallback(async () => {
+    const device = open.current;
+    open.current = null;
+    await device?.close();
+  }, []);
+
+  const reopen = useCallback(async () => {
+    setStage({ at: 'opening', error: null });
+    try {
+      await close();
+      const saved = await platform.secrets.read(ACCOUNT_SECRET);
+      if (saved) {
+        const device = await openDevice(platform, JSON.parse(saved));
+        open.current = device;
+        setStage({ at: 'inside', device, queries: queryClientFor(device) });
+        device.sync.start();
+      } else {
+        setStage({ at: 'signIn' });
+      }
+    } catch (error) {
+      setStage({ at: 'opening', error: error as Error });
+    }
+  }, [platform, close]);
+
+  useEffect(() => {
+    void reopen();
+    return () => void close();
+  }, [reopen, close]);
+
+  const door = useMemo(
+    () => ({
+      platform,
+      async enter(account: SignedIn | null) {
+        await (account
+          ? platform.secrets.write(ACCOUNT_SECRET, JSON.stringify(account))
+          : platform.secrets.erase(ACCOUNT_SECRET));
+        await reopen();
+      },
+    }),
+    [platform, reopen],
+  );
+
+  return (
+    <DoorContext value={door}>
+      {stage.at === 'opening' && (
+        <Waiting read={{ error: stage.error, refetch: reopen }} />
+      )}
+      {stage.at === 'signIn' && <SignInScreen />}
+      {stage.at === 'inside' && (
+        <DeviceContext value={stage.device}>
+          <QueryClientProvider client={stage.queries}>
+            <Navigation />
+          </QueryClientProvider>
+        </DeviceContext>
+      )}
+    </DoorContext>
+  );
+}

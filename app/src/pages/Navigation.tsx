@@ -1,0 +1,66 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useLook } from '../hooks/useLook';
+import { FeaturesContext } from '../navigation/feature';
+import type { TabName } from '../navigation/routes';
+import { FEATURES, screensIn } from './features';
+import { MainTabs, TABS } from './tabs';
+
+const Root = createNativeStackNavigator();
+
+const pathsIn = (tab?: TabName) =>
+  Object.fromEntries(screensIn(tab).map(({ name, path }) => [name, path]));
+
+const tabPaths = TABS.map(({ name }) => [
+  name,
+  { initialRouteName: screensIn(name)[0]?.name, screens: pathsIn(name) },
+]);
+
+const linking = {
+  prefixes: ['siterecords://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: { Tabs: { screens: Object.fromEntries(tabPaths) }, ...pathsIn() },
+  },
+} as LinkingOptions<ParamListBase>;
+
+const documentTitle = {
+  formatter: (options?: { title?: string }) =>
+    `${options?.title ?? 'Projects'} · Site Records`,
+};
+
+export function Navigation() {
+  const { scheme, colours } = useLook();
+  const { primary, background, card, border, foreground: text } = colours;
+  const theme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { ...DefaultTheme.colors, primary, background, card, border, text },
+  };
+  return (
+    <FeaturesContext value={FEATURES}>
+      <NavigationContainer
+        linking={linking}
+        theme={theme}
+        documentTitle={documentTitle}
+      >
+        <Root.Navigator screenOptions={{ headerShown: false }}>
+          <Root.Screen name="Tabs" component={MainTabs} />
+          {screensIn().map(({ name, component, title }) => (
+            <Root.Screen
+              key={name}
+              name={name}
+              component={component}
+              options={{ title }}
+            />
+          ))}
+        </Root.Navigator>
+      </NavigationContainer>
+    </FeaturesContext>
+  );
+}

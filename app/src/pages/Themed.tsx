@@ -1,0 +1,50 @@
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { StatusBar, View } from 'react-native';
+import { Messages } from '../components/Messages';
+import { tellError } from '../hooks/useAction';
+import { LookContext, useLook, type LookChoice } from '../hooks/useLook';
+import type { SecretStore } from '../infrastructure/platform';
+
+function Surface({ children }: { children: ReactNode }) {
+  const { tokens, scheme } = useLook();
+  return (
+    <View style={tokens} className="flex-1 bg-background">
+      <StatusBar
+        barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
+      />
+      {children}
+      <Messages />
+    </View>
+  );
+}
+
+/** Light or dark, as the device has it or as the user chose. */
+export function Themed({
+  secrets,
+  children,
+}: {
+  secrets: SecretStore;
+  children: ReactNode;
+}) {
+  const [choice, setChoice] = useState<LookChoice>('system');
+  useEffect(() => {
+    secrets
+      .read('look')
+      .then(saved => saved && setChoice(saved as LookChoice), tellError);
+  }, [secrets]);
+  const value = useMemo(
+    () => ({
+      choice,
+      choose(next: LookChoice) {
+        setChoice(next);
+        secrets.write('look', next).catch(tellError);
+      },
+    }),
+    [choice, secrets],
+  );
+  return (
+    <LookContext value={value}>
+      <Surface>{children}</Surface>
+    </LookContext>
+  );
+}

@@ -1,0 +1,25 @@
+import { accountFeature } from '../features/account';
+import { diaryFeature } from '../features/diary';
+import { itpFeature } from '../features/itp';
+import { projectsFeature } from '../features/projects';
+import { syncFeature } from '../features/sync';
+import { templatesFeature } from '../features/templates';
+import { viewerFeature } from '../features/viewer';
+import type { Feature } from '../navigation/feature';
+import type { TabName } from '../navigation/routes';
+
+export const FEATURES: readonly Feature[] = [
+  accountFeature,
+  diaryFeature,
+  itpFeature,
+  projectsFeature,
+  syncFeature,
+  templatesFeature,
+  viewerFeature,
+];
+
+/** The screens of one tab's stack or, with no tab, those that cover the tabs. */
+export const screensIn = (tab?: TabName) =>
+  FEATURES.flatMap(feature => feature.screens).filter(
+    screen => screen.tab === tab,
+  );

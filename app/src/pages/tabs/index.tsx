@@ -1,0 +1,86 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ADMINS, STAFF, type Role } from '@site-records/domain';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Building from 'lucide-react-native/icons/building-2';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Glyph } from '../../components/Icon';
+import { useLook } from '../../hooks/useLook';
+import { useRole } from '../../hooks/useRecords';
+import type { TabName } from '../../navigation/routes';
+import { screensIn } from '../features';
+
+const Tabs = createBottomTabNavigator();
+
+// Any lower, and the labels clip.
+const BAR_HEIGHT = 58;
+
+function tab(
+  name: TabName,
+  title: string,
+  Drawn: Glyph,
+  roles?: readonly Role[],
+) {
+  const Stack = createNativeStackNavigator();
+  const TabStack = () => (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {screensIn(name).map(screen => (
+        <Stack.Screen
+          key={screen.name}
+          name={screen.name}
+          component={screen.component}
+          options={{ title: screen.title }}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+  const tabBarIcon = ({ color }: { color: string }) => (
+    <Drawn color={color} size={24} />
+  );
+  return {
+    name,
+    roles,
+    component: TabStack,
+    options: { title, tabBarIcon, tabBarAccessibilityLabel: title },
+  };
+}
+
+export const TABS = [
+  tab('ProjectsTab', 'Projects', Building),
+  tab('DiaryTab', 'Diary', BookOpen, STAFF),
+  tab('TemplatesTab', 'Templates', ListChecks, ADMINS),
+  tab('AccountTab', 'Account', CircleUser),
+];
+
+export function MainTabs() {
+  const role = useRole();
+  const { colours } = useLook();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colours.quiet,
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+        tabBarLabelStyle: {
+          fontFamily: 'Inter',
+          fontSize: 12,
+          fontWeight: '500',
+        },
+      }}
+    >
+      {TABS.filter(({ roles }) => roles?.includes(role) ?? true).map(
+        ({ name, component, options }) => (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={options}
+          />
+        ),
+      )}
+    </Tabs.Navigator>
+  );
+}
