@@ -1,0 +1,85 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { addDays, DEMO, memberType, siteDate } from '@site-records/domain';
+import { nodePlatform, signInHeadless } from '../app/headless';
+import {
+  logDelivery,
+  writeOnDay,
+} from '../app/src/features/diary/application/writeDiary';
+import {
+  createProject,
+  deviceTimeZone,
+} from '../app/src/features/projects/application/createProject';
+import { seedLot, seedTemplate } from './seedItps';
+
+const HOUR_MS = 60 * 60_000;
+
+/** Fills a demo server as its people would: on devices of their own, through the app's use cases. */
+export async function seedDemo(serverUrl: string): Promise<void> {
+  const folder = await mkdtemp(join(tmpdir(), 'site-records-seed-'));
+  let hoursAgo = 0;
+  const now = () => new Date(Date.now() - hoursAgo * HOUR_MS);
+  const signIn = (email: string) =>
+    signInHeadless(
+      nodePlatform(folder, { now, deviceLabel: () => 'Demo device' }),
+      {
+        serverUrl,
+        email,
+        readCode: () => DEMO.code,
+        company: { name: 'Sample Builders', displayName: 'Sample Admin' },
+      },
+    );
+
+  const admin = await signIn(DEMO.admin);
+  const timeZone = deviceTimeZone();
+  const today = siteDate(now().toISOString(), timeZone);
+  const projectId = await createProject(admin, {
+    name: 'Harbour Townhouses',
+    siteAddress: '12 Example St, Newcastle',
+    startDate: addDays(today, -30),
+    timeZone,
+  });
+  const templateId = await seedTemplate(admin);
+  await admin.writer.create(memberType, {
+    email: DEMO.supervisor,
+    displayName: 'Sample Supervisor',
+    role: 'member',
+  });
+  await admin.writer.create(memberType, {
+    email: DEMO.subcontractor,
+    displayName: 'Sample Subcontractor',
+    role: 'subcontractor',
+    projectIds: [projectId],
+  });
+  await admin.sync.syncNow();
+
+  const supervisor = await signIn(DEMO.supervisor);
+  const lots = [
+    { location: 'Lot 1', signed: 4, hours: 49 },
+    { location: 'Lot 2', signed: 3, hours: 25 },
+    { location: 'Lot 3', signed: 2, hours: 2 },
+    { location: 'Lot 4', signed: 1, hours: 0.5 },
+  ];
+  for (const { location, signed, hours } of lots) {
+    hoursAgo = hours;
+    await seedLot(supervisor, { projectId, templateId, location }, signed);
+  }
+  hoursAgo = 0;
+  await logDelivery(supervisor, {
+    projectId,
+    supplier: 'Sample Concrete',
+    items: '7.2 m³ N32, docket 40112',
+    docketPhotoId: null,
+    receivedAt: now().toISOString(),
+  });
+  await writeOnDay(
+    supervisor,
+    { projectId, date: today, seq: 0 },
+    { weather: 'Fine', workforce: 14 },
+  );
+  await supervisor.sync.syncNow();
+
+  await Promise.all([admin.close(), supervisor.close()]);
+  await rm(folder, { recursive: true });
+}
