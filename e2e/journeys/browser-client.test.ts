@@ -1,0 +1,52 @@
+import { ADMIN, setScene } from '../support/scene';
+
+const scene = setScene();
+
+test('a wrong code is not recognised', async () => {
+  const phone = await scene.phone();
+  await phone.fill('Email', ADMIN);
+  await phone.tap('Send code');
+  await phone.fill('Code', 'abcdef');
+  await phone.tap('Sign in');
+  expect(await phone.role('alert').textContent()).toBe('Code not recognised');
+});
+
+test('a half-filled form survives a reload', async () => {
+  await scene.server.api(ADMIN);
+  const phone = await scene.phone(ADMIN);
+  await phone.tap('Create project');
+  await phone.fill('Site address', '4 Sample Rd');
+  await phone.tap('Create project');
+  await phone.sees('Project name is required');
+
+  await phone.restart('/new-project');
+  await phone.sees(/draft that you left/);
+  expect(await phone.field('Site address').inputValue()).toBe('4 Sample Rd');
+});
+
+test('a second tab waits for the first to close', async () => {
+  await scene.server.api(ADMIN);
+  const phone = await scene.phone(ADMIN);
+  const first = phone.page;
+  phone.page = await first.context().newPage();
+  await phone.visit('/');
+  await phone.sees('Open in another tab');
+  await first.close();
+  expect(await phone.role('button', 'Create project').isEnabled()).toBe(true);
+});
+
+test('one browser holds the records of more people than SQLite has files for by default', async () => {
+  const phone = await scene.phone();
+  for (let n = 1; n <= 7; n++) {
+    const email = `person-${n}@example.com`;
+    await (
+      await scene.server.api(email)
+    ).create('project', { name: `Job ${n}` });
+    await phone.signIn(email);
+    await phone.tap('Projects', 'tab');
+    await phone.sees(`Job ${n}`);
+    expect(await phone.testId('Open ITPs').count()).toBe(1);
+    await phone.tap('Account', 'tab');
+    await phone.tap('Sign out');
+  }
+});
