@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { Pressable, View } from 'react-native';
+import { afterClosing } from './afterClosing';
 import { Icon, IconTile, type Glyph } from './Icon';
 import { Sheet } from './Sheet';
 import { Words } from './Words';
@@ -29,7 +30,7 @@ export function MenuSheet({ title, options, onClose }: Props) {
             role="button"
             onPress={() => {
               onClose();
-              option.onPress();
+              afterClosing(option.onPress);
             }}
             className="-mx-2 min-h-12 flex-row items-center gap-3 rounded-xl p-2 active:bg-muted"
           >

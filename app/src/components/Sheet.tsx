@@ -10,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLook } from '../hooks/useLook';
 import { IconButton } from './Button';
+import { Viewfinder } from './media/Viewfinder';
 import { Messages } from './Messages';
 import { READABLE } from './Screen';
 import { Words } from './Words';
@@ -71,6 +72,7 @@ export function Sheet({ title, onClose, children, bar, still }: Props) {
           </View>
         </KeyboardAvoidingView>
         <Messages />
+        <Viewfinder />
       </View>
     </Modal>
   );

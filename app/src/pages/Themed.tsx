@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StatusBar, View } from 'react-native';
+import { Viewfinder } from '../components/media/Viewfinder';
 import { Messages } from '../components/Messages';
 import { tellError } from '../hooks/useAction';
 import { LookContext, useLook, type LookChoice } from '../hooks/useLook';
@@ -14,6 +15,7 @@ function Surface({ children }: { children: ReactNode }) {
       />
       {children}
       <Messages />
+      <Viewfinder />
     </View>
   );
 }

@@ -38,3 +38,12 @@ jest.mock('react-native-signature-canvas', () => {
     return <Pressable aria-label="Signature pad" onPress={onEnd} />;
   };
 });
+
+jest.mock('react-native-permissions', () =>
+  require('react-native-permissions/mock'),
+);
+jest.mock('react-native-vision-camera', () => ({
+  Camera: 'Camera',
+  useCameraDevice: () => ({ hasFlash: true }),
+  usePhotoOutput: () => ({}),
+}));

@@ -1,33 +1,24 @@
-import { refuse } from '@site-records/domain';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { Platform } from 'react-native';
-import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
+import { launchImageLibrary } from 'react-native-image-picker';
 import type { PhotoPicker } from '../platform';
 import { PHOTO_QUALITY, photoSize, unreadablePhoto } from './photoSize';
+import { takePhoto } from './viewfinders';
 
-const CAMERA =
-  Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
-
-async function openCamera() {
-  if ((await request(CAMERA)) !== RESULTS.GRANTED) {
-    throw refuse.notAllowed(
-      'The camera is turned off for this app. Allow it in Settings, or choose from the library.',
-    );
+/** The system's own picker, which needs no permission. */
+async function chooseFromLibrary(most: number): Promise<string[]> {
+  const reply = await launchImageLibrary({
+    mediaType: 'photo',
+    selectionLimit: most,
+  });
+  if (reply.errorCode) {
+    throw new Error(reply.errorMessage ?? 'The library could not be opened.');
   }
-  return launchCamera({ mediaType: 'photo' });
+  return (reply.assets ?? []).flatMap(asset => asset.uri ?? []);
 }
 
 export const photoPicker: PhotoPicker = {
-  async pick(source, most) {
-    const reply = await (source === 'camera'
-      ? openCamera()
-      : launchImageLibrary({ mediaType: 'photo', selectionLimit: most }));
-    if (reply.errorCode) {
-      throw new Error(reply.errorMessage ?? 'The photo could not be taken.');
-    }
-    return (reply.assets ?? []).flatMap(asset => asset.uri ?? []);
-  },
+  pick: (source, most) =>
+    source === 'camera' ? takePhoto() : chooseFromLibrary(most),
 
   async prepare(uri) {
     // Loading turns the picture upright, so its size is known only after a first render.
