@@ -10,6 +10,16 @@ import {
 } from './itp';
 import { projectType } from './projects';
 import type { RecordType } from './records';
+import {
+  incidentType,
+  inductionPassType,
+  inductionType,
+  inductionWordingType,
+  safetyWalkType,
+  siteAttendanceType,
+  swmsType,
+  walkTemplateType,
+} from './safety';
 import { conflictType } from './sync/conflict';
 import { companyType, memberType } from './team';
 
@@ -20,12 +30,20 @@ export const RECORD_TYPES: readonly RecordType[] = [
   deliveryType,
   diaryDayType,
   fileType,
+  incidentType,
+  inductionPassType,
+  inductionType,
+  inductionWordingType,
   itpStageResultType,
   itpTemplateType,
   itpTemplateVersionType,
   itpType,
   memberType,
   projectType,
+  safetyWalkType,
+  siteAttendanceType,
+  swmsType,
+  walkTemplateType,
 ];
 
 const byTable = new Map(RECORD_TYPES.map(type => [type.table, type]));

@@ -1,0 +1,62 @@
+import { refuse } from '../errors';
+import { defineRecord, field, STAFF, type RecordOf } from '../records';
+import { workerFields } from './inductionPass';
+
+const fields = {
+  projectId: field.project(),
+  personName: workerFields.personName.fixed(),
+  company: workerFields.company.fixed(),
+  phone: workerFields.phone.fixed(),
+  passId: field.ref('Pass', 'inductionPass').optional().fixed(),
+  inductionId: field.ref('Induction', 'induction').fixed(),
+  wordingId: field.ref('Wording signed', 'inductionWording').optional().fixed(),
+  inductedAt: field.instant('Inducted').fixed(),
+  signInAt: field.instant('Signed in').fixed(),
+  /** Where two devices both sign someone out, the earlier time stands. */
+  signOutAt: field
+    .instant('Signed out')
+    .optional()
+    .mergedBy<string | null>((current, incoming) =>
+      current && (!incoming || current < incoming) ? current : incoming,
+    ),
+  signatureImageId: field.file('Signature', 'signature').fixed(),
+};
+
+/** One visit, from sign-in to sign-out. */
+export type SiteAttendance = RecordOf<typeof fields>;
+
+const HOUR = 3_600_000;
+
+/** A pass's first visit starts at its induction. With no pass, a sign-in within the hour counts as that. */
+const followsInduction = ({ passId, inductedAt, signInAt }: SiteAttendance) =>
+  Date.parse(signInAt) - Date.parse(inductedAt) <= (passId ? 0 : HOUR);
+
+export const siteAttendanceType = defineRecord(fields, {
+  table: 'siteAttendance',
+  noun: 'site attendance',
+  title: visit => visit.personName,
+  writers: STAFF,
+  // The UTC date, so that a change of the site's time zone needs no new index.
+  parentKey: visit => visit.signInAt.slice(0, 10),
+  rules(visit) {
+    if (visit.signOutAt && visit.signOutAt < visit.signInAt) {
+      throw refuse.invalid('Signed out cannot be before Signed in.');
+    }
+    return visit;
+  },
+  diary: visit =>
+    followsInduction(visit)
+      ? [
+          {
+            key: 'inducted',
+            kind: 'inducted',
+            at: visit.inductedAt,
+            by: null,
+            describe: () => ({
+              title: `Inducted: ${visit.personName}`,
+              detail: visit.company,
+            }),
+          },
+        ]
+      : [],
+});
