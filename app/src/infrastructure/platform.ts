@@ -21,6 +21,8 @@ export interface FileVault {
   upload(name: string, url: string): Promise<number>;
   /** Keeps the download only if it has this hash, and says whether it did. */
   download(name: string, url: string, sha256: string): Promise<boolean>;
+  /** Does nothing if the file is not held. */
+  remove(name: string): Promise<void>;
 }
 
 export interface SecretStore {

@@ -28,6 +28,11 @@ export const refuse = {
     'sign_up_closed',
     'This server takes no new companies. Ask your site manager to invite you.',
   ),
+  projectErased: fixed(
+    403,
+    'project_erased',
+    'This project was deleted and has since been erased. Your work stays on this device, where you can share it.',
+  ),
   linkExpired: fixed(403, 'link_expired', 'This link has expired.'),
   notFound: (what: string) =>
     new Refusal(404, 'not_found', `${what} was not found.`),

@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { refuse } from '../errors';
 import {
   ADMINS,
   defineRecord,
@@ -12,6 +13,9 @@ import { isTimeZone } from '../time';
 
 export const newInductionCode = () => randomCode(12);
 
+/** How long a deleted project can be restored. */
+export const RESTORE_DAYS = 30;
+
 const fields = {
   name: field.text('Project name'),
   siteAddress: field.note('Site address', { long: false }),
@@ -23,11 +27,19 @@ const fields = {
     )
     .orElse(() => 'UTC'),
   status: field
-    .choice('Status', { active: 'Active', archived: 'Archived' })
+    .choice('Status', {
+      active: 'Active',
+      archived: 'Archived',
+      deleted: 'Deleted',
+      erased: 'Erased',
+    })
     .orElse(() => 'active'),
   inductionCode: field
     .data<string>('Induction code', Joi.string().alphanum().length(12))
     .orElse(newInductionCode),
+  /** The server's time, so that no device's clock can bring the erasure forward. */
+  deletedAt: field.instant('Deleted').optional().serverSet(),
+  deletedBy: field.member('Deleted by').optional().serverSet(),
 };
 
 export type Project = RecordOf<typeof fields>;
@@ -37,7 +49,26 @@ export const projectType = defineRecord(fields, {
   noun: 'project',
   title: project => project.name,
   writers: ADMINS,
-  forSubcontractor: ({ id, name, timeZone }, { projectIds }) =>
-    projectIds.has(id) ? { id, name, timeZone } : undefined,
+  // Everyone hears of an erasure, so that every device forgets the project.
+  forSubcontractor: ({ id, name, timeZone, status }, { projectIds }) =>
+    projectIds.has(id) || status === 'erased'
+      ? { id, name, timeZone, status }
+      : undefined,
+  rules(project, { before, actor, at, receipt }) {
+    if (before?.status === 'erased') {
+      throw refuse.projectErased();
+    }
+    if (project.status === 'erased') {
+      throw refuse.invalid(
+        `A project is erased only ${RESTORE_DAYS} days after it is deleted.`,
+      );
+    }
+    if (project.status !== 'deleted') {
+      return { ...project, deletedAt: null, deletedBy: null };
+    }
+    return before?.status === 'deleted'
+      ? project
+      : { ...project, deletedAt: receipt?.at ?? at, deletedBy: actor.memberId };
+  },
   diary: notInDiary,
 });

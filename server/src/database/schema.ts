@@ -33,6 +33,8 @@ export interface Tables {
   };
   /** Uses of files that had not arrived, to check when they do. */
   fileClaims: { companyId: string; fileId: string; claim: string };
+  /** The ids of erased projects' records. `hasBytes` is 1 until a file's bytes are gone too. */
+  erasedRecords: { companyId: string; id: string; hasBytes: number };
   signInCodes: {
     id: string;
     email: string;

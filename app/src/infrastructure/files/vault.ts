@@ -44,5 +44,11 @@ export async function openVault(vaultName: string): Promise<FileVault> {
       await (intact ? fs.moveFile(partial, pathOf(name)) : fs.unlink(partial));
       return intact;
     },
+
+    async remove(name) {
+      if (await fs.exists(pathOf(name))) {
+        await fs.unlink(pathOf(name));
+      }
+    },
   };
 }

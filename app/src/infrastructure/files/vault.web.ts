@@ -1,5 +1,5 @@
 import { bytesToHex } from '@noble/hashes/utils';
-import { get, promisifyRequest, set, type UseStore } from 'idb-keyval';
+import { del, get, promisifyRequest, set, type UseStore } from 'idb-keyval';
 import type { FileVault } from '../platform';
 
 async function sha256Of(blob: Blob): Promise<string> {
@@ -56,6 +56,12 @@ export async function openVault(vaultName: string): Promise<FileVault> {
         await set(name, blob, store);
       }
       return intact;
+    },
+
+    async remove(name) {
+      URL.revokeObjectURL(uris.get(name) ?? '');
+      uris.delete(name);
+      await del(name, store);
     },
   };
 }

@@ -1,7 +1,9 @@
 import type { Migration } from 'kysely';
 import { records } from './001-records';
+import { erasure } from './005-erasure';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
   '001-records': records,
+  '005-erasure': erasure,
 };

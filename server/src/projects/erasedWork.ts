@@ -1,0 +1,72 @@
+import {
+  chunked,
+  findRecordType,
+  indexKeys,
+  isId,
+  linksOf,
+  projectType,
+  refuse,
+  type Change,
+} from '@site-records/domain';
+import type { LedgerEntry, LedgerWatcher } from '../ledger/ledger';
+
+const erasedIn = ({ trx, companyId }: LedgerEntry) =>
+  trx
+    .selectFrom('erasedRecords')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .limit(1);
+
+/** Most companies have erased nothing, and one query a push finds that out. */
+const anyErased = new WeakMap<LedgerEntry, boolean>();
+
+async function isErased(entry: LedgerEntry, ids: string[]): Promise<boolean> {
+  if (!anyErased.has(entry)) {
+    anyErased.set(entry, !!(await erasedIn(entry).executeTakeFirst()));
+  }
+  for (const some of anyErased.get(entry) ? chunked(ids) : []) {
+    if (await erasedIn(entry).where('id', 'in', some).executeTakeFirst()) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/** Refuses a change to, or under, an erased project. Otherwise it would wait for ever for records that are gone. */
+export async function refuseErasedWork(
+  entry: LedgerEntry,
+  { table, recordId, payload }: Change,
+): Promise<void> {
+  const type = findRecordType(table);
+  if (!type || !(type === projectType || 'projectId' in type.fields)) {
+    return;
+  }
+  const linked = linksOf(type.fields, payload).records.map(link => link.id);
+  // No database takes every string as a parameter, and these are not validated yet.
+  if (!(await isErased(entry, [recordId, ...linked.filter(isId)]))) {
+    return;
+  }
+  if (!(await entry.get(type, recordId))) {
+    // The device may have queued more work under this record.
+    await entry.trx
+      .insertInto('erasedRecords')
+      .values({ companyId: entry.companyId, id: recordId, hasBytes: 0 })
+      .onConflict(row => row.doNothing())
+      .execute();
+  }
+  throw refuse.projectErased();
+}
+
+/** Stops any other write, such as an upload or a seal, from putting something back. */
+export const keepErasedProjectsEmpty: LedgerWatcher = async (writes, entry) => {
+  const projectIds = new Set(
+    writes
+      .filter(({ type }) => type !== projectType)
+      .map(({ type, record }) => indexKeys(type, record).projectId),
+  );
+  for (const id of projectIds) {
+    if (id && (await entry.get(projectType, id))?.status === 'erased') {
+      throw refuse.projectErased();
+    }
+  }
+};
