@@ -1,8 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { Pressable } from 'react-native';
-import { useRole } from '../hooks/useRecords';
-import { offeredTo, useFeatures } from '../navigation/feature';
-import { useGo } from '../navigation/useGo';
+import { useQuickActions } from '../hooks/useQuickActions';
 import { Icon } from './Icon';
 import { MenuSheet } from './MenuSheet';
 
@@ -12,15 +10,8 @@ interface Props {
   onClose(): void;
 }
 
-/** Everything that this member can add to a project. */
 export function QuickActionsSheet({ projectId, date, onClose }: Props) {
-  const go = useGo();
-  const actions = useFeatures().flatMap(feature => feature.quickActions ?? []);
-  const options = offeredTo(useRole(), actions).map(({ title, icon, to }) => ({
-    title,
-    icon,
-    onPress: () => go.to(...to(projectId, date)),
-  }));
+  const options = useQuickActions(projectId, date);
   return <MenuSheet title="Add" options={options} onClose={onClose} />;
 }
 

@@ -43,6 +43,16 @@ export interface AccountLink extends Offer {
   to: Destination;
 }
 
+/** How the diary draws one kind of entry. */
+export interface DiaryLook {
+  icon: Glyph;
+  tone: Tone;
+  /** What follows the count where a run folds into one row, such as "stages signed". Without it, the kind never folds. */
+  many?: string;
+  /** Another kind whose runs this one joins: "14 signed in, 2 inducted". */
+  foldsWith?: string;
+}
+
 /** What a feature adds to the app. Each exports one from its `index.ts`. */
 export interface Feature {
   screens: readonly ScreenEntry[];
@@ -52,7 +62,7 @@ export interface Feature {
   /** Cards above the project home's tiles. */
   homeCards?: readonly ComponentType<{ projectId: string }>[];
   /** By the kind of diary entry. */
-  diaryLooks?: Record<string, { icon: Glyph; tone: Tone }>;
+  diaryLooks?: Record<string, DiaryLook>;
   /** By table: the screen that shows a record. */
   opens?: Record<string, { to(record: SiteRecord): Destination }['to']>;
 }
