@@ -1,14 +1,17 @@
 const SLOWER = '\\.(full|release)\\.test\\.ts$';
 
+const SHIPPED_AS_ESM = '(ensure-string|@exodus/bytes)';
+
 const onNode = (displayName, testMatch, more) => ({
   displayName,
   testMatch: testMatch.map(pattern => `<rootDir>/${pattern}`),
   testPathIgnorePatterns: [SLOWER],
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
   transform: {
-    '\\.(ts|sql)$|drizzle.migrations\\.js$':
+    [`\\.(ts|sql)$|drizzle.migrations\\.js$|${SHIPPED_AS_ESM}/.*\\.js$`]:
       '<rootDir>/scripts/jest-transform.js',
   },
+  transformIgnorePatterns: [`node_modules/(?!${SHIPPED_AS_ESM}/)`],
   ...more,
 });
 

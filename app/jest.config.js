@@ -3,6 +3,7 @@ const SHIPPED_UNCOMPILED = [
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',
+  'ensure-string',
   'expo[^/]*',
   'lucide-react-native',
   'nativewind',
