@@ -3,7 +3,9 @@ import { deliveryType, diaryDayType } from './diary';
 import { refuse } from './errors';
 import { fileType } from './files';
 import {
+  itpAttachmentType,
   itpStageResultType,
+  itpSummaryType,
   itpTemplateType,
   itpTemplateVersionType,
   itpType,
@@ -34,7 +36,9 @@ export const RECORD_TYPES: readonly RecordType[] = [
   inductionPassType,
   inductionType,
   inductionWordingType,
+  itpAttachmentType,
   itpStageResultType,
+  itpSummaryType,
   itpTemplateType,
   itpTemplateVersionType,
   itpType,

@@ -1,6 +1,7 @@
 import { refuse } from '../errors';
 import {
   defineRecord,
+  derivedId,
   dotted,
   field,
   sameValue,
@@ -9,6 +10,13 @@ import {
   type RecordReader,
 } from '../records';
 import { stagesField } from './checklist';
+import { isPartOf, REINSPECTION_SCOPES } from './reinspection';
+import {
+  ITP_STATUSES,
+  itpSummaryId,
+  itpSummaryType,
+  summariseStage,
+} from './summary';
 import {
   itpTemplateType,
   itpTemplateVersionType,
@@ -23,13 +31,20 @@ const fields = {
     .count('Template version')
     .orElse(() => 0)
     .fixed(),
+  /** Such as "ITP-7K3Q9M". */
+  reference: field.text('Reference').serverSet(),
   /** The template's name and wording when the ITP was started. */
   name: field.text('Name').serverSet(),
   stages: stagesField.orElse(() => []).fixed(),
   location: field.text('Location or lot').fixed(),
   previousItpId: field.ref('Re-inspection of', 'itp').optional().fixed(),
+  reinspectionReason: field.note('Reason for re-inspection').fixed(),
+  reinspectionScope: field
+    .choice('Items re-inspected', REINSPECTION_SCOPES)
+    .optional()
+    .fixed(),
   status: field
-    .choice('Status', { open: 'Open', complete: 'Complete' })
+    .choice('Status', ITP_STATUSES)
     .orElse(() => 'open')
     .serverSet(),
   completedAt: field.instant('Completed').optional().serverSet(),
@@ -65,22 +80,82 @@ async function versionFor(
     .find(version => sameValue(version.stages, stages));
 }
 
+/** A re-inspection repeats all or part of the earlier ITP's wording. Any other ITP follows a version of its template. */
+async function wordingFor(
+  itp: Itp,
+  reader: RecordReader,
+): Promise<Pick<Itp, 'name' | 'stages' | 'templateVersion'>> {
+  const previous =
+    itp.previousItpId && (await reader.get(itpType, itp.previousItpId));
+  if (
+    previous &&
+    previous.templateId === itp.templateId &&
+    isPartOf(itp.stages, previous.stages)
+  ) {
+    return {
+      name: previous.name,
+      stages: itp.stages,
+      templateVersion: previous.templateVersion,
+    };
+  }
+  if (itp.reinspectionScope === 'failed') {
+    throw refuse.invalid(
+      'A re-inspection of failed items takes its stages from the ITP that previousItpId names.',
+    );
+  }
+  const kept = await versionFor(itp, reader);
+  if (!kept) {
+    throw refuse.waitingFor('the template version that this ITP follows');
+  }
+  return {
+    name: kept.name,
+    stages: kept.stages,
+    templateVersion: kept.version,
+  };
+}
+
+const REFERENCE_LETTERS = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+
+/** It follows from the id, so it needs no signal and never changes. */
+function referenceOf(itpId: string): string {
+  const bits = parseInt(derivedId(itpId, 'reference').slice(-12), 16);
+  const base = REFERENCE_LETTERS.length;
+  const letter = (_: unknown, place: number) =>
+    REFERENCE_LETTERS.charAt(Math.floor(bits / base ** place) % base);
+  return `ITP-${Array.from({ length: 6 }, letter).join('')}`;
+}
+
 export const itpType = defineRecord(fields, {
   table: 'itp',
   noun: 'ITP',
   title: itpTitle,
   writers: STAFF,
   parentKey: itp => itp.templateId,
-  async rules(itp, { before, reader }) {
+  async rules(itp, { before, reader, put }): Promise<Itp> {
     if (before) {
       return itp;
     }
-    const kept = await versionFor(itp, reader);
-    if (!kept) {
-      throw refuse.waitingFor('the template version that this ITP follows');
-    }
-    const { name, stages, version } = kept;
-    return { ...itp, name, stages, templateVersion: version };
+    const started = {
+      ...itp,
+      ...(await wordingFor(itp, reader)),
+      reference: referenceOf(itp.id),
+    };
+    put(itpSummaryType, {
+      id: itpSummaryId(itp.id),
+      companyId: itp.companyId,
+      createdBy: itp.createdBy,
+      createdAt: itp.createdAt,
+      projectId: itp.projectId,
+      itpId: itp.id,
+      templateId: itp.templateId,
+      previousItpId: itp.previousItpId,
+      reference: started.reference,
+      name: started.name,
+      location: itp.location,
+      status: itp.status,
+      stages: started.stages.map(stage => summariseStage(stage)),
+    });
+    return started;
   },
   diary: itp =>
     itp.completedAt

@@ -1,9 +1,11 @@
 import { refuse } from '../errors';
 import { LIMITS } from '../records';
 import type { ChecklistItem, Stage } from './checklist';
+import { outsideLimits } from './reading';
 import { resultsByItem, type ItemResult } from './results';
 
-export type ItemNeed = 'an outcome' | 'a photo';
+export type ItemNeed =
+  'an outcome' | 'a reading' | 'a photo' | 'a note on why it passes';
 
 /** What an item lacks before its checklist can be signed. A required photo is required whatever the outcome. */
 export function itemNeeds(
@@ -14,10 +16,40 @@ export function itemNeeds(
   if (!result?.outcome) {
     needs.push('an outcome');
   }
+  if (
+    item.measurement &&
+    result?.outcome !== 'na' &&
+    typeof result?.reading !== 'number'
+  ) {
+    needs.push('a reading');
+  }
   if (item.photoRequired && !result?.photoIds.length) {
     needs.push('a photo');
   }
+  if (
+    result?.outcome === 'pass' &&
+    outsideLimits(item.measurement, result.reading) &&
+    !result.note.trim()
+  ) {
+    needs.push('a note on why it passes');
+  }
   return needs;
+}
+
+/** "an outcome, a reading and a photo". */
+export const needsText = (needs: readonly string[]): string =>
+  [needs.slice(0, -1).join(', '), needs.at(-1)].filter(Boolean).join(' and ');
+
+/** What "Pass the rest" fills: blank items that need no photo or reading. */
+export function passableItems(
+  items: readonly ChecklistItem[],
+  results: readonly ItemResult[] | undefined,
+): ChecklistItem[] {
+  const byItem = resultsByItem(results);
+  return items.filter(
+    item =>
+      !byItem.get(item.id)?.outcome && !item.photoRequired && !item.measurement,
+  );
 }
 
 export function unfinishedItems(
@@ -38,11 +70,11 @@ export function unfinishedItems(
  * The unsigned stage that keeps stage `index` from being signed: an earlier
  * hold point or, for a hold point, the stage before it.
  */
-export function stageInTheWay(
-  stages: readonly Stage[],
+export function stageInTheWay<S extends Pick<Stage, 'id' | 'holdPoint'>>(
+  stages: readonly S[],
   index: number,
   signedStageIds: ReadonlySet<string>,
-): Stage | undefined {
+): S | undefined {
   return stages.find(
     (stage, at) =>
       at < index &&
@@ -84,7 +116,7 @@ export function checkResults(
   const [first] = signing ? unfinishedItems(items, results) : [];
   if (first) {
     throw refuse.notReadyToSign(
-      `Item ${first.index + 1} needs ${first.needs.join(' and ')}.`,
+      `Item ${first.index + 1} needs ${needsText(first.needs)}.`,
     );
   }
 }

@@ -4,15 +4,26 @@ import {
   defineRecord,
   derivedId,
   dotted,
+  Field,
   field,
+  sameValue,
   STAFF,
   type RecordOf,
   type RuleContext,
 } from '../records';
+import type { Stage } from './checklist';
+import {
+  countersignatureList,
+  countersignaturesField,
+  missingCountersigners,
+  settleCountersignatures,
+} from './countersignatures';
 import { itpTitle, itpType, type Itp } from './itp';
 import { resultsField } from './results';
 import { checkResults, stageInTheWay, tallyResults } from './signing';
 import { signOffFields, witnessSignOff } from './signOff';
+import { itpSummaryId, itpSummaryType, summariseStage } from './summary';
+import { witnessFields } from './witness';
 
 const fields = {
   projectId: field.project().serverSet(),
@@ -20,6 +31,13 @@ const fields = {
   stageId: field.key('Stage').fixed(),
   stageTitle: field.text('Stage title').serverSet(),
   results: resultsField,
+  witness: field.group('Witness', witnessFields).optional(),
+  countersignatures: countersignaturesField,
+  /** Given for results that then changed, or replaced. They count for nothing, and are kept. */
+  clearedCountersignatures: new Field({
+    ...countersignatureList.is,
+    label: 'Cleared countersignatures',
+  }).serverSet(),
   ...signOffFields,
 };
 
@@ -34,20 +52,26 @@ export const signedStageIds = (stageResults: readonly ItpStageResult[]) =>
 /** Holds a signature until the stages in its way are signed, and completes the ITP with the last one. */
 async function admitSignature(
   itp: Itp,
-  index: number,
+  stage: Stage,
   signed: ItpStageResult,
   { reader, put }: RuleContext<ItpStageResult>,
 ): Promise<void> {
+  const [party] = missingCountersigners(stage, signed.countersignatures);
+  if (party) {
+    throw refuse.notReadyToSign(
+      `This stage must be countersigned first: ${party}.`,
+    );
+  }
   const all = [
     ...(await reader.list(itpStageResultType, { parentKey: itp.id })),
     signed,
   ];
   const done = signedStageIds(all);
-  const blocker = stageInTheWay(itp.stages, index, done);
+  const blocker = stageInTheWay(itp.stages, itp.stages.indexOf(stage), done);
   if (blocker) {
     throw refuse.waitingFor(`the stage “${blocker.title}” to be signed first`);
   }
-  if (itp.stages.every(stage => done.has(stage.id))) {
+  if (itp.stages.every(({ id }) => done.has(id))) {
     // Signatures can arrive out of order: the latest made completes the ITP.
     const last = all.reduce((a, b) =>
       (a.signedAt ?? '') > (b.signedAt ?? '') ? a : b,
@@ -57,6 +81,30 @@ async function admitSignature(
       status: 'complete',
       completedAt: last.signedAt,
       completedBy: last.signedBy,
+    });
+  }
+}
+
+async function updateSummary(
+  stage: Stage,
+  recorded: ItpStageResult,
+  { reader, put }: RuleContext<ItpStageResult>,
+): Promise<void> {
+  const line = await reader.get(itpSummaryType, itpSummaryId(recorded.itpId));
+  if (!line) {
+    return;
+  }
+  const stages = line.stages.map(one =>
+    one.id === stage.id
+      ? summariseStage(stage, recorded, line.previousItpId !== null)
+      : one,
+  );
+  if (!sameValue(stages, line.stages)) {
+    const complete = stages.every(one => one.progress === 'signed');
+    put(itpSummaryType, {
+      ...line,
+      stages,
+      status: complete ? 'complete' : 'open',
     });
   }
 }
@@ -77,12 +125,17 @@ export const itpStageResultType = defineRecord(fields, {
     }
     checkResults(stage.items, merged.results, merged.locked);
     const next = witnessSignOff(
-      { ...merged, projectId: itp.projectId, stageTitle: stage.title },
+      {
+        ...settleCountersignatures(merged, context.before),
+        projectId: itp.projectId,
+        stageTitle: stage.title,
+      },
       context,
     );
     if (next.locked) {
-      await admitSignature(itp, itp.stages.indexOf(stage), next, context);
+      await admitSignature(itp, stage, next, context);
     }
+    await updateSummary(stage, next, context);
     return next;
   },
   diary: stage =>

@@ -1,0 +1,37 @@
+import { defineRecord, dotted, field, STAFF, type RecordOf } from '../records';
+import { itpTitle, itpType } from './itp';
+
+const fields = {
+  projectId: field.project(),
+  itpId: field.ref('ITP', 'itp').fixed(),
+  title: field.text('Title').fixed(),
+  kind: field.choice('Kind', { pdf: 'PDF', photo: 'Photo' }).fixed(),
+  fileId: field.file('File', 'pdf', 'photo').fixed(),
+};
+
+export type ItpAttachment = RecordOf<typeof fields>;
+
+/** A test result, docket or certificate. It is a record of its own, so it never alters a signed stage. */
+export const itpAttachmentType = defineRecord(fields, {
+  table: 'itpAttachment',
+  noun: 'ITP attachment',
+  title: attachment => attachment.title,
+  writers: STAFF,
+  parentKey: attachment => attachment.itpId,
+  diary: ({ itpId, title, kind, fileId, createdAt, createdBy }) => [
+    {
+      key: 'attached',
+      kind: 'itpAttachment',
+      at: createdAt,
+      by: createdBy,
+      photoIds: kind === 'photo' ? [fileId] : [],
+      async describe(reader) {
+        const itp = await reader.get(itpType, itpId);
+        return {
+          title: 'Attached to an ITP',
+          detail: dotted(title, itp && itpTitle(itp)),
+        };
+      },
+    },
+  ],
+});

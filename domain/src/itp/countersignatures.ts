@@ -1,0 +1,111 @@
+import { refuse } from '../errors';
+import { canonicalJson, derivedId, field, type ValuesOf } from '../records';
+import type { Stage } from './checklist';
+import type { ItemResult } from './results';
+
+export const countersignatureFields = {
+  id: field.key(),
+  /** Whom they sign as: one of the stage's `countersigners`, or anyone else. */
+  party: field.text('Signing as'),
+  name: field.text('Name'),
+  company: field.text('Company'),
+  role: field.text('Role'),
+  registration: field.note('Registration number', { long: false }),
+  signedAt: field.instant('Countersigned'),
+  signatureImageId: field.file('Signature', 'signature').optional(),
+  /** In place of a signature. */
+  certificateId: field.file('Certificate', 'pdf', 'photo').optional(),
+  /** The `resultsFingerprint` of what they were shown. */
+  covers: field.key('Results fingerprint').optional(),
+};
+
+export type Countersignature = ValuesOf<typeof countersignatureFields>;
+
+export const countersignatureList = field.list(
+  field.group('Countersignatures', countersignatureFields),
+  { max: 20 },
+);
+
+/** One a party, and the newer stands. The signature that locks the stage says exactly which. */
+export const countersignaturesField = countersignatureList.mergedBy<
+  Countersignature[]
+>((current = [], incoming, { patch }) => [
+  ...new Map(
+    [...(patch.locked === true ? [] : current), ...incoming].map(one => [
+      one.party,
+      one,
+    ]),
+  ).values(),
+]);
+
+const FINGERPRINTS = '5b0f1c1e-6f0a-4c57-9d53-0d5f0e7c2a41';
+
+/** The same for results that read the same, whoever entered them and in whatever order. */
+export const resultsFingerprint = (results: readonly ItemResult[]): string =>
+  derivedId(
+    FINGERPRINTS,
+    canonicalJson(
+      results
+        .filter(
+          one =>
+            one.outcome || one.note || one.photoIds[0] || one.reading !== null,
+        )
+        .map(({ itemId, outcome, reading, note, photoIds }) =>
+          JSON.stringify([
+            itemId,
+            outcome,
+            reading,
+            note,
+            [...photoIds].sort(),
+          ]),
+        )
+        .sort(),
+    ),
+  );
+
+export const missingCountersigners = (
+  stage: Stage,
+  countersignatures: readonly Countersignature[] = [],
+): string[] =>
+  stage.countersigners.filter(
+    party => !countersignatures.some(one => one.party === party),
+  );
+
+interface Countersigned {
+  results: ItemResult[];
+  countersignatures: Countersignature[];
+  clearedCountersignatures: Countersignature[];
+}
+
+/** Leaves standing only the countersignatures given for these very results, and sets the rest aside. */
+export function settleCountersignatures<R extends Countersigned>(
+  merged: R,
+  before: R | undefined,
+): R {
+  const earlier = before?.countersignatures ?? [];
+  if (merged.countersignatures.length + earlier.length === 0) {
+    return merged;
+  }
+  const fingerprint = resultsFingerprint(merged.results);
+  const given = merged.countersignatures.map(one => {
+    if (!one.signatureImageId === !one.certificateId) {
+      throw refuse.invalid(
+        'A countersignature takes either a signatureImageId or a certificateId.',
+      );
+    }
+    return { ...one, covers: one.covers ?? fingerprint };
+  });
+  const standing = given.filter(one => one.covers === fingerprint);
+  const cleared = new Map(
+    [...merged.clearedCountersignatures, ...earlier, ...given].map(one => [
+      one.id,
+      one,
+    ]),
+  );
+  standing.forEach(one => cleared.delete(one.id));
+  return {
+    ...merged,
+    countersignatures: standing,
+    clearedCountersignatures: [...cleared.values()],
+  };
+}
