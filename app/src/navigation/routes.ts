@@ -11,4 +11,4 @@ export type Destination = {
 }[RouteName];
 
 export type TabName =
-  'ProjectsTab' | 'DiaryTab' | 'TemplatesTab' | 'AccountTab';
+  'DefectsTab' | 'ProjectsTab' | 'DiaryTab' | 'TemplatesTab' | 'AccountTab';

@@ -1,4 +1,5 @@
 import { accountFeature } from '../features/account';
+import { defectsFeature } from '../features/defects';
 import { diaryFeature } from '../features/diary';
 import { itpFeature } from '../features/itp';
 import { projectsFeature } from '../features/projects';
@@ -10,6 +11,7 @@ import type { TabName } from '../navigation/routes';
 
 export const FEATURES: readonly Feature[] = [
   accountFeature,
+  defectsFeature,
   diaryFeature,
   itpFeature,
   projectsFeature,

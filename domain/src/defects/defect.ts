@@ -7,12 +7,19 @@ import {
   type RecordOf,
   type Role,
 } from '../records';
+import { spellOutHistory } from './shorthand';
 import {
   DEFECT_STATUSES,
   defectSteps,
   mayMoveDefectTo,
   type DefectStatus,
 } from './steps';
+
+/** What someone adds to a defect's history, with or without a step. */
+export const defectUpdateFields = {
+  note: field.note('Note'),
+  photoIds: field.files('Photos', 'photo'),
+};
 
 const fields = {
   projectId: field.project(),
@@ -28,8 +35,7 @@ const fields = {
   history: field.log('History', {
     from: field.choice('From', DEFECT_STATUSES),
     status: field.choice('Status', DEFECT_STATUSES),
-    note: field.note('Note'),
-    photoIds: field.files('Photos', 'photo'),
+    ...defectUpdateFields,
   }),
   status: field
     .choice('Status', DEFECT_STATUSES)
@@ -40,6 +46,10 @@ const fields = {
 };
 
 export type Defect = RecordOf<typeof fields>;
+
+/** `today` is the site's date. A defect is not late on the day that it is due. */
+export const isDefectOverdue = ({ status, dueDate }: Defect, today: string) =>
+  status !== 'closed' && dueDate !== null && dueDate < today;
 
 type DefectEntry = Defect['history'][number];
 
@@ -96,7 +106,9 @@ function defectEvents(defect: Defect): DiaryEvent[] {
   };
   const moves = defect.history.flatMap(
     ({ id, from, status, at, by, photoIds }) => {
-      const [kind, title] = (from !== status && DIARY_STEPS[status]) || [];
+      const [kind, title] =
+        (from !== status && DIARY_STEPS[status]) ||
+        (photoIds.length > 0 ? ['defectPhotos', 'Defect photos added'] : []);
       return kind && title
         ? [
             {
@@ -127,15 +139,8 @@ export const defectType = defineRecord(fields, {
     defect.assigneeMemberId === memberId ? defect : undefined,
   assignee: defect => defect.assigneeMemberId,
   parentKey: defect => defect.sourceItpId,
-  // A bare `status` is shorthand for one history entry.
-  expand(payload, id, before) {
-    const from = before?.status ?? 'open';
-    const { status = from, history } = payload;
-    const told = Array.isArray(history) && history.length > 0;
-    return told || status === from
-      ? payload
-      : { ...payload, history: [{ id, from, status }] };
-  },
+  expand: (payload, id, before) =>
+    spellOutHistory(payload, id, before?.status ?? 'open'),
   rules(defect, { before, actor }) {
     const settled = before?.history ?? [];
     return defect.history

@@ -9,6 +9,14 @@ export const DEFECT_STATUSES = {
 
 export type DefectStatus = keyof typeof DEFECT_STATUSES;
 
+/** What taking the step to each status is called. */
+export const DEFECT_STEP_NAMES: Record<DefectStatus, string> = {
+  open: 'Reopen',
+  in_progress: 'Start work',
+  ready_for_check: 'Mark ready for check',
+  closed: 'Close defect',
+};
+
 const NEXT: Record<DefectStatus, readonly DefectStatus[]> = {
   open: ['in_progress', 'ready_for_check'],
   in_progress: ['ready_for_check'],

@@ -1,10 +1,15 @@
-import { v4, v5, validate } from 'uuid';
+import { NIL, v4, v5, validate } from 'uuid';
+import { canonicalJson } from './json';
 
 export const newId = (): string => v4();
 
 /** The id that every device gives to "the same" record: UUID v5 of `name` in `namespace`. */
 export const derivedId = (namespace: string, name: string): string =>
   v5(name, namespace);
+
+/** An id for a list's entry that came without one: the same entry, sent again, gets the same. */
+export const entryKey = (entry: unknown): string =>
+  v5(canonicalJson(entry), NIL);
 
 export const isId = (value: string): boolean =>
   validate(value) && value === value.toLowerCase();

@@ -5,6 +5,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Building from 'lucide-react-native/icons/building-2';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Wrench from 'lucide-react-native/icons/wrench';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Glyph } from '../../components/Icon';
 import { useLook } from '../../hooks/useLook';
@@ -47,7 +48,9 @@ function tab(
   };
 }
 
+/** The app opens on the first tab that the member's role is shown. */
 export const TABS = [
+  tab('DefectsTab', 'My defects', Wrench, ['subcontractor']),
   tab('ProjectsTab', 'Projects', Building),
   tab('DiaryTab', 'Diary', BookOpen, STAFF),
   tab('TemplatesTab', 'Templates', ListChecks, ADMINS),

@@ -1,0 +1,64 @@
+import {
+  projectType,
+  type RecordType,
+  type SiteRecord,
+} from '@site-records/domain';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { useRecord } from '../../hooks/useRecords';
+import type { Destination } from '../../navigation/routes';
+import { useGo } from '../../navigation/useGo';
+import { Button } from '../Button';
+import { ListScreen } from '../ListScreen';
+import { NothingYet } from '../NothingYet';
+import type { ScreenProps } from '../Screen';
+import type { Loading } from '../Waiting';
+
+interface Props<R extends SiteRecord> extends Pick<
+  ScreenProps,
+  'title' | 'actions'
+> {
+  type: RecordType<R>;
+  /** Its name is the subtitle. */
+  projectId?: string;
+  read: Loading & { data?: readonly R[] | null };
+  /** The rows, where they are not the read's records newest first. */
+  rows?: readonly R[];
+  /** Usually a RowCard. `open` goes to the screen that the record's feature `opens`. */
+  renderRow(record: R, open: () => void): ReactElement;
+  empty: ComponentProps<typeof NothingYet>;
+  /** The main action; false for someone who may not add. */
+  add?: { label: string; to: Destination } | false;
+  /** For the first screen of a tab, which has no way back. */
+  root?: boolean;
+  /** Above the rows, such as filters. */
+  children?: ReactNode;
+}
+
+/** A list of one type's records, with its empty state and its button to add one. */
+export function RecordListScreen<R extends SiteRecord>(props: Props<R>) {
+  const { type, projectId, rows, renderRow, empty, add, root, ...list } = props;
+  const go = useGo();
+  return (
+    <ListScreen
+      {...list}
+      subtitle={useRecord(projectType, projectId).data?.name}
+      onBack={root ? undefined : go.back}
+      rows={rows ?? list.read.data?.slice().reverse()}
+      keyOf={record => record.id}
+      renderRow={record =>
+        renderRow(record, () => go.toRecord(type.table, record))
+      }
+      empty={<NothingYet {...empty} />}
+      bar={
+        add && (
+          <Button
+            icon={Plus}
+            label={add.label}
+            onPress={() => go.to(...add.to)}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import {
+  asBag,
+  dotted,
+  projectType,
+  siteDateTime,
+  type RecordType,
+  type SiteRecord,
+} from '@site-records/domain';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useMemberNames, useRecord } from '../../hooks/useRecords';
+import type { Destination } from '../../navigation/routes';
+import { useGo } from '../../navigation/useGo';
+import { IconButton } from '../Button';
+import { Card } from '../Card';
+import { Detail } from '../Detail';
+import { Screen } from '../Screen';
+import { FieldValue } from './FieldValue';
+
+interface Props<R extends SiteRecord> {
+  type: RecordType<R>;
+  record: R;
+  /** The type's own title for the record, unless given. */
+  title?: string;
+  pills?: ReactNode;
+  /** The fields to show, in order. Blank ones are left out. */
+  shown: readonly (keyof R & string)[];
+  /** In the card, after those fields. */
+  details?: ReactNode;
+  /** Where the pencil leads; false for someone who may not edit. */
+  edit?: Destination | false;
+  bar?: ReactNode;
+  /** Under the card. */
+  children?: ReactNode;
+}
+
+/** One record: its conflicts, its fields as they are declared, and who recorded it. */
+export function RecordScreen<R extends SiteRecord & { projectId: string }>(
+  props: Props<R>,
+) {
+  const { type, record, title, pills, shown, details, edit, bar, children } =
+    props;
+  const go = useGo();
+  const project = useRecord(projectType, record.projectId).data;
+  const recorded = dotted(
+    useMemberNames()(record.createdBy),
+    project && siteDateTime(record.createdAt, project.timeZone),
+  );
+  return (
+    <Screen
+      title={title ?? type.title(record)}
+      subtitle={project?.name}
+      onBack={go.back}
+      actions={
+        edit && (
+          <IconButton
+            icon={Pencil}
+            label="Edit"
+            onPress={() => go.to(...edit)}
+          />
+        )
+      }
+      bar={bar}
+    >
+      {!!pills && (
+        <View testID="standing" className="flex-row flex-wrap gap-2">
+          {pills}
+        </View>
+      )}
+      <Card>
+        {shown.map(name => {
+          const field = type.fields[name];
+          return (
+            field && (
+              <FieldValue
+                key={name}
+                field={field}
+                value={asBag(record)[name]}
+                projectId={record.projectId}
+              />
+            )
+          );
+        })}
+        {details}
+        <Detail label="Recorded" value={recorded} />
+      </Card>
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import {
+  DEFECT_STATUSES,
+  defectType,
+  dotted,
+  formatDay,
+  memberName,
+  memberType,
+  projectType,
+  UNCLOSED_DEFECTS,
+  type Defect,
+} from '@site-records/domain';
+import { useState } from 'react';
+import {
+  useMemberNames,
+  useRecordList,
+  useRole,
+} from '../../../hooks/useRecords';
+
+const STATUS_CHOICES = Object.entries({
+  unclosed: 'Not closed',
+  ...DEFECT_STATUSES,
+  any: 'Any',
+});
+
+const GROUPS: Record<string, readonly string[]> = {
+  unclosed: UNCLOSED_DEFECTS,
+  any: Object.keys(DEFECT_STATUSES),
+};
+
+/** One project's defects or, without a project, all that this member can see. */
+export function useDefectList(projectId?: string) {
+  const [status, setStatus] = useState('unclosed');
+  const [assignee, setAssignee] = useState<string | null>('any');
+  const read = useRecordList(defectType, {
+    projectId,
+    statuses: GROUPS[status] ?? [status],
+  });
+  const members = useRecordList(memberType).data ?? [];
+  const projects = useRecordList(projectType).data;
+  const nameOf = useMemberNames();
+  const staff = useRole() !== 'subcontractor';
+  const assignees: [string | null, string][] = [
+    ['any', 'Anyone'],
+    [null, 'Unassigned'],
+    ...members
+      .map<[string, string]>(member => [member.id, memberName(member)])
+      .sort(([, a], [, b]) => a.localeCompare(b)),
+  ];
+  return {
+    read,
+    rows: read.data
+      ?.filter(
+        defect => assignee === 'any' || defect.assigneeMemberId === assignee,
+      )
+      .reverse(),
+    staff,
+    filtered: status !== 'unclosed' || assignee !== 'any',
+    statusFilter: {
+      value: status,
+      onChange: setStatus,
+      choices: STATUS_CHOICES,
+    },
+    assigneeFilter: {
+      value: assignee,
+      onChange: setAssignee,
+      choices: assignees,
+    },
+    detailOf: (defect: Defect) =>
+      dotted(
+        !projectId && projects?.find(({ id }) => id === defect.projectId)?.name,
+        defect.location,
+        staff && nameOf(defect.assigneeMemberId),
+        defect.dueDate && `Due ${formatDay(defect.dueDate)}`,
+      ),
+  };
+}

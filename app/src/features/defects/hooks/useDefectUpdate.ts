@@ -1,0 +1,37 @@
+import {
+  DEFECT_STEP_NAMES,
+  defectUpdateFields,
+  type Defect,
+  type DefectStatus,
+} from '@site-records/domain';
+import { useDevice } from '../../../hooks/useDevice';
+import { useDraftForm } from '../../../hooks/useDraftForm';
+import type { Seen } from '../../../infrastructure/records/localRecords';
+import { updateDefect } from '../application/defects';
+
+export interface UpdateInHand {
+  defect: Seen<Defect>;
+  status?: DefectStatus;
+  onClose(): void;
+}
+
+export function useDefectUpdate({ defect, status, onClose }: UpdateInHand) {
+  const device = useDevice();
+  const form = useDraftForm(`defect ${defect.id} update`, {
+    fields: defectUpdateFields,
+    initial: { note: '', photoIds: [] as string[] },
+    async onSubmit(values) {
+      if (!status && !values.note && values.photoIds.length === 0) {
+        throw new Error('Add a note or a photo first.');
+      }
+      await updateDefect(device, defect, { ...values, status });
+      onClose();
+    },
+  });
+  const step = status && DEFECT_STEP_NAMES[status];
+  return {
+    form,
+    title: step ?? 'Add photos or a note',
+    submitLabel: step ?? 'Add to history',
+  };
+}

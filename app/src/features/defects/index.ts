@@ -1,0 +1,95 @@
+import type { Defect } from '@site-records/domain';
+import Camera from 'lucide-react-native/icons/camera';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Eye from 'lucide-react-native/icons/eye';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { Feature } from '../../navigation/feature';
+import { summariseDefects } from './application/defects';
+import { EditDefectScreen, NewDefectScreen } from './screens/DefectFormScreens';
+import { DefectListScreen, MyDefectsScreen } from './screens/DefectListScreen';
+import { DefectScreen } from './screens/DefectScreen';
+
+export { DefectStatusPill, OverdueDefectsPill } from './components/DefectPills';
+
+declare module '../../navigation/routes' {
+  interface Routes {
+    MyDefects: undefined;
+    Defects: { projectId: string };
+    NewDefect: {
+      projectId: string;
+      title?: string;
+      location?: string;
+      /** Joined by commas. */
+      photoIds?: string;
+      sourceItpId?: string;
+      sourceStageId?: string;
+      sourceItemId?: string;
+    };
+    Defect: { defectId: string };
+    EditDefect: { defectId: string };
+  }
+}
+
+export const defectsFeature: Feature = {
+  screens: [
+    {
+      name: 'MyDefects',
+      component: MyDefectsScreen,
+      path: 'my-defects',
+      title: 'My defects',
+      tab: 'DefectsTab',
+    },
+    {
+      name: 'Defects',
+      component: DefectListScreen,
+      path: 'projects/:projectId/defects',
+      title: 'Defects',
+    },
+    {
+      name: 'NewDefect',
+      component: NewDefectScreen,
+      path: 'projects/:projectId/new-defect',
+      title: 'New defect',
+    },
+    {
+      name: 'Defect',
+      component: DefectScreen,
+      path: 'defects/:defectId',
+      title: 'Defect',
+    },
+    {
+      name: 'EditDefect',
+      component: EditDefectScreen,
+      path: 'defects/:defectId/edit',
+      title: 'Edit defect',
+    },
+  ],
+  sectionLinks: [
+    {
+      section: 'quality',
+      order: 20,
+      title: 'Defects',
+      icon: Wrench,
+      roles: ['admin', 'member', 'subcontractor'],
+      to: projectId => ['Defects', { projectId }],
+      summary: summariseDefects,
+    },
+  ],
+  quickActions: [
+    {
+      order: 10,
+      title: 'New defect',
+      icon: Wrench,
+      to: projectId => ['NewDefect', { projectId }],
+    },
+  ],
+  diaryLooks: {
+    defectRaised: { icon: Wrench, tone: 'fail' },
+    defectPhotos: { icon: Camera, tone: 'quiet' },
+    defectReady: { icon: Eye, tone: 'primary' },
+    defectClosed: { icon: CircleCheck, tone: 'pass' },
+    defectReopened: { icon: RotateCcw, tone: 'fail' },
+  },
+  opens: { defect: ({ id }: Defect) => ['Defect', { defectId: id }] },
+};
