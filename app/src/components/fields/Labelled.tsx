@@ -11,7 +11,7 @@ export interface FieldProps<Value> {
 }
 
 /** The box of every input. */
-export const boxOf = (error?: string) =>
+export const boxOf = (error?: string | boolean) =>
   `min-h-12 rounded-xl border bg-card px-3 ${error ? 'border-fail' : 'border-quiet/40'}`;
 
 interface Props {

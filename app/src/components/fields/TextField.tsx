@@ -6,6 +6,8 @@ export interface TextFieldProps
   extends FieldProps<string>, Omit<TextInputProps, 'value' | 'onChange'> {
   /** Leaves the label to screen readers, where what is around the field says it. */
   unlabelled?: boolean;
+  /** Outlines it as an error does, where the reason is shown beside it. */
+  flagged?: boolean;
 }
 
 export function TextField({
@@ -15,6 +17,7 @@ export function TextField({
   error,
   hint,
   unlabelled,
+  flagged,
   ...input
 }: TextFieldProps) {
   return (
@@ -25,7 +28,7 @@ export function TextField({
         onChangeText={text => onChange(text.replaceAll('\0', ''))}
         placeholderTextColor={useLook().colours.quiet}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`${boxOf(error)} py-2.5 font-sans text-base text-foreground ${input.multiline ? 'min-h-20' : ''}`}
+        className={`${boxOf(error ?? flagged)} py-2.5 font-sans text-base text-foreground ${input.multiline ? 'min-h-20' : ''}`}
         {...input}
       />
     </Labelled>

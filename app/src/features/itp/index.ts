@@ -8,6 +8,12 @@ import { ItpListScreen } from './screens/ItpListScreen';
 import { ItpRunScreen } from './screens/ItpRunScreen';
 import { StartItpScreen } from './screens/StartItpScreen';
 
+export { ChecklistBar } from './components/ChecklistBar';
+export { ItemCard } from './components/ItemCard';
+export { LockedItem } from './components/LockedItem';
+export { Tally } from './components/Tally';
+export { useChecklist, useShownToSigner } from './hooks/useChecklist';
+
 declare module '../../navigation/routes' {
   interface Routes {
     ItpList: { projectId: string };

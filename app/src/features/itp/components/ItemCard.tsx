@@ -1,138 +1,165 @@
 import {
+  blankResult,
   dotted,
   itemNeeds,
   LIMITS,
+  needsText,
+  outsideLimits,
   type ChecklistItem,
   type ItemResult,
-  type ItemResultPatch,
 } from '@site-records/domain';
 import Camera from 'lucide-react-native/icons/camera';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Images from 'lucide-react-native/icons/images';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import { memo, useState } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { TextField } from '../../../components/fields/TextField';
 import { Icon } from '../../../components/Icon';
 import { PhotoStrip } from '../../../components/media/PhotoStrip';
-import { MenuSheet } from '../../../components/MenuSheet';
 import { Words } from '../../../components/Words';
 import { useAddPhotos } from '../../../hooks/useAddPhotos';
-import { useSavedText } from '../../../hooks/useSavedText';
+import type { Checklist } from '../hooks/useChecklist';
 import { OutcomeButtons } from './OutcomeButtons';
+import { PhotoSourceSheet } from './PhotoSourceSheet';
+import { ReadingField } from './ReadingField';
+import { RecordedBy } from './RecordedBy';
 
-interface Props {
+interface ItemProps {
   projectId: string;
   /** Such as "2.3". */
   number: string;
   item: ChecklistItem;
-  result: ItemResult | undefined;
-  showMissing: boolean;
-  onRecord(patch: ItemResultPatch): Promise<unknown>;
+  /** Under the photos, such as the item's defects. */
+  children?: ReactNode;
 }
 
-/** One item of a checklist that is still open. Everything saves as it is entered. */
-export const ItemCard = memo(
-  ({ projectId, number, item, result, showMissing, onRecord }: Props) => {
-    const { outcome = null, note = '', photoIds = [] } = result ?? {};
-    const record = (patch: Omit<ItemResultPatch, 'itemId'>) =>
-      onRecord({ itemId: item.id, ...patch });
-    const [noting, setNoting] = useState(false);
-    const [choosingSource, setChoosingSource] = useState(false);
-    const noteText = useSavedText(note, text => record({ note: text }));
-    const photos = useAddPhotos(
-      projectId,
-      LIMITS.itemPhotos - photoIds.length,
-      ids => record({ photoIds: ids }),
-    );
-    const needs = showMissing ? itemNeeds(item, result) : [];
-    const guidance = dotted(
-      item.criteria,
-      item.reference,
-      item.photoRequired && 'Photo required',
-    );
+type Props = ItemProps &
+  Pick<Checklist, 'showMissing' | 'record' | 'type' | 'flush'> & {
+    result: ItemResult | undefined;
+  };
 
-    return (
-      <Card
-        testID={`item ${number}`}
-        flagged={needs.length > 0}
-        className="gap-2.5 p-3.5"
-      >
-        <View className="gap-0.5">
-          <Words kind="strong">{`${number} ${item.text}`}</Words>
-          {!!guidance && (
-            <Words kind="small" ink="quiet">
-              {guidance}
+const OpenItem = memo((props: Props) => {
+  const { projectId, number, item, showMissing, record, type, flush } = props;
+  const result = props.result ?? blankResult(item.id);
+  const { itemId, outcome, reading, note, photoIds } = result;
+  const [noting, setNoting] = useState(false);
+  const [choosingSource, setChoosingSource] = useState(false);
+  const photos = useAddPhotos(
+    projectId,
+    LIMITS.itemPhotos - photoIds.length,
+    ids => record({ itemId, photoIds: ids }),
+  );
+  const needs = showMissing ? itemNeeds(item, result) : [];
+  const outside = outsideLimits(item.measurement, reading);
+  const excusing = outside && outcome === 'pass';
+  const guidance = dotted(
+    item.criteria,
+    item.reference,
+    item.photoRequired && 'Photo required',
+  );
+
+  return (
+    <Card
+      testID={`item ${number}`}
+      flagged={needs.length > 0}
+      className="gap-2.5 p-3"
+    >
+      <View className="gap-0.5">
+        <Words kind="strong">{`${number} ${item.text}`}</Words>
+        {!!guidance && (
+          <Words kind="small" ink="quiet">
+            {guidance}
+          </Words>
+        )}
+        {needs.length > 0 && (
+          <View role="alert" className="flex-row items-center gap-1">
+            <Icon of={CircleAlert} ink="hold" size={14} />
+            <Words kind="label" ink="hold" className="shrink">
+              {`Needs ${needsText(needs)}`}
             </Words>
-          )}
-          {needs.length > 0 && (
-            <View role="alert" className="flex-row items-center gap-1">
-              <Icon of={CircleAlert} ink="hold" size={14} />
-              <Words
-                kind="label"
-                ink="hold"
-              >{`Needs ${needs.join(' and ')}`}</Words>
-            </View>
-          )}
-        </View>
-        <View className="flex-row flex-wrap gap-1.5">
-          <OutcomeButtons
-            itemNumber={number}
-            outcome={outcome}
-            onChange={next => record({ outcome: next })}
-          />
-          <IconButton
-            outlined
-            icon={Camera}
-            label={`Add photo to ${number}`}
-            busy={photos.busy}
-            disabled={photoIds.length >= LIMITS.itemPhotos}
-            onPress={() => setChoosingSource(true)}
-          />
-          <IconButton
-            outlined
-            icon={MessageSquareText}
-            label={`Add note to ${number}`}
-            onPress={() => setNoting(true)}
-          />
-        </View>
-        {(noting || !!note) && (
-          <TextField
-            unlabelled
-            multiline
-            autoFocus={noting}
-            onFocus={() => setNoting(true)}
-            label={`Note on ${number}`}
-            placeholder="Note"
-            maxLength={LIMITS.textCharacters}
-            {...noteText}
-          />
+          </View>
         )}
-        <PhotoStrip
-          ids={photoIds}
-          onRemove={id => record({ removedPhotoIds: [id] })}
+      </View>
+      {item.measurement && (
+        <ReadingField
+          itemNumber={number}
+          measurement={item.measurement}
+          reading={reading}
+          onChange={next => type({ itemId, reading: next })}
+          onBlur={flush}
         />
-        {choosingSource && (
-          <MenuSheet
-            title={`Add photo to ${number}`}
-            onClose={() => setChoosingSource(false)}
-            options={[
-              {
-                title: 'Take photo',
-                icon: Camera,
-                onPress: () => photos.run('camera'),
-              },
-              {
-                title: 'Choose from library',
-                icon: Images,
-                onPress: () => photos.run('library'),
-              },
-            ]}
-          />
-        )}
-      </Card>
-    );
-  },
-);
+      )}
+      <View className="flex-row flex-wrap gap-1">
+        <OutcomeButtons
+          itemNumber={number}
+          outcome={outcome}
+          suggestFail={outside && !outcome}
+          onChange={next => record({ itemId, outcome: next })}
+        />
+        <IconButton
+          outlined
+          icon={Camera}
+          label={`Add photo to ${number}`}
+          busy={photos.busy}
+          disabled={photoIds.length >= LIMITS.itemPhotos}
+          onPress={() => setChoosingSource(true)}
+        />
+        <IconButton
+          outlined
+          icon={MessageSquareText}
+          label={`Add note to ${number}`}
+          onPress={() => setNoting(true)}
+        />
+      </View>
+      {outside && !outcome && (
+        <Words kind="small" ink="fail-ink">
+          This reading suggests Fail. Passing it needs a note.
+        </Words>
+      )}
+      {(noting || excusing || !!note) && (
+        <TextField
+          unlabelled
+          multiline
+          autoFocus={noting}
+          onFocus={() => setNoting(true)}
+          label={`Note on ${number}`}
+          placeholder={excusing ? 'Why does this reading pass?' : 'Note'}
+          maxLength={LIMITS.textCharacters}
+          value={note}
+          onChange={text => type({ itemId, note: text })}
+          onBlur={flush}
+        />
+      )}
+      <PhotoStrip
+        ids={photoIds}
+        onRemove={id => record({ itemId, removedPhotoIds: [id] })}
+      />
+      {props.children}
+      {!!outcome && <RecordedBy projectId={projectId} result={result} />}
+      {choosingSource && (
+        <PhotoSourceSheet
+          title={`Add photo to ${number}`}
+          onPick={photos.run}
+          onClose={() => setChoosingSource(false)}
+        />
+      )}
+    </Card>
+  );
+});
+
+/** One item of a checklist that is still open. It draws again only when its own result changes. */
+export function ItemCard({
+  checklist,
+  ...row
+}: ItemProps & { checklist: Checklist }) {
+  const { byItem, showMissing, record, type, flush } = checklist;
+  return (
+    <OpenItem
+      {...row}
+      {...{ showMissing, record, type, flush }}
+      result={byItem.get(row.item.id)}
+    />
+  );
+}

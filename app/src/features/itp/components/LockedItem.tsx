@@ -1,4 +1,12 @@
-import type { ChecklistItem, ItemResult } from '@site-records/domain';
+import {
+  dotted,
+  limitsText,
+  outsideLimits,
+  readingText,
+  type ChecklistItem,
+  type ItemResult,
+} from '@site-records/domain';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { PhotoStrip } from '../../../components/media/PhotoStrip';
@@ -10,24 +18,45 @@ interface Props {
   number: string;
   item: ChecklistItem;
   result: ItemResult | undefined;
+  /** Under the photos, such as the item's defects. */
+  children?: ReactNode;
 }
 
-export function LockedItem({ number, item, result }: Props) {
+/** One item, to be read and not changed. */
+export function LockedItem({ number, item, result, children }: Props) {
+  const { measurement } = item;
+  const { outcome, reading = null, note, photoIds = [] } = result ?? {};
+  const guidance = dotted(item.criteria, item.reference);
+  const outside = outsideLimits(measurement, reading);
+  const limits = measurement && limitsText(measurement);
   return (
     <Card testID={`item ${number}`} className="gap-2 px-4 py-3">
       <View className="flex-row items-center gap-2">
-        <Words
-          kind="small"
-          className="flex-1"
-        >{`${number} ${item.text}`}</Words>
-        {result?.outcome && <Pill {...OUTCOME_LOOKS[result.outcome]} />}
+        <View className="flex-1">
+          <Words kind="small">{`${number} ${item.text}`}</Words>
+          {!!guidance && (
+            <Words kind="caption" ink="quiet">
+              {guidance}
+            </Words>
+          )}
+        </View>
+        {outcome && <Pill {...OUTCOME_LOOKS[outcome]} />}
       </View>
-      {!!result?.note && (
-        <Words kind="small" ink="quiet" selectable>
-          {result.note}
+      {reading !== null && (
+        <Words kind="label" ink={outside ? 'fail-ink' : 'foreground'}>
+          {dotted(
+            readingText(reading, measurement?.unit ?? ''),
+            limits && `${outside ? 'outside the limit' : 'limit'}: ${limits}`,
+          )}
         </Words>
       )}
-      <PhotoStrip ids={result?.photoIds ?? []} />
+      {!!note && (
+        <Words kind="small" ink="quiet" selectable>
+          {note}
+        </Words>
+      )}
+      <PhotoStrip ids={photoIds} />
+      {children}
     </Card>
   );
 }

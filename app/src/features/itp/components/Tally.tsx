@@ -5,8 +5,14 @@ import { Notice } from '../../../components/Notice';
 import { Pill } from '../../../components/Pill';
 import { OUTCOME_LOOKS } from './outcomeLooks';
 
+interface Props {
+  results: readonly ItemResult[];
+  /** Says what failed, in place of the count. */
+  failures?: string;
+}
+
 /** What is about to be signed, in figures. A failed item is never hidden. */
-export function Tally({ results }: { results: readonly ItemResult[] }) {
+export function Tally({ results, failures }: Props) {
   const { pass, fail, na, photos } = tallyResults(results);
   return (
     <>
@@ -20,7 +26,7 @@ export function Tally({ results }: { results: readonly ItemResult[] }) {
       </View>
       {fail > 0 && (
         <Notice
-          text={`${counted(fail, 'item')} failed. The PDF will say so.`}
+          text={`${failures ?? `${counted(fail, 'item')} failed.`} The PDF will say so.`}
         />
       )}
     </>

@@ -17,11 +17,17 @@ import { ItemCard } from '../components/ItemCard';
 import { LockedItem } from '../components/LockedItem';
 import { StageStrip } from '../components/StageStrip';
 import { Tally } from '../components/Tally';
+import { useChecklist } from '../hooks/useChecklist';
 import { useItpRun, useOpenStage } from '../hooks/useItpRun';
 
 function OpenStage({ run, stage }: { run: ItpRunData; stage: Stage }) {
   const view = useOpenStage(run, stage);
   const { itp, seen, blocker, next, timeZone } = view;
+  const checklist = useChecklist({
+    items: stage.items,
+    saved: seen?.results,
+    save: patches => Promise.all(patches.map(view.record)),
+  });
   const locked = seen?.locked ?? false;
 
   const lockedBar = next ? (
@@ -90,8 +96,7 @@ function OpenStage({ run, stage }: { run: ItpRunData; stage: Stage }) {
             <ItemCard
               {...row}
               projectId={itp.projectId}
-              showMissing={view.showMissing}
-              onRecord={view.record}
+              checklist={checklist}
             />
           );
         }}
