@@ -6,6 +6,7 @@ export * from './itp';
 export * from './projects';
 export * from './records';
 export * from './registry';
+export * from './restores';
 export * from './safety';
 export * from './sync';
 export * from './team';

@@ -22,6 +22,7 @@ import {
   swmsType,
   walkTemplateType,
 } from './safety';
+import { restorationType } from './restores';
 import { conflictType } from './sync/conflict';
 import { companyType, memberType } from './team';
 
@@ -44,6 +45,7 @@ export const RECORD_TYPES: readonly RecordType[] = [
   itpType,
   memberType,
   projectType,
+  restorationType,
   safetyWalkType,
   siteAttendanceType,
   swmsType,

@@ -1,13 +1,10 @@
-import { mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import { admitByCode } from './auth/admission';
 import type { Admission, ServerContext } from './context';
 import { loadInstallation } from './database/installation';
-import { openDatabase } from './database/openDatabase';
-import { folderStore } from './files/folderStore';
 import { buildHttp, type Routes } from './http/buildHttp';
 import { Ledger } from './ledger/ledger';
-import type { Settings } from './settings';
+import { usingSetting, type Settings } from './settings';
+import { openStorage } from './storage/openStorage';
 
 export interface ServerOptions {
   settings: Settings;
@@ -28,18 +25,15 @@ export async function startServer(
   options: ServerOptions,
 ): Promise<RunningServer> {
   const { settings, assetsDir, admission = admitByCode(settings) } = options;
-  const { dataDir, port, host } = settings;
-  await mkdir(dataDir, { recursive: true, mode: 0o700 });
-  const db = await openDatabase(
-    options.inMemory ? ':memory:' : join(dataDir, 'records.sqlite'),
-  );
+  const { port, host } = settings;
+  const { db, blobs } = await openStorage(settings, options.inMemory);
   const context: ServerContext = {
     settings,
     assetsDir,
     admission,
     db,
     ledger: new Ledger(db),
-    blobs: folderStore(join(dataDir, 'files')),
+    blobs,
     installation: await loadInstallation(db),
   };
   const http = await buildHttp(context, options.extend);
@@ -48,7 +42,10 @@ export async function startServer(
     await db.destroy();
   };
   try {
-    return { url: await http.listen({ port, host }), context, stop };
+    const url = await usingSetting('PORT and HOST', () =>
+      http.listen({ port, host }),
+    );
+    return { url, context, stop };
   } catch (error) {
     await stop();
     throw error;

@@ -54,5 +54,20 @@ export const refuse = {
     'server_fault',
     'The server could not do that. Nothing was lost; try again.',
   ),
+  appTooOld: fixed(
+    426,
+    'app_too_old',
+    'Update the app to sync. Your work is safe on this device.',
+  ),
+  teamUnconfirmed: fixed(
+    503,
+    'team_unconfirmed',
+    'The server was restored from a backup. You can sync again once an admin has confirmed the team.',
+  ),
+  serverFull: fixed(
+    507,
+    'server_full',
+    "The server's disk is full. Tell whoever runs it. Your work is safe on this device.",
+  ),
   unavailable: explained(503, 'unavailable'),
 };

@@ -1,9 +1,10 @@
 import { Command } from 'commander';
+import { backupCommand, restoreCommand } from './backup';
 import { demoCommand } from './demo';
 import type { PackageParts } from './package';
 import { serveCommand } from './serve';
 
-const COMMANDS = [serveCommand, demoCommand];
+const COMMANDS = [serveCommand, demoCommand, backupCommand, restoreCommand];
 
 export async function runCli(parts: PackageParts): Promise<void> {
   const program = new Command('site-records').description(

@@ -1,5 +1,12 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, Migrator, SqliteAdapter, SqliteDialect } from 'kysely';
+import {
+  Kysely,
+  Migrator,
+  PostgresDialect,
+  SqliteAdapter,
+  SqliteDialect,
+} from 'kysely';
+import pg from 'pg';
 import { MIGRATIONS } from './migrations';
 import type { Database, Tables } from './schema';
 
@@ -16,17 +23,70 @@ class Dialect extends SqliteDialect {
   }
 }
 
-export async function openDatabase(file: string): Promise<Database> {
-  const database = new Sqlite(file);
-  database.pragma('journal_mode = WAL');
-  // Under WAL, the default level leaves most commits unsynced.
-  database.pragma('synchronous = FULL');
-  const db = new Kysely<Tables>({ dialect: new Dialect({ database }) });
-  const provider = { getMigrations: async () => MIGRATIONS };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) {
+export function connectSqlite(
+  file: string,
+  options?: Sqlite.Options,
+): Database {
+  const database = new Sqlite(file, options);
+  if (!database.readonly) {
+    database.pragma('journal_mode = WAL');
+    // Under WAL, the default level leaves most commits unsynced.
+    database.pragma('synchronous = FULL');
+    // An erased project's text must not linger in free pages.
+    database.pragma('secure_delete = ON');
+  }
+  return new Kysely<Tables>({ dialect: new Dialect({ database }) });
+}
+
+export function connectPostgres(connectionString: string): Database {
+  const types = new pg.TypeOverrides();
+  // Counts are bigint, which the driver would give as text.
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: 20_000,
+  });
+  // An idle connection that breaks is replaced when next needed.
+  pool.on('error', () => {});
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}
+
+const MIGRATION_TABLE = 'kysely_migration';
+
+/** Whether the database has been set up. Throws, having changed nothing, if a newer release set it up. */
+export async function checkKnown(db: Database): Promise<boolean> {
+  const tables = await db.introspection.getTables({
+    withInternalKyselyTables: true,
+  });
+  if (!tables.some(table => table.name === MIGRATION_TABLE)) {
+    return false;
+  }
+  const applied = await db
+    .withTables<{ [MIGRATION_TABLE]: { name: string } }>()
+    .selectFrom(MIGRATION_TABLE)
+    .select('name')
+    .execute();
+  if (applied.some(({ name }) => !(name in MIGRATIONS))) {
+    throw new Error(
+      'This database was written by a newer Site Records. Upgrade to open it.',
+    );
+  }
+  return true;
+}
+
+/** Brings the schema up to date, and returns the database. Closes it if that fails. */
+export async function migrated(db: Database): Promise<Database> {
+  try {
+    await checkKnown(db);
+    const provider = { getMigrations: async () => MIGRATIONS };
+    const { error } = await new Migrator({ db, provider }).migrateToLatest();
+    if (error) {
+      throw error;
+    }
+    return db;
+  } catch (error) {
     await db.destroy();
     throw error;
   }
-  return db;
 }

@@ -42,6 +42,7 @@ export interface Tables {
     tries: number;
     createdAt: string;
   };
+  rateLimits: { key: string; hits: number; until: string };
   sessions: {
     tokenHash: string;
     email: string;

@@ -3,16 +3,20 @@ import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { checked, Refusal } from '@site-records/domain';
-import Fastify, { type FastifyInstance } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import type Joi from 'joi';
 import { accountRoutes, signInRoutes } from '../auth/routes';
 import { requireSession } from '../auth/sessions';
+import { holdUntilTeamConfirmed } from '../backup/teamCheck';
 import type { ServerContext } from '../context';
 import { blobRoutes } from '../files/blobRoutes';
 import { fileRoutes } from '../files/routes';
 import { syncRoutes } from '../sync/routes';
 import { serveBrowserApp } from './browserApp';
 import { replyWithRefusal } from './errors';
+import { createListener } from './listener';
+import { refuseOldApps } from './protocolCheck';
+import { rateLimitStore } from './rateLimitStore';
 
 export type Routes = (scope: FastifyInstance, context: ServerContext) => void;
 
@@ -37,7 +41,7 @@ export async function buildHttp(
   context: ServerContext,
   extend?: Routes,
 ): Promise<FastifyInstance> {
-  const http = Fastify();
+  const http = await createListener(context.settings);
   http.setErrorHandler(replyWithRefusal);
   http.setValidatorCompiler<Joi.Schema>(({ schema, httpPart }) => {
     const whole = schema.required().label(httpPart ?? 'request');
@@ -57,15 +61,27 @@ export async function buildHttp(
     requestEncodings: ['gzip'],
     zlibOptions: { level: constants.Z_BEST_SPEED },
   });
-  await http.register(rateLimit, { global: false });
+  await http.register(rateLimit, {
+    global: false,
+    store: rateLimitStore(context),
+  });
   extend?.(http, context);
 
-  http.get('/health', async () => ({ ready: true }));
+  http.get('/health', async () => {
+    await context.db
+      .selectFrom('installation')
+      .select('name')
+      .limit(1)
+      .execute();
+    return { ready: true };
+  });
   for (const routes of OPEN_ROUTES) {
     await http.register(async scope => routes(scope, context));
   }
   await http.register(async scope => {
+    refuseOldApps(scope);
     requireSession(scope, context);
+    holdUntilTeamConfirmed(scope, context);
     scope.addHook('onRequest', async (_request, reply) => {
       reply.header('cache-control', 'no-store');
     });

@@ -1,5 +1,9 @@
 import { MEGABYTE, refuse, Refusal } from '@site-records/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { logFault } from '../logFault';
+
+/** As the file system, SQLite and PostgreSQL each say it. */
+const FULL_DISK = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100'];
 
 function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) {
@@ -16,7 +20,10 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (status < 500) {
     return refuse.malformed(error.message);
   }
-  console.error(`${request.method} ${request.routeOptions.url} failed:`, error);
+  logFault(`${request.method} ${request.routeOptions.url}`, error);
+  if (FULL_DISK.includes(error.code)) {
+    return refuse.serverFull();
+  }
   return refuse.serverFault();
 }
 

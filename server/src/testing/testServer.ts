@@ -5,6 +5,7 @@ import { admitByCode } from '../auth/admission';
 import { readSettings } from '../settings';
 import { startServer } from '../startServer';
 import { apiClient } from './apiClient';
+import { sharedStorage } from './sharedStorage';
 
 export const DIST = join(__dirname, '../../../dist');
 
@@ -12,8 +13,14 @@ export const DIST = join(__dirname, '../../../dist');
 export async function testServer(env = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), 'site-records-test-'));
   const codes = new Map();
+  const storage = globalThis.ON_SHARED_STORAGE ? await sharedStorage() : {};
   const start = port => {
-    const settings = readSettings({ PORT: port, DATA_DIR: dataDir, ...env });
+    const settings = readSettings({
+      PORT: port,
+      DATA_DIR: dataDir,
+      ...storage,
+      ...env,
+    });
     const admission = admitByCode(settings);
     if (!settings.smtpUrl) {
       admission.deliverCode = async (email, code) =>

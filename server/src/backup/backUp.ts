@@ -1,0 +1,97 @@
+import { existsSync } from 'node:fs';
+import { chmod, mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { loadInstallation } from '../database/installation';
+import { connectSqlite, migrated } from '../database/openDatabase';
+import type { Settings } from '../settings';
+import { openStorage, sqlitePath, type Storage } from '../storage/openStorage';
+import { copyTables, isPostgres } from './copyTables';
+import {
+  filesOfBackup,
+  manifestPath,
+  readManifest,
+  sha256OfFile,
+  uploadedFiles,
+  type BackupManifest,
+} from './manifest';
+
+/** Copies the database as of one moment, then each file of it that the folder lacks. */
+async function copyInto(folder: string, path: string, { db, blobs }: Storage) {
+  await writeFile(path, '', { mode: 0o600 });
+  const snapshot = await migrated(connectSqlite(path));
+  try {
+    const reading = isPostgres(db)
+      ? db.transaction().setIsolationLevel('repeatable read')
+      : db.transaction();
+    await reading.execute(from =>
+      snapshot.transaction().execute(to => copyTables(from, to)),
+    );
+    await sql`pragma journal_mode = DELETE`.execute(snapshot);
+
+    const kept = filesOfBackup(folder);
+    const counts = { files: 0, newFiles: 0 };
+    for await (const file of uploadedFiles(snapshot)) {
+      counts.files++;
+      if (!(await kept.has(file))) {
+        await blobs
+          .read(file)
+          .then(bytes => kept.put(file, bytes))
+          .catch((error: Error) => {
+            throw new Error(
+              `File ${file.companyId}/${file.id} could not be copied: ${error.message}`,
+            );
+          });
+        counts.newFiles++;
+      }
+    }
+    return counts;
+  } finally {
+    await snapshot.destroy();
+  }
+}
+
+/** Safe while the server runs. The folder's earlier backup stays whole until the new one is. */
+export async function backUp(settings: Settings, folder: string) {
+  if (!settings.databaseUrl && !existsSync(sqlitePath(settings))) {
+    throw new Error(
+      `Check DATA_DIR: there are no records in ${settings.dataDir}.`,
+    );
+  }
+  const storage = await openStorage(settings);
+  try {
+    const installationId = (await loadInstallation(storage.db)).id;
+    const earlier = await readManifest(folder);
+    // Otherwise the nightly run of an emptied server would replace the only good copy.
+    if (earlier && earlier.installationId !== installationId) {
+      throw new Error(
+        `${folder} holds the backup of another installation. Choose another folder.`,
+      );
+    }
+    await mkdir(folder, { recursive: true, mode: 0o700 });
+    const takenAt = new Date().toISOString();
+    const database = `records-${takenAt.replace(/\D/g, '')}.sqlite`;
+    const counts = await copyInto(folder, join(folder, database), storage);
+    await chmod(join(folder, database), 0o400);
+
+    const sha256 = await sha256OfFile(join(folder, database));
+    const manifest: BackupManifest = {
+      format: 1,
+      installationId,
+      takenAt,
+      database,
+      sha256,
+    };
+    const next = `${manifestPath(folder)}.next`;
+    await writeFile(next, JSON.stringify(manifest, null, 2), { flush: true });
+    await rename(next, manifestPath(folder));
+    for (const name of await readdir(folder)) {
+      if (/^records-\d{17}\.sqlite/.test(name) && name < database) {
+        await rm(join(folder, name), { force: true });
+      }
+    }
+    return { takenAt, ...counts };
+  } finally {
+    await storage.db.destroy();
+  }
+}

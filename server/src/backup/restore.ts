@@ -1,0 +1,116 @@
+import { randomBytes } from 'node:crypto';
+import { chmod, copyFile, mkdtemp, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { newId, restorationType } from '@site-records/domain';
+import { connectSqlite, migrated } from '../database/openDatabase';
+import type { Database } from '../database/schema';
+import { Ledger } from '../ledger/ledger';
+import type { Settings } from '../settings';
+import { openStorage, type Storage } from '../storage/openStorage';
+import { copyTables } from './copyTables';
+import {
+  filesOfBackup,
+  readManifest,
+  sha256OfFile,
+  uploadedFiles,
+} from './manifest';
+
+/** More than a company writes between backups, so that no seq which a device remembers is given out again. */
+const COUNTER_LEAP = 1_000_000;
+
+/** Makes devices fetch afresh and resend, and holds each company until an admin has checked its team. */
+async function startNewEpoch(db: Database, backupAt: string): Promise<void> {
+  await db
+    .updateTable('installation')
+    .set({ value: randomBytes(8).toString('hex') })
+    .where('name', '=', 'epoch')
+    .execute();
+  const companies = await db
+    .updateTable('companies')
+    .set(eb => ({ counter: eb('counter', '+', COUNTER_LEAP) }))
+    .returning('id')
+    .execute();
+  for (const { id: companyId } of companies) {
+    await new Ledger(db).write(companyId, async entry =>
+      entry.put(restorationType, {
+        id: newId(),
+        companyId,
+        createdBy: '',
+        createdAt: new Date().toISOString(),
+        backupAt,
+        status: 'waiting',
+      }),
+    );
+  }
+}
+
+async function restoreFiles(
+  folder: string,
+  snapshot: Database,
+  { blobs }: Storage,
+) {
+  const kept = filesOfBackup(folder);
+  let files = 0;
+  for await (const file of uploadedFiles(snapshot)) {
+    // Storing a file checks its hash.
+    await kept
+      .read(file)
+      .then(bytes => blobs.put(file, bytes))
+      .catch((error: Error) => {
+        throw new Error(
+          `files/${file.companyId}/${file.id} could not be restored: ${error.message}`,
+        );
+      });
+    files++;
+  }
+  return files;
+}
+
+/** Restores into empty storage. The records go in last, in one transaction, so a failed restore can be run again. */
+export async function restore(settings: Settings, folder: string) {
+  const manifest = await readManifest(folder);
+  if (!manifest) {
+    throw new Error(`There is no backup in ${folder}.`);
+  }
+  if (manifest.format !== 1) {
+    throw new Error(
+      'This backup was made by a newer Site Records. Upgrade to restore it.',
+    );
+  }
+  if (
+    (await sha256OfFile(join(folder, manifest.database))) !== manifest.sha256
+  ) {
+    throw new Error(
+      `${manifest.database} is damaged: its SHA-256 is not the one recorded.`,
+    );
+  }
+  const storage = await openStorage(settings);
+  const scratch = await mkdtemp(join(settings.dataDir, 'restoring-'));
+  let snapshot: Database | undefined;
+  try {
+    if (
+      await storage.db
+        .selectFrom('companies')
+        .select('id')
+        .limit(1)
+        .executeTakeFirst()
+    ) {
+      throw new Error(
+        'This server already holds records. Restore into an empty DATA_DIR or database.',
+      );
+    }
+    // A working copy, so that the backup itself is never changed.
+    const copy = join(scratch, 'records.sqlite');
+    await copyFile(join(folder, manifest.database), copy);
+    await chmod(copy, 0o600);
+    const from = (snapshot = await migrated(connectSqlite(copy)));
+    await startNewEpoch(from, manifest.takenAt);
+    const files = await restoreFiles(folder, from, storage);
+    await storage.db.transaction().execute(to => copyTables(from, to));
+    return { takenAt: manifest.takenAt, files };
+  } finally {
+    await snapshot?.destroy();
+    await storage.db.destroy();
+    await rm(scratch, { recursive: true });
+  }
+}

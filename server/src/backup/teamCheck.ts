@@ -1,0 +1,24 @@
+import { refuse, restorationType } from '@site-records/domain';
+import type { FastifyInstance } from 'fastify';
+import type { ServerContext } from '../context';
+
+/** After a restore, only admins reach a company's records until one has confirmed the team: someone may have been removed since the backup. */
+export function holdUntilTeamConfirmed(
+  guarded: FastifyInstance,
+  { ledger }: ServerContext,
+) {
+  guarded.addHook(
+    'onRequest',
+    async ({ session: { member }, routeOptions }) => {
+      const aboutAccount = /^\/(auth|companies)\b/.test(routeOptions.url ?? '');
+      if (member && member.role !== 'admin' && !aboutAccount) {
+        const restores = await ledger
+          .read(member.companyId)
+          .list(restorationType);
+        if (restores.some(({ status }) => status === 'waiting')) {
+          throw refuse.teamUnconfirmed();
+        }
+      }
+    },
+  );
+}
