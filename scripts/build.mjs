@@ -13,6 +13,7 @@ import { join } from 'node:path';
 import { browserApp } from './build/browser-app.mjs';
 import { commandLine } from './build/command-line.mjs';
 import { fonts } from './build/fonts.mjs';
+import { publicPages } from './build/public-pages.mjs';
 import { ROOT } from './run.mjs';
 
 const NOT_SHIPPED = /[\\/](tests|testing)[\\/]/;
@@ -44,7 +45,12 @@ const asked = process.argv.slice(2);
 const stamps = join(ROOT, 'dist/.built');
 await mkdir(stamps, { recursive: true });
 
-for (const { name, title, inputs, build } of [fonts, commandLine, browserApp]) {
+for (const { name, title, inputs, build } of [
+  fonts,
+  commandLine,
+  publicPages,
+  browserApp,
+]) {
   const stamp = join(stamps, name);
   const now = await fingerprint([
     'package-lock.json',

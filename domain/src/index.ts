@@ -4,6 +4,7 @@ export * from './errors';
 export * from './files';
 export * from './itp';
 export * from './projects';
+export * from './qr';
 export * from './records';
 export * from './registry';
 export * from './restores';

@@ -47,3 +47,8 @@ jest.mock('react-native-vision-camera', () => ({
   useCameraDevice: () => ({ hasFlash: true }),
   usePhotoOutput: () => ({}),
 }));
+
+/** A test scans by calling `onBarcodeScanned` on the Camera's first output. */
+jest.mock('react-native-vision-camera-barcode-scanner', () => ({
+  useBarcodeScannerOutput: options => options,
+}));

@@ -44,19 +44,20 @@ export const siteAttendanceType = defineRecord(fields, {
     }
     return visit;
   },
-  diary: visit =>
-    followsInduction(visit)
-      ? [
-          {
-            key: 'inducted',
-            kind: 'inducted',
-            at: visit.inductedAt,
-            by: null,
-            describe: () => ({
-              title: `Inducted: ${visit.personName}`,
-              detail: visit.company,
-            }),
-          },
-        ]
-      : [],
+  diary(visit) {
+    const event = (kind: string, words: string, at: string) => ({
+      key: kind,
+      kind,
+      at,
+      by: null,
+      describe: () => ({
+        title: `${words}: ${visit.personName}`,
+        detail: visit.company,
+      }),
+    });
+    const signedIn = event('signedIn', 'Signed in', visit.signInAt);
+    return followsInduction(visit)
+      ? [event('inducted', 'Inducted', visit.inductedAt), signedIn]
+      : [signedIn];
+  },
 });

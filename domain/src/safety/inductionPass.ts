@@ -7,6 +7,7 @@ import {
   stringThat,
   type RecordOf,
 } from '../records';
+import { bareCode } from './siteCode';
 
 const CODE_LENGTH = 8;
 
@@ -18,10 +19,7 @@ export const shownPassCode = (code: string) =>
 
 /** The code in what was scanned or typed, whatever its case, spaces and dashes. */
 export function readPassCode(text: string): string | undefined {
-  const code = text
-    .normalize('NFKC')
-    .replace(/[\s\u200b\u2010-\u2015-]/g, '')
-    .toUpperCase();
+  const code = bareCode(text);
   return code.length === CODE_LENGTH && /^[A-Z\d]+$/.test(code)
     ? code
     : undefined;

@@ -11,6 +11,7 @@ import { holdUntilTeamConfirmed } from '../backup/teamCheck';
 import type { ServerContext } from '../context';
 import { blobRoutes } from '../files/blobRoutes';
 import { fileRoutes } from '../files/routes';
+import { inductionRoutes } from '../inductions/routes';
 import { syncRoutes } from '../sync/routes';
 import { serveBrowserApp } from './browserApp';
 import { replyWithRefusal } from './errors';
@@ -21,7 +22,7 @@ import { rateLimitStore } from './rateLimitStore';
 export type Routes = (scope: FastifyInstance, context: ServerContext) => void;
 
 /** Routes that anyone may call. */
-const OPEN_ROUTES: Routes[] = [signInRoutes, blobRoutes];
+const OPEN_ROUTES: Routes[] = [inductionRoutes, signInRoutes, blobRoutes];
 
 /** Routes that need a token. */
 const GUARDED_ROUTES: Routes[] = [accountRoutes, syncRoutes, fileRoutes];

@@ -5,7 +5,10 @@ import { logFault } from '../logFault';
 /** As the file system, SQLite and PostgreSQL each say it. */
 const FULL_DISK = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100'];
 
-function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
+export function asRefusal(
+  error: FastifyError,
+  request: FastifyRequest,
+): Refusal {
   if (error instanceof Refusal) {
     return error;
   }

@@ -1,0 +1,158 @@
+import { refuse } from '../errors';
+import type { Project } from '../projects';
+import {
+  checked,
+  newId,
+  objectSchema,
+  type RecordReader,
+  type RecordType,
+} from '../records';
+import { siteDate } from '../time';
+import { siteAttendanceType, type SiteAttendance } from './attendance';
+import { readDayOnSite } from './dayOnSite';
+import { currentInduction, wordingIdOf, type Induction } from './induction';
+import { inductionFormFields, type InductionForm } from './inductionForm';
+import {
+  inductionPassType,
+  newPassCode,
+  readPassCode,
+  type InductionPass,
+} from './inductionPass';
+
+/** A site's gate at one moment. The web form and the app both let people in and out through it. */
+export interface Gate {
+  reader: RecordReader;
+  project: Project;
+  now: string;
+}
+
+/** One change to make. The steps that a function returns are saved together or not at all. */
+export interface GateStep {
+  op: 'create' | 'update';
+  type: RecordType;
+  recordId: string;
+  payload: object;
+}
+
+/** The pass with this scanned or typed code, if it is for this site. */
+export async function findPass(
+  { reader, project }: Gate,
+  text: string,
+): Promise<InductionPass | undefined> {
+  const parentKey = readPassCode(text);
+  const filter = { projectId: project.id, parentKey };
+  return parentKey
+    ? (await reader.list(inductionPassType, filter))[0]
+    : undefined;
+}
+
+export interface PassStanding {
+  pass: InductionPass;
+  /** Whether the holder signed the induction as it now reads. */
+  inducted: boolean;
+  /** Today's visits that have not ended. Empty unless they are signed in. */
+  openVisits: SiteAttendance[];
+  /** When they last signed in or out today. */
+  since: string | null;
+}
+
+export async function passStanding(
+  { reader, project, now }: Gate,
+  pass: InductionPass,
+): Promise<PassStanding> {
+  const induction = await currentInduction(reader, project.id);
+  const today = siteDate(now, project.timeZone);
+  const { people } = await readDayOnSite(reader, project, today, now);
+  const person = people.find(({ key }) => key === pass.id);
+  const openVisits =
+    person?.presence === 'signed_in'
+      ? person.visits.filter(visit => !visit.signOutAt)
+      : [];
+  return {
+    pass,
+    inducted: !!induction && wordingIdOf(induction) === pass.wordingId,
+    openVisits,
+    since: openVisits.at(-1)?.signInAt ?? person?.signOutAt ?? null,
+  };
+}
+
+type PassFacts = Omit<InductionPass, 'companyId' | 'createdBy' | 'createdAt'>;
+
+const visitOf = (pass: PassFacts, signInAt: string): GateStep => ({
+  op: 'create',
+  type: siteAttendanceType,
+  recordId: newId(),
+  payload: {
+    projectId: pass.projectId,
+    personName: pass.personName,
+    company: pass.company,
+    phone: pass.phone,
+    inductionId: pass.inductionId,
+    wordingId: pass.wordingId,
+    inductedAt: pass.inductedAt,
+    signatureImageId: pass.signatureImageId,
+    passId: pass.id,
+    signInAt,
+  },
+});
+
+export function signInSteps(
+  { now }: Gate,
+  { pass, inducted, openVisits }: PassStanding,
+): GateStep[] {
+  if (!inducted) {
+    throw refuse.invalid('The induction has changed, so take it again first.');
+  }
+  return openVisits.length > 0 ? [] : [visitOf(pass, now)];
+}
+
+/** Anyone may leave, even once the induction has changed. */
+export const signOutSteps = (
+  { now }: Gate,
+  { openVisits }: PassStanding,
+): GateStep[] =>
+  openVisits.map(({ id, signInAt }) => ({
+    op: 'update',
+    type: siteAttendanceType,
+    recordId: id,
+    // The sign-in was timed by another clock, which may be ahead of this one.
+    payload: { signOutAt: signInAt > now ? signInAt : now },
+  }));
+
+export interface Inducting {
+  /** As the worker read it. */
+  induction: Induction;
+  form: InductionForm;
+  signatureImageId: string;
+  /** A pass that exists is renewed, and keeps its code. */
+  passId: string;
+}
+
+/** Issues or renews the pass, and signs its holder in. Refuses a form with a wrong answer. */
+export async function inductSteps(
+  gate: Gate,
+  { induction, form, signatureImageId, passId }: Inducting,
+): Promise<{ code: string; steps: GateStep[] }> {
+  checked(objectSchema(inductionFormFields(induction)), form);
+  const held = await gate.reader.get(inductionPassType, passId);
+  const payload = {
+    projectId: gate.project.id,
+    code: held?.code ?? newPassCode(),
+    personName: form.personName,
+    company: form.company,
+    phone: form.phone || null,
+    inductionId: induction.id,
+    wordingId: wordingIdOf(induction),
+    inductedAt: gate.now,
+    signatureImageId,
+  };
+  const op = held ? 'update' : 'create';
+  return {
+    code: payload.code,
+    steps: [
+      ...(held ? signOutSteps(gate, await passStanding(gate, held)) : []),
+      { op, type: inductionPassType, recordId: passId, payload },
+      visitOf({ id: passId, ...payload }, gate.now),
+    ],
+  };
+}

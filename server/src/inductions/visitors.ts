@@ -1,0 +1,118 @@
+import { createHash } from 'node:crypto';
+import { Readable } from 'node:stream';
+import {
+  fileType,
+  inductionPassType,
+  inductSteps,
+  newId,
+  passStanding,
+  PNG_DATA_URI,
+  refuse,
+  Refusal,
+  wordingIdOf,
+  type PassStanding,
+  type Gate,
+  type GateStep,
+  type Inducting,
+  type InductionPass,
+  type Project,
+  type SiteFile,
+} from '@site-records/domain';
+import { NIL } from 'uuid';
+import type { ServerContext } from '../context';
+import { checkContent } from '../files/checkContent';
+import type { LedgerEntry } from '../ledger/ledger';
+import { pushItems } from '../sync/push';
+
+/** Visitors have no account, so what they write is by the nil UUID. */
+const VISITOR = NIL;
+
+/** Saves the steps as a device's changes would be, with the same rules and audit trail. */
+async function saveSteps(entry: LedgerEntry, steps: readonly GateStep[]) {
+  const items = steps.map(({ type, ...change }) => ({
+    ...change,
+    id: newId(),
+    table: type.table,
+    baseSeq: entry.firstSeq,
+  }));
+  const results = await pushItems(entry, items, {
+    actor: { memberId: VISITOR, companyId: entry.companyId, role: 'member' },
+    device: { id: VISITOR, label: 'Induction web form' },
+    clockSkewMs: null,
+  });
+  const failed = results.find(({ status }) => status !== 200);
+  if (failed) {
+    throw new Refusal(failed.status, failed.code ?? '', failed.message ?? '');
+  }
+}
+
+export const gateOf = (reader: Gate['reader'], project: Project): Gate => ({
+  reader,
+  project,
+  now: new Date().toISOString(),
+});
+
+/** Signs a pass's holder in or out. The standing is read inside the transaction, so a double tap does it once. */
+export const moveVisitor = (
+  { ledger }: ServerContext,
+  project: Project,
+  pass: InductionPass,
+  stepsOf: (gate: Gate, standing: PassStanding) => GateStep[],
+) =>
+  ledger.write(project.companyId, async entry => {
+    const gate = gateOf(entry, project);
+    await saveSteps(entry, stepsOf(gate, await passStanding(gate, pass)));
+  });
+
+const SIGNATURE_PIXELS = 4_000_000;
+
+async function storeSignature(
+  { blobs }: ServerContext,
+  project: Project,
+  dataUri: string,
+): Promise<SiteFile> {
+  const bytes = Buffer.from(dataUri.slice(PNG_DATA_URI.length), 'base64');
+  // A PNG's header gives its width and height here. Anyone can post, so a huge one is not decoded.
+  if (
+    bytes.length < 24 ||
+    bytes.readUInt32BE(16) * bytes.readUInt32BE(20) > SIGNATURE_PIXELS
+  ) {
+    throw refuse.badFile('The signature could not be read. Sign again.');
+  }
+  await checkContent('signature', Readable.from(bytes));
+  const file: SiteFile = {
+    id: newId(),
+    companyId: project.companyId,
+    createdBy: VISITOR,
+    createdAt: new Date().toISOString(),
+    projectId: project.id,
+    kind: 'signature',
+    size: bytes.length,
+    sha256: createHash('sha256').update(bytes).digest('hex'),
+    uploaded: true,
+  };
+  await blobs.put(file, Readable.from(bytes));
+  return file;
+}
+
+/** Returns the pass's code. A form that is sent twice gets the same pass, and changes nothing more. */
+export async function inductVisitor(
+  context: ServerContext,
+  project: Project,
+  inducting: Omit<Inducting, 'signatureImageId'>,
+): Promise<string> {
+  const file = await storeSignature(context, project, inducting.form.signature);
+  return context.ledger.write(project.companyId, async entry => {
+    const held = await entry.get(inductionPassType, inducting.passId);
+    if (held?.wordingId === wordingIdOf(inducting.induction)) {
+      return held.code;
+    }
+    const { code, steps } = await inductSteps(gateOf(entry, project), {
+      ...inducting,
+      signatureImageId: file.id,
+    });
+    entry.put(fileType, file);
+    await saveSteps(entry, steps);
+    return code;
+  });
+}
