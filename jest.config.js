@@ -15,6 +15,11 @@ const onNode = (displayName, testMatch, more) => ({
   ...more,
 });
 
+const services = {
+  globalSetup: '<rootDir>/scripts/services/start.js',
+  globalTeardown: '<rootDir>/scripts/services/stop.js',
+};
+
 const slower = name =>
   onNode(name, [`**/*.${name}.test.ts`], { testPathIgnorePatterns: [] });
 
@@ -23,11 +28,16 @@ module.exports = {
   projects: [
     onNode('node', [
       '{domain,server,app}/**/*.test.ts',
-      'e2e/devices/*.test.ts',
+      'e2e/{devices,operations}/*.test.ts',
     ]),
     '<rootDir>/app/jest.config.js',
     onNode('browser', ['e2e/{acceptance,journeys}/*.test.ts']),
     slower('full'),
+    // The API tests again, and those that need it, on PostgreSQL and an S3 store.
+    onNode('postgres', ['server/**/*.test.ts', 'e2e/postgres/*.test.ts'], {
+      ...services,
+      globals: { ON_SHARED_STORAGE: true },
+    }),
     slower('release'),
   ],
 };

@@ -33,7 +33,7 @@ const TASKS = {
   serve: command('serve'),
   demo: command('demo'),
   test: jest('node', 'screens', 'browser'),
-  'test:full': jest('full'),
+  'test:full': jest('full', 'postgres'),
   'test:release': jest('release'),
 };
 
