@@ -9,7 +9,7 @@ import { eventually } from './eventually';
 const CLI = join(__dirname, '../../dist/cli.mjs');
 
 /** Runs the built `site-records serve` (or `demo`) on a free loopback port and a temp folder. */
-export async function serve(command = 'serve', env = {}) {
+export async function serve(command = 'serve', env = {}, cli = CLI) {
   const dataDir = mkdtempSync(join(tmpdir(), 'site-records-e2e-'));
   let child, printed;
 
@@ -26,7 +26,7 @@ export async function serve(command = 'serve', env = {}) {
 
   function start(port) {
     printed = '';
-    child = spawn(process.execPath, [CLI, command], {
+    child = spawn(process.execPath, [cli, command], {
       env: { PATH: process.env.PATH, PORT: port, DATA_DIR: dataDir, ...env },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
@@ -39,6 +39,7 @@ export async function serve(command = 'serve', env = {}) {
       child.kill(signal);
       await once(child, 'exit');
     }
+    return child.exitCode;
   }
 
   const url = await start('0');
