@@ -87,6 +87,7 @@ export function nodePlatform(
     photos: { pick: needsAPerson, prepare: async uri => uri },
     documents: { pick: needsAPerson, read: needsAPerson },
     share: needsAPerson,
+    startArchive: needsAPerson,
     watchConnection: () => () => {},
     isInFront: () => true,
     deviceLabel: () => 'Headless device',

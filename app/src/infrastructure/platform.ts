@@ -1,3 +1,5 @@
+import type { StartArchive } from './archive/archiveWriter';
+
 export type SqlValue = string | number | null;
 
 export interface SqliteDriver {
@@ -68,6 +70,7 @@ export interface Platform {
   photos: PhotoPicker;
   documents: DocumentPicker;
   share(file: SharedFile): Promise<void>;
+  startArchive: StartArchive;
   /** Calls back whenever a sync is newly worth trying. Returns a function that stops it. */
   watchConnection(onChange: () => void): () => void;
   /** Whether someone is looking at the app. */

@@ -1,6 +1,7 @@
 import { accountFeature } from '../features/account';
 import { defectsFeature } from '../features/defects';
 import { diaryFeature } from '../features/diary';
+import { exportFeature } from '../features/export';
 import { itpFeature } from '../features/itp';
 import { projectsFeature } from '../features/projects';
 import { syncFeature } from '../features/sync';
@@ -13,6 +14,7 @@ export const FEATURES: readonly Feature[] = [
   accountFeature,
   defectsFeature,
   diaryFeature,
+  exportFeature,
   itpFeature,
   projectsFeature,
   syncFeature,

@@ -1,5 +1,5 @@
-const ILLEGAL = /[<>:"/\\|?*\p{Cc}\p{Cf}]/gu;
-const RESERVED = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
+const ILLEGAL = /[<>:"/\\|?*\p{Cc}\p{Cf}\p{Cs}\p{Cn}]/gu;
+const RESERVED = /^(con|prn|aux|nul|com[\d¹²³]|lpt[\d¹²³])(?= *\.|$)/i;
 
 /** A name, without its extension, that is legal on Windows, macOS and Linux whatever was typed. */
 export function legalFileName(text: string, most = 60): string {

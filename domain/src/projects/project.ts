@@ -36,7 +36,8 @@ const fields = {
     .orElse(() => 'active'),
   inductionCode: field
     .data<string>('Induction code', Joi.string().alphanum().length(12))
-    .orElse(newInductionCode),
+    .orElse(newInductionCode)
+    .secret(),
   /** The server's time, so that no device's clock can bring the erasure forward. */
   deletedAt: field.instant('Deleted').optional().serverSet(),
   deletedBy: field.member('Deleted by').optional().serverSet(),

@@ -21,6 +21,7 @@ interface FieldParts<Value, Input> {
   schema: Joi.Schema;
   required: boolean;
   setBy: 'anyone' | 'creator' | 'server';
+  secret?: boolean;
   initial?(): Value;
   merge?(current: Value | undefined, incoming: Input, merge: Merge): Value;
 }
@@ -31,8 +32,9 @@ export class Field<Value = unknown, Input = Value> {
 
   /** May be null, and is null unless given. */
   optional(): Field<Value | null, Input | null> {
-    const { label, shape, many, setBy, schema } = this.is;
+    const { label, shape, many, setBy, secret, schema } = this.is;
     return new Field<Value | null, Input | null>({
+      secret,
       label,
       shape,
       many,
@@ -50,6 +52,11 @@ export class Field<Value = unknown, Input = Value> {
   /** Set when the record is made, and never changed. */
   fixed(): Field<Value, Input> {
     return new Field({ ...this.is, setBy: 'creator' });
+  }
+
+  /** A code that lets someone in. Archives leave it out. */
+  secret(): Field<Value, Input> {
+    return new Field({ ...this.is, secret: true });
   }
 
   /** Set by the record's rules. A value in a payload is ignored. */

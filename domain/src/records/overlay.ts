@@ -36,7 +36,7 @@ export class RecordOverlay implements RecordReader {
       record => !this.written.has(recordKey(type.table, record.id)),
     );
     const unsaved = this.writes()
-      .filter(write => write.type === type && matches(write, filter))
+      .filter(write => write.type === type && matchesFilter(write, filter))
       .map(write => write.record as R);
     return [...saved, ...unsaved];
   }
@@ -52,7 +52,10 @@ export class RecordOverlay implements RecordReader {
   }
 }
 
-function matches({ type, record }: RecordWrite, filter: RecordFilter) {
+export function matchesFilter(
+  { type, record }: RecordWrite,
+  filter: RecordFilter,
+) {
   const { projectId, parentKey } = indexKeys(type, record);
   return (
     (filter.projectId ?? projectId) === projectId &&

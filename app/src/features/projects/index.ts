@@ -3,13 +3,17 @@ import type { Feature, Section } from '../../navigation/feature';
 import { NewProjectScreen } from './screens/NewProjectScreen';
 import { ProjectHomeScreen } from './screens/ProjectHomeScreen';
 import { ProjectSectionScreen } from './screens/ProjectSectionScreen';
+import { ProjectSettingsScreen } from './screens/ProjectSettingsScreen';
 import { ProjectsScreen } from './screens/ProjectsScreen';
+
+export { deviceTimeZone } from './application/createProject';
 
 declare module '../../navigation/routes' {
   interface Routes {
     Projects: undefined;
     NewProject: undefined;
     ProjectHome: { projectId: string };
+    ProjectSettings: { projectId: string };
     ProjectSection: { projectId: string; section: Section };
   }
 }
@@ -21,7 +25,7 @@ export const projectsFeature: Feature = {
     {
       name: 'Projects',
       component: ProjectsScreen,
-      path: '',
+      path: 'projects',
       title: 'Projects',
       tab,
     },
@@ -38,6 +42,12 @@ export const projectsFeature: Feature = {
       path: 'projects/:projectId/in/:section',
       title: 'Project',
       tab,
+    },
+    {
+      name: 'ProjectSettings',
+      component: ProjectSettingsScreen,
+      path: 'projects/:projectId/settings',
+      title: 'Project settings',
     },
     {
       name: 'NewProject',

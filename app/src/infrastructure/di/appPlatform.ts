@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import { startArchive } from '../archive/startArchive';
 import { photoPicker } from '../camera/photoPicker';
 import { openSqlite } from '../database/openSqlite';
 import { watchConnection } from '../device/connection';
@@ -17,6 +18,7 @@ export const appPlatform: Platform = {
   photos: photoPicker,
   documents: documentPicker,
   share: shareFile,
+  startArchive,
   watchConnection,
   isInFront: () => AppState.currentState !== 'background',
   deviceLabel,

@@ -1,14 +1,6 @@
-import { bytesToHex } from '@noble/hashes/utils';
 import { del, get, promisifyRequest, set, type UseStore } from 'idb-keyval';
 import type { FileVault } from '../platform';
-
-async function sha256Of(blob: Blob): Promise<string> {
-  const digest = await crypto.subtle.digest(
-    'SHA-256',
-    await blob.arrayBuffer(),
-  );
-  return bytesToHex(new Uint8Array(digest));
-}
+import { sha256Of } from './sha256.web';
 
 /** Like idb-keyval's own store, but a write is on disk before it resolves. */
 async function durableStore(name: string): Promise<UseStore> {
@@ -33,7 +25,10 @@ export async function openVault(vaultName: string): Promise<FileVault> {
       const blob = await (await fetch(sourceUri)).blob();
       await set(name, blob, store);
       URL.revokeObjectURL(sourceUri);
-      return { size: blob.size, sha256: await sha256Of(blob) };
+      return {
+        size: blob.size,
+        sha256: await sha256Of(await blob.arrayBuffer()),
+      };
     },
 
     async uriOf(name) {
@@ -51,7 +46,7 @@ export async function openVault(vaultName: string): Promise<FileVault> {
 
     async download(name, url, sha256) {
       const blob = await (await fetch(url)).blob();
-      const intact = (await sha256Of(blob)) === sha256;
+      const intact = (await sha256Of(await blob.arrayBuffer())) === sha256;
       if (intact) {
         await set(name, blob, store);
       }

@@ -6,7 +6,7 @@ import {
 } from '@site-records/domain';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
 
-/** Every project with its counts: active ones first, then by name. */
+/** Every project with its counts, by name. */
 export async function readProjects(records: LocalRecords) {
   const projects = await records.list(projectType);
   const rows = await Promise.all(
@@ -22,9 +22,7 @@ export async function readProjects(records: LocalRecords) {
       }),
     })),
   );
-  const rank = ({ project }: (typeof rows)[number]) =>
-    `${project.status} ${project.name}`;
-  return rows.sort((a, b) => rank(a).localeCompare(rank(b)));
+  return rows.sort((a, b) => a.project.name.localeCompare(b.project.name));
 }
 
 export type ProjectCounts = Awaited<ReturnType<typeof readProjects>>[number];

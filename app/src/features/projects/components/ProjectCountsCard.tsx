@@ -1,10 +1,9 @@
-import Archive from 'lucide-react-native/icons/archive';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import { Pill } from '../../../components/Pill';
 import { Words } from '../../../components/Words';
+import { OverdueDefectsPill } from '../../defects';
 import type { ProjectCounts } from '../application/readProjects';
 
 function Count({ label, value }: { label: string; value: number }) {
@@ -22,8 +21,9 @@ export function ProjectCountsCard({
   project,
   openDefects,
   openItps,
+  showsItps,
   onPress,
-}: ProjectCounts & { onPress(): void }) {
+}: ProjectCounts & { showsItps: boolean; onPress(): void }) {
   return (
     <Card onPress={onPress}>
       <View>
@@ -31,9 +31,7 @@ export function ProjectCountsCard({
           <Words kind="heading" numberOfLines={2} className="flex-1">
             {project.name}
           </Words>
-          {project.status === 'archived' && (
-            <Pill icon={Archive} label="Archived" />
-          )}
+          <OverdueDefectsPill projectId={project.id} />
         </View>
         {!!project.siteAddress && (
           <View className="flex-row items-center gap-1">
@@ -51,7 +49,7 @@ export function ProjectCountsCard({
       </View>
       <View className="flex-row gap-2">
         <Count label="Open defects" value={openDefects} />
-        <Count label="Open ITPs" value={openItps} />
+        {showsItps && <Count label="Open ITPs" value={openItps} />}
       </View>
     </Card>
   );

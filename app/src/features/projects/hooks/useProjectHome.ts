@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { projectType } from '@site-records/domain';
+import { isListedProject, projectType } from '@site-records/domain';
 import { useCallback, useState } from 'react';
 import { tellError } from '../../../hooks/useAction';
 import { useLastProjectId } from '../../../hooks/useFact';
@@ -18,9 +18,11 @@ export function useProjectHome() {
       setLastProjectId(projectId).catch(tellError);
     }, [projectId, setLastProjectId]),
   );
+  const project = useRecord(projectType, projectId);
+  const isStaff = useRole() !== 'subcontractor';
   return {
     projectId,
-    project: useRecord(projectType, projectId),
+    project,
     cards: useFeatures().flatMap(feature => feature.homeCards ?? []),
     tiles: useSections().map(tile => {
       const [only, ...more] = tile.links;
@@ -30,7 +32,10 @@ export function useProjectHome() {
           : go.to('ProjectSection', { projectId, section: tile.section });
       return { ...tile, open };
     }),
-    mayAdd: useRole() !== 'subcontractor',
+    mayAdd: isStaff && !!project.data && isListedProject(project.data),
+    openSettings: isStaff
+      ? () => go.to('ProjectSettings', { projectId })
+      : undefined,
     adding,
     setAdding,
     back: () => go.to('Projects'),

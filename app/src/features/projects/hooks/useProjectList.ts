@@ -4,19 +4,38 @@ import { useRead } from '../../../hooks/useRead';
 import { useRecord, useRole } from '../../../hooks/useRecords';
 import { useCaughtUp } from '../../../hooks/useSyncStatus';
 import { useGo } from '../../../navigation/useGo';
-import { readProjects } from '../application/readProjects';
+import { readProjects, type ProjectCounts } from '../application/readProjects';
+
+const GROUPS = {
+  active: 'Active',
+  archived: 'Archived',
+  deleted: 'Recently deleted',
+};
+
+type Row = ProjectCounts | { heading: string; count: number };
+
+/** Each group under its heading. Only admins, who can restore them, see deleted projects. */
+const inGroups = (all: ProjectCounts[], isAdmin: boolean) =>
+  Object.entries(GROUPS).flatMap(([status, heading]): Row[] => {
+    const rows = all.filter(row => row.project.status === status);
+    return rows.length > 0 && (isAdmin || status !== 'deleted')
+      ? [{ heading, count: rows.length }, ...rows]
+      : [];
+  });
 
 export function useProjectList() {
   const go = useGo();
+  const role = useRole();
   const projects = useRead(readProjects);
   return {
     projects,
     company: useRecord(companyType, useDevice().account.companyId).data?.name,
-    activeCount:
-      projects.data?.filter(row => row.project.status !== 'archived').length ??
-      0,
+    rows: projects.data && inGroups(projects.data, role === 'admin'),
+    showsItps: role !== 'subcontractor',
     caughtUp: useCaughtUp(),
-    create: useRole() === 'admin' ? () => go.to('NewProject') : undefined,
+    create: role === 'admin' ? () => go.to('NewProject') : undefined,
     open: (projectId: string) => go.to('ProjectHome', { projectId }),
+    openSettings: (projectId: string) =>
+      go.to('ProjectSettings', { projectId }),
   };
 }

@@ -1,6 +1,5 @@
-import { bound, FormField } from '../../../components/fields/FormField';
-import { TextField } from '../../../components/fields/TextField';
 import { FormScreen } from '../../../components/FormScreen';
+import { ProjectFields } from '../components/ProjectFields';
 import { useNewProject } from '../hooks/useNewProject';
 
 export function NewProjectScreen() {
@@ -12,16 +11,7 @@ export function NewProjectScreen() {
       form={form}
       submitLabel="Create project"
     >
-      <FormField form={form} name="name" />
-      <FormField form={form} name="siteAddress" />
-      <FormField form={form} name="startDate" />
-      <TextField
-        label="Time zone"
-        hint="Taken from this device. The diary's days and the times on PDFs follow it."
-        autoCapitalize="none"
-        autoCorrect={false}
-        {...bound<string>(form, 'timeZone')}
-      />
+      <ProjectFields form={form} />
     </FormScreen>
   );
 }

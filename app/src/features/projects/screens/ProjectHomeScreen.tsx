@@ -1,4 +1,6 @@
+import Settings from 'lucide-react-native/icons/settings';
 import { View } from 'react-native';
+import { IconButton } from '../../../components/Button';
 import {
   QuickActionsSheet,
   RoundAddButton,
@@ -6,12 +8,13 @@ import {
 import { Screen } from '../../../components/Screen';
 import { SyncBanner } from '../../../components/SyncBanner';
 import { WaitingScreen } from '../../../components/Waiting';
+import { ProjectStanding } from '../components/ProjectStanding';
 import { SectionTile } from '../components/SectionCards';
 import { useProjectHome } from '../hooks/useProjectHome';
 
 export function ProjectHomeScreen() {
-  const { projectId, project, cards, tiles, mayAdd, adding, setAdding, back } =
-    useProjectHome();
+  const { projectId, project, cards, tiles, back, ...view } = useProjectHome();
+  const { mayAdd, adding, setAdding, openSettings } = view;
   if (!project.data) {
     return <WaitingScreen title="Project" read={project} onBack={back} />;
   }
@@ -20,6 +23,15 @@ export function ProjectHomeScreen() {
       title={project.data.name}
       subtitle={project.data.siteAddress}
       onBack={back}
+      actions={
+        openSettings && (
+          <IconButton
+            icon={Settings}
+            label="Project settings"
+            onPress={openSettings}
+          />
+        )
+      }
       floating={
         mayAdd && (
           <RoundAddButton label="Quick add" onPress={() => setAdding(true)} />
@@ -27,6 +39,7 @@ export function ProjectHomeScreen() {
       }
     >
       <SyncBanner />
+      <ProjectStanding project={project.data} />
       {cards.map((HomeCard, index) => (
         <HomeCard key={index} projectId={projectId} />
       ))}

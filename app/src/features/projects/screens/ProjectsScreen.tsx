@@ -1,16 +1,18 @@
 import Building from 'lucide-react-native/icons/building-2';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash-2';
 import { Button, IconButton } from '../../../components/Button';
+import { RowCard } from '../../../components/Card';
 import { ListScreen } from '../../../components/ListScreen';
 import { NothingYet } from '../../../components/NothingYet';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { ProjectCountsCard } from '../components/ProjectCountsCard';
+import { erasureWarning } from '../components/ProjectStanding';
 import { useProjectList } from '../hooks/useProjectList';
 
 export function ProjectsScreen() {
-  const { projects, company, activeCount, caughtUp, create, open } =
-    useProjectList();
+  const { projects, company, caughtUp, create, ...view } = useProjectList();
   return (
     <ListScreen
       title="Projects"
@@ -21,11 +23,29 @@ export function ProjectsScreen() {
         )
       }
       read={projects}
-      rows={projects.data}
-      keyOf={row => row.project.id}
-      renderRow={row => (
-        <ProjectCountsCard {...row} onPress={() => open(row.project.id)} />
-      )}
+      rows={view.rows}
+      keyOf={row => ('heading' in row ? row.heading : row.project.id)}
+      renderRow={row => {
+        if ('heading' in row) {
+          return <SectionLabel text={row.heading} count={row.count} />;
+        }
+        const { project } = row;
+        return project.status === 'deleted' ? (
+          <RowCard
+            icon={Trash}
+            tone="fail"
+            title={project.name}
+            detail={erasureWarning(project)}
+            onPress={() => view.openSettings(project.id)}
+          />
+        ) : (
+          <ProjectCountsCard
+            {...row}
+            showsItps={view.showsItps}
+            onPress={() => view.open(project.id)}
+          />
+        );
+      }}
       empty={
         caughtUp ? (
           <NothingYet
@@ -49,8 +69,6 @@ export function ProjectsScreen() {
           />
         )
       }
-    >
-      {activeCount > 0 && <SectionLabel text="Active" count={activeCount} />}
-    </ListScreen>
+    />
   );
 }

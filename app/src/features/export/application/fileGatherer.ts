@@ -1,0 +1,86 @@
+import type {
+  OmissionReason,
+  PlacedFile,
+  SiteFile,
+} from '@site-records/domain';
+import type { ArchiveWriter } from '../../../infrastructure/archive/archiveWriter';
+import type { Device } from '../../../infrastructure/di/device';
+import { vaultName } from '../../../infrastructure/files/fileShelf';
+
+/** The pause before each try at a download. */
+const PAUSES_MS = [0, 500, 2000];
+
+/** After this many files in a row, the server is taken to be out of reach, and the rest are not waited for. */
+const PATIENCE = 6;
+
+type Outcome = 'added' | OmissionReason;
+
+/** Gives null if the step fails, or as soon as the user cancels. */
+const orNull = <T>(step: Promise<T>, signal: AbortSignal) =>
+  new Promise<T | null>(resolve => {
+    const giveUp = () => resolve(null);
+    signal.addEventListener('abort', giveUp);
+    step
+      .then(resolve, giveUp)
+      .finally(() => signal.removeEventListener('abort', giveUp));
+  });
+
+/** Puts files into an archive: from this device where it holds them, and otherwise straight from the server. */
+export class FileGatherer {
+  private failedInARow = 0;
+
+  constructor(
+    private readonly device: Pick<Device, 'vault' | 'api'>,
+    private readonly writer: ArchiveWriter,
+    private readonly localCopies: boolean,
+    private readonly signal: AbortSignal,
+  ) {}
+
+  async add({ path, file }: PlacedFile): Promise<Outcome> {
+    if (!file) {
+      return 'elsewhere';
+    }
+    const uri = await this.device.vault.uriOf(vaultName(file));
+    if (!file.uploaded && !(uri && this.localCopies)) {
+      return uri ? 'declined' : 'elsewhere';
+    }
+    const held =
+      uri &&
+      (await this.writer.addFile(path, { uri, held: true }, file.sha256));
+    if (held === 'added') {
+      return held;
+    }
+    return file.uploaded ? this.fetch(path, file) : 'damaged';
+  }
+
+  private async fetch(path: string, file: SiteFile): Promise<Outcome> {
+    let outcome: Outcome = 'unreachable';
+    for (const pause of PAUSES_MS) {
+      if (this.signal.aborted || this.failedInARow >= PATIENCE) {
+        break;
+      }
+      if (pause) {
+        await new Promise<void>(resolve => setTimeout(resolve, pause));
+      }
+      outcome = await this.fetchOnce(path, file);
+      if (outcome === 'added') {
+        break;
+      }
+    }
+    this.failedInARow = outcome === 'unreachable' ? this.failedInARow + 1 : 0;
+    return outcome;
+  }
+
+  private async fetchOnce(path: string, { id, sha256 }: SiteFile) {
+    const { api } = this.device;
+    const link = await orNull(
+      api.get<{ downloadUrl: string }>(`/files/${id}`, 'downloadUrl'),
+      this.signal,
+    );
+    if (!link) {
+      return 'unreachable';
+    }
+    const uri = api.onOwnServer(link.downloadUrl);
+    return this.writer.addFile(path, { uri, held: false }, sha256);
+  }
+}

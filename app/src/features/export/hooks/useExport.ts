@@ -1,0 +1,67 @@
+import {
+  counted,
+  field,
+  projectType,
+  refuse,
+  type ArchiveScope,
+  type Project,
+} from '@site-records/domain';
+import { useFieldsForm } from '../../../hooks/useFieldsForm';
+import { useRead } from '../../../hooks/useRead';
+import { useRecordList, useRole } from '../../../hooks/useRecords';
+import { useCaughtUp } from '../../../hooks/useSyncStatus';
+import { useGo, useParams } from '../../../navigation/useGo';
+import { deviceTimeZone } from '../../projects';
+import { countNotUploaded } from '../application/readForArchive';
+import { useArchiveJob } from './useArchiveJob';
+
+const fields = {
+  projectId: field.project().optional(),
+  from: field.date('From').optional(),
+  to: field.date('To').optional(),
+  localCopies: field.flag('Include local copies'),
+};
+
+type Values = Pick<ArchiveScope, keyof ArchiveScope> & { localCopies: boolean };
+
+const choiceOf = ({ id, name, status }: Project) =>
+  [id, status === 'active' ? name : `${name} (${status})`] as const;
+
+export function useExport() {
+  const { projectId = null } = useParams<'Export'>();
+  const job = useArchiveJob();
+  const caughtUp = useCaughtUp();
+  const form = useFieldsForm<Values>({
+    fields,
+    initial: { projectId, from: null, to: null, localCopies: true },
+    async onSubmit(values) {
+      if (values.from && values.to && values.from > values.to) {
+        throw refuse.invalid('“From” is after “To”. Swap the dates.');
+      }
+      if (!caughtUp) {
+        throw new Error(
+          'This device is still fetching your records. Export once it has synced.',
+        );
+      }
+      await job.build({ ...values, timeZone: deviceTimeZone() });
+    },
+  });
+  const projects = (useRecordList(projectType).data ?? [])
+    .filter(project => project.status !== 'erased')
+    .sort((a, b) => a.name.localeCompare(b.name));
+  const { here = 0, elsewhere = 0 } =
+    useRead(countNotUploaded, form.values.projectId).data ?? {};
+  return {
+    form,
+    job,
+    allowed: useRole() !== 'subcontractor',
+    projects: [[null, 'All projects'] as const, ...projects.map(choiceOf)],
+    warning:
+      here + elsewhere > 0
+        ? `${counted(here + elsewhere, 'file')} not yet uploaded`
+        : null,
+    elsewhere,
+    hasLocalCopies: here > 0,
+    back: useGo().back,
+  };
+}

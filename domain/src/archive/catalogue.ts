@@ -1,0 +1,177 @@
+import { projectType } from '../projects';
+import {
+  asBag,
+  grouped,
+  indexKeys,
+  isBag,
+  linksOf,
+  matchesFilter,
+  type Bag,
+  type Fields,
+  type RecordFilter,
+  type RecordReader,
+  type RecordType,
+  type RecordWrite,
+  type SiteRecord,
+} from '../records';
+import { siteDate } from '../time';
+import { eachOf } from './values';
+
+/** A record or a group within one, with its declaration. */
+export interface Holder {
+  fields: Fields;
+  values: Bag;
+}
+
+export const projectIdOf = ({ type, record }: RecordWrite) =>
+  indexKeys(type, record).projectId;
+
+/** A group's first text: a stage's title, an item's wording, a revision's label. */
+export function captionOf({ fields, values }: Holder, long = true): string {
+  const [name = ''] =
+    Object.entries(fields).find(
+      ([, { is }]) =>
+        is.shape.kind === 'text' && !is.many && (long || !is.shape.long),
+    ) ?? [];
+  const caption = values[name];
+  return typeof caption === 'string' ? caption : '';
+}
+
+function groupsById({ fields, values }: Holder, found: Map<string, Holder>) {
+  for (const [name, field] of Object.entries(fields)) {
+    const { shape } = field.is;
+    if (shape.kind === 'group') {
+      for (const one of eachOf(field, values[name]).filter(isBag)) {
+        const group = { fields: shape.fields, values: one };
+        if (typeof one.id === 'string' && !found.has(one.id)) {
+          found.set(one.id, group);
+        }
+        groupsById(group, found);
+      }
+    }
+  }
+  return found;
+}
+
+/** Every record that an archive may draw on, and what people call each. */
+export class Catalogue implements RecordReader {
+  private readonly byTable: Map<string, Map<string, RecordWrite>>;
+  private readonly groups = new WeakMap<Bag, Map<string, Holder>>();
+
+  /** `homeZone` is the time zone of records that belong to no project. */
+  constructor(
+    readonly all: readonly RecordWrite[],
+    readonly homeZone: string,
+  ) {
+    this.byTable = new Map(
+      [...grouped(all, ({ type }) => type.table)].map(([table, some]) => [
+        table,
+        new Map(some.map(one => [one.record.id, one])),
+      ]),
+    );
+  }
+
+  find(table: string, id: string): RecordWrite | undefined {
+    return this.byTable.get(table)?.get(id);
+  }
+
+  /** For an id whose field does not say which table it is in. */
+  findAnywhere(id: string): RecordWrite | undefined {
+    return [...this.byTable.values()].find(table => table.has(id))?.get(id);
+  }
+
+  async get<R extends SiteRecord>(type: RecordType<R>, id: string) {
+    return this.find(type.table, id)?.record as R | undefined;
+  }
+
+  async list<R extends SiteRecord>(
+    type: RecordType<R>,
+    filter: RecordFilter = {},
+  ) {
+    return [...(this.byTable.get(type.table)?.values() ?? [])]
+      .filter(one => matchesFilter(one, filter))
+      .map(one => one.record as R);
+  }
+
+  zoneOf(one: RecordWrite): string {
+    const project = this.find(projectType.table, projectIdOf(one) ?? '');
+    return project ? String(asBag(project.record).timeZone) : this.homeZone;
+  }
+
+  /** The site's day that a record is about. */
+  dateOf(one: RecordWrite): string {
+    const { date, signedAt, createdAt } = asBag(one.record);
+    if (one.type.fields.date?.is.shape.kind === 'date' && date) {
+      return String(date);
+    }
+    const at = one.type.diary(one.record)[0]?.at ?? signedAt ?? createdAt;
+    return siteDate(String(at), this.zoneOf(one));
+  }
+
+  /** The record of the same project that this one is part of, as a stage is of its ITP. */
+  parentOf(one: RecordWrite): RecordWrite | undefined {
+    const { type, record } = one;
+    const key = type.parentKey?.(record);
+    const parent = key ? this.findAnywhere(key) : undefined;
+    const merelyLinked = Object.entries(type.fields).some(
+      ([name, { is }]) =>
+        asBag(record)[name] === key && is.initial?.() === null,
+    );
+    return parent &&
+      parent !== one &&
+      parent.type !== projectType &&
+      projectIdOf(parent) === projectIdOf(one) &&
+      !merelyLinked
+      ? parent
+      : undefined;
+  }
+
+  /** Where a record's keys, such as a stage's or an item's id, are looked up: the nearest first. */
+  scopesOf({ type, record }: RecordWrite): Holder[] {
+    const own = { fields: type.fields, values: asBag(record) };
+    const linked = linksOf(type.fields, record).records.flatMap(link => {
+      const other = this.find(link.table, link.id);
+      return other
+        ? [{ fields: other.type.fields, values: asBag(other.record) }]
+        : [];
+    });
+    return this.narrowed([own, ...linked], own);
+  }
+
+  /** Puts the groups that `holder` names first, so that an item is sought in its own stage. */
+  narrowed(scopes: Holder[], { fields, values }: Holder): Holder[] {
+    return Object.keys(fields)
+      .filter(name => isKeyField(fields, name))
+      .reduce((found, name) => {
+        const group = this.groupIn(found, values[name]);
+        return group ? [group, ...found] : found;
+      }, scopes);
+  }
+
+  /** The name behind a key; empty if nothing has it. */
+  nameOfKey(scopes: Holder[], key: unknown): string {
+    const group = this.groupIn(scopes, key);
+    const record = this.findAnywhere(String(key));
+    return group ? captionOf(group) : titleOf(record);
+  }
+
+  private groupIn(scopes: Holder[], key: unknown): Holder | undefined {
+    for (const scope of typeof key === 'string' ? scopes : []) {
+      const groups =
+        this.groups.get(scope.values) ?? groupsById(scope, new Map());
+      this.groups.set(scope.values, groups);
+      const group = groups.get(String(key));
+      if (group) {
+        return group;
+      }
+    }
+    return undefined;
+  }
+}
+
+export const titleOf = (one: RecordWrite | undefined): string =>
+  one ? one.type.title(one.record) : '';
+
+/** Whether a field holds the id of a stage, an item or a record of any type. */
+export const isKeyField = (fields: Fields, name: string) =>
+  name.endsWith('Id') && fields[name]?.is.shape.kind === 'data';

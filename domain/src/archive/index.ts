@@ -1,0 +1,4 @@
+export type { PlacedFile } from './layout';
+export * from './manifest';
+export * from './plan';
+export { isWithin, type ArchiveScope, type DateRange } from './selection';
