@@ -5,6 +5,10 @@ import { messageOf } from '../infrastructure/api/serverApi';
 export const tell = (message: string) =>
   showMessage({ message, duration: 2500 });
 
+/** For what the user did not bring about, and so needs longer to notice. */
+export const tellNews = (message: string) =>
+  showMessage({ message, duration: 7000 });
+
 export const tellError = (error: unknown) =>
   showMessage({ message: messageOf(error), type: 'danger', duration: 7000 });
 

@@ -2,6 +2,7 @@ import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Waiting } from '../components/Waiting';
 import { SignInScreen } from '../features/account';
+import { tellNews } from '../hooks/useAction';
 import { DeviceContext, DoorContext } from '../hooks/useDevice';
 import { queryClientFor } from '../hooks/useRead';
 import {
@@ -39,6 +40,7 @@ export function Entrance({ platform }: { platform: Platform }) {
         const device = await openDevice(platform, JSON.parse(saved));
         open.current = device;
         setStage({ at: 'inside', device, queries: queryClientFor(device) });
+        device.notifier.register(tellNews);
         device.sync.start();
       } else {
         setStage({ at: 'signIn' });

@@ -21,6 +21,7 @@ export const refuse = {
   malformed: explained(400, 'malformed'),
   codeNotRecognised: fixed(401, 'code_not_recognised', 'Code not recognised'),
   signedOut: fixed(401, 'signed_out', 'Your session has ended. Sign in again.'),
+  removed: fixed(401, 'removed', 'You are no longer in this company.'),
   notAllowed: explained(403, 'not_allowed'),
   noCompany: fixed(403, 'no_company', 'Create or join a company first.'),
   signUpClosed: fixed(
@@ -38,10 +39,20 @@ export const refuse = {
     new Refusal(404, 'not_found', `${what} was not found.`),
   conflict: explained(409, 'conflict'),
   alreadySigned: explained(409, 'already_signed'),
+  restored: fixed(
+    409,
+    'restored',
+    'The server was restored from a backup. Pull before you push.',
+  ),
   tooLarge: explained(413, 'too_large'),
   invalid: explained(422, 'invalid'),
   notReadyToSign: explained(422, 'not_ready_to_sign'),
   badFile: explained(422, 'bad_file'),
+  noBytes: fixed(
+    422,
+    'no_bytes',
+    'No bytes with this size and sha256 have arrived.',
+  ),
   waitingFor: (what: string) =>
     new Refusal(424, 'waiting', `Waiting for ${what}.`),
   tooManyRequests: fixed(

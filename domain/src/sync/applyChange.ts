@@ -95,6 +95,10 @@ export async function applyChange(
   if (type.allows?.(actor, before, patch) === false) {
     throw forbidden();
   }
+  const locked = before !== undefined && type.isLocked?.(before) === true;
+  if (change.afterSigning && !locked) {
+    throw refuse.waitingFor('the signature that came before this');
+  }
   const stamps = server?.stamps ?? {};
   const unchanged = { writes: [], stamps, fileClaims: [] };
   if (before && change.op === 'create' && !type.derivedId) {
@@ -136,7 +140,6 @@ export async function applyChange(
 
   const links = linksOf(type.fields, patch);
   const projectIds = await linkedProjects(links.records, reader);
-  const locked = before !== undefined && type.isLocked?.(before) === true;
   const writes: RecordWrite[] = [];
   let record = before ?? merged;
   if (!locked && !same) {

@@ -14,6 +14,8 @@ export interface Change {
   at?: string;
   /** How far the device's clock was ahead at its last sync before the change. */
   clockSkewMs?: number;
+  /** Set on a replay of an item that met a signature, which must stand again before it applies. */
+  afterSigning?: boolean;
 }
 
 export interface PushRequest {
@@ -21,6 +23,8 @@ export interface PushRequest {
   device?: { id: string; label: string };
   /** The device's time now, from which the server measures its clock. */
   sentAt?: string;
+  /** The server's epoch at the device's last pull. */
+  epoch?: string;
 }
 
 export interface ChangeResult {
@@ -44,8 +48,12 @@ export interface PulledRecord {
 export interface PullReply {
   records: PulledRecord[];
   removed: { table: string; id: string }[];
+  /** The member's access has narrowed: drop every record held, then take these. */
+  removeAll: boolean;
   cursor: string;
   more: boolean;
+  /** Changes when the server is restored from a backup. */
+  epoch: string;
   serverTime: string;
 }
 

@@ -35,6 +35,14 @@ export interface Tables {
   fileClaims: { companyId: string; fileId: string; claim: string };
   /** The ids of erased projects' records. `hasBytes` is 1 until a file's bytes are gone too. */
   erasedRecords: { companyId: string; id: string; hasBytes: number };
+  /** Which records each subcontractor has been shown: ids and digests, never content. */
+  subcontractorViews: {
+    companyId: string;
+    memberId: string;
+    counter: number;
+    version: number;
+    contents: string;
+  };
   signInCodes: {
     id: string;
     email: string;

@@ -11,4 +11,6 @@ export interface BlobStore {
   put(spec: BlobSpec, bytes: AsyncIterable<Uint8Array>): Promise<void>;
   has(key: BlobKey): Promise<boolean>;
   read(key: BlobKey): Promise<Readable>;
+  /** Does nothing if they are not there. */
+  remove(key: BlobKey): Promise<void>;
 }

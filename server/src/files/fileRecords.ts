@@ -2,19 +2,22 @@ import {
   checkFileSize,
   fileType,
   projectType,
+  recordKey,
   refuse,
   type Actor,
   type FileAnnouncement,
   type SiteFile,
 } from '@site-records/domain';
 import type { ServerContext } from '../context';
+import { reachOf } from '../sync/subcontractorReach';
+import { viewHolds } from '../sync/subcontractorView';
 import { checkContent } from './checkContent';
 import { settleFileClaims } from './claims';
 
 /** Makes the File record. Announcing the same file again changes nothing. */
 export function announceFile(
   { ledger }: ServerContext,
-  { companyId, memberId }: Actor,
+  { companyId, memberId, role }: Actor,
   announced: FileAnnouncement,
 ): Promise<SiteFile> {
   checkFileSize(announced.kind, announced.size);
@@ -26,6 +29,12 @@ export function announceFile(
       createdBy: memberId,
       uploaded: false,
     };
+    const outOfReach =
+      role === 'subcontractor' &&
+      !(await reachOf(entry, memberId)).projectIds.has(file.projectId);
+    if (outOfReach) {
+      throw refuse.notAllowed('You do not have access to this project.');
+    }
     const known = await entry.get(fileType, file.id);
     if (known) {
       const identity = [
@@ -57,7 +66,7 @@ export async function completeFile(
     return;
   }
   if (!(await blobs.has(file))) {
-    throw refuse.badFile('No bytes with this size and sha256 have arrived.');
+    throw refuse.noBytes();
   }
   await checkContent(file.kind, await blobs.read(file));
   await ledger.write(file.companyId, async entry =>
@@ -67,14 +76,17 @@ export async function completeFile(
 
 /** The file, if this member may know of it. */
 export async function visibleFile(
-  { ledger }: ServerContext,
+  context: ServerContext,
   actor: Actor,
   id: string,
 ): Promise<SiteFile> {
-  const file = await ledger.read(actor.companyId).get(fileType, id);
-  const hidden =
-    actor.role === 'subcontractor' && file?.createdBy !== actor.memberId;
-  if (!file || hidden) {
+  const file = await context.ledger.read(actor.companyId).get(fileType, id);
+  const visible =
+    file &&
+    (actor.role !== 'subcontractor' ||
+      file.createdBy === actor.memberId ||
+      (await viewHolds(context, actor, recordKey(fileType.table, id))));
+  if (!visible) {
     throw refuse.notFound('That file');
   }
   return file;

@@ -37,5 +37,6 @@ export function folderStore(root: string): BlobStore {
     },
     has: async key => existsSync(pathOf(key)),
     read: async key => (await open(pathOf(key))).createReadStream(),
+    remove: key => rm(pathOf(key), { force: true }),
   };
 }

@@ -28,7 +28,10 @@ export function fileRoutes(guarded: FastifyInstance, context: ServerContext) {
     { schema: { body } },
     async request => {
       const file = await announceFile(context, actorIn(request), request.body);
-      return { uploadUrl: blobLink(context, request, 'upload', file) };
+      return {
+        uploadUrl: blobLink(context, request, 'upload', file),
+        uploaded: file.uploaded,
+      };
     },
   );
 

@@ -1,26 +1,25 @@
 import {
-  applyChange,
   checked,
   chunked,
   grouped,
   idSchema,
   instantSchema,
-  recordKey,
   refuse,
   Refusal,
   textSchema,
   type Actor,
   type Change,
   type ChangeResult,
-  type Receipt,
 } from '@site-records/domain';
 import Joi from 'joi';
 import type { Tables } from '../database/schema';
-import { noteFileClaims } from '../files/claims';
+import type { ServerContext } from '../context';
 import type { LedgerEntry } from '../ledger/ledger';
+import { applyItem } from './applyItem';
+import { reachOf } from './subcontractorReach';
 
 /** An item as it came. Only its id has been checked, so that a bad item fails alone. */
-export type RawItem = { id: string };
+export type RawItem = { id: string; recordId?: unknown };
 
 export interface Sender {
   actor: Actor;
@@ -38,6 +37,7 @@ const changeSchema = Joi.object<Change>({
   baseSeq: Joi.number().integer().min(0).allow(null),
   at: instantSchema,
   clockSkewMs: Joi.number(),
+  afterSigning: Joi.boolean(),
 });
 
 const WAITING = 424;
@@ -71,31 +71,6 @@ function worseSkew(then: number | undefined, now: number | null) {
     : now;
 }
 
-async function applyOne(
-  entry: LedgerEntry,
-  change: Change,
-  { actor, device }: Sender,
-  at: string,
-  receipt: Receipt,
-) {
-  const { table, recordId } = change;
-  const applied = await applyChange(change, {
-    actor,
-    reader: entry,
-    at,
-    server: {
-      receipt,
-      stamps: await entry.stamps(table, recordId),
-      seq: entry.firstSeq,
-      deviceId: device.id,
-    },
-  });
-  applied.writes.forEach(({ type, record }) => entry.put(type, record));
-  entry.putStamps(table, recordId, applied.stamps);
-  await noteFileClaims(entry, applied.fileClaims);
-  return applied.lost;
-}
-
 async function earlierAnswers(
   { trx, companyId }: LedgerEntry,
   memberId: string,
@@ -118,12 +93,16 @@ async function earlierAnswers(
 }
 
 /** Applies items in order. A repeat gets its first final answer; a 424 is not final. */
-export async function pushItems(
+async function applyInOrder(
   entry: LedgerEntry,
   items: readonly RawItem[],
   sender: Sender,
+  held: Set<unknown>,
 ): Promise<ChangeResult[]> {
-  const { companyId, memberId } = sender.actor;
+  const { actor } = sender;
+  const { companyId, memberId } = actor;
+  const reach =
+    actor.role === 'subcontractor' ? await reachOf(entry, memberId) : undefined;
   const answers = await earlierAnswers(entry, memberId, items);
   const changes = new Map<RawItem, Change | Refusal>();
   for (const item of items) {
@@ -140,13 +119,11 @@ export async function pushItems(
   }
 
   const receivedAt = new Date().toISOString();
-  const held = new Set<string>();
   const log: Tables['changes'][] = [];
 
   async function answer(change: Change): Promise<ChangeResult> {
     const { id, op, table, recordId, payload } = change;
-    const key = recordKey(table, recordId);
-    if (held.has(key)) {
+    if (held.has(recordId)) {
       return resultOf(
         id,
         refuse.waitingFor('an earlier change to this record'),
@@ -157,12 +134,13 @@ export async function pushItems(
     const clockSkewMs = worseSkew(change.clockSkewMs, sender.clockSkewMs);
     const device = sender.device.label;
     const receipt = { at: receivedAt, device, clockSkewMs };
+    const origin = { actor, reach, deviceId: sender.device.id, at, receipt };
     const result = resultOf(
       id,
-      await orRefusal(() => applyOne(entry, change, sender, at, receipt)),
+      await orRefusal(() => applyItem(entry, change, origin)),
     );
     if (result.status === WAITING) {
-      held.add(key);
+      held.add(recordId);
       return result;
     }
     const kept = result.status === 200 || result.status === 409;
@@ -197,4 +175,42 @@ export async function pushItems(
     await entry.trx.insertInto('changes').values(rows).execute();
   }
   return results;
+}
+
+/**
+ * Applies a push in one transaction. If that fails as a whole, each half is tried apart,
+ * so that the item at fault fails alone and holds only its own record's later items.
+ */
+export async function pushItems(
+  context: ServerContext,
+  items: readonly RawItem[],
+  sender: Sender,
+  held = new Set<unknown>(),
+): Promise<ChangeResult[]> {
+  const [first] = items;
+  if (!first) {
+    return [];
+  }
+  try {
+    const holding = new Set(held);
+    const results = await context.ledger.write(sender.actor.companyId, entry =>
+      applyInOrder(entry, items, sender, holding),
+    );
+    holding.forEach(recordId => held.add(recordId));
+    return results;
+  } catch (error) {
+    if (items.length > 1) {
+      const half = Math.ceil(items.length / 2);
+      return [
+        ...(await pushItems(context, items.slice(0, half), sender, held)),
+        ...(await pushItems(context, items.slice(half), sender, held)),
+      ];
+    }
+    held.add(first.recordId);
+    if (error instanceof Refusal) {
+      return [resultOf(first.id, error)];
+    }
+    console.error(`Applying the item ${first.id} failed:`, error);
+    return [resultOf(first.id, refuse.serverFault())];
+  }
 }

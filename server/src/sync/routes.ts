@@ -3,6 +3,7 @@ import {
   instantSchema,
   keySchema,
   LIMITS,
+  refuse,
   textSchema,
   type PushReply,
   type PushRequest,
@@ -24,6 +25,7 @@ const pushBody = Joi.object({
     label: textSchema.max(200).required(),
   }),
   sentAt: instantSchema,
+  epoch: keySchema,
 });
 
 const pullQuery = Joi.object({ since: Joi.string().allow('').default('') });
@@ -33,8 +35,12 @@ export function syncRoutes(guarded: FastifyInstance, context: ServerContext) {
     '/sync/push',
     { bodyLimit: LIMITS.pushBytes, schema: { body: pushBody } },
     async (request): Promise<PushReply> => {
-      const { items, device, sentAt } = request.body;
+      const { items, device, sentAt, epoch } = request.body;
       const actor = actorIn(request);
+      // New work must not overtake the older work that the device has yet to replay.
+      if (epoch && epoch !== context.installation.epoch) {
+        throw refuse.restored();
+      }
       const sender = {
         actor,
         device: device ?? {
@@ -43,14 +49,7 @@ export function syncRoutes(guarded: FastifyInstance, context: ServerContext) {
         },
         clockSkewMs: sentAt ? Date.parse(sentAt) - Date.now() : null,
       };
-      return {
-        results:
-          items.length === 0
-            ? []
-            : await context.ledger.write(actor.companyId, entry =>
-                pushItems(entry, items, sender),
-              ),
-      };
+      return { results: await pushItems(context, items, sender) };
     },
   );
 

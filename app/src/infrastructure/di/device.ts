@@ -13,6 +13,7 @@ import { FileShelf } from '../files/fileShelf';
 import type { FileVault, Platform } from '../platform';
 import { LocalRecords } from '../records/localRecords';
 import { RecordWriter } from '../records/recordWriter';
+import { InAppNotifier, type Notifier } from '../sync/notifier';
 import { SyncEngine } from '../sync/syncEngine';
 
 /** Who is signed in, and where. It is kept in the secret store. */
@@ -32,6 +33,7 @@ interface Services {
   records: LocalRecords;
   writer: RecordWriter;
   files: FileShelf;
+  notifier: Notifier;
   sync: SyncEngine;
 }
 
@@ -77,6 +79,7 @@ export async function openDevice(
     records: () => new LocalRecords(db.sql),
     writer: () => new RecordWriter(db, account, platform.now),
     files: () => new FileShelf(db, vault, get('api'), platform),
+    notifier: () => new InAppNotifier(account.memberId),
     sync: () =>
       new SyncEngine({
         db,
@@ -85,6 +88,7 @@ export async function openDevice(
         deviceId,
         actor: account,
         api: get('api'),
+        notifier: get('notifier'),
       }),
   };
   const names = Object.keys(factories) as (keyof Services)[];

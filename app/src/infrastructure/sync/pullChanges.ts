@@ -3,8 +3,11 @@ import { eq } from 'drizzle-orm';
 import { readFact, writeFact } from '../database/facts';
 import type { Transaction } from '../database/localDatabase';
 import { outboxItems } from '../database/schema';
+import { forgetErasedProjects } from '../projects/forgetErased';
 import { CLOCK_SKEW_FACT } from '../records/recordWriter';
-import { removeRows, saveServerRows } from '../records/saveRows';
+import { saveServerRows } from '../records/saveRows';
+import { forgetRemoved } from './forgetRemoved';
+import { newAssignments } from './newAssignments';
 import { reapplyOutbox } from './reapplyOutbox';
 import type { SyncParts } from './syncParts';
 
@@ -37,16 +40,21 @@ async function finishSentItems(tx: Transaction): Promise<boolean> {
 }
 
 /** Fetches what changed. Each page commits together with its cursor. Never run it during a push. */
-export async function pullChanges({ db, api, platform, actor }: SyncParts) {
+export async function pullChanges(parts: SyncParts) {
+  const { db, api, platform, actor, vault, notifier } = parts;
   let since = (await readFact<string>(db.sql, CURSOR_FACT)) ?? '';
   for (let more = true; more;) {
     const path = `/sync/pull?since=${encodeURIComponent(since)}`;
     const page = await api.get<PullReply>(path, 'cursor');
     const skewMs = platform.now().getTime() - Date.parse(page.serverTime);
     const moved = page.cursor !== since;
-    await db.write(async tx => {
-      await removeRows(tx, page.removed);
+    const news = await db.write(async tx => {
+      const assigned = (await readFact(tx.sql, CAUGHT_UP_FACT))
+        ? await newAssignments(tx, page.records, actor.memberId)
+        : null;
+      await forgetRemoved(tx, page, vault);
       await saveServerRows(tx, page.records);
+      await forgetErasedProjects(tx, page.records, vault);
       if (moved) {
         await writeFact(tx, CURSOR_FACT, page.cursor);
       }
@@ -55,7 +63,11 @@ export async function pullChanges({ db, api, platform, actor }: SyncParts) {
       if (moved || finished) {
         await reapplyOutbox(tx, actor);
       }
+      return assigned;
     });
+    if (news) {
+      notifier.notify(actor.memberId, news);
+    }
     ({ cursor: since, more } = page);
   }
 }

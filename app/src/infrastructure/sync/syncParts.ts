@@ -2,6 +2,7 @@ import type { Actor } from '@site-records/domain';
 import type { ServerApi } from '../api/serverApi';
 import type { LocalDatabase } from '../database/localDatabase';
 import type { FileVault, Platform } from '../platform';
+import type { Notifier } from './notifier';
 
 /** What syncing works with. */
 export interface SyncParts {
@@ -9,6 +10,7 @@ export interface SyncParts {
   api: ServerApi;
   vault: FileVault;
   platform: Platform;
+  notifier: Notifier;
   actor: Actor;
   /** Made once for each device database. */
   deviceId: string;

@@ -1,0 +1,109 @@
+import {
+  asBag,
+  dotted,
+  isBag,
+  sameValue,
+  type Bag,
+  type Field,
+  type Fields,
+  type RecordReader,
+} from '../records';
+import { recordTypeOf } from '../registry';
+import { memberName, memberType } from '../team';
+import type { Conflict } from './conflict';
+import { rowKey, ValueWording, type DescribedValues } from './describeValues';
+
+export interface ConflictSide extends DescribedValues {
+  /** Whose value it is, and whether it stands. */
+  caption: string;
+}
+
+export interface DescribedConflict {
+  title: string;
+  explanation: string;
+  /** Null where a whole change met a signed record. */
+  standing: ConflictSide | null;
+  other: ConflictSide;
+  /** Whether the other value can still be put in place. */
+  restorable: boolean;
+}
+
+const EXPLANATIONS: Record<Conflict['reason'], string> = {
+  same_field: 'This was changed on two devices. Both values are kept.',
+  unseen_by_signer:
+    'The signer had not seen this. The signature stands, and this is kept with it.',
+  after_signing:
+    'This arrived after the signature. The signature stands, and this is kept with it.',
+};
+
+/** Follows a path such as `weather` or `results/ITEM/outcome` to its declaration and present value. */
+function follow(
+  fields: Fields,
+  record: Bag | undefined,
+  [name = '', key, ...rest]: string[],
+): { declared?: Field; value: unknown } {
+  const [declared, value] = [fields[name], record?.[name]];
+  const shape = declared?.is.shape;
+  if (shape?.kind !== 'group' || rest.length === 0) {
+    return { declared, value: key === undefined ? value : undefined };
+  }
+  const rows: unknown[] = Array.isArray(value) ? value : [];
+  const row = rows.filter(isBag).find(one => rowKey(one) === key);
+  return follow(shape.fields, row, rest);
+}
+
+/** A conflict in plain words, with both values. */
+export async function describeConflict(
+  reader: RecordReader,
+  conflict: Conflict,
+): Promise<DescribedConflict> {
+  const { reason, label, other, standingBy, otherBy } = conflict;
+  const type = recordTypeOf(conflict.table);
+  const record = await reader.get(type, conflict.recordId);
+  const values = asBag(record ?? {});
+  const wording = await ValueWording.for(reader, type, values);
+  const nameOf = async (id: string | null) => {
+    const member = id && (await reader.get(memberType, id));
+    return member ? memberName(member) : '';
+  };
+  const otherCaption = dotted('Not applied', await nameOf(otherBy));
+  const explanation = EXPLANATIONS[reason];
+
+  const path = conflict.path.split('/');
+  const { declared, value = conflict.standing } = follow(
+    type.fields,
+    values,
+    path,
+  );
+  if (!declared) {
+    const patch = isBag(other) ? other : {};
+    return {
+      title: dotted('Late change', record && type.title(record)),
+      explanation,
+      standing: null,
+      other: {
+        caption: otherCaption,
+        ...(await wording.ofPatch(type.fields, patch)),
+      },
+      restorable: false,
+    };
+  }
+  const locked = record !== undefined && type.isLocked?.(record) === true;
+  const unchanged = sameValue(value, conflict.standing);
+  return {
+    title: dotted(path.length > 2 && wording.itemText(path[1]), label),
+    explanation,
+    standing: {
+      caption: dotted(
+        locked ? 'As signed' : 'On the record',
+        unchanged && (await nameOf(standingBy)),
+      ),
+      ...(await wording.ofValue(declared, value)),
+    },
+    other: {
+      caption: otherCaption,
+      ...(await wording.ofValue(declared, other)),
+    },
+    restorable: conflict.restore !== null && record !== undefined && !locked,
+  };
+}

@@ -1,0 +1,147 @@
+import { FILE_FORMATS } from '../files';
+import { projectType } from '../projects';
+import {
+  asBag,
+  counted,
+  isBag,
+  isBlank,
+  linksOf,
+  type Bag,
+  type Field,
+  type Fields,
+  type RecordReader,
+  type RecordType,
+} from '../records';
+import { findRecordType } from '../registry';
+import { formatDay, siteDateTime } from '../time';
+
+export interface DescribedValues {
+  lines: string[];
+  photoIds: string[];
+}
+
+/** The key that a row of a list is known by. */
+export const rowKey = (row: Bag) => row.itemId ?? row.id;
+
+/** The first row with this id, at any depth. */
+function rowWithId(within: unknown, id: unknown): Bag | undefined {
+  if (isBag(within) && within.id === id) {
+    return within;
+  }
+  const parts = isBag(within) ? Object.values(within) : within;
+  for (const part of Array.isArray(parts) ? parts : []) {
+    const found = rowWithId(part, id);
+    if (found) {
+      return found;
+    }
+  }
+  return undefined;
+}
+
+/** Puts one record's values, or a change to them, into the words that people read. */
+export class ValueWording {
+  private constructor(
+    private readonly reader: RecordReader,
+    private readonly timeZone: string,
+    /** Where the checklist items that its results name are worded. */
+    private readonly checklist: unknown,
+  ) {}
+
+  /** `record` need only hold its links. */
+  static async for(reader: RecordReader, type: RecordType, record: Bag) {
+    const around: unknown[] = [record];
+    let { projectId } = record;
+    for (const { table, id } of linksOf(type.fields, record).records) {
+      const linkedType = findRecordType(table);
+      const linked = linkedType && (await reader.get(linkedType, id));
+      around.push(linked);
+      projectId ??= linked && asBag(linked).projectId;
+    }
+    const project = await reader.get(projectType, String(projectId));
+    // Item ids are unique only within their stage.
+    const stage = record.stageId && rowWithId(around, record.stageId);
+    return new ValueWording(
+      reader,
+      project?.timeZone ?? 'UTC',
+      stage || around,
+    );
+  }
+
+  itemText(itemId: unknown): string {
+    return String(rowWithId(this.checklist, itemId)?.text ?? itemId);
+  }
+
+  /** One field's value, without its label. */
+  async ofValue({ is }: Field, value: unknown): Promise<DescribedValues> {
+    const { shape } = is;
+    const values: unknown[] = Array.isArray(value) ? value : [value];
+    if (isBlank(value)) {
+      return { lines: ['Empty'], photoIds: [] };
+    }
+    if (shape.kind === 'file') {
+      const [kind = 'photo'] = shape.fileKinds;
+      return {
+        lines: [counted(values.length, FILE_FORMATS[kind].noun)],
+        photoIds: kind === 'photo' ? values.map(String) : [],
+      };
+    }
+    if (shape.kind === 'group' && values.every(isBag)) {
+      return joined(
+        await Promise.all(values.map(row => this.ofRow(shape.fields, row))),
+      );
+    }
+    const words = await Promise.all(values.map(one => this.word(shape, one)));
+    return { lines: [words.join(', ')], photoIds: [] };
+  }
+
+  /** Each value that a change gives, with its label. */
+  async ofPatch(fields: Fields, patch: Bag): Promise<DescribedValues> {
+    const parts: DescribedValues[] = [];
+    for (const [name, declared] of Object.entries(fields)) {
+      const { label, shape, setBy } = declared.is;
+      const value = patch[name];
+      const isKey = shape.kind === 'data' && /^id$|Id$/.test(name);
+      if (isBlank(value) || value === false || isKey || setBy === 'server') {
+        continue;
+      }
+      const { lines, photoIds } = await this.ofValue(declared, value);
+      parts.push({
+        lines: shape.kind === 'group' ? lines : [`${label}: ${lines.join()}`],
+        photoIds,
+      });
+    }
+    return joined(parts);
+  }
+
+  private async ofRow(fields: Fields, row: Bag): Promise<DescribedValues> {
+    const { lines, photoIds } = await this.ofPatch(fields, row);
+    const item = row.itemId === undefined ? [] : [this.itemText(row.itemId)];
+    return { lines: [[...item, ...lines].join(' · ')], photoIds };
+  }
+
+  private async word(shape: Field['is']['shape'], value: unknown) {
+    const text = typeof value === 'string' ? value : JSON.stringify(value);
+    switch (shape.kind) {
+      case 'flag':
+        return value ? 'Yes' : 'No';
+      case 'choice':
+        return shape.choices[text] ?? text;
+      case 'date':
+        return formatDay(text);
+      case 'instant':
+        return siteDateTime(text, this.timeZone);
+      case 'ref': {
+        const type = findRecordType(shape.table);
+        const record = type && (await this.reader.get(type, text));
+        return record ? type.title(record) : 'Not on this device';
+      }
+      default:
+        return text;
+    }
+  }
+}
+
+const joined = (parts: readonly DescribedValues[]): DescribedValues => ({
+  lines: parts.flatMap(part => part.lines),
+  photoIds: [...new Set(parts.flatMap(part => part.photoIds))],
+});
