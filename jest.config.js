@@ -1,6 +1,6 @@
 const SLOWER = '\\.(full|release)\\.test\\.ts$';
 
-const SHIPPED_AS_ESM = '(ensure-string|@exodus/bytes)';
+const SHIPPED_AS_ESM = '(client-zip|ensure-string|@exodus/bytes)';
 
 const onNode = (displayName, testMatch, more) => ({
   displayName,

@@ -1,0 +1,195 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { readdirSync, writeFileSync } from 'node:fs';
+import { deliveryType } from '@site-records/domain';
+import { countNotUploaded } from '../../app/src/features/export/application/readForArchive';
+import { photoBytes, sampleJob } from '../../server/src/testing/sampleJob';
+import { setArchives } from '../support/archives';
+import { dataUri, setDevices } from '../support/devices';
+
+const site = setDevices();
+const disk = setArchives();
+
+let admin, job, photo;
+
+beforeEach(async () => {
+  admin = await site.server.newCompany();
+  job = await sampleJob(admin);
+  photo = await photoBytes();
+});
+
+async function deliver(supplier, receivedAt, projectId = job.projectId) {
+  const { id } = await admin.upload(projectId, 'photo', photo);
+  const payload = { projectId, supplier, receivedAt, docketPhotoId: id };
+  await admin.create('delivery', { ...payload, createdAt: receivedAt });
+  return id;
+}
+
+const photosIn = ({ names }) => names.filter(name => name.endsWith('.jpg'));
+
+test('results, history, conflicts and diary entries are rows, with names and site times', async () => {
+  const { projectId, stageItem } = job;
+  const { id: photoId } = await admin.upload(projectId, 'photo', photo);
+  const results = [{ itemId: 'levels', outcome: 'fail', photoIds: [photoId] }];
+  await admin.push(stageItem('set-out', { results }));
+  const other = await site.server.newMember(admin, 'member');
+  await other.push(
+    stageItem('set-out', { results: [{ itemId: 'levels', outcome: 'pass' }] }),
+  );
+  const defectId = await admin.create('defect', {
+    projectId,
+    title: '=Fissure à côté',
+    assigneeMemberId: other.member.id,
+    createdAt: '2027-01-05T20:42:00Z',
+  });
+  await admin.update('defect', defectId, { status: 'in_progress' });
+
+  const archive = await disk.exportFrom(await site.deviceOf(admin));
+
+  const [path] = photosIn(archive);
+  expect(path).toMatch(
+    /^Harbour Townhouses\/ITPs\/[\d-]{10} Slab on ground - Lot 4\/[\d-]{10} Set-out - Levels checked - Photo\.jpg$/,
+  );
+  expect(archive.bytes(path)).toEqual(photo);
+  expect(archive.sheet('ITP stages - Results')).toMatchObject([
+    {
+      'ITP stage': 'Slab on ground · Lot 4 · Set-out',
+      Item: 'Levels checked',
+      Outcome: 'Fail',
+      Photos: path,
+      'Recorded by': 'Sample Admin',
+    },
+  ]);
+  expect(archive.sheet('Defects')).toMatchObject([
+    {
+      Title: "'=Fissure à côté",
+      Assignee: 'Sample member',
+      'Assignee id': other.member.id,
+      Created: '2027-01-06 07:42:00',
+      'Time zone': 'Australia/Sydney',
+    },
+  ]);
+  expect(archive.sheet('Defects - History')).toMatchObject([
+    { 'Defect id': defectId, From: 'Open', Status: 'In progress' },
+  ]);
+  expect(archive.sheet('Conflicts')).toMatchObject([
+    { Record: 'Set-out', 'Other value': 'pass' },
+  ]);
+  expect(archive.sheet('Diary entries')).toContainEqual(
+    expect.objectContaining({
+      Time: '2027-01-06 07:42:00',
+      Entry: 'Defect raised',
+    }),
+  );
+});
+
+test("one project's archive holds nothing of another, nor people who had no part in it", async () => {
+  const otherId = await admin.create('project', { name: 'Rival Tower' });
+  await deliver('Rival Steel', '2027-01-06T00:00:00Z', otherId);
+  await site.server.newMember(admin, 'member', { displayName: 'Rival Lead' });
+  await deliver('<script>Concrete', '2027-01-06T00:00:00Z');
+  const device = await site.deviceOf(admin);
+
+  const one = await disk.exportFrom(device, { projectId: job.projectId });
+  expect(one.fileName).toMatch(/^Harbour Townhouses [\d-]{10}\.zip$/);
+  expect([one.names, one.names.map(one.text)].join()).not.toContain('Rival');
+  expect(one.text('index.html')).not.toContain('<script');
+  expect(photosIn(one)).toHaveLength(1);
+  expect(photosIn(await disk.exportFrom(device))).toHaveLength(2);
+});
+
+test("a date range follows the site's days, and brings what its records refer to", async () => {
+  await deliver('Before', '2020-03-01T12:59:00Z');
+  await deliver('First minute', '2020-03-01T13:00:00Z');
+  await deliver('Last minute', '2020-03-03T12:59:00Z');
+  await deliver('After', '2020-03-03T13:00:00Z');
+
+  const archive = await disk.exportFrom(await site.deviceOf(admin), {
+    from: '2020-03-02',
+    to: '2020-03-03',
+  });
+
+  const suppliers = archive.sheet('Deliveries').map(row => row.Supplier);
+  expect(suppliers).toEqual(['First minute', 'Last minute']);
+  expect(photosIn(archive)).toHaveLength(2);
+  expect(archive.sheet('Diary entries')).toHaveLength(2);
+  expect(archive.sheet('ITPs')).toEqual([]);
+});
+
+test('files not yet uploaded are counted, and go in only as local copies', async () => {
+  const { projectId } = job;
+  const receivedAt = '2027-01-06T00:00:00Z';
+  const docket = { projectId, supplier: 'Elsewhere', receivedAt };
+  const announcedId = randomUUID();
+  await admin.announce(projectId, 'photo', photo, announcedId);
+  await admin.create('delivery', { ...docket, docketPhotoId: announcedId });
+  const device = await site.deviceOf(admin);
+  const ownId = await device.files.keep(projectId, 'photo', dataUri(photo));
+  await device.writer.create(deliveryType, {
+    ...docket,
+    supplier: 'Here',
+    docketPhotoId: ownId,
+  });
+  expect(await countNotUploaded(device.records, projectId)).toEqual({
+    here: 1,
+    elsewhere: 1,
+  });
+
+  const withCopies = await disk.exportFrom(device);
+  expect(withCopies.bytes('Here - Docket photo.jpg')).toEqual(photo);
+  expect(withCopies.omissions).toMatchObject([
+    { id: announcedId, reason: 'elsewhere' },
+  ]);
+
+  const without = await disk.exportFrom(device, { localCopies: false });
+  expect(photosIn(without)).toEqual([]);
+  expect(without.text('Not included.csv')).toContain('local copies');
+  expect(without.text('index.html')).toContain('Here - Docket photo.jpg');
+  expect(without.sheet('Deliveries').map(row => row['Docket photo'])).toEqual([
+    'Not included',
+    'Not included',
+  ]);
+});
+
+test('with no signal it takes what the device holds, and lists the rest', async () => {
+  const heldId = await deliver('Held', '2027-01-06T00:00:00Z');
+  const farId = await deliver('Far', '2027-01-06T00:00:00Z');
+  let offline = false;
+  const device = await site.deviceOf(admin, {
+    fetch: (url, init) => (offline ? Promise.reject() : fetch(url, init)),
+  });
+  await device.files.open(heldId);
+  offline = true;
+
+  const archive = await disk.exportFrom(device);
+
+  expect(archive.bytes('Held - Docket photo.jpg')).toEqual(photo);
+  expect(archive.omissions).toMatchObject([
+    { id: farId, reason: 'unreachable' },
+  ]);
+});
+
+test('a damaged copy on the device is fetched afresh', async () => {
+  const id = await deliver('Rotten', '2027-01-06T00:00:00Z');
+  const device = await site.deviceOf(admin);
+  writeFileSync(new URL(await device.files.open(id)), 'not the photo');
+  expect((await disk.exportFrom(device)).bytes('.jpg')).toEqual(photo);
+});
+
+test('cancelling, or a full disk, leaves nothing behind', async () => {
+  photo = Buffer.concat([photo, randomBytes(3_000_000)]);
+  for (const supplier of ['A', 'B', 'C', 'D']) {
+    await deliver(supplier, '2027-01-06T00:00:00Z');
+  }
+  const device = await site.deviceOf(admin);
+
+  const user = new AbortController();
+  const onProgress = ({ done }) => done === 1 && user.abort();
+  const watch = { signal: user.signal, onProgress };
+  expect(await disk.exportFrom(device, {}, watch)).toBeNull();
+
+  for (const room of [1000, 9_000_000]) {
+    disk.room = room;
+    await expect(disk.exportFrom(device)).rejects.toThrow('The disk is full');
+  }
+  expect(readdirSync(disk.folder)).toEqual([]);
+});

@@ -1,0 +1,80 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { open, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import { strFromU8, unzipSync } from 'fflate';
+import Papa from 'papaparse';
+import { buildArchive } from '../../app/src/features/export/application/buildArchive';
+import { streamedZip } from '../../app/src/infrastructure/archive/streamedZip.web';
+
+/** A ZIP's entries, checked against its SHA256SUMS. */
+export function readArchive(path) {
+  const entries = unzipSync(readFileSync(path));
+  const { SHA256SUMS, ...summed } = entries;
+  const sums = Object.entries(summed).map(
+    ([name, bytes]) =>
+      `${createHash('sha256').update(bytes).digest('hex')}  ${name}`,
+  );
+  expect(strFromU8(SHA256SUMS).trimEnd().split('\n').sort()).toEqual(
+    sums.sort(),
+  );
+  const names = Object.keys(entries);
+  const bytes = ending =>
+    Buffer.from(entries[names.find(name => name.endsWith(ending))]);
+  const text = ending => bytes(ending).toString();
+  const sheet = name =>
+    Papa.parse(text(`/${name}.csv`), { header: true, skipEmptyLines: true })
+      .data;
+  return { path, entries, names, bytes, text, sheet };
+}
+
+/** Gives a test file the browser's ZIP writer over a temp folder, which holds `room` bytes. */
+export function setArchives() {
+  const disk = {
+    folder: '',
+    room: Infinity,
+    /** For a device's platform. */
+    async startArchive(_size, signal) {
+      const path = join(disk.folder, `${randomUUID()}.zip`);
+      const file = await open(path, 'w');
+      const sink = {
+        async write(bytes) {
+          if ((disk.room -= bytes.length) < 0) {
+            throw new Error('The disk is full');
+          }
+          await file.write(bytes);
+        },
+        close: () => file.close().then(() => pathToFileURL(path).href),
+        discard: () => file.close().then(() => rm(path)),
+      };
+      return streamedZip(sink, async uri =>
+        uri.startsWith('file:')
+          ? new Response(await readFile(new URL(uri)))
+          : fetch(uri, { signal }),
+      );
+    },
+    async exportFrom(device, choices = {}, watch = {}) {
+      const built = await buildArchive(
+        { ...device, platform: { ...device.platform, ...disk } },
+        {
+          projectId: null,
+          from: null,
+          to: null,
+          localCopies: true,
+          timeZone: 'UTC',
+          ...choices,
+        },
+        { signal: new AbortController().signal, onProgress() {}, ...watch },
+      );
+      return built && { ...built, ...readArchive(fileURLToPath(built.uri)) };
+    },
+  };
+  beforeEach(() => {
+    disk.folder = mkdtempSync(join(tmpdir(), 'site-records-archives-'));
+    disk.room = Infinity;
+  });
+  afterEach(() => rmSync(disk.folder, { recursive: true }));
+  return disk;
+}
