@@ -4,13 +4,10 @@ import { join } from 'node:path';
 import { addDays, DEMO, memberType, siteDate } from '@site-records/domain';
 import { nodePlatform, signInHeadless } from '../app/headless';
 import {
-  logDelivery,
-  writeOnDay,
-} from '../app/src/features/diary/application/writeDiary';
-import {
   createProject,
   deviceTimeZone,
 } from '../app/src/features/projects/application/createProject';
+import { seedDiary } from './seedDiary';
 import { seedLot, seedTemplate } from './seedItps';
 
 const HOUR_MS = 60 * 60_000;
@@ -66,18 +63,9 @@ export async function seedDemo(serverUrl: string): Promise<void> {
     await seedLot(supervisor, { projectId, templateId, location }, signed);
   }
   hoursAgo = 0;
-  await logDelivery(supervisor, {
-    projectId,
-    supplier: 'Sample Concrete',
-    items: '7.2 m³ N32, docket 40112',
-    docketPhotoId: null,
-    receivedAt: now().toISOString(),
+  await seedDiary(supervisor, { projectId, timeZone }, hours => {
+    hoursAgo = hours;
   });
-  await writeOnDay(
-    supervisor,
-    { projectId, date: today, seq: 0 },
-    { weather: 'Fine', workforce: 14 },
-  );
   await supervisor.sync.syncNow();
 
   await Promise.all([admin.close(), supervisor.close()]);

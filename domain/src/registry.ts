@@ -1,5 +1,12 @@
 import { defectType } from './defects';
-import { deliveryType, diaryDayType } from './diary';
+import {
+  delayType,
+  deliveryType,
+  diaryDayType,
+  diarySignoffType,
+  siteInstructionType,
+  sitePhotoType,
+} from './diary';
 import { refuse } from './errors';
 import { fileType } from './files';
 import {
@@ -30,8 +37,10 @@ export const RECORD_TYPES: readonly RecordType[] = [
   companyType,
   conflictType,
   defectType,
+  delayType,
   deliveryType,
   diaryDayType,
+  diarySignoffType,
   fileType,
   incidentType,
   inductionPassType,
@@ -48,6 +57,8 @@ export const RECORD_TYPES: readonly RecordType[] = [
   restorationType,
   safetyWalkType,
   siteAttendanceType,
+  siteInstructionType,
+  sitePhotoType,
   swmsType,
   walkTemplateType,
 ];

@@ -1,12 +1,13 @@
 import { defineRecord, field, STAFF, type RecordOf } from '../records';
+import { correctableFields, loggedEvents, noteCorrection } from './correctable';
 
 const fields = {
-  projectId: field.project(),
   supplier: field.text('Supplier'),
   items: field.note('Items'),
   docketPhotoId: field.file('Docket photo', 'photo').optional(),
   /** When the goods arrived on site. */
   receivedAt: field.instant('Time received'),
+  ...correctableFields,
 };
 
 export type Delivery = RecordOf<typeof fields>;
@@ -16,18 +17,16 @@ export const deliveryType = defineRecord(fields, {
   noun: 'delivery',
   title: delivery => delivery.supplier,
   writers: STAFF,
-  diary: delivery => [
-    {
+  rules: noteCorrection,
+  diary: delivery =>
+    loggedEvents(delivery, {
       key: 'received',
       kind: 'delivery',
       at: delivery.receivedAt,
-      by: delivery.createdBy,
-      enteredAt: delivery.createdAt,
       photoIds: delivery.docketPhotoId ? [delivery.docketPhotoId] : [],
       describe: () => ({
         title: `Delivery: ${delivery.supplier}`,
         detail: delivery.items,
       }),
-    },
-  ],
+    }),
 });

@@ -1,41 +1,104 @@
-import type { Delivery, DiaryDay } from '@site-records/domain';
+import {
+  LOGGED_TYPES,
+  type DiaryDay,
+  type DiarySignoff,
+  type SiteRecord,
+} from '@site-records/domain';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Camera from 'lucide-react-native/icons/camera';
+import CloudSun from 'lucide-react-native/icons/cloud-sun';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Timer from 'lucide-react-native/icons/timer';
+import Tractor from 'lucide-react-native/icons/tractor';
 import Truck from 'lucide-react-native/icons/truck';
-import type { Feature } from '../../navigation/feature';
+import Users from 'lucide-react-native/icons/users';
+import type { Glyph } from '../../components/Icon';
+import type { Feature, QuickAction } from '../../navigation/feature';
+import type { Destination } from '../../navigation/routes';
 import { summariseToday } from './application/readSiteDay';
-import { DeliveryScreen } from './screens/DeliveryScreen';
-import { LogDeliveryScreen } from './screens/LogDeliveryScreen';
-import { SiteDayScreen } from './screens/SiteDayScreen';
+import { LOGGABLES, type LoggedTable } from './hooks/loggables';
+import { DiarySearchScreen } from './screens/DiarySearchScreen';
+import { CorrectScreen, LoggedScreen } from './screens/LoggedScreens';
+import { LogScreen } from './screens/LogScreen';
+import { DiaryDayScreen, DiaryTabScreen } from './screens/SiteDayScreen';
+import { UnsignedDaysScreen } from './screens/UnsignedDaysScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
     /** Today, for the project last opened, unless told otherwise. */
     Diary: { projectId?: string; date?: string } | undefined;
-    LogDelivery: { projectId: string; date?: string };
-    Delivery: { deliveryId: string };
+    DiaryDay: { projectId: string; date?: string };
+    DiarySearch: { projectId: string };
+    UnsignedDays: { projectId: string };
+    LogOnSite: { projectId: string; table: string; date?: string };
+    LoggedOnSite: { table: string; recordId: string };
+    CorrectLogged: { table: string; recordId: string };
   }
 }
+
+const logging = (
+  table: LoggedTable,
+  icon: Glyph,
+  order: number,
+): QuickAction => ({
+  order,
+  icon,
+  title: LOGGABLES[table].action,
+  to: (projectId, date) => ['LogOnSite', { projectId, table, date }],
+});
+
+const openDay = ({ projectId, date }: DiaryDay | DiarySignoff): Destination => [
+  'DiaryDay',
+  { projectId, date },
+];
 
 export const diaryFeature: Feature = {
   screens: [
     {
       name: 'Diary',
-      component: SiteDayScreen,
+      component: DiaryTabScreen,
       path: 'diary',
       title: 'Diary',
       tab: 'DiaryTab',
     },
     {
-      name: 'LogDelivery',
-      component: LogDeliveryScreen,
-      path: 'projects/:projectId/log-delivery',
-      title: 'Log delivery',
+      name: 'DiaryDay',
+      component: DiaryDayScreen,
+      path: 'projects/:projectId/diary',
+      title: 'Diary',
     },
     {
-      name: 'Delivery',
-      component: DeliveryScreen,
-      path: 'deliveries/:deliveryId',
-      title: 'Delivery',
+      name: 'DiarySearch',
+      component: DiarySearchScreen,
+      path: 'projects/:projectId/diary/search',
+      title: 'Search diary',
+    },
+    {
+      name: 'UnsignedDays',
+      component: UnsignedDaysScreen,
+      path: 'projects/:projectId/diary/unsigned',
+      title: 'Unsigned days',
+    },
+    {
+      name: 'LogOnSite',
+      component: LogScreen,
+      path: 'projects/:projectId/log/:table',
+      title: 'Add to the diary',
+    },
+    {
+      name: 'LoggedOnSite',
+      component: LoggedScreen,
+      path: 'logged/:table/:recordId',
+      title: 'Diary entry',
+    },
+    {
+      name: 'CorrectLogged',
+      component: CorrectScreen,
+      path: 'logged/:table/:recordId/correct',
+      title: 'Correct diary entry',
     },
   ],
   sectionLinks: [
@@ -49,16 +112,35 @@ export const diaryFeature: Feature = {
     },
   ],
   quickActions: [
-    {
-      order: 20,
-      title: 'Log delivery',
-      icon: Truck,
-      to: (projectId, date) => ['LogDelivery', { projectId, date }],
-    },
+    logging('sitePhoto', Camera, 15),
+    logging('delivery', Truck, 20),
+    logging('delay', Timer, 21),
+    logging('siteInstruction', Megaphone, 22),
   ],
-  diaryLooks: { delivery: { icon: Truck, tone: 'primary' } },
+  diaryLooks: {
+    delivery: { icon: Truck, tone: 'primary', many: 'deliveries' },
+    photos: { icon: Camera, tone: 'primary', many: 'sets of photos' },
+    delay: { icon: Timer, tone: 'hold' },
+    instruction: { icon: Megaphone, tone: 'hold' },
+    note: { icon: NotebookPen, tone: 'quiet' },
+    weather: { icon: CloudSun, tone: 'quiet' },
+    noWork: { icon: CalendarOff, tone: 'quiet' },
+    register: { icon: Users, tone: 'quiet' },
+    headcount: { icon: Users, tone: 'quiet' },
+    crew: { icon: HardHat, tone: 'quiet' },
+    plant: { icon: Tractor, tone: 'quiet' },
+  },
   opens: {
-    delivery: ({ id }: Delivery) => ['Delivery', { deliveryId: id }],
-    diaryDay: ({ projectId, date }: DiaryDay) => ['Diary', { projectId, date }],
+    diaryDay: openDay,
+    diarySignoff: openDay,
+    ...Object.fromEntries(
+      LOGGED_TYPES.map(({ table }) => [
+        table,
+        ({ id }: SiteRecord): Destination => [
+          'LoggedOnSite',
+          { table, recordId: id },
+        ],
+      ]),
+    ),
   },
 };

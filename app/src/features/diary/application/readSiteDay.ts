@@ -1,25 +1,27 @@
 import {
+  asBag,
+  composeDay,
   counted,
-  diaryDayId,
-  diaryDayType,
-  diaryEntries,
+  isListedProject,
   projectType,
   RecordOverlay,
   siteDate,
   siteDaysSpan,
-  weekOf,
 } from '@site-records/domain';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
 
 /** The project asked for, or else the first that is active. */
-export const readDiaryProject = async (
+export async function readDiaryProject(
   records: LocalRecords,
   projectId: string | null,
-) =>
-  (projectId ? await records.get(projectType, projectId) : undefined) ??
-  (await records.list(projectType, { statuses: ['active'] }))[0];
+) {
+  const asked = projectId && (await records.get(projectType, projectId));
+  return asked && isListedProject(asked)
+    ? asked
+    : (await records.list(projectType, { statuses: ['active'] }))[0];
+}
 
-/** One day's entries, derived from the records, and what people wrote on it. */
+/** One day, read by index alone, so the project's age costs nothing. */
 export async function readSiteDay(
   records: LocalRecords,
   projectId: string,
@@ -28,24 +30,14 @@ export async function readSiteDay(
 ) {
   const span = siteDaysSpan(date, date, timeZone);
   const sources = await records.inDiary(projectId, span);
+  const project = { id: projectId, timeZone };
   return {
-    sources: sources.map(({ record }) => record),
-    entries: await diaryEntries(sources, span, new RecordOverlay(records)),
-    written: await records.get(diaryDayType, diaryDayId(projectId, date)),
+    ...(await composeDay(project, date, sources, new RecordOverlay(records))),
+    /** The records that have a sealed PDF. */
+    sealedIds: sources
+      .filter(({ record }) => asBag(record).pdfId)
+      .map(({ record }) => record.id),
   };
-}
-
-/** Which days of the week that holds `date` have entries. */
-export async function readBusyDays(
-  records: LocalRecords,
-  projectId: string,
-  timeZone: string,
-  date: string,
-) {
-  const week = weekOf(date);
-  const span = siteDaysSpan(week[0] ?? date, week[6] ?? date, timeZone);
-  const times = await records.diaryTimes(projectId, span);
-  return [...new Set(times.map(at => siteDate(at, timeZone)))];
 }
 
 export async function summariseToday(records: LocalRecords, projectId: string) {

@@ -1,31 +1,41 @@
 import {
-  deliveryType,
   diaryDayId,
   diaryDayType,
+  diarySignoffType,
   newId,
-  type Delivery,
+  type Crew,
   type DiaryDay,
+  type Plant,
+  type SiteDay,
 } from '@site-records/domain';
 import type { Device } from '../../../infrastructure/di/device';
-
-export const logDelivery = (
-  { writer }: Device,
-  delivery: Pick<
-    Delivery,
-    'projectId' | 'supplier' | 'items' | 'docketPhotoId' | 'receivedAt'
-  >,
-): Promise<string> => writer.create(deliveryType, delivery);
+import { describeFile } from '../../../infrastructure/files/fileShelf';
+import {
+  keepSignature,
+  type Signature,
+} from '../../../infrastructure/files/keepSignature';
 
 /** A day as the user has it in front of them. `seq` is 0 until something is written on it. */
 export type DayInHand = Pick<DiaryDay, 'projectId' | 'date'> & { seq: number };
 
+export type DayWriting = Partial<
+  Pick<
+    DiaryDay,
+    | 'status'
+    | 'weather'
+    | 'temperature'
+    | 'rainMm'
+    | 'workforce'
+    | 'crews'
+    | 'plant'
+  >
+> & { note?: string };
+
+/** Give only what changed: whatever is sent replaces what others wrote. */
 export const writeOnDay = (
   { writer }: Device,
   { projectId, date, seq }: DayInHand,
-  {
-    note,
-    ...changed
-  }: Partial<Pick<DiaryDay, 'weather' | 'workforce'>> & { note?: string },
+  { note, ...changed }: DayWriting,
 ) =>
   writer.update(
     diaryDayType,
@@ -37,3 +47,41 @@ export const writeOnDay = (
       notes: note ? [{ id: newId(), text: note }] : undefined,
     },
   );
+
+/** Rows keep their ids, so two devices that both copy make one list. What was done that day is left behind. */
+export const copyResources = (
+  device: Device,
+  day: DayInHand,
+  { crews, plant }: { crews: Crew[]; plant: Plant[] },
+) =>
+  writeOnDay(device, day, {
+    crews: crews.map(crew => ({ ...crew, work: '' })),
+    plant: plant.map(item => ({ ...item, note: '' })),
+  });
+
+/** Freezes the day exactly as `shown` has it, and returns the sign-off's id. */
+export async function signOffDay(
+  device: Device,
+  shown: SiteDay,
+  signature: Signature,
+): Promise<string> {
+  const { projectId, date, facts, entries, delayMinutes } = shown;
+  const photos = [];
+  for (const id of new Set(entries.flatMap(entry => entry.photoIds))) {
+    const file = await describeFile(device.records, id);
+    if (file) {
+      photos.push({ id, sha256: file.sha256 });
+    }
+  }
+  return device.writer.create(diarySignoffType, {
+    projectId,
+    date,
+    follows: shown.signoffs.map(({ id }) => id),
+    facts,
+    entries,
+    workforce: shown.workforce.total,
+    delayMinutes,
+    photos,
+    ...(await keepSignature(device, projectId, signature)),
+  });
+}

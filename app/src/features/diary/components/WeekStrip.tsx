@@ -1,37 +1,77 @@
 import { formatDay } from '@site-records/domain';
+import Lock from 'lucide-react-native/icons/lock';
+import Minus from 'lucide-react-native/icons/minus';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import { Pressable, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
 import { Words } from '../../../components/Words';
+import type { DayState } from '../application/readCalendar';
+
+export const DAY_MARKS = {
+  signed: { icon: Lock, ink: 'pass', words: 'signed' },
+  unsigned: { icon: PenLine, ink: 'hold', words: 'not signed off' },
+  no_work: { icon: Minus, ink: 'quiet', words: 'no work on site' },
+  entries: { icon: null, ink: 'primary', words: 'has entries' },
+} as const;
+
+type Mark = (typeof DAY_MARKS)[keyof typeof DAY_MARKS];
+
+export function DayMark({ mark, solid }: { mark?: Mark; solid?: boolean }) {
+  return (
+    <View className="h-3.5 items-center justify-center">
+      {mark?.icon ? (
+        <Icon of={mark.icon} ink={solid ? 'on-solid' : mark.ink} size={12} />
+      ) : (
+        mark && (
+          <View
+            className={`h-1.5 w-1.5 rounded-full ${solid ? 'bg-on-solid' : 'bg-primary'}`}
+          />
+        )
+      )}
+    </View>
+  );
+}
 
 interface Props {
   week: readonly string[];
   chosen: string;
-  busyDays: readonly string[];
+  today: string;
+  states: Record<string, DayState>;
   onPick(date: string): void;
+  /** In a month's grid, which names the weekdays once: whether a day is in that month. */
+  inMonth?(date: string): boolean;
 }
 
-export function WeekStrip({ week, chosen, busyDays, onPick }: Props) {
+export function WeekStrip(props: Props) {
+  const { week, chosen, today, states, onPick, inMonth } = props;
   return (
     <View role="tablist" className="-mx-3 flex-row">
       {week.map(date => {
-        const [open, busy] = [date === chosen, busyDays.includes(date)];
-        const ink = open ? 'on-solid' : 'foreground';
-        const dot = open ? 'bg-on-solid' : 'bg-primary';
+        const [open, state] = [date === chosen, states[date]];
+        const overdue = state === 'entries' && date < today;
+        const mark = state && DAY_MARKS[overdue ? 'unsigned' : state];
+        const usual = inMonth?.(date) === false ? 'quiet' : 'foreground';
+        const closed = date === today ? 'primary' : usual;
+        const ink = open ? 'on-solid' : closed;
+        const name = formatDay(date, 'dddd D MMMM');
         return (
           <Pressable
             key={date}
             role="tab"
             aria-selected={open}
-            aria-label={`${formatDay(date, 'dddd D MMMM')}${busy ? ', has entries' : ''}`}
+            aria-label={mark ? `${name}, ${mark.words}` : name}
             onPress={() => onPick(date)}
-            className={`flex-1 items-center rounded-xl py-1.5 active:opacity-70 ${open ? 'bg-primary' : ''}`}
+            className={`min-h-12 flex-1 items-center justify-center rounded-xl py-1 active:opacity-70 ${open ? 'bg-primary' : ''}`}
           >
-            <Words kind="caption" ink={ink}>
-              {formatDay(date, 'ddd')}
-            </Words>
-            <Words kind="strong" ink={ink}>
+            {!inMonth && (
+              <Words kind="caption" ink={ink}>
+                {formatDay(date, 'ddd')}
+              </Words>
+            )}
+            <Words kind={usual === 'quiet' ? 'body' : 'strong'} ink={ink}>
               {formatDay(date, 'D')}
             </Words>
-            <View className={`h-1.5 w-1.5 rounded-full ${busy ? dot : ''}`} />
+            <DayMark mark={mark} solid={open} />
           </Pressable>
         );
       })}

@@ -1,67 +1,118 @@
 import {
+  diaryDayType,
+  findRecordType,
   siteDate,
   weekOf,
-  type DiaryEntry,
+  type DiaryDay,
+  type DiaryLine,
   type Project,
+  type SiteDay,
 } from '@site-records/domain';
-import { useEffect, useState } from 'react';
-import { tellError } from '../../../hooks/useAction';
-import { useLastProjectId } from '../../../hooks/useFact';
+import { useMemo, useState } from 'react';
+import { tell, useAction } from '../../../hooks/useAction';
+import { useDevice } from '../../../hooks/useDevice';
 import { useNow } from '../../../hooks/useNow';
 import { useRead } from '../../../hooks/useRead';
-import { useMemberNames } from '../../../hooks/useRecords';
-import { useFeatures } from '../../../navigation/feature';
-import { useGo, useParams } from '../../../navigation/useGo';
-import {
-  readBusyDays,
-  readDiaryProject,
-  readSiteDay,
-} from '../application/readSiteDay';
+import type { Signature } from '../../../infrastructure/files/keepSignature';
+import type { Seen } from '../../../infrastructure/records/localRecords';
+import { useGo } from '../../../navigation/useGo';
+import { readDayStates } from '../application/readCalendar';
+import { readSiteDay } from '../application/readSiteDay';
+import { signOffDay, writeOnDay } from '../application/writeDiary';
+import { dayRows } from './dayRows';
+import { useDiaryLooks } from './useDiaryLooks';
+import { useAskedDate } from './useLogOnSite';
 
-/** The diary follows the project last opened. A link that names a project opens that one. */
-export function useDiaryProject() {
-  const { projectId } = useParams<'Diary'>();
-  const [lastProjectId, setLastProjectId] = useLastProjectId();
+export type DaySheet =
+  | { is: 'add' | 'date' | 'share' | 'weather' | 'workforce' | 'note' | 'copy' }
+  /** `key` is that of the fact to change; without it, a row is added. */
+  | { is: 'crew' | 'plant'; key?: string }
+  /** `shown` stays as it was when the sheet opened, so nothing that syncs meanwhile is signed unseen. */
+  | { is: 'sign'; shown: SiteDay };
+
+export const useToday = (timeZone: string) => siteDate(useNow(), timeZone);
+
+/** The states of the days that `dates` runs over. */
+export const useDayStates = ({ id, timeZone }: Project, dates: string[]) =>
+  useRead(
+    readDayStates,
+    id,
+    timeZone,
+    dates[0] ?? '',
+    dates[dates.length - 1] ?? '',
+  ).data ?? {};
+
+export function useSiteDay(project: Project) {
+  const { id: projectId, timeZone } = project;
+  const device = useDevice();
   const go = useGo();
-  useEffect(() => {
-    if (projectId) {
-      setLastProjectId(projectId).then(
-        () => go.change({ projectId: undefined }),
-        tellError,
-      );
+  const today = useToday(timeZone);
+  const date = useAskedDate(today);
+  const read = useRead(readSiteDay, projectId, timeZone, date);
+  const lookOf = useDiaryLooks();
+  const [sheet, setSheet] = useState<DaySheet | null>(null);
+  const [opened, setOpened] = useState<string[]>([]);
+  const week = weekOf(date);
+
+  const day = useMemo(() => {
+    const written = read.data?.written as Seen<DiaryDay> | undefined;
+    return read.data ? { ...read.data, seq: written?.seq ?? 0 } : undefined;
+  }, [read.data]);
+  const rows = useMemo(
+    () =>
+      day &&
+      dayRows(day, { isToday: day.date === today, foldingOf: lookOf, opened }),
+    [day, today, lookOf, opened],
+  );
+
+  const open = useAction(async ({ table, recordId }: DiaryLine) => {
+    const type = findRecordType(table);
+    const record = type && (await device.records.get(type, recordId));
+    if (record) {
+      go.toRecord(table, record);
+    } else {
+      tell('That record is not on this device yet.');
     }
-  }, [go, projectId, setLastProjectId]);
-  return {
-    read: useRead(readDiaryProject, projectId ?? lastProjectId ?? null),
-    openProjects: () => go.to('Projects'),
-  };
-}
+  });
+  const mark = useAction(async (status: DiaryDay['status']) => {
+    await (day && writeOnDay(device, day, { status }));
+  });
 
-export function useSiteDay({ id: projectId, timeZone }: Project) {
-  const go = useGo();
-  const today = siteDate(useNow(), timeZone);
-  const { date = today } = useParams<'Diary'>();
-  const day = useRead(readSiteDay, projectId, timeZone, date);
-  const features = useFeatures();
-  const [sheet, setSheet] = useState<'add' | 'date' | 'details' | null>(null);
   return {
+    project,
     date,
     today,
+    read,
     day,
-    week: weekOf(date),
-    busyDays: useRead(readBusyDays, projectId, timeZone, date).data ?? [],
-    nameOf: useMemberNames(),
+    rows,
+    week,
+    states: useDayStates(project, week),
+    lookOf,
     sheet,
     setSheet,
-    pick: (picked: string | null) =>
-      go.change({ date: picked === today ? undefined : (picked ?? undefined) }),
-    lookOf: ({ kind }: DiaryEntry) =>
-      features.find(one => one.diaryLooks?.[kind])?.diaryLooks?.[kind],
-    open({ table, recordId }: DiaryEntry) {
-      const record = day.data?.sources.find(source => source.id === recordId);
-      if (record) {
-        go.toRecord(table, record);
+    mark: mark.run,
+    pick: (picked: string) =>
+      go.change({ date: picked === today ? undefined : picked }),
+    /** What a tap on an entry does; nothing for a line that has no record but the day. */
+    opener: (entry: DiaryLine) =>
+      entry.table === diaryDayType.table ? undefined : () => open.run(entry),
+    toggleRun: (key: string) =>
+      setOpened(keys =>
+        keys.includes(key) ? keys.filter(one => one !== key) : [...keys, key],
+      ),
+    startSigning() {
+      if (date > today) {
+        tell('A future day cannot be signed.');
+      } else if (day) {
+        setSheet({ is: 'sign', shown: day });
       }
     },
+    sign: (shown: SiteDay, signature: Signature) =>
+      signOffDay(device, shown, signature),
+    logDelay: () => go.to('LogOnSite', { projectId, table: 'delay', date }),
+    search: () => go.to('DiarySearch', { projectId }),
+    listUnsigned: () => go.to('UnsignedDays', { projectId }),
   };
 }
+
+export type SiteDayView = ReturnType<typeof useSiteDay>;

@@ -1,141 +1,146 @@
-import {
-  dotted,
-  formatDay,
-  siteClock,
-  type Project,
-} from '@site-records/domain';
+import { formatDay, timeFrom, type Project } from '@site-records/domain';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import CloudSun from 'lucide-react-native/icons/cloud-sun';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Lock from 'lucide-react-native/icons/lock';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import Plus from 'lucide-react-native/icons/plus';
-import Users from 'lucide-react-native/icons/users';
+import Search from 'lucide-react-native/icons/search';
+import Share from 'lucide-react-native/icons/share';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { Detail } from '../../../components/Detail';
-import { DateField } from '../../../components/fields/DateField';
 import { ListScreen } from '../../../components/ListScreen';
 import { NothingYet } from '../../../components/NothingYet';
-import { QuickActionsSheet } from '../../../components/QuickActions';
+import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
-import { SectionLabel } from '../../../components/SectionLabel';
-import { Sheet } from '../../../components/Sheet';
 import { WaitingScreen } from '../../../components/Waiting';
-import { DayDetailsSheet, DayFigure } from '../components/DayDetails';
-import { EntryRow } from '../components/EntryRow';
+import { DayFigures } from '../components/DayFigures';
+import { DayRowView } from '../components/DayRowView';
+import { DaySheets } from '../components/DaySheets';
 import { WeekStrip } from '../components/WeekStrip';
-import { useDiaryProject, useSiteDay } from '../hooks/useSiteDay';
+import { forProject } from '../components/screenMakers';
+import { useDiaryProject } from '../hooks/useDiaryProject';
+import { useSiteDay, type SiteDayView } from '../hooks/useSiteDay';
 
-function SiteDay({ project }: { project: Project }) {
-  const { date, day, sheet, setSheet, ...view } = useSiteDay(project);
-  const { entries, written } = day.data ?? {};
-  const [close, editDetails] = [
-    () => setSheet(null),
-    () => setSheet('details'),
-  ];
+function DayBar({ view }: { view: SiteDayView }) {
+  const { day, date, today } = view;
+  const signed = !!day?.signoffs.length;
+  return (
+    <View className="flex-row gap-2">
+      <Button
+        kind="plain"
+        icon={Plus}
+        label="Add"
+        onPress={() => view.setSheet({ is: 'add' })}
+        className="grow"
+      />
+      {(!signed || day.addenda.length > 0) && (
+        <Button
+          kind={date > today ? 'blocked' : 'main'}
+          icon={PenLine}
+          label={signed ? 'Sign addendum' : 'Sign off day'}
+          onPress={view.startSigning}
+          className="shrink grow"
+        />
+      )}
+    </View>
+  );
+}
+
+function DayNotices({ view }: { view: SiteDayView }) {
+  const { project, date, day } = view;
+  const [first] = day?.signoffs ?? [];
   return (
     <>
-      <ListScreen
-        joined
-        title={formatDay(date, 'ddd D MMMM')}
-        subtitle={project.name}
-        actions={
-          <IconButton
-            icon={CalendarDays}
-            label="Choose a date"
-            onPress={() => setSheet('date')}
-          />
-        }
-        pinned={
-          <WeekStrip
-            week={view.week}
-            chosen={date}
-            busyDays={view.busyDays}
-            onPick={view.pick}
-          />
-        }
-        read={day}
-        rows={entries}
-        keyOf={entry => entry.key}
-        renderRow={entry => (
-          <EntryRow
-            entry={entry}
-            timeZone={project.timeZone}
-            {...view.lookOf(entry)}
-            onPress={() => view.open(entry)}
-          />
-        )}
-        empty={
-          <NothingYet
-            icon={BookOpen}
-            title="Nothing recorded"
-            advice="Signed stages and deliveries appear here by themselves."
-          />
-        }
-        footer={written?.notes.map(note => (
-          <Card key={note.id}>
-            <Detail
-              label={dotted(
-                view.nameOf(note.by),
-                siteClock(note.at, project.timeZone),
-              )}
-              value={note.text}
-            />
-          </Card>
-        ))}
-        bar={<Button icon={Plus} label="Add" onPress={() => setSheet('add')} />}
-      >
-        <View className="flex-row gap-2">
-          <DayFigure
-            icon={CloudSun}
-            label="Weather"
-            value={written?.weather || '–'}
-            onPress={editDetails}
-          />
-          <DayFigure
-            icon={Users}
-            label="Workforce"
-            value={String(written?.workforce ?? '–')}
-            onPress={editDetails}
-          />
-          <DayFigure
-            icon={NotebookPen}
-            label="Notes"
-            value={String(written?.notes.length ?? 0)}
-            onPress={editDetails}
-          />
-        </View>
-        <SectionLabel
-          text={date === view.today ? 'Today on site' : 'On site'}
-          count={entries?.length}
-        />
-      </ListScreen>
-      {sheet === 'add' && (
-        <QuickActionsSheet projectId={project.id} date={date} onClose={close} />
-      )}
-      {sheet === 'details' && (
-        <DayDetailsSheet
-          projectId={project.id}
-          date={date}
-          written={written}
-          onClose={close}
+      {!!first?.signedAt && (
+        <Notice
+          tone="pass"
+          icon={Lock}
+          text={`Signed off by ${first.signerName}, ${timeFrom(date, first.signedAt, project.timeZone)}`}
         />
       )}
-      {sheet === 'date' && (
-        <Sheet
-          title="Choose a date"
-          onClose={close}
-          bar={<Button label="Done" onPress={close} />}
-        >
-          <DateField label="Date" value={date} onChange={view.pick} />
-        </Sheet>
+      {day?.written?.status === 'no_work' && (
+        <Notice icon={CalendarOff} text="No work on site">
+          <Button
+            kind="link"
+            label="Undo"
+            onPress={() => view.mark('working')}
+          />
+        </Notice>
       )}
     </>
   );
 }
 
-export function SiteDayScreen() {
+function SiteDay({ project, onBack }: { project: Project; onBack?(): void }) {
+  const view = useSiteDay(project);
+  const { date, today, setSheet } = view;
+  const thisYear = date.slice(0, 4) === today.slice(0, 4);
+  const pattern = thisYear ? 'ddd D MMM' : 'D MMM YYYY';
+  return (
+    <>
+      <ListScreen
+        joined
+        title={formatDay(date, pattern)}
+        subtitle={project.name}
+        onBack={onBack}
+        actions={
+          <View className="flex-row">
+            {!onBack && (
+              <IconButton
+                icon={Search}
+                label="Search diary"
+                onPress={view.search}
+              />
+            )}
+            <IconButton
+              icon={CalendarDays}
+              label="Choose a date"
+              onPress={() => setSheet({ is: 'date' })}
+            />
+            <IconButton
+              icon={Share}
+              label="Share diary"
+              onPress={() => setSheet({ is: 'share' })}
+            />
+          </View>
+        }
+        pinned={
+          <WeekStrip
+            week={view.week}
+            chosen={date}
+            today={today}
+            states={view.states}
+            onPick={view.pick}
+          />
+        }
+        read={view.read}
+        rows={view.rows}
+        keyOf={row => row.key}
+        renderRow={row => <DayRowView row={row} view={view} />}
+        empty={
+          <NothingYet
+            icon={BookOpen}
+            title="Nothing recorded"
+            advice="Sign-ins, inspections, defects and the rest appear here by themselves. Use Add for anything else."
+          />
+        }
+        bar={<DayBar view={view} />}
+      >
+        <DayFigures
+          day={view.day}
+          onWeather={() => setSheet({ is: 'weather' })}
+          onWorkforce={() => setSheet({ is: 'workforce' })}
+          onDelay={view.logDelay}
+        />
+        <DayNotices view={view} />
+      </ListScreen>
+      <DaySheets view={view} />
+    </>
+  );
+}
+
+export function DiaryTabScreen() {
   const { read, openProjects } = useDiaryProject();
   if (read.data === null) {
     return (
@@ -156,3 +161,6 @@ export function SiteDayScreen() {
     <WaitingScreen title="Diary" read={read} />
   );
 }
+
+/** A day over the tabs, so that Back returns to the search or list that opened it. */
+export const DiaryDayScreen = forProject(SiteDay);

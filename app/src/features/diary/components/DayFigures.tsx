@@ -1,0 +1,89 @@
+import {
+  hoursText,
+  weatherReadings,
+  type SiteDay,
+  type Workforce,
+} from '@site-records/domain';
+import Timer from 'lucide-react-native/icons/timer';
+import Users from 'lucide-react-native/icons/users';
+import { Pressable, View } from 'react-native';
+import { Icon, type Glyph } from '../../../components/Icon';
+import { Words } from '../../../components/Words';
+import { weatherIcon } from './weatherIcon';
+
+interface FigureProps {
+  icon: Glyph;
+  name: string;
+  /** Null where nothing is known; the figure then shows its name, and asks. */
+  value: string | null;
+  caption: string;
+  onPress(): void;
+}
+
+function Figure({ icon, name, value, caption, onPress }: FigureProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={value === null ? name : `${name}: ${value}, ${caption}`}
+      onPress={() => onPress()}
+      className="flex-1 rounded-2xl border border-border bg-card p-2.5 active:opacity-70"
+    >
+      <View className="flex-row items-center gap-1.5">
+        <Icon of={icon} size={16} />
+        <Words kind="label" numberOfLines={1} className="shrink">
+          {value ?? 'Add'}
+        </Words>
+      </View>
+      <Words kind="caption" ink="quiet" numberOfLines={2}>
+        {value === null ? name.toLowerCase() : caption}
+      </Words>
+    </Pressable>
+  );
+}
+
+function sourceOf({ counted, signedIn, inCrews }: Workforce): string {
+  if (counted !== null) {
+    return signedIn > 0 ? `counted; ${signedIn} signed in` : 'counted';
+  }
+  if (signedIn === 0) {
+    return 'in crews';
+  }
+  return inCrews > 0 ? 'sign-ins and crews' : 'from sign-ins';
+}
+
+interface Props {
+  day: SiteDay | undefined;
+  onWeather(): void;
+  onWorkforce(): void;
+  onDelay(): void;
+}
+
+export function DayFigures({ day, onWeather, onWorkforce, onDelay }: Props) {
+  const { written, workforce, delayMinutes } = day ?? {};
+  const readings = written ? weatherReadings(written) : '';
+  return (
+    <View className="flex-row gap-2">
+      <Figure
+        icon={weatherIcon(written?.weather)}
+        name="Weather"
+        value={written?.weather || (readings ? '–' : null)}
+        caption={readings || 'weather'}
+        onPress={onWeather}
+      />
+      <Figure
+        icon={Users}
+        name="Workforce"
+        value={workforce?.total?.toString() ?? null}
+        caption={workforce ? sourceOf(workforce) : ''}
+        onPress={onWorkforce}
+      />
+      <Figure
+        icon={Timer}
+        name="Delay"
+        value={delayMinutes ? hoursText(delayMinutes) : null}
+        caption="delay"
+        onPress={onDelay}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,136 @@
+import {
+  addendumDate,
+  dotted,
+  formatAtSite,
+  provenance,
+  signoffTitle,
+  siteClock,
+  wasText,
+  type Addendum,
+} from '@site-records/domain';
+import FileText from 'lucide-react-native/icons/file-text';
+import { View } from 'react-native';
+import { SealCard } from '../../../components/media/SealCard';
+import { SectionLabel } from '../../../components/SectionLabel';
+import { TimelineRow } from '../../../components/Timeline';
+import type { DayRow } from '../hooks/dayRows';
+import type { SiteDayView } from '../hooks/useSiteDay';
+import { EntryCard, foldIcon } from './EntryCard';
+
+function AddendumCard({
+  addendum,
+  view,
+}: {
+  addendum: Addendum;
+  view: SiteDayView;
+}) {
+  const { line, change } = addendum;
+  const { timeZone } = view.project;
+  const clock = (at: string | null) => at && siteClock(at, timeZone);
+  return (
+    <EntryCard
+      testID="addendum"
+      look={view.lookOf(line.kind)}
+      title={dotted(
+        change === 'removed' ? `Removed: ${line.title}` : line.title,
+        clock(line.at),
+      )}
+      detail={line.detail}
+      byline={wasText(addendum, timeZone)}
+      warning={addendumDate(addendum, timeZone)}
+      photoIds={line.photoIds}
+      onPress={view.opener(line)}
+    />
+  );
+}
+
+export function DayRowView({ row, view }: { row: DayRow; view: SiteDayView }) {
+  const { project, date, day, lookOf } = view;
+  const { timeZone } = project;
+  const timeOf = (at: string | null) =>
+    at ? formatAtSite(at, timeZone, 'H:mm') : '–';
+
+  switch (row.is) {
+    case 'label':
+      return (
+        <View className="pb-2.5 pt-1">
+          <SectionLabel text={row.text} count={row.count} />
+        </View>
+      );
+    case 'entry': {
+      const { entry, inRun } = row;
+      const look = lookOf(entry.kind);
+      const sealed = day?.sealedIds.includes(entry.recordId);
+      return (
+        <TimelineRow
+          testID="diary entry"
+          when={timeOf(entry.at)}
+          tone={inRun ? 'quiet' : look.tone}
+        >
+          <EntryCard
+            look={look}
+            title={entry.title}
+            detail={entry.detail}
+            byline={entry.byName}
+            warning={provenance(entry, date, timeZone)}
+            photoIds={entry.photoIds}
+            endIcon={sealed ? FileText : undefined}
+            onPress={view.opener(entry)}
+          />
+        </TimelineRow>
+      );
+    }
+    case 'run': {
+      const { run, open } = row;
+      const look = lookOf(run.kind);
+      return (
+        <TimelineRow
+          testID="diary entry"
+          when={timeOf(run.at)}
+          tone={look.tone}
+        >
+          <EntryCard
+            look={look}
+            title={run.title}
+            detail={run.detail}
+            photoIds={
+              open ? [] : [...new Set(run.entries.flatMap(one => one.photoIds))]
+            }
+            endIcon={foldIcon(open)}
+            onPress={() => view.toggleRun(run.key)}
+          />
+        </TimelineRow>
+      );
+    }
+    case 'resource': {
+      const { kind, key, title, detail } = row.fact;
+      const is = kind === 'crew' ? 'crew' : 'plant';
+      return (
+        <View className="pb-2">
+          <EntryCard
+            look={lookOf(kind)}
+            title={title}
+            detail={detail}
+            onPress={() => view.setSheet({ is, key })}
+          />
+        </View>
+      );
+    }
+    case 'addendum':
+      return (
+        <View className="pb-2">
+          <AddendumCard addendum={row.addendum} view={view} />
+        </View>
+      );
+    case 'seal':
+      return (
+        <View className="pb-2">
+          <SealCard
+            signed={row.signoff}
+            title={`${project.name} ${signoffTitle(row.signoff)}`}
+            timeZone={timeZone}
+          />
+        </View>
+      );
+  }
+}

@@ -1,0 +1,95 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Icon, type Glyph } from '../../../components/Icon';
+import { StoredImage } from '../../../components/media/StoredImage';
+import { Words } from '../../../components/Words';
+import type { DiaryLook } from '../../../navigation/feature';
+
+const MOST_THUMBNAILS = 3;
+
+function Thumbnails({ ids }: { ids: readonly string[] }) {
+  const more = ids.length - MOST_THUMBNAILS;
+  return (
+    <View aria-hidden className="mt-1.5 flex-row items-center gap-1.5">
+      {ids.slice(0, MOST_THUMBNAILS).map(id => (
+        <StoredImage
+          key={id}
+          id={id}
+          label="Photo"
+          className="h-12 w-12 rounded-lg bg-muted"
+        />
+      ))}
+      {more > 0 && <Words kind="tag" ink="quiet">{`+${more}`}</Words>}
+    </View>
+  );
+}
+
+interface CardProps {
+  look: DiaryLook;
+  title: string;
+  detail: string;
+  /** Who and when, under the detail. */
+  byline?: string;
+  /** What a reader must not miss, such as that it was entered late. */
+  warning?: string;
+  photoIds?: readonly string[];
+  endIcon?: Glyph;
+  testID?: string;
+  /** Without it there is no record to read the rest in, so the detail shows whole. */
+  onPress?(): void;
+}
+
+export function EntryCard(props: CardProps) {
+  const {
+    look,
+    title,
+    detail,
+    byline,
+    warning,
+    photoIds = [],
+    onPress,
+  } = props;
+  return (
+    <Card
+      onPress={onPress}
+      testID={props.testID}
+      className="min-h-12 flex-row items-center gap-2.5 px-3 py-2.5"
+    >
+      <Icon of={look.icon} ink={look.tone} size={18} />
+      <View className="flex-1">
+        <Words kind="label" numberOfLines={2}>
+          {title}
+        </Words>
+        {!!detail && (
+          <Words
+            kind={onPress ? 'caption' : 'small'}
+            ink={onPress ? 'quiet' : 'foreground'}
+            numberOfLines={onPress ? 3 : undefined}
+          >
+            {detail}
+          </Words>
+        )}
+        {!!byline && (
+          <Words
+            kind="caption"
+            ink="quiet"
+            numberOfLines={onPress ? 2 : undefined}
+          >
+            {byline}
+          </Words>
+        )}
+        {!!warning && (
+          <Words kind="caption" ink="hold-ink">
+            {warning}
+          </Words>
+        )}
+        {photoIds.length > 0 && <Thumbnails ids={photoIds} />}
+      </View>
+      {props.endIcon && <Icon of={props.endIcon} ink="quiet" size={16} />}
+    </Card>
+  );
+}
+
+export const foldIcon = (open: boolean) => (open ? ChevronUp : ChevronDown);

@@ -1,0 +1,67 @@
+import { DELAY_CAUSES, projectType, type Bag } from '@site-records/domain';
+import { Chips } from '../../../components/Chips';
+import { bound, FormField } from '../../../components/fields/FormField';
+import { Labelled, type FieldProps } from '../../../components/fields/Labelled';
+import { TextField } from '../../../components/fields/TextField';
+import { FormScreen } from '../../../components/FormScreen';
+import type { FieldsForm } from '../../../hooks/useFieldsForm';
+import { useRecord } from '../../../hooks/useRecords';
+import { useGo } from '../../../navigation/useGo';
+import { useSupplierSuggestions } from '../hooks/useLogOnSite';
+
+type Input = Omit<FieldProps<string>, 'label'>;
+
+function SupplierField({ projectId, ...input }: Input & { projectId: string }) {
+  const names = useSupplierSuggestions(projectId, input.value);
+  return (
+    <>
+      <TextField label="Supplier" autoCapitalize="words" {...input} />
+      {names.length > 0 && (
+        <Chips
+          label="Earlier suppliers"
+          choices={names.map(name => [name, name] as const)}
+          {...input}
+        />
+      )}
+    </>
+  );
+}
+
+const CauseField = (input: Input) => (
+  <Labelled label="Cause" error={input.error}>
+    <Chips label="Cause" choices={Object.entries(DELAY_CAUSES)} {...input} />
+  </Labelled>
+);
+
+interface Props<Values extends Bag> {
+  title: string;
+  submitLabel: string;
+  form: FieldsForm<Values>;
+  names: readonly string[];
+  projectId: string;
+}
+
+export function LogForm<Values extends Bag>({
+  names,
+  projectId,
+  ...screen
+}: Props<Values>) {
+  const { form } = screen;
+  const project = useRecord(projectType, projectId).data;
+  function inputFor(name: string) {
+    const input = bound<string>(form, name);
+    switch (name) {
+      case 'supplier':
+        return <SupplierField key={name} projectId={projectId} {...input} />;
+      case 'cause':
+        return <CauseField key={name} {...input} />;
+      default:
+        return <FormField key={name} {...{ form, name, projectId }} />;
+    }
+  }
+  return (
+    <FormScreen {...screen} subtitle={project?.name} onBack={useGo().back}>
+      {names.map(inputFor)}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,89 @@
+import {
+  addendaSignedBy,
+  foldRuns,
+  frozenEntries,
+  type Addendum,
+  type DiaryLine,
+  type DiarySignoff,
+  type FoldingOf,
+  type Run,
+  type SiteDay,
+} from '@site-records/domain';
+
+export type DayRow = { key: string } & (
+  | { is: 'label'; text: string; count?: number }
+  | { is: 'entry'; entry: DiaryLine; inRun: boolean }
+  | { is: 'run'; run: Run; open: boolean }
+  | { is: 'resource'; fact: DiaryLine }
+  | { is: 'addendum'; addendum: Addendum }
+  | { is: 'seal'; signoff: DiarySignoff }
+);
+
+const section = (
+  text: string,
+  rows: DayRow[],
+  count = rows.length,
+): DayRow[] =>
+  rows.length > 0 ? [{ is: 'label', key: text, text, count }, ...rows] : [];
+
+const entryRow = (entry: DiaryLine, inRun: boolean): DayRow => ({
+  is: 'entry',
+  key: entry.key,
+  entry,
+  inRun,
+});
+
+const addendumRows = (addenda: Addendum[], signedIn: string): DayRow[] =>
+  addenda.map(addendum => ({
+    is: 'addendum',
+    key: `${signedIn} ${addendum.line.key}`,
+    addendum,
+  }));
+
+interface View {
+  isToday: boolean;
+  foldingOf: FoldingOf;
+  /** The keys of the runs that are unfolded. */
+  opened: readonly string[];
+}
+
+/** The day from top to bottom: what is still to sign, the timeline, crews and plant, then each sign-off. */
+export function dayRows(
+  day: SiteDay,
+  { isToday, foldingOf, opened }: View,
+): DayRow[] {
+  const { signoffs } = day;
+  const entries = frozenEntries(day);
+  const timeline = foldRuns(entries, foldingOf).flatMap((one): DayRow[] => {
+    if (!('entries' in one)) {
+      return [entryRow(one, false)];
+    }
+    const open = opened.includes(one.key);
+    return [
+      { is: 'run', key: `run ${one.key}`, run: one, open },
+      ...(open ? one.entries.map(entry => entryRow(entry, true)) : []),
+    ];
+  });
+  const resources = day.facts
+    .filter(({ kind }) => kind === 'crew' || kind === 'plant')
+    .map((fact): DayRow => ({ is: 'resource', key: fact.key, fact }));
+  const open = isToday ? 'Today on site' : 'On site';
+  return [
+    ...section('Addenda to sign', addendumRows(day.addenda, 'unsigned')),
+    ...section(
+      signoffs.length > 0 ? 'As signed' : open,
+      timeline,
+      entries.length,
+    ),
+    ...section('Crews and plant', resources),
+    ...signoffs.flatMap((signoff): DayRow[] => [
+      {
+        is: 'label',
+        key: `label ${signoff.id}`,
+        text: signoff.follows.length > 0 ? 'Signed addendum' : 'Sign-off',
+      },
+      ...addendumRows(addendaSignedBy(signoff, signoffs), signoff.id),
+      { is: 'seal', key: signoff.id, signoff },
+    ]),
+  ];
+}

@@ -1,0 +1,135 @@
+import {
+  crewFields,
+  diaryDayType,
+  newId,
+  noteFields,
+  plantFields,
+  stillThere,
+  type Crew,
+  type Plant,
+  type SiteDay,
+} from '@site-records/domain';
+import { useRef } from 'react';
+import { useAction } from '../../../hooks/useAction';
+import { useChangesForm } from '../../../hooks/useChangesForm';
+import { useDevice } from '../../../hooks/useDevice';
+import { useDraftForm } from '../../../hooks/useDraftForm';
+import { useRead } from '../../../hooks/useRead';
+import { readLastResources } from '../application/readCalendar';
+import {
+  copyResources,
+  writeOnDay,
+  type DayInHand,
+  type DayWriting,
+} from '../application/writeDiary';
+
+/** What every sheet over a day is given. */
+export interface DaySheetProps {
+  day: SiteDay & DayInHand;
+  onClose(): void;
+}
+
+function useDayWriter({ day, onClose }: DaySheetProps, part: string) {
+  const device = useDevice();
+  return {
+    draftKey: `${part} ${day.projectId} ${day.date}`,
+    async write(changed: DayWriting, seq = day.seq) {
+      if (Object.keys(changed).length > 0) {
+        await writeOnDay(device, { ...day, seq }, changed);
+      }
+      onClose();
+    },
+  };
+}
+
+export function useWeatherForm(props: DaySheetProps) {
+  const { draftKey, write } = useDayWriter(props, 'weather');
+  const { written, seq } = props.day;
+  const { weather = '', temperature = null, rainMm = null } = written ?? {};
+  // The form's own state is a render behind a tap that also submits it.
+  const picked = useRef<{ weather?: string }>({});
+  const form = useChangesForm(draftKey, {
+    fields: diaryDayType.fields,
+    seen: { temperature, rainMm },
+    seq,
+    onSave: saved => write({ ...saved.changed, ...picked.current }, saved.seq),
+  });
+  return {
+    form,
+    weather: picked.current.weather ?? weather,
+    pick(word: string) {
+      picked.current = word === weather ? {} : { weather: word };
+      form.submit();
+    },
+  };
+}
+
+export function useHeadcountForm(props: DaySheetProps) {
+  const { draftKey, write } = useDayWriter(props, 'headcount');
+  return useChangesForm(draftKey, {
+    fields: diaryDayType.fields,
+    seen: { workforce: props.day.workforce.counted },
+    seq: props.day.seq,
+    onSave: ({ changed, seq }) => write(changed, seq),
+  });
+}
+
+export function useNoteForm(props: DaySheetProps) {
+  const { draftKey, write } = useDayWriter(props, 'note');
+  return useDraftForm(draftKey, {
+    fields: noteFields,
+    initial: { text: '' },
+    onSubmit: ({ text }) => write({ note: text }),
+  });
+}
+
+export function useCrewForm(props: DaySheetProps, crew?: Crew) {
+  const { draftKey, write } = useDayWriter(props, `crew ${crew?.id ?? 'new'}`);
+  const { company = '', people = null, hours = null, work = '' } = crew ?? {};
+  const form = useChangesForm(draftKey, {
+    fields: crewFields,
+    seen: { company, people, hours, work },
+    seq: props.day.seq,
+    onSave({ values, seq }) {
+      const row = { id: newId(), removed: false, ...crew, ...values } as Crew;
+      return write({ crews: [row] }, seq);
+    },
+  });
+  const remove = useAction((row: Crew) =>
+    write({ crews: [{ ...row, removed: true }] }),
+  );
+  return { form, remove: crew && (() => remove.run(crew)) };
+}
+
+export function usePlantForm(props: DaySheetProps, item?: Plant) {
+  const { draftKey, write } = useDayWriter(props, `plant ${item?.id ?? 'new'}`);
+  const { name = '', state = 'working', note = '' } = item ?? {};
+  const form = useChangesForm(draftKey, {
+    fields: plantFields,
+    seen: { name, state, note },
+    seq: props.day.seq,
+    onSave: ({ values, seq }) =>
+      write(
+        { plant: [{ id: newId(), removed: false, ...item, ...values }] },
+        seq,
+      ),
+  });
+  const remove = useAction((row: Plant) =>
+    write({ plant: [{ ...row, removed: true }] }),
+  );
+  return { form, remove: item && (() => remove.run(item)) };
+}
+
+const notAmong = <Row extends Crew | Plant>(rows: Row[] = [], today?: Row[]) =>
+  rows.filter(row => !stillThere(today).some(({ id }) => id === row.id));
+
+export function useCopyResources({ day, onClose }: DaySheetProps) {
+  const device = useDevice();
+  const read = useRead(readLastResources, day.projectId, day.date);
+  const crews = notAmong(read.data?.crews, day.written?.crews);
+  const plant = notAmong(read.data?.plant, day.written?.plant);
+  const copy = useAction(() =>
+    copyResources(device, day, { crews, plant }).then(onClose),
+  );
+  return { read, crews, plant, copy };
+}

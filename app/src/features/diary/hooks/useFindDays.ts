@@ -1,0 +1,54 @@
+import { addDays, type Project } from '@site-records/domain';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useRead } from '../../../hooks/useRead';
+import { useGo } from '../../../navigation/useGo';
+import { EARLIEST_DAY, readUnsignedDays } from '../application/readCalendar';
+import { readDiarySearch } from '../application/searchDiary';
+import { useDiaryLooks } from './useDiaryLooks';
+import { useToday } from './useSiteDay';
+
+const RECENT_DAYS = 45;
+const PAGE = 100;
+
+function useOpenDay(projectId: string) {
+  const go = useGo();
+  return (date: string) => go.to('DiaryDay', { projectId, date });
+}
+
+export function useUnsignedDays({ id, timeZone }: Project) {
+  return {
+    read: useRead(readUnsignedDays, id, timeZone, useToday(timeZone)),
+    openDay: useOpenDay(id),
+  };
+}
+
+/** Recent days can be searched at once, while the rest of a long job is read. */
+export function useDiarySearch({ id, timeZone }: Project) {
+  const since = addDays(useToday(timeZone), -RECENT_DAYS);
+  const recent = useRead(readDiarySearch, id, timeZone, since);
+  const whole = useRead(
+    readDiarySearch,
+    id,
+    timeZone,
+    recent.data ? EARLIEST_DAY : since,
+  );
+  const search = whole.data ?? recent.data;
+  const [query, setQuery] = useState('');
+  const [most, setMost] = useState(PAGE);
+  const settled = useDeferredValue(query);
+  const result = useMemo(
+    () => search?.(settled, most),
+    [search, settled, most],
+  );
+  return {
+    query,
+    setQuery,
+    asked: settled.trim() !== '',
+    read: whole,
+    found: result?.found,
+    total: result?.total ?? 0,
+    showMore: () => setMost(most + PAGE),
+    lookOf: useDiaryLooks(),
+    openDay: useOpenDay(id),
+  };
+}

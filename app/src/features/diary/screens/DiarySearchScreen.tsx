@@ -1,0 +1,77 @@
+import { dotted, formatDay, siteClock } from '@site-records/domain';
+import Search from 'lucide-react-native/icons/search';
+import { Button } from '../../../components/Button';
+import { TextField } from '../../../components/fields/TextField';
+import { ListScreen } from '../../../components/ListScreen';
+import { NothingYet } from '../../../components/NothingYet';
+import { SectionLabel } from '../../../components/SectionLabel';
+import { Waiting } from '../../../components/Waiting';
+import { EntryCard } from '../components/EntryCard';
+import { forProject, type ProjectProps } from '../components/screenMakers';
+import { useDiarySearch } from '../hooks/useFindDays';
+
+function DiarySearch({ project, onBack }: ProjectProps) {
+  const { asked, found, total, read, ...search } = useDiarySearch(project);
+  const stillReading = asked && !read.data;
+  return (
+    <ListScreen
+      title="Search diary"
+      subtitle={project.name}
+      onBack={onBack}
+      pinned={
+        <TextField
+          unlabelled
+          autoFocus
+          autoCorrect={false}
+          inputMode="search"
+          label="Search"
+          placeholder="Supplier, lot, person, any word"
+          value={search.query}
+          onChange={search.setQuery}
+        />
+      }
+      read={read}
+      rows={found}
+      keyOf={({ date, line }) => `${date} ${line.key}`}
+      renderRow={({ date, line }) => (
+        <EntryCard
+          testID="found entry"
+          look={search.lookOf(line.kind)}
+          title={line.title}
+          detail={line.detail}
+          byline={dotted(
+            formatDay(date, 'ddd D MMM YYYY'),
+            line.at && siteClock(line.at, project.timeZone),
+            line.byName,
+          )}
+          onPress={() => search.openDay(date)}
+        />
+      )}
+      empty={
+        stillReading ? undefined : (
+          <NothingYet
+            icon={Search}
+            title={asked ? 'Nothing found' : 'Search every day'}
+            advice={
+              asked
+                ? 'An entry must hold every word. Try fewer.'
+                : 'Entries, notes, weather, crews and plant, with or without signal.'
+            }
+          />
+        )
+      }
+      footer={
+        <>
+          {!!found && total > found.length && (
+            <Button kind="plain" label="Show more" onPress={search.showMore} />
+          )}
+          {!!found && stillReading && <Waiting read={read} />}
+        </>
+      }
+    >
+      {total > 0 && <SectionLabel text="Newest first" count={total} />}
+    </ListScreen>
+  );
+}
+
+export const DiarySearchScreen = forProject(DiarySearch);

@@ -1,0 +1,112 @@
+import {
+  addDays,
+  delayType,
+  deliveryType,
+  newId,
+  siteDate,
+  siteInstant,
+  siteInstructionType,
+  sitePhotoType,
+} from '@site-records/domain';
+import { readSiteDay } from '../app/src/features/diary/application/readSiteDay';
+import {
+  copyResources,
+  signOffDay,
+  writeOnDay,
+} from '../app/src/features/diary/application/writeDiary';
+import type { Device } from '../app/src/infrastructure/di/device';
+import { drawSignature, drawSitePhoto } from './pictures';
+
+const HOUR_MS = 60 * 60_000;
+
+/** A signed day with an addendum, a wet day that is still to sign, and today. Run it last, so that the signed day holds the other seeds' records. */
+export async function seedDiary(
+  device: Device,
+  { projectId, timeZone }: { projectId: string; timeZone: string },
+  setHoursAgo: (hours: number) => void,
+): Promise<void> {
+  const { writer, files, records } = device;
+  const now = new Date().toISOString();
+  const daysAgo = (days: number) => ({
+    projectId,
+    date: addDays(siteDate(now, timeZone), -days),
+    seq: 0,
+  });
+  const [signed, wet, today] = [daysAgo(2), daysAgo(1), daysAgo(0)];
+  function clockTo({ date }: { date: string }, time: string): string {
+    const instant = siteInstant(date, time, timeZone);
+    setHoursAgo((Date.now() - Date.parse(instant)) / HOUR_MS);
+    return instant;
+  }
+  const photo = async (tilt: number) =>
+    files.keep(projectId, 'photo', await drawSitePhoto(tilt));
+  const row = () => ({ id: newId(), removed: false });
+  const resources = {
+    crews: [
+      {
+        ...row(),
+        company: 'Sample Formwork',
+        people: 4,
+        hours: 8,
+        work: 'Edge boards, Lot 4',
+      },
+    ],
+    plant: [
+      { ...row(), name: '5 t excavator', state: 'working' as const, note: '' },
+    ],
+  };
+
+  await writer.create(deliveryType, {
+    projectId,
+    supplier: 'Sample Steel',
+    items: '24 sheets SL82, docket 7731',
+    receivedAt: clockTo(signed, '08:10'),
+  });
+  await writeOnDay(device, signed, {
+    weather: 'Fine',
+    temperature: 27,
+    ...resources,
+  });
+  await writer.create(sitePhotoType, {
+    projectId,
+    takenAt: clockTo(signed, '14:20'),
+    photoIds: [await photo(4), await photo(-9)],
+    caption: 'Mesh placed, Lot 4',
+  });
+  clockTo(signed, '23:30');
+  await signOffDay(
+    device,
+    await readSiteDay(records, projectId, timeZone, signed.date),
+    { signerName: 'Sample Supervisor', png: await drawSignature() },
+  );
+
+  clockTo(wet, '06:50');
+  await writeOnDay(device, signed, {
+    note: 'Two sheets of mesh were bent, and went back on the truck.',
+  });
+  await copyResources(device, wet, resources);
+  await writer.create(delayType, {
+    projectId,
+    cause: 'rain',
+    to: clockTo(wet, '14:00'),
+    from: clockTo(wet, '11:30'),
+    workAffected: 'Pour stopped, Lot 3',
+    photoIds: [await photo(12)],
+  });
+  await writer.create(siteInstructionType, {
+    projectId,
+    givenBy: 'Sample Engineer',
+    text: 'Form a construction joint at grid C and scabble it before the next pour.',
+    givenAt: clockTo(wet, '12:15'),
+  });
+  await writeOnDay(device, wet, { weather: 'Rain', rainMm: 18 });
+
+  setHoursAgo(0);
+  await copyResources(device, today, resources);
+  await writer.create(deliveryType, {
+    projectId,
+    supplier: 'Sample Concrete',
+    items: '7.2 m³ N32, docket 40112',
+    receivedAt: now,
+  });
+}

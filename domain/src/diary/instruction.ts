@@ -1,0 +1,32 @@
+import { defineRecord, field, STAFF, type RecordOf } from '../records';
+import { correctableFields, loggedEvents, noteCorrection } from './correctable';
+
+const fields = {
+  givenBy: field.text('Given by'),
+  text: field.text('Instruction', { long: true }),
+  givenAt: field.instant('Time given'),
+  photoIds: field.files('Photos', 'photo'),
+  ...correctableFields,
+};
+
+export type SiteInstruction = RecordOf<typeof fields>;
+
+/** An instruction received on site, from a client, an engineer or an inspector. */
+export const siteInstructionType = defineRecord(fields, {
+  table: 'siteInstruction',
+  noun: 'instruction',
+  title: instruction => `Instruction from ${instruction.givenBy}`,
+  writers: STAFF,
+  rules: noteCorrection,
+  diary: instruction =>
+    loggedEvents(instruction, {
+      key: 'given',
+      kind: 'instruction',
+      at: instruction.givenAt,
+      photoIds: instruction.photoIds,
+      describe: () => ({
+        title: `Instruction from ${instruction.givenBy}`,
+        detail: instruction.text,
+      }),
+    }),
+});

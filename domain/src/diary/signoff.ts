@@ -1,0 +1,83 @@
+import Joi from 'joi';
+import { refuse } from '../errors';
+import { signOffFields, witnessSignOff } from '../itp';
+import { projectType } from '../projects';
+import {
+  defineRecord,
+  field,
+  LIMITS,
+  notInDiary,
+  STAFF,
+  type RecordOf,
+  type RuleContext,
+} from '../records';
+import { formatDay, siteDate } from '../time';
+import { diaryLineFields } from './line';
+
+const MANY = { max: 100_000 };
+
+const fields = {
+  projectId: field.project(),
+  date: field.date('Date').fixed(),
+  /** The day's sign-offs that the signer had seen. With any, this one signs an addendum. */
+  follows: field.list(field.ref('Follows', 'diarySignoff'), MANY),
+  /** Weather, the register, crews and plant. */
+  facts: field.list(field.group('Facts', diaryLineFields), MANY),
+  entries: field.list(field.group('Entries', diaryLineFields), MANY),
+  workforce: field.count('Workforce').optional(),
+  delayMinutes: field
+    .number('Delay (minutes)', Joi.number().min(0))
+    .orElse(() => 0),
+  /** The photos whose hashes the signer's device knew. */
+  photos: field.list(
+    field.group('Photo hashes', {
+      id: field.file('Photo', 'photo'),
+      sha256: field.data<string>('SHA-256', Joi.string().hex().length(64)),
+    }),
+    MANY,
+  ),
+  ...signOffFields,
+};
+
+export type DiarySignoff = RecordOf<typeof fields>;
+
+export const signoffTitle = ({ date, follows }: DiarySignoff) =>
+  `Site diary ${follows.length > 0 ? 'addendum ' : ''}${formatDay(date)}`;
+
+async function checkSignable(
+  { projectId, date, signedAt, follows }: DiarySignoff,
+  { reader, receipt }: RuleContext<DiarySignoff>,
+): Promise<void> {
+  if (!signedAt) {
+    throw refuse.notReadyToSign('A diary sign-off needs a signature.');
+  }
+  const zone = (await reader.get(projectType, projectId))?.timeZone ?? 'UTC';
+  // Setting a phone's clock forward does not bring a day any sooner.
+  const latest = Math.min(
+    Date.parse(signedAt),
+    receipt ? Date.parse(receipt.at) + LIMITS.clockSkewMs : Infinity,
+  );
+  if (date > siteDate(new Date(latest).toISOString(), zone)) {
+    throw refuse.notReadyToSign('A future day cannot be signed.');
+  }
+  for (const id of follows) {
+    if ((await reader.get(diarySignoffType, id))?.date !== date) {
+      throw refuse.invalid('An addendum follows sign-offs of its own day.');
+    }
+  }
+}
+
+/** A whole day as one signer saw it. This is what is sealed, and it is never derived again. */
+export const diarySignoffType = defineRecord(fields, {
+  table: 'diarySignoff',
+  noun: 'diary sign-off',
+  title: signoffTitle,
+  writers: STAFF,
+  parentKey: signoff => signoff.date,
+  isLocked: signoff => signoff.locked,
+  async rules(signoff, context): Promise<DiarySignoff> {
+    await checkSignable(signoff, context);
+    return witnessSignOff(signoff, context);
+  },
+  diary: notInDiary,
+});

@@ -1,0 +1,160 @@
+import type { Project } from '../projects';
+import { grouped, type RecordReader, type RecordWrite } from '../records';
+import { readDayOnSite, type DayOnSite } from '../safety';
+import { siteDate, siteDaysSpan, type Span } from '../time';
+import {
+  addendaOf,
+  bySigning,
+  saysTheSame,
+  type Addendum,
+  type DayLines,
+} from './addenda';
+import { delaySpan, delayType, type Delay } from './delay';
+import { diaryDayId, diaryDayType, type DiaryDay } from './diaryDay';
+import {
+  correctionOf,
+  diaryEntries,
+  lineOfDay,
+  nameOfMember,
+  writtenLines,
+} from './entries';
+import { byTime, type DiaryLine } from './line';
+import { minutesCovered } from './hours';
+import { LOGGED_TYPES } from './logged';
+import { diarySignoffType, type DiarySignoff } from './signoff';
+import { registerFact, workforceOf, type Workforce } from './workforce';
+
+/** A day as it stands, with what has been signed of it. */
+export interface SiteDay extends DayLines {
+  projectId: string;
+  date: string;
+  span: Span;
+  written: DiaryDay | undefined;
+  register: DayOnSite;
+  workforce: Workforce;
+  delays: Delay[];
+  delayMinutes: number;
+  /** In the order signed. */
+  signoffs: DiarySignoff[];
+  /** Not yet signed. */
+  addenda: Addendum[];
+}
+
+/** A line that is gone cannot say when it went, but its record may. */
+async function dateRemoval(
+  addendum: Addendum,
+  written: DiaryDay | undefined,
+  reader: RecordReader,
+): Promise<Addendum> {
+  const { key, table, recordId } = addendum.line;
+  const change = written?.changes.find(({ id }) => id === key);
+  if (change) {
+    const byName = await nameOfMember(reader, change.by);
+    return { ...addendum, at: change.at, byName };
+  }
+  const type = LOGGED_TYPES.find(one => one.table === table);
+  const record = type && (await reader.get(type, recordId));
+  const correction = record && (await correctionOf(record, reader));
+  return correction
+    ? {
+        ...addendum,
+        at: correction.changedAt,
+        byName: correction.changedByName,
+      }
+    : addendum;
+}
+
+/** Puts a day together. `sources` must hold every record that has an entry on it. */
+export async function composeDay(
+  project: Pick<Project, 'id' | 'timeZone'>,
+  date: string,
+  sources: readonly RecordWrite[],
+  reader: RecordReader,
+): Promise<SiteDay> {
+  const { id: projectId, timeZone } = project;
+  const span = siteDaysSpan(date, date, timeZone);
+  const dayId = diaryDayId(projectId, date);
+  const written = await reader.get(diaryDayType, dayId);
+  const register = await readDayOnSite(reader, project, date, span.until);
+  const { notes, facts } = await writtenLines(written, timeZone, reader);
+  if (register.people.length > 0) {
+    facts.splice(
+      facts.filter(({ kind }) => ['noWork', 'weather'].includes(kind)).length,
+      0,
+      lineOfDay(dayId, registerFact(register)),
+    );
+  }
+  const entries = [
+    ...(await diaryEntries(sources, span, reader)),
+    ...notes,
+  ].sort(byTime);
+  const delays = sources
+    .filter(({ type }) => type === delayType)
+    .map(({ record }) => record as Delay)
+    .sort((a, b) => (a.from < b.from ? -1 : 1));
+  const signoffs = (
+    await reader.list(diarySignoffType, { projectId, parentKey: date })
+  ).sort(bySigning);
+  const addenda: Addendum[] = [];
+  for (const addendum of addendaOf({ facts, entries }, signoffs)) {
+    addenda.push(
+      addendum.change === 'removed'
+        ? await dateRemoval(addendum, written, reader)
+        : addendum,
+    );
+  }
+  return {
+    projectId,
+    date,
+    span,
+    written,
+    facts,
+    entries,
+    register,
+    workforce: workforceOf(register, written),
+    delays,
+    delayMinutes: minutesCovered(delays.map(delaySpan), span),
+    signoffs,
+    addenda,
+  };
+}
+
+/** The entries as first signed, or as they stand while the day is open. Sign-offs made apart are laid together. */
+export function frozenEntries({ entries, signoffs }: SiteDay): DiaryLine[] {
+  const firsts = signoffs.filter(({ follows }) => follows.length === 0);
+  if (firsts.length === 0) {
+    return entries;
+  }
+  const standing = new Map(entries.map(entry => [entry.key, entry]));
+  const versions = grouped(
+    firsts.flatMap(signoff => signoff.entries),
+    entry => entry.key,
+  );
+  return [...versions]
+    .flatMap(([key, all]) => {
+      const now = standing.get(key);
+      return all.find(one => now && saysTheSame(one, now)) ?? all.slice(0, 1);
+    })
+    .sort(byTime);
+}
+
+/** Sorts records by the site dates on which they have entries. */
+export function sourcesByDate(
+  records: readonly RecordWrite[],
+  { from, until }: Span,
+  timeZone: string,
+): Map<string, RecordWrite[]> {
+  const dated = records.flatMap(source => {
+    const dates = source.type
+      .diary(source.record)
+      .filter(({ at }) => at >= from && at < until)
+      .map(({ at }) => siteDate(at, timeZone));
+    return [...new Set(dates)].map(date => ({ date, source }));
+  });
+  return new Map(
+    [...grouped(dated, one => one.date)].map(([date, all]) => [
+      date,
+      all.map(one => one.source),
+    ]),
+  );
+}

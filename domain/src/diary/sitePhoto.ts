@@ -1,0 +1,41 @@
+import {
+  counted,
+  defineRecord,
+  field,
+  LIMITS,
+  STAFF,
+  type RecordOf,
+} from '../records';
+import { correctableFields, loggedEvents, noteCorrection } from './correctable';
+
+const fields = {
+  photoIds: field
+    .list(field.file('Photos', 'photo'), { min: 1, max: LIMITS.itemPhotos })
+    .fixed(),
+  caption: field.note('Caption'),
+  takenAt: field.instant('Time taken'),
+  ...correctableFields,
+};
+
+export type SitePhoto = RecordOf<typeof fields>;
+
+/** Progress photos that share a caption. */
+export const sitePhotoType = defineRecord(fields, {
+  table: 'sitePhoto',
+  noun: 'site photo',
+  title: ({ caption, photoIds }) =>
+    caption || counted(photoIds.length, 'photo'),
+  writers: STAFF,
+  rules: noteCorrection,
+  diary: photos =>
+    loggedEvents(photos, {
+      key: 'taken',
+      kind: 'photos',
+      at: photos.takenAt,
+      photoIds: photos.photoIds,
+      describe: () => ({
+        title: counted(photos.photoIds.length, 'photo'),
+        detail: photos.caption,
+      }),
+    }),
+});

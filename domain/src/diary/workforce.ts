@@ -1,0 +1,64 @@
+import { dotted } from '../records';
+import type { DayOnSite, PersonOnSite } from '../safety';
+import { peopleText, type DiaryDay } from './diaryDay';
+import { hoursText } from './hours';
+import { stillThere } from './resources';
+
+export interface Workforce {
+  /** Null where nobody has said: blank is not zero. */
+  total: number | null;
+  signedIn: number;
+  inCrews: number;
+  /** The supervisor's count, which is the total where there is one. */
+  counted: number | null;
+}
+
+export function workforceOf(
+  register: DayOnSite,
+  written: DiaryDay | undefined,
+): Workforce {
+  const signedIn = register.people.length;
+  const inCrews = stillThere(written?.crews).reduce(
+    (sum, crew) => sum + crew.people,
+    0,
+  );
+  const counted = written?.workforce ?? null;
+  const total = counted ?? (signedIn + inCrews || null);
+  return { total, signedIn, inCrews, counted };
+}
+
+/** "8 people · 62 h · 1 not signed out". The same before and after midnight, so that time alone makes no addendum. */
+export function attendanceText({
+  people,
+  hours,
+}: {
+  people: readonly PersonOnSite[];
+  hours: number;
+}): string {
+  const open = people.filter(person => person.signOutAt === null).length;
+  return dotted(
+    peopleText(people.length),
+    hours > 0 && hoursText(hours * 60),
+    open > 0 && `${open} not signed out`,
+  );
+}
+
+export const companyText = (company: string) => company || 'No company given';
+
+/** The register in words: its totals, then a line for each company. */
+export const registerFact = (register: DayOnSite) => ({
+  key: 'register',
+  kind: 'register',
+  title: 'Signed in',
+  detail: [
+    attendanceText(register),
+    ...register.companies.map(
+      one => `${companyText(one.company)}: ${attendanceText(one)}`,
+    ),
+  ].join('\n'),
+  enteredAt: register.people
+    .flatMap(person => person.visits)
+    .map(visit => visit.signOutAt ?? visit.signInAt)
+    .sort()
+    .pop(),
+});
