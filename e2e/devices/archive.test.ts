@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { readdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { deliveryType } from '@site-records/domain';
 import { countNotUploaded } from '../../app/src/features/export/application/readForArchive';
 import { photoBytes, sampleJob } from '../../server/src/testing/sampleJob';
@@ -173,6 +174,21 @@ test('a damaged copy on the device is fetched afresh', async () => {
   const device = await site.deviceOf(admin);
   writeFileSync(new URL(await device.files.open(id)), 'not the photo');
   expect((await disk.exportFrom(device)).bytes('.jpg')).toEqual(photo);
+});
+
+test('a large file goes in whole, unless the server has damaged it', async () => {
+  photo = Buffer.concat([photo, randomBytes(5_000_000)]);
+  await deliver('Sound', '2027-01-06T00:00:00Z');
+  const id = await deliver('Rotten', '2027-01-06T00:00:00Z');
+  const { dataDir } = site.server;
+  const stored = join(dataDir, 'files', admin.member.companyId, id);
+  writeFileSync(stored, randomBytes(photo.length));
+
+  const archive = await disk.exportFrom(await site.deviceOf(admin));
+
+  expect(archive.bytes('Sound - Docket photo.jpg').equals(photo)).toBe(true);
+  expect(archive.omissions).toMatchObject([{ id, reason: 'damaged' }]);
+  expect(readdirSync(disk.folder)).toHaveLength(1);
 });
 
 test('cancelling, or a full disk, leaves nothing behind', async () => {

@@ -32,29 +32,30 @@ export function readArchive(path) {
 
 /** Gives a test file the browser's ZIP writer over a temp folder, which holds `room` bytes. */
 export function setArchives() {
+  async function openFile() {
+    const path = join(disk.folder, `${randomUUID()}.zip`);
+    const file = await open(path, 'w');
+    return {
+      async write(bytes) {
+        if ((disk.room -= bytes.length) < 0) {
+          throw new Error('The disk is full');
+        }
+        await file.write(bytes);
+      },
+      close: () => file.close().then(() => pathToFileURL(path).href),
+      discard: () => file.close().then(() => rm(path)),
+    };
+  }
   const disk = {
     folder: '',
     room: Infinity,
     /** For a device's platform. */
-    async startArchive(_size, signal) {
-      const path = join(disk.folder, `${randomUUID()}.zip`);
-      const file = await open(path, 'w');
-      const sink = {
-        async write(bytes) {
-          if ((disk.room -= bytes.length) < 0) {
-            throw new Error('The disk is full');
-          }
-          await file.write(bytes);
-        },
-        close: () => file.close().then(() => pathToFileURL(path).href),
-        discard: () => file.close().then(() => rm(path)),
-      };
-      return streamedZip(sink, async uri =>
+    startArchive: (_size, signal) =>
+      streamedZip(openFile, async uri =>
         uri.startsWith('file:')
           ? new Response(await readFile(new URL(uri)))
           : fetch(uri, { signal }),
-      );
-    },
+      ),
     async exportFrom(device, choices = {}, watch = {}) {
       const built = await buildArchive(
         { ...device, platform: { ...device.platform, ...disk } },

@@ -3,6 +3,7 @@ import type { Admission, ServerContext } from './context';
 import { loadInstallation } from './database/installation';
 import { buildHttp, type Routes } from './http/buildHttp';
 import { Ledger } from './ledger/ledger';
+import { startErasing } from './projects/startErasing';
 import { usingSetting, type Settings } from './settings';
 import { openStorage } from './storage/openStorage';
 
@@ -37,8 +38,10 @@ export async function startServer(
     installation: await loadInstallation(db),
   };
   const http = await buildHttp(context, options.extend);
+  const stopErasing = startErasing(context);
   const stop = async () => {
     await http.close();
+    await stopErasing();
     await db.destroy();
   };
   try {

@@ -1,6 +1,7 @@
 import { newId } from '@site-records/domain';
 import { NotEnoughSpace, type StartArchive } from './archiveWriter';
 import { archiveFolder, clearOldArchives } from './archiveFolder.web';
+import type { DiskFile } from './chunks.web';
 import { streamedZip } from './streamedZip.web';
 
 function explained(error: unknown): never {
@@ -9,27 +10,28 @@ function explained(error: unknown): never {
     : error;
 }
 
+async function openFile(): Promise<DiskFile> {
+  const [folder, name] = [await archiveFolder(), `${newId()}.zip`];
+  const file = await folder.getFileHandle(name, { create: true });
+  const stream = await file.createWritable();
+  return {
+    write: bytes => stream.write(bytes).catch(explained),
+    async close() {
+      await stream.close().catch(explained);
+      return URL.createObjectURL(await file.getFile());
+    },
+    async discard() {
+      await stream.abort();
+      await folder.removeEntry(name);
+    },
+  };
+}
+
 /** Streams the ZIP into a file of the site's private storage, from which the browser then downloads it. */
 export const startArchive: StartArchive = async (_size, signal) => {
-  await clearOldArchives();
-  const folder = await archiveFolder().catch(explained);
-  const name = `${newId()}.zip`;
-  const file = await folder
-    .getFileHandle(name, { create: true })
-    .catch(explained);
-  const stream = await file.createWritable().catch(explained);
+  await clearOldArchives().catch(explained);
   return streamedZip(
-    {
-      write: bytes => stream.write(bytes).catch(explained),
-      async close() {
-        await stream.close().catch(explained);
-        return URL.createObjectURL(await file.getFile());
-      },
-      async discard() {
-        await stream.abort();
-        await folder.removeEntry(name);
-      },
-    },
+    () => openFile().catch(explained),
     uri => fetch(uri, { signal, cache: 'no-store' }),
   );
 };

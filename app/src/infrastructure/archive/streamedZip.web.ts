@@ -3,27 +3,24 @@ import { bytesToHex } from '@noble/hashes/utils';
 import { MEGABYTE } from '@site-records/domain';
 import { makeZip } from 'client-zip';
 import { sha256Of } from '../files/sha256.web';
-import { inLargePieces, type ArchiveWriter } from './archiveWriter';
+import type { ArchiveWriter } from './archiveWriter';
+import {
+  bodyOf,
+  drain,
+  encoded,
+  hashing,
+  pour,
+  type Chunks,
+  type DiskFile,
+} from './chunks.web';
 import { zip64Ending } from './zip64Ending';
+
+/** The largest file that is held in memory while it is checked. */
+const HELD_WHOLE = 4 * MEGABYTE;
 
 interface Entry {
   name: string;
   input: Uint8Array | ReadableStream<Uint8Array>;
-}
-
-/** Where the ZIP's bytes go. */
-export interface ZipSink {
-  write(bytes: Uint8Array<ArrayBuffer>): Promise<void>;
-  /** Returns the finished file's URI. */
-  close(): Promise<string>;
-  discard(): Promise<void>;
-}
-
-async function* drain<T>(stream: ReadableStream<T>) {
-  const reader = stream.getReader();
-  for (let next; !(next = await reader.read()).done;) {
-    yield next.value;
-  }
 }
 
 /** The ZIP's bytes. Its last chunk is held back, to put what ZIP64 needs before it. */
@@ -38,30 +35,12 @@ async function* zipChunks(entries: ReadableStream<Entry>, count: () => number) {
   yield* last ? [zip64Ending(last, count()), last] : [];
 }
 
-/** Headers are tiny, and each write to disk has a fixed cost. */
-async function pour(chunks: AsyncIterable<Uint8Array>, sink: ZipSink) {
-  const buffer = new Uint8Array(4 * MEGABYTE);
-  let filled = 0;
-  for await (let chunk of chunks) {
-    while (chunk.length > 0) {
-      const part = chunk.subarray(0, buffer.length - filled);
-      buffer.set(part, filled);
-      filled += part.length;
-      chunk = chunk.subarray(part.length);
-      if (filled === buffer.length) {
-        await sink.write(buffer);
-        filled = 0;
-      }
-    }
-  }
-  await sink.write(buffer.subarray(0, filled));
-}
-
 /** Writes a ZIP as its entries come, holding only the files that are on their way. */
-export function streamedZip(
-  sink: ZipSink,
+export async function streamedZip(
+  openFile: () => Promise<DiskFile>,
   read: (uri: string) => Promise<Response>,
-): ArchiveWriter {
+): Promise<ArchiveWriter> {
+  const sink = await openFile();
   const { readable, writable } = new TransformStream<Entry, Entry>();
   const entries = writable.getWriter();
   const waiting = new Set<(error: unknown) => void>();
@@ -90,31 +69,61 @@ export function streamedZip(
     return unlessFailed(entries.write(entry));
   }
 
+  /** Resolves once the last chunk has been taken. */
+  async function addStream(name: string, chunks: Chunks) {
+    const body = new TransformStream<Uint8Array, Uint8Array>();
+    const writer = body.writable.getWriter();
+    await add({ name, input: body.readable });
+    for await (const chunk of chunks) {
+      await unlessFailed(writer.write(chunk));
+    }
+    await unlessFailed(writer.close());
+  }
+
+  /** An entry cannot be taken back, so a large file is checked on disk before it goes in. */
+  async function addLarge(name: string, reply: Response, sha256: string) {
+    const scratch = await openFile();
+    try {
+      const hash = sha256Hash.create();
+      let cutShort = false;
+      const arriving = async function* () {
+        try {
+          yield* bodyOf(reply);
+        } catch {
+          cutShort = true;
+        }
+      };
+      await pour(hashing(arriving(), hash), scratch);
+      if (bytesToHex(hash.digest()) !== sha256) {
+        return cutShort ? 'unreachable' : 'damaged';
+      }
+      await addStream(name, bodyOf(await read(await scratch.close())));
+      return 'added';
+    } finally {
+      await scratch.discard();
+    }
+  }
+
   return {
     async addFile(name, { uri }, sha256) {
-      const bytes = await read(uri)
-        .then(reply => (reply.ok ? reply.arrayBuffer() : null))
-        .catch(() => null);
-      if (!bytes) {
+      const reply = await read(uri).catch(() => null);
+      if (!reply?.ok) {
         return 'unreachable';
       }
-      if ((await sha256Of(bytes)) !== sha256) {
-        return 'damaged';
+      if (Number(reply.headers.get('content-length')) > HELD_WHOLE) {
+        return addLarge(name, reply, sha256);
+      }
+      const bytes = await reply.arrayBuffer().catch(() => null);
+      if (!bytes || (await sha256Of(bytes)) !== sha256) {
+        return bytes ? 'damaged' : 'unreachable';
       }
       await add({ name, input: new Uint8Array(bytes) });
       return 'added';
     },
 
     async addText(name, pieces) {
-      const body = new TransformStream<Uint8Array, Uint8Array>();
-      const [writer, hash] = [body.writable.getWriter(), sha256Hash.create()];
-      await add({ name, input: body.readable });
-      for (const piece of inLargePieces(pieces)) {
-        const bytes = new TextEncoder().encode(piece);
-        hash.update(bytes);
-        await unlessFailed(writer.write(bytes));
-      }
-      await unlessFailed(writer.close());
+      const hash = sha256Hash.create();
+      await addStream(name, hashing(encoded(pieces), hash));
       return bytesToHex(hash.digest());
     },
 

@@ -17,9 +17,9 @@ import { LocalRecords } from '../../../infrastructure/records/localRecords';
 import { FileGatherer } from './fileGatherer';
 import { readForArchive } from './readForArchive';
 
-/** Small files are fetched several at a time. Large ones go singly, to bound memory. */
+/** Small files are fetched several at a time. Large ones go singly, to bound the room that checking them takes. */
 const AT_ONCE = 6;
-const LARGE_FILE = 8 * MEGABYTE;
+const LARGE_FILE = 4 * MEGABYTE;
 
 /** A generous guess at a record's JSON, its rows and its line of the index. */
 const BYTES_PER_RECORD = 4096;

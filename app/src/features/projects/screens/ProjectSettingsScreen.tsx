@@ -12,6 +12,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
+import { ConflictNotice } from '../../../components/ConflictNotice';
 import { Screen } from '../../../components/Screen';
 import { WaitingScreen } from '../../../components/Waiting';
 import { DeleteProjectSheet } from '../components/DeleteProjectSheet';
@@ -44,6 +45,7 @@ export function ProjectSettingsScreen() {
       }
     >
       <ProjectStanding project={project} />
+      <ConflictNotice recordId={project.id} />
       {managed && (
         <RowCard
           icon={Pencil}

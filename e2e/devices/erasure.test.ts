@@ -1,0 +1,162 @@
+import {
+  defectType,
+  deliveryType,
+  itpType,
+  projectType,
+} from '@site-records/domain';
+import { recordResults } from '../../app/src/features/itp/application/runItp';
+import {
+  deleteProject,
+  setProjectStatus,
+} from '../../app/src/features/projects/application/manageProject';
+import { outboxItems } from '../../app/src/infrastructure/database/schema';
+import { countUnsent } from '../../app/src/infrastructure/sync/outbox';
+import { eraseDueProjects } from '../../server/src/projects/eraseProjects';
+import { photoBytes, sampleJob } from '../../server/src/testing/sampleJob';
+import { dataUri, setDevices } from '../support/devices';
+
+const site = setDevices();
+const receivedAt = '2027-01-06T00:00:00Z';
+
+let admin, projectId, templateId, itpId, photo;
+
+beforeEach(async () => {
+  admin = await site.server.newCompany();
+  ({ projectId, templateId, itpId } = await sampleJob(admin));
+  photo = await photoBytes();
+});
+
+const daysPass = days =>
+  eraseDueProjects(
+    site.server.context,
+    new Date(Date.now() + days * 24 * 3_600_000).toISOString(),
+  );
+
+const remove = () => admin.update('project', projectId, { status: 'deleted' });
+
+/** Every row of every table on the server, as text. */
+async function wholeDatabase() {
+  const { db } = site.server.context;
+  const rows = [];
+  for (const { name } of await db.introspection.getTables()) {
+    rows.push(await db.selectFrom(name).selectAll().execute());
+  }
+  return JSON.stringify(rows);
+}
+
+test('only an admin who types the name deletes, and nobody can erase early', async () => {
+  const member = await site.server.newMember(admin, 'member');
+  const asking = (who, payload) => who.update('project', projectId, payload);
+  expect((await asking(member, { status: 'deleted' })).status).toBe(403);
+  expect((await asking(admin, { status: 'erased' })).status).toBe(422);
+
+  const device = await site.deviceOf(admin, {
+    now: () => new Date('2020-01-01'),
+  });
+  const project = await device.records.get(projectType, projectId);
+  await expect(deleteProject(device, project, 'Harbour')).rejects.toThrow(
+    'type its name',
+  );
+  await deleteProject(device, project, ' harbour  townhouses ');
+  await device.sync.syncNow();
+
+  await daysPass(29.9);
+  expect(await admin.one('project', projectId)).toMatchObject({
+    status: 'deleted',
+    deletedBy: admin.member.id,
+  });
+});
+
+test('a restored project has the work that synced while it was deleted, and is never erased', async () => {
+  const device = await site.deviceOf(admin);
+  const supplier = 'Late Concrete';
+  await device.writer.create(deliveryType, { projectId, supplier, receivedAt });
+  await remove();
+  await device.sync.syncNow();
+
+  const project = await device.records.get(projectType, projectId);
+  await setProjectStatus(device, project, 'active');
+  await device.sync.syncNow();
+  await daysPass(400);
+
+  expect(await admin.all('delivery')).toMatchObject([{ supplier }]);
+  expect(await admin.all('project')).toMatchObject([
+    { status: 'active', deletedAt: null },
+  ]);
+});
+
+test('after 30 days its records, their log and its files are gone, from devices too, and nothing else is', async () => {
+  const sub = await site.server.newMember(admin, 'subcontractor');
+  const keptId = await admin.create('project', {
+    name: 'Old Hall',
+    status: 'archived',
+  });
+  const fileIds = [];
+  for (const [id, title] of [
+    [projectId, 'Doomed crack'],
+    [keptId, 'Kept crack'],
+  ]) {
+    fileIds.push((await admin.upload(id, 'photo', photo)).id);
+    await admin.create('defect', {
+      projectId: id,
+      title,
+      photoIds: fileIds.slice(-1),
+      assigneeMemberId: sub.member.id,
+    });
+  }
+  const devices = [await site.deviceOf(admin), await site.deviceOf(sub)];
+  for (const device of devices) {
+    await device.files.open(fileIds[0]);
+  }
+
+  await remove();
+  await daysPass(30.1);
+
+  expect(await wholeDatabase()).not.toMatch(/Doomed|Harbour|Lot 4|Example St/);
+  const { companyId } = admin.member;
+  const { blobs } = site.server.context;
+  expect(await blobs.has({ companyId, id: fileIds[0] })).toBe(false);
+  expect(await admin.download(fileIds[1])).toEqual(photo);
+  expect(await admin.all('itpTemplate')).toHaveLength(1);
+  for (const device of devices) {
+    await device.sync.syncNow();
+    expect(await device.records.list(defectType)).toMatchObject([
+      { title: 'Kept crack' },
+    ]);
+    expect(await device.vault.uriOf(`${fileIds[0]}.jpg`)).toBeNull();
+  }
+});
+
+test('work for an erased project is refused, and stays on the device with its photo', async () => {
+  const device = await site.deviceOf(admin);
+  const { writer, records, files } = device;
+  const docketPhotoId = await files.keep(projectId, 'photo', dataUri(photo));
+  const supplier = 'Late Concrete';
+  const delivery = { projectId, supplier, receivedAt, docketPhotoId };
+  await writer.create(deliveryType, delivery);
+  const lot = { projectId, templateId, location: 'Lot 5' };
+  for (const id of [itpId, await writer.create(itpType, lot)]) {
+    const stage = { itp: await records.get(itpType, id), stageId: 'set-out' };
+    await recordResults(device, stage, [{ itemId: 'grid', outcome: 'pass' }]);
+  }
+  const hallId = await writer.create(projectType, { name: 'Hall' });
+
+  await remove();
+  await daysPass(31);
+  await device.sync.syncNow();
+
+  expect(await countUnsent(records)).toMatchObject({ pending: 0, failed: 5 });
+  const items = await device.db.sql.select().from(outboxItems);
+  expect(items[0]).toMatchObject({
+    state: 'failed',
+    payload: expect.stringContaining(supplier),
+    lastError: expect.stringContaining('erased'),
+  });
+  expect(await files.open(docketPhotoId)).toMatch(/^file:/);
+  expect(await wholeDatabase()).not.toMatch(/Late Concrete|Lot 5/);
+  expect(await admin.all('file')).toEqual([]);
+  expect(await admin.one('project', hallId)).toBeDefined();
+  expect(
+    await admin.update('project', projectId, { status: 'active' }),
+  ).toMatchObject({ status: 403, code: 'project_erased' });
+});

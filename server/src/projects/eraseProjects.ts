@@ -1,0 +1,110 @@
+import {
+  chunked,
+  erasedProject,
+  erasureTime,
+  fileType,
+  projectType,
+  type Project,
+} from '@site-records/domain';
+import type { ServerContext } from '../context';
+import type { LedgerEntry } from '../ledger/ledger';
+
+const isDue = (project: Project, now: string) =>
+  (erasureTime(project) ?? now) < now;
+
+/** Deletes the project's records, and every row that holds their content. Only their ids are kept. */
+async function eraseRecords(entry: LedgerEntry, project: Project) {
+  const { trx, companyId } = entry;
+  const inProject = trx
+    .selectFrom('records')
+    .where('companyId', '=', companyId)
+    .where('projectId', '=', project.id);
+  await trx
+    .insertInto('erasedRecords')
+    .columns(['companyId', 'id', 'hasBytes'])
+    .expression(
+      inProject
+        .select(eb => [
+          'companyId',
+          'id',
+          eb.fn
+            .max(
+              eb
+                .case()
+                .when('tableName', '=', fileType.table)
+                .then(1)
+                .else(0)
+                .end(),
+            )
+            .as('hasBytes'),
+        ])
+        .groupBy(['companyId', 'id']),
+    )
+    .onConflict(row =>
+      row
+        .columns(['companyId', 'id'])
+        .doUpdateSet(eb => ({ hasBytes: eb.ref('excluded.hasBytes') })),
+    )
+    .execute();
+  // Ids are unique only within a table, so the log is matched by both.
+  await trx
+    .deleteFrom('changes')
+    .where('companyId', '=', companyId)
+    .where(eb =>
+      eb(
+        eb.refTuple('tableName', 'recordId'),
+        'in',
+        inProject.select(['tableName', 'id']).$asTuple('tableName', 'id'),
+      ),
+    )
+    .execute();
+  await trx
+    .deleteFrom('records')
+    .where('companyId', '=', companyId)
+    .where('projectId', '=', project.id)
+    .execute();
+  entry.put(projectType, erasedProject(project));
+  entry.putStamps(projectType.table, project.id, {});
+}
+
+/** Bytes go after their records, and are ticked off in batches, so that a crash leaves none behind. */
+async function eraseBytes({ db, blobs }: ServerContext) {
+  const files = await db
+    .selectFrom('erasedRecords')
+    .select(['companyId', 'id'])
+    .where('hasBytes', '=', 1)
+    .execute();
+  for (const some of chunked(files, 100)) {
+    for (const file of some) {
+      await blobs.remove(file);
+    }
+    await db
+      .updateTable('erasedRecords')
+      .set({ hasBytes: 0 })
+      .where(eb => eb.or(some.map(file => eb.and(file))))
+      .execute();
+  }
+}
+
+/** Erases each project that has been deleted for longer than it can be restored. */
+export async function eraseDueProjects(
+  context: ServerContext,
+  now = new Date().toISOString(),
+): Promise<void> {
+  const rows = await context.db
+    .selectFrom('records')
+    .select('data')
+    .where('tableName', '=', projectType.table)
+    .execute();
+  const projects = rows.map(row => JSON.parse(row.data) as Project);
+  for (const { id, companyId } of projects.filter(one => isDue(one, now))) {
+    await context.ledger.write(companyId, async entry => {
+      // It may have been restored since it was read.
+      const project = await entry.get(projectType, id);
+      if (project && isDue(project, now)) {
+        await eraseRecords(entry, project);
+      }
+    });
+  }
+  await eraseBytes(context);
+}
