@@ -2,6 +2,7 @@ import {
   itpStageResultType,
   itpType,
   stageResultId,
+  type ChecklistItem,
   type Stage,
 } from '@site-records/domain';
 import {
@@ -17,11 +18,18 @@ import {
 import type { Device } from '../app/src/infrastructure/di/device';
 import { drawSignature, drawSitePhoto } from './pictures';
 
-const stage = (title: string, items: string[], holdPoint = false): Stage => ({
+const stage = (
+  title: string,
+  items: (string | Partial<ChecklistItem>)[],
+  more: Partial<Stage> = {},
+): Stage => ({
   ...blankStage(),
   title,
-  holdPoint,
-  items: items.map(text => ({ ...blankItem(), text })),
+  items: items.map(item => ({
+    ...blankItem(),
+    ...(typeof item === 'string' ? { text: item } : item),
+  })),
+  ...more,
 });
 
 export const seedTemplate = (admin: Device) =>
@@ -35,17 +43,25 @@ export const seedTemplate = (admin: Device) =>
       stage(
         'Pre-pour',
         [
-          'Vapour barrier lapped and taped',
-          'Cover to top steel',
+          {
+            text: 'Vapour barrier lapped and taped',
+            criteria: 'No tears; laps as drawn',
+            reference: 'S-101',
+          },
+          {
+            text: 'Cover to top steel',
+            measurement: { unit: 'mm', min: 30, max: 40 },
+          },
           'Penetrations sleeved',
           'Termite collars fitted',
         ],
-        true,
+        { holdPoint: true },
       ),
-      stage('Pour', [
-        'Dockets match the specified mix',
-        'Test cylinders taken',
-      ]),
+      stage(
+        'Pour',
+        ['Dockets match the specified mix', 'Test cylinders taken'],
+        { witnessPoint: true },
+      ),
       stage('Curing', ['Curing compound applied']),
     ],
   });
@@ -74,6 +90,7 @@ export async function seedLot(
       items.map((item, at) => ({
         itemId: item.id,
         outcome: 'pass',
+        reading: item.measurement?.max ?? null,
         photoIds: at === 0 ? [photoId] : [],
       })),
     );

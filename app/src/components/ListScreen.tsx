@@ -15,6 +15,8 @@ interface Props<Row> extends ScreenProps {
   footer?: ReactNode;
   /** Rows that draw their own spacing, such as a timeline's. */
   joined?: boolean;
+  /** The row that it opens at. */
+  firstRow?: number;
   listRef?: Ref<FlashListRef<Row>>;
 }
 
@@ -30,6 +32,7 @@ export function ListScreen<Row>(props: Props<Row>) {
     empty,
     footer,
     joined,
+    firstRow,
     listRef,
     children,
     ...frame
@@ -39,6 +42,7 @@ export function ListScreen<Row>(props: Props<Row>) {
       <FlashList
         ref={listRef}
         data={rows}
+        initialScrollIndex={firstRow}
         keyExtractor={keyOf}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={STAY_AT_TOP}

@@ -8,6 +8,7 @@ import {
   field,
   sameValue,
   STAFF,
+  type InputsOf,
   type RecordOf,
   type RuleContext,
 } from '../records';
@@ -42,6 +43,8 @@ const fields = {
 };
 
 export type ItpStageResult = RecordOf<typeof fields>;
+
+export type ItpStagePatch = InputsOf<typeof fields>;
 
 export const stageResultId = (itpId: string, stageId: string) =>
   derivedId(itpId, stageId);

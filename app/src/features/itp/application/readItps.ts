@@ -1,11 +1,20 @@
 import {
+  conflictType,
   counted,
+  defectType,
+  failuresByItp,
   grouped,
   itpStageResultType,
+  itpSummaryId,
+  itpSummaryType,
   itpType,
   projectType,
-  signedStageIds,
+  unseenFailedItemIds,
+  type Failure,
+  type ItpSummary,
 } from '@site-records/domain';
+import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { recordRows } from '../../../infrastructure/database/schema';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
 
 export const summariseItps = async (records: LocalRecords, projectId: string) =>
@@ -14,28 +23,134 @@ export const summariseItps = async (records: LocalRecords, projectId: string) =>
     'open ITP',
   );
 
-/** A project's ITPs, newest first, each with the first stage that is not signed. */
-export async function readItps(records: LocalRecords, projectId: string) {
-  const stages = grouped(
-    await records.list(itpStageResultType, { projectId }),
+/** How one ITP stands. */
+export interface ItpStanding {
+  line: ItpSummary;
+  failures: Failure[];
+  /** Stages with a conflict that nobody has settled. */
+  conflictedStageIds: string[];
+}
+
+/** The items that defects were raised on, without reading the defects whole. */
+async function defectLinks(
+  records: LocalRecords,
+  projectId: string,
+  itpIds?: string[],
+) {
+  const { table, parentKey, status, local, server } = recordRows;
+  const value = (path: string) =>
+    sql<string>`json_extract(coalesce(${local}, ${server}), ${path})`;
+  const rows = await records
+    .reading(defectType.table)
+    .select({
+      itpId: sql<string>`${parentKey}`,
+      stageId: value('$.sourceStageId'),
+      itemId: value('$.sourceItemId'),
+      status,
+    })
+    .from(recordRows)
+    .where(
+      and(
+        eq(table, defectType.table),
+        eq(recordRows.projectId, projectId),
+        itpIds ? inArray(parentKey, itpIds) : isNotNull(parentKey),
+      ),
+    );
+  return rows.map(row => ({ ...row, closed: row.status === 'closed' }));
+}
+
+async function stageConflicts(records: LocalRecords, projectId: string) {
+  const conflicts = (await records.list(conflictType, { projectId })).filter(
+    conflict => conflict.table === itpStageResultType.table,
+  );
+  const stages = [];
+  for (const [id, theirs] of grouped(
+    conflicts,
+    conflict => conflict.recordId,
+  )) {
+    const open = theirs.some(conflict => conflict.status === 'open');
+    const failedIds = unseenFailedItemIds(theirs);
+    const stage =
+      (open || failedIds.length > 0) &&
+      (await records.get(itpStageResultType, id));
+    if (stage) {
+      stages.push({
+        itpId: stage.itpId,
+        stageId: stage.stageId,
+        open,
+        failedIds,
+      });
+    }
+  }
+  return stages;
+}
+
+async function standingsOf(
+  records: LocalRecords,
+  projectId: string,
+  lines: ItpSummary[],
+  onlyItpIds?: string[],
+): Promise<ItpStanding[]> {
+  const conflicted = await stageConflicts(records, projectId);
+  const failures = failuresByItp({
+    lines,
+    defects: await defectLinks(records, projectId, onlyItpIds),
+    unseenFails: conflicted.flatMap(({ itpId, stageId, failedIds }) =>
+      failedIds.map(itemId => ({ itpId, stageId, itemId })),
+    ),
+  });
+  const unsettled = grouped(
+    conflicted.filter(stage => stage.open),
     stage => stage.itpId,
   );
-  return (await records.list(itpType, { projectId })).reverse().map(itp => {
-    const signed = signedStageIds(stages.get(itp.id) ?? []);
-    return {
-      itp,
-      nextIndex: itp.stages.findIndex(stage => !signed.has(stage.id)),
-    };
-  });
+  return lines.map(line => ({
+    line,
+    failures: failures.get(line.itpId) ?? [],
+    conflictedStageIds: (unsettled.get(line.itpId) ?? []).map(
+      stage => stage.stageId,
+    ),
+  }));
 }
 
-export async function readItpRun(records: LocalRecords, itpId: string) {
+/** How each of a project's ITPs stands, oldest first. It reads their register lines, never their wording or results. */
+export const readStandings = async (records: LocalRecords, projectId: string) =>
+  standingsOf(
+    records,
+    projectId,
+    await records.list(itpSummaryType, { projectId }),
+  );
+
+/** How one ITP stands, with the ITP that it re-inspects and those that re-inspect it. */
+export async function readStanding(records: LocalRecords, itpId: string) {
+  const line = await records.get(itpSummaryType, itpSummaryId(itpId));
+  if (!line) {
+    return null;
+  }
+  const family = [line];
+  for (const { itpId: parentKey } of family) {
+    family.push(...(await records.list(itpSummaryType, { parentKey })));
+  }
+  const [own, ...later] = await standingsOf(
+    records,
+    line.projectId,
+    family,
+    family.map(one => one.itpId),
+  );
+  const previous =
+    line.previousItpId &&
+    (await records.get(itpSummaryType, itpSummaryId(line.previousItpId)));
+  return (
+    own && {
+      ...own,
+      previous: previous || null,
+      reinspections: later.filter(one => one.line.previousItpId === itpId),
+    }
+  );
+}
+
+/** The ITP with its wording, which changes only when it is completed. */
+export async function readItp(records: LocalRecords, itpId: string) {
   const itp = await records.get(itpType, itpId);
   const project = itp && (await records.get(projectType, itp.projectId));
-  const stageResults = await records.list(itpStageResultType, {
-    parentKey: itpId,
-  });
-  return itp && project && { itp, timeZone: project.timeZone, stageResults };
+  return itp && project && { itp, timeZone: project.timeZone };
 }
-
-export type ItpRunData = NonNullable<Awaited<ReturnType<typeof readItpRun>>>;

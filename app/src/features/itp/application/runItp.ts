@@ -1,70 +1,124 @@
 import {
+  itpAttachmentType,
   itpStageResultType,
-  itpTemplateType,
-  itpType,
-  refuse,
+  newId,
   stageResultId,
+  type Countersignature,
   type ItemResultPatch,
   type Itp,
+  type ItpStagePatch,
   type ItpStageResult,
+  type Witness,
 } from '@site-records/domain';
 import type { Device } from '../../../infrastructure/di/device';
 import {
   keepSignature,
   type Signature,
 } from '../../../infrastructure/files/keepSignature';
-import type { Seen } from '../../../infrastructure/records/localRecords';
+import {
+  creating,
+  updating,
+} from '../../../infrastructure/records/recordWriter';
+import { startItps } from './startItps';
 
-/** Starts an ITP with its own copy of the template's wording, and returns its id. */
+/** Starts one ITP, and returns its id. */
 export async function startItp(
-  { records, writer }: Device,
-  start: Pick<Itp, 'projectId' | 'templateId' | 'location'>,
-): Promise<string> {
-  const template = await records.get(itpTemplateType, start.templateId);
-  if (!template) {
-    throw refuse.notFound('That template');
-  }
-  return writer.create(itpType, {
-    ...start,
-    templateVersion: template.version,
-    stages: template.stages,
-  });
+  device: Device,
+  { location, ...start }: Pick<Itp, 'projectId' | 'templateId' | 'location'>,
+) {
+  const [itpId = ''] = await startItps(device, start, [location]);
+  return itpId;
 }
+
+export type StageAsSeen = Pick<
+  ItpStageResult,
+  'results' | 'witness' | 'countersignatures'
+> & { seq: number };
 
 /** A stage as the user has it in front of them. `seen` is absent until something is recorded. */
 export interface StageInHand {
-  itp: Itp;
+  itp: Pick<Itp, 'id' | 'projectId'>;
   stageId: string;
-  seen?: Seen<ItpStageResult>;
+  seen?: StageAsSeen | null;
 }
 
-const baseOf = ({ itp, stageId, seen }: StageInHand) => ({
-  id: stageResultId(itp.id, stageId),
-  seq: seen?.seq ?? 0,
-});
+const editOf = ({ itp, stageId, seen }: StageInHand, patch: ItpStagePatch) =>
+  updating(
+    itpStageResultType,
+    { id: stageResultId(itp.id, stageId), seq: seen?.seq ?? 0 },
+    { itpId: itp.id, stageId, ...patch },
+  );
 
 export const recordResults = (
   { writer }: Device,
   stage: StageInHand,
   results: ItemResultPatch[],
-) =>
-  writer.update(itpStageResultType, baseOf(stage), {
-    itpId: stage.itp.id,
-    stageId: stage.stageId,
-    results,
-  });
+) => writer.commit([editOf(stage, { results })]);
 
-/** Locks the stage with the results exactly as the signer saw them. */
+export const recordWitness = (
+  { writer }: Device,
+  stage: StageInHand,
+  witness: Witness,
+) => writer.commit([editOf(stage, { witness })]);
+
+export type Countersigner = Pick<
+  Countersignature,
+  'party' | 'name' | 'company' | 'role' | 'registration'
+>;
+
+/** Adds an outside party's signature or certificate. It counts only for the results whose fingerprint it `covers`. */
+export async function countersign(
+  { writer, files, platform }: Device,
+  stage: StageInHand,
+  who: Countersigner & { covers: string },
+  proof: { png: string } | { certificateId: string },
+) {
+  const drawn = 'png' in proof;
+  const countersignature = {
+    ...who,
+    id: newId(),
+    signedAt: platform.now().toISOString(),
+    signatureImageId: drawn
+      ? await files.keep(stage.itp.projectId, 'signature', proof.png)
+      : null,
+    certificateId: drawn ? null : proof.certificateId,
+  };
+  await writer.commit([
+    editOf(stage, { countersignatures: [countersignature] }),
+  ]);
+}
+
+/** Locks the stage exactly as the signer saw it. */
 export async function signStage(
   device: Device,
   stage: StageInHand,
   signature: Signature,
 ) {
-  const { itp, stageId, seen } = stage;
-  await device.writer.update(itpStageResultType, baseOf(stage), {
-    itpId: itp.id,
-    stageId,
-    results: seen?.results ?? [],
-    ...(await keepSignature(device, itp.projectId, signature)),
-  });
+  const {
+    results = [],
+    witness = null,
+    countersignatures = [],
+  } = stage.seen ?? {};
+  const signed = await keepSignature(device, stage.itp.projectId, signature);
+  await device.writer.commit([
+    editOf(stage, { results, witness, countersignatures, ...signed }),
+  ]);
+}
+
+/** Attaches a PDF, photos or both, under one title. */
+export function attachToItp(
+  { writer }: Device,
+  { id: itpId, projectId }: Pick<Itp, 'id' | 'projectId'>,
+  {
+    title,
+    pdfId,
+    photoIds,
+  }: { title: string; pdfId: string | null; photoIds: readonly string[] },
+) {
+  const attaching = (kind: 'pdf' | 'photo', fileId: string) =>
+    creating(itpAttachmentType, { projectId, itpId, title, kind, fileId });
+  return writer.commit([
+    ...(pdfId ? [attaching('pdf', pdfId)] : []),
+    ...photoIds.map(id => attaching('photo', id)),
+  ]);
 }

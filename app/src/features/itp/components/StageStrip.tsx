@@ -1,9 +1,18 @@
 import type { Stage } from '@site-records/domain';
 import Lock from 'lucide-react-native/icons/lock';
-import { Pressable, ScrollView, View } from 'react-native';
+import { useRef } from 'react';
+import {
+  Pressable,
+  ScrollView,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { SOLID } from '../../../components/tones';
 import { Words } from '../../../components/Words';
+
+/** How much of the stage before stays in view. */
+const LEAD_IN = 100;
 
 interface Props {
   stages: readonly Stage[];
@@ -13,11 +22,19 @@ interface Props {
 }
 
 export function StageStrip({ stages, openId, signedIds, onOpen }: Props) {
+  const strip = useRef<ScrollView>(null);
+  const bringIntoView = ({ nativeEvent }: LayoutChangeEvent) =>
+    strip.current?.scrollTo({
+      x: Math.max(0, nativeEvent.layout.x - LEAD_IN),
+      animated: false,
+    });
   return (
     <ScrollView
+      ref={strip}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
+      className="flex-1"
       contentContainerClassName="grow gap-1.5"
     >
       {stages.map(({ id, title }, index) => {
@@ -31,7 +48,8 @@ export function StageStrip({ stages, openId, signedIds, onOpen }: Props) {
             aria-selected={open}
             aria-label={`Stage ${index + 1}: ${title}${signed ? ', signed' : ''}`}
             onPress={() => onOpen(id)}
-            className="min-h-12 w-20 grow justify-center gap-1.5 active:opacity-70"
+            onLayout={open ? bringIntoView : undefined}
+            className={`min-h-12 min-w-14 grow justify-center gap-1.5 active:opacity-70 ${open ? 'max-w-56' : 'max-w-32'}`}
           >
             <View
               className={`h-1.5 rounded-full ${tone === 'quiet' ? 'bg-border' : SOLID[tone]}`}

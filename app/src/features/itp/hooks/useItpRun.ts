@@ -1,104 +1,37 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import {
-  resultsByItem,
-  signedStageIds,
-  stageInTheWay,
-  unfinishedItems,
-  type ChecklistItem,
-  type ItemResultPatch,
-  type Stage,
-} from '@site-records/domain';
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { currentStage } from '@site-records/domain';
+import { useCallback, useEffect } from 'react';
 import { tellError } from '../../../hooks/useAction';
-import { useDevice } from '../../../hooks/useDevice';
-import { useRead } from '../../../hooks/useRead';
-import type { Signature } from '../../../infrastructure/files/keepSignature';
 import { useGo, useParams } from '../../../navigation/useGo';
-import { readItpRun, type ItpRunData } from '../application/readItps';
-import { recordResults, signStage } from '../application/runItp';
+import { useItp } from './useItp';
+import { useLastItpId } from './useLastItp';
 
 /** The ITP, and which of its stages is open: the one asked for, or else the first that is unsigned. */
 export function useItpRun() {
   const { itpId, stageId } = useParams<'ItpRun'>();
   const go = useGo();
-  const read = useRead(readItpRun, itpId);
-  const stages = read.data?.itp.stages ?? [];
-  const signed = signedStageIds(read.data?.stageResults ?? []);
+  const { read, run } = useItp(itpId);
+  const withId = (id?: string) => run?.itp.stages.find(one => one.id === id);
   const stage =
-    stages.find(one => one.id === stageId) ??
-    stages.find(one => !signed.has(one.id)) ??
-    stages.at(-1);
+    run &&
+    (withId(stageId) ??
+      withId(currentStage(run.line)?.id) ??
+      run.itp.stages.at(-1));
   // Pinned, so that signing a stage does not move the screen on to the next.
   useEffect(() => {
     if (stage && stage.id !== stageId) {
       go.change({ stageId: stage.id });
     }
   }, [go, stage, stageId]);
-  return { read, stage, back: go.back };
-}
 
-export function useOpenStage(
-  { itp, stageResults, timeZone }: ItpRunData,
-  stage: Stage,
-) {
-  const device = useDevice();
-  const go = useGo();
-  const list = useRef<FlashListRef<ChecklistItem>>(null);
-  const [showMissing, setShowMissing] = useState(false);
-  const [signing, setSigning] = useState(false);
-
-  const index = itp.stages.indexOf(stage);
-  const seen = stageResults.find(result => result.stageId === stage.id);
-  const signedIds = signedStageIds(stageResults);
-  const missing = unfinishedItems(stage.items, seen?.results);
-  const blocker = stageInTheWay(itp.stages, index, signedIds);
-  const inHand = useRef({ itp, stageId: stage.id, seen });
-  inHand.current = { itp, stageId: stage.id, seen };
-
-  function goToMissing() {
-    setShowMissing(true);
-    void list.current?.scrollToIndex({
-      index: missing[0]?.index ?? 0,
-      animated: true,
-    });
-  }
-
-  return {
-    itp,
-    timeZone,
-    number: index + 1,
-    seen,
-    results: resultsByItem(seen?.results),
-    signedIds,
-    blocker,
-    next: itp.stages[index + 1],
-    doneCount: stage.items.length - missing.length,
-    canSign: missing.length === 0 && !blocker,
-    showMissing,
-    signing,
-    list,
-    goToMissing,
-    back: go.back,
-    openStage: (stageId: string) => go.change({ stageId }),
-    record: useCallback(
-      (patch: ItemResultPatch) =>
-        recordResults(device, inHand.current, [patch]).catch(tellError),
-      [device],
-    ),
-    askToSign() {
-      // Leaving a note's field saves it.
-      Keyboard.dismiss();
-      if (missing.length > 0) {
-        goToMissing();
-      } else if (blocker) {
-        tellError(`Sign “${blocker.title}” first.`);
-      } else {
-        setSigning(true);
+  const projectId = run?.itp.projectId;
+  const [, setLastItpId] = useLastItpId(projectId);
+  useFocusEffect(
+    useCallback(() => {
+      if (projectId) {
+        setLastItpId(itpId).catch(tellError);
       }
-    },
-    stopSigning: () => setSigning(false),
-    sign: (signature: Signature) =>
-      signStage(device, inHand.current, signature),
-  };
+    }, [itpId, projectId, setLastItpId]),
+  );
+  return { read, run, stage, back: go.back };
 }

@@ -1,50 +1,75 @@
-import { dotted, itpTitle } from '@site-records/domain';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { RowCard } from '../../../components/Card';
+import { Chips } from '../../../components/Chips';
+import { TextField } from '../../../components/fields/TextField';
 import { ListScreen } from '../../../components/ListScreen';
 import { NothingYet } from '../../../components/NothingYet';
+import { ItpRow } from '../components/ItpRow';
 import { useItpList } from '../hooks/useItpList';
 
 export function ItpListScreen() {
-  const { itps, projectName, start, open, back } = useItpList();
+  const list = useItpList();
   return (
     <ListScreen
       title="ITPs"
-      subtitle={projectName}
-      onBack={back}
-      read={itps}
-      rows={itps.data}
-      keyOf={row => row.itp.id}
-      renderRow={({ itp, nextIndex }) => {
-        const next = itp.stages[nextIndex];
-        return (
-          <RowCard
-            icon={next ? ClipboardCheck : CircleCheck}
-            tone={next ? 'primary' : 'pass'}
-            title={itpTitle(itp)}
-            detail={
-              next
-                ? dotted(
-                    `Stage ${nextIndex + 1} of ${itp.stages.length}`,
-                    next.holdPoint && 'hold point',
-                  )
-                : 'Complete'
-            }
-            onPress={() => open(itp.id)}
+      subtitle={list.projectName}
+      onBack={list.back}
+      pinned={
+        list.any && (
+          <TextField
+            unlabelled
+            label="Search ITPs"
+            placeholder="Search by lot, name or reference"
+            autoCorrect={false}
+            returnKeyType="search"
+            {...list.search}
           />
-        );
-      }}
-      empty={
-        <NothingYet
-          icon={ClipboardCheck}
-          title="No ITPs yet"
-          advice="Start one from a template, for a lot or a location."
-        />
+        )
       }
-      bar={<Button icon={Plus} label="Start ITP" onPress={start} />}
-    />
+      read={list.read}
+      rows={list.rows}
+      keyOf={row => row.line.id}
+      renderRow={itp => <ItpRow itp={itp} onOpen={list.open} />}
+      empty={
+        list.any ? (
+          <NothingYet
+            icon={Search}
+            title="No ITPs match"
+            advice="Change the search, or choose All."
+          />
+        ) : (
+          <NothingYet
+            icon={ClipboardCheck}
+            title="No ITPs yet"
+            advice="Start one from a template, for a lot or a location."
+          />
+        )
+      }
+      bar={
+        <View className="flex-row gap-2">
+          {list.any && (
+            <Button
+              kind="plain"
+              icon={Grid3x3}
+              label="Register"
+              onPress={list.openRegister}
+              className="flex-1"
+            />
+          )}
+          <Button
+            icon={Plus}
+            label="Start ITP"
+            onPress={list.start}
+            className="flex-1"
+          />
+        </View>
+      }
+    >
+      {list.any && <Chips label="Show" {...list.filter} />}
+    </ListScreen>
   );
 }

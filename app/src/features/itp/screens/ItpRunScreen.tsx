@@ -1,122 +1,83 @@
-import { dotted, itpTitle, type Stage } from '@site-records/domain';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {
+  dotted,
+  itpTitle,
+  resultsByItem,
+  type ItpStageResult,
+  type Stage,
+} from '@site-records/domain';
 import Hand from 'lucide-react-native/icons/hand';
-import Lock from 'lucide-react-native/icons/lock';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { ListScreen } from '../../../components/ListScreen';
 import { SealCard } from '../../../components/media/SealCard';
-import { SignSheet } from '../../../components/media/SignSheet';
 import { Notice } from '../../../components/Notice';
-import { Pill } from '../../../components/Pill';
 import { WaitingScreen } from '../../../components/Waiting';
-import { Words } from '../../../components/Words';
-import type { ItpRunData } from '../application/readItps';
+import type { Seen } from '../../../infrastructure/records/localRecords';
+import { ChecklistBar } from '../components/ChecklistBar';
+import {
+  CountersignatureCard,
+  Countersignatures,
+} from '../components/Countersignatures';
 import { ItemCard } from '../components/ItemCard';
+import { itemFailure } from '../components/itemFailure';
 import { LockedItem } from '../components/LockedItem';
-import { StageStrip } from '../components/StageStrip';
-import { Tally } from '../components/Tally';
-import { useChecklist } from '../hooks/useChecklist';
-import { useItpRun, useOpenStage } from '../hooks/useItpRun';
+import { SignStageSheet } from '../components/SignStageSheet';
+import { StageFrame } from '../components/StageFrame';
+import { StageNotices } from '../components/StageNotices';
+import { WitnessCard } from '../components/WitnessCard';
+import { useStageResult, type ItpInHand } from '../hooks/useItp';
+import { useItpRun } from '../hooks/useItpRun';
+import { useOpenStage } from '../hooks/useOpenStage';
+import { useStage, type StageView } from '../hooks/useStage';
 
-function OpenStage({ run, stage }: { run: ItpRunData; stage: Stage }) {
-  const view = useOpenStage(run, stage);
-  const { itp, seen, blocker, next, timeZone } = view;
-  const checklist = useChecklist({
-    items: stage.items,
-    saved: seen?.results,
-    save: patches => Promise.all(patches.map(view.record)),
-  });
-  const locked = seen?.locked ?? false;
-
-  const lockedBar = next ? (
-    <Button label="Next stage" onPress={() => view.openStage(next.id)} />
-  ) : (
-    <Button kind="plain" label="Done" onPress={view.back} />
-  );
-  const openBar = (
-    <>
-      <View className="-my-2 min-h-12 flex-row items-center justify-between">
-        <Words
-          kind="small"
-          ink="quiet"
-        >{`${view.doneCount} of ${stage.items.length} done · saved`}</Words>
-        {view.doneCount < stage.items.length && (
-          <Button
-            kind="link"
-            label="Go to missing item"
-            onPress={view.goToMissing}
-          />
-        )}
-      </View>
-      <Button
-        kind={view.canSign ? 'main' : 'blocked'}
-        icon={PenLine}
-        label="Sign stage"
-        onPress={view.askToSign}
-      />
-    </>
-  );
-
+function OpenStage({
+  view,
+  saved,
+}: {
+  view: StageView;
+  saved: Seen<ItpStageResult> | null;
+}) {
+  const open = useOpenStage(view, saved);
+  const { checklist, blocker, guarded } = open;
   return (
     <>
-      <ListScreen
-        title={itp.name}
-        subtitle={dotted(itp.location, `version ${itp.templateVersion}`)}
-        onBack={view.back}
-        actions={
-          <View className="pr-3">
-            {locked && <Pill tone="pass" icon={Lock} label="Locked" />}
-            {!locked && stage.holdPoint && (
-              <Pill tone="hold" icon={Hand} label="Hold point" />
-            )}
-          </View>
-        }
-        pinned={
-          <StageStrip
-            stages={itp.stages}
-            openId={stage.id}
-            signedIds={view.signedIds}
-            onOpen={view.openStage}
-          />
-        }
-        listRef={view.list}
-        rows={stage.items}
-        keyOf={item => item.id}
-        renderRow={(item, index) => {
-          const row = {
+      <StageFrame
+        view={view}
+        locked={false}
+        listRef={checklist.list}
+        rows={view.stage.items}
+        renderRow={(item, row) => {
+          const [number, result] = [
+            view.numberOf(row),
+            checklist.byItem.get(item.id),
+          ];
+          const shown = {
             item,
-            number: `${view.number}.${index + 1}`,
-            result: view.results.get(item.id),
+            number,
+            children: itemFailure(view, item, number, result),
           };
-          return locked ? (
-            <LockedItem {...row} />
+          return guarded ? (
+            <LockedItem {...shown} result={result} />
           ) : (
             <ItemCard
-              {...row}
-              projectId={itp.projectId}
+              {...shown}
+              projectId={view.itp.projectId}
               checklist={checklist}
             />
           );
         }}
-        bar={locked ? lockedBar : openBar}
+        footer={<Countersignatures open={open} timeZone={view.timeZone} />}
+        bar={
+          <ChecklistBar
+            checklist={
+              guarded ? { ...checklist, undoPassTheRest: undefined } : checklist
+            }
+            signLabel="Sign stage"
+            blocked={!!blocker || open.awaited.length > 0}
+            onSign={open.askToSign}
+          />
+        }
       >
-        {itp.status === 'complete' && (
-          <Notice
-            tone="pass"
-            icon={CircleCheck}
-            text="Complete: every stage is signed."
-          />
-        )}
-        {seen && locked && (
-          <SealCard
-            signed={seen}
-            title={dotted(itpTitle(itp), stage.title)}
-            timeZone={timeZone}
-          />
-        )}
-        {blocker && !locked && (
+        {blocker && (
           <Notice
             tone="hold"
             icon={Hand}
@@ -124,26 +85,120 @@ function OpenStage({ run, stage }: { run: ItpRunData; stage: Stage }) {
             onPress={() => view.openStage(blocker.id)}
           />
         )}
-      </ListScreen>
-      {view.signing && !locked && (
-        <SignSheet
-          title={`Sign stage ${view.number}: ${stage.title}`}
-          consequence="Once signed, this stage cannot be changed."
-          timeZone={timeZone}
-          onSign={view.sign}
-          onClose={view.stopSigning}
-        >
-          <Tally results={seen?.results ?? []} />
-        </SignSheet>
+        <StageNotices view={view} />
+        {view.stage.witnessPoint && (
+          <WitnessCard
+            view={view}
+            witness={open.witness}
+            onSave={open.saveWitness}
+          />
+        )}
+        {open.countersignatures.length > 0 && (
+          <Notice
+            tone={guarded ? 'quiet' : 'hold'}
+            text="Changing a result clears the countersignatures."
+          >
+            {guarded && (
+              <Button
+                kind="link"
+                label="Change"
+                spoken="Change results"
+                onPress={open.allowChanges}
+              />
+            )}
+          </Notice>
+        )}
+      </StageFrame>
+      {open.signing && (
+        <SignStageSheet view={view} open={open} shown={open.signing} />
       )}
     </>
   );
 }
 
+function SignedStage({
+  view,
+  signed,
+}: {
+  view: StageView;
+  signed: ItpStageResult;
+}) {
+  const { itp, stage, next, timeZone } = view;
+  const results = resultsByItem(signed.results);
+  return (
+    <StageFrame
+      view={view}
+      locked
+      rows={stage.items}
+      renderRow={(item, row) => {
+        const [number, result] = [view.numberOf(row), results.get(item.id)];
+        return (
+          <LockedItem item={item} number={number} result={result}>
+            {itemFailure(view, item, number, result)}
+          </LockedItem>
+        );
+      }}
+      bar={
+        <View className="flex-row gap-2">
+          <Button
+            kind="plain"
+            label="Re-inspect"
+            onPress={view.reinspect}
+            className="flex-1"
+          />
+          <Button
+            label={next ? 'Next stage' : 'Done'}
+            onPress={next ? () => view.openStage(next.id) : view.back}
+            className="flex-1"
+          />
+        </View>
+      }
+    >
+      <StageNotices view={view} />
+      <SealCard
+        signed={signed}
+        title={dotted(itpTitle(itp), stage.title)}
+        timeZone={timeZone}
+      />
+      {signed.countersignatures.map(given => (
+        <CountersignatureCard
+          key={given.id}
+          given={given}
+          timeZone={timeZone}
+        />
+      ))}
+      {stage.witnessPoint && (
+        <WitnessCard view={view} witness={signed.witness} />
+      )}
+    </StageFrame>
+  );
+}
+
+function StageScreen({ run, stage }: { run: ItpInHand; stage: Stage }) {
+  const view = useStage(run, stage);
+  const read = useStageResult(run.itp.id, stage.id);
+  if (read.data === undefined) {
+    return (
+      <StageFrame
+        view={view}
+        locked={view.signedIds.has(stage.id)}
+        read={read}
+        rows={undefined}
+        renderRow={() => <View />}
+      />
+    );
+  }
+  return read.data?.locked ? (
+    <SignedStage view={view} signed={read.data} />
+  ) : (
+    <OpenStage view={view} saved={read.data} />
+  );
+}
+
 export function ItpRunScreen() {
-  const { read, stage, back } = useItpRun();
-  return read.data && stage ? (
-    <OpenStage key={stage.id} run={read.data} stage={stage} />
+  const { read, run, stage, back } = useItpRun();
+  return run && stage ? (
+    <StageScreen key={stage.id} run={run} stage={stage} />
   ) : (
     <WaitingScreen title="ITP" read={read} onBack={back} />
   );

@@ -1,0 +1,89 @@
+import {
+  DEFECT_STATUSES,
+  outstandingText,
+  resultsByItem,
+  type ChecklistItem,
+} from '@site-records/domain';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { Button } from '../../../components/Button';
+import { SignSheet } from '../../../components/media/SignSheet';
+import { Notice } from '../../../components/Notice';
+import type { StageAsSeen } from '../application/runItp';
+import type { OpenStageView } from '../hooks/useOpenStage';
+import type { StageView } from '../hooks/useStage';
+import { Tally } from './Tally';
+
+const MOST_NAMED = 3;
+
+/** Names a few failed items, each with its defect's status. */
+function failuresText(view: StageView, shown: StageAsSeen): string | undefined {
+  const results = resultsByItem(shown.results);
+  const defectOf = (item: ChecklistItem) => {
+    const defects = view.defectsOn(item);
+    const defect = defects.find(one => one.status !== 'closed') ?? defects[0];
+    return defect
+      ? `its defect is ${DEFECT_STATUSES[defect.status].toLowerCase()}`
+      : 'has no defect';
+  };
+  const failed = view.stage.items.flatMap((item, row) =>
+    results.get(item.id)?.outcome === 'fail'
+      ? [`${view.numberOf(row)} failed, and ${defectOf(item)}.`]
+      : [],
+  );
+  return failed.length <= MOST_NAMED ? failed.join(' ') : undefined;
+}
+
+interface Props {
+  view: StageView;
+  open: OpenStageView;
+  shown: StageAsSeen;
+}
+
+export function SignStageSheet({ view, open, shown }: Props) {
+  const { stage, index, failedElsewhere, conflictedStageIds } = view;
+  return (
+    <SignSheet
+      title={`Sign stage ${index + 1}: ${stage.title}`}
+      consequence="Once signed, this stage cannot be changed."
+      timeZone={view.timeZone}
+      onSign={open.sign}
+      onClose={open.stopSigning}
+    >
+      <Tally results={shown.results} failures={failuresText(view, shown)} />
+      {failedElsewhere.length > 0 && (
+        <Notice
+          tone="hold"
+          text={`${outstandingText(failedElsewhere.length)} in other stages.`}
+        />
+      )}
+      {conflictedStageIds.includes(stage.id) && (
+        <Notice
+          tone="hold"
+          text="This stage has a conflict that is not settled."
+        />
+      )}
+      {stage.witnessPoint &&
+        (shown.witness?.attendance ?? 'awaited') === 'awaited' && (
+          <Notice
+            tone="hold"
+            text={`This is a witness point, and ${shown.witness ? 'attendance is not recorded' : 'no notification is recorded'}.`}
+          />
+        )}
+      {shown.countersignatures.map(({ id, party, name }) => (
+        <Notice
+          key={id}
+          tone="pass"
+          icon={BadgeCheck}
+          text={`${party}: ${name}`}
+        />
+      ))}
+      <Button
+        kind="plain"
+        icon={UserPlus}
+        label="Add a countersignature"
+        onPress={open.countersign}
+      />
+    </SignSheet>
+  );
+}

@@ -1,0 +1,65 @@
+import { dotted, type ChecklistItem } from '@site-records/domain';
+import Eye from 'lucide-react-native/icons/eye';
+import Hand from 'lucide-react-native/icons/hand';
+import Lock from 'lucide-react-native/icons/lock';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import type { ComponentProps } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '../../../components/Button';
+import { ListScreen } from '../../../components/ListScreen';
+import { Pill } from '../../../components/Pill';
+import type { StageView } from '../hooks/useStage';
+import { StageStrip } from './StageStrip';
+
+type Props = Omit<
+  ComponentProps<typeof ListScreen<ChecklistItem>>,
+  'title' | 'keyOf'
+> & {
+  view: StageView;
+  locked: boolean;
+};
+
+/** A stage's items, under the ITP's name and its strip of stages. */
+export function StageFrame({ view, locked, ...list }: Props) {
+  const { itp, stage } = view;
+  return (
+    <ListScreen
+      title={itp.name}
+      subtitle={dotted(
+        itp.location,
+        itp.reference,
+        `version ${itp.templateVersion}`,
+      )}
+      onBack={view.back}
+      actions={
+        <View className="pr-3">
+          {locked && <Pill tone="pass" icon={Lock} label="Locked" />}
+          {!locked && stage.holdPoint && (
+            <Pill tone="hold" icon={Hand} label="Hold point" />
+          )}
+          {!locked && !stage.holdPoint && stage.witnessPoint && (
+            <Pill tone="primary" icon={Eye} label="Witness" />
+          )}
+        </View>
+      }
+      pinned={
+        <View className="-mr-3 flex-row items-center gap-1">
+          <StageStrip
+            stages={itp.stages}
+            openId={stage.id}
+            signedIds={view.signedIds}
+            onOpen={view.openStage}
+          />
+          <IconButton
+            icon={Paperclip}
+            label="Attachments and details"
+            onPress={view.openDetails}
+          />
+        </View>
+      }
+      keyOf={item => item.id}
+      firstRow={list.rows ? view.firstRow : undefined}
+      {...list}
+    />
+  );
+}

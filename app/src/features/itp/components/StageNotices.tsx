@@ -1,0 +1,84 @@
+import {
+  dotted,
+  outstanding,
+  outstandingText,
+  stageResultId,
+  standingText,
+} from '@site-records/domain';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { ConflictNotice } from '../../../components/ConflictNotice';
+import { Notice } from '../../../components/Notice';
+import type { StageView } from '../hooks/useStage';
+
+/** What anyone on this stage should know of the rest of the ITP. */
+export function StageNotices({ view }: { view: StageView }) {
+  const {
+    itp,
+    line,
+    stage,
+    failures,
+    failedElsewhere,
+    conflictElsewhere,
+    previous,
+  } = view;
+  const complete = line.status === 'complete';
+  const [failed] = complete ? outstanding(failures) : failedElsewhere;
+  const failedIn = itp.stages.filter(({ id }) =>
+    failedElsewhere.some(one => one.stageId === id),
+  );
+  return (
+    <>
+      {complete && !failed && (
+        <Notice
+          tone="pass"
+          icon={CircleCheck}
+          text="Complete: every stage is signed."
+        />
+      )}
+      {failed && (
+        <Notice
+          tone="fail"
+          icon={TriangleAlert}
+          text={
+            complete
+              ? standingText(line, failures)
+              : `${outstandingText(failedElsewhere.length)} in ${failedIn.map(one => one.title).join(', ')}`
+          }
+          onPress={() => view.openStage(failed.stageId, failed.itemId)}
+        />
+      )}
+      {previous && (
+        <Notice
+          icon={RotateCcw}
+          text={dotted(
+            `Re-inspection of ${previous.reference}`,
+            itp.reinspectionReason,
+          )}
+          onPress={() => view.openItp(previous.itpId)}
+        />
+      )}
+      {view.reinspections.map(again => (
+        <Notice
+          key={again.line.id}
+          icon={RotateCcw}
+          text={dotted(
+            `Re-inspected in ${again.line.reference}`,
+            standingText(again.line, again.failures),
+          )}
+          onPress={() => view.openItp(again.line.itpId)}
+        />
+      ))}
+      {conflictElsewhere && (
+        <Notice
+          tone="hold"
+          icon={TriangleAlert}
+          text={`“${conflictElsewhere.title}” has a conflict to review.`}
+          onPress={() => view.openStage(conflictElsewhere.id)}
+        />
+      )}
+      <ConflictNotice recordId={stageResultId(itp.id, stage.id)} />
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import {
+  ATTENDANCE,
+  dotted,
+  siteDateTime,
+  witnessFields,
+  type Witness,
+} from '@site-records/domain';
+import Eye from 'lucide-react-native/icons/eye';
+import { useState } from 'react';
+import { RowCard } from '../../../components/Card';
+import { Chips } from '../../../components/Chips';
+import { FormField } from '../../../components/fields/FormField';
+import { Labelled } from '../../../components/fields/Labelled';
+import { DraftNotice, SubmitBar } from '../../../components/FormScreen';
+import { Pill } from '../../../components/Pill';
+import { Sheet } from '../../../components/Sheet';
+import { useDraftForm } from '../../../hooks/useDraftForm';
+import { useNow } from '../../../hooks/useNow';
+import type { StageView } from '../hooks/useStage';
+
+const TONES = { awaited: 'hold', attended: 'pass', absent: 'quiet' } as const;
+
+interface Props {
+  view: StageView;
+  witness: Witness | null;
+  /** Absent once the stage is signed. */
+  onSave?(witness: Witness): Promise<unknown>;
+}
+
+function WitnessSheet({
+  view,
+  witness,
+  onSave,
+  onClose,
+}: Props & { onClose(): void }) {
+  const now = useNow();
+  const form = useDraftForm<Witness>(
+    `witness ${view.itp.id} ${view.stage.id}`,
+    {
+      fields: witnessFields,
+      initial: witness ?? {
+        notified: '',
+        notifiedAt: now,
+        attendance: 'awaited',
+      },
+      async onSubmit(values) {
+        await onSave?.(values);
+        onClose();
+      },
+    },
+  );
+  return (
+    <Sheet
+      title="Witness point"
+      onClose={onClose}
+      bar={<SubmitBar form={form} label="Save" />}
+    >
+      <DraftNotice form={form} />
+      <FormField form={form} name="notified" hint="Their name and company" />
+      <FormField form={form} name="notifiedAt" projectId={view.itp.projectId} />
+      <Labelled label="Did they attend?">
+        <Chips
+          label="Did they attend?"
+          choices={Object.entries(ATTENDANCE)}
+          value={form.values.attendance}
+          onChange={attendance => form.set('attendance', attendance)}
+        />
+      </Labelled>
+    </Sheet>
+  );
+}
+
+/** Who was told of a witness point and when, and whether they came. */
+export function WitnessCard(props: Props) {
+  const { view, witness, onSave } = props;
+  const [editing, setEditing] = useState(false);
+  const unrecorded = onSave
+    ? 'Record who was notified, and when.'
+    : 'No notification was recorded.';
+  return (
+    <>
+      <RowCard
+        icon={Eye}
+        title="Witness point"
+        detail={
+          witness
+            ? dotted(
+                `Notified ${witness.notified}`,
+                siteDateTime(witness.notifiedAt, view.timeZone),
+              )
+            : unrecorded
+        }
+        onPress={onSave && (() => setEditing(true))}
+      >
+        {witness && (
+          <Pill
+            tone={TONES[witness.attendance]}
+            label={ATTENDANCE[witness.attendance]}
+          />
+        )}
+      </RowCard>
+      {editing && <WitnessSheet {...props} onClose={() => setEditing(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { usePreventRemove } from '@react-navigation/native';
+import {
+  resultsByItem,
+  resultsFingerprint,
+  type ItemResult,
+} from '@site-records/domain';
+import { useState } from 'react';
+import { useDevice } from '../../../hooks/useDevice';
+import { useMemberNames } from '../../../hooks/useRecords';
+import { useGo, useParams } from '../../../navigation/useGo';
+import { countersign, type StageAsSeen } from '../application/runItp';
+import { useShownToSigner } from './useChecklist';
+import { useCountersignerForm } from './useCountersigner';
+import { useItp, useStageResult } from './useItp';
+
+const NO_RESULTS: ItemResult[] = [];
+
+/** The phone in an outside party's hands. The only way on from their stage is the screen that asks for it back. */
+export function useCountersign() {
+  const place = useParams<'Countersign'>();
+  const { itpId, stageId } = place;
+  const device = useDevice();
+  const go = useGo();
+  const { read, run } = useItp(itpId);
+  const seen = useStageResult(itpId, stageId).data;
+  const results = seen?.results ?? NO_RESULTS;
+  const [shown, show] = useShownToSigner<StageAsSeen>(results);
+  const [png, setPng] = useState<string | null>(null);
+  const [ended, setEnded] = useState<'signed' | 'unsigned' | null>(null);
+  usePreventRemove(!!run && !ended, () => setEnded('unsigned'));
+
+  const form = useCountersignerForm(
+    place,
+    { kind: 'countersignature', initial: {} },
+    async who => {
+      if (!run || !shown || !png) {
+        throw new Error('Draw your signature in the box first.');
+      }
+      const covers = resultsFingerprint(shown.results);
+      await countersign(
+        device,
+        { itp: run.itp, stageId, seen: shown },
+        { ...who, covers },
+        { png },
+      );
+      setEnded('signed');
+    },
+  );
+
+  return {
+    read,
+    run,
+    party: place.party,
+    index: run?.itp.stages.findIndex(({ id }) => id === stageId) ?? -1,
+    byItem: resultsByItem(results),
+    results,
+    form,
+    setPng,
+    signing: shown !== null,
+    startSigning() {
+      setPng(null);
+      show(seen ?? null);
+    },
+    stopSigning: () => show(null),
+    ended,
+    decline: () => setEnded('unsigned'),
+    ownerName: useMemberNames()(device.account.memberId),
+    back: go.back,
+  };
+}

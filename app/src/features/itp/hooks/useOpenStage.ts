@@ -1,0 +1,124 @@
+import {
+  missingCountersigners,
+  needsText,
+  resultsFingerprint,
+  stageInTheWay,
+  type ItpStageResult,
+  type Witness,
+} from '@site-records/domain';
+import { useRef, useState } from 'react';
+import { tellError } from '../../../hooks/useAction';
+import { useDevice } from '../../../hooks/useDevice';
+import type { Signature } from '../../../infrastructure/files/keepSignature';
+import type { Seen } from '../../../infrastructure/records/localRecords';
+import { useGo } from '../../../navigation/useGo';
+import {
+  recordResults,
+  recordWitness,
+  signStage,
+  type StageAsSeen,
+} from '../application/runItp';
+import { useChecklist, useShownToSigner } from './useChecklist';
+import type { StageView } from './useStage';
+
+/** A stage that is not yet signed: its checklist, its witness and countersigners, and signing it. */
+export function useOpenStage(
+  view: StageView,
+  saved: Seen<ItpStageResult> | null,
+) {
+  const { itp, stage, index, signedIds } = view;
+  const device = useDevice();
+  const go = useGo();
+  const { witness = null, countersignatures = [], seq = 0 } = saved ?? {};
+  const inHand = (seen: StageAsSeen | null) => ({
+    itp,
+    stageId: stage.id,
+    seen,
+  });
+
+  const seenSeq = useRef(seq);
+  const checklist = useChecklist({
+    items: stage.items,
+    saved: saved?.results,
+    save: patches =>
+      recordResults(
+        device,
+        inHand(saved && { ...saved, seq: seenSeq.current }),
+        patches,
+      ),
+  });
+  // Typing covers what others put in the same box meanwhile, so it does not count as seen.
+  if (!checklist.saving) {
+    seenSeq.current = seq;
+  }
+
+  const [signing, setSigning] = useShownToSigner<StageAsSeen>(
+    checklist.results,
+  );
+  const [changingAfter, setChangingAfter] = useState<string | null>(null);
+  const [showAwaited, setShowAwaited] = useState(false);
+  const blocker = stageInTheWay(itp.stages, index, signedIds);
+  const awaited = missingCountersigners(stage, countersignatures);
+  const countersigned = countersignatures.map(one => one.id).join();
+
+  /** Outside parties sign finished results, since any later change would clear their signatures. */
+  const onceFinished = (open: (party?: string) => void) => (party?: string) => {
+    setSigning(null);
+    if (checklist.confirmFinished()) {
+      open(party);
+    }
+  };
+  const place = { itpId: itp.id, stageId: stage.id };
+
+  return {
+    checklist,
+    blocker,
+    awaited,
+    showAwaited,
+    witness,
+    countersignatures,
+    cleared: (saved?.clearedCountersignatures ?? []).filter(
+      one => !countersignatures.some(standing => standing.party === one.party),
+    ),
+    /** Countersigned results are read-only until the user asks, so that a stray tap cannot clear a signature. */
+    guarded: countersigned !== '' && countersigned !== changingAfter,
+    allowChanges: () => setChangingAfter(countersigned),
+    saveWitness: (next: Witness) => recordWitness(device, inHand(saved), next),
+    countersign: onceFinished(party =>
+      go.to('Countersign', { ...place, party }),
+    ),
+    attachCertificate: onceFinished(party =>
+      go.to('AttachCertificate', {
+        ...place,
+        party,
+        covers: resultsFingerprint(checklist.results),
+      }),
+    ),
+    askToSign() {
+      if (!checklist.confirmFinished()) {
+        return;
+      }
+      if (blocker) {
+        checklist.list.current?.scrollToOffset({ offset: 0, animated: true });
+        tellError(`Sign “${blocker.title}” first.`);
+      } else if (awaited.length > 0) {
+        setShowAwaited(true);
+        checklist.list.current?.scrollToEnd({ animated: true });
+        tellError(`Countersign first: ${needsText(awaited)}.`);
+      } else {
+        setSigning({
+          results: checklist.results,
+          witness,
+          countersignatures,
+          seq: seenSeq.current,
+        });
+      }
+    },
+    signing,
+    stopSigning: () => setSigning(null),
+    sign: (signature: Signature) =>
+      signStage(device, inHand(signing), signature),
+  };
+}
+
+export type OpenStageView = ReturnType<typeof useOpenStage>;

@@ -1,0 +1,99 @@
+import { dotted, itpTitle } from '@site-records/domain';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { SubmitBar } from '../../../components/FormScreen';
+import { ListScreen } from '../../../components/ListScreen';
+import { SignatureBox } from '../../../components/media/SignatureBox';
+import { NothingYet } from '../../../components/NothingYet';
+import { Screen } from '../../../components/Screen';
+import { Sheet } from '../../../components/Sheet';
+import { WaitingScreen } from '../../../components/Waiting';
+import { Words } from '../../../components/Words';
+import { CountersignerFields } from '../components/CountersignerFields';
+import { LockedItem } from '../components/LockedItem';
+import { Tally } from '../components/Tally';
+import { useCountersign } from '../hooks/useCountersign';
+
+export function CountersignScreen() {
+  const view = useCountersign();
+  const { run, index, party, form, ended } = view;
+  const [drawing, setDrawing] = useState(false);
+  const stage = run?.itp.stages[index];
+  if (!run || !stage) {
+    return (
+      <WaitingScreen title="Countersign" read={view.read} onBack={view.back} />
+    );
+  }
+  if (ended) {
+    const signed = ended === 'signed';
+    return (
+      <Screen
+        title={stage.title}
+        bar={
+          <Button label={`Continue as ${view.ownerName}`} onPress={view.back} />
+        }
+      >
+        <NothingYet
+          icon={signed ? BadgeCheck : Smartphone}
+          title={signed ? 'Your signature is saved' : 'Nothing was signed'}
+          advice={`Hand the phone back to ${view.ownerName}.`}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <>
+      <ListScreen
+        title={stage.title}
+        subtitle={dotted(itpTitle(run.itp), run.itp.reference)}
+        rows={stage.items}
+        keyOf={item => item.id}
+        renderRow={(item, row) => (
+          <LockedItem
+            item={item}
+            number={`${index + 1}.${row + 1}`}
+            result={view.byItem.get(item.id)}
+          />
+        )}
+        bar={
+          <View className="flex-row gap-2">
+            <Button
+              kind="plain"
+              label="Don’t sign"
+              onPress={view.decline}
+              className="flex-1"
+            />
+            <Button
+              icon={PenLine}
+              label="Countersign"
+              onPress={view.startSigning}
+              className="flex-1"
+            />
+          </View>
+        }
+      >
+        <Words>{`Check these results, then countersign${party ? ` as ${party}` : ''}.`}</Words>
+        <Tally results={view.results} />
+      </ListScreen>
+      {view.signing && (
+        <Sheet
+          title={`Countersign: ${stage.title}`}
+          onClose={view.stopSigning}
+          still={drawing}
+          bar={<SubmitBar form={form} label="Save my signature" />}
+        >
+          <CountersignerFields form={form} />
+          <SignatureBox onChange={view.setPng} onDrawing={setDrawing} />
+          <Words kind="caption" ink="quiet">
+            Your signature covers only the results shown. If any of them
+            changes, it no longer counts.
+          </Words>
+        </Sheet>
+      )}
+    </>
+  );
+}

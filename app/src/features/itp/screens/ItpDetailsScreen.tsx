@@ -1,0 +1,106 @@
+import { dotted, standingText } from '@site-records/domain';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { View } from 'react-native';
+import { Button, IconButton } from '../../../components/Button';
+import { Card, RowCard } from '../../../components/Card';
+import { Detail } from '../../../components/Detail';
+import { PdfRow } from '../../../components/media/PdfRow';
+import { PhotoStrip } from '../../../components/media/PhotoStrip';
+import { Screen } from '../../../components/Screen';
+import { SectionLabel } from '../../../components/SectionLabel';
+import { Words } from '../../../components/Words';
+import { ItpRow } from '../components/ItpRow';
+import { WithItp } from '../components/WithItp';
+import type { ItpInHand } from '../hooks/useItp';
+import { useItpDetails } from '../hooks/useItpDetails';
+
+function ItpDetails({ run }: { run: ItpInHand }) {
+  const { itp, line, failures, previous, reinspections } = run;
+  const view = useItpDetails(run);
+  return (
+    <Screen
+      title={itp.name}
+      subtitle={dotted(itp.location, itp.reference)}
+      onBack={view.back}
+      actions={
+        <IconButton
+          icon={Grid3x3}
+          label="Register"
+          onPress={view.openRegister}
+        />
+      }
+      bar={
+        <View className="flex-row gap-2">
+          <Button
+            kind="plain"
+            label="Re-inspect"
+            onPress={view.reinspect}
+            className="flex-1"
+          />
+          <Button
+            icon={Paperclip}
+            label="Attach"
+            onPress={view.attach}
+            className="flex-1"
+          />
+        </View>
+      }
+    >
+      <Card>
+        <Detail label="Status" value={standingText(line, failures)} />
+        <Detail label="Started" value={view.whoAndWhen(itp)} />
+        <Detail
+          label="Template"
+          value={`${itp.name}, version ${itp.templateVersion}`}
+        />
+      </Card>
+      {previous && (
+        <RowCard
+          icon={RotateCcw}
+          title={`Re-inspection of ${previous.reference}`}
+          detail={itp.reinspectionReason}
+          onPress={() => view.openItp(previous.itpId)}
+        />
+      )}
+      {reinspections.length > 0 && (
+        <SectionLabel text="Re-inspections" count={reinspections.length} />
+      )}
+      {reinspections.map(again => (
+        <ItpRow key={again.line.id} itp={again} onOpen={view.openItp} />
+      ))}
+      <SectionLabel text="Attachments" count={view.attachments.length} />
+      {view.attachments.length === 0 && (
+        <Words kind="small" ink="quiet">
+          Attach test results, dockets or certificates at any time. They never
+          change a signed stage.
+        </Words>
+      )}
+      {view.attachments.map(one =>
+        one.kind === 'pdf' ? (
+          <PdfRow
+            key={one.id}
+            id={one.fileId}
+            title={one.title}
+            detail={view.whoAndWhen(one)}
+          />
+        ) : (
+          <Card key={one.id} className="flex-row items-center gap-3 p-4">
+            <PhotoStrip ids={[one.fileId]} />
+            <View className="flex-1 gap-0.5">
+              <Words kind="strong">{one.title}</Words>
+              <Words kind="small" ink="quiet">
+                {view.whoAndWhen(one)}
+              </Words>
+            </View>
+          </Card>
+        ),
+      )}
+    </Screen>
+  );
+}
+
+export function ItpDetailsScreen() {
+  return <WithItp title="ITP">{run => <ItpDetails run={run} />}</WithItp>;
+}

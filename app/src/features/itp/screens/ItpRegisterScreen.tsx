@@ -1,0 +1,99 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button, IconButton } from '../../../components/Button';
+import { Chips } from '../../../components/Chips';
+import { ListScreen } from '../../../components/ListScreen';
+import { MenuSheet } from '../../../components/MenuSheet';
+import { NothingYet } from '../../../components/NothingYet';
+import { Words } from '../../../components/Words';
+import {
+  RegisterHeading,
+  RegisterKey,
+  RegisterRow,
+} from '../components/RegisterGrid';
+import { useItpRegister } from '../hooks/useItpRegister';
+
+export function ItpRegisterScreen() {
+  const register = useItpRegister();
+  const { rows, columns, paging, templates, any } = register;
+  const [choosing, setChoosing] = useState(false);
+  const gridded = !!rows?.length;
+  return (
+    <>
+      <ListScreen
+        wide
+        joined
+        title={register.title}
+        subtitle={any ? register.subtitle : undefined}
+        onBack={register.back}
+        actions={
+          templates.some(one => !one.chosen) && (
+            <IconButton
+              icon={ChevronsUpDown}
+              label="Choose template"
+              onPress={() => setChoosing(true)}
+            />
+          )
+        }
+        pinned={
+          any && (
+            <View className="-mb-3">
+              <Chips label="Show" {...register.filter} />
+              {paging && (
+                <View className="flex-row items-center">
+                  <Words kind="small" ink="quiet" className="flex-1">
+                    {paging.text}
+                  </Words>
+                  <IconButton
+                    icon={ChevronLeft}
+                    label="Earlier stages"
+                    disabled={!paging.earlier}
+                    onPress={() => paging.earlier?.()}
+                  />
+                  <IconButton
+                    icon={ChevronRight}
+                    label="Later stages"
+                    disabled={!paging.later}
+                    onPress={() => paging.later?.()}
+                  />
+                </View>
+              )}
+              {gridded && <RegisterHeading columns={columns} />}
+            </View>
+          )
+        }
+        read={register.read}
+        rows={rows}
+        keyOf={row => row.line.id}
+        renderRow={itp => (
+          <RegisterRow itp={itp} columns={columns} onOpen={register.open} />
+        )}
+        footer={gridded && <RegisterKey columns={columns} />}
+        empty={
+          <NothingYet
+            icon={Grid3x3}
+            title={any ? 'No lots match' : 'No lots yet'}
+            advice={
+              any
+                ? 'Choose All to see every lot.'
+                : 'Start ITPs on a range of lots, such as Unit 101-124.'
+            }
+          />
+        }
+        bar={<Button icon={Plus} label="Start ITPs" onPress={register.start} />}
+      />
+      {choosing && (
+        <MenuSheet
+          title="Register for"
+          options={templates}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}

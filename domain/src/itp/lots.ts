@@ -1,0 +1,65 @@
+import { refuse } from '../errors';
+
+export const MOST_LOTS = 500;
+
+const tidy = (text: string) => text.trim().replace(/\s+/g, ' ');
+
+/** The same for two spellings of one lot, such as "Unit 7" and "unit  7". */
+export const lotKey = (location: string) => tidy(location).toLowerCase();
+
+const tooMany = () =>
+  refuse.invalid(`The limit is ${MOST_LOTS} lots at a time.`);
+
+/** Two numbers with a dash or "to" between them; the second may repeat the words before the first. */
+const RANGE =
+  /\b([a-z]*)(\d+)(?: ?[-‐‑‒–—−] ?| to )([a-z][a-z .]{0,40}|\d+\.)?(\d+)(?!\.?\d)/gi;
+
+function expand(entry: string): string[] {
+  for (const match of [...entry.matchAll(RANGE)].reverse()) {
+    const [whole, letters = '', from = '', repeated = '', to = ''] = match;
+    const before = entry.slice(0, match.index) + letters;
+    const after = entry.slice(match.index + whole.length);
+    if (!before.toLowerCase().endsWith(repeated.toLowerCase())) {
+      continue;
+    }
+    const count = Number(to) - Number(from) + 1;
+    if (count < 1) {
+      throw refuse.invalid(
+        `“${entry}” runs backwards. Put the lower number first, or start it as one lot.`,
+      );
+    }
+    if (count > MOST_LOTS || !Number.isSafeInteger(Number(to))) {
+      throw tooMany();
+    }
+    return Array.from(
+      { length: count },
+      (_, i) =>
+        before + String(Number(from) + i).padStart(from.length, '0') + after,
+    );
+  }
+  return [entry];
+}
+
+/**
+ * The lots in a list such as "Unit 101-104, 107", without repeats. Entries end
+ * at a comma, semicolon, tab or new line. A bare number takes the words of the entry before it.
+ */
+export function readLots(text: string): string[] {
+  const lots = new Map<string, string>();
+  for (const line of text.split(/[\r\n]+/)) {
+    let words = '';
+    for (const entry of line
+      .split(/[,;\t]|(?<=\d) (?:and|&) (?=\d)/)
+      .map(tidy)
+      .filter(Boolean)) {
+      const bare = /^\d+[a-z]?(( ?[-‐‑‒–—−] ?| to )\d+)?$/i.test(entry);
+      const named = expand(bare ? words + entry : entry);
+      words = /^(.*?)\d+[a-z]?$/i.exec(named[0] ?? '')?.[1] ?? '';
+      named.forEach(lot => lots.set(lotKey(lot), lots.get(lotKey(lot)) ?? lot));
+      if (lots.size > MOST_LOTS) {
+        throw tooMany();
+      }
+    }
+  }
+  return [...lots.values()];
+}
