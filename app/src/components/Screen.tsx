@@ -23,6 +23,8 @@ export interface ScreenProps {
   floating?: ReactNode;
   /** Lets the content use a wide window's whole width. */
   wide?: boolean;
+  /** Stops a Screen's scrolling, while a finger is signing. */
+  still?: boolean;
   children?: ReactNode;
 }
 
@@ -87,7 +89,10 @@ export function ScreenFrame(props: ScreenProps) {
 export function Screen({ children, ...frame }: ScreenProps) {
   return (
     <ScreenFrame {...frame}>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView
+        scrollEnabled={!frame.still}
+        keyboardShouldPersistTaps="handled"
+      >
         <View className={`gap-3 px-6 ${frame.floating ? 'pb-28' : 'pb-6'}`}>
           {children}
         </View>

@@ -12,6 +12,7 @@ const KINDS = {
   caption: 'font-sans text-xs',
   section: 'font-sans text-xs font-semibold uppercase tracking-wider',
   mono: 'font-mono text-xs',
+  code: 'font-mono text-2xl tracking-widest',
 };
 
 // Tailwind keeps only class names that it finds spelt out.

@@ -2,6 +2,7 @@ import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Waiting } from '../components/Waiting';
 import { SignInScreen } from '../features/account';
+import { UnlessGuest } from '../features/inductions';
 import { tellNews } from '../hooks/useAction';
 import { DeviceContext, DoorContext } from '../hooks/useDevice';
 import { queryClientFor } from '../hooks/useRead';
@@ -77,7 +78,9 @@ export function Entrance({ platform }: { platform: Platform }) {
       {stage.at === 'inside' && (
         <DeviceContext value={stage.device}>
           <QueryClientProvider client={stage.queries}>
-            <Navigation />
+            <UnlessGuest>
+              <Navigation />
+            </UnlessGuest>
           </QueryClientProvider>
         </DeviceContext>
       )}

@@ -2,8 +2,11 @@ import { accountFeature } from '../features/account';
 import { defectsFeature } from '../features/defects';
 import { diaryFeature } from '../features/diary';
 import { exportFeature } from '../features/export';
+import { incidentsFeature } from '../features/incidents';
+import { inductionsFeature } from '../features/inductions';
 import { itpFeature } from '../features/itp';
 import { projectsFeature } from '../features/projects';
+import { swmsFeature } from '../features/swms';
 import { syncFeature } from '../features/sync';
 import { templatesFeature } from '../features/templates';
 import { viewerFeature } from '../features/viewer';
@@ -15,8 +18,11 @@ export const FEATURES: readonly Feature[] = [
   defectsFeature,
   diaryFeature,
   exportFeature,
+  incidentsFeature,
+  inductionsFeature,
   itpFeature,
   projectsFeature,
+  swmsFeature,
   syncFeature,
   templatesFeature,
   viewerFeature,

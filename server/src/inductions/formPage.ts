@@ -1,6 +1,7 @@
 import {
   answerName,
   ANSWERS,
+  SIGNING_MEANS,
   workerFields,
   wordingIdOf,
   type Induction,
@@ -135,10 +136,7 @@ export function formPage(project: Project, view: FormView): Html {
         </div>
         ${errorAt('signature', view)}
         <noscript>${notice('hold', 'Turn on JavaScript to sign.')}</noscript>
-        <p class="quiet">
-          By signing, you confirm that you have read and understood this
-          induction.
-        </p>
+        <p class="quiet">${SIGNING_MEANS}</p>
         <button>Finish and sign in</button>
       </form>
       <script src="${PAD_SCRIPT}"></script>`,

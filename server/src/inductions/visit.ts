@@ -7,6 +7,7 @@ import {
   isId,
   looseName,
   newId,
+  NO_INDUCTION,
   objectSchema,
   passStanding,
   PLAIN_WORDS,
@@ -73,8 +74,11 @@ function formFor(
   shown: Partial<FormView>,
 ): Html {
   if (!induction) {
-    const advice = 'This site has no induction yet. See the site manager.';
-    return pageFrame('Site induction', project.name, notice('hold', advice));
+    return pageFrame(
+      'Site induction',
+      project.name,
+      notice('hold', NO_INDUCTION),
+    );
   }
   return formPage(project, {
     induction,

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { Readable } from 'node:stream';
 import {
+  asBag,
   fileType,
   inductionPassType,
   inductSteps,
@@ -8,7 +9,6 @@ import {
   passStanding,
   PNG_DATA_URI,
   refuse,
-  Refusal,
   wordingIdOf,
   type PassStanding,
   type Gate,
@@ -22,27 +22,28 @@ import { NIL } from 'uuid';
 import type { ServerContext } from '../context';
 import { checkContent } from '../files/checkContent';
 import type { LedgerEntry } from '../ledger/ledger';
-import { pushItems } from '../sync/push';
+import { applyItem } from '../sync/applyItem';
 
 /** Visitors have no account, so what they write is by the nil UUID. */
 const VISITOR = NIL;
 
-/** Saves the steps as a device's changes would be, with the same rules and audit trail. */
+/** Saves the steps by the same rules as a device's changes. A refusal undoes them all. */
 async function saveSteps(entry: LedgerEntry, steps: readonly GateStep[]) {
-  const items = steps.map(({ type, ...change }) => ({
-    ...change,
-    id: newId(),
-    table: type.table,
-    baseSeq: entry.firstSeq,
-  }));
-  const results = await pushItems(entry, items, {
-    actor: { memberId: VISITOR, companyId: entry.companyId, role: 'member' },
-    device: { id: VISITOR, label: 'Induction web form' },
-    clockSkewMs: null,
-  });
-  const failed = results.find(({ status }) => status !== 200);
-  if (failed) {
-    throw new Refusal(failed.status, failed.code ?? '', failed.message ?? '');
+  const at = new Date().toISOString();
+  for (const { type, payload, ...step } of steps) {
+    const change = {
+      ...step,
+      id: newId(),
+      table: type.table,
+      payload: asBag(payload),
+      baseSeq: entry.firstSeq,
+    };
+    await applyItem(entry, change, {
+      actor: { memberId: VISITOR, companyId: entry.companyId, role: 'member' },
+      deviceId: VISITOR,
+      at,
+      receipt: { at, device: 'Induction web form', clockSkewMs: null },
+    });
   }
 }
 

@@ -13,3 +13,9 @@ export const standingWords = (
   since
     ? `Signed ${openVisits.length > 0 ? 'in' : 'out'} at ${siteClock(since, timeZone)}`
     : 'Not signed in today';
+
+export const SIGNING_MEANS =
+  'By signing, you confirm that you have read and understood this induction.';
+
+export const NO_INDUCTION =
+  'This site has no induction yet. See the site manager.';

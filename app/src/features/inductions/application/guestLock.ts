@@ -1,0 +1,65 @@
+import { derivedId, field, refuse, stringThat } from '@site-records/domain';
+import { readFact, writeFact } from '../../../infrastructure/database/facts';
+import type { Device, SignedIn } from '../../../infrastructure/di/device';
+
+export const GUEST_FACT = 'guestLock';
+
+/** While a device holds this, it shows the guest screen and nothing else, even after a restart. */
+export interface GuestLock {
+  projectId: string;
+  /** The pass of a worker who is taking the induction again. */
+  passId: string | null;
+  pin: string;
+  /** Signing in afresh ends the lock, for a member who forgot the PIN. */
+  session: string;
+  wrongTries: number;
+  waitUntil: number;
+}
+
+export const pinFields = {
+  pin: field.data<string>(
+    'PIN',
+    stringThat(pin => /^\d{4,8}$/.test(pin), 'must be 4 to 8 digits'),
+  ),
+};
+
+const TRIES = 5;
+const WAIT_MS = 2 * 60_000;
+
+export const sessionOf = ({ memberId, token }: SignedIn) =>
+  derivedId(memberId, token);
+
+export const lockForGuests = (
+  { db, account }: Device,
+  asked: Pick<GuestLock, 'projectId' | 'passId' | 'pin'>,
+) =>
+  db.write(tx =>
+    writeFact(tx, GUEST_FACT, {
+      ...asked,
+      session: sessionOf(account),
+      wrongTries: 0,
+      waitUntil: 0,
+    } satisfies GuestLock),
+  );
+
+/** Gives the app back for the right PIN. Every fifth wrong one starts a wait. */
+export async function unlockFromGuests({ db, platform }: Device, pin: string) {
+  const now = platform.now().getTime();
+  const opened = await db.write(async tx => {
+    const lock = await readFact<GuestLock>(tx.sql, GUEST_FACT);
+    if (lock && now < lock.waitUntil) {
+      throw refuse.tooManyRequests();
+    }
+    if (!lock || lock.pin === pin) {
+      await writeFact(tx, GUEST_FACT, null);
+      return true;
+    }
+    const wrongTries = lock.wrongTries + 1;
+    const waitUntil = wrongTries % TRIES === 0 ? now + WAIT_MS : 0;
+    await writeFact(tx, GUEST_FACT, { ...lock, wrongTries, waitUntil });
+    return false;
+  });
+  if (!opened) {
+    throw refuse.notAllowed('That is not the PIN.');
+  }
+}

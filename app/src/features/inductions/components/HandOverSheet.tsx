@@ -1,0 +1,29 @@
+import { SubmitBar } from '../../../components/FormScreen';
+import { Sheet } from '../../../components/Sheet';
+import { Words } from '../../../components/Words';
+import { useHandOver } from '../hooks/useGuestLock';
+import { PinField } from './PinField';
+
+interface Props {
+  projectId: string;
+  /** For a worker who must take the induction again. */
+  passId?: string | null;
+  onClose(): void;
+}
+
+export function HandOverSheet({ projectId, passId = null, onClose }: Props) {
+  const form = useHandOver(projectId, passId);
+  return (
+    <Sheet
+      title="Hand over this device"
+      onClose={onClose}
+      bar={<SubmitBar form={form} label="Start guest screen" />}
+    >
+      <Words>
+        The app will show only the induction. Choose a PIN of 4 to 8 digits to
+        get back in.
+      </Words>
+      <PinField form={form} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,30 @@
+import { inductionPath } from '@site-records/domain';
+import { useState } from 'react';
+import { tell } from '../../../hooks/useAction';
+import { useDevice } from '../../../hooks/useDevice';
+import { useRole } from '../../../hooks/useRecords';
+import { useGo } from '../../../navigation/useGo';
+import type { Site } from '../application/readInductions';
+import { replaceSiteCode } from '../application/writeInduction';
+
+const LOOPBACK = /^https?:\/\/(localhost|127\.[\d.]+|\[::1\])(:|\/|$)/;
+
+export function useInduction({ project }: Site) {
+  const device = useDevice();
+  const go = useGo();
+  const [sheet, setSheet] = useState<'guest' | 'replace' | null>(null);
+  const { serverUrl } = device.account;
+  return {
+    link: serverUrl + inductionPath(project),
+    onlyOnThisComputer: LOOPBACK.test(serverUrl),
+    isAdmin: useRole() === 'admin',
+    sheet,
+    setSheet,
+    edit: () => go.to('EditInduction', { projectId: project.id }),
+    async replaceCode() {
+      await replaceSiteCode(device, project);
+      tell('Code replaced. Print the new poster.');
+    },
+    back: go.back,
+  };
+}

@@ -1,0 +1,27 @@
+import { newId, swmsType, type Swms } from '@site-records/domain';
+import type { Device } from '../../../infrastructure/di/device';
+import type {
+  LocalRecords,
+  Seen,
+} from '../../../infrastructure/records/localRecords';
+
+export const summariseSwms = async (records: LocalRecords, projectId: string) =>
+  `${await records.count(swmsType, { projectId, statuses: ['current'] })} SWMS`;
+
+export const readCurrentSwms = async (
+  records: LocalRecords,
+  projectId: string,
+) =>
+  (await records.list(swmsType, { projectId, statuses: ['current'] })).sort(
+    (a, b) => a.activity.localeCompare(b.activity),
+  );
+
+/** `memberId` is null for a named worker who has no account. */
+export const acknowledgeSwms = (
+  { writer }: Device,
+  swms: Seen<Swms>,
+  who: { name: string; memberId: string | null },
+) =>
+  writer.update(swmsType, swms, {
+    acknowledgements: [{ id: newId(), ...who }],
+  });

@@ -1,0 +1,91 @@
+import {
+  acknowledgementFields,
+  looseName,
+  swmsType,
+  swmsVersions,
+  type Swms,
+} from '@site-records/domain';
+import { useState } from 'react';
+import { useAction } from '../../../hooks/useAction';
+import { useDevice } from '../../../hooks/useDevice';
+import { useDraftForm } from '../../../hooks/useDraftForm';
+import { useFieldsForm } from '../../../hooks/useFieldsForm';
+import { useRead } from '../../../hooks/useRead';
+import {
+  useMemberNames,
+  useRole,
+  useSiteZone,
+} from '../../../hooks/useRecords';
+import type { Seen } from '../../../infrastructure/records/localRecords';
+import { useGo, useParams } from '../../../navigation/useGo';
+import { acknowledgeSwms, readCurrentSwms } from '../application/swms';
+
+export function useSwmsList() {
+  const { projectId } = useParams<'SwmsList'>();
+  return {
+    projectId,
+    read: useRead(readCurrentSwms, projectId),
+    staff: useRole() !== 'subcontractor',
+  };
+}
+
+export function useSwms(swms: Seen<Swms>) {
+  const device = useDevice();
+  const go = useGo();
+  const nameOf = useMemberNames();
+  const [naming, setNaming] = useState(false);
+  const { projectId, activity } = swms;
+  const { memberId, email } = device.account;
+  const versions = useRead(swmsVersions, { projectId, activity }).data ?? [];
+  return {
+    staff: useRole() !== 'subcontractor',
+    timeZone: useSiteZone(projectId),
+    nameOf,
+    current: versions[0],
+    earlier: versions.filter(one => one.version < swms.version),
+    acknowledged: swms.acknowledgements.some(one => one.memberId === memberId),
+    acknowledge: useAction(() =>
+      acknowledgeSwms(device, swms, {
+        memberId,
+        name: nameOf(memberId) || email,
+      }),
+    ),
+    naming,
+    setNaming,
+    open: ({ id }: Swms) => go.to('Swms', { swmsId: id }),
+    addVersion: () => go.instead('NewSwms', { projectId, activity }),
+  };
+}
+
+export function useWorkerAcknowledgement(
+  swms: Seen<Swms>,
+  onSaved: () => void,
+) {
+  const device = useDevice();
+  return useFieldsForm({
+    fields: acknowledgementFields,
+    initial: { name: '' },
+    async onSubmit({ name }) {
+      await acknowledgeSwms(device, swms, { name, memberId: null });
+      onSaved();
+    },
+  });
+}
+
+export function useNewSwms() {
+  const { projectId, activity = '' } = useParams<'NewSwms'>();
+  const { writer } = useDevice();
+  const go = useGo();
+  const form = useDraftForm(`SWMS ${projectId} ${activity}`, {
+    fields: swmsType.fields,
+    initial: { activity, version: 1, fileId: null as string | null },
+    async onSubmit({ fileId, ...values }) {
+      const swms = { projectId, fileId: fileId ?? undefined, ...values };
+      go.instead('Swms', { swmsId: await writer.create(swmsType, swms) });
+    },
+  });
+  const replaced = useRead(readCurrentSwms, projectId).data?.find(
+    one => looseName(one.activity) === looseName(form.values.activity),
+  );
+  return { projectId, form, replaced, back: go.back };
+}
