@@ -1,0 +1,142 @@
+import {
+  addRow,
+  IMPORT_LIMITS,
+  oneLine,
+  tidyCell,
+  type Grid,
+  type GridRow,
+} from './grid';
+import {
+  attribute,
+  below,
+  childrenOf,
+  ownText,
+  tagOf,
+  type XmlNode,
+} from './xml';
+
+/** Content controls and tracked insertions wrap content at any level. */
+const WRAPPERS = new Set(['sdt', 'sdtContent', 'customXml', 'ins', 'moveTo']);
+
+/** Deleted text, formatting, and the second copy of a text box. */
+const UNSEEN = new Set(['del', 'moveFrom', 'pPr', 'rPr', 'Fallback']);
+
+const MARKS = new Map([
+  ['br', '\n'],
+  ['cr', '\n'],
+  ['tab', ' '],
+  ['noBreakHyphen', '-'],
+]);
+
+/** What Insert Symbol puts in a checklist, by its code in the Symbol and Wingdings fonts. */
+const SYMBOLS = new Map([
+  ['Symbol F0B1', '±'],
+  ['Symbol F0B0', '°'],
+  ['Symbol F0A3', '≤'],
+  ['Symbol F0B3', '≥'],
+  ['Symbol F0B4', '×'],
+  ['Symbol F06D', 'µ'],
+  ['Symbol F0C6', 'Ø'],
+  ['Symbol F0D6', '✓'],
+  ['Wingdings F0FC', '✓'],
+  ['Wingdings F0FE', '☑'],
+  ['Wingdings 2 F050', '✓'],
+  ['Wingdings 2 F052', '☑'],
+]);
+
+const contentOf = (node: XmlNode): XmlNode[] =>
+  childrenOf(node).flatMap(child =>
+    WRAPPERS.has(tagOf(child)) ? contentOf(child) : [child],
+  );
+
+const partsOf = (node: XmlNode, tag: string) =>
+  contentOf(node).filter(child => tag in child);
+
+function textOf(node: XmlNode): string {
+  const tag = tagOf(node);
+  if (tag === 't') {
+    return ownText(node);
+  }
+  if (tag === 'sym') {
+    const code = attribute(node, 'char')?.toUpperCase();
+    return SYMBOLS.get(`${attribute(node, 'font')} ${code}`) ?? '';
+  }
+  const prompt = tag === 'sdt' && below(node, 'sdtPr', 'showingPlcHdr')[0];
+  if (UNSEEN.has(tag) || prompt) {
+    return '';
+  }
+  const inside = MARKS.get(tag) ?? childrenOf(node).map(textOf).join('');
+  return tag === 'p' ? `${inside}\n` : inside;
+}
+
+const countAt = (node: XmlNode, ...path: string[]) =>
+  Number(attribute(below(node, ...path)[0], 'val')) || 0;
+
+function rowsOf(table: XmlNode): GridRow[] {
+  const rows: GridRow[] = [];
+  let above: string[] = [];
+  partsOf(table, 'tr').forEach((element, index) => {
+    const row: GridRow = { number: index + 1, cells: [] };
+    let column = countAt(element, 'trPr', 'gridBefore');
+    let written = false;
+    for (const cell of partsOf(element, 'tc')) {
+      if (column >= IMPORT_LIMITS.columns) {
+        break;
+      }
+      const [merge] = below(cell, 'tcPr', 'vMerge');
+      const width = Math.max(1, countAt(cell, 'tcPr', 'gridSpan'));
+      if (merge && attribute(merge, 'val') !== 'restart') {
+        row.cells[column] = above[column] ?? '';
+        (row.carried ??= []).push(column);
+      } else {
+        const text = textOf(cell).trim();
+        row.cells[column] = text;
+        row.spans ||= width > 1 && text !== '';
+        written ||= text !== '';
+      }
+      column += width;
+    }
+    above = row.cells;
+    if (written) {
+      addRow(rows, row);
+    }
+  });
+  return rows;
+}
+
+/** A table that only frames other tables gives way to them. */
+function blocksOf(parent: XmlNode): XmlNode[] {
+  return contentOf(parent).flatMap(block => {
+    const rows = 'tbl' in block ? partsOf(block, 'tr') : [];
+    const cells = rows.flatMap(row => partsOf(row, 'tc'));
+    const frames =
+      cells.length === rows.length &&
+      cells.some(cell => partsOf(cell, 'tbl').length > 0);
+    return frames ? cells.flatMap(blocksOf) : [block];
+  });
+}
+
+const isHeading = (paragraph: XmlNode) =>
+  /^(heading|title)/i.test(
+    attribute(below(paragraph, 'pPr', 'pStyle')[0], 'val') ?? '',
+  );
+
+/** A document's tables and paragraphs, in order. Each table's caption is the heading nearest above it. */
+export function readDocument(body: XmlNode): Grid[] {
+  const grids: Grid[] = [];
+  let [tables, paragraphs, caption] = [0, 0, ''];
+  for (const block of blocksOf(body)) {
+    if ('tbl' in block) {
+      grids.push({ place: `Table ${++tables}`, caption, rows: rowsOf(block) });
+      caption = '';
+    }
+    const text = 'p' in block ? oneLine(tidyCell(textOf(block))) : '';
+    if (text) {
+      const rows = [{ number: ++paragraphs, cells: [text] }];
+      grids.push({ place: 'Paragraph', caption: '', prose: true, rows });
+      const short = text.length <= 80 && !/[.!?_]$|^(hold|witness)/i.test(text);
+      caption = isHeading(block) || short ? text : caption;
+    }
+  }
+  return grids;
+}

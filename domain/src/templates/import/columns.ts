@@ -1,0 +1,166 @@
+import type { GridRow } from '../files/grid';
+import { isCodes, isNo, isNumbering, isYes, pointOfCodes } from './codes';
+import { hintOf, TEXT_HINTS, type Hint } from './headings';
+
+/** What a column can be read as, in the words of the preview. */
+export const COLUMN_ROLES = {
+  stage: 'Stage',
+  item: 'Item',
+  criteria: 'Acceptance criteria',
+  reference: 'Reference',
+  point: 'H / W codes',
+  hold: 'Hold point (yes or no)',
+  witness: 'Witness point (yes or no)',
+  photo: 'Photo required (yes or no)',
+  evidence: 'Records to keep',
+  unit: 'Unit of a reading',
+  min: 'Lowest reading',
+  max: 'Highest reading',
+  number: 'Numbering',
+  ignore: 'Not imported',
+} as const;
+
+export type ColumnRole = keyof typeof COLUMN_ROLES;
+
+interface Column {
+  at: number;
+  hint: Hint | undefined;
+  /** Its text in each row that has more than one cell. */
+  values: string[];
+  role: ColumnRole;
+}
+
+/** Enough rows to tell what a column holds. */
+const SAMPLE_ROWS = 2000;
+
+const METHOD =
+  /^(visual(ly)?|measure(ment|d)?|survey|test|review|tape|level|document|check|inspect(ion)?|and|[ ,/&])+$/i;
+
+function mostly({ values }: Column, test: (cell: string) => boolean) {
+  const filled = values.filter(cell => !/^[-–—]?$/.test(cell));
+  return filled.length > 0 && filled.filter(test).length >= filled.length * 0.6;
+}
+
+const isEmpty = (column: Column) => !column.values.some(Boolean);
+
+const isTick = (cell: string) => cell.length < 6 && (isYes(cell) || isNo(cell));
+
+const hasPoints = (column: Column) =>
+  mostly(column, isCodes) &&
+  column.values.some(cell => isCodes(cell) && pointOfCodes(cell) !== 'none');
+
+/** The role that needs no other column to decide. */
+function roleAlone(column: Column): ColumnRole {
+  const { hint, at } = column;
+  switch (hint) {
+    case 'reference':
+      return at === 0 && mostly(column, cell => /^\d+(\.\d+)*\.?$/.test(cell))
+        ? 'number'
+        : hint;
+    case 'number':
+      // "No" is an answer too.
+      return at > 1 && !mostly(column, isNumbering) ? 'ignore' : hint;
+    case 'point':
+      return isEmpty(column) ||
+        mostly(column, cell => isCodes(cell) || isTick(cell)) ||
+        column.values.some(c => c.length < 30 && pointOfCodes(c) !== 'none')
+        ? hint
+        : 'ignore';
+    case 'stage':
+    case 'criteria':
+    case 'hold':
+    case 'witness':
+    case 'photo':
+    case 'evidence':
+    case 'unit':
+    case 'min':
+    case 'max':
+      return hint;
+    case 'answer':
+    case 'other':
+    case 'money':
+      return 'ignore';
+    default:
+      if (hasPoints(column) && !(at === 0 && mostly(column, isNumbering))) {
+        return 'point';
+      }
+      return hint !== 'party' && at < 2 && mostly(column, isNumbering)
+        ? 'number'
+        : 'ignore';
+  }
+}
+
+/** Whether one of its cells stands for several of the other's. */
+function groups(column: Column, items: Column): boolean {
+  const beside = column.values.filter((_, row) => items.values[row]);
+  const runs = beside.filter((cell, row) => cell && cell !== beside[row - 1]);
+  return runs.length < beside.length * 0.85;
+}
+
+const rank = ({ hint }: Column) =>
+  hint === 'point' ? 1 : TEXT_HINTS.indexOf(hint ?? 'other');
+
+/** "Item", "Activity" and "Description" each mean several things. Their cells and their neighbours say which. */
+function settleText(columns: Column[], sectioned: boolean): void {
+  const has = (role: ColumnRole) => columns.some(one => one.role === role);
+  const unsettled = columns.filter(
+    one =>
+      one.role === 'ignore' &&
+      rank(one) >= 0 &&
+      !mostly(one, cell => isTick(cell) || METHOD.test(cell)),
+  );
+  const ranked = [...unsettled].sort(
+    (a, b) => Number(isEmpty(a)) - Number(isEmpty(b)) || rank(a) - rank(b),
+  );
+  const item =
+    ranked.find(
+      one => !ranked.some(next => next.at > one.at && groups(one, next)),
+    ) ??
+    columns.filter(one => one.role === 'stage')[1] ??
+    columns.find(one => one.role === 'criteria');
+  if (!item) {
+    return;
+  }
+  item.role = 'item';
+  for (const column of unsettled.filter(one => one !== item)) {
+    if (column.at < item.at) {
+      const titlesOnly = column.values.every(
+        (cell, row) => !cell || !item.values[row],
+      );
+      column.role =
+        !has('stage') && (titlesOnly || !sectioned) ? 'stage' : 'item';
+    } else if (column.hint === 'requirement' || !has('criteria')) {
+      column.role = column.hint === 'activity' ? 'ignore' : 'criteria';
+    }
+  }
+}
+
+/** What each column holds, from its heading and its cells. `headings` gives each column's, lowest first. */
+export function assignColumns(
+  headings: readonly (readonly string[])[],
+  body: readonly GridRow[],
+): ColumnRole[] {
+  const sample = body.slice(0, SAMPLE_ROWS);
+  const wordy = (row: GridRow) => row.cells.filter(Boolean).length > 1;
+  const full = sample.some(wordy) ? sample.filter(wordy) : sample;
+  const columns = headings.map((stack, at): Column => {
+    const column: Column = {
+      at,
+      hint: stack.map(hintOf).find(Boolean),
+      values: full.map(row => row.cells[at] ?? ''),
+      role: 'ignore',
+    };
+    return { ...column, role: roleAlone(column) };
+  });
+  const stages = columns.filter(one => one.role === 'stage');
+  const numbered = stages.filter(one => mostly(one, isNumbering));
+  if (numbered.length < stages.length) {
+    numbered.forEach(one => (one.role = 'number'));
+  }
+  settleText(columns, sample[0] !== full[0]);
+  if (!columns.some(one => one.role === 'min' || one.role === 'max')) {
+    // With no limits beside it, a unit is as likely to be an apartment.
+    columns.filter(one => one.role === 'unit').forEach(one => (one.role = 'ignore'));
+  }
+  return columns.map(column => column.role);
+}

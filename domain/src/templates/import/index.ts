@@ -1,0 +1,26 @@
+import { refuse } from '../../errors';
+import { readGrids } from '../files/readGrids';
+import { buildTemplate } from './buildTemplate';
+import { meritOfRows, planTables, type ImportPlan } from './tables';
+
+export { checkImportSize } from '../files/readGrids';
+export * from './buildTemplate';
+export { COLUMN_ROLES, type ColumnRole } from './columns';
+export type { ImportColumn, ImportPlan } from './tables';
+
+/** Reads a CSV, tab-separated, Excel or Word file, as far as guessing what its columns hold. */
+export function planImport(fileName: string, bytes: Uint8Array): ImportPlan {
+  const plan = planTables(fileName, readGrids(bytes, meritOfRows));
+  if (plan.layouts.length === 0) {
+    throw refuse.badFile(
+      plan.tables.length > 0
+        ? 'This document has no tables. Put the checklist in a table with an Item column, then import it again.'
+        : 'This file is empty.',
+    );
+  }
+  return plan;
+}
+
+/** The template in a file, with every guess of the importer's left as it is. */
+export const importTemplate = (fileName: string, bytes: Uint8Array) =>
+  buildTemplate(planImport(fileName, bytes));

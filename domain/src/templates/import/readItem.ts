@@ -1,0 +1,102 @@
+import type { ChecklistItem } from '../../itp';
+import { readNumber } from '../../records';
+import { blankItem, type StagePoint } from '../blanks';
+import { oneLine } from '../files/grid';
+import {
+  asksForPhoto,
+  isCodes,
+  isNo,
+  isYes,
+  pointInText,
+  pointOfCodes,
+  strongest,
+} from './codes';
+import type { RoleRow } from './rowKinds';
+
+/** Takes something that the importer had to guess at. */
+export type OnDoubt = (doubt: string) => void;
+
+const quoted = (cell: string) => `“${oneLine(cell).slice(0, 60)}”`;
+
+/** A column headed "Hold point" holds ticks, codes, or the name of who releases it. */
+function pointOfTick(cell: string, point: StagePoint): StagePoint {
+  if (isYes(cell)) {
+    return point;
+  }
+  if (isCodes(cell) || pointOfCodes(cell) !== 'none') {
+    return pointOfCodes(cell);
+  }
+  return isNo(cell) ? 'none' : point;
+}
+
+function pointOfCell(cell: string, onDoubt: OnDoubt): StagePoint {
+  const point = pointOfCodes(cell);
+  if (point === 'none' && !isNo(cell) && !isCodes(cell)) {
+    onDoubt(
+      `${quoted(cell)} is not a code for a hold or witness point, so it was read as neither.`,
+    );
+  }
+  return point;
+}
+
+export const pointOfRow = (row: RoleRow, onDoubt: OnDoubt) =>
+  strongest(
+    pointInText(row.lone?.text ?? row.item),
+    ...row.all('criteria').map(pointInText),
+    ...row.all('point').map(cell => pointOfCell(cell, onDoubt)),
+    ...row.all('hold').map(cell => pointOfTick(cell, 'hold')),
+    ...row.all('witness').map(cell => pointOfTick(cell, 'witness')),
+  );
+
+function needsPhoto(row: RoleRow, onDoubt: OnDoubt): boolean {
+  const cells = row.all('photo').filter(cell => !isNo(cell));
+  const asked = cells.some(cell => isYes(cell) || asksForPhoto(cell) || /^[1-9]$/.test(cell));
+  if (!asked && cells[0]) {
+    onDoubt(`${quoted(cells[0])} is not yes or no, so no photo is required.`);
+  }
+  return asked || row.all('evidence').some(asksForPhoto);
+}
+
+function measurementOf(row: RoleRow, onDoubt: OnDoubt) {
+  const [min = null, max = null] = (['min', 'max'] as const).map(role => {
+    const cell = row.all(role).find(one => !/^([-–—]|n\/?a)$/i.test(one));
+    const limit = readNumber(cell?.replace('−', '-') ?? '');
+    if (typeof limit === 'string') {
+      onDoubt(`The limit ${quoted(limit)} is not a plain number, so it was left out.`);
+      return null;
+    }
+    return limit;
+  });
+  const unit = oneLine(row.all('unit').find(cell => !isNo(cell)) ?? '');
+  if (min !== null && max !== null && min > max) {
+    onDoubt(`The lowest reading, ${min}, is above the highest, ${max}, so both were left out.`);
+    return { unit, min: null, max: null };
+  }
+  return unit || min !== null || max !== null ? { unit, min, max } : null;
+}
+
+const said = (cells: string[]) => cells.filter(cell => !/^[-–—]$/.test(cell));
+
+/** A list's own bullets and numbers: the app numbers items itself. */
+const LISTED = /^([•☐□▪·] ?|(\d{1,3}[.)]|\d{1,3}(\.\d{1,3})+\.?) (?=[A-Z][a-z]))/;
+
+export const itemOfRow = (row: RoleRow, onDoubt: OnDoubt): ChecklistItem => ({
+  ...blankItem(),
+  text: (row.number ? '' : row.item.replace(LISTED, '')) || row.item,
+  criteria: said(row.all('criteria')).join('\n'),
+  reference: oneLine(said(row.all('reference')).join('; ')),
+  photoRequired: needsPhoto(row, onDoubt),
+  measurement: measurementOf(row, onDoubt),
+});
+
+/** Adds what a row with no item of its own says about the item above it. */
+export function extendItem(item: ChecklistItem, row: RoleRow, onDoubt: OnDoubt) {
+  const references = said(row.own('reference')).map(oneLine);
+  item.criteria = [item.criteria, ...said(row.own('criteria'))]
+    .filter(Boolean)
+    .join('\n');
+  item.reference = [...new Set([...item.reference.split('; '), ...references])]
+    .filter(Boolean)
+    .join('; ');
+  item.photoRequired ||= needsPhoto(row, onDoubt);
+}

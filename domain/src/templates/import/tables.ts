@@ -1,0 +1,179 @@
+import {
+  columnLetter,
+  filledCells,
+  oneLine,
+  type Grid,
+  type GridRow,
+} from '../files/grid';
+import { isCodes, isNumbering } from './codes';
+import { assignColumns, type ColumnRole } from './columns';
+import {
+  findHeadings,
+  hintOf,
+  isPlainlyHeadings,
+  TEXT_HINTS,
+} from './headings';
+
+export interface ImportColumn {
+  heading: string;
+  /** One of its cells, to know it by. */
+  example: string;
+  role: ColumnRole;
+}
+
+/** Rows that are read under one set of headings, or rows that are not read at all. */
+export interface ImportTable extends Grid {
+  /** Its position in `layouts`; undefined where no headings apply. */
+  layout?: number;
+  /** Why rows with no layout are left out. */
+  reason?: string;
+  skipped?: boolean;
+}
+
+/** A file as the importer understands it. The preview changes roles and skips tables. */
+export interface ImportPlan {
+  fileName: string;
+  tables: ImportTable[];
+  /** Tables with the same headings share their columns. */
+  layouts: ImportColumn[][];
+}
+
+const folded = (cell = '') => oneLine(cell).toLowerCase();
+
+const widthOf = (rows: readonly GridRow[]) =>
+  rows.reduce((most, row) => Math.max(most, row.cells.length), 0);
+
+const sameCells = (a: GridRow, b: GridRow) =>
+  a.cells.length === b.cells.length &&
+  a.cells.every((cell, at) => folded(cell) === folded(b.cells[at]));
+
+/** A second row of headings, such as one for each party under "Inspection by". */
+function isSubheadings(top: GridRow, row: GridRow): boolean {
+  const own = row.cells.map((cell, at) =>
+    row.carried?.includes(at) ? '' : cell,
+  );
+  const textAt = top.cells.findIndex(cell =>
+    TEXT_HINTS.includes(hintOf(cell) ?? 'other'),
+  );
+  if (row.carried?.includes(textAt)) {
+    return true;
+  }
+  const cells = own.filter(Boolean);
+  return (
+    cells.length > 1 &&
+    !own.slice(0, textAt + 1).some(Boolean) &&
+    cells.every(cell => cell.length <= 40 && !/\d/.test(cell)) &&
+    (!cells.every(isCodes) || own.some((cell, at) => cell && !top.cells[at]))
+  );
+}
+
+/** A run of rows, under the heading rows that start it. */
+interface Block {
+  headings: GridRow[];
+  body: GridRow[];
+}
+
+function blocksOf(rows: readonly GridRow[]): Block[] {
+  const blocks: Block[] = [];
+  for (const row of rows) {
+    const block = blocks.at(-1);
+    const [top] = block?.headings ?? [];
+    if (!block || !top || sameCells(top, row) || isPlainlyHeadings(row)) {
+      blocks.push({ headings: [row], body: [] });
+    } else if (
+      block.body.length === 0 &&
+      block.headings.length === 1 &&
+      isSubheadings(top, row)
+    ) {
+      block.headings.push(row);
+    } else {
+      block.body.push(row);
+    }
+  }
+  return blocks;
+}
+
+function columnsOf({ headings, body }: Block): ImportColumn[] {
+  const sample = body.slice(0, 50).filter(row => filledCells(row).length > 1);
+  const stacks = Array.from(
+    { length: Math.max(widthOf(headings), headings[0] ? 0 : widthOf(body)) },
+    (_, at) => [...new Set(headings.map(row => oneLine(row.cells[at] ?? '')))],
+  ).map(stack => stack.filter(Boolean));
+  const roles = assignColumns(
+    stacks.map(stack => [...stack].reverse()),
+    body,
+  );
+  return stacks.map((stack, at) => ({
+    heading: stack.join(': ') || `Column ${columnLetter(at)}`,
+    example: [...sample, ...body.slice(0, 50)].find(row => row.cells[at])
+      ?.cells[at] ?? '',
+    role: headings[0] ? (roles[at] ?? 'ignore') : 'ignore',
+  }));
+}
+
+/** A Word table that carries on from the one before, with no headings of its own. */
+const carriesOn = (grid: Grid, { headings, body }: Block) =>
+  grid.place.startsWith('Table') &&
+  headings.length > 0 &&
+  (widthOf(grid.rows) === widthOf(headings) ||
+    (widthOf(grid.rows) === widthOf(body) &&
+      grid.rows.some(row => isNumbering(row.cells[0] ?? ''))));
+
+/** Finds the headings in each grid, and what their columns hold. */
+export function planTables(fileName: string, grids: Grid[]): ImportPlan {
+  const tables: ImportTable[] = [];
+  const layouts: Block[] = [];
+  const byHeadings = new Map<string, number>();
+
+  function add(grid: Grid, { headings, body }: Block) {
+    const key = JSON.stringify(headings.map(row => row.cells.map(folded)));
+    const layout = byHeadings.get(key) ?? layouts.length;
+    byHeadings.set(key, layout);
+    const all = (layouts[layout] ??= { headings, body: [] });
+    body.forEach(row => all.body.push(row));
+    tables.push({ ...grid, rows: body, layout, skipped: grid.hidden });
+  }
+
+  const filled = grids.filter(grid => grid.rows.length > 0);
+  const found = filled.map(grid => findHeadings(grid.prose ? [] : grid.rows));
+  const best = found.reduce((most, { score }) => Math.max(most, score), 0);
+  filled.forEach((grid, index) => {
+    const { at = -1, score = 0 } = found[index] ?? {};
+    const last = layouts.at(-1);
+    // A revision list or a legend has a heading or two in common with the checklist.
+    if (at >= 0 && score >= best * 0.45 && !isFrontMatter(grid, at)) {
+      const above = grid.rows.slice(0, at);
+      tables.push({ ...grid, rows: above, reason: 'Above the headings' });
+      blocksOf(grid.rows.slice(at)).forEach((block, nth) =>
+        add(nth ? { ...grid, caption: '' } : grid, block),
+      );
+    } else if (last && !grid.prose && carriesOn(grid, last)) {
+      add(grid, { headings: last.headings, body: grid.rows });
+    } else if (best === 0 && !grid.prose) {
+      add(grid, { headings: [], body: grid.rows });
+    } else {
+      const reason = grid.prose ? 'Not in a table' : 'No checklist headings';
+      tables.push({ ...grid, reason });
+    }
+  });
+  return {
+    fileName,
+    tables: tables.filter(table => table.rows.length > 0),
+    layouts: layouts.map(columnsOf),
+  };
+}
+
+/** The headings of a revision history or a key to the codes. */
+function isFrontMatter({ rows }: Grid, at: number): boolean {
+  const cells = rows[at] ? filledCells(rows[at]) : [];
+  return (
+    /^(rev(ision)?|version|issue|code|key|symbol|abbreviation)\b/i.test(
+      cells[0] ?? '',
+    ) && !cells.some(cell => ['check', 'criteria'].includes(hintOf(cell) ?? ''))
+  );
+}
+
+/** For choosing a text file's separator: its headings, or failing that its width. */
+export const meritOfRows = (rows: GridRow[]) =>
+  findHeadings(rows).score +
+  rows.filter(row => row.cells.length > 1).length / (rows.length + 1) / 10;

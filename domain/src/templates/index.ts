@@ -1,0 +1,5 @@
+export * from './blanks';
+export * from './changes';
+export * from './editing';
+export * from './import';
+export * from './starters';
