@@ -12,4 +12,5 @@ export * from './restores';
 export * from './safety';
 export * from './sync';
 export * from './team';
+export * from './templates';
 export * from './time';

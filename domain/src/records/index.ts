@@ -9,4 +9,5 @@ export * from './merge';
 export * from './overlay';
 export * from './recordType';
 export * from './schemas';
+export * from './typedNumber';
 export * from './wording';

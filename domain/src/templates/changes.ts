@@ -31,7 +31,9 @@ function itemChange(old: ChecklistItem | undefined, item: ChecklistItem) {
     old.photoRequired !== item.photoRequired && 'photo requirement',
     !sameValue(old.measurement, item.measurement) && 'measurement',
   ].filter(Boolean);
-  return parts.length > 0 && `changed the ${parts.join(', ')} of “${item.text}”`;
+  return (
+    parts.length > 0 && `changed the ${parts.join(', ')} of “${item.text}”`
+  );
 }
 
 function stageChanges(old: Stage, stage: Stage) {
@@ -58,7 +60,9 @@ export function templateChanges(
     old.name !== next.name && `Renamed from “${old.name}”`,
     ...next.stages.flatMap(stage => {
       const was = before.get(stage.id);
-      return was ? stageChanges(was, stage) : `Added the stage “${stage.title}”`;
+      return was
+        ? stageChanges(was, stage)
+        : `Added the stage “${stage.title}”`;
     }),
     ...old.stages.map(
       stage => !after.has(stage.id) && `Removed the stage “${stage.title}”`,

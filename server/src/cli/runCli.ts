@@ -3,8 +3,15 @@ import { backupCommand, restoreCommand } from './backup';
 import { demoCommand } from './demo';
 import type { PackageParts } from './package';
 import { serveCommand } from './serve';
+import { templateCommand } from './template';
 
-const COMMANDS = [serveCommand, demoCommand, backupCommand, restoreCommand];
+const COMMANDS = [
+  serveCommand,
+  demoCommand,
+  templateCommand,
+  backupCommand,
+  restoreCommand,
+];
 
 export async function runCli(parts: PackageParts): Promise<void> {
   const program = new Command('site-records').description(

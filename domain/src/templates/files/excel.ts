@@ -81,7 +81,9 @@ function rowsOf(sheet: XmlNode, read: CellReader): GridRow[] {
 function applyMerges(sheet: XmlNode, rows: GridRow[]): void {
   const positions = new Map(rows.map((row, at) => [row.number, at]));
   for (const merge of below(sheet, 'mergeCells', 'mergeCell')) {
-    const [from, to] = (attribute(merge, 'ref') ?? '').split(':').map(addressOf);
+    const [from, to] = (attribute(merge, 'ref') ?? '')
+      .split(':')
+      .map(addressOf);
     const start = (from && positions.get(from.row)) ?? -1;
     const top = rows[start];
     const text = from && top?.cells[from.column];

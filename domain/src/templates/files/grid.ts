@@ -53,10 +53,7 @@ export function addRow(rows: GridRow[], row: GridRow): void {
   while (cells.at(-1) === '') {
     cells.pop();
   }
-  if (
-    cells.length > 0 &&
-    rows.push({ ...row, cells }) > IMPORT_LIMITS.rows
-  ) {
+  if (cells.length > 0 && rows.push({ ...row, cells }) > IMPORT_LIMITS.rows) {
     throw refuse.tooLarge(
       'An import is limited to 100,000 rows, and a template to 100 stages of 500 items.',
     );

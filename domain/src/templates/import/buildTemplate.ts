@@ -11,7 +11,8 @@ import {
 import { filledCells, oneLine, type GridRow } from '../files/grid';
 import { pointInText, strongest } from './codes';
 import { extendItem, itemOfRow, pointOfRow } from './readItem';
-import { kindsOf, RoleRow, type RowKind } from './rowKinds';
+import { RoleRow } from './roleRow';
+import { isMarker, kindsOf, type RowKind } from './rowKinds';
 import type { ImportPlan, ImportTable } from './tables';
 import { stageTitle, templateName } from './titles';
 
@@ -90,7 +91,9 @@ class Gatherer {
   private title(text: string, unused?: RowRemark): void {
     if (text !== this.waiting?.text) {
       this.dropWaiting();
-      this.waiting = this.isOpen(text) ? undefined : { text, point: 'none', unused };
+      this.waiting = this.isOpen(text)
+        ? undefined
+        : { text, point: 'none', unused };
     }
     this.raise(pointInText(text));
   }
@@ -116,7 +119,7 @@ class Gatherer {
   leave(table: ImportTable, reason: string): void {
     for (const row of table.rows) {
       const text = table.prose ? (row.cells[0] ?? '') : '';
-      const marks = this.open && /^\W*(hold|witness)/i.test(text);
+      const marks = this.open && isMarker(text);
       this.leftOut.push(
         remark(table, row, (marks && this.mark(pointInText(text))) || reason),
       );
@@ -144,7 +147,9 @@ class Gatherer {
         this.leftOut.push(say(reason));
       } else if (row.source.cells.length > width && !row.lone) {
         this.doubts.push(
-          say('It has text past the last heading, which was not imported. Check that its cells are in the right columns.'),
+          say(
+            'It has text past the last heading, which was not imported. Check that its cells are in the right columns.',
+          ),
         );
       }
     });
@@ -194,7 +199,13 @@ class Gatherer {
     if (!item) {
       return 'Nothing in the item column';
     }
-    const texts = [this.open?.title, item.text, item.criteria, item.reference, item.measurement?.unit];
+    const texts = [
+      this.open?.title,
+      item.text,
+      item.criteria,
+      item.reference,
+      item.measurement?.unit,
+    ];
     if (texts.some(isTooLong)) {
       throw refuse.tooLarge(
         `${where} has text past the limit of 4,000 characters. Shorten it, then import the file again.`,
@@ -212,7 +223,7 @@ export function buildTemplate(plan: ImportPlan): ImportedTemplate {
   const name = templateName(plan);
   const gatherer = new Gatherer('Inspection');
   const used = plan.tables.filter(t => t.layout !== undefined && !t.skipped);
-  const several = new Set(used.map(table => table.place)).size > 1;
+  const several = used.length > 1;
   const roles = plan.layouts.map(columns => columns.map(one => one.role));
   const captions = new Set(several ? used.map(table => table.caption) : []);
 
@@ -236,8 +247,8 @@ export function buildTemplate(plan: ImportPlan): ImportedTemplate {
   const { stages, leftOut, doubts } = gatherer;
   if (stages.length === 0) {
     throw refuse.badFile(
-      used.some(table => roles[table.layout ?? -1]?.includes('item'))
-        ? 'The file has a checklist’s headings, but no items under them.'
+      roles.some(own => own.includes('item'))
+        ? 'The checklist’s headings were found, but no items under them.'
         : 'No checklist was found. The import looks for a row of headings with an Item column (or Check, Inspection, Question, Description or Activity), and reads Stage, Acceptance criteria, Reference, Hold point and Photo required columns beside it.',
     );
   }

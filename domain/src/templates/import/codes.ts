@@ -30,8 +30,7 @@ export function isCodes(cell: string): boolean {
   const words = wordsOf(cell.replace(/(\S) ?\([^()]*\)/g, '$1'));
   const known = [HOLD, WITNESS, NEITHER, FILLER];
   return (
-    words.length > 0 &&
-    words.every(word => known.some(code => code.test(word)))
+    words.length > 0 && words.every(word => known.some(code => code.test(word)))
   );
 }
 

@@ -62,7 +62,7 @@ function roleAlone(column: Column): ColumnRole {
       return at > 1 && !mostly(column, isNumbering) ? 'ignore' : hint;
     case 'point':
       return isEmpty(column) ||
-        mostly(column, cell => isCodes(cell) || isTick(cell)) ||
+        mostly(column, cell => cell.length <= 4 || isCodes(cell)) ||
         column.values.some(c => c.length < 30 && pointOfCodes(c) !== 'none')
         ? hint
         : 'ignore';
@@ -160,7 +160,9 @@ export function assignColumns(
   settleText(columns, sample[0] !== full[0]);
   if (!columns.some(one => one.role === 'min' || one.role === 'max')) {
     // With no limits beside it, a unit is as likely to be an apartment.
-    columns.filter(one => one.role === 'unit').forEach(one => (one.role = 'ignore'));
+    columns
+      .filter(one => one.role === 'unit')
+      .forEach(one => (one.role = 'ignore'));
   }
   return columns.map(column => column.role);
 }

@@ -27,26 +27,65 @@ export type Hint =
 /** The first that matches a heading's words wins. */
 const HINTS: readonly (readonly [Hint, RegExp])[] = [
   ['money', /\b(amount|price|invoice|cost|gst|balance|debit|credit)\b/],
-  ['point', /\b(hold|h|hp)\b.*\b(witness|w|wp)\b|\b(witness|w|wp)\b.*\b(hold|h|hp)\b|^hwr?s?$/],
-  ['answer', /\b(sign|signed|signoff|signatures?|initials?|dates?|released?)\b/],
+  [
+    'point',
+    /\b(hold|h|hp)\b.*\b(witness|w|wp)\b|\b(witness|w|wp)\b.*\b(hold|h|hp)\b|^hwr?s?$/,
+  ],
+  [
+    'answer',
+    /\b(sign|signed|signoff|signatures?|initials?|dates?|released?)\b/,
+  ],
   ['hold', /\bhold(point)?s?\b|^hp?$/],
   ['witness', /\bwitness(point)?s?\b|^wp?$/],
-  ['photo', /^(?!.*\b(records?|no|ref|number)\b).*\b(photo\w*|pictures?|images?)\b/],
-  ['number', /^((item|step|line|row|check|activity|task|stage|s|sl|sr|serial|itp) )?(no|nr|num|number|id|seq)$|^item ref$/],
-  ['criteria', /\b(criteri\w+|acceptance|acceptable|tolerances?|expected|conformance requirements?)\b|^limits?$/],
-  ['other', /\b(frequency|freq|method|methods|how|when|timing|equipment|risk|priority|severity|qty|quantity)\b/],
+  [
+    'photo',
+    /^(?!.*\b(records?|no|ref|number)\b).*\b(photo\w*|pictures?|images?)\b/,
+  ],
+  [
+    'number',
+    /^((item|step|line|row|check|activity|task|stage|s|sl|sr|serial|itp) )?(no|nr|num|number|id|seq)$|^item ref$/,
+  ],
+  [
+    'criteria',
+    /\b(criteri\w+|acceptance|acceptable|tolerances?|expected|conformance requirements?)\b|^limits?$/,
+  ],
+  [
+    'other',
+    /\b(frequency|freq|method|methods|how|when|timing|equipment|risk|priority|severity|qty|quantity)\b/,
+  ],
   ['evidence', /\b(records?|evidence|verifying|deliverables?)\b/],
-  ['reference', /\b(refs?|references?|standards?|specs?|specifications?|clauses?|drawings?|dwgs?|documents?|docs?|ncc|nzs)\b/],
-  ['party', /\b(by|who|responsib\w+|party|(sub)?contractor|sub|builder|engineer|client|superintendent|certifier|principal|consultant|supervisor|inspector|council|architect)\b/],
+  [
+    'reference',
+    /\b(refs?|references?|standards?|specs?|specifications?|clauses?|drawings?|dwgs?|documents?|docs?|ncc|nzs)\b/,
+  ],
+  [
+    'party',
+    /\b(by|who|responsib\w+|party|(sub)?contractor|sub|builder|engineer|client|superintendent|certifier|principal|consultant|supervisor|inspector|council|architect)\b/,
+  ],
   ['point', /\b(points?|type|codes?|key|level|intervention)\b/],
-  ['answer', /^(yes|y|n a|na|ok|pass|fail|done|tick|checked|completed?|complies|compliant|conforms)\b|\b(results?|status|outcome|comments?|remarks?|notes?|response|answer)\b/],
+  [
+    'answer',
+    /^(yes|y|n a|na|ok|pass|fail|done|tick|checked|completed?|complies|compliant|conforms)\b|\b(results?|status|outcome|comments?|remarks?|notes?|response|answer)\b/,
+  ],
   ['unit', /^(units?|uom|unit of measure(ment)?)$/],
   ['min', /^(min|minimum|lowest|lower)( limit| value)?$/],
   ['max', /^(max|maximum|highest|upper)( limit| value)?$/],
-  ['stage', /\b(stages?|phases?|sections?|category|group|heading|package|milestone)\b/],
-  ['check', /\b(checks?|checklist|checked|checkpoints?|questions?|inspect|inspected|verif\w+|characteristics?)\b|^(?!.*activit).*\b(inspections?|tests?)\b/],
-  ['item', /\b(items?|description|desc|tasks?|details?|text)\b|\b(inspection|test) activit/],
-  ['activity', /\b(activity|activities|operations?|process|steps?|works?|elements?|components?|area|trade)\b/],
+  [
+    'stage',
+    /\b(stages?|phases?|sections?|category|group|heading|package|milestone)\b/,
+  ],
+  [
+    'check',
+    /\b(checks?|checklist|checked|checkpoints?|questions?|inspect|inspected|verif\w+|characteristics?)\b|^(?!.*activit).*\b(inspections?|tests?)\b/,
+  ],
+  [
+    'item',
+    /\b(items?|description|desc|tasks?|details?|text)\b|\b(inspection|test) activit/,
+  ],
+  [
+    'activity',
+    /\b(activity|activities|operations?|process|steps?|works?|elements?|components?|area|trade)\b/,
+  ],
   ['requirement', /\b(requirements?)\b/],
 ];
 

@@ -11,7 +11,7 @@ import {
   pointOfCodes,
   strongest,
 } from './codes';
-import type { RoleRow } from './rowKinds';
+import type { RoleRow } from './roleRow';
 
 /** Takes something that the importer had to guess at. */
 export type OnDoubt = (doubt: string) => void;
@@ -50,7 +50,9 @@ export const pointOfRow = (row: RoleRow, onDoubt: OnDoubt) =>
 
 function needsPhoto(row: RoleRow, onDoubt: OnDoubt): boolean {
   const cells = row.all('photo').filter(cell => !isNo(cell));
-  const asked = cells.some(cell => isYes(cell) || asksForPhoto(cell) || /^[1-9]$/.test(cell));
+  const asked = cells.some(
+    cell => isYes(cell) || asksForPhoto(cell) || /^[1-9]$/.test(cell),
+  );
   if (!asked && cells[0]) {
     onDoubt(`${quoted(cells[0])} is not yes or no, so no photo is required.`);
   }
@@ -62,14 +64,18 @@ function measurementOf(row: RoleRow, onDoubt: OnDoubt) {
     const cell = row.all(role).find(one => !/^([-–—]|n\/?a)$/i.test(one));
     const limit = readNumber(cell?.replace('−', '-') ?? '');
     if (typeof limit === 'string') {
-      onDoubt(`The limit ${quoted(limit)} is not a plain number, so it was left out.`);
+      onDoubt(
+        `The limit ${quoted(limit)} is not a plain number, so it was left out.`,
+      );
       return null;
     }
     return limit;
   });
   const unit = oneLine(row.all('unit').find(cell => !isNo(cell)) ?? '');
   if (min !== null && max !== null && min > max) {
-    onDoubt(`The lowest reading, ${min}, is above the highest, ${max}, so both were left out.`);
+    onDoubt(
+      `The lowest reading, ${min}, is above the highest, ${max}, so both were left out.`,
+    );
     return { unit, min: null, max: null };
   }
   return unit || min !== null || max !== null ? { unit, min, max } : null;
@@ -78,7 +84,8 @@ function measurementOf(row: RoleRow, onDoubt: OnDoubt) {
 const said = (cells: string[]) => cells.filter(cell => !/^[-–—]$/.test(cell));
 
 /** A list's own bullets and numbers: the app numbers items itself. */
-const LISTED = /^([•☐□▪·] ?|(\d{1,3}[.)]|\d{1,3}(\.\d{1,3})+\.?) (?=[A-Z][a-z]))/;
+const LISTED =
+  /^([•☐□▪·] ?|(\d{1,3}[.)]|\d{1,3}(\.\d{1,3})+\.?) (?=[A-Z][a-z]))/;
 
 export const itemOfRow = (row: RoleRow, onDoubt: OnDoubt): ChecklistItem => ({
   ...blankItem(),
@@ -90,7 +97,11 @@ export const itemOfRow = (row: RoleRow, onDoubt: OnDoubt): ChecklistItem => ({
 });
 
 /** Adds what a row with no item of its own says about the item above it. */
-export function extendItem(item: ChecklistItem, row: RoleRow, onDoubt: OnDoubt) {
+export function extendItem(
+  item: ChecklistItem,
+  row: RoleRow,
+  onDoubt: OnDoubt,
+) {
   const references = said(row.own('reference')).map(oneLine);
   item.criteria = [item.criteria, ...said(row.own('criteria'))]
     .filter(Boolean)

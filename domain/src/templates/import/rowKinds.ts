@@ -1,67 +1,6 @@
-import { filledCells, oneLine, type GridRow } from '../files/grid';
+import { filledCells } from '../files/grid';
 import { isNumbering, pointInText } from './codes';
-import type { ColumnRole } from './columns';
-
-/** A row's text by role. */
-export class RoleRow {
-  readonly number: string;
-  readonly stage: string;
-  readonly item: string;
-  /** Its only text, numbering and codes aside, with the role of that column. */
-  readonly lone: { text: string; role: ColumnRole | undefined } | undefined;
-
-  constructor(
-    readonly source: GridRow,
-    private readonly roles: readonly ColumnRole[],
-  ) {
-    this.number = this.all('number').filter(isNumbering).at(-1) ?? '';
-    this.stage = oneLine(this.all('stage').join(' – '));
-    this.item = this.own('item').length ? this.all('item').join(': ') : '';
-    const texts = source.cells.flatMap((text, at) => {
-      const role = roles[at];
-      const aside =
-        (role === 'number' && isNumbering(text)) ||
-        (at > 0 && text.length <= 14 && POINT_ROLES.includes(role));
-      return text && !aside ? [{ text, role }] : [];
-    });
-    // Some programs save a merged cell's text in every column that it covers.
-    const [first] = texts;
-    this.lone = texts.every(one => one.text === first?.text) ? first : undefined;
-  }
-
-  all(role: ColumnRole): string[] {
-    return this.source.cells.filter(
-      (cell, at) => this.roles[at] === role && cell && !DITTO.test(cell),
-    );
-  }
-
-  /** Leaves out what is merged down from above. */
-  own(role: ColumnRole): string[] {
-    const { cells, carried } = this.source;
-    return cells.filter(
-      (cell, at) => this.roles[at] === role && cell && !carried?.includes(at),
-    );
-  }
-
-  /** Whether it says anything about an item, beyond its text. */
-  get detailed(): boolean {
-    return DETAIL_ROLES.some(role => this.all(role).length > 0);
-  }
-}
-
-const DITTO = /^(["”〃]|''|ditto)$/i;
-
-const POINT_ROLES: (ColumnRole | undefined)[] = ['point', 'hold', 'witness'];
-
-const DETAIL_ROLES: ColumnRole[] = [
-  'criteria',
-  'reference',
-  'point',
-  'hold',
-  'witness',
-  'photo',
-  'evidence',
-];
+import type { RoleRow } from './roleRow';
 
 export type RowKind =
   | 'item'
@@ -92,9 +31,16 @@ const LEGEND =
 
 const NOTES_HEADING = /^(general |additional )?(notes?|comments?|remarks):?$/i;
 
-const NOTE = /^(\W? ?(notes?|nb|comments?|source) ?\d? ?:|[*#©]|page \d+( of \d+)?$|end of )/i;
+const ASIDE_HEADING = new RegExp(
+  `${NOTES_HEADING.source}|^(legend|key|abbreviations):?$`,
+  'i',
+);
 
-const TOTAL = /^((grand|sub)[ -]?)?totals?( items| rows)? ?(:.*)?$|^\(?\d+ (rows?|items|records)\b.{0,12}$/i;
+const NOTE =
+  /^(\W? ?(notes?|nb|comments?|source) ?\d? ?:|[*#©]|page \d+( of \d+)?$|end of )/i;
+
+const TOTAL =
+  /^((grand|sub)[ -]?)?totals?( items| rows)? ?(:.*)?$|^\(?\d+ (rows?|items|records)\b.{0,12}$/i;
 
 const isTopLevel = (number: string) =>
   /^([a-z]|[ivx]+|\d+([.,]0+)?)[.):]?$/i.test(number);
@@ -157,62 +103,93 @@ function isSignature(row: RoleRow): boolean {
   );
 }
 
-/** What each row is. Rows after a signature block, legend or notes heading go with it, until the checklist plainly resumes. */
+/** Whether text is a line such as "HOLD POINT: wait for the engineer". */
+export const isMarker = (text: string) =>
+  /^\W*(hold|witness)/i.test(text) && pointInText(text) !== 'none';
+
+/** Whether a line on its own could be the title of what follows. */
+export const couldBeTitle = (text: string) =>
+  isTitleLike(text) &&
+  !isMarker(text) &&
+  ![SIGNING_LABEL, LEGEND, NOTE].some(pattern => pattern.test(text));
+
+/** The kind of a row that is about the checklist, and no part of it. */
+function kindOfAside(row: RoleRow): RowKind | undefined {
+  const { lone, first, number } = row;
+  if (isSignature(row)) {
+    return 'signature';
+  }
+  if (TOTAL.test(first)) {
+    return 'total';
+  }
+  if (/^\d/.test(number)) {
+    return undefined;
+  }
+  const line = filledCells(row.source).join(' = ');
+  if (
+    LEGEND.test(lone?.text ?? '') ||
+    (!row.detailed && LEGEND.exec(line)?.index === 0)
+  ) {
+    return 'legend';
+  }
+  const noted = lone && NOTE.test(first) && !isMarker(first);
+  return noted || NOTES_HEADING.test(first) ? 'note' : undefined;
+}
+
+function kindOfContent(
+  row: RoleRow,
+  next: RoleRow | undefined,
+  isSection: ReturnType<typeof sectionTest>,
+): RowKind {
+  const { lone, item, first, source } = row;
+  const cells = filledCells(source);
+  if (isMarker(first) && cells.every(cell => cell === first)) {
+    return 'marker';
+  }
+  if (lone && item) {
+    const copies = cells.filter(cell => cell === lone.text).length;
+    return copies > 2 || isSection(row, next) ? 'section' : 'item';
+  }
+  const leads =
+    lone?.role === 'stage' ||
+    lone?.role === 'number' ||
+    source.cells[0] === lone?.text ||
+    source.spans;
+  if (lone && leads && lone.role !== 'criteria') {
+    return lone.role === 'stage' || isTitleLike(lone.text) ? 'section' : 'note';
+  }
+  if (item || row.detailed) {
+    return item ? 'item' : 'more';
+  }
+  return row.stage ? 'section' : 'stray';
+}
+
+/** Whether a row after a signature block, key or notes heading is plainly the checklist again. */
+function resumes(row: RoleRow, kind: RowKind, aside: RowKind): boolean {
+  if (kind !== 'item' || PARTY_LABEL.test(row.first)) {
+    return ['section', 'marker'].includes(kind) && !PARTY_LABEL.test(row.first);
+  }
+  const staged = !!row.stage && !isNumbering(row.stage);
+  return row.lone
+    ? !!row.number && aside !== 'note'
+    : row.detailed || !!row.number || staged;
+}
+
+/** What each row is. The rows under a signature block, key or notes heading go with it. */
 export function kindsOf(rows: readonly RoleRow[]): RowKind[] {
   const isSection = sectionTest(rows);
   let aside: RowKind | undefined;
-
-  function kindAlone(row: RoleRow, next: RoleRow | undefined): RowKind {
-    const { lone, item, stage } = row;
-    const [first = ''] = filledCells(row.source);
-    const line = filledCells(row.source).join(' = ');
-    if (isSignature(row)) {
-      return 'signature';
-    }
-    if (LEGEND.test(lone?.text ?? first) || (!row.number && LEGEND.exec(line)?.index === 0)) {
-      return 'legend';
-    }
-    if (TOTAL.test(first)) {
-      return 'total';
-    }
-    if (!row.number && (NOTES_HEADING.test(first) || (lone && NOTE.test(first) && pointInText(first) === 'none'))) {
-      return 'note';
-    }
-    const marks = /^\W*(hold|witness)/i.test(first) && pointInText(first) !== 'none';
-    if (marks && filledCells(row.source).every(cell => cell === first) && (lone?.role !== 'stage' || !next || next.stage)) {
-      return 'marker';
-    }
-    if (lone?.role === 'item' && item) {
-      const repeated = filledCells(row.source).filter(c => c === lone.text);
-      return repeated.length > 1 || isSection(row, next) ? 'section' : 'item';
-    }
-    const leads = lone && (lone.role === 'stage' || lone.role === 'number' || row.source.cells[0] === lone.text || row.source.spans);
-    if (leads && lone.role !== 'criteria') {
-      return isTitleLike(lone.text) ? 'section' : 'note';
-    }
-    if (item) {
-      return 'item';
-    }
-    if (row.detailed) {
-      return 'more';
-    }
-    return stage ? 'section' : 'stray';
-  }
-
+  let begun = false;
   return rows.map((row, at) => {
-    const kind = kindAlone(row, rows[at + 1]);
-    const [first = ''] = filledCells(row.source);
-    if (kind === 'signature' || kind === 'legend' || NOTES_HEADING.test(first)) {
-      aside = kind === 'item' ? aside : kind;
-      return kind;
+    const own = kindOfAside(row);
+    if (own) {
+      const opens = own === 'signature' || ASIDE_HEADING.test(row.first);
+      aside = begun && opens ? own : aside;
+      return own;
     }
-    const resumes =
-      !PARTY_LABEL.test(first) &&
-      (kind === 'section' ||
-        kind === 'marker' ||
-        (kind === 'item' &&
-          (aside === 'signature' && row.number ? true : !row.lone && (row.detailed || !!row.number || !!row.stage))));
-    aside = resumes ? undefined : aside;
+    const kind = kindOfContent(row, rows[at + 1], isSection);
+    aside = aside && !resumes(row, kind, aside) ? aside : undefined;
+    begun ||= kind === 'item';
     return aside ?? kind;
   });
 }

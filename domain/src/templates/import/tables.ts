@@ -13,6 +13,7 @@ import {
   isPlainlyHeadings,
   TEXT_HINTS,
 } from './headings';
+import { couldBeTitle } from './rowKinds';
 
 export interface ImportColumn {
   heading: string;
@@ -105,8 +106,9 @@ function columnsOf({ headings, body }: Block): ImportColumn[] {
   );
   return stacks.map((stack, at) => ({
     heading: stack.join(': ') || `Column ${columnLetter(at)}`,
-    example: [...sample, ...body.slice(0, 50)].find(row => row.cells[at])
-      ?.cells[at] ?? '',
+    example:
+      [...sample, ...body.slice(0, 50)].find(row => row.cells[at])?.cells[at] ??
+      '',
     role: headings[0] ? (roles[at] ?? 'ignore') : 'ignore',
   }));
 }
@@ -118,6 +120,30 @@ const carriesOn = (grid: Grid, { headings, body }: Block) =>
   (widthOf(grid.rows) === widthOf(headings) ||
     (widthOf(grid.rows) === widthOf(body) &&
       grid.rows.some(row => isNumbering(row.cells[0] ?? ''))));
+
+/** Where every run of headings has a different line of text just above it, those lines name the stages. */
+function captionFromTitles(tables: ImportTable[]): void {
+  const titled = tables.flatMap((table, at) => {
+    const before = tables[at - 1];
+    const row = before?.place === table.place ? before.rows.at(-1) : undefined;
+    const cells = row ? filledCells(row) : [];
+    const lone = new Set(cells.filter(cell => !isNumbering(cell))).size === 1;
+    const title = lone ? oneLine(cells.at(-1) ?? '') : '';
+    return table.layout === undefined || table.hidden
+      ? []
+      : [{ table, before, title }];
+  });
+  const distinct = new Set(titled.map(one => one.title)).size;
+  if (
+    distinct > 1 &&
+    titled.every(({ title }) => title && couldBeTitle(title))
+  ) {
+    for (const { table, before, title } of titled) {
+      table.caption = title;
+      before?.rows.pop();
+    }
+  }
+}
 
 /** Finds the headings in each grid, and what their columns hold. */
 export function planTables(fileName: string, grids: Grid[]): ImportPlan {
@@ -156,6 +182,7 @@ export function planTables(fileName: string, grids: Grid[]): ImportPlan {
       tables.push({ ...grid, reason });
     }
   });
+  captionFromTitles(tables);
   return {
     fileName,
     tables: tables.filter(table => table.rows.length > 0),

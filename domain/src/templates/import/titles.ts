@@ -39,7 +39,10 @@ export function templateName({ tables, fileName }: ImportPlan): string {
     .filter(text => text.length <= 120 && !GENERIC.test(text));
   return (
     lines.find(text => /\b(itp|checklist|test plan)\b/i.test(text)) ??
-    (fileName.replace(/\.\w{2,4}$/, '').replace(/_/g, ' ').trim() ||
+    (fileName
+      .replace(/\.\w{2,4}$/, '')
+      .replace(/_/g, ' ')
+      .trim() ||
       'Imported ITP')
   );
 }

@@ -11,6 +11,10 @@ export const STARTER_TEMPLATES = [
   { key: 'slab', name: 'Slab on ground', stages: slab },
   { key: 'frame', name: 'Frame', stages: frame },
   { key: 'roof', name: 'Roof', stages: roof },
-  { key: 'waterproofing', name: 'Wet-area waterproofing', stages: waterproofing },
+  {
+    key: 'waterproofing',
+    name: 'Wet-area waterproofing',
+    stages: waterproofing,
+  },
   { key: 'handover', name: 'Pre-handover', stages: handover },
 ] as const;

@@ -18,7 +18,12 @@ export const STRUCTURAL = 'Structural drawings';
 export const SPECIFICATION = 'Specification';
 export const MAKER = 'Manufacturer’s instructions';
 
-type Line = [text: string, criteria: string, reference: string, extras?: Extras];
+type Line = [
+  text: string,
+  criteria: string,
+  reference: string,
+  extras?: Extras,
+];
 
 export const stage = (
   title: string,
