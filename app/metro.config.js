@@ -15,8 +15,11 @@ config.resolver.resolveRequest = (context, name, platform) => {
     };
   }
   // tsyringe's tslib has a default entry that only Node can import.
-  const entry = name === 'tslib' ? 'tslib/tslib.es6.js' : name;
-  return context.resolveRequest(context, entry, platform);
+  if (name === 'tslib') {
+    const paths = [context.originModulePath];
+    return { type: 'sourceFile', filePath: require.resolve(name, { paths }) };
+  }
+  return context.resolveRequest(context, name, platform);
 };
 
 module.exports = withNativeWind(config, {

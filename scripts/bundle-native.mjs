@@ -1,5 +1,5 @@
 // Makes the iOS and Android release bundles and compiles them for Hermes. It needs neither SDK.
-import { mkdtemp, rm, stat } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { ROOT, run, runExpo } from './run.mjs';
@@ -9,6 +9,9 @@ const HERMESC = {
   darwin: 'osx-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',
 }[process.platform];
+
+const WEB_ONLY =
+  /\.web\.[jt]sx?$|node_modules\/(react-dom|react-native-web|signature_pad|jsqr|client-zip|idb-keyval|pdfjs-dist)\//;
 
 const folder = await mkdtemp(join(tmpdir(), 'site-records-bundles-'));
 for (const platform of ['ios', 'android']) {
@@ -20,8 +23,16 @@ for (const platform of ['ios', 'android']) {
     '--dev=false',
     `--entry-file=${join(ROOT, 'app/index.js')}`,
     `--bundle-output=${bundle}`,
+    `--sourcemap-output=${bundle}.map`,
     `--assets-dest=${join(folder, platform)}`,
   ]);
+  const { sources } = JSON.parse(await readFile(`${bundle}.map`, 'utf8'));
+  const strays = sources.filter(source => WEB_ONLY.test(source));
+  if (strays.length > 0) {
+    throw new Error(
+      `The ${platform} bundle holds web-only modules:\n${strays.join('\n')}`,
+    );
+  }
   const hermesc = join(ROOT, 'node_modules/hermes-compiler/hermesc', HERMESC);
   await run(hermesc, ['-O', '-w', '-emit-binary', '-out', bytecode, bundle]);
   const megabytes = (await stat(bytecode)).size / 2 ** 20;
