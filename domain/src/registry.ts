@@ -7,8 +7,10 @@ import {
   siteInstructionType,
   sitePhotoType,
 } from './diary';
+import { drawingType } from './drawings';
 import { refuse } from './errors';
 import { fileType } from './files';
+import { formEntryType, formTemplateType } from './forms';
 import {
   itpAttachmentType,
   itpStageResultType,
@@ -17,8 +19,11 @@ import {
   itpTemplateVersionType,
   itpType,
 } from './itp';
+import { observationType } from './observations';
+import { permitType } from './permits';
 import { projectType } from './projects';
 import type { RecordType } from './records';
+import { rfiType } from './rfis';
 import {
   incidentType,
   inductionPassType,
@@ -41,7 +46,10 @@ export const RECORD_TYPES: readonly RecordType[] = [
   deliveryType,
   diaryDayType,
   diarySignoffType,
+  drawingType,
   fileType,
+  formEntryType,
+  formTemplateType,
   incidentType,
   inductionPassType,
   inductionType,
@@ -53,7 +61,10 @@ export const RECORD_TYPES: readonly RecordType[] = [
   itpTemplateVersionType,
   itpType,
   memberType,
+  observationType,
+  permitType,
   projectType,
+  rfiType,
   restorationType,
   safetyWalkType,
   siteAttendanceType,

@@ -10,4 +10,5 @@ export * from './overlay';
 export * from './recordType';
 export * from './schemas';
 export * from './typedNumber';
+export * from './statusLog';
 export * from './wording';

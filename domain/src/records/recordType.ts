@@ -120,6 +120,8 @@ interface Behaviour<R, Patch> {
   isLocked?(record: R): boolean;
   /** Checks the merged record, fills its server-set fields and writes what follows from it. Throws a Refusal. */
   rules?(record: R, context: RuleContext<R>): R | Promise<R>;
+  /** The record as it stands at an instant, where time alone can change it. */
+  asOf?(record: R, now: string): R;
   /** Its diary entries; `notInDiary` where it has none. */
   diary(record: R): DiaryEvent[];
 }

@@ -1,0 +1,3 @@
+export * from './formEntry';
+export * from './formTemplate';
+export * from './questions';
