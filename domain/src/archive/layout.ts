@@ -9,7 +9,7 @@ import {
   type Catalogue,
 } from './catalogue';
 import { ROOT_FILES } from './manifest';
-import { capitalised, Paths, pluralOf, ROOM } from './names';
+import { capitalised, Paths, pluralOf, ROOM, type NameForm } from './names';
 import { leavesOf, type Leaf } from './values';
 
 const COMPANY_FOLDER = 'Company/';
@@ -30,14 +30,16 @@ export interface PlacedFile {
 /** Decides where each record's files go: project, record type, record, file. */
 export class Layout {
   readonly files = new Map<string, PlacedFile>();
-  private readonly paths = new Paths();
+  private readonly paths: Paths;
   private readonly folders = new Map<unknown, string>([[null, COMPANY_FOLDER]]);
 
   /** `records` come oldest first, so a file that several share goes with the first to use it. */
   constructor(
     private readonly catalogue: Catalogue,
     records: readonly RecordWrite[],
+    form?: NameForm,
   ) {
+    this.paths = new Paths(form);
     for (const name of [...Object.values(ROOT_FILES), 'Company']) {
       this.paths.claim('', name, Infinity);
     }

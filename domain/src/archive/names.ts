@@ -20,9 +20,11 @@ export const pluralOf = ({ noun }: RecordType) =>
 
 /** A legal name of at most `room` units. It is cut in the middle, because the end holds the lot or the label. */
 export function shortName(text: string, room: number): string {
-  const whole = legalFileName(text.replace(/ · /g, ' - '), Infinity);
+  const legal = legalFileName(text.replace(/ · /g, ' - '), Infinity);
+  // Measured in the longer of the two forms that a file system may store.
+  const whole = legal.normalize('NFD');
   if (whole.length <= room) {
-    return whole;
+    return legal;
   }
   const tail = Math.floor(room * 0.4);
   const [start, end] = [whole.slice(0, room - tail - 1), whole.slice(-tail)];
@@ -33,14 +35,22 @@ export function shortName(text: string, room: number): string {
 const folded = (path: string) =>
   path.toLowerCase().toUpperCase().normalize('NFD');
 
+/** Whether an accented letter is one character or two. Links and hashes must name a file as its ZIP entry does. */
+export type NameForm = 'NFC' | 'NFD';
+
 /** Hands out paths that differ on every file system. */
 export class Paths {
   private readonly taken = new Map<string, number>();
 
+  constructor(private readonly form: NameForm = 'NFC') {}
+
   /** `folder` ends in a slash, or is empty. */
   claim(folder: string, text: string, room: number, extension = ''): string {
     const numbered = (suffix: string) =>
-      folder + shortName(text, room - suffix.length) + suffix + extension;
+      folder +
+      shortName(text, room - suffix.length).normalize(this.form) +
+      suffix +
+      extension;
     const wanted = numbered('');
     const key = folded(wanted);
     let [path, copies] = [wanted, this.taken.get(key) ?? 1];

@@ -20,7 +20,7 @@ import {
   type ArchiveManifest,
   type Omission,
 } from './manifest';
-import { ROOM, shortName } from './names';
+import { ROOM, shortName, type NameForm } from './names';
 import { selectRecords, type ArchiveScope } from './selection';
 import { diarySheet, sheetsOf } from './sheets';
 import { archivedValues } from './values';
@@ -31,6 +31,7 @@ export interface ArchiveRequest extends ArchiveScope {
   exportedBy: string;
   /** For records that belong to no project. */
   timeZone: string;
+  nameForm?: NameForm;
 }
 
 /** A file that the archive itself writes. Its text comes in pieces, so that none is held whole. */
@@ -78,9 +79,15 @@ export async function planArchive(
   request: ArchiveRequest,
 ): Promise<ArchivePlan> {
   const { from, to, exportedAt, exportedBy, timeZone } = request;
-  const catalogue = new Catalogue(all, timeZone);
+  const catalogue = new Catalogue(
+    all.map(({ type, record }) => ({
+      type,
+      record: type.asOf?.(record, exportedAt) ?? record,
+    })),
+    timeZone,
+  );
   const records = selectRecords(catalogue, request);
-  const layout = new Layout(catalogue, records);
+  const layout = new Layout(catalogue, records, request.nameForm);
   const files = [...layout.files.values()];
   const homes = grouped(records, projectIdOf);
   const company = titleOf(records.find(one => one.type === companyType));

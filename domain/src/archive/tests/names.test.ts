@@ -38,6 +38,11 @@ test('a long name keeps its date and its lot', () => {
   expect(shortName(title, ROOM.record)).toMatch(/^2027-01-06 .*….* - Lot 112$/);
 });
 
+test('names can be decomposed, as iOS stores them', () => {
+  expect(new Paths('NFD').claim('', 'Caf\u00e9', 9)).toBe('Cafe\u0301');
+  expect(new Paths().claim('', 'Cafe\u0301', 9)).toBe('Caf\u00e9');
+});
+
 test('record types are named in the plural', () => {
   const nouns = ['delivery', 'diary day', 'ITP', 'SWMS', 'induction pass'];
   expect(nouns.map(noun => pluralOf({ noun }))).toEqual([

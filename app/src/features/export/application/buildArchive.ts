@@ -6,7 +6,7 @@ import {
   ROOT_FILES,
   sumLine,
   type ArchivePlan,
-  type ArchiveScope,
+  type ArchiveRequest,
   type Omission,
   type PlacedFile,
 } from '@site-records/domain';
@@ -24,11 +24,12 @@ const LARGE_FILE = 4 * MEGABYTE;
 /** A generous guess at a record's JSON, its rows and its line of the index. */
 const BYTES_PER_RECORD = 4096;
 
-export interface ExportChoices extends ArchiveScope {
+export interface ExportChoices extends Omit<
+  ArchiveRequest,
+  'exportedAt' | 'exportedBy'
+> {
   /** Whether to take files that only this device holds. */
   localCopies: boolean;
-  /** For records that belong to no project. */
-  timeZone: string;
 }
 
 export interface ArchiveProgress {

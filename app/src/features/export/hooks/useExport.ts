@@ -6,6 +6,7 @@ import {
   type ArchiveScope,
   type Project,
 } from '@site-records/domain';
+import { Platform } from 'react-native';
 import { useFieldsForm } from '../../../hooks/useFieldsForm';
 import { useRead } from '../../../hooks/useRead';
 import { useRecordList, useRole } from '../../../hooks/useRecords';
@@ -14,6 +15,9 @@ import { useGo, useParams } from '../../../navigation/useGo';
 import { deviceTimeZone } from '../../projects';
 import { countNotUploaded } from '../application/readForArchive';
 import { useArchiveJob } from './useArchiveJob';
+
+/** The zip library on iOS stores names as Apple's file system gives them: decomposed. */
+const nameForm = Platform.OS === 'ios' ? 'NFD' : 'NFC';
 
 const fields = {
   projectId: field.project().optional(),
@@ -43,7 +47,7 @@ export function useExport() {
           'This device is still fetching your records. Export once it has synced.',
         );
       }
-      await job.build({ ...values, timeZone: deviceTimeZone() });
+      await job.build({ ...values, timeZone: deviceTimeZone(), nameForm });
     },
   });
   const projects = (useRecordList(projectType).data ?? [])
