@@ -191,6 +191,16 @@ test('a large file goes in whole, unless the server has damaged it', async () =>
   expect(readdirSync(disk.folder)).toHaveLength(1);
 });
 
+test("links to files go only to the company's own staff", async () => {
+  const ids = [await deliver('Concrete', '2027-01-06T00:00:00Z')];
+  const ask = who => who.post('/archive/links', { ids });
+  const sub = await site.server.newMember(admin, 'subcontractor');
+  expect(Object.keys((await ask(admin)).body.downloadUrls)).toEqual(ids);
+  expect((await ask(sub)).status).toBe(403);
+  const stranger = await ask(await site.server.newCompany());
+  expect(stranger.body).toEqual({ downloadUrls: {} });
+});
+
 test('cancelling, or a full disk, leaves nothing behind', async () => {
   photo = Buffer.concat([photo, randomBytes(3_000_000)]);
   for (const supplier of ['A', 'B', 'C', 'D']) {

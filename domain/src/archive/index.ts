@@ -1,3 +1,4 @@
+export * from './downloadLinks';
 export { rangeInWords } from './indexPage';
 export type { PlacedFile } from './layout';
 export * from './manifest';

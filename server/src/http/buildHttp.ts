@@ -5,6 +5,7 @@ import rateLimit from '@fastify/rate-limit';
 import { checked, Refusal } from '@site-records/domain';
 import type { FastifyInstance } from 'fastify';
 import type Joi from 'joi';
+import { archiveRoutes } from '../archive/routes';
 import { accountRoutes, signInRoutes } from '../auth/routes';
 import { requireSession } from '../auth/sessions';
 import { holdUntilTeamConfirmed } from '../backup/teamCheck';
@@ -25,7 +26,12 @@ export type Routes = (scope: FastifyInstance, context: ServerContext) => void;
 const OPEN_ROUTES: Routes[] = [inductionRoutes, signInRoutes, blobRoutes];
 
 /** Routes that need a token. */
-const GUARDED_ROUTES: Routes[] = [accountRoutes, syncRoutes, fileRoutes];
+const GUARDED_ROUTES: Routes[] = [
+  accountRoutes,
+  syncRoutes,
+  fileRoutes,
+  archiveRoutes,
+];
 
 const PAGE_POLICY = {
   'default-src': ["'self'"],

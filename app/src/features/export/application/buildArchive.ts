@@ -14,6 +14,7 @@ import type { ArchiveWriter } from '../../../infrastructure/archive/archiveWrite
 import type { Device } from '../../../infrastructure/di/device';
 import type { SharedFile } from '../../../infrastructure/platform';
 import { LocalRecords } from '../../../infrastructure/records/localRecords';
+import { DownloadLinks } from './downloadLinks';
 import { FileGatherer } from './fileGatherer';
 import { readForArchive } from './readForArchive';
 
@@ -149,8 +150,10 @@ export async function buildArchive(
   const { signal } = watch;
   const writer = await platform.startArchive(size, signal);
   try {
+    const ids = plan.files.map(file => file.id);
     const gatherer = new FileGatherer(
-      device,
+      device.vault,
+      new DownloadLinks(device.api, ids, signal),
       writer,
       choices.localCopies,
       signal,

@@ -4,8 +4,9 @@ import type {
   SiteFile,
 } from '@site-records/domain';
 import type { ArchiveWriter } from '../../../infrastructure/archive/archiveWriter';
-import type { Device } from '../../../infrastructure/di/device';
 import { vaultName } from '../../../infrastructure/files/fileShelf';
+import type { FileVault } from '../../../infrastructure/platform';
+import type { DownloadLinks } from './downloadLinks';
 
 /** The pause before each try at a download. */
 const PAUSES_MS = [0, 500, 2000];
@@ -15,22 +16,13 @@ const PATIENCE = 6;
 
 type Outcome = 'added' | OmissionReason;
 
-/** Gives null if the step fails, or as soon as the user cancels. */
-const orNull = <T>(step: Promise<T>, signal: AbortSignal) =>
-  new Promise<T | null>(resolve => {
-    const giveUp = () => resolve(null);
-    signal.addEventListener('abort', giveUp);
-    step
-      .then(resolve, giveUp)
-      .finally(() => signal.removeEventListener('abort', giveUp));
-  });
-
 /** Puts files into an archive: from this device where it holds them, and otherwise straight from the server. */
 export class FileGatherer {
   private failedInARow = 0;
 
   constructor(
-    private readonly device: Pick<Device, 'vault' | 'api'>,
+    private readonly vault: FileVault,
+    private readonly links: DownloadLinks,
     private readonly writer: ArchiveWriter,
     private readonly localCopies: boolean,
     private readonly signal: AbortSignal,
@@ -40,7 +32,7 @@ export class FileGatherer {
     if (!file) {
       return 'elsewhere';
     }
-    const uri = await this.device.vault.uriOf(vaultName(file));
+    const uri = await this.vault.uriOf(vaultName(file));
     if (!file.uploaded && !(uri && this.localCopies)) {
       return uri ? 'declined' : 'elsewhere';
     }
@@ -72,15 +64,9 @@ export class FileGatherer {
   }
 
   private async fetchOnce(path: string, { id, sha256 }: SiteFile) {
-    const { api } = this.device;
-    const link = await orNull(
-      api.get<{ downloadUrl: string }>(`/files/${id}`, 'downloadUrl'),
-      this.signal,
-    );
-    if (!link) {
-      return 'unreachable';
-    }
-    const uri = api.onOwnServer(link.downloadUrl);
-    return this.writer.addFile(path, { uri, held: false }, sha256);
+    const uri = await this.links.take(id);
+    return uri
+      ? this.writer.addFile(path, { uri, held: false }, sha256)
+      : 'unreachable';
   }
 }

@@ -1,0 +1,43 @@
+import { LINKS_AT_ONCE, type DownloadLinksReply } from '@site-records/domain';
+import type { ServerApi } from '../../../infrastructure/api/serverApi';
+
+type Batch = Promise<DownloadLinksReply | null>;
+
+/** Links to files, asked for in batches ahead of need, so that each file costs one round trip and not two. */
+export class DownloadLinks {
+  private readonly places: Map<string, number>;
+  private readonly asked = new Map<string, Batch>();
+
+  /** `ids` come in about the order that they will be wanted. */
+  constructor(
+    private readonly api: ServerApi,
+    private readonly ids: readonly string[],
+    private readonly signal: AbortSignal,
+  ) {
+    this.places = new Map(ids.map((id, place) => [id, place]));
+  }
+
+  /** Null if there is none to be had. Asking again renews it, and those after it, which may have expired too. */
+  async take(id: string): Promise<string | null> {
+    const batch = this.asked.get(id) ?? this.askFrom(id);
+    this.asked.delete(id);
+    const link = (await batch)?.downloadUrls[id];
+    return link ? this.api.onOwnServer(link) : null;
+  }
+
+  /** Settles as soon as the user cancels. */
+  private askFrom(id: string): Batch {
+    const place = this.places.get(id) ?? 0;
+    const ids = this.ids.slice(place, place + LINKS_AT_ONCE);
+    const batch: Batch = new Promise(resolve => {
+      const giveUp = () => resolve(null);
+      this.signal.addEventListener('abort', giveUp);
+      this.api
+        .post<DownloadLinksReply>('/archive/links', { ids }, 'downloadUrls')
+        .then(resolve, giveUp)
+        .finally(() => this.signal.removeEventListener('abort', giveUp));
+    });
+    ids.forEach(one => this.asked.set(one, batch));
+    return batch;
+  }
+}
