@@ -40,6 +40,7 @@ export async function offlineDevice(replaced = {}) {
     displayName: 'Sample Admin',
     role: 'admin',
     status: 'active',
+    userId: newId(),
     projectIds: [],
   };
   await device.db.write(tx =>

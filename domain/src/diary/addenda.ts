@@ -47,13 +47,23 @@ function latestOf(signoffs: readonly DiarySignoff[]) {
   return signoffs.filter(({ id }) => !followed.has(id)).sort(bySigning);
 }
 
-function lastWritten(line: DiaryLine, was: DiaryLine | undefined) {
-  if (line.changedAt && line.changedAt !== was?.changedAt) {
-    return { at: line.changedAt, byName: line.changedByName };
+/** When, and by whom, a line came to differ from what was signed at `after`. */
+function lastWritten(
+  line: DiaryLine,
+  was: DiaryLine | undefined,
+  after: string,
+) {
+  const entered = { at: line.enteredAt ?? line.at, byName: line.byName };
+  const corrected = { at: line.changedAt, byName: line.changedByName };
+  if (!was) {
+    const movedHere =
+      (entered.at ?? '') < after && (corrected.at ?? '') > after;
+    return movedHere ? corrected : entered;
   }
-  return was && line.enteredAt === was.enteredAt
-    ? { at: null, byName: '' }
-    : { at: line.enteredAt ?? line.at, byName: line.byName };
+  if (line.changedAt !== was.changedAt) {
+    return corrected;
+  }
+  return line.enteredAt === was.enteredAt ? { at: null, byName: '' } : entered;
 }
 
 /** What differs, by key and content, from what was last signed. */
@@ -80,7 +90,7 @@ export function addendaOf(
         change: was ? 'changed' : 'added',
         line,
         was: was ?? null,
-        ...lastWritten(line, was),
+        ...lastWritten(line, was, after),
         after,
       });
     }
@@ -99,14 +109,17 @@ export function addendaOf(
 }
 
 /** What one sign-off adds to those that it follows. */
-export const addendaSignedBy = (
+export function addendaSignedBy(
   signoff: DiarySignoff,
   all: readonly DiarySignoff[],
-) =>
-  addendaOf(
-    signoff,
-    all.filter(({ id }) => signoff.follows.includes(id)),
-  );
+): Addendum[] {
+  const followed = all.filter(({ id }) => signoff.follows.includes(id));
+  const removals = new Map(signoff.removals.map(one => [one.key, one]));
+  return addendaOf(signoff, followed).map(addendum => {
+    const { at, byName } = removals.get(addendum.line.key) ?? addendum;
+    return { ...addendum, at, byName };
+  });
+}
 
 /** "Added 7 Jan 2027, 9:14 am by Sample Admin" */
 export function addendumDate(

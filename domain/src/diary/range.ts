@@ -1,5 +1,5 @@
 import { refuse } from '../errors';
-import { grouped } from '../records';
+import { field, grouped, type ValuesOf } from '../records';
 import { addDays } from '../time';
 import { delaySpan, type DelayCause } from './delay';
 import { minutesCovered } from './hours';
@@ -10,13 +10,16 @@ export const DIARY_REPORTS = {
   delays: { title: 'Delay report', mostDays: 1830 },
 };
 
-export type DiaryReport = keyof typeof DIARY_REPORTS;
+export const diaryRangeFields = {
+  report: field.choice('Report', {
+    diary: DIARY_REPORTS.diary.title,
+    delays: DIARY_REPORTS.delays.title,
+  }),
+  first: field.date('First day'),
+  last: field.date('Last day'),
+};
 
-export interface DiaryRange {
-  report: DiaryReport;
-  first: string;
-  last: string;
-}
+export type DiaryRange = ValuesOf<typeof diaryRangeFields>;
 
 /** Every date of the range. Refuses one that runs backwards or is too long for its report. */
 export function datesOfRange({ report, first, last }: DiaryRange): string[] {

@@ -24,6 +24,15 @@ const fields = {
   /** Weather, the register, crews and plant. */
   facts: field.list(field.group('Facts', diaryLineFields), MANY),
   entries: field.list(field.group('Entries', diaryLineFields), MANY),
+  /** When each line that an earlier sign-off holds, and this one lacks, was taken away. */
+  removals: field.list(
+    field.group('Removals', {
+      key: diaryLineFields.key,
+      at: diaryLineFields.at,
+      byName: diaryLineFields.byName,
+    }),
+    MANY,
+  ),
   workforce: field.count('Workforce').optional(),
   delayMinutes: field
     .number('Delay (minutes)', Joi.number().min(0))

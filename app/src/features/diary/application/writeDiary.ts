@@ -79,6 +79,9 @@ export async function signOffDay(
     follows: shown.signoffs.map(({ id }) => id),
     facts,
     entries,
+    removals: shown.addenda
+      .filter(({ change }) => change === 'removed')
+      .map(({ line, at, byName }) => ({ key: line.key, at, byName })),
     workforce: shown.workforce.total,
     delayMinutes,
     photos,

@@ -14,13 +14,14 @@ import { weatherIcon } from './weatherIcon';
 interface FigureProps {
   icon: Glyph;
   name: string;
-  /** Null where nothing is known; the figure then shows its name, and asks. */
+  /** Null where nothing is known; the prompt then stands in for the caption. */
   value: string | null;
   caption: string;
+  prompt: string;
   onPress(): void;
 }
 
-function Figure({ icon, name, value, caption, onPress }: FigureProps) {
+function Figure({ icon, name, value, caption, prompt, onPress }: FigureProps) {
   return (
     <Pressable
       role="button"
@@ -31,11 +32,11 @@ function Figure({ icon, name, value, caption, onPress }: FigureProps) {
       <View className="flex-row items-center gap-1.5">
         <Icon of={icon} size={16} />
         <Words kind="label" numberOfLines={1} className="shrink">
-          {value ?? 'Add'}
+          {value ?? '–'}
         </Words>
       </View>
       <Words kind="caption" ink="quiet" numberOfLines={2}>
-        {value === null ? name.toLowerCase() : caption}
+        {value === null ? prompt : caption}
       </Words>
     </Pressable>
   );
@@ -66,6 +67,7 @@ export function DayFigures({ day, onWeather, onWorkforce, onDelay }: Props) {
       <Figure
         icon={weatherIcon(written?.weather)}
         name="Weather"
+        prompt="Add weather"
         value={written?.weather || (readings ? '–' : null)}
         caption={readings || 'weather'}
         onPress={onWeather}
@@ -73,6 +75,7 @@ export function DayFigures({ day, onWeather, onWorkforce, onDelay }: Props) {
       <Figure
         icon={Users}
         name="Workforce"
+        prompt="Workforce"
         value={workforce?.total?.toString() ?? null}
         caption={workforce ? sourceOf(workforce) : ''}
         onPress={onWorkforce}
@@ -80,6 +83,7 @@ export function DayFigures({ day, onWeather, onWorkforce, onDelay }: Props) {
       <Figure
         icon={Timer}
         name="Delay"
+        prompt="No delay"
         value={delayMinutes ? hoursText(delayMinutes) : null}
         caption="delay"
         onPress={onDelay}

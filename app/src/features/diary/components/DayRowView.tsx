@@ -83,6 +83,7 @@ export function DayRowView({ row, view }: { row: DayRow; view: SiteDayView }) {
     case 'run': {
       const { run, open } = row;
       const look = lookOf(run.kind);
+      const late = run.entries.filter(one => provenance(one, date, timeZone));
       return (
         <TimelineRow
           testID="diary entry"
@@ -93,6 +94,9 @@ export function DayRowView({ row, view }: { row: DayRow; view: SiteDayView }) {
             look={look}
             title={run.title}
             detail={run.detail}
+            warning={
+              late.length > 0 ? `${late.length} entered or changed later` : ''
+            }
             photoIds={
               open ? [] : [...new Set(run.entries.flatMap(one => one.photoIds))]
             }

@@ -9,17 +9,22 @@ import type { DiaryLook } from '../../../navigation/feature';
 
 const MOST_THUMBNAILS = 3;
 
+const Thumbnail = ({ id }: { id: string }) => (
+  <View aria-hidden>
+    <StoredImage
+      id={id}
+      label="Photo"
+      className="h-11 w-11 rounded-lg bg-muted"
+    />
+  </View>
+);
+
 function Thumbnails({ ids }: { ids: readonly string[] }) {
   const more = ids.length - MOST_THUMBNAILS;
   return (
-    <View aria-hidden className="mt-1.5 flex-row items-center gap-1.5">
+    <View className="mt-1.5 flex-row items-center gap-1">
       {ids.slice(0, MOST_THUMBNAILS).map(id => (
-        <StoredImage
-          key={id}
-          id={id}
-          label="Photo"
-          className="h-12 w-12 rounded-lg bg-muted"
-        />
+        <Thumbnail key={id} id={id} />
       ))}
       {more > 0 && <Words kind="tag" ink="quiet">{`+${more}`}</Words>}
     </View>
@@ -55,9 +60,11 @@ export function EntryCard(props: CardProps) {
     <Card
       onPress={onPress}
       testID={props.testID}
-      className="min-h-12 flex-row items-center gap-2.5 px-3 py-2.5"
+      className="min-h-12 flex-row items-center gap-2 px-3 py-2.5"
     >
-      <Icon of={look.icon} ink={look.tone} size={18} />
+      <View className="self-start pt-px">
+        <Icon of={look.icon} ink={look.tone} size={18} />
+      </View>
       <View className="flex-1">
         <Words kind="label" numberOfLines={2}>
           {title}
@@ -85,8 +92,10 @@ export function EntryCard(props: CardProps) {
             {warning}
           </Words>
         )}
-        {photoIds.length > 0 && <Thumbnails ids={photoIds} />}
+        {photoIds.length > 1 && <Thumbnails ids={photoIds} />}
       </View>
+      {photoIds.length === 1 &&
+        photoIds.map(id => <Thumbnail key={id} id={id} />)}
       {props.endIcon && <Icon of={props.endIcon} ink="quiet" size={16} />}
     </Card>
   );

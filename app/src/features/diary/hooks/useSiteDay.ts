@@ -77,6 +77,20 @@ export function useSiteDay(project: Project) {
   const mark = useAction(async (status: DiaryDay['status']) => {
     await (day && writeOnDay(device, day, { status }));
   });
+  // Read afresh, so that weather saved a moment ago is part of what is signed.
+  const startSigning = useAction(async () => {
+    if (date > today) {
+      tell('A future day cannot be signed.');
+    } else {
+      const shown = await readSiteDay(
+        device.records,
+        projectId,
+        timeZone,
+        date,
+      );
+      setSheet({ is: 'sign', shown });
+    }
+  });
 
   return {
     project,
@@ -100,13 +114,7 @@ export function useSiteDay(project: Project) {
       setOpened(keys =>
         keys.includes(key) ? keys.filter(one => one !== key) : [...keys, key],
       ),
-    startSigning() {
-      if (date > today) {
-        tell('A future day cannot be signed.');
-      } else if (day) {
-        setSheet({ is: 'sign', shown: day });
-      }
-    },
+    startSigning: startSigning.run,
     sign: (shown: SiteDay, signature: Signature) =>
       signOffDay(device, shown, signature),
     logDelay: () => go.to('LogOnSite', { projectId, table: 'delay', date }),

@@ -1,4 +1,9 @@
-import { formatDay, timeFrom, type Project } from '@site-records/domain';
+import {
+  diaryDayId,
+  formatDay,
+  timeFrom,
+  type Project,
+} from '@site-records/domain';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
@@ -9,6 +14,7 @@ import Search from 'lucide-react-native/icons/search';
 import Share from 'lucide-react-native/icons/share';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
+import { ConflictNotice } from '../../../components/ConflictNotice';
 import { ListScreen } from '../../../components/ListScreen';
 import { NothingYet } from '../../../components/NothingYet';
 import { Notice } from '../../../components/Notice';
@@ -68,6 +74,7 @@ function DayNotices({ view }: { view: SiteDayView }) {
           />
         </Notice>
       )}
+      <ConflictNotice recordId={diaryDayId(project.id, date)} />
     </>
   );
 }

@@ -1,0 +1,99 @@
+import { deliveryType, diaryDayType } from '@site-records/domain';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { outboxItems } from '../../../infrastructure/database/schema';
+import { renderApp } from '../../../testing/renderApp';
+import { diaryDevice, sydney } from './diaryDevice';
+
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+const sees = async text =>
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+
+test('a sheet refuses bad numbers, and sends only what was changed', async () => {
+  const site = await diaryDevice();
+  await site.write({ weather: 'Fine', temperature: 22 });
+  renderApp(site.device, 'diary');
+
+  await press(/^Weather: Fine/);
+  await type('Rain (mm)', 'lots');
+  await press('Rain', 'radio');
+  await sees('Rain (mm) must be a number');
+  await type('Rain (mm)', '18,5');
+  await press('Save');
+  await sees('18.5 mm · 22 °C');
+
+  await press('Workforce');
+  await type('Your count', '1000');
+  await press('Save');
+  await sees(/must be less than or equal to 999/);
+  await type('Your count', '0');
+  await press('Save');
+  await screen.findByRole('button', { name: 'Workforce: 0, counted' });
+
+  const sent = (await site.device.db.sql.select().from(outboxItems))
+    .filter(item => item.table === diaryDayType.table)
+    .map(item => JSON.parse(item.payload))
+    .map(({ projectId, date, ...changed }) => changed);
+  expect(sent.slice(1)).toEqual([
+    { weather: 'Rain', rainMm: 18.5 },
+    { workforce: 0 },
+  ]);
+});
+
+test('a run unfolds, and an entry opens its record to be corrected or withdrawn', async () => {
+  const site = await diaryDevice();
+  for (const hour of ['07', '08', '09']) {
+    await site.deliver(`Supplier ${hour}`, sydney(`${hour}:00`));
+  }
+  renderApp(site.device, 'diary');
+
+  await press(/^3 deliveries/);
+  await press(/^Delivery: Supplier 08/);
+  await press('Edit');
+  await type('Supplier', 'supplier 0');
+  await press('Supplier 07', 'radio');
+  await press('Save changes');
+  await press('Withdraw');
+  await press('Withdraw entry');
+  await sees('Withdrawn');
+
+  await waitFor(async () =>
+    expect(await site.device.records.list(deliveryType)).toContainEqual(
+      expect.objectContaining({
+        supplier: 'Supplier 07',
+        receivedAt: sydney('08:00'),
+        withdrawn: true,
+      }),
+    ),
+  );
+  expect((await site.read()).entries).toHaveLength(2);
+});
+
+test('a day is marked as no work and signed, and tomorrow cannot be', async () => {
+  const site = await diaryDevice();
+  renderApp(site.device, 'diary');
+
+  await press('Thursday 7 January', 'tab');
+  await sees('Thu 7 Jan');
+  await press('Sign off day');
+  await sees('A future day cannot be signed.');
+
+  await press('Tuesday 5 January', 'tab');
+  await sees('Tue 5 Jan');
+  await screen.findByText('Nothing recorded');
+  await press('Add');
+  await press('No work on site');
+  await screen.findByRole('tab', {
+    name: 'Tuesday 5 January, no work on site',
+  });
+  await screen.findByRole('button', { name: 'Undo' });
+  await press('Sign off day');
+  fireEvent.press(await screen.findByLabelText('Signature pad'));
+  await press('Sign and lock');
+  await sees('Signed off by Sample Admin, 6 Jan 2027, 4:00 pm');
+  expect((await site.read('2027-01-05')).signoffs).toMatchObject([
+    { facts: [{ title: 'No work on site' }] },
+  ]);
+});

@@ -1,0 +1,43 @@
+import { deliveryType, projectType } from '@site-records/domain';
+import { offlineDevice } from '../../../testing/offlineDevice';
+import { readSiteDay } from '../application/readSiteDay';
+import { signOffDay, writeOnDay } from '../application/writeDiary';
+
+export const DATE = '2027-01-06';
+
+/** A time on Sydney's clocks in January 2027. */
+export const sydney = (time, day = '06') =>
+  new Date(`2027-01-${day}T${time}:00+11:00`).toISOString();
+
+/** An offline device with one project, and a clock that the test sets. */
+export async function diaryDevice(
+  timeZone = 'Australia/Sydney',
+  replaced = {},
+) {
+  let now = sydney('16:00');
+  const device = await offlineDevice({ now: () => new Date(now), ...replaced });
+  const { writer, records } = device;
+  const projectId = await writer.create(projectType, {
+    name: 'Hall',
+    timeZone,
+  });
+  const read = (date = DATE) => readSiteDay(records, projectId, timeZone, date);
+  return {
+    device,
+    projectId,
+    timeZone,
+    read,
+    setClock: instant => (now = instant),
+    create: (type, payload) => writer.create(type, { projectId, ...payload }),
+    change: (type, id, payload) => writer.update(type, { id, seq: 0 }, payload),
+    deliver: (supplier, receivedAt, more) =>
+      writer.create(deliveryType, { projectId, supplier, receivedAt, ...more }),
+    write: (changed, date = DATE) =>
+      writeOnDay(device, { projectId, date, seq: 0 }, changed),
+    sign: async (date = DATE, shown) =>
+      signOffDay(device, shown ?? (await read(date)), {
+        signerName: 'Sample Admin',
+        png: 'data:image/png;base64,aW5r',
+      }),
+  };
+}
