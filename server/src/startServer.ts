@@ -1,6 +1,7 @@
 import { admitByCode } from './auth/admission';
 import type { Admission, ServerContext } from './context';
 import { loadInstallation } from './database/installation';
+import { confirmRevisions } from './drawings/confirmRevisions';
 import { buildHttp, type Routes } from './http/buildHttp';
 import { Ledger } from './ledger/ledger';
 import { startErasing } from './projects/startErasing';
@@ -37,6 +38,7 @@ export async function startServer(
     blobs,
     installation: await loadInstallation(db),
   };
+  context.ledger.watch(confirmRevisions);
   const http = await buildHttp(context, options.extend);
   const stopErasing = startErasing(context);
   const stop = async () => {

@@ -44,6 +44,8 @@ interface RowProps {
   detail?: string;
   icon?: Glyph;
   tone?: Tone;
+  /** In place of an icon tile. */
+  picture?: ReactNode;
   /** Pills, under the text. */
   children?: ReactNode;
   onPress?(): void;
@@ -55,12 +57,13 @@ export function RowCard({
   detail,
   icon,
   tone,
+  picture,
   children,
   onPress,
 }: RowProps) {
   return (
     <Card onPress={onPress} className="flex-row items-center gap-3 p-4">
-      {icon && <IconTile of={icon} tone={tone} />}
+      {icon ? <IconTile of={icon} tone={tone} /> : picture}
       <View className="flex-1 gap-0.5">
         <Words kind="strong" numberOfLines={2}>
           {title}

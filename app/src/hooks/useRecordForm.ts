@@ -1,14 +1,13 @@
 import {
   asBag,
-  sameValue,
   type Bag,
   type Fields,
   type RecordType,
   type SiteRecord,
 } from '@site-records/domain';
 import type { Seen } from '../infrastructure/records/localRecords';
+import { useChangesForm } from './useChangesForm';
 import { useDevice } from './useDevice';
-import { useDraftForm } from './useDraftForm';
 
 /** What each of the named fields holds before anything is entered. */
 export const blankValues = (
@@ -23,10 +22,7 @@ export const blankValues = (
     }),
   );
 
-/**
- * A form that saves only what was changed. Its draft holds the record as first seen,
- * so that saving days later still tells others' changes from this one's.
- */
+/** A form for some of a saved record's fields, which sends only those that were changed. */
 export function useEditForm<R extends SiteRecord>(
   type: RecordType<R>,
   record: Seen<R>,
@@ -39,23 +35,11 @@ export function useEditForm<R extends SiteRecord>(
     const { shape, many } = type.fields[name]?.is ?? {};
     return [name, many && shape?.kind === 'file' ? [] : asBag(record)[name]];
   });
-  const values: Bag = Object.fromEntries(shown);
-  return useDraftForm<Bag & { seen: Bag & { seq: number } }>(
-    `${type.table} ${record.id} ${names.join()}`,
-    {
-      fields: type.fields,
-      initial: { ...values, seen: { ...values, seq: record.seq } },
-      async onSubmit({ seen, ...entered }) {
-        const changed = Object.entries(entered).filter(
-          ([name, value]) => !sameValue(value, seen[name]),
-        );
-        await writer.update(
-          type,
-          { id: record.id, seq: seen.seq },
-          Object.fromEntries(changed),
-        );
-        onSaved();
-      },
-    },
-  );
+  return useChangesForm<Bag>(`${type.table} ${record.id} ${names.join()}`, {
+    fields: type.fields,
+    seen: Object.fromEntries(shown),
+    seq: record.seq,
+    onSave: ({ changed, seq }) =>
+      writer.update(type, { id: record.id, seq }, changed).then(onSaved),
+  });
 }

@@ -1,6 +1,7 @@
 import type { Role, SiteRecord } from '@site-records/domain';
 import { createContext, useContext, type ComponentType } from 'react';
 import type { Glyph } from '../components/Icon';
+import type { Device } from '../infrastructure/di/device';
 import type { LocalRecords } from '../infrastructure/records/localRecords';
 import type { Tone } from '../pages/theme';
 import type { Destination, RouteName, TabName } from './routes';
@@ -63,6 +64,8 @@ export interface Feature {
   homeCards?: readonly ComponentType<{ projectId: string }>[];
   /** By the kind of diary entry. */
   diaryLooks?: Record<string, DiaryLook>;
+  /** Starts work that goes on behind the screens. Returns a function that stops it. */
+  watch?(device: Device): () => void;
   /** By table: the screen that shows a record. */
   opens?: Record<string, { to(record: SiteRecord): Destination }['to']>;
 }

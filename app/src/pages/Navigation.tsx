@@ -5,6 +5,8 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+import { useDevice } from '../hooks/useDevice';
 import { useLook } from '../hooks/useLook';
 import { FeaturesContext } from '../navigation/feature';
 import type { TabName } from '../navigation/routes';
@@ -35,6 +37,11 @@ const documentTitle = {
 };
 
 export function Navigation() {
+  const device = useDevice();
+  useEffect(() => {
+    const stops = FEATURES.map(feature => feature.watch?.(device));
+    return () => stops.forEach(stop => stop?.());
+  }, [device]);
   const { scheme, colours } = useLook();
   const { primary, background, card, border, foreground: text } = colours;
   const theme = {

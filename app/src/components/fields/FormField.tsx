@@ -5,12 +5,15 @@ import { useSiteZone } from '../../hooks/useRecords';
 import { CheckField } from './CheckField';
 import { ChoiceField } from './ChoiceField';
 import { DateField, InstantField } from './DateField';
+import { FilesField } from './FilesField';
 import type { FieldProps } from './Labelled';
 import { NumberField, type TypedNumber } from './NumberField';
 import { PdfField } from './PdfField';
 import { PhotosField } from './PhotosField';
 import { RecordField } from './RecordField';
+import { SignatureField } from './SignatureField';
 import { TextField, type TextFieldProps } from './TextField';
+import { YesNoField } from './YesNoField';
 
 /** The props that tie an input to one of a form's values. `path` may be nested, such as `stages.0.title`. */
 export function bound<Value, Values extends Bag = Bag>(
@@ -83,7 +86,11 @@ export function FormField<Values extends Bag>({
     case 'number':
       return <NumberField whole={shape.whole} {...props<TypedNumber>()} />;
     case 'flag':
-      return <CheckField {...props<boolean>()} />;
+      return clearable ? (
+        <YesNoField {...props<boolean | null>()} />
+      ) : (
+        <CheckField {...props<boolean>()} />
+      );
     case 'choice':
       return (
         <ChoiceField
@@ -109,6 +116,12 @@ export function FormField<Values extends Bag>({
     case 'file': {
       const [kind] = shape.fileKinds;
       const one = props<string | null>();
+      if (projectId && many && kind === 'pdf') {
+        return <FilesField projectId={projectId} {...props<string[]>()} />;
+      }
+      if (projectId && !many && kind === 'signature') {
+        return <SignatureField {...one} projectId={projectId} />;
+      }
       if (projectId && !many && (kind === 'pdf' || kind === 'drawing')) {
         return <PdfField {...one} projectId={projectId} kind={kind} />;
       }

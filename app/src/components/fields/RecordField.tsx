@@ -9,13 +9,17 @@ interface Props extends FieldProps<string | null> {
   clearable?: boolean;
 }
 
+/** Records with these statuses are offered only if already chosen. */
+const FINISHED: unknown[] = ['removed', 'closed'];
+
 /** Picks one record of a type, from this project where the type belongs to projects. */
 export function RecordField({ table, projectId, clearable, ...field }: Props) {
   const type = recordTypeOf(table);
   const filter = 'projectId' in type.fields ? { projectId } : {};
   const choices = (useRecordList(type, filter).data ?? [])
     .filter(
-      record => asBag(record).status !== 'removed' || record.id === field.value,
+      record =>
+        !FINISHED.includes(asBag(record).status) || record.id === field.value,
     )
     .map(record => [record.id, type.title(record)] as const)
     .sort(([, a], [, b]) => a.localeCompare(b));

@@ -8,6 +8,7 @@ import {
 } from '@site-records/domain';
 import { View } from 'react-native';
 import { useRecord, useSiteZone } from '../../hooks/useRecords';
+import type { Destination } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { RowCard } from '../Card';
 import { Detail } from '../Detail';
@@ -29,16 +30,16 @@ function inWords(shape: FieldShape, value: unknown, timeZone?: string) {
   }
 }
 
-/** A member is named, and any other record opens. One that this device does not hold is left out. */
-function LinkedRecord({
-  label,
-  table,
-  id,
-}: {
+interface LinkProps {
   label: string;
   table: string;
   id: string;
-}) {
+  /** In place of the record's usual screen. */
+  to?: Destination;
+}
+
+/** A member is named, and any other record opens. One that this device does not hold is left out. */
+export function LinkedRecord({ label, table, id, to }: LinkProps) {
   const go = useGo();
   const type = recordTypeOf(table);
   const record = useRecord(type, id).data;
@@ -51,7 +52,7 @@ function LinkedRecord({
     <RowCard
       title={type.title(record)}
       detail={label}
-      onPress={() => go.toRecord(table, record)}
+      onPress={() => (to ? go.to(...to) : go.toRecord(table, record))}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { formatAtSite } from '@site-records/domain';
+import { formatAtSite, type StatusChange } from '@site-records/domain';
 import { View } from 'react-native';
 import { useMemberNames, useSiteZone } from '../../hooks/useRecords';
 import { Card } from '../Card';
@@ -53,4 +53,20 @@ export function RecordHistory({
       </View>
     </>
   ) : null;
+}
+
+interface StatusHistoryProps<Status extends string> {
+  record: { projectId: string; history: readonly StatusChange<Status>[] };
+  looks: Record<Status, PillLook>;
+}
+
+export function StatusHistory<Status extends string>({
+  record,
+  looks,
+}: StatusHistoryProps<Status>) {
+  const rows = record.history.map(change => ({
+    ...change,
+    look: looks[change.status],
+  }));
+  return <RecordHistory rows={rows} projectId={record.projectId} />;
 }

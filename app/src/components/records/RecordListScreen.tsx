@@ -18,7 +18,7 @@ interface Props<R extends SiteRecord> extends Pick<
   ScreenProps,
   'title' | 'actions'
 > {
-  type: RecordType<R>;
+  type: RecordType;
   /** Its name is the subtitle. */
   projectId?: string;
   read: Loading & { data?: readonly R[] | null };

@@ -1,19 +1,19 @@
 import {
   asBag,
-  dotted,
   projectType,
-  siteDateTime,
   type RecordType,
   type SiteRecord,
 } from '@site-records/domain';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useMemberNames, useRecord } from '../../hooks/useRecords';
+import { useByline } from '../../hooks/useByline';
+import { useRecord } from '../../hooks/useRecords';
 import type { Destination } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { IconButton } from '../Button';
 import { Card } from '../Card';
+import { ConflictNotice } from '../ConflictNotice';
 import { Detail } from '../Detail';
 import { Screen } from '../Screen';
 import { FieldValue } from './FieldValue';
@@ -43,9 +43,9 @@ export function RecordScreen<R extends SiteRecord & { projectId: string }>(
     props;
   const go = useGo();
   const project = useRecord(projectType, record.projectId).data;
-  const recorded = dotted(
-    useMemberNames()(record.createdBy),
-    project && siteDateTime(record.createdAt, project.timeZone),
+  const recorded = useByline(record.projectId)(
+    record.createdBy,
+    record.createdAt,
   );
   return (
     <Screen
@@ -68,6 +68,7 @@ export function RecordScreen<R extends SiteRecord & { projectId: string }>(
           {pills}
         </View>
       )}
+      <ConflictNotice recordId={record.id} />
       <Card>
         {shown.map(name => {
           const field = type.fields[name];

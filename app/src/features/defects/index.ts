@@ -85,11 +85,15 @@ export const defectsFeature: Feature = {
     },
   ],
   diaryLooks: {
-    defectRaised: { icon: Wrench, tone: 'fail' },
-    defectPhotos: { icon: Camera, tone: 'quiet' },
-    defectReady: { icon: Eye, tone: 'primary' },
-    defectClosed: { icon: CircleCheck, tone: 'pass' },
-    defectReopened: { icon: RotateCcw, tone: 'fail' },
+    defectRaised: { icon: Wrench, tone: 'fail', many: 'defects raised' },
+    defectPhotos: { icon: Camera, tone: 'quiet', many: 'defects photographed' },
+    defectReady: {
+      icon: Eye,
+      tone: 'primary',
+      many: 'defects ready for check',
+    },
+    defectClosed: { icon: CircleCheck, tone: 'pass', many: 'defects closed' },
+    defectReopened: { icon: RotateCcw, tone: 'fail', many: 'defects reopened' },
   },
   opens: { defect: ({ id }: Defect) => ['Defect', { defectId: id }] },
 };

@@ -8,10 +8,10 @@ import {
 } from '@site-records/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Eye from 'lucide-react-native/icons/eye';
 import Hammer from 'lucide-react-native/icons/hammer';
 import { Pill, type PillLook } from '../../../components/Pill';
+import { OverduePill } from '../../../components/records/OverduePill';
 import { useRecordList } from '../../../hooks/useRecords';
 import { useSiteToday } from '../../../hooks/useSiteToday';
 
@@ -35,11 +35,10 @@ export function DefectStatusPill({ status }: { status: DefectStatus }) {
 }
 
 export function DefectPills({ defect }: { defect: Defect }) {
-  const overdue = isDefectOverdue(defect, useSiteToday(defect.projectId));
   return (
     <>
       <DefectStatusPill status={defect.status} />
-      {overdue && <Pill tone="fail" icon={ClockAlert} label="Overdue" />}
+      <OverduePill record={defect} isOverdue={isDefectOverdue} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { defectType, type Defect } from '@site-records/domain';
 import Camera from 'lucide-react-native/icons/camera';
 import { Button } from '../../../components/Button';
+import { LinkedRecord } from '../../../components/records/FieldValue';
 import {
   RecordHistory,
   type HistoryRow,
@@ -31,18 +32,30 @@ const historyOf = ({ createdAt, createdBy, history }: Defect): HistoryRow[] => [
 
 function DefectDetails({ defect }: { defect: Seen<Defect> }) {
   const { mayEdit, steps, update, addNote, closeUpdate } = useDefect(defect);
+  const { sourceItpId, sourceStageId, sourceItemId } = defect;
   return (
     <RecordScreen
       type={defectType}
       record={defect}
       pills={<DefectPills defect={defect} />}
-      shown={[
-        'photoIds',
-        'location',
-        'assigneeMemberId',
-        'dueDate',
-        'sourceItpId',
-      ]}
+      shown={['photoIds', 'location', 'assigneeMemberId', 'dueDate']}
+      details={
+        sourceItpId && (
+          <LinkedRecord
+            label="ITP"
+            table="itp"
+            id={sourceItpId}
+            to={[
+              'ItpRun',
+              {
+                itpId: sourceItpId,
+                stageId: sourceStageId ?? undefined,
+                itemId: sourceItemId ?? undefined,
+              },
+            ]}
+          />
+        )
+      }
       edit={mayEdit && ['EditDefect', { defectId: defect.id }]}
       bar={steps.length > 0 && <StepButtons steps={steps} />}
     >

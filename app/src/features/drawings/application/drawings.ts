@@ -1,0 +1,80 @@
+import {
+  drawingStanding,
+  drawingType,
+  latestRevisions,
+  newId,
+  type Drawing,
+  type Revision,
+} from '@site-records/domain';
+import { and, eq, inArray } from 'drizzle-orm';
+import { ownFiles } from '../../../infrastructure/database/schema';
+import type { Device } from '../../../infrastructure/di/device';
+import type {
+  LocalRecords,
+  Seen,
+} from '../../../infrastructure/records/localRecords';
+
+type Upload = Pick<Revision, 'rev' | 'fileId'>;
+
+export const addDrawing = (
+  { writer }: Device,
+  {
+    rev,
+    fileId,
+    ...drawing
+  }: Upload & Pick<Drawing, 'projectId' | 'number' | 'title'>,
+) =>
+  writer.create(drawingType, {
+    ...drawing,
+    revisions: [{ id: newId(), rev, fileId, supersedes: [] }],
+  });
+
+/** Supersedes every revision that this admin can see. That also settles which of two rivals is current. */
+export function addRevision(
+  { writer }: Device,
+  drawing: Seen<Drawing>,
+  { rev, fileId }: Upload,
+) {
+  const supersedes = latestRevisions(drawing.revisions).map(({ id }) => id);
+  return writer.update(drawingType, drawing, {
+    revisions: [{ id: newId(), rev, fileId, supersedes }],
+  });
+}
+
+async function withStanding(records: LocalRecords, drawings: Seen<Drawing>[]) {
+  const own = await records
+    .reading('files')
+    .select({ id: ownFiles.id })
+    .from(ownFiles)
+    .where(
+      and(
+        eq(ownFiles.kind, 'drawing'),
+        inArray(ownFiles.state, ['pending', 'uploaded']),
+      ),
+    );
+  const ownIds = new Set(own.map(({ id }) => id));
+  return drawings.map(drawing => ({
+    ...drawing,
+    ...drawingStanding(drawing, ownIds),
+  }));
+}
+
+export type DrawingInHand = Awaited<ReturnType<typeof withStanding>>[number];
+
+/** Pads each run of digits, so that A-2 sorts before A-10 on every engine. */
+const sortKey = ({ number }: Drawing) =>
+  number.toUpperCase().replace(/\d+/g, digits => digits.padStart(12, '0'));
+
+/** By number. */
+export async function readDrawings(records: LocalRecords, projectId: string) {
+  const drawings = await records.list(drawingType, { projectId });
+  return withStanding(
+    records,
+    drawings.sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1)),
+  );
+}
+
+export async function readDrawing(records: LocalRecords, id: string) {
+  const drawing = await records.get(drawingType, id);
+  return drawing && (await withStanding(records, [drawing]))[0];
+}

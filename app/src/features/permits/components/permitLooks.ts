@@ -1,0 +1,17 @@
+import { PERMIT_STATUSES, type PermitStatus } from '@site-records/domain';
+import Archive from 'lucide-react-native/icons/archive';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { PillLook } from '../../../components/Pill';
+
+export const PERMIT_LOOKS: Record<PermitStatus, PillLook> = {
+  requested: {
+    label: PERMIT_STATUSES.requested,
+    tone: 'hold',
+    icon: Hourglass,
+  },
+  active: { label: PERMIT_STATUSES.active, tone: 'pass', icon: CircleCheck },
+  expired: { label: PERMIT_STATUSES.expired, tone: 'fail', icon: ClockAlert },
+  closed: { label: PERMIT_STATUSES.closed, tone: 'quiet', icon: Archive },
+};

@@ -1,0 +1,48 @@
+import {
+  PERMIT_STEPS,
+  permitStatus,
+  permitType,
+  siteDateTime,
+  type Permit,
+} from '@site-records/domain';
+import { useState } from 'react';
+import { useAction } from '../../../hooks/useAction';
+import { useDevice } from '../../../hooks/useDevice';
+import { useNow } from '../../../hooks/useNow';
+import { useRecordList, useSiteZone } from '../../../hooks/useRecords';
+import type { Seen } from '../../../infrastructure/records/localRecords';
+import { useParams } from '../../../navigation/useGo';
+
+export function usePermitList() {
+  const { projectId } = useParams<'Permits'>();
+  const now = useNow();
+  const timeZone = useSiteZone(projectId);
+  return {
+    projectId,
+    read: useRecordList(permitType, { projectId }),
+    statusOf: (permit: Permit) => permitStatus(permit, now),
+    periodOf: ({ validFrom, validTo }: Permit) =>
+      timeZone &&
+      `${siteDateTime(validFrom, timeZone)} to ${siteDateTime(validTo, timeZone)}`,
+  };
+}
+
+export function usePermit(permit: Seen<Permit>) {
+  const { writer } = useDevice();
+  const status = permitStatus(permit, useNow());
+  const [closing, setClosing] = useState(false);
+  const activate = useAction(() =>
+    writer.update(permitType, permit, { status: 'active' }),
+  );
+  const steps = {
+    active: { label: 'Activate permit', onPress: activate.run },
+    closed: { label: 'Close permit', onPress: () => setClosing(true) },
+  };
+  return {
+    status,
+    steps: PERMIT_STEPS[status].map(next => steps[next]),
+    closing,
+    close: () => writer.update(permitType, permit, { status: 'closed' }),
+    stopClosing: () => setClosing(false),
+  };
+}

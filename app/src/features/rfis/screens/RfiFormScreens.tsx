@@ -1,0 +1,41 @@
+import { rfiType } from '@site-records/domain';
+import {
+  EditRecordScreen,
+  NewRecordScreen,
+} from '../../../components/records/RecordForms';
+import { useParams } from '../../../navigation/useGo';
+
+const ASKED = ['question', 'requiredBy'] as const;
+
+export function NewRfiScreen() {
+  return (
+    <NewRecordScreen
+      type={rfiType}
+      projectId={useParams<'NewRfi'>().projectId}
+      asked={ASKED}
+      saved={rfiId => ['Rfi', { rfiId }]}
+    />
+  );
+}
+
+export function EditRfiScreen() {
+  return (
+    <EditRecordScreen
+      type={rfiType}
+      id={useParams<'EditRfi'>().rfiId}
+      asked={ASKED}
+    />
+  );
+}
+
+export function AnswerRfiScreen() {
+  const { rfiId } = useParams<'AnswerRfi'>();
+  return (
+    <EditRecordScreen
+      type={rfiType}
+      id={rfiId}
+      title="RFI response"
+      asked={['response']}
+    />
+  );
+}
