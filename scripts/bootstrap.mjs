@@ -32,6 +32,7 @@ const command = name => args => runNode('dist/cli.mjs', [name, ...args]);
 const TASKS = {
   serve: command('serve'),
   demo: command('demo'),
+  bench: args => runNode('scripts/run-ts.mjs', ['bench/main.ts', ...args]),
   test: jest('node', 'screens', 'browser'),
   'test:full': jest('full', 'postgres'),
   'test:release': jest('release'),
