@@ -52,6 +52,8 @@ export class Layout {
     records
       .filter(one => one.type === fileType && !this.files.has(one.record.id))
       .forEach(one => this.placeLoose(one));
+    // Documents have folders of their own, so the files' names need not stay in memory.
+    this.paths = new Paths(form);
   }
 
   /** A project's folder or, for null, the company's. */

@@ -9,7 +9,7 @@ import {
 import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { Transaction } from '../database/localDatabase';
 import { outboxItems, ownFiles, recordRows } from '../database/schema';
-import { vaultName } from '../files/fileShelf';
+import { removeFile } from '../files/removeFile';
 import type { FileVault } from '../platform';
 import { LocalRecords } from '../records/localRecords';
 import { removeRows } from '../records/saveRows';
@@ -44,7 +44,7 @@ async function forgetFiles(
   ];
   const gone = known.filter(({ id }) => !kept.has(id));
   for (const file of gone) {
-    await vault.remove(vaultName(file));
+    await removeFile(vault, file);
   }
   for (const ids of chunked(gone.map(file => file.id))) {
     await tx.sql.delete(ownFiles).where(inArray(ownFiles.id, ids));

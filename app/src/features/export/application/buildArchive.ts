@@ -94,12 +94,12 @@ async function fill(
     onProgress({ step: 'files', done: ++done, total });
   }
   const isLarge = (placed: PlacedFile) => sizeOf(placed) > LARGE_FILE;
+  await inLanes(plan.files.filter(isLarge), 1, add);
   await inLanes(
     plan.files.filter(one => !isLarge(one)),
     AT_ONCE,
     add,
   );
-  await inLanes(plan.files.filter(isLarge), 1, add);
 
   onProgress({ step: 'closing', done, total });
   const omissions = [

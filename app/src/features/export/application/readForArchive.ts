@@ -3,12 +3,16 @@ import {
   projectType,
   RECORD_TYPES,
   type Actor,
+  type RecordType,
   type RecordWrite,
+  type SiteRecord,
   type SiteFile,
 } from '@site-records/domain';
-import { and, eq, inArray, like, ne, notInArray } from 'drizzle-orm';
+import { and, eq, gt, inArray, like, ne, notInArray, sql } from 'drizzle-orm';
 import { ownFiles, recordRows } from '../../../infrastructure/database/schema';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
+
+const PAGE = 500;
 
 const ownIn = (projectId: string | null) =>
   projectId ? eq(ownFiles.projectId, projectId) : undefined;
@@ -37,6 +41,35 @@ async function readOwnFiles(
   }));
 }
 
+/** A browser's database copies a result several times over, so a large table is read a page at a time. */
+async function readInPages(
+  records: LocalRecords,
+  { table }: RecordType,
+  projectId: string | null,
+): Promise<SiteRecord[]> {
+  const { id, local, server } = recordRows;
+  const all: SiteRecord[] = [];
+  for (let more = true; more;) {
+    const rows = await records
+      .reading(table)
+      .select({ local, server })
+      .from(recordRows)
+      .where(
+        and(
+          eq(recordRows.table, table),
+          // The plus keeps SQLite on the primary key, which is already in order.
+          projectId ? sql`+${recordRows.projectId} = ${projectId}` : undefined,
+          gt(id, all.at(-1)?.id ?? ''),
+        ),
+      )
+      .orderBy(id)
+      .limit(PAGE);
+    rows.forEach(row => all.push(JSON.parse(row.local ?? row.server ?? '')));
+    more = rows.length === PAGE;
+  }
+  return all;
+}
+
 /** What the user sees of one project or of all, unsent work included, with the company's own records. */
 export async function readForArchive(
   records: LocalRecords,
@@ -53,10 +86,11 @@ export async function readForArchive(
     .filter(file => wanted.has(file.projectId))
     .map(record => ({ type: fileType, record }));
   for (const type of RECORD_TYPES) {
-    const scoped = projectId && (type === projectType || type.fields.projectId);
-    for (const record of await records.list(
+    const scoped = type === projectType || 'projectId' in type.fields;
+    for (const record of await readInPages(
+      records,
       type,
-      scoped ? { projectId } : {},
+      scoped ? projectId : null,
     )) {
       const skipped =
         (type === projectType && !wanted.has(record.id)) ||
@@ -74,18 +108,18 @@ export async function countNotUploaded(
   records: LocalRecords,
   projectId: string | null,
 ) {
-  const sql = records.reading('files', fileType.table);
-  const here = await sql.$count(
+  const db = records.reading('files', fileType.table);
+  const here = await db.$count(
     ownFiles,
     and(inArray(ownFiles.state, ['pending', 'failed']), ownIn(projectId)),
   );
-  const elsewhere = await sql.$count(
+  const elsewhere = await db.$count(
     recordRows,
     and(
       eq(recordRows.table, fileType.table),
       projectId ? eq(recordRows.projectId, projectId) : undefined,
       like(recordRows.server, '%"uploaded":false%'),
-      notInArray(recordRows.id, sql.select({ id: ownFiles.id }).from(ownFiles)),
+      notInArray(recordRows.id, db.select({ id: ownFiles.id }).from(ownFiles)),
     ),
   );
   return { here, elsewhere };
