@@ -22,13 +22,18 @@ CREATE TABLE `outbox` (
 	`baseSeq` integer NOT NULL,
 	`at` text NOT NULL,
 	`clockSkewMs` integer,
+	`afterSigning` integer DEFAULT false NOT NULL,
 	`state` text NOT NULL,
 	`attempts` integer DEFAULT 0 NOT NULL,
-	`lastError` text
+	`lastError` text,
+	`waitingSince` integer,
+	`overdue` integer DEFAULT false NOT NULL,
+	`doneAt` integer
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `outbox_id_unique` ON `outbox` (`id`);--> statement-breakpoint
 CREATE INDEX `outboxByState` ON `outbox` (`state`,`recordId`);--> statement-breakpoint
+CREATE INDEX `outboxByAge` ON `outbox` (`doneAt`);--> statement-breakpoint
 CREATE TABLE `files` (
 	`id` text PRIMARY KEY NOT NULL,
 	`projectId` text NOT NULL,
@@ -38,10 +43,13 @@ CREATE TABLE `files` (
 	`createdAt` text NOT NULL,
 	`state` text NOT NULL,
 	`attempts` integer DEFAULT 0 NOT NULL,
-	`lastError` text
+	`lastError` text,
+	`waitingSince` integer,
+	`overdue` integer DEFAULT false NOT NULL,
+	`doneAt` integer
 );
 --> statement-breakpoint
-CREATE INDEX `filesByState` ON `files` (`state`);--> statement-breakpoint
+CREATE INDEX `filesByState` ON `files` (`state`,`doneAt`);--> statement-breakpoint
 CREATE TABLE `records` (
 	`tableName` text NOT NULL,
 	`id` text NOT NULL,

@@ -45,22 +45,24 @@ async function vaultAt(
     },
     uriOf: async name =>
       existsSync(pathOf(name)) ? pathToFileURL(pathOf(name)).href : null,
-    async upload(name, url) {
-      const reply = await send(url, {
-        method: 'PUT',
-        body: await readFile(pathOf(name)),
-      });
+    async upload(name, url, { signal, onBytes }) {
+      const body = await readFile(pathOf(name));
+      const reply = await send(url, { method: 'PUT', body, signal });
+      onBytes(body.length);
       await reply.text();
       return reply.status;
     },
-    async download(name, url, sha256) {
-      const bytes = new Uint8Array(await (await send(url, {})).arrayBuffer());
+    async download(name, url, sha256, { signal, onBytes }) {
+      const reply = await send(url, { signal });
+      const bytes = new Uint8Array(await reply.arrayBuffer());
+      onBytes(bytes.length);
       const intact = sha256Of(bytes) === sha256;
       if (intact) {
         await writeFile(pathOf(name), bytes);
       }
       return intact;
     },
+    persist: async () => true,
     remove: name => rm(pathOf(name), { force: true }),
   };
 }

@@ -8,6 +8,12 @@ import type { Settings } from './settings';
 export interface Admission {
   newCode(): string;
   deliverCode(email: string, code: string): Promise<void>;
+  /** Absent where there is no mail to send it by. */
+  deliverInvitation?(
+    email: string,
+    inviter: string,
+    company: string,
+  ): Promise<void>;
   /** The account that an email signs in to. */
   accountFor(email: string): string;
 }

@@ -2,9 +2,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { dotted } from '@site-records/domain';
+import { counted, dotted } from '@site-records/domain';
 import type { ComponentProps } from 'react';
-import { useSyncStatus } from '../hooks/useSyncStatus';
+import { useSyncStatus, useSyncWarnings } from '../hooks/useSyncStatus';
 import { useGo } from '../navigation/useGo';
 import { Notice } from './Notice';
 
@@ -12,6 +12,8 @@ const OUT_OF_TOUCH = {
   offline: 'Offline',
   failing: 'Server not responding',
   signedOut: 'Sign in again to sync',
+  removed: 'You are no longer in this company',
+  outdated: 'Update the app to sync',
 };
 
 export function syncWording({
@@ -20,14 +22,19 @@ export function syncWording({
   failed,
 }: ReturnType<typeof useSyncStatus>): ComponentProps<typeof Notice> {
   const waiting = pending > 0 && `${pending} pending`;
+  const outOfTouch = contact !== 'online' && contact !== 'trying';
   if (failed > 0) {
     return {
       tone: 'fail',
       icon: CircleAlert,
-      text: dotted(`${failed} not accepted by the server`, waiting),
+      text: dotted(
+        counted(failed, 'needs attention', 'need attention'),
+        waiting,
+        outOfTouch && OUT_OF_TOUCH[contact],
+      ),
     };
   }
-  if (contact !== 'online' && contact !== 'trying') {
+  if (outOfTouch) {
     const safe = waiting && `${waiting}, safe on this device`;
     return {
       tone: 'hold',
@@ -40,14 +47,27 @@ export function syncWording({
     : { tone: 'pass', icon: CloudCheck, text: 'Synced' };
 }
 
+export function SyncWarnings({ workAtRisk }: { workAtRisk: boolean }) {
+  return useSyncWarnings(workAtRisk).map(warning => (
+    <Notice key={warning} text={warning} />
+  ));
+}
+
 /** Synced, n pending or offline. It opens the queue. */
 export function SyncBanner() {
   const go = useGo();
+  const status = useSyncStatus();
+  const wording = syncWording(status);
+  // Work that is on its way is not warned about, or the warning would flash at every save.
+  const stuck = wording.tone !== 'primary';
   return (
-    <Notice
-      testID="sync-banner"
-      {...syncWording(useSyncStatus())}
-      onPress={() => go.to('SyncQueue')}
-    />
+    <>
+      <Notice
+        testID="sync-banner"
+        {...wording}
+        onPress={() => go.to('SyncQueue')}
+      />
+      <SyncWarnings workAtRisk={stuck && status.pending + status.failed > 0} />
+    </>
   );
 }

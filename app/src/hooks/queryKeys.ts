@@ -20,5 +20,6 @@ export const keyFor = {
     id,
     available,
   ],
+  storagePersists: ['storagePersists'],
   server: (path: string) => ['server', path],
 };

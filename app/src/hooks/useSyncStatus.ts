@@ -1,6 +1,10 @@
+import { skewWarning } from '@site-records/domain';
+import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
+import { CLOCK_SKEW_FACT } from '../infrastructure/records/recordWriter';
 import { countUnsent } from '../infrastructure/sync/outbox';
 import { CAUGHT_UP_FACT } from '../infrastructure/sync/pullChanges';
+import { keyFor } from './queryKeys';
 import { useDevice } from './useDevice';
 import { useFact } from './useFact';
 import { useRead } from './useRead';
@@ -10,9 +14,34 @@ export function useServerContact() {
   return useSyncExternalStore(sync.onContact, () => sync.contact);
 }
 
+/** How much of a file has been sent or fetched; undefined unless it is moving now. */
+export function useTransferPercent(fileId: string) {
+  const { transfers } = useDevice();
+  return useSyncExternalStore(transfers.onProgress, () =>
+    transfers.percentOf(fileId),
+  );
+}
+
 export function useSyncStatus() {
   const unsent = useRead(countUnsent).data;
   return { contact: useServerContact(), pending: 0, failed: 0, ...unsent };
+}
+
+/** What else the user should know: a wrong clock, or storage that the browser may clear while work is unsent. */
+export function useSyncWarnings(workAtRisk: boolean): string[] {
+  const { vault } = useDevice();
+  const [skewMs] = useFact<number>(CLOCK_SKEW_FACT);
+  const persists = useQuery({
+    queryKey: keyFor.storagePersists,
+    queryFn: () => vault.persist(),
+    enabled: workAtRisk,
+  }).data;
+  return [
+    skewWarning(skewMs ?? 0),
+    workAtRisk &&
+      persists === false &&
+      'This browser may clear unsent work if it runs short of space. Sync soon, and do not clear its data.',
+  ].filter(warning => typeof warning === 'string');
 }
 
 /** Whether this device has ever had all the company's records. */

@@ -13,6 +13,12 @@ export interface FileDigest {
   sha256: string;
 }
 
+/** Follows a transfer, and can stop it. */
+export interface TransferWatch {
+  signal: AbortSignal;
+  onBytes(soFar: number): void;
+}
+
 /** Durable storage for files, by name. Names are relative, because an update can move the app's folder. */
 export interface FileVault {
   /** Copies in the file at a `file:`, `blob:` or `data:` URI. */
@@ -20,11 +26,18 @@ export interface FileVault {
   /** A URI that this platform can show or share; null if the file is not held. */
   uriOf(name: string): Promise<string | null>;
   /** PUTs the file, and returns the reply's status. */
-  upload(name: string, url: string): Promise<number>;
+  upload(name: string, url: string, watch: TransferWatch): Promise<number>;
   /** Keeps the download only if it has this hash, and says whether it did. */
-  download(name: string, url: string, sha256: string): Promise<boolean>;
+  download(
+    name: string,
+    url: string,
+    sha256: string,
+    watch: TransferWatch,
+  ): Promise<boolean>;
   /** Does nothing if the file is not held. */
   remove(name: string): Promise<void>;
+  /** Asks the system never to clear this app's storage, and says whether it agreed. */
+  persist(): Promise<boolean>;
 }
 
 export interface SecretStore {

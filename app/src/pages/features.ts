@@ -8,6 +8,7 @@ import { itpFeature } from '../features/itp';
 import { projectsFeature } from '../features/projects';
 import { swmsFeature } from '../features/swms';
 import { syncFeature } from '../features/sync';
+import { teamFeature } from '../features/team';
 import { templatesFeature } from '../features/templates';
 import { viewerFeature } from '../features/viewer';
 import type { Feature } from '../navigation/feature';
@@ -24,6 +25,7 @@ export const FEATURES: readonly Feature[] = [
   projectsFeature,
   swmsFeature,
   syncFeature,
+  teamFeature,
   templatesFeature,
   viewerFeature,
 ];

@@ -5,3 +5,5 @@ export * from './describeConflict';
 export * from './describeValues';
 export * from './mergeChange';
 export * from './protocol';
+export * from './retypes';
+export * from './skewWarning';

@@ -1,6 +1,9 @@
 import type { Bag, FileKind, SiteRecord } from '../records';
 import type { Member } from '../team';
 
+/** Sent as the `x-protocol` header, so that a server can tell an app that it is too old. */
+export const PROTOCOL_VERSION = 1;
+
 /** One outbox item. */
 export interface Change {
   id: string;
@@ -62,6 +65,14 @@ export interface SignInReply {
   member: Member | null;
   /** Tells one server installation from another, whatever its address. */
   installationId: string;
+}
+
+/** A company that an email is in, or is invited to. */
+export interface Membership extends Pick<
+  Member,
+  'companyId' | 'role' | 'status'
+> {
+  name: string;
 }
 
 export interface FileAnnouncement {

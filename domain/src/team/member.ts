@@ -58,7 +58,9 @@ export const memberType = defineRecord(fields, {
         other => other.id !== member.id,
       );
     if (!before && (await others(member.email)).length > 0) {
-      throw refuse.invalid(`${member.email} is already in the team.`);
+      throw refuse.invalid(
+        `${member.email} is in the team already, or was removed and can be brought back.`,
+      );
     }
     // Only signing in makes an invited person active.
     const present = member.userId ? 'active' : 'invited';

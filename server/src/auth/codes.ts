@@ -1,5 +1,6 @@
 import { newId, refuse } from '@site-records/domain';
 import type { ServerContext } from '../context';
+import { logFault } from '../logFault';
 
 const LIFETIME_MS = 10 * 60_000;
 const TRIES = 5;
@@ -37,7 +38,12 @@ export async function issueCode(
       })
       .execute();
   });
-  await admission.deliverCode(email, code);
+  await admission.deliverCode(email, code).catch((error: unknown) => {
+    logFault('Mailing a sign-in code', error);
+    throw refuse.unavailable(
+      'The code could not be mailed. Try again, or tell whoever runs this server.',
+    );
+  });
 }
 
 /** Uses up the code, or one of its tries. */

@@ -5,6 +5,7 @@ import {
   newId,
   refuse,
   type Member,
+  type Membership,
 } from '@site-records/domain';
 import type { ServerContext } from '../context';
 
@@ -24,6 +25,21 @@ export async function membershipsOf(
     .map(row => JSON.parse(row.data) as Member)
     .filter(member => member.status !== 'removed')
     .sort((a, b) => rank(a).localeCompare(rank(b)));
+}
+
+/** The companies that an email can switch between. */
+export async function companiesOf(
+  context: ServerContext,
+  email: string,
+): Promise<Membership[]> {
+  const members = await membershipsOf(context, email);
+  return Promise.all(
+    members.map(async ({ companyId, role, status }) => {
+      const records = context.ledger.read(companyId);
+      const company = await records.get(companyType, companyId);
+      return { companyId, role, status, name: company?.name ?? '' };
+    }),
+  );
 }
 
 /** Takes up the invitation, if it still is one. */

@@ -1,14 +1,22 @@
 import {
   codeCheckFields,
   codeRequestFields,
+  idSchema,
   newCompanyFields,
   objectSchema,
+  refuse,
   type ValuesOf,
 } from '@site-records/domain';
 import type { FastifyInstance } from 'fastify';
+import Joi from 'joi';
 import type { ServerContext } from '../context';
 import { issueCode, redeemCode } from './codes';
-import { foundCompany, joinCompany, membershipsOf } from './memberships';
+import {
+  companiesOf,
+  foundCompany,
+  joinCompany,
+  membershipsOf,
+} from './memberships';
 import { openSession } from './sessions';
 
 // A whole crew may sign in from behind one address.
@@ -50,6 +58,27 @@ export function accountRoutes(
         email,
         await foundCompany(context, { ...body, email }),
       ),
+  );
+
+  guarded.get('/companies', async ({ session }) => ({
+    companies: await companiesOf(context, session.email),
+  }));
+
+  guarded.post<{ Body: { companyId: string } }>(
+    '/auth/switch',
+    {
+      config,
+      schema: { body: Joi.object({ companyId: idSchema.required() }) },
+    },
+    async ({ body, session: { email } }) => {
+      const member = (await membershipsOf(context, email)).find(
+        ({ companyId }) => companyId === body.companyId,
+      );
+      if (!member) {
+        throw refuse.notFound('That company');
+      }
+      return openSession(context, email, await joinCompany(context, member));
+    },
   );
 
   guarded.post('/auth/sign-out', async ({ session }) => {

@@ -57,21 +57,24 @@ async function findSession(
     .selectFrom('sessions')
     .selectAll()
     .where('tokenHash', '=', tokenHash)
-    .where('expiresAt', '>', new Date().toISOString())
     .executeTakeFirst();
   if (!row) {
     throw refuse.signedOut();
   }
-  const { email, companyId, memberId } = row;
-  if (!companyId || !memberId) {
-    return { tokenHash, email, member: null };
-  }
+  const { email, companyId, memberId, expiresAt } = row;
   // The member is read on every request, so a removal or a new role counts at once.
-  const member = await ledger.read(companyId).get(memberType, memberId);
-  if (member?.status !== 'active') {
+  const member =
+    companyId && memberId
+      ? await ledger.read(companyId).get(memberType, memberId)
+      : null;
+  if (member?.status === 'removed') {
+    throw refuse.removed();
+  }
+  const live = member === null || member?.status === 'active';
+  if (!live || expiresAt <= new Date().toISOString()) {
     throw refuse.signedOut();
   }
-  return { tokenHash, email, member };
+  return { tokenHash, email, member: member ?? null };
 }
 
 /** Refuses every request in this scope that has no live token, before its body is read. */

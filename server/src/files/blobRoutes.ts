@@ -9,6 +9,7 @@ import {
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import Joi from 'joi';
 import type { ServerContext } from '../context';
+import { originOf } from '../http/origin';
 import type { BlobKey } from './blobStore';
 
 const LINK_LIFETIME_MS = 10 * 60_000;
@@ -30,14 +31,14 @@ const schema = {
 
 /** A short-lived address for one file's bytes, which needs no token. */
 export function blobLink(
-  { installation, settings }: ServerContext,
+  context: ServerContext,
   request: FastifyRequest,
   use: Use,
   { companyId, id }: BlobKey,
 ): string {
-  const origin = settings.publicUrl ?? `${request.protocol}://${request.host}`;
+  const origin = originOf(context, request);
   const expires = String(Date.now() + LINK_LIFETIME_MS);
-  const signature = installation.mac(use, companyId, id, expires);
+  const signature = context.installation.mac(use, companyId, id, expires);
   return `${origin}/blobs/${companyId}/${id}?expires=${expires}&signature=${signature}`;
 }
 

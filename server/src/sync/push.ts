@@ -13,8 +13,10 @@ import {
 } from '@site-records/domain';
 import Joi from 'joi';
 import type { Tables } from '../database/schema';
+import { followTeamChanges } from '../auth/teamChanges';
 import type { ServerContext } from '../context';
 import type { LedgerEntry } from '../ledger/ledger';
+import { logFault } from '../logFault';
 import { applyItem } from './applyItem';
 import { reachOf } from './subcontractorReach';
 
@@ -193,8 +195,13 @@ export async function pushItems(
   }
   try {
     const holding = new Set(held);
-    const results = await context.ledger.write(sender.actor.companyId, entry =>
-      applyInOrder(entry, items, sender, holding),
+    const results = await context.ledger.write(
+      sender.actor.companyId,
+      async entry => {
+        const answers = await applyInOrder(entry, items, sender, holding);
+        await followTeamChanges(context, entry, sender.actor);
+        return answers;
+      },
     );
     holding.forEach(recordId => held.add(recordId));
     return results;
@@ -210,7 +217,7 @@ export async function pushItems(
     if (error instanceof Refusal) {
       return [resultOf(first.id, error)];
     }
-    console.error(`Applying the item ${first.id} failed:`, error);
+    logFault(`Applying the item ${first.id}`, error);
     return [resultOf(first.id, refuse.serverFault())];
   }
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useFileUri } from '../../hooks/useFile';
 import { Waiting } from '../Waiting';
 import { PdfPages } from './PdfPages';
+import { TransferProgress } from './TransferProgress';
 
 /** A PDF by file id, filling its parent. Once fetched, it opens offline. */
 export function StoredPdf({ id }: { id: string }) {
@@ -16,6 +17,9 @@ export function StoredPdf({ id }: { id: string }) {
       <PdfPages uri={file.data} onError={setError} />
     </View>
   ) : (
-    <Waiting read={file} />
+    <>
+      <Waiting read={file} />
+      <TransferProgress fileId={id} verb="Downloading" />
+    </>
   );
 }

@@ -1,11 +1,15 @@
+import { STAFF } from '@site-records/domain';
+import Building from 'lucide-react-native/icons/building';
 import type { Feature } from '../../navigation/feature';
 import { AccountScreen } from './screens/AccountScreen';
+import { CompaniesScreen } from './screens/CompaniesScreen';
 
 export { SignInScreen } from './screens/SignInScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
     Account: undefined;
+    Companies: undefined;
   }
 }
 
@@ -17,6 +21,21 @@ export const accountFeature: Feature = {
       path: 'account',
       title: 'Account',
       tab: 'AccountTab',
+    },
+    {
+      name: 'Companies',
+      component: CompaniesScreen,
+      path: 'switch-company',
+      title: 'Switch company',
+    },
+  ],
+  accountLinks: [
+    {
+      title: 'Switch company',
+      icon: Building,
+      order: 90,
+      roles: [...STAFF, 'subcontractor'],
+      to: ['Companies'],
     },
   ],
 };

@@ -1,6 +1,8 @@
 import type { Feature } from '../../navigation/feature';
 import { SyncQueueScreen } from './screens/SyncQueueScreen';
 
+export { shareUnsentWork } from './application/shareUnsentWork';
+
 declare module '../../navigation/routes' {
   interface Routes {
     SyncQueue: undefined;

@@ -1,8 +1,8 @@
-import { isBag, Refusal } from '@site-records/domain';
+import { isBag, PROTOCOL_VERSION, Refusal } from '@site-records/domain';
 import { gzipSync, strToU8 } from 'fflate';
 import type { Platform } from '../platform';
 
-const TIMEOUT_MS = 60_000;
+const PATIENCE_MS = 60_000;
 const GZIP_FROM_LENGTH = 2048;
 
 /** No answer came from our server: no signal, a timeout, or something else answering in its place. */
@@ -14,6 +14,9 @@ export class Unreachable extends Error {
 
 /** Calls the API. Throws the server's Refusal, or Unreachable. */
 export class ServerApi {
+  private readonly underWay = new Set<AbortController>();
+  private closed = false;
+
   constructor(
     private readonly platform: Pick<Platform, 'fetch'>,
     readonly url: string,
@@ -48,40 +51,65 @@ export class ServerApi {
     return this.url + link.slice(link.indexOf('/blobs/'));
   }
 
+  /** Runs a request, and gives it up on `close` or after a minute in which it has not called `moved`. */
+  async watched<T>(
+    request: (signal: AbortSignal, moved: () => void) => Promise<T>,
+  ): Promise<T> {
+    if (this.closed) {
+      throw new Unreachable();
+    }
+    const control = new AbortController();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const moved = () => {
+      clearTimeout(timer);
+      timer = setTimeout(() => control.abort(), PATIENCE_MS);
+    };
+    moved();
+    this.underWay.add(control);
+    try {
+      return await new Promise<T>((resolve, reject) => {
+        control.signal.addEventListener('abort', reject);
+        request(control.signal, moved).then(resolve, reject);
+      });
+    } catch {
+      throw new Unreachable();
+    } finally {
+      clearTimeout(timer);
+      this.underWay.delete(control);
+    }
+  }
+
+  /** Gives up every request, now and later. */
+  close(): void {
+    this.closed = true;
+    this.underWay.forEach(control => control.abort());
+  }
+
   private async call<Reply>(
     path: string,
     expected: keyof Reply,
     method: string,
-    headers: Record<string, string>,
+    own: Record<string, string>,
     body?: RequestInit['body'],
   ): Promise<Reply> {
-    const timeout = new AbortController();
-    const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
-    const answer = await this.platform
-      .fetch(this.url + path, {
-        method,
-        body,
-        headers: this.token
-          ? { ...headers, authorization: `Bearer ${this.token}` }
-          : headers,
-        signal: timeout.signal,
-      })
-      .then(async response => ({
-        response,
-        json: (await response.json()) as unknown,
-      }))
-      .catch(() => null)
-      .finally(() => clearTimeout(timer));
-    if (answer && isBag(answer.json)) {
-      const { response, json } = answer;
-      if (response.ok && expected in json) {
-        return json as Reply;
-      }
-      if (!response.ok && typeof json.code === 'string') {
-        throw new Refusal(response.status, json.code, String(json.message));
-      }
+    const headers = {
+      ...own,
+      ...(this.token ? { authorization: `Bearer ${this.token}` } : {}),
+      'x-protocol': String(PROTOCOL_VERSION),
+    };
+    const { ok, status, json } = await this.watched(async (signal, moved) => {
+      const init = { method, body, headers, signal };
+      const response = await this.platform.fetch(this.url + path, init);
+      moved();
+      const parsed: unknown = await response.json();
+      return { ok: response.ok, status: response.status, json: parsed };
+    });
+    if (isBag(json) && ok && expected in json) {
+      return json as Reply;
     }
-    throw new Unreachable();
+    throw isBag(json) && !ok && typeof json.code === 'string'
+      ? new Refusal(status, json.code, String(json.message))
+      : new Unreachable();
   }
 }
 

@@ -51,6 +51,12 @@ export const diaryMarks = sqliteTable(
 const tries = () => ({
   attempts: integer().notNull().default(0),
   lastError: text(),
+  /** When the server first put it off, in the device's milliseconds. */
+  waitingSince: integer(),
+  /** Put off for so long that it needs attention. It is still tried. */
+  overdue: integer({ mode: 'boolean' }).notNull().default(false),
+  /** When the server was known to have it, in the server's milliseconds. */
+  doneAt: integer(),
 });
 
 export const outboxItems = sqliteTable(
@@ -65,11 +71,16 @@ export const outboxItems = sqliteTable(
     baseSeq: integer().notNull(),
     at: text().notNull(),
     clockSkewMs: integer(),
+    /** It met a signature. If it is ever replayed, it must meet that signature again. */
+    afterSigning: integer({ mode: 'boolean' }).notNull().default(false),
     /** `sent` is acknowledged but not yet pulled back; `failed` was refused for good. */
     state: text({ enum: ['pending', 'sent', 'done', 'failed'] }).notNull(),
     ...tries(),
   },
-  row => [index('outboxByState').on(row.state, row.recordId)],
+  row => [
+    index('outboxByState').on(row.state, row.recordId),
+    index('outboxByAge').on(row.doneAt),
+  ],
 );
 
 /** Files made on this device. A `draft` is queued once a saved record refers to it. */
@@ -85,7 +96,7 @@ export const ownFiles = sqliteTable(
     state: text({ enum: ['draft', 'pending', 'uploaded', 'failed'] }).notNull(),
     ...tries(),
   },
-  row => [index('filesByState').on(row.state)],
+  row => [index('filesByState').on(row.state, row.doneAt)],
 );
 
 /** Small values that stay on the device: the cursor, drafts, the project last opened. */

@@ -10,6 +10,7 @@ import { readFact, writeFact } from '../database/facts';
 import { LocalDatabase } from '../database/localDatabase';
 import { migrateDevice } from '../database/migrate';
 import { FileShelf } from '../files/fileShelf';
+import { FileTransfers } from '../files/fileTransfers';
 import type { FileVault, Platform } from '../platform';
 import { LocalRecords } from '../records/localRecords';
 import { RecordWriter } from '../records/recordWriter';
@@ -32,6 +33,7 @@ interface Services {
   api: ServerApi;
   records: LocalRecords;
   writer: RecordWriter;
+  transfers: FileTransfers;
   files: FileShelf;
   notifier: Notifier;
   sync: SyncEngine;
@@ -78,7 +80,9 @@ export async function openDevice(
     api: () => new ServerApi(platform, account.serverUrl, account.token),
     records: () => new LocalRecords(db.sql),
     writer: () => new RecordWriter(db, account, platform.now),
-    files: () => new FileShelf(db, vault, get('api'), platform),
+    transfers: () => new FileTransfers(vault, get('api')),
+    files: () =>
+      new FileShelf(db, vault, get('api'), platform, get('transfers')),
     notifier: () => new InAppNotifier(account.memberId),
     sync: () =>
       new SyncEngine({
@@ -88,6 +92,8 @@ export async function openDevice(
         deviceId,
         actor: account,
         api: get('api'),
+        files: get('files'),
+        transfers: get('transfers'),
         notifier: get('notifier'),
       }),
   };
@@ -103,6 +109,8 @@ export async function openDevice(
       names.map(name => [name, get(name)]),
     ) as unknown as Services),
     async close() {
+      // Otherwise stopping would wait on a request that hangs.
+      get('api').close();
       await get('sync').stop();
       await db.close();
       await container.dispose();

@@ -3,17 +3,22 @@ import {
   FILE_FORMATS,
   fileType,
   legalFileName,
+  MEGABYTE,
   newId,
   type FileKind,
 } from '@site-records/domain';
 import { Unreachable, type ServerApi } from '../api/serverApi';
+import { readFact, writeFact } from '../database/facts';
 import type { LocalDatabase } from '../database/localDatabase';
 import { ownFiles } from '../database/schema';
 import type { FileVault, Platform } from '../platform';
 import { LocalRecords } from '../records/localRecords';
+import { vaultName, type FileTransfers } from './fileTransfers';
 
-export const vaultName = ({ id, kind }: { id: string; kind: FileKind }) =>
-  `${id}.${FILE_FORMATS[kind].extension}`;
+export { vaultName };
+
+/** Large files whose download has begun, to carry on with after a restart. */
+const WANTED_FACT = 'wantedFiles';
 
 /** What is known of a file, whichever device made it. Null if it has not been heard of yet. */
 export async function describeFile(records: LocalRecords, id: string) {
@@ -36,6 +41,7 @@ export class FileShelf {
     private readonly vault: FileVault,
     private readonly api: ServerApi,
     private readonly platform: Platform,
+    private readonly transfers: FileTransfers,
   ) {}
 
   /** Copies a file into durable storage, and returns its id. It uploads once a saved record refers to it. */
@@ -45,8 +51,14 @@ export class FileShelf {
     sourceUri: string,
   ): Promise<string> {
     const id = newId();
-    const digest = await this.vault.keep(vaultName({ id, kind }), sourceUri);
-    checkFileSize(kind, digest.size);
+    const name = vaultName({ id, kind });
+    const digest = await this.vault.keep(name, sourceUri);
+    try {
+      checkFileSize(kind, digest.size);
+    } catch (error) {
+      await this.vault.remove(name);
+      throw error;
+    }
     const createdAt = this.platform.now().toISOString();
     await this.db.write(async tx => {
       await tx.sql
@@ -74,6 +86,27 @@ export class FileShelf {
     await this.platform.share({ uri, fileName, mediaType });
   }
 
+  /** Fetches the large files whose download was cut short. */
+  async resume(): Promise<void> {
+    const wanted = await readFact<string[]>(this.db.sql, WANTED_FACT);
+    for (const id of wanted ?? []) {
+      await this.open(id).catch((error: unknown) => {
+        if (error instanceof Unreachable) {
+          throw error;
+        }
+      });
+      await this.markWanted(id, false);
+    }
+  }
+
+  private markWanted(id: string, wanted: boolean): Promise<void> {
+    return this.db.write(async tx => {
+      const ids = (await readFact<string[]>(tx.sql, WANTED_FACT)) ?? [];
+      const others = ids.filter(other => other !== id);
+      await writeFact(tx, WANTED_FACT, wanted ? [...others, id] : others);
+    });
+  }
+
   private async described(id: string) {
     const file = await describeFile(new LocalRecords(this.db.sql), id);
     if (!file) {
@@ -93,11 +126,10 @@ export class FileShelf {
       `/files/${id}`,
       'downloadUrl',
     );
-    await this.vault
-      .download(name, this.api.onOwnServer(link.downloadUrl), file.sha256)
-      .catch(() => {
-        throw new Unreachable();
-      });
+    if (file.size > MEGABYTE) {
+      await this.markWanted(id, true);
+    }
+    await this.transfers.download(file, link.downloadUrl);
     const fetched = await this.vault.uriOf(name);
     if (!fetched) {
       throw new Error('The download did not arrive intact. Try again.');

@@ -26,24 +26,29 @@ export async function openVault(vaultName: string): Promise<FileVault> {
     uriOf: async name =>
       (await fs.exists(pathOf(name))) ? uriOfPath(pathOf(name)) : null,
 
-    async upload(name, url) {
+    async upload(name, url, { signal, onBytes }) {
       const headers = { 'Content-Type': 'application/octet-stream' };
-      const reply = await BlobUtil.fetch(
+      const task = BlobUtil.fetch(
         'PUT',
         url,
         headers,
         BlobUtil.wrap(pathOf(name)),
       );
-      return reply.info().status;
+      signal.addEventListener('abort', () => task.cancel());
+      return (await task.uploadProgress(onBytes)).info().status;
     },
 
-    async download(name, url, sha256) {
+    async download(name, url, sha256, { signal, onBytes }) {
       const partial = pathOf(`${name}.partial`);
-      await BlobUtil.config({ path: partial }).fetch('GET', url);
+      const task = BlobUtil.config({ path: partial }).fetch('GET', url);
+      signal.addEventListener('abort', () => task.cancel());
+      await task.progress(onBytes);
       const intact = (await fs.hash(partial, 'sha256')) === sha256;
       await (intact ? fs.moveFile(partial, pathOf(name)) : fs.unlink(partial));
       return intact;
     },
+
+    persist: async () => true,
 
     async remove(name) {
       if (await fs.exists(pathOf(name))) {

@@ -1,5 +1,5 @@
 import { del, get, promisifyRequest, set, type UseStore } from 'idb-keyval';
-import type { FileVault } from '../platform';
+import type { FileVault, TransferWatch } from '../platform';
 import { sha256Of } from './sha256.web';
 
 /** Like idb-keyval's own store, but a write is on disk before it resolves. */
@@ -14,6 +14,25 @@ async function durableStore(name: string): Promise<UseStore> {
         .objectStore('files'),
     );
 }
+
+/** `fetch` reports no progress of an upload. */
+const transfer = (
+  method: 'GET' | 'PUT',
+  url: string,
+  { signal, onBytes }: TransferWatch,
+  body?: Blob,
+) =>
+  new Promise<XMLHttpRequest>((resolve, reject) => {
+    const request = new XMLHttpRequest();
+    request.open(method, url);
+    request.responseType = 'blob';
+    (body ? request.upload : request).onprogress = (event: ProgressEvent) =>
+      onBytes(event.loaded);
+    request.onload = () => resolve(request);
+    request.onerror = request.onabort = reject;
+    signal.addEventListener('abort', () => request.abort());
+    request.send(body);
+  });
 
 /** Files as blobs in IndexedDB. */
 export async function openVault(vaultName: string): Promise<FileVault> {
@@ -39,19 +58,21 @@ export async function openVault(vaultName: string): Promise<FileVault> {
       return uris.get(name) ?? null;
     },
 
-    async upload(name, url) {
+    async upload(name, url, watch) {
       const body = await get<Blob>(name, store);
-      return (await fetch(url, { method: 'PUT', body })).status;
+      return (await transfer('PUT', url, watch, body)).status;
     },
 
-    async download(name, url, sha256) {
-      const blob = await (await fetch(url)).blob();
+    async download(name, url, sha256, watch) {
+      const blob = (await transfer('GET', url, watch)).response as Blob;
       const intact = (await sha256Of(await blob.arrayBuffer())) === sha256;
       if (intact) {
         await set(name, blob, store);
       }
       return intact;
     },
+
+    persist: () => navigator.storage.persist(),
 
     async remove(name) {
       URL.revokeObjectURL(uris.get(name) ?? '');

@@ -17,6 +17,7 @@ import type { LocalDatabase, Transaction } from '../database/localDatabase';
 import { outboxItems, ownFiles } from '../database/schema';
 import { localActor } from './localActor';
 import { LocalRecords } from './localRecords';
+import { retypedItem } from './retyped';
 import { saveLocalRows } from './saveRows';
 
 export const CLOCK_SKEW_FACT = 'clockSkewMs';
@@ -31,6 +32,8 @@ export interface Edit {
   recordId: string;
   payload: object;
   seenSeq: number;
+  /** If the record is signed by now, sends the change all the same, for the server to keep as a conflict. */
+  evenIfSigned?: boolean;
 }
 
 export const creating = <R extends SiteRecord, Patch extends object>(
@@ -73,6 +76,18 @@ async function queueFiles(tx: Transaction, fileIds: string[]) {
       .set({ state: 'pending' })
       .where(and(inArray(ownFiles.id, ids), eq(ownFiles.state, 'draft')));
     tx.changed.add('files');
+  }
+}
+
+/** Puts an update in place of an item that has never left the device, so that a pause in typing adds none. */
+async function dropRetyped(tx: Transaction, edit: Edit, payload: string) {
+  const { type, recordId } = edit;
+  const last = await retypedItem(tx, type, recordId, JSON.parse(payload));
+  if (last) {
+    tx.changed.add('typing');
+  }
+  if (last?.state === 'pending' && last.attempts === 0) {
+    await tx.sql.delete(outboxItems).where(eq(outboxItems.id, last.id));
   }
 }
 
@@ -126,16 +141,22 @@ export class RecordWriter {
           { ...head, payload: JSON.parse(payload) },
           { actor, reader, at },
         );
-        if (applied.lost) {
-          throw applied.lost;
+        const { lost, writes } = applied;
+        if (lost && !(edit.evenIfSigned && lost.code === 'already_signed')) {
+          throw lost;
         }
-        if (applied.writes.length > 0) {
-          applied.writes.forEach(write => reader.put(write.type, write.record));
+        if (writes.length > 0) {
+          if (!lost) {
+            writes.forEach(write => reader.put(write.type, write.record));
+          }
           await queueFiles(
             tx,
             applied.fileClaims.map(claim => claim.id),
           );
           const baseSeq = op === 'create' ? 0 : await baseSeqOf(tx, edit);
+          if (op === 'update' && edits.length === 1 && writes.length === 1) {
+            await dropRetyped(tx, edit, payload);
+          }
           items.push({
             ...head,
             payload,

@@ -1,6 +1,11 @@
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 60_000;
 
+/** How long to wait after this many earlier failures: doubling, capped, and with jitter. */
+export const backOffMs = (failures: number): number =>
+  Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures) *
+  (0.5 + Math.random() / 2);
+
 /** Runs one job, never twice at once, and after a failure tries again unaided, with back-off and jitter. */
 export class Lane {
   private running: Promise<void> = Promise.resolve();
@@ -27,9 +32,9 @@ export class Lane {
     return this.queued;
   }
 
-  /** Runs unless it is backing off. */
-  nudge(): void {
-    if (this.started && this.failures === 0) {
+  /** Runs unless it is stopped, or is backing off and this is not urgent. */
+  nudge(urgent = false): void {
+    if (this.started && (urgent || this.failures === 0)) {
       void this.run();
     }
   }
@@ -45,15 +50,9 @@ export class Lane {
   }
 
   private retryLater(): void {
-    const ceiling = Math.min(
-      LONGEST_RETRY_MS,
-      FIRST_RETRY_MS * 2 ** this.failures++,
-    );
+    const delay = backOffMs(this.failures++);
     if (this.started) {
-      this.timer = setTimeout(
-        () => void this.run(),
-        ceiling * (0.5 + Math.random() / 2),
-      );
+      this.timer = setTimeout(() => void this.run(), delay);
     }
   }
 }

@@ -8,33 +8,33 @@ import {
 } from '@site-records/domain';
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import { messageOf } from '../api/serverApi';
+import { readFact } from '../database/facts';
 import type { Transaction } from '../database/localDatabase';
 import { outboxItems } from '../database/schema';
-import { changeOf, type OutboxRow } from './outbox';
+import { changeOf, putOff, type OutboxRow } from './outbox';
 import { reapplyOutbox } from './reapplyOutbox';
+import { EPOCH_FACT } from './replay';
 import type { SyncParts } from './syncParts';
 
 /** Well under the server's limit, so that a push gets through a weak signal. */
 const BATCH_LENGTH = 2 * MEGABYTE;
 
-function stateAfter({ status }: ChangeResult): OutboxRow['state'] {
-  if (status === 200 || status === 409) {
-    return 'sent';
-  }
-  return status === 424 || status >= 500 ? 'pending' : 'failed';
-}
+const among = (rows: readonly OutboxRow[]) =>
+  inArray(
+    outboxItems.id,
+    rows.map(row => row.id),
+  );
 
-async function noteAttempt(
-  tx: Transaction,
-  ids: string[],
-  state: OutboxRow['state'],
-  lastError: string | null,
-) {
-  await tx.sql
-    .update(outboxItems)
-    .set({ state, lastError, attempts: sql`${outboxItems.attempts} + 1` })
-    .where(inArray(outboxItems.id, ids));
-  tx.changed.add('outbox');
+/** An item's columns once the server has answered it. */
+function afterAnswer(row: OutboxRow, answer: ChangeResult, now: Date) {
+  const { status, code, message: lastError = null } = answer;
+  if (status === 200 || status === 409) {
+    const afterSigning = code === 'already_signed';
+    return { state: 'sent', lastError, afterSigning } as const;
+  }
+  return status === 424 || status >= 500
+    ? ({ state: 'pending', lastError, ...putOff(row, now) } as const)
+    : ({ state: 'failed', lastError } as const);
 }
 
 /** Sends one batch, and returns the rows that are still waiting. */
@@ -47,62 +47,77 @@ async function pushBatch(
     items: batch.map(changeOf),
     device: { id: deviceId, label: platform.deviceLabel() },
     sentAt: platform.now().toISOString(),
+    epoch: (await readFact<string>(db.sql, EPOCH_FACT)) ?? undefined,
   };
   const { results } = await api
     .post<PushReply>('/sync/push', request, 'results')
     .catch(async (error: unknown) => {
-      const ids = batch.map(row => row.id);
-      await db.write(tx => noteAttempt(tx, ids, 'pending', messageOf(error)));
+      await db.write(async tx => {
+        const lastError = messageOf(error);
+        await tx.sql.update(outboxItems).set({ lastError }).where(among(batch));
+        tx.changed.add('outbox');
+      });
       throw error;
     });
   // Only a result that names an item acknowledges it.
   const answers = new Map(results.map(result => [result.id, result]));
-  const answered = batch.flatMap(row => answers.get(row.id) ?? []);
+  const now = platform.now();
+  const answered = batch.flatMap(row => {
+    const answer = answers.get(row.id);
+    return answer ? [{ ...row, next: afterAnswer(row, answer, now) }] : [];
+  });
   await db.write(async tx => {
-    const alike = grouped(answered, one => `${one.status} ${one.message}`);
-    for (const some of alike.values()) {
-      const [first] = some as [ChangeResult];
-      const ids = some.map(one => one.id);
-      await noteAttempt(tx, ids, stateAfter(first), first.message ?? null);
+    const alike = grouped(answered, row => JSON.stringify(row.next));
+    for (const [next, rows] of alike) {
+      await tx.sql.update(outboxItems).set(JSON.parse(next)).where(among(rows));
     }
-    if (answered.some(one => stateAfter(one) === 'failed')) {
+    tx.changed.add('outbox');
+    if (answered.some(row => row.next.state === 'failed')) {
       await reapplyOutbox(tx, actor);
     }
   });
-  return batch.filter(row => {
-    const answer = answers.get(row.id);
-    return !answer || stateAfter(answer) === 'pending';
-  });
+  const settled = new Set(
+    answered.filter(row => row.next.state !== 'pending').map(row => row.id),
+  );
+  return batch.filter(row => !settled.has(row.id));
 }
 
-/** Sends every pending item, in order. One that must wait holds only its own record's later items. */
-export async function pushOutbox(parts: SyncParts): Promise<void> {
+/** Takes the next batch and counts the attempt, after which none of it can be replaced by later typing. */
+async function takeBatch(tx: Transaction, after: number, held: Set<string>) {
+  const rows = await tx.sql
+    .select()
+    .from(outboxItems)
+    .where(
+      and(eq(outboxItems.state, 'pending'), gt(outboxItems.position, after)),
+    )
+    .orderBy(outboxItems.position)
+    .limit(LIMITS.pushItems);
+  let length = 0;
+  const taken = rows.filter(
+    (row, i) => (length += row.payload.length) <= BATCH_LENGTH || i === 0,
+  );
+  const batch = taken.filter(row => !held.has(row.recordId));
+  if (batch.length > 0) {
+    await tx.sql
+      .update(outboxItems)
+      .set({ attempts: sql`${outboxItems.attempts} + 1` })
+      .where(among(batch));
+  }
+  return { batch, last: taken.at(-1)?.position };
+}
+
+/** Sends every pending item, in order. One that must wait holds only its own record's later items. Says whether any waits. */
+export async function pushOutbox(parts: SyncParts): Promise<boolean> {
   const held = new Set<string>();
   let after = 0;
   for (;;) {
-    const rows = await parts.db.sql
-      .select()
-      .from(outboxItems)
-      .where(
-        and(eq(outboxItems.state, 'pending'), gt(outboxItems.position, after)),
-      )
-      .orderBy(outboxItems.position)
-      .limit(LIMITS.pushItems);
-    if (rows.length === 0) {
-      return;
+    const { batch, last } = await parts.db.write(tx =>
+      takeBatch(tx, after, held),
+    );
+    if (last === undefined) {
+      return held.size > 0;
     }
-    const batch: OutboxRow[] = [];
-    let length = 0;
-    for (const row of rows) {
-      length += row.payload.length;
-      if (batch.length > 0 && length > BATCH_LENGTH) {
-        break;
-      }
-      after = row.position;
-      if (!held.has(row.recordId)) {
-        batch.push(row);
-      }
-    }
+    after = last;
     const waiting = batch.length > 0 ? await pushBatch(parts, batch) : [];
     waiting.forEach(row => held.add(row.recordId));
   }

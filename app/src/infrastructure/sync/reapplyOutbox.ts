@@ -1,9 +1,4 @@
-import {
-  applyChange,
-  RecordOverlay,
-  Refusal,
-  type Actor,
-} from '@site-records/domain';
+import { applyChange, RecordOverlay, type Actor } from '@site-records/domain';
 import { inArray, isNotNull } from 'drizzle-orm';
 import type { Transaction } from '../database/localDatabase';
 import { outboxItems, recordRows } from '../database/schema';
@@ -41,20 +36,14 @@ export async function reapplyOutbox(
   const reader = new RecordOverlay(new LocalRecords(tx.sql));
   const actor = await localActor(reader, signedIn);
   for (const row of live) {
-    try {
-      const { writes, lost } = await applyChange(changeOf(row), {
-        actor,
-        reader,
-        at: row.at,
-      });
-      if (!lost) {
-        writes.forEach(write => reader.put(write.type, write.record));
-      }
-    } catch (error) {
-      // The item stays in the outbox, and the server has the last word on it.
-      if (!(error instanceof Refusal)) {
-        throw error;
-      }
+    // An item that does not apply stays in the outbox, and the server has the last word on it.
+    const applied = await applyChange(changeOf(row), {
+      actor,
+      reader,
+      at: row.at,
+    }).catch(() => null);
+    if (applied && !applied.lost) {
+      applied.writes.forEach(write => reader.put(write.type, write.record));
     }
   }
   await saveLocalRows(tx, reader.writes());

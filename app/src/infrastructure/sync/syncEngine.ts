@@ -1,48 +1,73 @@
 import { Refusal } from '@site-records/domain';
-import { Unreachable } from '../api/serverApi';
-import { Lane } from './lane';
+import { messageOf, Unreachable } from '../api/serverApi';
+import { backOffMs, Lane } from './lane';
 import { pullChanges } from './pullChanges';
 import { pushOutbox } from './pushOutbox';
 import type { SyncParts } from './syncParts';
-import { uploadFiles } from './uploadFiles';
+import { hasUntriedFiles, uploadFiles } from './uploadFiles';
 
 const POLL_MS = 3000;
 
 /** How the last try to reach the server went. */
 export type ServerContact =
-  'trying' | 'online' | 'offline' | 'failing' | 'signedOut';
+  | 'trying'
+  | 'online'
+  | 'offline'
+  | 'failing'
+  | 'signedOut'
+  | 'removed'
+  | 'outdated';
 
 function contactAfter(error: unknown): ServerContact {
   if (error instanceof Unreachable) {
     return 'offline';
   }
-  return error instanceof Refusal && error.status === 401
-    ? 'signedOut'
+  if (error instanceof Refusal && error.status === 401) {
+    return error.code === 'removed' ? 'removed' : 'signedOut';
+  }
+  return error instanceof Refusal && error.status === 426
+    ? 'outdated'
     : 'failing';
 }
 
 /** Keeps the device and the server in step. Records and files have separate queues, and records go first. */
 export class SyncEngine {
   contact: ServerContact = 'trying';
+  /** Why the last try failed. */
+  problem: string | null = null;
   private readonly listeners = new Set<() => void>();
   private readonly records = new Lane(() => this.syncRecords());
-  private readonly files = new Lane(() => uploadFiles(this.parts));
+  private readonly uploads = new Lane(() => uploadFiles(this.parts));
+  private readonly downloads = new Lane(() => this.parts.files.resume());
   private cleanUps: (() => void)[] = [];
+  private pulled = false;
+  /** A push that fails, or that leaves items waiting, backs off on its own while pulls go on. */
+  private push = {
+    setbacks: 0,
+    pollsToRest: 0,
+    due: true,
+    error: null as unknown,
+  };
 
   constructor(private readonly parts: SyncParts) {}
 
   /** Syncs now, after every save, when the connection changes, and every few seconds while in front. */
   start(): void {
     const { db, platform } = this.parts;
-    this.records.start();
-    this.files.start();
+    this.lanes().forEach(lane => lane.start());
     const poll = setInterval(
       () => platform.isInFront() && this.records.nudge(),
       POLL_MS,
     );
     this.cleanUps = [
       () => clearInterval(poll),
-      db.onChange(changed => changed.has('saved') && this.records.nudge()),
+      db.onChange(changed => {
+        if (changed.has('saved')) {
+          this.wakeWaitingItems();
+          // Typing goes with the next poll, by when several pauses have become one item.
+          void (changed.has('typing') || this.records.nudge());
+        }
+      }),
       platform.watchConnection(() => void this.syncNow()),
     ];
     this.records.nudge();
@@ -50,14 +75,20 @@ export class SyncEngine {
 
   async stop(): Promise<void> {
     this.cleanUps.forEach(cleanUp => cleanUp());
-    await Promise.all([this.records.stop(), this.files.stop()]);
+    await Promise.all(this.lanes().map(lane => lane.stop()));
   }
 
-  /** One try at everything, whatever the back-off. `contact` says how it went. */
+  /** One try at the records alone, whatever the back-off. `contact` says how it went. */
+  syncRecordsNow(): Promise<void> {
+    this.push.due = true;
+    return this.records.run();
+  }
+
+  /** One try at the records and the uploads, whatever the back-off. */
   async syncNow(): Promise<void> {
-    await this.records.run();
-    if (this.contact === 'online') {
-      await this.files.run();
+    await this.syncRecordsNow();
+    if (this.pulled) {
+      await this.uploads.run();
     }
   }
 
@@ -66,20 +97,59 @@ export class SyncEngine {
     return () => this.listeners.delete(listener);
   };
 
-  private async syncRecords(): Promise<void> {
-    try {
-      await pushOutbox(this.parts);
-      await pullChanges(this.parts);
-    } catch (error) {
-      this.report(contactAfter(error));
-      throw error;
-    }
-    this.report('online');
-    this.files.nudge();
+  private lanes(): Lane[] {
+    return [this.records, this.uploads, this.downloads];
   }
 
-  private report(contact: ServerContact): void {
-    this.contact = contact;
+  private wakeWaitingItems(): void {
+    this.push.due ||= !this.push.error;
+  }
+
+  private async pushIfDue(): Promise<void> {
+    const { push } = this;
+    if (!push.due && push.pollsToRest-- > 0) {
+      return;
+    }
+    push.due = false;
+    const setBack = await pushOutbox(this.parts).then(
+      waiting => ({ waiting, error: null }),
+      (error: unknown) => ({ waiting: true, error }),
+    );
+    push.error = setBack.error;
+    push.setbacks = setBack.waiting ? push.setbacks + 1 : 0;
+    push.pollsToRest = setBack.waiting
+      ? Math.floor(backOffMs(push.setbacks - 1) / POLL_MS)
+      : 0;
+  }
+
+  private async syncRecords(): Promise<void> {
+    try {
+      for (let again = true; again;) {
+        await this.pushIfDue();
+        const { moved, restored } = await pullChanges(this.parts);
+        this.push.error = restored ? null : this.push.error;
+        if (moved) {
+          this.wakeWaitingItems();
+        }
+        again = restored;
+      }
+    } catch (error) {
+      // The lane backs off now, and each of its tries pushes too.
+      this.push.due = true;
+      this.pulled = false;
+      this.report(error);
+      throw error;
+    }
+    this.pulled = true;
+    this.report(this.push.error);
+    // One file's back-off must not delay a new one.
+    this.uploads.nudge(await hasUntriedFiles(this.parts));
+    this.downloads.nudge();
+  }
+
+  private report(error: unknown): void {
+    this.contact = error ? contactAfter(error) : 'online';
+    this.problem = error ? messageOf(error) : null;
     this.listeners.forEach(listener => listener());
   }
 }

@@ -1,6 +1,8 @@
 import type { Actor } from '@site-records/domain';
 import type { ServerApi } from '../api/serverApi';
 import type { LocalDatabase } from '../database/localDatabase';
+import type { FileShelf } from '../files/fileShelf';
+import type { FileTransfers } from '../files/fileTransfers';
 import type { FileVault, Platform } from '../platform';
 import type { Notifier } from './notifier';
 
@@ -9,6 +11,8 @@ export interface SyncParts {
   db: LocalDatabase;
   api: ServerApi;
   vault: FileVault;
+  files: FileShelf;
+  transfers: FileTransfers;
   platform: Platform;
   notifier: Notifier;
   actor: Actor;

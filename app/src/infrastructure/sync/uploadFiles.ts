@@ -1,15 +1,19 @@
-import { Refusal, type FileAnnouncement } from '@site-records/domain';
-import { eq } from 'drizzle-orm';
+import { refuse, Refusal, type FileAnnouncement } from '@site-records/domain';
+import { and, eq } from 'drizzle-orm';
 import { messageOf, Unreachable } from '../api/serverApi';
 import { ownFiles } from '../database/schema';
-import { vaultName } from '../files/fileShelf';
+import { vaultName } from '../files/fileTransfers';
+import { putOff } from './outbox';
 import type { SyncParts } from './syncParts';
 
 type OwnFile = typeof ownFiles.$inferSelect;
 
 const FINAL_STATUSES = [403, 409, 413, 422];
 
-async function upload({ api, vault }: SyncParts, file: OwnFile): Promise<void> {
+async function upload(
+  { api, vault, transfers }: SyncParts,
+  file: OwnFile,
+): Promise<void> {
   const { id, projectId, kind, size, sha256, createdAt } = file;
   const announced: FileAnnouncement = {
     id,
@@ -19,24 +23,53 @@ async function upload({ api, vault }: SyncParts, file: OwnFile): Promise<void> {
     sha256,
     createdAt,
   };
-  const { uploadUrl } = await api.post<{ uploadUrl: string }>(
-    '/files',
-    announced,
-    'uploadUrl',
-  );
-  const status = await vault.upload(
-    vaultName(file),
-    api.onOwnServer(uploadUrl),
-  );
+  const { uploadUrl, uploaded } = await api.post<{
+    uploadUrl: string;
+    uploaded: boolean;
+  }>('/files', announced, 'uploadUrl');
+  if (uploaded) {
+    return;
+  }
+  if (!(await vault.uriOf(vaultName(file)))) {
+    throw refuse.badFile('The file is no longer on this device.');
+  }
+  const status = await transfers.upload(file, uploadUrl);
   if (status !== 200) {
-    throw new Error('The upload was interrupted.');
+    throw new Error(`The upload was not accepted (${status}).`);
   }
   await api.post<{ uploaded: true }>(`/files/${id}/complete`, {}, 'uploaded');
 }
 
+// With `no_bytes`, something else answered the upload in the server's place.
+const isFinal = (error: unknown) =>
+  error instanceof Refusal &&
+  FINAL_STATUSES.includes(error.status) &&
+  error.code !== 'no_bytes';
+
+/** No other file would fare better. */
+const stopsAll = (error: unknown) =>
+  error instanceof Unreachable ||
+  (error instanceof Refusal && error.status === 401);
+
+function afterTry(file: OwnFile, error: unknown, now: Date) {
+  if (!error) {
+    return { state: 'uploaded', lastError: null } as const;
+  }
+  const lastError = messageOf(error);
+  if (isFinal(error)) {
+    return { state: 'failed', lastError } as const;
+  }
+  return stopsAll(error) ? { lastError } : { lastError, ...putOff(file, now) };
+}
+
+export async function hasUntriedFiles({ db }: SyncParts): Promise<boolean> {
+  const untried = and(eq(ownFiles.state, 'pending'), eq(ownFiles.attempts, 0));
+  return (await db.sql.$count(ownFiles, untried)) > 0;
+}
+
 /** Uploads each queued file, those tried least first. One that fails holds up no other. */
 export async function uploadFiles(parts: SyncParts): Promise<void> {
-  const { db } = parts;
+  const { db, platform } = parts;
   const queued = await db.sql
     .select()
     .from(ownFiles)
@@ -45,24 +78,20 @@ export async function uploadFiles(parts: SyncParts): Promise<void> {
   let toRetry: unknown;
   for (const file of queued) {
     const error = await upload(parts, file).catch((caught: unknown) => caught);
-    const final =
-      error instanceof Refusal && FINAL_STATUSES.includes(error.status);
-    const afterError = final ? 'failed' : 'pending';
     await db.write(async tx => {
       await tx.sql
         .update(ownFiles)
         .set({
-          state: error ? afterError : 'uploaded',
+          ...afterTry(file, error, platform.now()),
           attempts: file.attempts + 1,
-          lastError: error ? messageOf(error) : null,
         })
         .where(eq(ownFiles.id, file.id));
       tx.changed.add('files');
     });
-    if (error instanceof Unreachable) {
+    if (stopsAll(error)) {
       throw error;
     }
-    toRetry ??= final ? undefined : error;
+    toRetry ??= isFinal(error) ? undefined : error;
   }
   if (toRetry) {
     throw toRetry;

@@ -58,8 +58,9 @@ export const accountOf = (
   };
 
 /** Ends the token if the server can be reached. Unsent work stays on the device either way. */
-export function endSession({ api }: Device): void {
-  api
+export function endSession({ platform, account }: Device): void {
+  // The device's own requests are given up as it closes.
+  new ServerApi(platform, account.serverUrl, account.token)
     .post<{ signedOut: true }>('/auth/sign-out', {}, 'signedOut')
     .catch(() => {});
 }

@@ -1,17 +1,17 @@
 import { companyType, counted, dotted, ROLES } from '@site-records/domain';
 import { useContext } from 'react';
 import { useAction } from '../../../hooks/useAction';
-import { useDevice, useDoor } from '../../../hooks/useDevice';
+import { useDevice } from '../../../hooks/useDevice';
 import { LookContext } from '../../../hooks/useLook';
 import { useMemberNames, useRecord, useRole } from '../../../hooks/useRecords';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { offeredTo, useFeatures } from '../../../navigation/feature';
 import { useGo } from '../../../navigation/useGo';
-import { endSession } from '../application/signIn';
+import { useLeave } from './useLeave';
 
 export function useAccount() {
   const device = useDevice();
-  const { enter } = useDoor();
+  const leave = useLeave();
   const go = useGo();
   const role = useRole();
   const { memberId, companyId, email } = device.account;
@@ -29,9 +29,6 @@ export function useAccount() {
     unsentWarning:
       pending + failed > 0 &&
       `If you sign out, ${counted(pending + failed, 'unsent item')} will wait on this device until you sign in here again.`,
-    signOut: useAction(async () => {
-      endSession(device);
-      await enter(null);
-    }),
+    signOut: useAction(() => leave()),
   };
 }

@@ -28,12 +28,12 @@ export function useSignIn() {
   const [sent, setSent] = useState<{ serverUrl: string; email: string } | null>(
     null,
   );
-  const [newcomerToken, setNewcomerToken] = useState<string | null>(null);
+  const [newcomer, setNewcomer] = useState<SignInReply | null>(null);
   const { serverUrl = '', email = '' } = sent ?? {};
 
   async function admit(reply: SignInReply) {
     const account = accountOf(serverUrl, reply);
-    await (account ? enter(account) : setNewcomerToken(reply.token));
+    await (account ? enter(account) : setNewcomer(reply));
   }
 
   const emailForm = useFieldsForm({
@@ -61,7 +61,12 @@ export function useSignIn() {
     initial: { name: '', displayName: '' },
     onSubmit: async company =>
       admit(
-        await createCompany(platform, serverUrl, newcomerToken ?? '', company),
+        await createCompany(
+          platform,
+          serverUrl,
+          newcomer?.token ?? '',
+          company,
+        ),
       ),
   });
 
@@ -70,10 +75,15 @@ export function useSignIn() {
     tell('A new code is on its way.');
   });
 
-  const afterEmail = newcomerToken ? 'company' : 'code';
+  const afterEmail = newcomer ? 'company' : 'code';
   return {
     step: sent ? afterEmail : 'email',
     email,
+    owner: newcomer && {
+      installationId: newcomer.installationId,
+      email: email.toLowerCase(),
+      companyIds: [],
+    },
     asksForServer: platform.serverUrl === null,
     emailForm,
     codeForm,
@@ -81,7 +91,7 @@ export function useSignIn() {
     resend,
     startAgain() {
       setSent(null);
-      setNewcomerToken(null);
+      setNewcomer(null);
       codeForm.setAll({ code: '' });
     },
   };

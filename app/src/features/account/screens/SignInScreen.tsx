@@ -4,6 +4,8 @@ import { RowCard } from '../../../components/Card';
 import { FormField } from '../../../components/fields/FormField';
 import { FormScreen } from '../../../components/FormScreen';
 import { Words } from '../../../components/Words';
+import { CompanyFields } from '../components/CompanyFields';
+import { LeftWork } from '../components/LeftWork';
 import { useSignIn } from '../hooks/useSignIn';
 
 export function SignInScreen() {
@@ -18,13 +20,8 @@ export function SignInScreen() {
         form={companyForm}
         submitLabel="Create company"
       >
-        <FormField form={companyForm} name="name" />
-        <FormField
-          form={companyForm}
-          name="displayName"
-          hint="It appears on the records that you sign."
-          input={{ autoComplete: 'name', onSubmitEditing: companyForm.submit }}
-        />
+        {view.owner && <LeftWork {...view.owner} />}
+        <CompanyFields form={companyForm} />
         <Words kind="small" ink="quiet">
           Joining a company that is already here? Ask its admin to invite this
           email, then sign in again.

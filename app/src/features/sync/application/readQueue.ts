@@ -1,30 +1,120 @@
-import { FILE_FORMATS, findRecordType } from '@site-records/domain';
-import { inArray } from 'drizzle-orm';
-import { outboxItems, ownFiles } from '../../../infrastructure/database/schema';
+import {
+  FILE_FORMATS,
+  findRecordType,
+  ValueWording,
+  type Bag,
+  type DescribedValues,
+  type RecordType,
+} from '@site-records/domain';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import {
+  outboxItems,
+  ownFiles,
+  recordRows,
+} from '../../../infrastructure/database/schema';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
+import { needsAttention, UNSENT } from '../../../infrastructure/sync/outbox';
 
-const UNSENT = ['pending', 'failed'] as const;
+/** A change or a file that the server does not have. */
+export interface QueueEntry {
+  id: string;
+  kind: 'change' | 'file';
+  title: string;
+  /** The device's time when it was made. */
+  at: string;
+  attempts: number;
+  lastError: string | null;
+  needsAttention: boolean;
+}
 
-/** The changes and files that the server does not have. */
-export async function readQueue(records: LocalRecords) {
-  const sql = records.reading('outbox', 'files');
-  const items = await sql
-    .select()
+/** A refused `create` has no record to take a title from. */
+function firstText({ fields }: RecordType, payload: Bag) {
+  const name = Object.keys(fields).find(
+    one => fields[one]?.is.shape.kind === 'text' && payload[one],
+  );
+  return name && String(payload[name]);
+}
+
+export function readUnsentChanges(records: LocalRecords) {
+  return records
+    .reading('outbox')
+    .select({
+      item: outboxItems,
+      record: sql<
+        string | null
+      >`coalesce(${recordRows.local}, ${recordRows.server})`,
+    })
     .from(outboxItems)
+    .leftJoin(
+      recordRows,
+      and(
+        eq(recordRows.table, outboxItems.table),
+        eq(recordRows.id, outboxItems.recordId),
+      ),
+    )
     .where(inArray(outboxItems.state, UNSENT))
     .orderBy(outboxItems.position);
-  const files = await sql
+}
+
+export const readUnsentFiles = (records: LocalRecords) =>
+  records
+    .reading('files')
     .select()
     .from(ownFiles)
-    .where(inArray(ownFiles.state, UNSENT));
-  return [
-    ...items.map(item => ({
+    .where(inArray(ownFiles.state, UNSENT))
+    .orderBy(ownFiles.createdAt);
+
+/** What needs attention first, and then the rest in the order that it will be sent. */
+export async function readQueue(records: LocalRecords): Promise<QueueEntry[]> {
+  const changes = (await readUnsentChanges(records)).map(({ item, record }) => {
+    const type = findRecordType(item.table);
+    const what = `${item.op === 'create' ? 'New' : 'Change to'} ${type?.noun ?? item.table}`;
+    const name =
+      type &&
+      (record
+        ? type.title(JSON.parse(record))
+        : firstText(type, JSON.parse(item.payload)));
+    return {
       ...item,
-      title: `${item.op === 'create' ? 'New' : 'Change to'} ${findRecordType(item.table)?.noun}`,
-    })),
-    ...files.map(file => ({
-      ...file,
-      title: `New ${FILE_FORMATS[file.kind].noun}`,
-    })),
+      kind: 'change' as const,
+      title: name ? `${what}: ${name}` : what,
+    };
+  });
+  const files = (await readUnsentFiles(records)).map(file => ({
+    ...file,
+    kind: 'file' as const,
+    at: file.createdAt,
+    title: `New ${FILE_FORMATS[file.kind].noun}`,
+  }));
+  const entries = [...changes, ...files].map(row => {
+    const { id, kind, title, at, attempts, lastError } = row;
+    const entry = { id, kind, title, at, attempts, lastError };
+    return { ...entry, needsAttention: needsAttention(row) };
+  });
+  return [
+    ...entries.filter(entry => entry.needsAttention),
+    ...entries.filter(entry => !entry.needsAttention),
   ];
+}
+
+/** What a queued change says, or which photo a queued file is. */
+export async function readContent(
+  records: LocalRecords,
+  id: string,
+): Promise<DescribedValues> {
+  const [item] = await records
+    .reading('outbox')
+    .select()
+    .from(outboxItems)
+    .where(eq(outboxItems.id, id));
+  const type = item && findRecordType(item.table);
+  if (!item || !type) {
+    const file = await records.ownFile(id);
+    return { lines: [], photoIds: file?.kind === 'photo' ? [id] : [] };
+  }
+  const payload: Bag = JSON.parse(item.payload);
+  const record = { ...(await records.get(type, item.recordId)), ...payload };
+  const wording = await ValueWording.for(records, type, record);
+  const patch = type.expand?.(payload, id, undefined) ?? payload;
+  return wording.ofPatch(type.fields, patch);
 }

@@ -1,16 +1,41 @@
+import { useState, useSyncExternalStore } from 'react';
 import { useAction } from '../../../hooks/useAction';
-import { useDevice } from '../../../hooks/useDevice';
+import { useDevice, useDoor } from '../../../hooks/useDevice';
 import { useRead } from '../../../hooks/useRead';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { useGo } from '../../../navigation/useGo';
 import { readQueue } from '../application/readQueue';
+import { shareUnsentWork } from '../application/shareUnsentWork';
+
+const ADVICE = {
+  signedOut: 'Your session has ended. Sign in again, and this work is sent.',
+  removed:
+    'Nothing more can be sent. Share what is waiting as a file, and give it to the site manager.',
+};
 
 export function useSyncQueue() {
-  const { sync } = useDevice();
+  const device = useDevice();
+  const { sync } = device;
+  const { enter } = useDoor();
+  const status = useSyncStatus();
+  const { contact } = status;
+  const problem = useSyncExternalStore(sync.onContact, () => sync.problem);
+  const queue = useRead(readQueue);
+  const [openId, setOpenId] = useState<string | null>(null);
+  const unsent = status.pending + status.failed > 0;
+  const shutOut = contact === 'signedOut' || contact === 'removed';
   return {
-    queue: useRead(readQueue),
-    status: useSyncStatus(),
+    queue,
+    status,
+    unsent,
+    advice: shutOut
+      ? unsent && ADVICE[contact]
+      : contact === 'failing' && problem,
+    opened: queue.data?.find(entry => entry.id === openId),
+    open: setOpenId,
     syncNow: useAction(() => sync.syncNow()),
+    signInAgain: useAction(() => enter(null)),
+    share: useAction(() => shareUnsentWork(device)),
     back: useGo().back,
   };
 }

@@ -1,31 +1,74 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import LogIn from 'lucide-react-native/icons/log-in';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Share from 'lucide-react-native/icons/share';
 import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
 import { ListScreen } from '../../../components/ListScreen';
+import { TransferProgress } from '../../../components/media/TransferProgress';
 import { NothingYet } from '../../../components/NothingYet';
 import { Notice } from '../../../components/Notice';
-import { syncWording } from '../../../components/SyncBanner';
+import { Pill } from '../../../components/Pill';
+import { SyncWarnings, syncWording } from '../../../components/SyncBanner';
+import { QueueEntrySheet } from '../components/QueueEntrySheet';
 import { useSyncQueue } from '../hooks/useSyncQueue';
 
+function QueueBar({ view }: { view: ReturnType<typeof useSyncQueue> }) {
+  const { status, unsent, share, syncNow, signInAgain } = view;
+  return (
+    <>
+      {unsent && (
+        <Button
+          kind={status.contact === 'removed' ? 'main' : 'plain'}
+          icon={Share}
+          label="Share unsent work"
+          busy={share.busy}
+          onPress={share.run}
+        />
+      )}
+      {status.contact === 'signedOut' ? (
+        <Button icon={LogIn} label="Sign in again" onPress={signInAgain.run} />
+      ) : (
+        <Button
+          kind={status.contact === 'removed' ? 'plain' : 'main'}
+          icon={RefreshCw}
+          label="Sync now"
+          busy={syncNow.busy}
+          onPress={syncNow.run}
+        />
+      )}
+    </>
+  );
+}
+
 export function SyncQueueScreen() {
-  const { queue, status, syncNow, back } = useSyncQueue();
+  const view = useSyncQueue();
+  const { queue, opened, open } = view;
   return (
     <ListScreen
       title="Sync queue"
-      onBack={back}
+      onBack={view.back}
       read={queue}
       rows={queue.data}
       keyOf={row => row.id}
       renderRow={row => (
         <RowCard
-          icon={row.state === 'failed' ? CircleAlert : CloudUpload}
-          tone={row.state === 'failed' ? 'fail' : 'primary'}
+          icon={row.needsAttention ? CircleAlert : CloudUpload}
+          tone={row.needsAttention ? 'fail' : 'primary'}
           title={row.title}
           detail={row.lastError ?? 'Waiting to be sent'}
-        />
+          onPress={() => open(row.id)}
+        >
+          {row.needsAttention ? (
+            <Pill tone="fail" label="Needs attention" />
+          ) : (
+            row.kind === 'file' && (
+              <TransferProgress fileId={row.id} verb="Uploading" />
+            )
+          )}
+        </RowCard>
       )}
       empty={
         <NothingYet
@@ -34,16 +77,12 @@ export function SyncQueueScreen() {
           advice="The server has all the work done on this device."
         />
       }
-      bar={
-        <Button
-          icon={RefreshCw}
-          label="Sync now"
-          busy={syncNow.busy}
-          onPress={syncNow.run}
-        />
-      }
+      bar={<QueueBar view={view} />}
     >
-      <Notice {...syncWording(status)} />
+      <Notice {...syncWording(view.status)} />
+      {!!view.advice && <Notice text={view.advice} />}
+      <SyncWarnings workAtRisk={view.unsent} />
+      {opened && <QueueEntrySheet entry={opened} onClose={() => open(null)} />}
     </ListScreen>
   );
 }

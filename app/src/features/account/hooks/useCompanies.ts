@@ -1,0 +1,51 @@
+import { newCompanyFields } from '@site-records/domain';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { keyFor } from '../../../hooks/queryKeys';
+import { useAction } from '../../../hooks/useAction';
+import { useDevice } from '../../../hooks/useDevice';
+import { useFieldsForm } from '../../../hooks/useFieldsForm';
+import { useGo } from '../../../navigation/useGo';
+import { listCompanies, switchCompany } from '../application/companies';
+import { createCompany } from '../application/signIn';
+import { useLeave } from './useLeave';
+
+export function useCompanies() {
+  const device = useDevice();
+  const { platform, account } = device;
+  const { serverUrl, token, installationId, email } = account;
+  const go = useGo();
+  const leave = useLeave();
+  const [creating, setCreating] = useState(false);
+  const companies = useQuery({
+    queryKey: keyFor.server('/companies'),
+    queryFn: () => listCompanies(device),
+    staleTime: 0,
+  });
+  const moveTo: typeof leave = reply => {
+    // The next account opens at whatever address the browser is on.
+    go.to('Projects');
+    return leave(reply);
+  };
+  return {
+    companies,
+    currentId: account.companyId,
+    owner: companies.data && {
+      installationId,
+      email,
+      companyIds: companies.data.map(company => company.companyId),
+    },
+    switchTo: useAction(async (companyId: string) =>
+      moveTo(await switchCompany(device, companyId)),
+    ),
+    creating,
+    setCreating,
+    form: useFieldsForm({
+      fields: newCompanyFields,
+      initial: { name: '', displayName: '' },
+      onSubmit: async company =>
+        moveTo(await createCompany(platform, serverUrl, token, company)),
+    }),
+    back: go.back,
+  };
+}

@@ -1,0 +1,67 @@
+import { findRecordType, linksOf, newId } from '@site-records/domain';
+import { and, eq, inArray, like } from 'drizzle-orm';
+import type { Transaction } from '../../../infrastructure/database/localDatabase';
+import { outboxItems, ownFiles } from '../../../infrastructure/database/schema';
+import type { Device } from '../../../infrastructure/di/device';
+import { vaultName } from '../../../infrastructure/files/fileTransfers';
+import {
+  AFRESH,
+  UNSENT,
+  type OutboxRow,
+} from '../../../infrastructure/sync/outbox';
+import { reapplyOutbox } from '../../../infrastructure/sync/reapplyOutbox';
+
+function filesOf({ table, payload }: OutboxRow): string[] {
+  const fields = findRecordType(table)?.fields ?? {};
+  return linksOf(fields, JSON.parse(payload)).files.map(file => file.id);
+}
+
+const isMentioned = async ({ sql }: Transaction, fileId: string) =>
+  (await sql.$count(outboxItems, like(outboxItems.payload, `%${fileId}%`))) > 0;
+
+/** Sends a refused change, with its files, or a refused file, again. */
+export async function retryEntry({ db, account, sync }: Device, id: string) {
+  await db.write(async tx => {
+    // The server would answer the old id with its first refusal.
+    const items = await tx.sql
+      .update(outboxItems)
+      .set({ ...AFRESH, id: newId() })
+      .where(and(eq(outboxItems.id, id), eq(outboxItems.state, 'failed')))
+      .returning();
+    const fileIds = [id, ...items.flatMap(filesOf)];
+    await tx.sql
+      .update(ownFiles)
+      .set(AFRESH)
+      .where(and(inArray(ownFiles.id, fileIds), eq(ownFiles.state, 'failed')));
+    await reapplyOutbox(tx, account);
+    tx.changed.add('outbox').add('files');
+  });
+  await sync.syncNow();
+}
+
+/** Drops a file, or a change with the unsent files that only it used. */
+export async function discardEntry({ db, account, vault }: Device, id: string) {
+  const dropped = await db.write(async tx => {
+    const items = await tx.sql
+      .delete(outboxItems)
+      .where(and(eq(outboxItems.id, id), inArray(outboxItems.state, UNSENT)))
+      .returning();
+    const fileIds = [id];
+    for (const fileId of items.flatMap(filesOf)) {
+      if (!(await isMentioned(tx, fileId))) {
+        fileIds.push(fileId);
+      }
+    }
+    await reapplyOutbox(tx, account);
+    tx.changed.add('outbox').add('files');
+    return tx.sql
+      .delete(ownFiles)
+      .where(
+        and(inArray(ownFiles.id, fileIds), inArray(ownFiles.state, UNSENT)),
+      )
+      .returning();
+  });
+  for (const file of dropped) {
+    await vault.remove(vaultName(file));
+  }
+}

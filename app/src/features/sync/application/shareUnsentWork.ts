@@ -1,0 +1,69 @@
+import { findRecordType, linksOf } from '@site-records/domain';
+import type { Device } from '../../../infrastructure/di/device';
+import { vaultName } from '../../../infrastructure/files/fileTransfers';
+import { changeOf } from '../../../infrastructure/sync/outbox';
+import {
+  readContent,
+  readQueue,
+  readUnsentChanges,
+  readUnsentFiles,
+} from './readQueue';
+
+async function inWords({ records, account }: Device): Promise<string[]> {
+  const text = [`Unsent work of ${account.email}\n`];
+  for (const { id, kind, title, at, lastError } of await readQueue(records)) {
+    if (kind === 'change') {
+      const { lines, photoIds } = await readContent(records, id);
+      const photos = photoIds.map(
+        photoId => `files/${vaultName({ id: photoId, kind: 'photo' })}`,
+      );
+      const why = lastError ? [`Not sent: ${lastError}`] : [];
+      text.push(`\n${[title, at, ...lines, ...photos, ...why].join('\n')}\n`);
+    }
+  }
+  return text;
+}
+
+/** Shares a ZIP of all that the server does not have: the changes in words and as JSON, and their files. */
+export async function shareUnsentWork(device: Device): Promise<void> {
+  const { records, vault, platform } = device;
+  const items = (await readUnsentChanges(records)).map(({ item }) =>
+    changeOf(item),
+  );
+  const files = new Map(
+    (await readUnsentFiles(records)).map(file => [file.id, file]),
+  );
+  for (const { table, payload } of items) {
+    const fields = findRecordType(table)?.fields ?? {};
+    for (const { id } of linksOf(fields, payload).files) {
+      const file = await records.ownFile(id);
+      if (file) {
+        files.set(id, file);
+      }
+    }
+  }
+  const size = [...files.values()].reduce((sum, file) => sum + file.size, 0);
+  const zip = await platform.startArchive(size, new AbortController().signal);
+  try {
+    const missing: string[] = [];
+    for (const file of files.values()) {
+      const path = `files/${vaultName(file)}`;
+      const uri = await vault.uriOf(vaultName(file));
+      const outcome =
+        uri && (await zip.addFile(path, { uri, held: true }, file.sha256));
+      if (outcome !== 'added') {
+        missing.push(`\nMissing or damaged on the device: ${path}\n`);
+      }
+    }
+    await zip.addText('unsent.txt', [...(await inWords(device)), ...missing]);
+    await zip.addText('unsent.json', [JSON.stringify({ items }, null, 2)]);
+    await platform.share({
+      uri: await zip.finish(),
+      fileName: 'Unsent work.zip',
+      mediaType: 'application/zip',
+    });
+  } catch (error) {
+    await zip.discard();
+    throw error;
+  }
+}

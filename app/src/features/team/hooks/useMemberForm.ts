@@ -1,0 +1,73 @@
+import {
+  field,
+  memberType,
+  projectType,
+  type Member,
+} from '@site-records/domain';
+import { useState } from 'react';
+import { tell, useAction } from '../../../hooks/useAction';
+import { useDevice } from '../../../hooks/useDevice';
+import { useDraftForm } from '../../../hooks/useDraftForm';
+import { useRecord, useRecordList } from '../../../hooks/useRecords';
+import type { Seen } from '../../../infrastructure/records/localRecords';
+import { useGo, useParams } from '../../../navigation/useGo';
+import {
+  bringBack,
+  changeMember,
+  inviteMember,
+  removeMember,
+  type MemberDetails,
+} from '../application/changeTeam';
+
+// The name goes on what they sign, so the form asks for one though the API does not.
+const fields = { ...memberType.fields, displayName: field.text('Name') };
+
+export const useProjectChoices = () =>
+  useRecordList(projectType, { statuses: ['active', 'archived'] }).data ?? [];
+
+export function useInviteMember() {
+  const { projectId } = useParams<'InviteMember'>();
+  const device = useDevice();
+  const { back } = useGo();
+  const form = useDraftForm<MemberDetails>('invitation', {
+    fields,
+    initial: {
+      email: '',
+      displayName: '',
+      role: 'member',
+      projectIds: projectId ? [projectId] : [],
+    },
+    async onSubmit(details) {
+      await inviteMember(device, details);
+      tell(`Invited. They sign in with ${details.email}.`);
+      back();
+    },
+  });
+  return { form, back };
+}
+
+export function useMember() {
+  const { memberId } = useParams<'Member'>();
+  return { member: useRecord(memberType, memberId), back: useGo().back };
+}
+
+export function useChangeMember(member: Seen<Member>) {
+  const device = useDevice();
+  const { back } = useGo();
+  const [opened] = useState(member);
+  const [removing, setRemoving] = useState(false);
+  const { email, displayName, role, projectIds } = opened;
+  const form = useDraftForm<MemberDetails>(`member ${member.id}`, {
+    fields,
+    initial: { email, displayName, role, projectIds },
+    onSubmit: details => changeMember(device, opened, details).then(back),
+  });
+  return {
+    form,
+    removing,
+    setRemoving,
+    remove: () => removeMember(device, member),
+    bringBack: useAction(() => bringBack(device, member)),
+    back,
+  };
+}

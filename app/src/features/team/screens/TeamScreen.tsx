@@ -1,0 +1,45 @@
+import {
+  dotted,
+  MEMBER_STATUSES,
+  memberName,
+  ROLES,
+} from '@site-records/domain';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { Button } from '../../../components/Button';
+import { RowCard } from '../../../components/Card';
+import { ListScreen } from '../../../components/ListScreen';
+import { Pill } from '../../../components/Pill';
+import { useTeam } from '../hooks/useTeam';
+
+export function TeamScreen() {
+  const { read, members, ownId, invite, open, back } = useTeam();
+  return (
+    <ListScreen
+      title="Team"
+      subtitle="Everyone in the company"
+      onBack={back}
+      read={read}
+      rows={members}
+      keyOf={member => member.id}
+      renderRow={member => (
+        <RowCard
+          icon={CircleUser}
+          tone={member.status === 'removed' ? 'quiet' : 'primary'}
+          title={dotted(memberName(member), member.id === ownId && 'you')}
+          detail={member.email}
+          onPress={open && (() => open(member.id))}
+        >
+          <Pill label={ROLES[member.role]} />
+          {member.status !== 'active' && (
+            <Pill
+              tone={member.status === 'invited' ? 'hold' : 'fail'}
+              label={MEMBER_STATUSES[member.status]}
+            />
+          )}
+        </RowCard>
+      )}
+      bar={invite && <Button icon={UserPlus} label="Invite" onPress={invite} />}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import { and, eq, inArray, isNull, lt } from 'drizzle-orm';
+import { readFact, writeFact } from '../database/facts';
+import type { Transaction } from '../database/localDatabase';
+import { outboxItems, ownFiles, recordRows } from '../database/schema';
+import { vaultName } from '../files/fileTransfers';
+import type { FileVault } from '../platform';
+import { AFRESH } from './outbox';
+
+export const EPOCH_FACT = 'epoch';
+
+const KEPT_MS = 30 * 24 * 60 * 60_000;
+
+/** After a restore, queues again all that the server had acknowledged, under the original ids. Says whether it did. */
+export async function noteEpoch(
+  tx: Transaction,
+  epoch: string,
+): Promise<boolean> {
+  const known = await readFact<string>(tx.sql, EPOCH_FACT);
+  if (known === epoch) {
+    return false;
+  }
+  await writeFact(tx, EPOCH_FACT, epoch);
+  if (known === null) {
+    return false;
+  }
+  // The old epoch's counts say nothing of what the restored server has since been sent.
+  await tx.sql.update(recordRows).set({ seq: 0 });
+  await tx.sql.update(outboxItems).set({ baseSeq: 0 });
+  await tx.sql
+    .update(outboxItems)
+    .set(AFRESH)
+    .where(inArray(outboxItems.state, ['sent', 'done']));
+  await tx.sql
+    .update(ownFiles)
+    .set(AFRESH)
+    .where(eq(ownFiles.state, 'uploaded'));
+  tx.changed.add('outbox').add('files');
+  return true;
+}
+
+/** The pull has caught up with everything acknowledged before it began. Says whether there was any. */
+export async function finishSentItems(
+  tx: Transaction,
+  serverNow: number,
+): Promise<boolean> {
+  const finished = await tx.sql
+    .update(outboxItems)
+    .set({ state: 'done', doneAt: serverNow })
+    .where(eq(outboxItems.state, 'sent'))
+    .returning({ id: outboxItems.id });
+  return finished.length > 0;
+}
+
+/**
+ * Forgets what the server has had for 30 days by its own clock, so that a wrong phone clock drops nothing early.
+ * Photos leave the device then, and are fetched again when wanted.
+ */
+export async function pruneAcknowledged(
+  tx: Transaction,
+  serverNow: number,
+  vault: FileVault,
+): Promise<void> {
+  const before = serverNow - KEPT_MS;
+  await tx.sql
+    .update(ownFiles)
+    .set({ doneAt: serverNow })
+    .where(and(eq(ownFiles.state, 'uploaded'), isNull(ownFiles.doneAt)));
+  await tx.sql.delete(outboxItems).where(lt(outboxItems.doneAt, before));
+  const old = await tx.sql
+    .delete(ownFiles)
+    .where(and(eq(ownFiles.state, 'uploaded'), lt(ownFiles.doneAt, before)))
+    .returning();
+  for (const file of old.filter(({ kind }) => kind === 'photo')) {
+    await vault.remove(vaultName(file));
+  }
+}
