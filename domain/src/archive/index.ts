@@ -1,3 +1,4 @@
+export * from './csv';
 export * from './downloadLinks';
 export { rangeInWords } from './indexPage';
 export type { PlacedFile } from './layout';
