@@ -10,13 +10,20 @@ interface Props {
   project: Project;
   passId: string;
   onRenew(passId: string): void;
+  onMoved(news: string): void;
   onClose(): void;
 }
 
 /** Whose pass it is, with the one thing that they can do next. */
-export function PassSheet({ project, passId, onRenew, onClose }: Props) {
+export function PassSheet({
+  project,
+  passId,
+  onRenew,
+  onMoved,
+  onClose,
+}: Props) {
   const standing = useStanding(passId);
-  const move = useMoveWorker(project, passId, onClose);
+  const move = useMoveWorker(project, passId, onMoved);
   if (!standing) {
     return null;
   }

@@ -1,5 +1,5 @@
 import { opensSite, type Project } from '@site-records/domain';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { tell, useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
@@ -14,6 +14,13 @@ export function usePassReader(project: Project, onSiteCode?: () => void) {
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
   const [passId, setPassId] = useState<string | null>(null);
+  const [news, setNews] = useState<{ text: string }>();
+  // Told once the sheet has gone, or the message would go with it.
+  useEffect(() => {
+    if (news) {
+      tell(news.text);
+    }
+  }, [news]);
 
   async function read(text: string) {
     try {
@@ -33,8 +40,15 @@ export function usePassReader(project: Project, onSiteCode?: () => void) {
   return {
     entry: { value: typed, onChange: setTyped, error },
     read,
-    passId,
-    putAway: () => setPassId(null),
+    shown: passId !== null && {
+      project,
+      passId,
+      onClose: () => setPassId(null),
+      onMoved(text: string) {
+        setPassId(null);
+        setNews({ text });
+      },
+    },
   };
 }
 
@@ -50,12 +64,11 @@ export function useStanding(passId: string) {
 export function useMoveWorker(
   project: Project,
   passId: string,
-  onMoved: () => void,
+  onMoved: (news: string) => void,
 ) {
   const device = useDevice();
   return useAction(async (way: 'in' | 'out') => {
     await moveWorker(device, project, passId, way);
-    onMoved();
-    tell(`Signed ${way}`);
+    onMoved(`Signed ${way}`);
   });
 }

@@ -13,7 +13,7 @@ export function useScan(project: Project) {
     cameraOn: useIsFocused(),
     scanned(text: string) {
       // The next worker's pass must not take the place of the one on screen.
-      if (!reader.passId && !guest) {
+      if (!reader.shown && !guest) {
         void reader.read(text);
       }
     },

@@ -25,9 +25,7 @@ function AlreadyInducted(props: {
   return open ? (
     <Card>
       <PassEntry reader={reader} />
-      {!!reader.passId && (
-        <PassSheet {...props} passId={reader.passId} onClose={reader.putAway} />
-      )}
+      {reader.shown && <PassSheet {...reader.shown} onRenew={props.onRenew} />}
     </Card>
   ) : (
     <Button

@@ -35,14 +35,7 @@ function Scan({ site: { project, induction } }: { site: Site }) {
           here once this device has synced.
         </Words>
       )}
-      {!!reader.passId && (
-        <PassSheet
-          project={project}
-          passId={reader.passId}
-          onRenew={induct}
-          onClose={reader.putAway}
-        />
-      )}
+      {reader.shown && <PassSheet {...reader.shown} onRenew={induct} />}
       {guest && (
         <HandOverSheet
           projectId={project.id}

@@ -1,0 +1,79 @@
+import {
+  inductionPassType,
+  inductionType,
+  projectType,
+  siteAttendanceType,
+} from '@site-records/domain';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openSettings, request } from 'react-native-permissions';
+import { offlineDevice } from '../../../testing/offlineDevice';
+import { renderApp } from '../../../testing/renderApp';
+
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+const sees = async text =>
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+
+async function openScanScreen() {
+  const device = await offlineDevice();
+  const projectId = await device.writer.create(projectType, { name: 'Hall' });
+  await device.writer.create(inductionType, {
+    projectId,
+    contentText: 'Wear a hard hat.',
+    questions: [{ text: 'Must you wear a hard hat?', answerYes: true }],
+  });
+  renderApp(device, `projects/${projectId}/scan`);
+  return device;
+}
+
+test('a denied camera leaves manual entry and a link to settings', async () => {
+  request.mockResolvedValueOnce('blocked');
+  await openScanScreen();
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalled();
+  await type('Pass code', 'nonsense');
+  await press('Use pass');
+  await sees('Code not recognised');
+});
+
+test('a guest is inducted with no way into the app, and the camera then reads their pass', async () => {
+  const { records } = await openScanScreen();
+  await press('No pass? Induct on this device');
+  await type('PIN', '2468');
+  await press('Start guest screen');
+
+  await press('No', 'radio');
+  expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+  await type('Full name', 'Sample Worker');
+  await press('Finish and sign in');
+  await sees(/^That is not right/);
+  await sees('Signature is required');
+  expect(await records.list(siteAttendanceType)).toEqual([]);
+
+  await press('Yes', 'radio');
+  fireEvent.press(screen.getByLabelText('Signature pad'));
+  await press('Finish and sign in');
+  await sees(/^Signed in at/);
+  await press('Done');
+  expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('');
+
+  await press('Staff only');
+  await type('PIN', '1111');
+  await press('Unlock');
+  await sees('That is not the PIN.');
+  await type('PIN', '2468');
+  await press('Unlock');
+
+  const [{ code }] = await records.list(inductionPassType);
+  const camera = await waitFor(() => screen.UNSAFE_getByType('Camera'));
+  await act(async () =>
+    camera.props.outputs[0].onBarcodeScanned([{ rawValue: code }]),
+  );
+  await press('Sign out');
+  await sees('Signed out');
+  expect(await records.list(siteAttendanceType)).toMatchObject([
+    { signOutAt: expect.any(String) },
+  ]);
+});
