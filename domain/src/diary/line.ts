@@ -29,12 +29,12 @@ export const diaryLineFields = {
 
 export type DiaryLine = ValuesOf<typeof diaryLineFields>;
 
+const placeOf = ({ at, enteredAt }: DiaryLine) => at ?? `~${enteredAt}`;
+
 /** In time order, the untimed last. At one instant, keys in falling order put a stage before the ITP that it completes. */
 export function byTime(a: DiaryLine, b: DiaryLine): number {
-  const [first, second] = [a, b].map(one => one.at ?? `~${one.enteredAt}`) as [
-    string,
-    string,
-  ];
+  const first = placeOf(a);
+  const second = placeOf(b);
   return (first === second ? a.key > b.key : first < second) ? -1 : 1;
 }
 
