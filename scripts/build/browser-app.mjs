@@ -24,7 +24,10 @@ async function addServiceWorker(web) {
     swDest: join(web, 'sw.js'),
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/(public|blobs|health)\b/],
+    importScripts: ['/sw-routes.js'],
     clientsClaim: true,
+    // Otherwise a new version waits until every tab has closed.
+    skipWaiting: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,
   });
