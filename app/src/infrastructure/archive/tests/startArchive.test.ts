@@ -3,7 +3,6 @@ import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { startArchive } from '../startArchive';
 
 // The phone's two native modules, played by Node's file system. No device has run this adapter.
 jest.mock('@dr.pogodin/react-native-fs', () => {
@@ -35,6 +34,8 @@ jest.mock('react-native-zip-archive', () => ({
     disk.writeFileSync(target, names.sort().join());
   },
 }));
+
+const { startArchive } = require('../startArchive');
 
 const cache = join(tmpdir(), `site-records-phone-${process.pid}`);
 const { signal } = new AbortController();
