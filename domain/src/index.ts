@@ -15,6 +15,7 @@ export * from './registry';
 export * from './restores';
 export * from './rfis';
 export * from './safety';
+export * from './seals';
 export * from './sync';
 export * from './team';
 export * from './templates';

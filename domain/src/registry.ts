@@ -35,6 +35,7 @@ import {
   walkTemplateType,
 } from './safety';
 import { restorationType } from './restores';
+import { missingPhotosType, sealType } from './seals';
 import { conflictType } from './sync/conflict';
 import { companyType, memberType } from './team';
 
@@ -61,12 +62,14 @@ export const RECORD_TYPES: readonly RecordType[] = [
   itpTemplateVersionType,
   itpType,
   memberType,
+  missingPhotosType,
   observationType,
   permitType,
   projectType,
   rfiType,
   restorationType,
   safetyWalkType,
+  sealType,
   siteAttendanceType,
   siteInstructionType,
   sitePhotoType,

@@ -30,7 +30,10 @@ export const commandLine = {
     }
     await build({
       absWorkingDir: ROOT,
-      entryPoints: { cli: 'bin/site-records.ts' },
+      entryPoints: {
+        cli: 'bin/site-records.ts',
+        pdfWorker: 'server/src/pdf/worker/main.ts',
+      },
       outdir: dist,
       outExtension: { '.js': '.mjs' },
       bundle: true,

@@ -2,6 +2,7 @@ import type { Installation } from './database/installation';
 import type { Database } from './database/schema';
 import type { BlobStore } from './files/blobStore';
 import type { Ledger } from './ledger/ledger';
+import type { Printer } from './pdf/printer';
 import type { Settings } from './settings';
 
 /** How people are let in. `serve` and `demo` differ here. */
@@ -26,6 +27,8 @@ export interface ServerContext {
   db: Database;
   ledger: Ledger;
   blobs: BlobStore;
+  /** For PDFs made on request. Sealing has its own, so neither waits for the other. */
+  printer: Printer;
   installation: Installation;
   admission: Admission;
 }

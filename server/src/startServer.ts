@@ -5,6 +5,8 @@ import { confirmRevisions } from './drawings/confirmRevisions';
 import { buildHttp, type Routes } from './http/buildHttp';
 import { Ledger } from './ledger/ledger';
 import { startErasing } from './projects/startErasing';
+import { Printer } from './pdf/printer';
+import { Sealer } from './sealing/sealer';
 import { usingSetting, type Settings } from './settings';
 import { openStorage } from './storage/openStorage';
 
@@ -36,17 +38,21 @@ export async function startServer(
     db,
     ledger: new Ledger(db),
     blobs,
+    printer: new Printer(assetsDir),
     installation: await loadInstallation(db),
   };
   context.ledger.watch(confirmRevisions);
   const http = await buildHttp(context, options.extend);
   const stopErasing = startErasing(context);
+  const sealer = new Sealer(context);
   const stop = async () => {
     await http.close();
     await stopErasing();
+    await Promise.all([sealer.stop(), context.printer.stop()]);
     await db.destroy();
   };
   try {
+    await sealer.start();
     const url = await usingSetting('PORT and HOST', () =>
       http.listen({ port, host }),
     );

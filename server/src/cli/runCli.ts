@@ -3,11 +3,13 @@ import { backupCommand, restoreCommand } from './backup';
 import { demoCommand } from './demo';
 import type { PackageParts } from './package';
 import { serveCommand } from './serve';
+import { verifyCommand } from './verify';
 import { templateCommand } from './template';
 
 const COMMANDS = [
   serveCommand,
   demoCommand,
+  verifyCommand,
   templateCommand,
   backupCommand,
   restoreCommand,

@@ -1,7 +1,8 @@
 import type { Kysely } from 'kysely';
+import type { SealingTables } from './sealingTables';
 
 /** Instants are ISO text and documents are JSON text, so that any SQL database holds them alike. */
-export interface Tables {
+export interface Tables extends SealingTables {
   /** Facts about this installation, such as its id and epoch. */
   installation: { name: string; value: string };
   /** `counter` numbers the company's writes, and is raised inside each write's transaction. */

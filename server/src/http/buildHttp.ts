@@ -13,6 +13,8 @@ import type { ServerContext } from '../context';
 import { blobRoutes } from '../files/blobRoutes';
 import { fileRoutes } from '../files/routes';
 import { inductionRoutes } from '../inductions/routes';
+import { handoutRoutes } from '../pdf/handouts';
+import { sealPageRoutes, sealRoutes } from '../sealing/routes';
 import { syncRoutes } from '../sync/routes';
 import { serveBrowserApp } from './browserApp';
 import { replyWithRefusal } from './errors';
@@ -23,10 +25,17 @@ import { rateLimitStore } from './rateLimitStore';
 export type Routes = (scope: FastifyInstance, context: ServerContext) => void;
 
 /** Routes that anyone may call. */
-const OPEN_ROUTES: Routes[] = [inductionRoutes, signInRoutes, blobRoutes];
+const OPEN_ROUTES: Routes[] = [
+  handoutRoutes,
+  sealPageRoutes,
+  inductionRoutes,
+  signInRoutes,
+  blobRoutes,
+];
 
 /** Routes that need a token. */
 const GUARDED_ROUTES: Routes[] = [
+  sealRoutes,
   accountRoutes,
   syncRoutes,
   fileRoutes,

@@ -1,42 +1,28 @@
-import { dotted, siteDateTime, type SignOff } from '@site-records/domain';
+import {
+  dotted,
+  siteDateTime,
+  type Countersignature,
+} from '@site-records/domain';
 import FileText from 'lucide-react-native/icons/file-text';
 import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useDevice } from '../../hooks/useDevice';
-import { useFileFacts } from '../../hooks/useFile';
+import { useSealing, type Signed } from '../../hooks/useSealing';
 import { useGo } from '../../navigation/useGo';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { IconTile } from '../Icon';
 import { Notice } from '../Notice';
 import { Words } from '../Words';
-
-function Fact({
-  label,
-  value,
-  mono,
-}: {
-  label: string;
-  value: string;
-  mono?: boolean;
-}) {
-  return (
-    <View className="flex-row flex-wrap justify-between gap-x-2">
-      <Words kind="caption" ink="quiet">
-        {label}
-      </Words>
-      <Words kind={mono ? 'mono' : 'caption'} selectable>
-        {value}
-      </Words>
-    </View>
-  );
-}
+import { MissingPhotosSheet } from './MissingPhotosSheet';
+import { SealFacts } from './SealFacts';
 
 interface Props {
-  signed: SignOff & { id: string };
+  signed: Signed & { countersignatures?: Countersignature[] };
   /** Names the PDF. */
   title: string;
   timeZone: string;
@@ -47,7 +33,8 @@ export function SealCard({ signed, title, timeZone }: Props) {
   const { signerName, signedAt, receivedAt, pdfId } = signed;
   const { files } = useDevice();
   const go = useGo();
-  const hash = useFileFacts(pdfId)?.sha256;
+  const { seal, waiting, declarable, declareMissing } = useSealing(signed);
+  const [declaring, setDeclaring] = useState(false);
   const share = useAction((fileId: string) => files.share(fileId, title));
   return (
     <Card>
@@ -60,22 +47,15 @@ export function SealCard({ signed, title, timeZone }: Props) {
           <Words kind="small" ink="quiet">
             {dotted(signerName, signedAt && siteDateTime(signedAt, timeZone))}
           </Words>
+          {signed.countersignatures?.map(({ id, party, name, company }) => (
+            <Words key={id} kind="small" ink="quiet">
+              {`${party}: ${name}, ${company}`}
+            </Words>
+          ))}
         </View>
       </View>
       {!!receivedAt && (
-        <View className="gap-1 rounded-xl bg-muted p-3">
-          <Fact
-            label="Received by server"
-            value={siteDateTime(receivedAt, timeZone)}
-          />
-          {!!hash && (
-            <Fact
-              mono
-              label="PDF SHA-256"
-              value={`${hash.slice(0, 8)} … ${hash.slice(-4)}`}
-            />
-          )}
-        </View>
+        <SealFacts receivedAt={receivedAt} seal={seal} timeZone={timeZone} />
       )}
       {pdfId ? (
         <View className="flex-row gap-2">
@@ -95,13 +75,20 @@ export function SealCard({ signed, title, timeZone }: Props) {
           />
         </View>
       ) : (
-        <Notice
-          tone="hold"
-          text={
-            receivedAt
-              ? 'PDF pending. It is made once the signature and photos have uploaded.'
-              : 'PDF pending. It is made once this device has synced.'
-          }
+        <Notice tone="hold" text={`PDF pending. ${waiting}`} />
+      )}
+      {declarable > 0 && (
+        <Button
+          kind="link"
+          label="Photos gone for good?"
+          onPress={() => setDeclaring(true)}
+        />
+      )}
+      {declaring && declarable > 0 && (
+        <MissingPhotosSheet
+          count={declarable}
+          onDeclare={declareMissing}
+          onClose={() => setDeclaring(false)}
         />
       )}
     </Card>

@@ -6,6 +6,7 @@ import {
   MEGABYTE,
   newId,
   type FileKind,
+  type Handout,
 } from '@site-records/domain';
 import { Unreachable, type ServerApi } from '../api/serverApi';
 import { readFact, writeFact } from '../database/facts';
@@ -19,6 +20,9 @@ export { vaultName };
 
 /** Large files whose download has begun, to carry on with after a restart. */
 const WANTED_FACT = 'wantedFiles';
+
+/** The one place in the vault for whatever the server last made on request. */
+const HANDOUT = { id: 'handout', kind: 'pdf' } as const;
 
 /** What is known of a file, whichever device made it. Null if it has not been heard of yet. */
 export async function describeFile(records: LocalRecords, id: string) {
@@ -86,6 +90,16 @@ export class FileShelf {
     await this.platform.share({ uri, fileName, mediaType });
   }
 
+  /** Asks the server to make a PDF or ZIP, by a POST to `path`, and shares it. It needs a signal. */
+  async shareFromServer(path: string, body: object = {}): Promise<void> {
+    const { downloadUrl, size, sha256, fileName, mediaType } =
+      await this.api.post<Handout>(path, body, 'downloadUrl');
+    // The last one is kept until now, since the share sheet may have been reading it.
+    await this.vault.remove(vaultName(HANDOUT));
+    const uri = await this.fetch({ ...HANDOUT, size, sha256 }, downloadUrl);
+    await this.platform.share({ uri, fileName, mediaType });
+  }
+
   /** Fetches the large files whose download was cut short. */
   async resume(): Promise<void> {
     const wanted = await readFact<string[]>(this.db.sql, WANTED_FACT);
@@ -129,8 +143,12 @@ export class FileShelf {
     if (file.size > MEGABYTE) {
       await this.markWanted(id, true);
     }
-    await this.transfers.download(file, link.downloadUrl);
-    const fetched = await this.vault.uriOf(name);
+    return this.fetch(file, link.downloadUrl);
+  }
+
+  private async fetch(...[file, link]: Parameters<FileTransfers['download']>) {
+    await this.transfers.download(file, link);
+    const fetched = await this.vault.uriOf(vaultName(file));
     if (!fetched) {
       throw new Error('The download did not arrive intact. Try again.');
     }

@@ -1,6 +1,7 @@
 import type { Migration } from 'kysely';
 import { records } from './001-records';
 import { views } from './002-views';
+import { sealing } from './003-sealing';
 import { erasure } from './005-erasure';
 import { rateLimits } from './006-rate-limits';
 
@@ -8,6 +9,7 @@ import { rateLimits } from './006-rate-limits';
 export const MIGRATIONS: Record<string, Migration> = {
   '001-records': records,
   '002-views': views,
+  '003-sealing': sealing,
   '005-erasure': erasure,
   '006-rate-limits': rateLimits,
 };

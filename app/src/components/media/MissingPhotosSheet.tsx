@@ -1,0 +1,47 @@
+import { counted, missingPhotosType } from '@site-records/domain';
+import { useFieldsForm } from '../../hooks/useFieldsForm';
+import { Button } from '../Button';
+import { bound } from '../fields/FormField';
+import { TextField } from '../fields/TextField';
+import { Notice } from '../Notice';
+import { Sheet } from '../Sheet';
+import { Words } from '../Words';
+
+interface Props {
+  count: number;
+  onDeclare(reason: string): Promise<unknown>;
+  onClose(): void;
+}
+
+export function MissingPhotosSheet({ count, onDeclare, onClose }: Props) {
+  const form = useFieldsForm({
+    fields: missingPhotosType.fields,
+    initial: { reason: '' },
+    onSubmit: ({ reason }) => onDeclare(reason).then(onClose),
+  });
+  return (
+    <Sheet
+      title={`Declare ${counted(count, 'photo')} missing`}
+      onClose={onClose}
+      bar={
+        <Button
+          kind="danger"
+          label="Declare missing"
+          busy={form.busy}
+          onPress={form.submit}
+        />
+      }
+    >
+      <Words>
+        Do this only for photos that are gone for good. The PDF will mark each
+        one as missing, with your name and reason, and is never made again.
+      </Words>
+      <TextField
+        multiline
+        label="What happened"
+        {...bound<string>(form, 'reason')}
+      />
+      {!!form.failure && <Notice tone="fail" text={form.failure} />}
+    </Sheet>
+  );
+}

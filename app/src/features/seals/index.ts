@@ -1,0 +1,1 @@
+export { ShareItpButton } from './components/ShareItpButton';

@@ -1,0 +1,3 @@
+export * from './handout';
+export * from './missingPhoto';
+export * from './seal';

@@ -1,0 +1,31 @@
+import {
+  ADMINS,
+  defineRecord,
+  field,
+  LIMITS,
+  notInDiary,
+  type RecordOf,
+} from '../records';
+
+const fields = {
+  projectId: field.project(),
+  /** The signed record. */
+  recordId: field.key('Record').fixed(),
+  /** Not file links: these files may never come. */
+  fileIds: field
+    .list(field.key('Photos'), { min: 1, max: 10 * LIMITS.stagePhotos })
+    .fixed(),
+  reason: field.text('What happened', { long: true }).fixed(),
+};
+
+export type MissingPhotos = RecordOf<typeof fields>;
+
+/** An admin's statement that photos of a signed record are gone for good, so that it is sealed without them. */
+export const missingPhotosType = defineRecord(fields, {
+  table: 'missingPhotos',
+  noun: 'declaration of missing photos',
+  title: declared => declared.reason,
+  writers: ADMINS,
+  parentKey: declared => declared.recordId,
+  diary: notInDiary,
+});

@@ -1,0 +1,93 @@
+import { readFile, stat } from 'node:fs/promises';
+import { MEGABYTE, spacedHash } from '@site-records/domain';
+import { Command, InvalidArgumentError } from 'commander';
+import { knownFingerprints } from '../sealing/knownFingerprints';
+import { readSettings, usingSetting } from '../settings';
+
+const EXIT = { confirmed: 0, altered: 1, unconfirmed: 2 };
+
+const LARGEST_PDF_MB = 1024;
+
+const HELP = `
+Exit status:
+  0  intact, and sealed by the certificate given, or else by the installation in DATA_DIR
+  1  altered or unreadable
+  2  intact, but who sealed it is unconfirmed`;
+
+/** Whose seals count as ours, and what to call them. */
+interface Trust {
+  fingerprints: string[];
+  name: string;
+}
+
+/** Takes it as the PDF prints it, or with colons and capitals, as other programs do. */
+function readFingerprint(typed: string): string {
+  const hex = typed.replace(/[\s:]/g, '').toLowerCase();
+  if (!/^[0-9a-f]{64}$/.test(hex)) {
+    throw new InvalidArgumentError('A fingerprint is 64 hexadecimal digits.');
+  }
+  return hex;
+}
+
+async function trustFor(fingerprint: string | undefined): Promise<Trust> {
+  if (fingerprint) {
+    return { fingerprints: [fingerprint], name: 'the certificate you gave' };
+  }
+  const settings = readSettings(process.env);
+  const fingerprints = await usingSetting(
+    settings.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR',
+    () => knownFingerprints(settings),
+  ).catch((error: Error) => {
+    console.error(error.message);
+    return [];
+  });
+  return { fingerprints, name: 'this server' };
+}
+
+/** A record's text must not be able to add lines, move the cursor or turn the line round. */
+const say = (line: string) =>
+  console.log(line.replace(/[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}]+/gu, ' '));
+
+async function verifyPdf(path: string, trust: Trust): Promise<number> {
+  const { checkSealedPdf } = await import('../sealing/checkSealedPdf');
+  if ((await stat(path)).size > LARGEST_PDF_MB * MEGABYTE) {
+    throw new Error(`A PDF to verify is limited to ${LARGEST_PDF_MB} MB.`);
+  }
+  const check = checkSealedPdf(await readFile(path));
+  if (!check.intact) {
+    say(`NOT VERIFIED. ${check.problem}`);
+    return EXIT.altered;
+  }
+  const ours = trust.fingerprints.includes(check.fingerprint);
+  say(
+    ours
+      ? `Intact, and sealed by ${trust.name}.`
+      : 'Intact, but the sealer is UNCONFIRMED. Anyone can make a seal: get the builder’s fingerprint from them, and pass it as --fingerprint.',
+  );
+  if (!ours && trust.fingerprints.length > 0) {
+    say(`Its certificate does not match ${trust.name}.`);
+  }
+  const facts = [
+    ...check.facts,
+    ['SHA-256 of this PDF', spacedHash(check.sha256)],
+    ['SHA-256 of record.json', spacedHash(check.recordSha256)],
+    ['Certificate fingerprint', check.fingerprint],
+  ];
+  facts.forEach(([label, value]) => say(`  ${label}: ${value}`));
+  return ours ? EXIT.confirmed : EXIT.unconfirmed;
+}
+
+export const verifyCommand = () =>
+  new Command('verify')
+    .description('check a sealed PDF, offline')
+    .argument('<file>')
+    .option(
+      '--fingerprint <sha256>',
+      'of the certificate that should have sealed it',
+      readFingerprint,
+    )
+    .addHelpText('after', HELP)
+    .action(async (path: string, options: { fingerprint?: string }) => {
+      const trust = await trustFor(options.fingerprint);
+      process.exitCode = await verifyPdf(path, trust);
+    });

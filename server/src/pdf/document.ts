@@ -1,0 +1,93 @@
+/**
+ * What a PDF says, as plain data. Whoever describes a document needs nothing
+ * else: wrapping, page breaks, fonts and pictures are the printer's business.
+ */
+export interface PdfDocument {
+  /** Small capitals over the title: whose document it is, and of what kind. */
+  eyebrow: string;
+  title: string;
+  subtitle?: string;
+  badge?: Pill;
+  /** One line at the foot of every page. */
+  footer: string;
+  /** Goes before the page number. */
+  pageMark?: string;
+  /** A block with no rows is left out, with its heading. */
+  blocks: MaybeBlock[];
+}
+
+export type Tone = 'pass' | 'fail' | 'hold' | 'quiet';
+
+export interface Pill {
+  pill: string;
+  tone: Tone;
+}
+
+export interface StyledText {
+  text: string;
+  style: 'strong' | 'quiet' | 'mono' | 'warning';
+}
+
+export type Span = string | StyledText;
+
+export const strong = (text: string): Span => ({ text, style: 'strong' });
+export const quiet = (text: string): Span => ({ text, style: 'quiet' });
+export const mono = (text: string): Span => ({ text, style: 'mono' });
+export const warning = (text: string): Span => ({ text, style: 'warning' });
+
+type Nothing = false | null | undefined;
+
+/** Spans that run on together. An empty paragraph takes no room. */
+export type Paragraph = Span | Span[] | Pill | Nothing;
+
+export interface Fact {
+  label: string;
+  lines: Paragraph[];
+}
+
+export interface Photo {
+  fileId: string;
+  caption: string;
+}
+
+export interface SignatureBox extends Fact {
+  /** Null where there is no drawn signature. */
+  fileId: string | null;
+}
+
+export type Block =
+  | { kind: 'heading'; text: string }
+  | { kind: 'text'; lines: Paragraph[] }
+  | { kind: 'notice'; tone: Tone; lines: Paragraph[] }
+  /** Four to a row. */
+  | { kind: 'facts'; facts: (Fact | Nothing)[] }
+  /** `width` is a column's share of the page. A row holds one list of paragraphs for each column. */
+  | {
+      kind: 'table';
+      columns: { label: string; width: number }[];
+      rows: Paragraph[][][];
+    }
+  | { kind: 'photos'; photos: Photo[] }
+  | { kind: 'signatures'; signatures: SignatureBox[] }
+  /** A tinted panel, with a QR code if it has a link. */
+  | { kind: 'panel'; link?: string; lines: Paragraph[] }
+  | { kind: 'newPage' };
+
+export type MaybeBlock = Block | Nothing;
+
+/** Pictures ready to place, by file id. One that is absent is printed as missing. */
+export type Pictures = Map<string, Uint8Array>;
+
+/** The files that a document shows. */
+export const pictureIds = ({ blocks }: PdfDocument): string[] => [
+  ...new Set(
+    blocks.flatMap(block => {
+      if (block && block.kind === 'photos') {
+        return block.photos.map(photo => photo.fileId);
+      }
+      return block && block.kind === 'signatures'
+        ? block.signatures.flatMap(box => box.fileId ?? [])
+        : [];
+    }),
+  ),
+];

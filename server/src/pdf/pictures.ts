@@ -1,0 +1,62 @@
+import { createHash } from 'node:crypto';
+import { chunked, type SiteFile } from '@site-records/domain';
+import sharp from 'sharp';
+import type { BlobStore } from '../files/blobStore';
+import type { Pictures } from './document';
+
+const THUMBNAIL_EDGE = 640;
+
+/** Node's four pool threads also serve every upload and download. */
+const AT_ONCE = 2;
+
+/** A file's bytes; null if the store has lost them or they no longer match their hash. */
+export async function intactBytes(
+  blobs: BlobStore,
+  file: SiteFile,
+): Promise<Buffer | null> {
+  if (!(await blobs.has(file))) {
+    return null;
+  }
+  const hash = createHash('sha256');
+  const chunks: Buffer[] = [];
+  for await (const chunk of await blobs.read(file)) {
+    hash.update(chunk);
+    chunks.push(chunk);
+  }
+  return hash.digest('hex') === file.sha256 ? Buffer.concat(chunks) : null;
+}
+
+function thumbnail({ kind }: SiteFile, bytes: Buffer): Promise<Buffer> {
+  const upright = sharp(bytes, { autoOrient: true, failOn: 'truncated' })
+    .flatten({ background: 'white' })
+    .resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    });
+  return kind === 'signature'
+    ? upright.trim().png().toBuffer()
+    : upright.jpeg({ quality: 72 }).toBuffer();
+}
+
+/** Checks every file against its hash, and makes thumbnails of those that are `shown`. */
+export async function loadPictures(
+  blobs: BlobStore,
+  files: readonly SiteFile[],
+  shown: ReadonlySet<string>,
+) {
+  const pictures: Pictures = new Map();
+  const damagedIds: string[] = [];
+  for (const some of chunked(files, AT_ONCE)) {
+    await Promise.all(
+      some.map(async file => {
+        const bytes = await intactBytes(blobs, file);
+        if (!bytes) {
+          damagedIds.push(file.id);
+        } else if (shown.has(file.id)) {
+          pictures.set(file.id, await thumbnail(file, bytes));
+        }
+      }),
+    );
+  }
+  return { pictures, damagedIds };
+}

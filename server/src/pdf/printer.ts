@@ -1,0 +1,56 @@
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { Worker } from 'node:worker_threads';
+import type { Tasks } from './worker/tasks';
+
+const TASK_LIMIT_MS = 5 * 60_000;
+
+/**
+ * Runs PDF work on a thread of its own, one task at a time. The thread starts
+ * when first needed, and again after any failure, so one task cannot spoil the next.
+ */
+export class Printer {
+  private worker: Worker | undefined;
+  private last: Promise<unknown> = Promise.resolve();
+  private readonly stopping = new AbortController();
+
+  constructor(private readonly assetsDir: string) {}
+
+  run<Name extends keyof Tasks>(name: Name, input: Parameters<Tasks[Name]>[0]) {
+    const result = this.last.then(() => this.ask({ name, input }));
+    this.last = result.catch(() => {});
+    return result as ReturnType<Tasks[Name]>;
+  }
+
+  async stop(): Promise<void> {
+    this.stopping.abort();
+    await this.last;
+    await this.worker?.terminate();
+  }
+
+  private async ask(task: object): Promise<unknown> {
+    this.stopping.signal.throwIfAborted();
+    const worker = (this.worker ??= new Worker(
+      join(this.assetsDir, 'pdfWorker.mjs'),
+      { workerData: join(this.assetsDir, 'fonts') },
+    ));
+    const waiting = new AbortController();
+    const giveUp = () => waiting.abort();
+    const timer = setTimeout(giveUp, TASK_LIMIT_MS);
+    this.stopping.signal.addEventListener('abort', giveUp);
+    try {
+      worker.postMessage(task);
+      const [result] = await once(worker, 'message', {
+        signal: waiting.signal,
+      });
+      return result;
+    } catch (error) {
+      this.worker = undefined;
+      await worker.terminate();
+      throw error;
+    } finally {
+      clearTimeout(timer);
+      this.stopping.signal.removeEventListener('abort', giveUp);
+    }
+  }
+}

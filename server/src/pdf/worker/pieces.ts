@@ -1,0 +1,106 @@
+import bidiFactory from 'bidi-js';
+import type { FontName, Fonts } from './fonts';
+import type { TextStyle } from './look';
+
+/** Text in one font and one direction, which no line break divides. */
+export interface Piece {
+  graphemes: string[];
+  font: FontName;
+  style: TextStyle;
+  /** The Unicode bidirectional level: odd runs right to left. */
+  level: number;
+  space: boolean;
+  /** Whether a line may end just before it. */
+  breakable: boolean;
+}
+
+const bidi = bidiFactory();
+const segmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
+
+const ASCII = /^[ -~]*$/;
+const CHINESE = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/u;
+const BREAKS_AFTER = /[ ，。、；：！？\p{sc=Han}]/u;
+const NEVER_FIRST = /[\p{Pe}\p{Pf}\p{Po}]/u;
+
+/** Longer runs are shaped in parts, so that one endless word costs no more than many short ones. */
+const LONGEST_PIECE = 64;
+
+/** One character with the grapheme's direction, since bidi-js reads UTF-16 units. */
+function directionOf(grapheme: string): string {
+  const astral = (grapheme.codePointAt(0) ?? 0) > 0xffff;
+  if (!astral) {
+    return grapheme.charAt(0);
+  }
+  return /\p{L}/u.test(grapheme) ? 'a' : '*';
+}
+
+function mayBreakBetween(before: string, after: string): boolean {
+  return (
+    before === ' ' ||
+    (!NEVER_FIRST.test(after) &&
+      (BREAKS_AFTER.test(before) || CHINESE.test(after)))
+  );
+}
+
+/** Divides one line of text by font, direction and break, in reading order. */
+export function piecesOf(text: string, style: TextStyle, fonts: Fonts) {
+  const plain = ASCII.test(text);
+  const graphemes = plain
+    ? [...text]
+    : Array.from(segmenter.segment(text), ({ segment }) => segment);
+  const order = plain
+    ? undefined
+    : bidi.getEmbeddingLevels(graphemes.map(directionOf).join(''));
+  const pieces: Piece[] = [];
+  graphemes.forEach((grapheme, index) => {
+    const level = order?.levels[index] ?? 0;
+    const facing =
+      (level % 2 === 1 && bidi.getMirroredCharacter(grapheme)) || grapheme;
+    const { font, text: printed } = plain
+      ? { font: style.font, text: grapheme }
+      : fonts.cover(facing, style.font);
+    const space = grapheme === ' ';
+    const breakable = mayBreakBetween(graphemes[index - 1] ?? '', grapheme);
+    const last = pieces.at(-1);
+    const continues =
+      last?.font === font &&
+      last.level === level &&
+      last.graphemes.length < LONGEST_PIECE &&
+      !(space || breakable);
+    if (continues) {
+      last.graphemes.push(printed);
+    } else {
+      const begun = [printed];
+      pieces.push({ graphemes: begun, font, style, level, space, breakable });
+    }
+  });
+  return { pieces, rightToLeft: order?.paragraphs[0]?.level === 1 };
+}
+
+/** What to hand to the shaper, which reverses Arabic script itself, its digits included. */
+export function shapingText({ graphemes, level }: Piece): string {
+  const text = graphemes.join('');
+  const reversedByShaper = /\p{sc=Arabic}/u.test(text);
+  return reversedByShaper === (level % 2 === 1)
+    ? text
+    : graphemes.toReversed().join('');
+}
+
+/** One line's pieces from left to right, by rule L2 of the bidirectional algorithm. */
+export function leftToRight<T extends { level: number }>(
+  pieces: readonly T[],
+  level = 0,
+): T[] {
+  const runs: T[][] = [];
+  for (const piece of pieces) {
+    const run = runs.at(-1);
+    if (piece.level > level && run?.[0] && run[0].level > level) {
+      run.push(piece);
+    } else {
+      runs.push([piece]);
+    }
+  }
+  return (level % 2 === 1 ? runs.reverse() : runs).flatMap(run =>
+    run[0]?.level === level ? run : leftToRight(run, level + 1),
+  );
+}

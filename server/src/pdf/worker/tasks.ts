@@ -1,0 +1,49 @@
+import { buffer } from 'node:stream/consumers';
+import { workerData } from 'node:worker_threads';
+import { zipSync } from 'fflate';
+import type { Identity } from '../../sealing/identity';
+import type { PdfDocument, Pictures } from '../document';
+
+interface Printable {
+  document: PdfDocument;
+  pictures: Pictures;
+}
+
+interface Sealable extends Printable {
+  recordJson: string;
+  sealedAt: string;
+  identity: Identity;
+}
+
+const drawing = () => import('./drawDocument');
+
+/** What the Printer's thread can do. Each task loads its libraries when first run. */
+export const tasks = {
+  async print({ document, pictures }: Printable): Promise<Uint8Array> {
+    const { drawDocument, newPdf } = await drawing();
+    const pdf = newPdf(document, new Date());
+    drawDocument(pdf, document, pictures, workerData);
+    pdf.end();
+    return buffer(pdf);
+  },
+
+  async seal(job: Sealable): Promise<Uint8Array> {
+    const { drawDocument, newPdf } = await drawing();
+    const { sealPdf } = await import('../../sealing/signature/sealPdf');
+    const pdf = newPdf(job.document, new Date(job.sealedAt));
+    return sealPdf(pdf, job, () =>
+      drawDocument(pdf, job.document, job.pictures, workerData),
+    );
+  },
+
+  async selfIssue(installationId: string): Promise<string> {
+    const { selfIssue } = await import('../../sealing/signature/selfIssue');
+    return selfIssue(installationId);
+  },
+
+  /** PDFs and photos are compressed already. */
+  zip: async (files: Record<string, Uint8Array>): Promise<Uint8Array> =>
+    zipSync(files, { level: 0 }),
+};
+
+export type Tasks = typeof tasks;

@@ -1,0 +1,76 @@
+import { createPrivateKey, X509Certificate, type KeyObject } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import type { ServerContext } from '../context';
+import { installationFact } from '../database/installation';
+import type { Printer } from '../pdf/printer';
+import { usingSetting } from '../settings';
+import type { Chain } from './signature/container';
+
+/** The key that seals, with its certificates. */
+export interface Identity {
+  key: KeyObject;
+  chain: Chain;
+  fingerprint: string;
+}
+
+const CERTIFICATE =
+  /-----BEGIN CERTIFICATE-----[^-]+-----END CERTIFICATE-----/g;
+const FACT = 'sealingIdentity';
+
+/** The SHA-256 of the certificate, in lower-case hex. */
+export const fingerprintOf = (certificate: X509Certificate) =>
+  certificate.fingerprint256.replaceAll(':', '').toLowerCase();
+
+function readIdentity(pem: string): Identity {
+  if (!/-----BEGIN (RSA |EC )?PRIVATE KEY-----/.test(pem)) {
+    throw new Error('it holds no unencrypted private key');
+  }
+  const key = createPrivateKey(pem);
+  if (!['rsa', 'ec'].includes(key.asymmetricKeyType ?? '')) {
+    throw new Error('its key must be RSA or ECDSA');
+  }
+  const all = (pem.match(CERTIFICATE) ?? []).map(
+    one => new X509Certificate(one),
+  );
+  const own = all.find(certificate => certificate.checkPrivateKey(key));
+  if (!own) {
+    throw new Error('it holds no certificate for its key');
+  }
+  if (Date.parse(own.validTo) < Date.now()) {
+    throw new Error(`its certificate expired on ${own.validTo}`);
+  }
+  const issuers = all.filter(one => one !== own).map(one => one.raw);
+  return { key, chain: [own.raw, ...issuers], fingerprint: fingerprintOf(own) };
+}
+
+/** The operator's own key and certificates. Throws an error that says what is wrong with the file. */
+export const suppliedIdentity = (path: string): Promise<Identity> =>
+  usingSetting('SEAL_PEM', async () =>
+    readIdentity(await readFile(path, 'utf8')),
+  );
+
+/** The installation's own key, made by the first process to start. It lives in the database, so all share it. */
+export async function ownIdentity(
+  { db, installation }: ServerContext,
+  printer: Printer,
+): Promise<Identity> {
+  const kept = await db
+    .selectFrom('installation')
+    .select('value')
+    .where('name', '=', FACT)
+    .executeTakeFirst();
+  const pem = kept?.value ?? (await printer.run('selfIssue', installation.id));
+  return readIdentity(await installationFact(db, FACT, pem));
+}
+
+/** Keeps the certificate for good, so that its PDFs are known as ours after the key has changed. */
+export async function rememberCertificate(
+  { db }: ServerContext,
+  { fingerprint, chain }: Identity,
+): Promise<void> {
+  await db
+    .insertInto('sealCertificates')
+    .values({ fingerprint, pem: new X509Certificate(chain[0]).toString() })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}

@@ -1,0 +1,159 @@
+import {
+  chunked,
+  fileType,
+  missingPhotosType,
+  newId,
+  type MissingPhotos,
+  type SiteFile,
+} from '@site-records/domain';
+import type { Database, Tables } from '../database/schema';
+import type { LedgerWatcher } from '../ledger/ledger';
+import { sealableFor } from './sealables';
+import type { SignedRecord } from './sealedRecord';
+
+/** A job that this process has taken up. */
+export type Job = Tables['sealJobs'] & { draftId: string };
+
+/** A process that dies holds its job up for no longer than this. */
+export const LEASE_MS = 6000;
+
+const LONGEST_BACK_OFF_MS = 10 * 60_000;
+
+const fromNow = (ms: number) => new Date(Date.now() + ms).toISOString();
+
+/** Queues a job in the transaction that locks its record, and wakes it in the one that brings what it waits for. */
+export const queueJobs =
+  (onQueued: () => void): LedgerWatcher =>
+  async (writes, { trx, companyId, afterCommit }) => {
+    const of = <R>(wanted: (table: string) => unknown) =>
+      writes.flatMap(({ type, record }) =>
+        wanted(type.table) ? [record as R] : [],
+      );
+    const dueAt = fromNow(0);
+    const jobs = writes.flatMap(({ type, record }) => {
+      const { id, locked, pdfId, projectId } = record as SignedRecord;
+      return locked && !pdfId && sealableFor(type.table)
+        ? [{ recordId: id, tableName: type.table, projectId }]
+        : [];
+    });
+    const fresh = { companyId, dueAt, failures: 0, damagedIds: '[]' };
+    for (const some of chunked(jobs)) {
+      await trx
+        .insertInto('sealJobs')
+        .values(some.map(job => ({ ...job, ...fresh })))
+        .onConflict(conflict => conflict.doNothing())
+        .execute();
+    }
+
+    const wake = async (column: 'waitingFor' | 'recordId', ids: string[]) => {
+      let woken = 0;
+      for (const some of chunked(ids)) {
+        const { numUpdatedRows } = await trx
+          .updateTable('sealJobs')
+          .set({ dueAt, waitingFor: null })
+          .where('companyId', '=', companyId)
+          .where(column, 'in', some)
+          .executeTakeFirst();
+        woken += Number(numUpdatedRows);
+      }
+      return woken;
+    };
+    const arrived = of<SiteFile>(table => table === fileType.table)
+      .filter(file => file.uploaded)
+      .map(file => file.id);
+    const excused = of<MissingPhotos>(
+      table => table === missingPhotosType.table,
+    ).map(declared => declared.recordId);
+    const woken =
+      (await wake('waitingFor', arrived)) + (await wake('recordId', excused));
+    if (jobs.length + woken > 0) {
+      afterCommit.push(onQueued);
+    }
+  };
+
+/**
+ * Takes the job that has been due longest, in a project where none is running.
+ * `abandonedId` is the draft of an attempt that never finished.
+ */
+export async function claimJob(
+  db: Database,
+): Promise<{ job: Job; abandonedId: string | null } | undefined> {
+  const now = fromNow(0);
+  const due = await db
+    .selectFrom('sealJobs as job')
+    .selectAll()
+    .where('dueAt', '<=', now)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('sealJobs as other')
+            .select('other.recordId')
+            .whereRef('other.projectId', '=', 'job.projectId')
+            .whereRef('other.companyId', '=', 'job.companyId')
+            .where('other.draftId', 'is not', null)
+            .where('other.dueAt', '>', now),
+        ),
+      ),
+    )
+    .orderBy('dueAt')
+    .limit(1)
+    .executeTakeFirst();
+  if (!due) {
+    return undefined;
+  }
+  const lease = { draftId: newId(), dueAt: fromNow(LEASE_MS) };
+  const { numUpdatedRows } = await db
+    .updateTable('sealJobs')
+    .set(lease)
+    .where('companyId', '=', due.companyId)
+    .where('recordId', '=', due.recordId)
+    .where('tableName', '=', due.tableName)
+    .where('dueAt', '=', due.dueAt)
+    .where('draftId', due.draftId ? '=' : 'is', due.draftId)
+    .executeTakeFirst();
+  return numUpdatedRows > 0
+    ? { job: { ...due, ...lease }, abandonedId: due.draftId }
+    : claimJob(db);
+}
+
+/** Does nothing if another attempt has taken the job over. */
+async function amend(
+  db: Database,
+  { companyId, recordId, draftId }: Job,
+  change: Partial<Tables['sealJobs']>,
+): Promise<void> {
+  await db
+    .updateTable('sealJobs')
+    .set(change)
+    .where(eb => eb.and({ companyId, recordId, draftId }))
+    .execute();
+}
+
+export const renewLease = (db: Database, job: Job) =>
+  amend(db, job, { dueAt: fromNow(LEASE_MS) });
+
+export const releaseJob = (db: Database, job: Job) =>
+  amend(db, job, { draftId: null, dueAt: fromNow(0) });
+
+export const waitForFile = (db: Database, job: Job, fileId: string) =>
+  amend(db, job, { draftId: null, dueAt: null, waitingFor: fileId });
+
+export const retryLater = (db: Database, job: Job, damagedIds: string[]) =>
+  amend(db, job, {
+    draftId: null,
+    dueAt: fromNow(Math.min(2000 * 2 ** job.failures, LONGEST_BACK_OFF_MS)),
+    failures: job.failures + 1,
+    damagedIds: JSON.stringify(damagedIds),
+  });
+
+/** Says whether this attempt still held the job. */
+export async function finishJob(
+  db: Database,
+  { companyId, recordId, draftId }: Job,
+): Promise<boolean> {
+  const { numDeletedRows } = await db
+    .deleteFrom('sealJobs')
+    .where(eb => eb.and({ companyId, recordId, draftId }))
+    .executeTakeFirst();
+  return numDeletedRows > 0;
+}
