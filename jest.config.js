@@ -1,3 +1,5 @@
+const screens = require('./app/jest.config');
+
 const SLOWER = '\\.(full|release)\\.test\\.ts$';
 
 const SHIPPED_AS_ESM = '(client-zip|ensure-string|@exodus/bytes)';
@@ -23,6 +25,17 @@ const services = {
 const slower = name =>
   onNode(name, [`**/*.${name}.test.ts`], { testPathIgnorePatterns: [] });
 
+/** The acceptance checks through one platform's component tree and adapters. */
+const onPhone = platform => ({
+  ...screens,
+  displayName: platform,
+  testMatch: ['<rootDir>/e2e/native/*.test.tsx'],
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  globals: { PHONE_OS: platform },
+  setupFilesAfterEnv: [...screens.setupFilesAfterEnv, '<rootDir>/e2e/native/fakes/install.ts'],
+});
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
@@ -31,6 +44,8 @@ module.exports = {
       'e2e/{devices,operations}/*.test.ts',
     ]),
     '<rootDir>/app/jest.config.js',
+    onPhone('ios'),
+    onPhone('android'),
     onNode('browser', ['e2e/{acceptance,journeys}/*.test.ts']),
     slower('full'),
     // The API tests again, and those that need it, on PostgreSQL and an S3 store.

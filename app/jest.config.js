@@ -27,5 +27,5 @@ module.exports = {
   ],
   moduleNameMapper: { '^fflate$': require.resolve('fflate') },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/src/testing/fakeHardware.tsx'],
+  setupFilesAfterEnv: [`${__dirname}/src/testing/fakeHardware.tsx`],
 };

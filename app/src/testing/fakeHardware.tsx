@@ -33,7 +33,7 @@ jest.mock('react-native-signature-canvas', () => {
   return ({ ref, onEnd, onGetData, onOK }) => {
     useImperativeHandle(ref, () => ({
       getData: () => onGetData(JSON.stringify(strokes)),
-      readSignature: () => onOK('data:image/png;base64,aW5r'),
+      readSignature: () => onOK('data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAABgAAAAIAQMAAADZb60gAAAABlBMVEX39/c/Pz+N2peRAAAACXBIWXMAAAsTAAALEwEAmpwYAAAAJklEQVQImQXBQREAIAgAsHk8+JHAIMYigtGMYhQ2JA7rUWjisvEZJdoC/kwDX94AAAAASUVORK5CYII='),
     }));
     return <Pressable aria-label="Signature pad" onPress={onEnd} />;
   };

@@ -1,0 +1,100 @@
+import { createHash } from 'node:crypto';
+import * as fs from 'node:fs';
+import { join, relative } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import type * as Fs from '@dr.pogodin/react-native-fs';
+import type * as Documents from '@react-native-documents/picker';
+import { zipSync } from 'fflate';
+import type BlobUtil from 'react-native-blob-util';
+import type { FetchBlobResponse, StatefulPromise } from 'react-native-blob-util';
+import type Share from 'react-native-share';
+import type * as Zip from 'react-native-zip-archive';
+import { hardware, newCachePath } from './hardware';
+
+const encodingOf = (given: unknown) => (given === 'base64' ? 'base64' : 'utf8');
+
+/** As on iOS, where copying or moving onto a file is an error. */
+const copy = (from: string, into: string) => fs.copyFileSync(from, into, fs.constants.COPYFILE_EXCL);
+
+async function saveReply(url: string, path: string): Promise<number> {
+  const reply = await fetch(url);
+  fs.writeFileSync(path, new Uint8Array(await reply.arrayBuffer()));
+  return reply.status;
+}
+
+export const reactNativeFs = {
+  get DocumentDirectoryPath() {
+    return join(hardware.home, 'Documents');
+  },
+  get CachesDirectoryPath() {
+    return join(hardware.home, 'Caches');
+  },
+  mkdir: async path => void fs.mkdirSync(path, { recursive: true }),
+  exists: async path => fs.existsSync(path),
+  unlink: async path => fs.rmSync(path, { recursive: true }),
+  copyFile: async (from, into) => copy(from, into),
+  async moveFile(from, into) {
+    copy(from, into);
+    fs.rmSync(from);
+  },
+  writeFile: async (path, text, encoding) => fs.writeFileSync(path, text, encodingOf(encoding)),
+  appendFile: async (path, text, encoding) => fs.appendFileSync(path, text, encodingOf(encoding)),
+  read: async (path, length) => fs.readFileSync(path).toString('latin1', 0, length),
+  stat: async path => ({ size: fs.statSync(path).size }) as Fs.StatResultT,
+  hash: async (path, algorithm) => createHash(algorithm).update(fs.readFileSync(path)).digest('hex'),
+  getFSInfo: async () => ({ freeSpace: 2 ** 32 }) as Fs.FSInfoResultT,
+  downloadFile: ({ fromUrl, toFile }) => ({
+    jobId: 1,
+    promise: saveReply(fromUrl, toFile).then(statusCode => ({ jobId: 1, statusCode, bytesWritten: 0 })),
+  }),
+  stopDownload() {},
+} satisfies Partial<typeof Fs>;
+
+function task(status: Promise<number>) {
+  const reply = status.then(code => ({ info: () => ({ status: code }) }));
+  const same = () => reply;
+  return Object.assign(reply, { progress: same, uploadProgress: same, cancel: same, expire: same }) as unknown as StatefulPromise<FetchBlobResponse>;
+}
+
+const WRAPPED = 'ReactNativeBlobUtil-file://';
+
+export const blobUtil = {
+  wrap: path => WRAPPED + path,
+  fetch: (method, url, headers, wrapped) =>
+    task(
+      fetch(url, { method, headers, body: fs.readFileSync(wrapped.slice(WRAPPED.length)) }).then(
+        async reply => (await reply.text(), reply.status),
+      ),
+    ),
+  config: ({ path = '' }) => ({ fetch: (_method, url) => task(saveReply(url, path)) }) as typeof BlobUtil,
+} satisfies Partial<typeof BlobUtil>;
+
+export const documentPicker = {
+  types: { pdf: 'com.adobe.pdf', allFiles: 'public.item' },
+  pick: async () => [{ uri: 'content://documents/1', name: 'Chosen.pdf' }],
+  async keepLocalCopy({ files: [file] }) {
+    const path = newCachePath(file.fileName);
+    copy(hardware.document, path);
+    return [{ status: 'success', sourceUri: file.uri, localUri: pathToFileURL(path).href }];
+  },
+} satisfies Pick<typeof Documents, 'keepLocalCopy'> & Record<string, unknown>;
+
+export const zipArchive = {
+  NO_COMPRESSION: 0,
+  async zip(source: string | string[], target: string) {
+    const entries = fs
+      .readdirSync(String(source), { recursive: true, withFileTypes: true })
+      .filter(entry => entry.isFile())
+      .map(entry => join(entry.parentPath, entry.name))
+      .map(path => [relative(String(source), path), new Uint8Array(fs.readFileSync(path))]);
+    fs.writeFileSync(target, zipSync(Object.fromEntries(entries), { level: 0 }));
+    return target;
+  },
+} satisfies Partial<typeof Zip>;
+
+export const share = {
+  async open({ url = '' }) {
+    hardware.shared.push(fileURLToPath(url));
+    return { success: true, message: '' };
+  },
+} satisfies Partial<typeof Share>;

@@ -1,0 +1,28 @@
+import { mkdirSync, mkdtempSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+/** The phone that the fake native modules share. A test sets what the person does, and reads what the system was given. */
+export const hardware = {
+  home: '',
+  keychain: new Map<string, string>(),
+  cameraAllowed: true,
+  /** What the camera sees, and the pickers offer, by path. */
+  photo: '',
+  document: '',
+  shared: [] as string[],
+  connectionListeners: new Set<() => void>(),
+};
+
+/** A fresh install. The space in the path catches a URI that is used as a path, or the reverse. */
+export function installAfresh(): void {
+  hardware.home = mkdtempSync(join(tmpdir(), 'site records phone '));
+  ['Documents', 'Caches'].forEach(name => mkdirSync(join(hardware.home, name)));
+  hardware.keychain.clear();
+  hardware.cameraAllowed = true;
+  hardware.shared = [];
+}
+
+let made = 0;
+
+export const newCachePath = (name: string) => join(hardware.home, 'Caches', `${++made}-${name}`);

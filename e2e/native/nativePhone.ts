@@ -1,0 +1,51 @@
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderApp } from '../../app/src/testing/renderApp';
+import { serve } from '../support/serve';
+import { hardware, installAfresh } from './fakes/hardware';
+
+// Screens and sheets underneath the open one can still be in the tree.
+const last = async finding => (await finding).at(-1);
+
+/** The whole app as the phone builds it, with its own adapters, against the real server. */
+export function setNativePhone() {
+  const homes = [];
+  const phone = {
+    server: null,
+    role: (role, name) => last(screen.findAllByRole(role, { name })),
+    sees: text => last(screen.findAllByText(text)),
+    field: label => last(screen.findAllByLabelText(label)),
+    async tap(name, role = 'button') {
+      const control = await waitFor(() => screen.getAllByRole(role, { name, disabled: false }).at(-1));
+      fireEvent.press(control);
+    },
+    press: control => fireEvent.press(control),
+    fill: async (label, text) => fireEvent.changeText(await phone.field(label), text),
+    drawSignature: async () => fireEvent.press(await phone.field('Signature pad')),
+
+    /** Installs the app, signs in, and opens a screen by its link. */
+    async signIn(email, path) {
+      renderApp({}, path);
+      await phone.fill('Server address', phone.server.url);
+      await phone.fill('Email', email);
+      await phone.tap('Send code');
+      await phone.fill('Code', await phone.server.codeFor(email));
+      await phone.tap('Sign in');
+    },
+  };
+
+  beforeAll(async () => {
+    phone.server = await serve();
+  });
+  beforeEach(() => {
+    installAfresh();
+    homes.push(hardware.home);
+    hardware.photo = join(__dirname, '../samples/photos/orientation-6.jpg');
+  });
+  afterAll(async () => {
+    await phone.server.stop();
+    homes.forEach(home => rmSync(home, { recursive: true, force: true }));
+  });
+  return phone;
+}
