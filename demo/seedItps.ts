@@ -1,4 +1,6 @@
 import {
+  blankItem,
+  blankStage,
   itpStageResultType,
   itpType,
   stageResultId,
@@ -10,11 +12,7 @@ import {
   signStage,
   startItp,
 } from '../app/src/features/itp/application/runItp';
-import {
-  blankItem,
-  blankStage,
-  saveTemplate,
-} from '../app/src/features/templates/application/saveTemplate';
+import { saveTemplate } from '../app/src/features/templates/application/saveTemplate';
 import type { Device } from '../app/src/infrastructure/di/device';
 import { drawSignature, drawSitePhoto } from './pictures';
 

@@ -1,4 +1,12 @@
+import Joi from 'joi';
 import { field, LIMITS, type ValuesOf } from '../records';
+
+const highestSchema = Joi.number().when('min', {
+  is: Joi.number().required(),
+  then: Joi.number()
+    .min(Joi.ref('min'))
+    .messages({ 'number.min': 'Highest must not be below lowest' }),
+});
 
 const itemFields = {
   id: field.key(),
@@ -10,7 +18,7 @@ const itemFields = {
     .group('Measurement', {
       unit: field.note('Unit', { long: false }),
       min: field.number('Lowest').optional(),
-      max: field.number('Highest').optional(),
+      max: field.number('Highest', highestSchema).optional(),
     })
     .optional(),
 };

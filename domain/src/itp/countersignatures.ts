@@ -26,13 +26,13 @@ export const countersignatureList = field.list(
   { max: 20 },
 );
 
-/** One a party, and the newer stands. The signature that locks the stage says exactly which. */
+/** They add up, and one person's newer replaces their older. The signature that locks the stage says exactly which. */
 export const countersignaturesField = countersignatureList.mergedBy<
   Countersignature[]
 >((current = [], incoming, { patch }) => [
   ...new Map(
     [...(patch.locked === true ? [] : current), ...incoming].map(one => [
-      one.party,
+      JSON.stringify([one.party, one.name]),
       one,
     ]),
   ).values(),

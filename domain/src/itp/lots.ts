@@ -1,4 +1,5 @@
 import { refuse } from '../errors';
+import { checked, textSchema } from '../records';
 
 export const MOST_LOTS = 500;
 
@@ -14,12 +15,17 @@ const tooMany = () =>
 const RANGE =
   /\b([a-z]*)(\d+)(?: ?[-‐‑‒–—−] ?| to )([a-z][a-z .]{0,40}|\d+\.)?(\d+)(?!\.?\d)/gi;
 
+const PLURAL =
+  /\b(lot|unit|level|room|bathroom|house|townhouse|apartment|bay)s(?= [a-z]?\d)/i;
+
 function expand(entry: string): string[] {
   for (const match of [...entry.matchAll(RANGE)].reverse()) {
     const [whole, letters = '', from = '', repeated = '', to = ''] = match;
     const before = entry.slice(0, match.index) + letters;
     const after = entry.slice(match.index + whole.length);
-    if (!before.toLowerCase().endsWith(repeated.toLowerCase())) {
+    // "1-01" and "4-4" are names.
+    const name = from === to || (to.startsWith('0') && to.length > from.length);
+    if (name || !before.toLowerCase().endsWith(repeated.toLowerCase())) {
       continue;
     }
     const count = Number(to) - Number(from) + 1;
@@ -45,6 +51,7 @@ function expand(entry: string): string[] {
  * at a comma, semicolon, tab or new line. A bare number takes the words of the entry before it.
  */
 export function readLots(text: string): string[] {
+  checked(textSchema.allow('').label('The list of lots'), text);
   const lots = new Map<string, string>();
   for (const line of text.split(/[\r\n]+/)) {
     let words = '';
@@ -53,7 +60,7 @@ export function readLots(text: string): string[] {
       .map(tidy)
       .filter(Boolean)) {
       const bare = /^\d+[a-z]?(( ?[-‐‑‒–—−] ?| to )\d+)?$/i.test(entry);
-      const named = expand(bare ? words + entry : entry);
+      const named = expand(bare ? words + entry : entry.replace(PLURAL, '$1'));
       words = /^(.*?)\d+[a-z]?$/i.exec(named[0] ?? '')?.[1] ?? '';
       named.forEach(lot => lots.set(lotKey(lot), lots.get(lotKey(lot)) ?? lot));
       if (lots.size > MOST_LOTS) {

@@ -8,8 +8,8 @@ import type { ItpStanding } from './readItps';
 export const ITP_FILTERS = {
   all: 'All',
   open: 'Open',
-  hold: 'At a hold point',
-  failed: 'Failed items',
+  hold: 'Hold point',
+  failed: 'Failed',
   complete: 'Complete',
 };
 
@@ -85,7 +85,15 @@ export function registerColumns(itps: readonly ItpStanding[]): StageSummary[] {
   return columns;
 }
 
-export type CellState = StageSummary['progress'] | 'failed' | 'hold';
+export const CELL_STATES = {
+  signed: 'Signed',
+  failed: 'Failed item',
+  hold: 'Hold',
+  started: 'Started',
+  blank: 'Not started',
+};
+
+export type CellState = keyof typeof CELL_STATES;
 
 /** What the register shows for a stage; undefined where this ITP has no such stage. A failed item hides everything else. */
 export function cellState(

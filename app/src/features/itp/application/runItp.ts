@@ -49,11 +49,12 @@ const editOf = ({ itp, stageId, seen }: StageInHand, patch: ItpStagePatch) =>
     { itpId: itp.id, stageId, ...patch },
   );
 
+/** What was still being entered when another device's signature arrived is kept as a conflict. */
 export const recordResults = (
   { writer }: Device,
   stage: StageInHand,
   results: ItemResultPatch[],
-) => writer.commit([editOf(stage, { results })]);
+) => writer.commit([{ ...editOf(stage, { results }), evenIfSigned: true }]);
 
 export const recordWitness = (
   { writer }: Device,

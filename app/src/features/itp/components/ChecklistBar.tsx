@@ -19,7 +19,7 @@ export function ChecklistBar({ checklist, signLabel, blocked, onSign }: Props) {
     checklist;
   return (
     <>
-      <View className="-my-2 min-h-12 flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="-my-2 min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-2">
         <Words kind="small" ink="quiet">
           {`${items.length - missingCount} of ${items.length} done · ${saving ? 'saving' : 'saved'}`}
         </Words>

@@ -84,6 +84,11 @@ export function Countersignatures({
           testID={`countersigner ${party}`}
         >
           <Words kind="strong">{`${party} must countersign`}</Words>
+          {open.showAwaited && (
+            <Words role="alert" kind="label" ink="hold">
+              Needs their signature or certificate
+            </Words>
+          )}
           <Button
             kind="plain"
             icon={UserPen}

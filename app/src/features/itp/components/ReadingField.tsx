@@ -20,7 +20,7 @@ interface Props {
 function limitsNote(measurement: Measurement, outside: boolean): string {
   const limits = limitsText(measurement);
   if (!outside) {
-    return limits ? `Limit: ${limits}` : measurement.unit;
+    return limits ? `Limit: ${limits}` : '';
   }
   return measurement.min !== null && measurement.max !== null
     ? `Outside ${limits}`
@@ -42,7 +42,7 @@ export function ReadingField({
     (reading === null && unreadable !== null && /[^-.,]/.test(unreadable));
   return (
     <View className="flex-row items-center gap-2">
-      <View className="w-28">
+      <View className="w-24">
         <NumberField
           unlabelled
           label={dotted(`Reading for ${itemNumber}`, measurement.unit)}
@@ -59,11 +59,16 @@ export function ReadingField({
           }}
         />
       </View>
+      {!!measurement.unit && (
+        <Words kind="label" className="max-w-20">
+          {measurement.unit}
+        </Words>
+      )}
       <Words
         role={faulty ? 'alert' : undefined}
         kind={faulty ? 'label' : 'small'}
         ink={faulty ? 'fail-ink' : 'quiet'}
-        className="flex-1"
+        className="flex-1 text-right"
       >
         {faulty && !outside
           ? 'Type only a number, such as 1250 or 2.5'

@@ -10,14 +10,22 @@ import { TINT } from '../../../components/tones';
 import { Words } from '../../../components/Words';
 import type { Tone } from '../../../pages/theme';
 import type { ItpStanding } from '../application/readItps';
-import { cellState, type CellState } from '../application/register';
+import {
+  CELL_STATES,
+  cellState,
+  type CellState,
+} from '../application/register';
 
 const LOOKS: Record<CellState, PillLook & { tone: Tone }> = {
-  signed: { label: 'Signed', tone: 'pass', icon: Check },
-  failed: { label: 'Failed item', tone: 'fail', icon: TriangleAlert },
-  hold: { label: 'Hold', tone: 'hold', icon: Hand },
-  started: { label: 'Started', tone: 'primary', icon: CircleDotDashed },
-  blank: { label: 'Not started', tone: 'quiet' },
+  signed: { label: CELL_STATES.signed, tone: 'pass', icon: Check },
+  failed: { label: CELL_STATES.failed, tone: 'fail', icon: TriangleAlert },
+  hold: { label: CELL_STATES.hold, tone: 'hold', icon: Hand },
+  started: {
+    label: CELL_STATES.started,
+    tone: 'primary',
+    icon: CircleDotDashed,
+  },
+  blank: { label: CELL_STATES.blank, tone: 'quiet' },
 };
 
 type Column = StageSummary & { number: number };
@@ -102,8 +110,8 @@ export function RegisterRow({ itp, columns, onOpen }: RowProps) {
   );
 }
 
-/** Closes the grid, and says what its marks and numbers mean. */
-export function RegisterKey({ columns }: { columns: readonly Column[] }) {
+/** Closes the grid, and says what its marks mean. */
+export function RegisterKey() {
   return (
     <>
       <View className="h-4 rounded-b-2xl border-x border-b border-border bg-card" />
@@ -112,13 +120,9 @@ export function RegisterKey({ columns }: { columns: readonly Column[] }) {
           look => look.icon && <Pill key={look.label} {...look} />,
         )}
       </View>
-      <View className="gap-1">
-        {columns.map(({ id, number, title, holdPoint, witnessPoint }) => (
-          <Words key={id} kind="small" ink="quiet">
-            {`${number}. ${title}${(holdPoint && ' (hold point)') || (witnessPoint && ' (witness point)') || ''}`}
-          </Words>
-        ))}
-      </View>
+      <Words kind="small" ink="quiet">
+        H is a hold point, and W a witness point.
+      </Words>
     </>
   );
 }

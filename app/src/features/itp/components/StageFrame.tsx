@@ -27,12 +27,12 @@ export function StageFrame({ view, locked, ...list }: Props) {
       title={itp.name}
       subtitle={dotted(
         itp.location,
-        itp.reference,
+
         `version ${itp.templateVersion}`,
       )}
       onBack={view.back}
       actions={
-        <View className="pr-3">
+        <View>
           {locked && <Pill tone="pass" icon={Lock} label="Locked" />}
           {!locked && stage.holdPoint && (
             <Pill tone="hold" icon={Hand} label="Hold point" />

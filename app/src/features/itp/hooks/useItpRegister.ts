@@ -1,6 +1,8 @@
 import { counted, grouped } from '@site-records/domain';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useAction } from '../../../hooks/useAction';
+import { useDevice } from '../../../hooks/useDevice';
 import { useRead } from '../../../hooks/useRead';
 import { useGo, useParams } from '../../../navigation/useGo';
 import { readStandings } from '../application/readItps';
@@ -11,6 +13,7 @@ import {
   registerColumns,
   type ItpFilter,
 } from '../application/register';
+import { shareRegister } from '../application/shareRegister';
 
 const CELL = 48;
 
@@ -22,6 +25,7 @@ export function useItpRegister() {
   const params = useParams<'ItpRegister'>();
   const { projectId } = params;
   const go = useGo();
+  const device = useDevice();
   const read = useRead(readStandings, projectId);
   const [filter, setFilter] = useState<ItpFilter>('all');
   const [page, setPage] = useState(0);
@@ -50,18 +54,22 @@ export function useItpRegister() {
   const last = Math.min(first + fitting, columns.length);
   const lots = itps.filter(itp => !itp.line.previousItpId);
 
+  const title =
+    templates.find(({ id }) => id === templateId)?.name ?? 'Register';
+  const rows = useMemo(
+    () => read.data && itps.filter(PASSES[filter]),
+    [read.data, itps, filter],
+  );
+
   return {
     read,
-    title: templates.find(({ id }) => id === templateId)?.name ?? 'Register',
+    title,
     subtitle: `Register · ${lots.filter(PASSES.complete).length} of ${counted(lots.length, 'lot')} complete`,
-    rows: useMemo(
-      () => read.data && itps.filter(PASSES[filter]),
-      [read.data, itps, filter],
-    ),
+    rows,
+    share: useAction(() => shareRegister(device, title, rows ?? [], columns)),
     any: itps.length > 0,
     columns: columns.slice(first, last),
     paging: columns.length > fitting && {
-      text: `Stages ${first + 1} to ${last} of ${columns.length}`,
       earlier:
         first > 0 ? () => setPage(Math.ceil(first / fitting) - 1) : undefined,
       later: last < columns.length ? () => setPage(page + 1) : undefined,

@@ -1,6 +1,5 @@
 import {
   missingCountersigners,
-  needsText,
   resultsFingerprint,
   stageInTheWay,
   type ItpStageResult,
@@ -104,7 +103,6 @@ export function useOpenStage(
       } else if (awaited.length > 0) {
         setShowAwaited(true);
         checklist.list.current?.scrollToEnd({ animated: true });
-        tellError(`Countersign first: ${needsText(awaited)}.`);
       } else {
         setSigning({
           results: checklist.results,

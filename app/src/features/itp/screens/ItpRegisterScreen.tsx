@@ -1,8 +1,10 @@
+import { dotted } from '@site-records/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
@@ -32,37 +34,58 @@ export function ItpRegisterScreen() {
         subtitle={any ? register.subtitle : undefined}
         onBack={register.back}
         actions={
-          templates.some(one => !one.chosen) && (
-            <IconButton
-              icon={ChevronsUpDown}
-              label="Choose template"
-              onPress={() => setChoosing(true)}
-            />
-          )
+          <>
+            {templates.some(one => !one.chosen) && (
+              <IconButton
+                icon={ChevronsUpDown}
+                label="Choose template"
+                onPress={() => setChoosing(true)}
+              />
+            )}
+            {gridded && (
+              <IconButton
+                icon={Share}
+                label="Share register"
+                busy={register.share.busy}
+                onPress={register.share.run}
+              />
+            )}
+          </>
         }
         pinned={
           any && (
             <View className="-mb-3">
               <Chips label="Show" {...register.filter} />
-              {paging && (
-                <View className="flex-row items-center">
-                  <Words kind="small" ink="quiet" className="flex-1">
-                    {paging.text}
-                  </Words>
-                  <IconButton
-                    icon={ChevronLeft}
-                    label="Earlier stages"
-                    disabled={!paging.earlier}
-                    onPress={() => paging.earlier?.()}
-                  />
-                  <IconButton
-                    icon={ChevronRight}
-                    label="Later stages"
-                    disabled={!paging.later}
-                    onPress={() => paging.later?.()}
-                  />
-                </View>
-              )}
+              <View className="mb-1 flex-row items-center">
+                <Words
+                  kind="caption"
+                  ink="quiet"
+                  numberOfLines={3}
+                  className="flex-1"
+                >
+                  {dotted(
+                    ...columns.map(
+                      ({ number, title }) => `${number}\u00a0${title}`,
+                    ),
+                  )}
+                </Words>
+                {paging && (
+                  <>
+                    <IconButton
+                      icon={ChevronLeft}
+                      label="Earlier stages"
+                      disabled={!paging.earlier}
+                      onPress={() => paging.earlier?.()}
+                    />
+                    <IconButton
+                      icon={ChevronRight}
+                      label="Later stages"
+                      disabled={!paging.later}
+                      onPress={() => paging.later?.()}
+                    />
+                  </>
+                )}
+              </View>
               {gridded && <RegisterHeading columns={columns} />}
             </View>
           )
@@ -73,7 +96,7 @@ export function ItpRegisterScreen() {
         renderRow={itp => (
           <RegisterRow itp={itp} columns={columns} onOpen={register.open} />
         )}
-        footer={gridded && <RegisterKey columns={columns} />}
+        footer={gridded && <RegisterKey />}
         empty={
           <NothingYet
             icon={Grid3x3}

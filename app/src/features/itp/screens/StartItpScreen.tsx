@@ -42,11 +42,7 @@ export function StartItpScreen() {
       <FormField
         form={form}
         name="location"
-        hint={
-          many
-            ? 'A range, a list or both, such as Unit 101-124, 130'
-            : undefined
-        }
+        hint={many ? 'Such as Unit 101-124, 130' : undefined}
         input={
           many
             ? { label: 'Lots', multiline: true }

@@ -3,15 +3,24 @@ import {
   itpTemplateType,
   projectType,
 } from '@site-records/domain';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { offlineDevice } from '../../../testing/offlineDevice';
 import { renderApp } from '../../../testing/renderApp';
 import { startItp } from '../application/runItp';
 
 const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+  void fireEvent.press(await screen.findByRole(role, { name }));
 
-test('a stage that needs a photo is signed only once it has one, and is then locked', async () => {
+const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+const chosen = () =>
+  screen
+    .queryAllByRole('radio', { checked: true })
+    .map(radio => radio.props['aria-label'] ?? radio.props.accessibilityLabel);
+
+/** Opens an ITP of one stage. `disk.before` runs ahead of each of the app's SQL statements. */
+async function openStage(items, more = {}) {
   const device = await offlineDevice({
     photos: {
       pick: async () => ['data:image/jpeg;base64,cGhvdG8='],
@@ -25,7 +34,8 @@ test('a stage that needs a photo is signed only once it has one, and is then loc
       {
         id: 's',
         title: 'Pre-pour',
-        items: [{ id: 'a', text: 'Cover', photoRequired: true }],
+        items: items.map((item, i) => ({ id: `${i}`, text: 'Cover', ...item })),
+        ...more,
       },
     ],
   });
@@ -34,7 +44,30 @@ test('a stage that needs a photo is signed only once it has one, and is then loc
     templateId,
     location: 'Lot 4',
   });
-  renderApp(device, `itps/${itpId}`);
+  const disk = { before: async () => {} };
+  async function openSqlite(name) {
+    const driver = await device.platform.openSqlite(name);
+    return {
+      ...driver,
+      query: (...args) =>
+        disk.before(...args).then(() => driver.query(...args)),
+    };
+  }
+  renderApp({ platform: { ...device.platform, openSqlite } }, `itps/${itpId}`);
+  return {
+    disk,
+    saved: async () => (await device.records.list(itpStageResultType))[0],
+  };
+}
+
+async function signAndLock() {
+  fireEvent.press(await screen.findByLabelText('Signature pad'));
+  await press('Sign and lock');
+  await screen.findByText('Locked');
+}
+
+test('a stage that needs a photo is signed only once it has one, and is then locked', async () => {
+  const { saved } = await openStage([{ photoRequired: true }]);
 
   await press('N/A 1.1', 'radio');
   await press('Sign stage');
@@ -49,12 +82,103 @@ test('a stage that needs a photo is signed only once it has one, and is then loc
   expect(
     await screen.findByText('Draw your signature in the box first.'),
   ).toBeOnTheScreen();
-  fireEvent.press(screen.getByLabelText('Signature pad'));
-  await press('Sign and lock');
+  await signAndLock();
 
-  expect(await screen.findByText(/^PDF pending/)).toBeOnTheScreen();
   expect(screen.queryByRole('radio')).toBeNull();
-  expect(await device.records.list(itpStageResultType)).toMatchObject([
-    { locked: true, signerName: 'Sample Admin', results: [{ outcome: 'na' }] },
+  expect(await saved()).toMatchObject({
+    locked: true,
+    signerName: 'Sample Admin',
+    results: [{ outcome: 'na' }],
+  });
+});
+
+test('a tap paints before it is saved, and goes back with a message if the save fails', async () => {
+  const { disk, saved } = await openStage([{}]);
+  await screen.findByText('0 of 1 done · saved');
+  let fail;
+  const stalled = new Promise((_, reject) => (fail = reject));
+  disk.before = async sql => sql.startsWith('BEGIN') && stalled;
+
+  await press('Pass 1.1', 'radio');
+  expect(await screen.findByText('1 of 1 done · saving')).toBeOnTheScreen();
+  expect(chosen()).toEqual(['Pass 1.1']);
+
+  fail(new Error('The disk is full.'));
+  expect(
+    (await screen.findAllByText('The disk is full.'))[0],
+  ).toBeOnTheScreen();
+  await waitFor(() => expect(chosen()).toEqual([]));
+  expect(await saved()).toBeUndefined();
+});
+
+test('passing a reading outside its limits needs a note, and a note still being typed is signed', async () => {
+  const { saved } = await openStage([
+    { measurement: { unit: 'mm', min: 30, max: 40 } },
   ]);
+  await type('Reading for 1.1 · mm', '29,5');
+  expect(
+    await screen.findByText(/^This reading suggests Fail/),
+  ).toBeOnTheScreen();
+  await press('Pass 1.1', 'radio');
+  await press('Sign stage');
+  expect(
+    await screen.findByText('Needs a note on why it passes'),
+  ).toBeOnTheScreen();
+
+  await type('Note on 1.1', 'Accepted by the engineer');
+  await press('Sign stage');
+  await signAndLock();
+  expect((await saved()).results).toMatchObject([
+    { outcome: 'pass', reading: 29.5, note: 'Accepted by the engineer' },
+  ]);
+});
+
+test('"Pass the rest" fills only plain blank items, and Undo spares what was changed since', async () => {
+  const { saved } = await openStage([
+    {},
+    {},
+    {},
+    { photoRequired: true },
+    { measurement: {} },
+  ]);
+  await press('Fail 1.1', 'radio');
+  await press('Pass the rest');
+  await waitFor(() =>
+    expect(chosen()).toEqual(['Fail 1.1', 'Pass 1.2', 'Pass 1.3']),
+  );
+
+  await press('N/A 1.3', 'radio');
+  await press('Undo Pass the rest');
+  await screen.findByText('2 of 5 done · saved');
+  expect((await saved()).results.map(result => result.outcome)).toEqual([
+    'fail',
+    null,
+    'na',
+  ]);
+});
+
+test('a certificate stands in for a countersignature until a result is changed on purpose', async () => {
+  const { saved } = await openStage([{}], { countersigners: ['Certifier'] });
+  await press('Pass 1.1', 'radio');
+  await press('Certifier: attach their certificate');
+  await type('Name', 'Sample Certifier');
+  await type('Company', 'Sample Approvals');
+  await press('Take photo');
+  await screen.findByText('Not uploaded');
+  await press('Attach certificate');
+
+  expect(
+    await screen.findByText('Certifier: Sample Certifier'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole('radio')).toBeNull();
+  expect((await saved()).countersignatures).toMatchObject([
+    { certificateId: expect.any(String), signatureImageId: null },
+  ]);
+
+  await press('Change results');
+  await press('Fail 1.1', 'radio');
+  expect(
+    await screen.findByText(/^The results changed after Sample Certifier/),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Certifier must countersign')).toBeOnTheScreen();
 });

@@ -1,0 +1,58 @@
+import {
+  csvLines,
+  legalFileName,
+  outstanding,
+  standingText,
+  type StageSummary,
+} from '@site-records/domain';
+import { strFromU8, strToU8 } from 'fflate';
+import type { Device } from '../../../infrastructure/di/device';
+import type { ItpStanding } from './readItps';
+import { CELL_STATES, cellState } from './register';
+
+const KEPT_AS = 'register.csv';
+
+const HEADINGS = [
+  'Lot',
+  'Reference',
+  'Kind',
+  'Status',
+  'Failed items outstanding',
+];
+
+/** Shares the register as a spreadsheet: a row for each ITP, and a column for each stage. */
+export async function shareRegister(
+  { vault, platform }: Device,
+  name: string,
+  itps: readonly ItpStanding[],
+  stages: readonly StageSummary[],
+): Promise<void> {
+  const rows = itps.map(itp => [
+    itp.line.location,
+    itp.line.reference,
+    itp.line.previousItpId && 'Re-inspection',
+    standingText(itp.line, itp.failures),
+    outstanding(itp.failures).length,
+    ...stages.map(({ id }) => {
+      const state = cellState(itp, id);
+      return state ? CELL_STATES[state] : null;
+    }),
+  ]);
+  const text = [
+    ...csvLines([...HEADINGS, ...stages.map(stage => stage.title)], rows),
+  ].join('');
+  await vault.remove(KEPT_AS);
+  await vault.keep(
+    KEPT_AS,
+    `data:text/csv;base64,${btoa(strFromU8(strToU8(text), true))}`,
+  );
+  const uri = await vault.uriOf(KEPT_AS);
+  if (!uri) {
+    throw new Error('The register could not be saved on this device.');
+  }
+  await platform.share({
+    uri,
+    fileName: `${legalFileName(`${name} register`)}.csv`,
+    mediaType: 'text/csv',
+  });
+}

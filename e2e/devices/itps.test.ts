@@ -1,0 +1,255 @@
+import {
+  conflictType,
+  defectType,
+  itpStageResultType,
+  itpType,
+  outstanding,
+  resultsFingerprint,
+  stageResultId,
+  standingText,
+} from '@site-records/domain';
+import {
+  readStanding,
+  readStandings,
+} from '../../app/src/features/itp/application/readItps';
+import {
+  countersign,
+  recordResults,
+  signStage,
+} from '../../app/src/features/itp/application/runItp';
+import { reinspect } from '../../app/src/features/itp/application/startItps';
+import { sampleJob } from '../../server/src/testing/sampleJob';
+import { setDevices, signatureOf } from '../support/devices';
+
+const site = setDevices();
+
+const stageId = 'pre-pour';
+
+const stagesWith = more => [
+  {
+    id: stageId,
+    title: 'Pre-pour',
+    items: [
+      { id: 'cover', text: 'Cover' },
+      { id: 'laps', text: 'Laps' },
+    ],
+    ...more,
+  },
+];
+
+/** What one person does to the stage, always from what their device shows. */
+function workOn(device, itpId) {
+  const inHand = async () => ({
+    itp: await device.records.get(itpType, itpId),
+    stageId,
+    seen: await device.records.get(
+      itpStageResultType,
+      stageResultId(itpId, stageId),
+    ),
+  });
+  return {
+    device,
+    stage: async () => (await inHand()).seen,
+    mark: async outcomes =>
+      recordResults(
+        device,
+        await inHand(),
+        Object.entries(outcomes).map(([itemId, outcome]) => ({
+          itemId,
+          outcome,
+        })),
+      ),
+    sign: async () =>
+      signStage(device, await inHand(), await signatureOf('Sample Supervisor')),
+    async countersign() {
+      const stage = await inHand();
+      const who = {
+        party: 'Engineer',
+        name: 'Sample Engineer',
+        company: 'Sample Structures',
+        role: 'Engineer',
+        registration: '',
+      };
+      await countersign(
+        device,
+        stage,
+        { ...who, covers: resultsFingerprint(stage.seen.results) },
+        await signatureOf(who.name),
+      );
+    },
+    async reinspect() {
+      const { failures } = await readStanding(device.records, itpId);
+      return workOn(
+        device,
+        await reinspect(
+          device,
+          (await inHand()).itp,
+          'Fixed',
+          outstanding(failures),
+        ),
+      );
+    },
+    async standing() {
+      const { line, failures } = await readStanding(device.records, itpId);
+      const listed = (await readStandings(device.records, line.projectId)).find(
+        one => one.line.itpId === itpId,
+      );
+      expect(listed.failures).toEqual(failures);
+      return standingText(line, failures);
+    },
+  };
+}
+
+async function twoPeople(more) {
+  const admin = await site.server.newCompany();
+  const job = await sampleJob(admin, stagesWith(more));
+  const a = workOn(await site.deviceOf(admin), job.itpId);
+  const b = workOn(
+    await site.deviceOf(await site.server.newMember(admin, 'member')),
+    job.itpId,
+  );
+  return { admin, job, a, b };
+}
+
+async function syncInTurn(...people) {
+  for (const { device } of people) {
+    await device.sync.syncNow();
+  }
+}
+
+const PASSED = { cover: 'pass', laps: 'pass' };
+
+test.each([
+  ['before', (a, b) => [b, a, b]],
+  ['after', (a, b) => [a, b, a]],
+])(
+  'a Fail that arrives %s a signature that never saw it is outstanding until its defect is closed',
+  async (_, order) => {
+    const { job, a, b } = await twoPeople();
+    await b.mark({ cover: 'fail' });
+    await a.mark(PASSED);
+    await a.sign();
+    await syncInTurn(...order(a, b));
+
+    expect((await b.stage()).results.map(result => result.outcome)).toEqual([
+      'pass',
+      'pass',
+    ]);
+    expect(
+      (await readStanding(a.device.records, job.itpId)).conflictedStageIds,
+    ).toEqual([stageId]);
+    const { records, writer } = a.device;
+    for (const conflict of await records.list(conflictType)) {
+      await writer.update(conflictType, conflict, { status: 'settled' });
+    }
+    expect(await a.standing()).toBe('Complete, 1 failed item outstanding');
+    expect(await b.standing()).toBe('Complete, 1 failed item outstanding');
+
+    const id = await writer.create(defectType, {
+      projectId: job.projectId,
+      title: 'Low cover',
+      sourceItpId: job.itpId,
+      sourceStageId: stageId,
+      sourceItemId: 'cover',
+    });
+    await writer.update(
+      defectType,
+      { id, seq: 0 },
+      { status: 'ready_for_check' },
+    );
+    expect(await a.standing()).toBe('Complete, 1 failed item outstanding');
+    await writer.update(defectType, { id, seq: 0 }, { status: 'closed' });
+    expect(await a.standing()).toBe('Complete');
+  },
+);
+
+test('a failed item is cleared only by a re-inspection that passes it and is signed', async () => {
+  const { a, b } = await twoPeople();
+  await a.mark({ cover: 'fail', laps: 'pass' });
+  await a.sign();
+  const second = await a.reinspect();
+  await second.mark({ cover: 'fail' });
+  await second.sign();
+  const third = await second.reinspect();
+  await third.mark({ cover: 'pass' });
+  expect(await a.standing()).toBe('Complete, 1 failed item outstanding');
+
+  await third.sign();
+  await syncInTurn(a, b);
+  expect(await b.standing()).toBe('Complete');
+  expect(await second.standing()).toBe('Complete');
+  expect(
+    (await b.device.records.list(itpType)).map(itp => [
+      itp.templateVersion,
+      itp.stages[0].items.length,
+    ]),
+  ).toEqual([
+    [1, 2],
+    [1, 1],
+    [1, 1],
+  ]);
+});
+
+test('the server refuses a re-inspection whose wording was altered', async () => {
+  const { admin, job } = await twoPeople();
+  const { projectId, templateId, itpId } = job;
+  const payload = {
+    projectId,
+    templateId,
+    location: 'Lot 4',
+    previousItpId: itpId,
+    reinspectionScope: 'failed',
+    stages: stagesWith({ title: 'Easier' }),
+  };
+  const [result] = await admin.push({
+    op: 'create',
+    table: 'itp',
+    recordId: crypto.randomUUID(),
+    payload,
+  });
+  expect(result.status).toBe(422);
+});
+
+test('a change on another device clears a countersignature, and the stage cannot be signed without one', async () => {
+  const { admin, job, a, b } = await twoPeople({
+    countersigners: ['Engineer'],
+  });
+  await a.mark(PASSED);
+  await syncInTurn(a, b);
+  await a.countersign();
+  await b.mark({ laps: 'na' });
+  await syncInTurn(b, a);
+
+  expect(await a.stage()).toMatchObject({
+    countersignatures: [],
+    clearedCountersignatures: [{ name: 'Sample Engineer' }],
+  });
+  await expect(a.sign()).rejects.toThrow(
+    'must be countersigned first: Engineer',
+  );
+  expect(await admin.push(job.signItem(stageId))).toMatchObject([
+    { status: 422 },
+  ]);
+});
+
+test('a stage countersigned and signed offline stands as both saw it', async () => {
+  const { admin, a, b } = await twoPeople({ countersigners: ['Engineer'] });
+  await a.mark(PASSED);
+  await syncInTurn(a, b);
+  await a.countersign();
+  await a.sign();
+  await b.mark({ laps: 'na' });
+  await syncInTurn(b, a);
+
+  expect(await admin.all('itpStageResult')).toMatchObject([
+    {
+      locked: true,
+      results: [{ outcome: 'pass' }, { outcome: 'pass' }],
+      countersignatures: [{ name: 'Sample Engineer' }],
+      clearedCountersignatures: [],
+    },
+  ]);
+  expect(await admin.all('conflict')).toMatchObject([
+    { reason: 'unseen_by_signer', other: 'na' },
+  ]);
+});
