@@ -21,7 +21,7 @@ type ById = { Params: { id: string } };
 
 const byId = { schema: { params: Joi.object({ id: idSchema }) } };
 
-function staffCompany(request: FastifyRequest): string {
+export function staffCompany(request: FastifyRequest): string {
   const { role, companyId } = actorIn(request);
   if (!STAFF.includes(role)) {
     throw refuse.notAllowed('Only admins and members read signed records.');

@@ -75,7 +75,7 @@ function readingLine(item: ChecklistItem, reading: number | null): Paragraph {
   );
 }
 
-function photoNumbers(first: number, count: number): Paragraph {
+export function photoNumbers(first: number, count: number): Paragraph {
   const last = first + count - 1;
   return count > 1
     ? `Photos ${first}${count === 2 ? ', ' : '–'}${last}`
