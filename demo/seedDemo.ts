@@ -9,6 +9,7 @@ import {
 } from '../app/src/features/projects/application/createProject';
 import { seedDiary } from './seedDiary';
 import { seedLot, seedTemplate } from './seedItps';
+import { seedRecords } from './seedRecords';
 
 const HOUR_MS = 60 * 60_000;
 
@@ -49,6 +50,7 @@ export async function seedDemo(serverUrl: string): Promise<void> {
     role: 'subcontractor',
     projectIds: [projectId],
   });
+  await seedRecords(admin, { projectId, timeZone });
   await admin.sync.syncNow();
 
   const supervisor = await signIn(DEMO.supervisor);

@@ -1,11 +1,16 @@
 import { accountFeature } from '../features/account';
 import { defectsFeature } from '../features/defects';
 import { diaryFeature } from '../features/diary';
+import { drawingsFeature } from '../features/drawings';
 import { exportFeature } from '../features/export';
+import { formsFeature } from '../features/forms';
 import { incidentsFeature } from '../features/incidents';
 import { inductionsFeature } from '../features/inductions';
 import { itpFeature } from '../features/itp';
+import { observationsFeature } from '../features/observations';
+import { permitsFeature } from '../features/permits';
 import { projectsFeature } from '../features/projects';
+import { rfisFeature } from '../features/rfis';
 import { swmsFeature } from '../features/swms';
 import { syncFeature } from '../features/sync';
 import { teamFeature } from '../features/team';
@@ -18,11 +23,16 @@ export const FEATURES: readonly Feature[] = [
   accountFeature,
   defectsFeature,
   diaryFeature,
+  drawingsFeature,
   exportFeature,
+  formsFeature,
   incidentsFeature,
   inductionsFeature,
   itpFeature,
+  observationsFeature,
+  permitsFeature,
   projectsFeature,
+  rfisFeature,
   swmsFeature,
   syncFeature,
   teamFeature,

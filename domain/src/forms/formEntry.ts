@@ -78,7 +78,13 @@ function checkAnswers(entry: FormEntry): void {
   }
   for (const { value, ...question } of answers) {
     const one = question.kind === 'photo' ? [value].flat() : value;
-    checked(answerField(question).keySchema(), one);
+    checked(answerField(question).keySchema(), one, problem =>
+      refuse.invalid(
+        problem.startsWith(question.label)
+          ? problem
+          : `${question.label}: ${problem}`,
+      ),
+    );
   }
 }
 

@@ -37,7 +37,7 @@ export function useCheckedDrawing() {
   );
   useEffect(() => {
     const patience = setTimeout(() => setCheck('unanswered'), PATIENCE_MS);
-    void sync.syncNow().then(async () => {
+    void sync.syncRecordsNow().then(async () => {
       await refetch();
       clearTimeout(patience);
       setCheck('over');
