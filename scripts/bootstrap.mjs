@@ -33,6 +33,8 @@ const TASKS = {
   serve: command('serve'),
   demo: command('demo'),
   bench: args => runNode('scripts/run-ts.mjs', ['bench/main.ts', ...args]),
+  simulate: args =>
+    runNode('scripts/run-ts.mjs', ['e2e/simulation/main.ts', ...args]),
   test: jest('node', 'screens', 'browser'),
   'test:full': jest('full', 'postgres'),
   'test:release': jest('release'),

@@ -36,7 +36,7 @@ const EXPLANATIONS: Record<Conflict['reason'], string> = {
     'This arrived after the signature. The signature stands, and this is kept with it.',
 };
 
-/** Follows a path such as `weather` or `results/ITEM/outcome` to its declaration and present value. */
+/** Follows a path such as `weather`, `crews/ID` or `results/ITEM/outcome` to its declaration and present value. */
 function follow(
   fields: Fields,
   record: Bag | undefined,
@@ -44,12 +44,14 @@ function follow(
 ): { declared?: Field; value: unknown } {
   const [declared, value] = [fields[name], record?.[name]];
   const shape = declared?.is.shape;
-  if (shape?.kind !== 'group' || rest.length === 0) {
-    return { declared, value: key === undefined ? value : undefined };
+  if (shape?.kind !== 'group' || key === undefined) {
+    return { declared, value };
   }
   const rows: unknown[] = Array.isArray(value) ? value : [];
   const row = rows.filter(isBag).find(one => rowKey(one) === key);
-  return follow(shape.fields, row, rest);
+  return rest.length > 0
+    ? follow(shape.fields, row, rest)
+    : { declared, value: row };
 }
 
 /** A conflict in plain words, with both values. */

@@ -95,11 +95,11 @@ async function earlierAnswers(
 }
 
 /** Applies items in order. A repeat gets its first final answer; a 424 is not final. */
-async function applyInOrder(
+export async function applyInOrder(
   entry: LedgerEntry,
   items: readonly RawItem[],
   sender: Sender,
-  held: Set<unknown>,
+  held = new Set<unknown>(),
 ): Promise<ChangeResult[]> {
   const { actor } = sender;
   const { companyId, memberId } = actor;

@@ -4,6 +4,8 @@ import type { Feature } from '../../navigation/feature';
 import { AccountScreen } from './screens/AccountScreen';
 import { CompaniesScreen } from './screens/CompaniesScreen';
 
+export { endSession } from './application/signIn';
+export { useLeave } from './hooks/useLeave';
 export { SignInScreen } from './screens/SignInScreen';
 
 declare module '../../navigation/routes' {

@@ -88,15 +88,6 @@ export class LocalRecords implements RecordReader {
     return row?.total ?? 0;
   }
 
-  /** The times of a project's diary entries. */
-  async diaryTimes(projectId: string, span: Span): Promise<string[]> {
-    const rows = await this.reading('diaryMarks')
-      .select({ at: diaryMarks.at })
-      .from(diaryMarks)
-      .where(markedIn(projectId, span));
-    return rows.map(row => row.at);
-  }
-
   /** The records, of any type, that have a diary entry within `span`. */
   async inDiary(projectId: string, span: Span): Promise<RecordWrite[]> {
     const rows = await this.reading('diaryMarks')

@@ -1,7 +1,7 @@
 import { fileType, type PullReply } from '@site-records/domain';
 import type { Transaction } from '../database/localDatabase';
 import { recordRows } from '../database/schema';
-import { vaultName } from '../files/fileShelf';
+import { removeFile } from '../files/removeFile';
 import type { FileVault } from '../platform';
 import { LocalRecords } from '../records/localRecords';
 import { removeRows } from '../records/saveRows';
@@ -21,7 +21,7 @@ export async function forgetRemoved(
   for (const { table, id } of gone) {
     const file = table === fileType.table && (await held.get(fileType, id));
     if (file && !(await held.ownFile(id))) {
-      await vault.remove(vaultName(file));
+      await removeFile(vault, file);
     }
   }
   await removeRows(tx, gone);
