@@ -2,17 +2,20 @@ import { join } from 'node:path';
 import { build } from 'esbuild';
 import { ROOT } from '../run.mjs';
 
-const ENTRY = 'app/src/pages/inductionForm.web.ts';
+const SCRIPTS = {
+  induction: 'app/src/pages/inductionForm.web.ts',
+  seal: 'app/src/pages/sealCheck.web.ts',
+};
 
 export const publicPages = {
   name: 'public',
-  title: 'the induction form',
-  inputs: [ENTRY, 'app/src/components/media'],
+  title: "the public pages' scripts",
+  inputs: [...Object.values(SCRIPTS), 'app/src/components/media'],
   build: dist =>
     build({
       absWorkingDir: ROOT,
-      entryPoints: [ENTRY],
-      outfile: join(dist, 'public/induction.js'),
+      entryPoints: SCRIPTS,
+      outdir: join(dist, 'public'),
       bundle: true,
       minify: true,
       target: 'es2018',

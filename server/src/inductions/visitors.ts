@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import { Readable } from 'node:stream';
 import {
-  asBag,
   fileType,
   inductionPassType,
   inductSteps,
@@ -9,6 +8,7 @@ import {
   passStanding,
   PNG_DATA_URI,
   refuse,
+  Refusal,
   wordingIdOf,
   type PassStanding,
   type Gate,
@@ -22,28 +22,33 @@ import { NIL } from 'uuid';
 import type { ServerContext } from '../context';
 import { checkContent } from '../files/checkContent';
 import type { LedgerEntry } from '../ledger/ledger';
-import { applyItem } from '../sync/applyItem';
+import { applyInOrder, type Sender } from '../sync/push';
 
 /** Visitors have no account, so what they write is by the nil UUID. */
 const VISITOR = NIL;
 
-/** Saves the steps by the same rules as a device's changes. A refusal undoes them all. */
+/** Saves the steps with the same rules and audit trail as a device's changes. A refusal undoes them all. */
 async function saveSteps(entry: LedgerEntry, steps: readonly GateStep[]) {
-  const at = new Date().toISOString();
-  for (const { type, payload, ...step } of steps) {
-    const change = {
-      ...step,
-      id: newId(),
-      table: type.table,
-      payload: asBag(payload),
-      baseSeq: entry.firstSeq,
-    };
-    await applyItem(entry, change, {
-      actor: { memberId: VISITOR, companyId: entry.companyId, role: 'member' },
-      deviceId: VISITOR,
-      at,
-      receipt: { at, device: 'Induction web form', clockSkewMs: null },
-    });
+  const items = steps.map(({ type, ...change }) => ({
+    ...change,
+    id: newId(),
+    table: type.table,
+    baseSeq: entry.firstSeq,
+  }));
+  const sender: Sender = {
+    actor: { memberId: VISITOR, companyId: entry.companyId, role: 'member' },
+    device: { id: VISITOR, label: 'Induction web form' },
+    clockSkewMs: null,
+  };
+  for (const { status, code, message } of await applyInOrder(
+    entry,
+    items,
+    sender,
+    new Set(),
+  )) {
+    if (code && message) {
+      throw new Refusal(status, code, message);
+    }
   }
 }
 

@@ -1,8 +1,9 @@
 import { sealableStage } from './documents/stage';
+import { sealableWalk } from './documents/walk';
 import type { Sealable } from './sealable';
 
 /** Everything that is sealed once it is locked. */
-const SEALABLES: Sealable[] = [sealableStage];
+const SEALABLES: Sealable[] = [sealableStage, sealableWalk];
 
 export const sealableFor = (table: string) =>
   SEALABLES.find(({ type }) => type.table === table);

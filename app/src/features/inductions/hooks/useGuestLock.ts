@@ -1,7 +1,8 @@
 import { useAction } from '../../../hooks/useAction';
-import { useDevice, useDoor } from '../../../hooks/useDevice';
+import { useDevice } from '../../../hooks/useDevice';
 import { useFact } from '../../../hooks/useFact';
 import { useFieldsForm } from '../../../hooks/useFieldsForm';
+import { useLeave } from '../../account';
 import {
   GUEST_FACT,
   lockForGuests,
@@ -32,9 +33,8 @@ export function useHandOver(projectId: string, passId: string | null) {
 
 export function useHandBack() {
   const device = useDevice();
-  const { enter } = useDoor();
   return {
     form: usePinForm(pin => unlockFromGuests(device, pin)),
-    signOut: useAction(() => enter(null)),
+    signOut: useAction(useLeave()),
   };
 }

@@ -1,0 +1,41 @@
+import {
+  dotted,
+  formatAtSite,
+  safetyWalkType,
+  type SafetyWalk,
+} from '@site-records/domain';
+import { timeWithOffset } from '../../pdf/wording';
+import type { Sealable } from '../sealable';
+import { checklistBlocks, outcomeBadge, outcomeText } from './checklist';
+
+export const sealableWalk: Sealable<SafetyWalk> = {
+  type: safetyWalkType,
+  async describe(walk, scene) {
+    const { name, results, createdAt } = walk;
+    const { company, project } = scene;
+    const day = formatAtSite(createdAt, project.timeZone, 'D MMMM YYYY');
+    return {
+      document: {
+        eyebrow: dotted(company.name, 'Safety walk'),
+        title: name,
+        subtitle: day,
+        badge: outcomeBadge(results),
+        footer: dotted(project.name, name, day),
+        blocks: [
+          {
+            kind: 'facts',
+            facts: [
+              { label: 'Project', lines: [project.name, project.siteAddress] },
+              {
+                label: 'Started',
+                lines: [timeWithOffset(createdAt, project.timeZone)],
+              },
+              { label: 'Outcome', lines: [outcomeText(results)] },
+            ],
+          },
+          ...(await checklistBlocks(walk, scene)),
+        ],
+      },
+    };
+  },
+};
