@@ -1,7 +1,13 @@
+const { readFileSync } = require('node:fs');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
+// Babel inlines the migrations' SQL, which the cache would not see change.
+config.cacheVersion = readFileSync(
+  `${__dirname}/drizzle/meta/_journal.json`,
+  'utf8',
+);
 config.resolver.assetExts.push('wasm');
 config.resolver.sourceExts.push('sql');
 config.resolver.resolveRequest = (context, name, platform) => {

@@ -35,7 +35,7 @@ const TASKS = {
   bench: args => runNode('scripts/run-ts.mjs', ['bench/main.ts', ...args]),
   simulate: args =>
     runNode('scripts/run-ts.mjs', ['e2e/simulation/main.ts', ...args]),
-  test: jest('node', 'screens', 'browser'),
+  test: jest('node', 'screens', 'ios', 'android', 'browser'),
   'test:full': jest('full', 'postgres'),
   'test:release': jest('release'),
 };
