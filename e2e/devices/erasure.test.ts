@@ -13,16 +13,17 @@ import { outboxItems } from '../../app/src/infrastructure/database/schema';
 import { countUnsent } from '../../app/src/infrastructure/sync/outbox';
 import { eraseDueProjects } from '../../server/src/projects/eraseProjects';
 import { photoBytes, sampleJob } from '../../server/src/testing/sampleJob';
+import { signAndSeal } from '../support/archives';
 import { dataUri, setDevices } from '../support/devices';
 
 const site = setDevices();
 const receivedAt = '2027-01-06T00:00:00Z';
 
-let admin, projectId, templateId, itpId, photo;
+let admin, projectId, templateId, itpId, signItem, photo;
 
 beforeEach(async () => {
   admin = await site.server.newCompany();
-  ({ projectId, templateId, itpId } = await sampleJob(admin));
+  ({ projectId, templateId, itpId, signItem } = await sampleJob(admin));
   photo = await photoBytes();
 });
 
@@ -104,6 +105,7 @@ test('after 30 days its records, their log and its files are gone, from devices 
       assigneeMemberId: sub.member.id,
     });
   }
+  const pdfId = await signAndSeal(admin, { projectId, signItem }, 'set-out');
   const devices = [await site.deviceOf(admin), await site.deviceOf(sub)];
   for (const device of devices) {
     await device.files.open(fileIds[0]);
@@ -116,6 +118,7 @@ test('after 30 days its records, their log and its files are gone, from devices 
   const { companyId } = admin.member;
   const { blobs } = site.server.context;
   expect(await blobs.has({ companyId, id: fileIds[0] })).toBe(false);
+  expect(await blobs.has({ companyId, id: pdfId })).toBe(false);
   expect(await admin.download(fileIds[1])).toEqual(photo);
   expect(await admin.all('itpTemplate')).toHaveLength(1);
   for (const device of devices) {

@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import { createHash, randomUUID } from 'node:crypto';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { open, readFile, rm } from 'node:fs/promises';
@@ -8,6 +9,32 @@ import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { buildArchive } from '../../app/src/features/export/application/buildArchive';
 import { streamedZip } from '../../app/src/infrastructure/archive/streamedZip.web';
+import { signatureBytes } from '../../server/src/testing/sampleJob';
+import { DIST } from '../../server/src/testing/testServer';
+import { eventually } from './eventually';
+
+/** Signs a stage of a sample job, and returns the id of its PDF once that is sealed. */
+export async function signAndSeal(api, { projectId, signItem }, stageId) {
+  const { id } = await api.upload(
+    projectId,
+    'signature',
+    await signatureBytes(),
+  );
+  const item = signItem(stageId, { signatureImageId: id });
+  await api.push(item);
+  return eventually(async () => {
+    const { pdfId } = await api.one('itpStageResult', item.recordId);
+    expect(pdfId).not.toBeNull();
+    return pdfId;
+  }, 60_000);
+}
+
+/** The exit status of the built `site-records verify`, and then what it printed. */
+export function verifyByCommand(...args) {
+  const cli = [join(DIST, 'cli.mjs'), 'verify', ...args];
+  const { status, stdout } = spawnSync(process.execPath, cli);
+  return `exit ${status}: ${stdout}`;
+}
 
 /** A ZIP's entries, checked against its SHA256SUMS. */
 export function readArchive(path) {

@@ -63,6 +63,17 @@ async function eraseRecords(entry: LedgerEntry, project: Project) {
     .where('companyId', '=', companyId)
     .where('projectId', '=', project.id)
     .execute();
+  const its = { companyId, projectId: project.id };
+  await trx
+    .deleteFrom('sealChain')
+    .where(eb => eb.and(its))
+    .execute();
+  // A job under way finds its record gone, and clears up after itself.
+  await trx
+    .deleteFrom('sealJobs')
+    .where(eb => eb.and(its))
+    .where('draftId', 'is', null)
+    .execute();
   entry.put(projectType, erasedProject(project));
   entry.putStamps(projectType.table, project.id, {});
 }

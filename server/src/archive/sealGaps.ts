@@ -1,0 +1,48 @@
+import { grouped, isWithin, type DateRange } from '@site-records/domain';
+
+/** A seal's place among its project's, as its own PDF states it. */
+export interface ChainLink {
+  epoch: string;
+  number: number;
+  sha256: string;
+  previousSha256: string | null;
+  /** The site's day on which it was sealed. */
+  date: string;
+}
+
+/**
+ * Seals are numbered in the order that they are made, and an archive takes every one
+ * made within its dates. So those between two must be there if both ends are within them.
+ */
+function faultBetween(
+  before: ChainLink | undefined,
+  after: ChainLink,
+  range: DateRange,
+): string | undefined {
+  const first = (before?.number ?? 0) + 1;
+  const last = after.number - 1;
+  if (after.number === first) {
+    return after.previousSha256 === (before?.sha256 ?? null)
+      ? undefined
+      : `seal ${after.number} does not follow from the seal before it`;
+  }
+  if (after.number < first) {
+    return `two different PDFs are seal ${after.number}`;
+  }
+  const startsWithin = before ? isWithin(range, before.date) : !range.from;
+  if (!startsWithin || !isWithin(range, after.date)) {
+    return undefined;
+  }
+  return first === last
+    ? `there is a gap: seal ${first} is missing`
+    : `there is a gap: seals ${first} to ${last} are missing`;
+}
+
+/** What is wrong with one project's run of seals. Each restore of the server starts a series of its own. */
+export function sealGaps(links: readonly ChainLink[], range: DateRange) {
+  return [...grouped(links, link => link.epoch).values()].flatMap(series =>
+    series
+      .sort((a, b) => a.number - b.number)
+      .flatMap((link, at) => faultBetween(series[at - 1], link, range) ?? []),
+  );
+}
