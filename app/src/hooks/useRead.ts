@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   hashKey,
   QueryClient,
@@ -36,14 +37,20 @@ export function queryClientFor({ db }: Device): QueryClient {
   return client;
 }
 
-/** Runs a read, and again whenever a table that it read changes. `read` must be a module-level function, and `args` JSON. */
-export function useRead<Args extends unknown[], Data>(
-  read: (records: LocalRecords, ...args: Args) => Promise<Data>,
+type Read<Args extends unknown[], Data> = (
+  records: LocalRecords,
   ...args: Args
+) => Promise<Data>;
+
+function useReadIf<Args extends unknown[], Data>(
+  enabled: boolean,
+  read: Read<Args, Data>,
+  args: Args,
 ) {
   const { db } = useDevice();
   return useQuery({
     queryKey: keyFor.read(read, args),
+    enabled,
     async queryFn({ client, queryKey }) {
       const topics = new Set<Topic>();
       topicsRead.set(
@@ -55,3 +62,15 @@ export function useRead<Args extends unknown[], Data>(
     },
   });
 }
+
+/** Runs a read, and again whenever a table that it read changes. `read` must be a module-level function, and `args` JSON. */
+export const useRead = <Args extends unknown[], Data>(
+  read: Read<Args, Data>,
+  ...args: Args
+) => useReadIf(true, read, args);
+
+/** For a long read: while another screen covers this one, it waits, and so does not slow that screen. */
+export const useReadWhileShown = <Args extends unknown[], Data>(
+  read: Read<Args, Data>,
+  ...args: Args
+) => useReadIf(useIsFocused(), read, args);

@@ -114,7 +114,8 @@ async function wordingFor(
   };
 }
 
-const REFERENCE_LETTERS = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+/** None that look alike, and no vowels, so that a reference spells nothing. */
+const REFERENCE_LETTERS = '23456789BCDFGHJKMNPQRSTVWXYZ';
 
 /** It follows from the id, so it needs no signal and never changes. */
 function referenceOf(itpId: string): string {

@@ -102,5 +102,5 @@ export function useShownToSigner<
       tellError('The results changed just now. Check them, then sign.');
     }
   }, [changed]);
-  return [shown, setShown] as const;
+  return [changed ? null : shown, setShown] as const;
 }

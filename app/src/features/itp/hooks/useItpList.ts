@@ -1,6 +1,6 @@
 import { projectType } from '@site-records/domain';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useRead } from '../../../hooks/useRead';
+import { useReadWhileShown } from '../../../hooks/useRead';
 import { useRecord } from '../../../hooks/useRecords';
 import { useGo, useParams } from '../../../navigation/useGo';
 import { readStandings } from '../application/readItps';
@@ -15,7 +15,7 @@ import {
 export function useItpList() {
   const { projectId } = useParams<'ItpList'>();
   const go = useGo();
-  const read = useRead(readStandings, projectId);
+  const read = useReadWhileShown(readStandings, projectId);
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<ItpFilter>('all');
   const sought = useDeferredValue(search);

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
-import { useRead } from '../../../hooks/useRead';
+import { useReadWhileShown } from '../../../hooks/useRead';
 import { useGo, useParams } from '../../../navigation/useGo';
 import { readStandings } from '../application/readItps';
 import {
@@ -26,7 +26,7 @@ export function useItpRegister() {
   const { projectId } = params;
   const go = useGo();
   const device = useDevice();
-  const read = useRead(readStandings, projectId);
+  const read = useReadWhileShown(readStandings, projectId);
   const [filter, setFilter] = useState<ItpFilter>('all');
   const [page, setPage] = useState(0);
   const templateId = params.templateId ?? read.data?.at(-1)?.line.templateId;

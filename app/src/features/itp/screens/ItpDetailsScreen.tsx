@@ -11,6 +11,7 @@ import { PhotoStrip } from '../../../components/media/PhotoStrip';
 import { Screen } from '../../../components/Screen';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Words } from '../../../components/Words';
+import { ShareItpButton } from '../../seals';
 import { ItpRow } from '../components/ItpRow';
 import { WithItp } from '../components/WithItp';
 import type { ItpInHand } from '../hooks/useItp';
@@ -55,6 +56,7 @@ function ItpDetails({ run }: { run: ItpInHand }) {
           label="Template"
           value={`${itp.name}, version ${itp.templateVersion}`}
         />
+        <ShareItpButton itpId={itp.id} />
       </Card>
       {previous && (
         <RowCard

@@ -12,6 +12,7 @@ import { SealCard } from '../../../components/media/SealCard';
 import { Notice } from '../../../components/Notice';
 import { WaitingScreen } from '../../../components/Waiting';
 import type { Seen } from '../../../infrastructure/records/localRecords';
+import { ShareItpButton } from '../../seals';
 import { ChecklistBar } from '../components/ChecklistBar';
 import {
   CountersignatureCard,
@@ -130,6 +131,13 @@ function SignedStage({
       view={view}
       locked
       rows={stage.items}
+      footer={signed.countersignatures.map(given => (
+        <CountersignatureCard
+          key={given.id}
+          given={given}
+          timeZone={timeZone}
+        />
+      ))}
       renderRow={(item, row) => {
         const [number, result] = [view.numberOf(row), results.get(item.id)];
         return (
@@ -160,13 +168,7 @@ function SignedStage({
         title={dotted(itpTitle(itp), stage.title)}
         timeZone={timeZone}
       />
-      {signed.countersignatures.map(given => (
-        <CountersignatureCard
-          key={given.id}
-          given={given}
-          timeZone={timeZone}
-        />
-      ))}
+      {itp.status === 'complete' && <ShareItpButton itpId={itp.id} />}
       {stage.witnessPoint && (
         <WitnessCard view={view} witness={signed.witness} />
       )}
