@@ -11,6 +11,7 @@ import { requireSession } from '../auth/sessions';
 import { holdUntilTeamConfirmed } from '../backup/teamCheck';
 import type { ServerContext } from '../context';
 import { blobRoutes } from '../files/blobRoutes';
+import { diaryRoutes } from '../diary/routes';
 import { fileRoutes } from '../files/routes';
 import { inductionRoutes } from '../inductions/routes';
 import { handoutRoutes } from '../pdf/handouts';
@@ -39,6 +40,7 @@ const GUARDED_ROUTES: Routes[] = [
   accountRoutes,
   syncRoutes,
   fileRoutes,
+  diaryRoutes,
   archiveRoutes,
 ];
 

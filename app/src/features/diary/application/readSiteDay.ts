@@ -33,10 +33,13 @@ export async function readSiteDay(
   const project = { id: projectId, timeZone };
   return {
     ...(await composeDay(project, date, sources, new RecordOverlay(records))),
-    /** The records that have a sealed PDF. */
-    sealedIds: sources
-      .filter(({ record }) => asBag(record).pdfId)
-      .map(({ record }) => record.id),
+    /** The sealed PDFs, by the id of their record. */
+    pdfIds: Object.fromEntries(
+      sources.flatMap(({ record }) => {
+        const { pdfId } = asBag(record);
+        return typeof pdfId === 'string' ? [[record.id, pdfId] as const] : [];
+      }),
+    ),
   };
 }
 

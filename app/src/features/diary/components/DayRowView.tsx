@@ -8,7 +8,6 @@ import {
   wasText,
   type Addendum,
 } from '@site-records/domain';
-import FileText from 'lucide-react-native/icons/file-text';
 import { View } from 'react-native';
 import { SealCard } from '../../../components/media/SealCard';
 import { SectionLabel } from '../../../components/SectionLabel';
@@ -45,7 +44,7 @@ function AddendumCard({
 }
 
 export function DayRowView({ row, view }: { row: DayRow; view: SiteDayView }) {
-  const { project, date, day, lookOf } = view;
+  const { project, date, lookOf } = view;
   const { timeZone } = project;
   const timeOf = (at: string | null) =>
     at ? formatAtSite(at, timeZone, 'H:mm') : '–';
@@ -60,7 +59,6 @@ export function DayRowView({ row, view }: { row: DayRow; view: SiteDayView }) {
     case 'entry': {
       const { entry, inRun } = row;
       const look = lookOf(entry.kind);
-      const sealed = day?.sealedIds.includes(entry.recordId);
       return (
         <TimelineRow
           testID="diary entry"
@@ -74,7 +72,7 @@ export function DayRowView({ row, view }: { row: DayRow; view: SiteDayView }) {
             byline={entry.byName}
             warning={provenance(entry, date, timeZone)}
             photoIds={entry.photoIds}
-            endIcon={sealed ? FileText : undefined}
+            onPdf={view.pdfOpener(entry)}
             onPress={view.opener(entry)}
           />
         </TimelineRow>

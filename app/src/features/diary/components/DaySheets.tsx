@@ -12,6 +12,7 @@ import type { SiteDayView } from '../hooks/useSiteDay';
 import { AddSheet } from './AddSheet';
 import { DateSheet } from './DateSheet';
 import { CopySheet, CrewSheet, PlantSheet } from './ResourceSheets';
+import { ShareSheet } from './ShareSheet';
 import { NoteSheet, WeatherSheet, WorkforceSheet } from './WritingSheets';
 
 function whatIsSigned(day: SiteDay): string {
@@ -59,7 +60,7 @@ export function DaySheets({ view }: { view: SiteDayView }) {
     case 'copy':
       return <CopySheet {...props} />;
     case 'share':
-      return null;
+      return <ShareSheet {...props} today={view.today} />;
     case 'sign': {
       const { shown } = sheet;
       const verb = shown.signoffs.length > 0 ? 'Sign addendum to' : 'Sign off';

@@ -1,6 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import FileText from 'lucide-react-native/icons/file-text';
 import { View } from 'react-native';
+import { IconButton } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon, type Glyph } from '../../../components/Icon';
 import { StoredImage } from '../../../components/media/StoredImage';
@@ -41,6 +43,7 @@ interface CardProps {
   warning?: string;
   photoIds?: readonly string[];
   endIcon?: Glyph;
+  onPdf?(): void;
   testID?: string;
   /** Without it there is no record to read the rest in, so the detail shows whole. */
   onPress?(): void;
@@ -56,11 +59,12 @@ export function EntryCard(props: CardProps) {
     photoIds = [],
     onPress,
   } = props;
-  return (
+  const besideText = photoIds.length === 1 && !props.onPdf;
+  const card = (
     <Card
       onPress={onPress}
       testID={props.testID}
-      className="min-h-12 flex-row items-center gap-2 px-3 py-2.5"
+      className={`min-h-12 flex-row items-center gap-2 py-2.5 pl-3 ${props.onPdf ? 'pr-11' : 'pr-3'}`}
     >
       <View className="self-start pt-px">
         <Icon of={look.icon} ink={look.tone} size={18} />
@@ -92,12 +96,26 @@ export function EntryCard(props: CardProps) {
             {warning}
           </Words>
         )}
-        {photoIds.length > 1 && <Thumbnails ids={photoIds} />}
+        {!besideText && photoIds.length > 0 && <Thumbnails ids={photoIds} />}
       </View>
-      {photoIds.length === 1 &&
-        photoIds.map(id => <Thumbnail key={id} id={id} />)}
+      {besideText && photoIds.map(id => <Thumbnail key={id} id={id} />)}
       {props.endIcon && <Icon of={props.endIcon} ink="quiet" size={16} />}
     </Card>
+  );
+  // Beside the card and not in it, since a screen reader cannot reach a button inside another.
+  return (
+    <View className="justify-center">
+      {card}
+      {props.onPdf && (
+        <View className="absolute right-0">
+          <IconButton
+            icon={FileText}
+            label={`PDF: ${title}`}
+            onPress={props.onPdf}
+          />
+        </View>
+      )}
+    </View>
   );
 }
 

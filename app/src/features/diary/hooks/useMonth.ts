@@ -2,7 +2,10 @@ import { addDays, formatDay, weekOf, type Project } from '@site-records/domain';
 import { useState } from 'react';
 import { useDayStates } from './useSiteDay';
 
-const firstOfMonth = (date: string) => `${date.slice(0, 8)}01`;
+export const firstOfMonth = (date: string) => `${date.slice(0, 8)}01`;
+
+export const lastOfMonth = (date: string) =>
+  addDays(firstOfMonth(addDays(firstOfMonth(date), 31)), -1);
 
 /** Six weeks around the month that holds `date`, so that the grid never changes height. */
 export function useMonth(project: Project, date: string) {
@@ -16,6 +19,6 @@ export function useMonth(project: Project, date: string) {
     states: useDayStates(project, weeks.flat()),
     holds: (day: string) => firstOfMonth(day) === first,
     earlier: () => setFirst(firstOfMonth(addDays(first, -1))),
-    later: () => setFirst(firstOfMonth(addDays(first, 31))),
+    later: () => setFirst(addDays(lastOfMonth(first), 1)),
   };
 }

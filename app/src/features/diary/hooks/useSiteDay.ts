@@ -1,5 +1,6 @@
 import {
   diaryDayType,
+  dotted,
   findRecordType,
   siteDate,
   weekOf,
@@ -110,6 +111,12 @@ export function useSiteDay(project: Project) {
     /** What a tap on an entry does; nothing for a line that has no record but the day. */
     opener: (entry: DiaryLine) =>
       entry.table === diaryDayType.table ? undefined : () => open.run(entry),
+    pdfOpener({ recordId, title, detail }: DiaryLine) {
+      const fileId = day?.pdfIds[recordId];
+      return fileId
+        ? () => go.to('Pdf', { fileId, title: dotted(detail, title) })
+        : undefined;
+    },
     toggleRun: (key: string) =>
       setOpened(keys =>
         keys.includes(key) ? keys.filter(one => one !== key) : [...keys, key],

@@ -1,0 +1,49 @@
+import { DIARY_REPORTS } from '@site-records/domain';
+import { Chips } from '../../../components/Chips';
+import { bound, FormField } from '../../../components/fields/FormField';
+import { Labelled } from '../../../components/fields/Labelled';
+import { SubmitBar } from '../../../components/FormScreen';
+import { Sheet } from '../../../components/Sheet';
+import { Words } from '../../../components/Words';
+import type { DaySheetProps } from '../hooks/useDayForms';
+import { useShareDiary } from '../hooks/useShareDiary';
+
+const HOLDS = {
+  diary: 'Each day with its photos, sign-off and addenda.',
+  delays: 'Hours lost by cause, with each day’s evidence.',
+};
+
+export function ShareSheet({
+  today,
+  ...props
+}: DaySheetProps & { today: string }) {
+  const { form, presets, preset, choosePreset } = useShareDiary(props, today);
+  return (
+    <Sheet
+      title="Share a PDF"
+      onClose={props.onClose}
+      bar={<SubmitBar form={form} label="Share PDF" />}
+    >
+      <Labelled hint={HOLDS[form.values.report]}>
+        <Chips
+          label="Report"
+          choices={Object.entries(DIARY_REPORTS).map(
+            ([key, { title }]) => [key, title] as const,
+          )}
+          {...bound<string>(form, 'report')}
+        />
+      </Labelled>
+      <Chips
+        label="Days"
+        choices={presets}
+        value={preset}
+        onChange={choosePreset}
+      />
+      <FormField form={form} name="first" />
+      <FormField form={form} name="last" />
+      <Words kind="caption" ink="quiet">
+        The server makes the PDF from what has synced, so this needs a signal.
+      </Words>
+    </Sheet>
+  );
+}
