@@ -3,6 +3,7 @@ import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { deliveryType } from '@site-records/domain';
 import { countNotUploaded } from '../../app/src/features/export/application/readForArchive';
+import { offlineDevice } from '../../app/src/testing/offlineDevice';
 import { photoBytes, sampleJob } from '../../server/src/testing/sampleJob';
 import { setArchives } from '../support/archives';
 import { dataUri, setDevices } from '../support/devices';
@@ -163,10 +164,23 @@ test('with no signal it takes what the device holds, and lists the rest', async 
 
   const archive = await disk.exportFrom(device);
 
+  expect(archive.text('index.html')).toContain('could not sync');
   expect(archive.bytes('Held - Docket photo.jpg')).toEqual(photo);
   expect(archive.omissions).toMatchObject([
     { id: farId, reason: 'unreachable' },
   ]);
+});
+
+test('it syncs first, and refuses on a device that has never had every record', async () => {
+  const device = await site.deviceOf(admin);
+  await deliver('Just now', '2027-01-06T00:00:00Z');
+  const archive = await disk.exportFrom(device);
+  expect(archive.sheet('Deliveries')).toHaveLength(1);
+  expect(archive.text('index.html')).not.toContain('could not sync');
+
+  await expect(disk.exportFrom(await offlineDevice())).rejects.toThrow(
+    'has not fetched all your records',
+  );
 });
 
 test('a damaged copy on the device is fetched afresh', async () => {

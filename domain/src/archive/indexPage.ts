@@ -3,7 +3,12 @@ import { counted, dotted, grouped, type RecordWrite } from '../records';
 import { formatDay, siteDateTime } from '../time';
 import { titleOf } from './catalogue';
 import type { PlacedFile } from './layout';
-import { OMISSION_REASONS, ROOT_FILES, type ArchiveManifest } from './manifest';
+import {
+  OMISSION_REASONS,
+  ROOT_FILES,
+  UNSYNCED_WARNING,
+  type ArchiveManifest,
+} from './manifest';
 import { pluralOf } from './names';
 import type { DateRange } from './selection';
 
@@ -122,6 +127,7 @@ export function* indexPage(
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <title>${title}</title><style>${STYLE}</style></head><body>
 <h1>${title}</h1><p>${escaped(about)}</p>
+${manifest.synced ? '' : `<p><strong>${UNSYNCED_WARNING}</strong></p>`}
 <p>Unzip the whole archive before following these links. ${link(ROOT_FILES.sums, ROOT_FILES.sums)} holds the hash of every file.</p>\n<ul>`;
   yield* sections.map(
     (one, index) => `<li><a href="#s${index}">${escaped(one.title)}</a></li>`,

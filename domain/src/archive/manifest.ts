@@ -16,6 +16,9 @@ export const OMISSION_REASONS = {
   unsealed: 'Signed, but the server has not sealed its PDF yet',
 };
 
+export const UNSYNCED_WARNING =
+  'The device could not sync before this export, so recent work from other devices may be missing.';
+
 export type OmissionReason = keyof typeof OMISSION_REASONS;
 
 /** Something that belongs in the archive and is not there. */
@@ -32,6 +35,8 @@ export interface ArchiveManifest extends DateRange {
   company: string;
   exportedAt: string;
   exportedBy: string;
+  /** Whether the device synced just before. */
+  synced: boolean;
   projects: {
     id: string;
     name: string;

@@ -29,6 +29,7 @@ export interface ArchiveRequest extends ArchiveScope {
   exportedAt: string;
   /** A person's name. */
   exportedBy: string;
+  synced: boolean;
   /** For records that belong to no project. */
   timeZone: string;
   nameForm?: NameForm;
@@ -119,6 +120,7 @@ export async function planArchive(
       exportedBy,
       from,
       to,
+      synced: request.synced,
       projects: [],
       omissions,
     };

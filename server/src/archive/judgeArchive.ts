@@ -1,5 +1,10 @@
 import { open } from 'node:fs/promises';
-import { counted, OMISSION_REASONS, rangeInWords } from '@site-records/domain';
+import {
+  counted,
+  OMISSION_REASONS,
+  rangeInWords,
+  UNSYNCED_WARNING,
+} from '@site-records/domain';
 import type { ArchiveCheck } from './checkArchive';
 
 const MOST_LISTED = 50;
@@ -60,6 +65,7 @@ function judge(check: ArchiveCheck, trust: Trust): Judgement {
     ...listed(problems),
     `Projects: ${manifest.projects.map(one => one.name).join(', ')}`,
     `Dates: ${rangeInWords(manifest)}`,
+    ...(manifest.synced ? [] : [UNSYNCED_WARNING]),
     `Files: ${fileCount}`,
     `Sealed PDFs: ${sealers.length}`,
     ...[...new Set(sealers)].map(one => `Certificate fingerprint: ${one}`),

@@ -1,6 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { MEGABYTE, spacedHash } from '@site-records/domain';
 import { Command, InvalidArgumentError } from 'commander';
+import { isZip, judgeArchive, type Trust } from '../archive/judgeArchive';
 import { knownFingerprints } from '../sealing/knownFingerprints';
 import { readSettings, usingSetting } from '../settings';
 
@@ -13,12 +14,6 @@ Exit status:
   0  intact, and sealed by the certificate given, or else by the installation in DATA_DIR
   1  altered or unreadable
   2  intact, but who sealed it is unconfirmed`;
-
-/** Whose seals count as ours, and what to call them. */
-interface Trust {
-  fingerprints: string[];
-  name: string;
-}
 
 /** Takes it as the PDF prints it, or with colons and capitals, as other programs do. */
 function readFingerprint(typed: string): string {
@@ -77,9 +72,15 @@ async function verifyPdf(path: string, trust: Trust): Promise<number> {
   return ours ? EXIT.confirmed : EXIT.unconfirmed;
 }
 
+async function verifyArchive(path: string, trust: Trust): Promise<number> {
+  const { verdict, lines } = await judgeArchive(path, trust);
+  lines.forEach(say);
+  return EXIT[verdict];
+}
+
 export const verifyCommand = () =>
   new Command('verify')
-    .description('check a sealed PDF, offline')
+    .description('check a sealed PDF or an exported archive, offline')
     .argument('<file>')
     .option(
       '--fingerprint <sha256>',
@@ -89,5 +90,6 @@ export const verifyCommand = () =>
     .addHelpText('after', HELP)
     .action(async (path: string, options: { fingerprint?: string }) => {
       const trust = await trustFor(options.fingerprint);
-      process.exitCode = await verifyPdf(path, trust);
+      const verify = (await isZip(path)) ? verifyArchive : verifyPdf;
+      process.exitCode = await verify(path, trust);
     });

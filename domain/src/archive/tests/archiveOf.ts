@@ -9,6 +9,7 @@ export async function archiveOf(all, request = {}) {
     to: null,
     exportedAt: '2027-03-01T00:00:00.000Z',
     exportedBy: 'Sample Admin',
+    synced: true,
     timeZone: 'UTC',
     ...request,
   });

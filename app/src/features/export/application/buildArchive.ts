@@ -14,8 +14,10 @@ import type { ArchiveWriter } from '../../../infrastructure/archive/archiveWrite
 import type { Device } from '../../../infrastructure/di/device';
 import type { SharedFile } from '../../../infrastructure/platform';
 import { LocalRecords } from '../../../infrastructure/records/localRecords';
+import { CAUGHT_UP_FACT } from '../../../infrastructure/sync/pullChanges';
 import { DownloadLinks } from './downloadLinks';
 import { FileGatherer } from './fileGatherer';
+import { orNull } from './orNull';
 import { readForArchive } from './readForArchive';
 
 /** Small files are fetched several at a time. Large ones go singly, to bound the room that checking them takes. */
@@ -27,14 +29,14 @@ const BYTES_PER_RECORD = 4096;
 
 export interface ExportChoices extends Omit<
   ArchiveRequest,
-  'exportedAt' | 'exportedBy'
+  'exportedAt' | 'exportedBy' | 'synced'
 > {
   /** Whether to take files that only this device holds. */
   localCopies: boolean;
 }
 
 export interface ArchiveProgress {
-  step: 'reading' | 'files' | 'closing';
+  step: 'syncing' | 'reading' | 'files' | 'closing';
   done: number;
   total: number;
 }
@@ -46,6 +48,7 @@ interface Watch {
 
 export interface BuiltArchive extends SharedFile {
   fileCount: number;
+  synced: boolean;
   omissions: Omission[];
 }
 
@@ -132,6 +135,18 @@ export async function buildArchive(
   watch: Watch,
 ): Promise<BuiltArchive | null> {
   const { db, account, platform } = device;
+  const { signal } = watch;
+  watch.onProgress({ step: 'syncing', done: 0, total: 0 });
+  await orNull(device.sync.syncRecordsNow(), signal);
+  if (signal.aborted) {
+    return null;
+  }
+  if (!(await device.records.fact(CAUGHT_UP_FACT))) {
+    throw new Error(
+      'This device has not fetched all your records yet. Export once it has a connection.',
+    );
+  }
+  const synced = device.sync.contact === 'online';
   watch.onProgress({ step: 'reading', done: 0, total: 0 });
   // One transaction, so that a sync cannot land between one table and the next.
   const all = await db.write(tx =>
@@ -140,6 +155,7 @@ export async function buildArchive(
   const member = await device.records.get(memberType, account.memberId);
   const plan = await planArchive(all, {
     ...choices,
+    synced,
     exportedAt: platform.now().toISOString(),
     exportedBy: member ? memberName(member) : account.email,
   });
@@ -147,7 +163,6 @@ export async function buildArchive(
     (sum, placed) => sum + sizeOf(placed),
     plan.recordCount * BYTES_PER_RECORD,
   );
-  const { signal } = watch;
   const writer = await platform.startArchive(size, signal);
   try {
     const ids = plan.files.map(file => file.id);
@@ -159,7 +174,12 @@ export async function buildArchive(
       signal,
     );
     const built = await fill(plan, writer, gatherer, watch);
-    return { ...built, fileName: plan.fileName, mediaType: 'application/zip' };
+    return {
+      ...built,
+      synced,
+      fileName: plan.fileName,
+      mediaType: 'application/zip',
+    };
   } catch (error) {
     await writer.discard();
     if (signal.aborted) {

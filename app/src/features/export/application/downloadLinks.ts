@@ -1,5 +1,6 @@
 import { LINKS_AT_ONCE, type DownloadLinksReply } from '@site-records/domain';
 import type { ServerApi } from '../../../infrastructure/api/serverApi';
+import { orNull } from './orNull';
 
 type Batch = Promise<DownloadLinksReply | null>;
 
@@ -25,18 +26,17 @@ export class DownloadLinks {
     return link ? this.api.onOwnServer(link) : null;
   }
 
-  /** Settles as soon as the user cancels. */
   private askFrom(id: string): Batch {
     const place = this.places.get(id) ?? 0;
     const ids = this.ids.slice(place, place + LINKS_AT_ONCE);
-    const batch: Batch = new Promise(resolve => {
-      const giveUp = () => resolve(null);
-      this.signal.addEventListener('abort', giveUp);
-      this.api
-        .post<DownloadLinksReply>('/archive/links', { ids }, 'downloadUrls')
-        .then(resolve, giveUp)
-        .finally(() => this.signal.removeEventListener('abort', giveUp));
-    });
+    const batch = orNull(
+      this.api.post<DownloadLinksReply>(
+        '/archive/links',
+        { ids },
+        'downloadUrls',
+      ),
+      this.signal,
+    );
     ids.forEach(one => this.asked.set(one, batch));
     return batch;
   }

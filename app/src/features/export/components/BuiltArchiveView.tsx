@@ -1,4 +1,9 @@
-import { counted, OMISSION_REASONS } from '@site-records/domain';
+import {
+  counted,
+  OMISSION_REASONS,
+  UNSYNCED_WARNING,
+} from '@site-records/domain';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -19,7 +24,7 @@ interface Props {
 }
 
 export function BuiltArchiveView(props: Props) {
-  const { fileName, fileCount, omissions } = props.archive;
+  const { fileName, fileCount, omissions, synced } = props.archive;
   const whole = omissions.length === 0;
   return (
     <ListScreen
@@ -49,10 +54,13 @@ export function BuiltArchiveView(props: Props) {
     >
       <RowCard
         icon={FileArchive}
-        tone={whole ? 'pass' : 'hold'}
+        tone={whole && synced ? 'pass' : 'hold'}
         title={fileName}
         detail={`${counted(fileCount, 'file')}, with the spreadsheets. Unzip it and open index.html.`}
       />
+      {!synced && (
+        <Notice tone="hold" icon={CloudOff} text={UNSYNCED_WARNING} />
+      )}
       {!whole && (
         <>
           <Notice

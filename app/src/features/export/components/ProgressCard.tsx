@@ -4,6 +4,7 @@ import { Words } from '../../../components/Words';
 import type { ArchiveProgress } from '../application/buildArchive';
 
 const STEPS = {
+  syncing: 'Fetching the latest records',
   reading: 'Reading the records',
   files: 'Adding files',
   closing: 'Writing the spreadsheets and the index',

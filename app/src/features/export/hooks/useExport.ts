@@ -10,7 +10,6 @@ import { Platform } from 'react-native';
 import { useFieldsForm } from '../../../hooks/useFieldsForm';
 import { useRead } from '../../../hooks/useRead';
 import { useRecordList, useRole } from '../../../hooks/useRecords';
-import { useCaughtUp } from '../../../hooks/useSyncStatus';
 import { useGo, useParams } from '../../../navigation/useGo';
 import { deviceTimeZone } from '../../projects';
 import { countNotUploaded } from '../application/readForArchive';
@@ -34,18 +33,12 @@ const choiceOf = ({ id, name, status }: Project) =>
 export function useExport() {
   const { projectId = null } = useParams<'Export'>();
   const job = useArchiveJob();
-  const caughtUp = useCaughtUp();
   const form = useFieldsForm<Values>({
     fields,
     initial: { projectId, from: null, to: null, localCopies: true },
     async onSubmit(values) {
       if (values.from && values.to && values.from > values.to) {
         throw refuse.invalid('“From” is after “To”. Swap the dates.');
-      }
-      if (!caughtUp) {
-        throw new Error(
-          'This device is still fetching your records. Export once it has synced.',
-        );
       }
       await job.build({ ...values, timeZone: deviceTimeZone(), nameForm });
     },
