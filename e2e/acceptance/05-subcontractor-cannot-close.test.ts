@@ -28,7 +28,11 @@ test('a subcontractor is offered nothing past "ready for check"', async () => {
   const revisions = [await uploadedRevision(api, projectId, 'A')];
   await api.create('drawing', { projectId, number: 'A-101', revisions });
 
-  const phone = await scene.phone(email);
+  // The site manager was the last to use this device.
+  const phone = await scene.phone(ADMIN);
+  await phone.tap('Account', 'tab');
+  await phone.tap('Sign out');
+  await phone.signIn(email);
   const offered = () =>
     phone.page
       .getByRole('button', {

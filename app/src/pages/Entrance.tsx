@@ -12,6 +12,7 @@ import {
   type SignedIn,
 } from '../infrastructure/di/device';
 import type { Platform } from '../infrastructure/platform';
+import { forgetAddress } from '../navigation/forgetAddress';
 import { Navigation } from './Navigation';
 
 const ACCOUNT_SECRET = 'account';
@@ -60,6 +61,9 @@ export function Entrance({ platform }: { platform: Platform }) {
     () => ({
       platform,
       async enter(account: SignedIn | null) {
+        if (!account) {
+          forgetAddress();
+        }
         await (account
           ? platform.secrets.write(ACCOUNT_SECRET, JSON.stringify(account))
           : platform.secrets.erase(ACCOUNT_SECRET));

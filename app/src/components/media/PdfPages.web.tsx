@@ -1,7 +1,7 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { PDFDocumentProxy } from 'pdfjs-dist';
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { openPdf } from '../../infrastructure/files/openPdf.web';
 import { IconButton } from '../Button';
@@ -16,6 +16,28 @@ export function PdfPages({ uri, onError }: PdfPagesProps) {
   const [pdf, setPdf] = useState<PDFDocumentProxy | null>(null);
   const [fit, setFit] = useState(0);
   const [zoom, setZoom] = useState(1);
+  const scroller = useRef<HTMLDivElement>(null);
+  const scrollAfterZoom = useRef({ left: 0, top: 0 });
+
+  /** Keeps what is in the middle of the view there. */
+  function zoomBy(factor: number) {
+    const view = scroller.current!;
+    const moved = (scrolled: number, seen: number, content: number) =>
+      (scrolled + Math.min(seen, content) / 2) * factor - seen / 2;
+    const pages = view.firstElementChild?.clientHeight ?? 0;
+    scrollAfterZoom.current = {
+      left: moved(view.scrollLeft, view.clientWidth, fit * zoom),
+      top: moved(
+        view.scrollTop,
+        view.clientHeight,
+        pages * view.childElementCount,
+      ),
+    };
+    setZoom(zoom * factor);
+  }
+  useLayoutEffect(() => {
+    scroller.current!.scrollTo(scrollAfterZoom.current);
+  }, [zoom]);
 
   useEffect(() => {
     const opening = openPdf(uri);
@@ -37,6 +59,7 @@ export function PdfPages({ uri, onError }: PdfPagesProps) {
       }
     >
       <div
+        ref={scroller}
         role="document"
         aria-label="PDF"
         tabIndex={0}
@@ -54,14 +77,14 @@ export function PdfPages({ uri, onError }: PdfPagesProps) {
           icon={ZoomOut}
           label="Zoom out"
           disabled={zoom === 1}
-          onPress={() => setZoom(zoom / 2)}
+          onPress={() => zoomBy(1 / 2)}
         />
         <IconButton
           outlined
           icon={ZoomIn}
           label="Zoom in"
           disabled={zoom === MOST_ZOOM}
-          onPress={() => setZoom(zoom * 2)}
+          onPress={() => zoomBy(2)}
         />
       </View>
     </View>

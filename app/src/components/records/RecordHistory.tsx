@@ -1,6 +1,11 @@
-import { formatAtSite, type StatusChange } from '@site-records/domain';
+import {
+  formatAtSite,
+  siteDate,
+  type StatusChange,
+} from '@site-records/domain';
 import { View } from 'react-native';
 import { useMemberNames, useSiteZone } from '../../hooks/useRecords';
+import { useSiteToday } from '../../hooks/useSiteToday';
 import { Card } from '../Card';
 import { PhotoStrip } from '../media/PhotoStrip';
 import { Pill, type PillLook } from '../Pill';
@@ -27,6 +32,7 @@ export function RecordHistory({
 }) {
   const nameOf = useMemberNames();
   const timeZone = useSiteZone(projectId);
+  const thisYear = useSiteToday(projectId).slice(0, 4);
   return timeZone && rows.length > 0 ? (
     <>
       <SectionLabel text="History" count={rows.length} />
@@ -35,7 +41,13 @@ export function RecordHistory({
           <TimelineRow
             key={index}
             testID="history row"
-            when={formatAtSite(at, timeZone, 'D MMM\nH:mm')}
+            when={formatAtSite(
+              at,
+              timeZone,
+              siteDate(at, timeZone).startsWith(thisYear)
+                ? 'D MMM\nH:mm'
+                : 'D MMM\nYYYY\nH:mm',
+            )}
             tone={look?.tone ?? 'quiet'}
           >
             <Card className="gap-2 p-3">

@@ -1,5 +1,6 @@
 import {
   asBag,
+  capitalised,
   projectType,
   type RecordType,
   type SiteRecord,
@@ -14,9 +15,12 @@ import { useGo } from '../../navigation/useGo';
 import { IconButton } from '../Button';
 import { Card } from '../Card';
 import { ConflictNotice } from '../ConflictNotice';
-import { Detail } from '../Detail';
 import { Screen } from '../Screen';
+import { Words } from '../Words';
 import { FieldValue } from './FieldValue';
+
+/** The header would cut a longer title short, so it is shown whole underneath. */
+const HEADER_CHARACTERS = 28;
 
 interface Props<R extends SiteRecord> {
   type: RecordType<R>;
@@ -47,9 +51,11 @@ export function RecordScreen<R extends SiteRecord & { projectId: string }>(
     record.createdBy,
     record.createdAt,
   );
+  const heading = title ?? type.title(record);
+  const fitsHeader = heading.length <= HEADER_CHARACTERS;
   return (
     <Screen
-      title={title ?? type.title(record)}
+      title={fitsHeader ? heading : capitalised(type.noun)}
       subtitle={project?.name}
       onBack={go.back}
       actions={
@@ -63,6 +69,11 @@ export function RecordScreen<R extends SiteRecord & { projectId: string }>(
       }
       bar={bar}
     >
+      {!fitsHeader && (
+        <Words selectable role="heading" aria-level={2} kind="heading">
+          {heading}
+        </Words>
+      )}
       {!!pills && (
         <View testID="standing" className="flex-row flex-wrap gap-2">
           {pills}
@@ -84,7 +95,7 @@ export function RecordScreen<R extends SiteRecord & { projectId: string }>(
           );
         })}
         {details}
-        <Detail label="Recorded" value={recorded} />
+        <Words kind="caption" ink="quiet">{`Recorded: ${recorded}`}</Words>
       </Card>
       {children}
     </Screen>

@@ -2,7 +2,6 @@ import {
   DEFECT_STATUSES,
   defectType,
   dotted,
-  formatDay,
   memberName,
   memberType,
   projectType,
@@ -70,7 +69,6 @@ export function useDefectList(projectId?: string) {
         !projectId && projects?.find(({ id }) => id === defect.projectId)?.name,
         defect.location,
         staff && nameOf(defect.assigneeMemberId),
-        defect.dueDate && `Due ${formatDay(defect.dueDate)}`,
       ),
   };
 }

@@ -1,8 +1,9 @@
-import { defectType } from '@site-records/domain';
+import { defectType, formatDay } from '@site-records/domain';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { View } from 'react-native';
 import { RowCard } from '../../../components/Card';
 import { ChoiceField } from '../../../components/fields/ChoiceField';
+import { Pill } from '../../../components/Pill';
 import { RecordListScreen } from '../../../components/records/RecordListScreen';
 import { SyncBanner } from '../../../components/SyncBanner';
 import { useParams } from '../../../navigation/useGo';
@@ -43,6 +44,9 @@ function DefectList({ projectId }: { projectId?: string }) {
       renderRow={(defect, open) => (
         <RowCard title={defect.title} detail={detailOf(defect)} onPress={open}>
           <DefectPills defect={defect} />
+          {defect.dueDate && defect.status !== 'closed' && (
+            <Pill label={`Due ${formatDay(defect.dueDate)}`} />
+          )}
         </RowCard>
       )}
       empty={{ icon: Wrench, ...(filtered ? NONE_MATCH : none) }}

@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Image, View } from 'react-native';
 import { RowCard } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
+import { TransferProgress } from '../../../components/media/TransferProgress';
 import { Pill } from '../../../components/Pill';
 import { useFileFacts } from '../../../hooks/useFile';
 import type { DrawingInHand } from '../application/drawings';
@@ -56,6 +57,9 @@ export function DrawingRow({
       )}
       {file !== undefined && !file?.uploaded && (
         <Pill tone="hold" icon={CloudUpload} label="Not uploaded" />
+      )}
+      {file && !file.uploaded && (
+        <TransferProgress fileId={file.id} verb="Uploading" />
       )}
       {rivals.length > 0 && (
         <Pill tone="fail" icon={TriangleAlert} label="Revisions clash" />

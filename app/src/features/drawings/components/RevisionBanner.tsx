@@ -41,12 +41,12 @@ function warningOf({
 
 /** Says whether the revision on show can be built from. */
 export function RevisionBanner(props: Props) {
-  const { shown, lastChecked } = props;
+  const { drawing, shown, lastChecked } = props;
   const warning = warningOf(props);
   return (
     <>
       {warning && <Notice icon={TriangleAlert} {...warning} />}
-      {lastChecked && (
+      {lastChecked && shown === drawing.current && (
         <Notice
           tone="hold"
           icon={CloudOff}
