@@ -2,4 +2,5 @@ export * from './blanks';
 export * from './changes';
 export * from './editing';
 export * from './import';
+export * from './problems';
 export * from './starters';

@@ -11,7 +11,7 @@ const SAMPLE_CHARACTERS = 32_000;
 const closeUpQuotes = (text: string, separator: string) =>
   text.replace(
     new RegExp(
-      `(^|[${separator}\\n]) *("[^"]*(?:""[^"]*)*") *(?=[${separator}\\n]|$)`,
+      `(^|[${separator}\\n]) *("[^"]*(?:""[^"]*){0,4000}") *(?=[${separator}\\n]|$)`,
       'g',
     ),
     '$1$2',

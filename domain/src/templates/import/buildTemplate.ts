@@ -188,7 +188,10 @@ class Gatherer {
     } else if (row.item || row.stage) {
       const stage = this.stageForItem(where.replace('Row', 'row'));
       item = itemOfRow(row, onDoubt);
-      item.text ||= stage.title;
+      if (!item.text) {
+        item.text = stage.title;
+        onDoubt('It has no item text, so the stage’s title was used.');
+      }
       if (stage.items.push(item) > LIMITS.stageItems) {
         throw refuse.tooLarge(
           `A stage is limited to ${LIMITS.stageItems} items, and “${stage.title.slice(0, 80)}” has more. Split it into stages.`,

@@ -116,6 +116,12 @@ function settleText(columns: Column[], sectioned: boolean): void {
     ranked.find(
       one => !ranked.some(next => next.at > one.at && groups(one, next)),
     ) ??
+    columns.find(
+      one =>
+        !one.hint &&
+        one.role === 'ignore' &&
+        mostly(one, cell => cell.includes(' ')),
+    ) ??
     columns.filter(one => one.role === 'stage')[1] ??
     columns.find(one => one.role === 'criteria');
   if (!item) {

@@ -76,7 +76,7 @@ const HINTS: readonly (readonly [Hint, RegExp])[] = [
   ],
   [
     'check',
-    /\b(checks?|checklist|checked|checkpoints?|questions?|inspect|inspected|verif\w+|characteristics?)\b|^(?!.*activit).*\b(inspections?|tests?)\b/,
+    /\b(checks?|checklist|checked|checking|checkpoints?|questions?|inspect|inspected|verif\w+|characteristics?)\b|^(?!.*activit).*\b(inspections?|tests?)\b/,
   ],
   [
     'item',
@@ -132,8 +132,13 @@ const isOnlyHeading = (cell: string) =>
     word => JOINING.has(word) || hintOfWords(word),
   );
 
+export const namesText = (cell: string) =>
+  TEXT_HINTS.includes(hintOf(cell) ?? 'other');
+
 /** Hints that only a checklist's headings give. */
 const TELLING: readonly Hint[] = ['check', 'criteria', 'hold', 'witness'];
+
+const TICK = /^(y|yes|n|no|n\/?a|ok|pass|fail)$/i;
 
 /** How much a row reads as a checklist's headings. Zero if it does not. */
 export function headingScore({ cells }: GridRow): number {
@@ -145,7 +150,14 @@ export function headingScore({ cells }: GridRow): number {
   const sure = hinted.filter(one => one.sure).map(one => one.hint);
   const has = (wanted: readonly Hint[]) => hints.some(h => wanted.includes(h));
   const filled = cells.filter(Boolean).length;
-  const namesItems = has(TEXT_HINTS) || (has(['stage']) && has(['criteria']));
+  // Under a heading that we don't know, the items show by the company that they keep.
+  const checked =
+    sure.length > 1 &&
+    (has(TELLING) ||
+      cells
+        .flatMap(cell => cell.split(/ ?\/ ?(?!a$)/i))
+        .filter(cell => TICK.test(cell)).length > 1);
+  const namesItems = has(TEXT_HINTS) || checked;
   if (
     !namesItems ||
     sure.length === 0 ||
@@ -165,10 +177,30 @@ export function isPlainlyHeadings(row: GridRow): boolean {
   return (
     cells.length >= 3 &&
     cells.every(cell => hintOf(cell) && isOnlyHeading(cell)) &&
+    cells.some(namesText) &&
     cells.filter(isCodes).length < 2 &&
     new Set(cells.map(hintOf)).size >= 3 &&
     !cells.some(cell => /^(hp?|wp?|hold|witness)$/i.test(cell)) &&
     headingScore(row) > 0
+  );
+}
+
+/** A second row of headings, such as one for each party under "Inspection by". */
+export function isSubheadings(top: GridRow, row: GridRow): boolean {
+  const own = row.cells.map((cell, at) =>
+    row.carried?.includes(at) ? '' : cell,
+  );
+  const textAt = top.cells.some(namesText) ? top.cells.findIndex(namesText) : 1;
+  if (row.carried?.includes(textAt)) {
+    return true;
+  }
+  const cells = own.filter(Boolean);
+  return (
+    cells.length > 1 &&
+    (!own.slice(0, textAt + 1).some(Boolean) ||
+      (!own[0] && cells.every(cell => hintOf(cell) && isOnlyHeading(cell)))) &&
+    cells.every(cell => cell.length <= 40 && !/\d/.test(cell)) &&
+    (!cells.every(isCodes) || own.some((cell, at) => cell && !top.cells[at]))
   );
 }
 
@@ -181,11 +213,19 @@ export function findHeadings(rows: readonly GridRow[]) {
   const scores = start.map(headingScore);
   const score = Math.max(0, ...scores);
   // A later table may have more columns than the first.
-  const at = start.findIndex(
+  const best = start.findIndex(
     (row, i) =>
       scores[i] === score ||
       ((scores[i] ?? 0) >= score * 0.6 && isPlainlyHeadings(row)),
   );
+  const [above, found] = [start[best - 1], start[best]];
+  const stacked =
+    above &&
+    found &&
+    above.cells.filter(Boolean).length > 2 &&
+    (scores[best - 1] ?? 0) > 0 &&
+    isSubheadings(above, found);
+  const at = stacked ? best - 1 : best;
   // One heading alone must be over a list, and not a title over a table.
   const wide = start.filter(row => row.cells.filter(Boolean).length > 1);
   return score >= 1 || (score > 0 && wide.length * 2 < start.length)

@@ -31,6 +31,12 @@ function pointOfTick(cell: string, point: StagePoint): StagePoint {
 
 function pointOfCell(cell: string, onDoubt: OnDoubt): StagePoint {
   const point = pointOfCodes(cell);
+  if (point === 'none' && /^(y|yes|true|[✓✔☑])$/i.test(cell)) {
+    onDoubt(
+      `${quoted(cell)} does not say hold or witness, so it was read as a hold point.`,
+    );
+    return 'hold';
+  }
   if (point === 'none' && !isNo(cell) && !isCodes(cell)) {
     onDoubt(
       `${quoted(cell)} is not a code for a hold or witness point, so it was read as neither.`,

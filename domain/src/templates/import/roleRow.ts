@@ -40,7 +40,9 @@ export class RoleRow {
     });
     // Some programs save a merged cell's text in every column that it covers.
     const [first] = texts;
-    this.lone = texts.every(one => one.text === first?.text)
+    // A title's row may have "N/A" or empty tick boxes in the columns that aren't read.
+    const others = texts.filter(one => this.item || one.role !== 'ignore');
+    this.lone = others.every(one => one.text === first?.text)
       ? first
       : undefined;
   }

@@ -1,5 +1,5 @@
-import { filledCells } from '../files/grid';
-import { isNumbering, pointInText } from './codes';
+import { filledCells, type GridRow } from '../files/grid';
+import { isCodes, isNumbering, pointInText } from './codes';
 import type { RoleRow } from './roleRow';
 
 export type RowKind =
@@ -16,7 +16,7 @@ export type RowKind =
 const PARTY =
   "(site |project |head |main |building |structural |qa |quality )?((sub-? ?)?contractor|builder|supervisor|foreman|engineer|client|superintendent|certifier|surveyor|inspector|manager|principal|installer|architect|consultant)('s)?( rep(resentative)?)?";
 
-const SIGNING = `(${PARTY} )?(signed( off)?( by| for)?|signatures?|sign[ -]?off|(print(ed)? |full )?name|date|initials|position|company|(prepared|checked|inspected|approved|reviewed|completed|verified|accepted|released|authorised|witnessed) by)`;
+const SIGNING = `(${PARTY} )?(signed( off)?( by| for)?|signatures?|sign[ -]?off|(print(ed)? |full )?name|date|initials|position|role|company|(prepared|checked|inspected|approved|reviewed|completed|verified|accepted|released|authorised|witnessed) by)`;
 
 /** "Signed", "Date: ____", "Approved by: A. Person". */
 const SIGNING_LABEL = new RegExp(
@@ -28,6 +28,10 @@ const PARTY_LABEL = new RegExp(`^${PARTY} ?([:_…]|$)`, 'i');
 
 const LEGEND =
   /^(legend|key|abbreviations)( ?:|$)|\b(hp?|wp?|r|s) ?[=:–-] ?(hold|witness|review|surveil)/i;
+
+/** "HP = Hold point", where the equals sign may be the gap between two cells. */
+const LEGEND_ENTRY =
+  /^\W{0,3}([hwrsita])p? ?[=:–-] ?(?=\1)(hold|witness|review|surveillance|(inspection|test|approval) point)( point)? ?([=,;:.–(-]|$)/i;
 
 const NOTES_HEADING = /^(general |additional )?(notes?|comments?|remarks):?$/i;
 
@@ -71,6 +75,9 @@ function sectionTest(rows: readonly RoleRow[]) {
     if (staged || !isTitleLike(item) || !next) {
       return false;
     }
+    if (number && next.number.startsWith(`${number}.`)) {
+      return true;
+    }
     if (number) {
       return nested
         ? isTopLevel(number) &&
@@ -88,6 +95,13 @@ function sectionTest(rows: readonly RoleRow[]) {
   };
 }
 
+/** Such as "Role, Name, Signature, Date". */
+export function isSigningRow(row: GridRow): boolean {
+  const cells = filledCells(row);
+  const labels = cells.filter(cell => SIGNING_LABEL.test(cell)).length;
+  return labels > 1 && labels * 2 > cells.length;
+}
+
 function isSignature(row: RoleRow): boolean {
   const cells = filledCells(row.source);
   const labels = cells.filter(cell => SIGNING_LABEL.test(cell));
@@ -98,6 +112,7 @@ function isSignature(row: RoleRow): boolean {
     !row.number &&
     !titled &&
     (labels[0] === first ||
+      isSigningRow(row.source) ||
       (labels.length > 0 && (PARTY_LABEL.test(first) || !row.item)) ||
       (!!row.lone && /_{4}|\.{6}/.test(first) && row.lone.role !== 'item'))
   );
@@ -128,7 +143,8 @@ function kindOfAside(row: RoleRow): RowKind | undefined {
   const line = filledCells(row.source).join(' = ');
   if (
     LEGEND.test(lone?.text ?? '') ||
-    (!row.detailed && LEGEND.exec(line)?.index === 0)
+    LEGEND_ENTRY.test(line) ||
+    /^(legend|key):/i.test(first)
   ) {
     return 'legend';
   }
@@ -143,7 +159,7 @@ function kindOfContent(
 ): RowKind {
   const { lone, item, first, source } = row;
   const cells = filledCells(source);
-  if (isMarker(first) && cells.every(cell => cell === first)) {
+  if (isMarker(first) && lone?.text === first) {
     return 'marker';
   }
   if (lone && item) {
@@ -164,32 +180,51 @@ function kindOfContent(
   return row.stage ? 'section' : 'stray';
 }
 
-/** Whether a row after a signature block, key or notes heading is plainly the checklist again. */
-function resumes(row: RoleRow, kind: RowKind, aside: RowKind): boolean {
+/** The row that opened a signature block, key or run of notes. */
+interface Aside {
+  kind: RowKind;
+  /** It is the headings of a table of signatories. */
+  tabular: boolean;
+}
+
+/** Whether a row under an aside is plainly the checklist again. */
+function resumes(row: RoleRow, kind: RowKind, aside: Aside): boolean {
   if (kind !== 'item' || PARTY_LABEL.test(row.first)) {
     return ['section', 'marker'].includes(kind) && !PARTY_LABEL.test(row.first);
   }
+  const numbered = /\d/.test(row.number);
+  if (row.lone) {
+    return numbered && aside.kind !== 'note';
+  }
   const staged = !!row.stage && !isNumbering(row.stage);
-  return row.lone
-    ? !!row.number && aside !== 'note'
-    : row.detailed || !!row.number || staged;
+  const loose =
+    aside.tabular || (aside.kind === 'legend' && row.first.length <= 3);
+  return (
+    numbered ||
+    (row.all('point').some(isCodes) && aside.kind !== 'legend') ||
+    (!loose && (row.detailed || staged))
+  );
 }
 
 /** What each row is. The rows under a signature block, key or notes heading go with it. */
 export function kindsOf(rows: readonly RoleRow[]): RowKind[] {
   const isSection = sectionTest(rows);
-  let aside: RowKind | undefined;
+  let aside: Aside | undefined;
   let begun = false;
   return rows.map((row, at) => {
     const own = kindOfAside(row);
     if (own) {
       const opens = own === 'signature' || ASIDE_HEADING.test(row.first);
-      aside = begun && opens ? own : aside;
+      const tabular =
+        isSigningRow(row.source) &&
+        row.source.cells.length > 2 &&
+        !row.first.includes(':');
+      aside = begun && opens ? { kind: own, tabular } : aside;
       return own;
     }
     const kind = kindOfContent(row, rows[at + 1], isSection);
     aside = aside && !resumes(row, kind, aside) ? aside : undefined;
     begun ||= kind === 'item';
-    return aside ?? kind;
+    return aside?.kind ?? kind;
   });
 }

@@ -5,15 +5,15 @@ import {
   type Grid,
   type GridRow,
 } from '../files/grid';
-import { isCodes, isNumbering } from './codes';
+import { isNumbering } from './codes';
 import { assignColumns, type ColumnRole } from './columns';
 import {
   findHeadings,
   hintOf,
   isPlainlyHeadings,
-  TEXT_HINTS,
+  isSubheadings,
 } from './headings';
-import { couldBeTitle } from './rowKinds';
+import { couldBeTitle, isSigningRow } from './rowKinds';
 
 export interface ImportColumn {
   heading: string;
@@ -48,26 +48,6 @@ const sameCells = (a: GridRow, b: GridRow) =>
   a.cells.length === b.cells.length &&
   a.cells.every((cell, at) => folded(cell) === folded(b.cells[at]));
 
-/** A second row of headings, such as one for each party under "Inspection by". */
-function isSubheadings(top: GridRow, row: GridRow): boolean {
-  const own = row.cells.map((cell, at) =>
-    row.carried?.includes(at) ? '' : cell,
-  );
-  const textAt = top.cells.findIndex(cell =>
-    TEXT_HINTS.includes(hintOf(cell) ?? 'other'),
-  );
-  if (row.carried?.includes(textAt)) {
-    return true;
-  }
-  const cells = own.filter(Boolean);
-  return (
-    cells.length > 1 &&
-    !own.slice(0, textAt + 1).some(Boolean) &&
-    cells.every(cell => cell.length <= 40 && !/\d/.test(cell)) &&
-    (!cells.every(isCodes) || own.some((cell, at) => cell && !top.cells[at]))
-  );
-}
-
 /** A run of rows, under the heading rows that start it. */
 interface Block {
   headings: GridRow[];
@@ -79,14 +59,16 @@ function blocksOf(rows: readonly GridRow[]): Block[] {
   for (const row of rows) {
     const block = blocks.at(-1);
     const [top] = block?.headings ?? [];
-    if (!block || !top || sameCells(top, row) || isPlainlyHeadings(row)) {
-      blocks.push({ headings: [row], body: [] });
-    } else if (
-      block.body.length === 0 &&
-      block.headings.length === 1 &&
-      isSubheadings(top, row)
-    ) {
+    const second = block?.body.length === 0 && block.headings.length === 1;
+    if (second && top && !sameCells(top, row) && isSubheadings(top, row)) {
       block.headings.push(row);
+    } else if (
+      !block ||
+      !top ||
+      sameCells(top, row) ||
+      isPlainlyHeadings(row)
+    ) {
+      blocks.push({ headings: [row], body: [] });
     } else {
       block.body.push(row);
     }
@@ -117,6 +99,7 @@ function columnsOf({ headings, body }: Block): ImportColumn[] {
 const carriesOn = (grid: Grid, { headings, body }: Block) =>
   grid.place.startsWith('Table') &&
   headings.length > 0 &&
+  !grid.rows.slice(0, 2).some(isSigningRow) &&
   (widthOf(grid.rows) === widthOf(headings) ||
     (widthOf(grid.rows) === widthOf(body) &&
       grid.rows.some(row => isNumbering(row.cells[0] ?? ''))));

@@ -1,4 +1,4 @@
-import { filledCells, oneLine } from '../files/grid';
+import { columnLetter, filledCells, oneLine } from '../files/grid';
 import { POINT_MARK } from './codes';
 import type { ImportPlan } from './tables';
 
@@ -14,7 +14,12 @@ export function stageTitle(text: string, position: number): string {
   const mark = POINT_MARK.exec(whole);
   const title = (mark?.index ? whole.replace(POINT_MARK, '') : whole)
     .replace(NUMBERED, '')
-    .replace(new RegExp(`^${position} (?=[A-Z])`), '')
+    .replace(
+      new RegExp(
+        `^(${position}|${columnLetter(Math.max(position - 1, 0))}) (?=[A-Z])`,
+      ),
+      '',
+    )
     .replace(/ ?[-–(] ?cont(inued|'d|\.)?\)?$|:$/i, '')
     .trim();
   return title || whole;

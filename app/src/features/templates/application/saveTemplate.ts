@@ -1,39 +1,17 @@
-import {
-  itpTemplateType,
-  newId,
-  type ChecklistItem,
-  type ItpTemplate,
-  type Stage,
-} from '@site-records/domain';
+import { itpTemplateType, type TemplateWording } from '@site-records/domain';
 import type { Device } from '../../../infrastructure/di/device';
 
-export const blankItem = (): ChecklistItem => ({
-  id: newId(),
-  text: '',
-  photoRequired: false,
-  criteria: '',
-  reference: '',
-  measurement: null,
-});
-
-export const blankStage = (): Stage => ({
-  id: newId(),
-  title: '',
-  holdPoint: false,
-  witnessPoint: false,
-  countersigners: [],
-  items: [blankItem()],
-});
+export { blankItem, blankStage } from '@site-records/domain';
 
 /** Makes a template, or a new version of the one that was `seen`. Returns its id. */
 export async function saveTemplate(
   { writer }: Device,
-  wording: Pick<ItpTemplate, 'name' | 'stages'>,
+  { name, stages }: TemplateWording,
   seen?: { id: string; seq: number },
 ): Promise<string> {
   if (!seen) {
-    return writer.create(itpTemplateType, wording);
+    return writer.create(itpTemplateType, { name, stages });
   }
-  await writer.update(itpTemplateType, seen, wording);
+  await writer.update(itpTemplateType, seen, { name, stages });
   return seen.id;
 }

@@ -1,41 +1,190 @@
-import { itpTemplateType, type ItpTemplate } from '@site-records/domain';
+import {
+  blankStage,
+  copyOfStage,
+  firstProblem,
+  LIMITS,
+  removedAt,
+  STARTER_TEMPLATES,
+  templateNameProblem,
+  tidyStages,
+  sameValue,
+  type ChecklistItem,
+  type ItpTemplate,
+  type Stage,
+} from '@site-records/domain';
+import { useState } from 'react';
+import { tell, tellError, useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
-import { useDraftForm } from '../../../hooks/useDraftForm';
-import { useRecord } from '../../../hooks/useRecords';
+import { messageOf } from '../../../infrastructure/api/serverApi';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useGo, useParams } from '../../../navigation/useGo';
-import { blankStage, saveTemplate } from '../application/saveTemplate';
+import type { RowsChange } from '../application/outlineRows';
+import { saveTemplate } from '../application/saveTemplate';
+import type { TemplateDraft } from '../application/templateDraft';
+import { useOutline } from './useOutline';
+import { useTemplateDraft } from './useTemplateDraft';
 
-export function useEditedTemplate() {
-  const { templateId } = useParams<'TemplateEditor'>();
-  return {
-    isNew: !templateId,
-    read: useRecord(itpTemplateType, templateId),
-    back: useGo().back,
-  };
-}
+const UNSAVED = { seq: 0, version: 0 };
 
-export function useTemplateEditor(template?: Seen<ItpTemplate>) {
+/** `source` is the template being edited or copied. */
+export function useTemplateEditor(source?: Seen<ItpTemplate>) {
   const device = useDevice();
-  const { back } = useGo();
-  const form = useDraftForm(`template ${template?.id ?? 'new'}`, {
-    fields: itpTemplateType.fields,
-    initial: {
-      name: template?.name ?? '',
-      stages: template?.stages ?? [blankStage()],
-      // Kept with the draft, so that saving it days later still notices what others changed meanwhile.
-      seq: template?.seq ?? 0,
-    },
-    async onSubmit({ seq, ...wording }) {
-      await saveTemplate(device, wording, template && { id: template.id, seq });
-      back();
-    },
+  const go = useGo();
+  const params = useParams<'TemplateEditor'>();
+  const starter = STARTER_TEMPLATES.find(one => one.key === params.starter);
+  const edited = params.templateId ? source : undefined;
+
+  function fresh(): TemplateDraft {
+    if (edited) {
+      const { name, stages, seq, version } = edited;
+      return { name, stages, base: { seq, version } };
+    }
+    return {
+      name: source ? `${source.name} (copy)` : (starter?.name ?? ''),
+      stages: source?.stages.map(copyOfStage) ??
+        starter?.stages() ?? [blankStage()],
+      base: UNSAVED,
+    };
+  }
+
+  const key = edited?.id ?? `new ${source?.id ?? starter?.key ?? 'blank'}`;
+  const { start, draft, restored, change, reset, erase } = useTemplateDraft(
+    key,
+    fresh,
+  );
+  const { name, stages, base } = draft;
+  const outline = useOutline(
+    stages,
+    stages.length === 1 ? stages[0]?.id : null,
+  );
+  const [tried, setTried] = useState(false);
+  const [failure, setFailure] = useState<string | null>(null);
+  /** The row just added, which takes the keyboard. */
+  const [newRowId, setNewRowId] = useState<string>();
+
+  const changeStage = (id: string, edit: (stage: Stage) => Stage) =>
+    change(now => ({
+      stages: now.stages.map(stage => (stage.id === id ? edit(stage) : stage)),
+    }));
+
+  function changeStages(next: Stage[], { shown, added }: RowsChange = {}) {
+    change(() => ({ stages: next }));
+    setNewRowId(added ? shown : undefined);
+    if (shown && added) {
+      outline.show(shown);
+    }
+  }
+
+  function changeItems(
+    id: string,
+    items: ChecklistItem[],
+    { shown, added }: RowsChange = {},
+  ) {
+    changeStage(id, stage => ({ ...stage, items }));
+    setNewRowId(added ? shown : undefined);
+    if (shown) {
+      outline.show(id, shown);
+    }
+  }
+
+  function sendItem(from: Stage, at: number, to: Stage) {
+    const moved = from.items.slice(at, at + 1);
+    changeStage(to.id, stage => ({
+      ...stage,
+      items: [...stage.items, ...moved],
+    }));
+    changeStage(from.id, stage => ({
+      ...stage,
+      items: removedAt(stage.items, at),
+    }));
+    tell(`Moved to the end of “${to.title}”.`);
+  }
+
+  /** Shows the first thing to mend, if there is one. Stages as they were last saved need no check. */
+  function showProblem(tidied: Stage[]): boolean {
+    const sound = new Set(
+      source &&
+        start.stages.filter(one => stages.includes(one)).map(one => one.id),
+    );
+    const nameless = templateNameProblem(name);
+    const found = firstProblem(tidied.filter(stage => !sound.has(stage.id)));
+    if (nameless) {
+      outline.list.listRef.current?.scrollToOffset({ offset: 0 });
+    } else if (found) {
+      outline.show(found.stageId, found.itemId);
+    }
+    return !!(nameless ?? found);
+  }
+
+  const save = useAction(async () => {
+    const wording = { name: name.trim(), stages: tidyStages(stages) };
+    setTried(true);
+    if (showProblem(wording.stages)) {
+      return setFailure('Check the marked fields.');
+    }
+    try {
+      if (
+        edited &&
+        sameValue(wording, { name: edited.name, stages: edited.stages })
+      ) {
+        tell('Nothing changed, so there is no new version.');
+      } else {
+        await saveTemplate(
+          device,
+          wording,
+          edited && { id: edited.id, seq: base.seq },
+        );
+      }
+    } catch (error) {
+      return setFailure(messageOf(error));
+    }
+    await erase();
+    go.to('Templates');
   });
+
+  const reload = () => void reset().catch(tellError);
+
+  const addStage = () => {
+    const stage = blankStage();
+    changeStages([...stages, stage], { shown: stage.id, added: true });
+  };
+
   return {
-    form,
-    back,
-    addStage: () => form.set('stages', [...form.values.stages, blankStage()]),
+    edited,
+    fromStarter: !!starter,
+    /** The version that someone saved after this draft was begun. */
+    overtakenBy:
+      edited && !save.busy && edited.version > base.version
+        ? edited.version
+        : undefined,
+    name: {
+      value: name,
+      onChange: (value: string) => change(() => ({ name: value })),
+      error: tried ? templateNameProblem(name) : undefined,
+    },
+    stages,
+    outline,
+    showErrors: tried,
+    newRowId,
+    settleNewRow: () => setNewRowId(undefined),
+    changeStage,
+    changeStages,
+    changeItems,
+    sendItem,
+    addStage: stages.length < LIMITS.stages ? addStage : undefined,
+    reload,
+    form: {
+      errors: {},
+      failure,
+      busy: save.busy,
+      submit: () => void save.run(),
+      discardDraft: restored ? reload : undefined,
+    },
+    back: go.back,
+    openVersions: (templateId: string) =>
+      go.to('TemplateVersions', { templateId }),
+    copy: (copyOf: string) => go.instead('TemplateEditor', { copyOf }),
   };
 }
 
-export type TemplateForm = ReturnType<typeof useTemplateEditor>['form'];
+export type TemplateEditing = ReturnType<typeof useTemplateEditor>;

@@ -1,15 +1,14 @@
-import { itpTemplateType } from '@site-records/domain';
-import { useRecordList } from '../../../hooks/useRecords';
+import { useRead } from '../../../hooks/useRead';
 import { useGo } from '../../../navigation/useGo';
+import { readTemplateList } from '../application/readTemplates';
 
 export function useTemplateList() {
   const go = useGo();
-  const read = useRecordList(itpTemplateType);
   return {
-    read,
-    templates:
-      read.data && [...read.data].sort((a, b) => a.name.localeCompare(b.name)),
+    read: useRead(readTemplateList),
     create: () => go.to('TemplateEditor'),
+    importFile: () => go.to('TemplateImport'),
+    browseStarters: () => go.to('TemplateStarters'),
     open: (templateId: string) => go.to('TemplateEditor', { templateId }),
   };
 }

@@ -1,6 +1,9 @@
 import { counted, dotted } from '@site-records/domain';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import FileUp from 'lucide-react-native/icons/file-up';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
 import { ListScreen } from '../../../components/ListScreen';
@@ -8,19 +11,19 @@ import { NothingYet } from '../../../components/NothingYet';
 import { useTemplateList } from '../hooks/useTemplateList';
 
 export function TemplatesScreen() {
-  const { read, templates, create, open } = useTemplateList();
+  const { read, create, importFile, browseStarters, open } = useTemplateList();
   return (
     <ListScreen
       title="Templates"
       subtitle="Inspection and test plans"
       read={read}
-      rows={templates}
+      rows={read.data}
       keyOf={template => template.id}
       renderRow={({ id, name, stages, version }) => (
         <RowCard
           icon={ListChecks}
           title={name}
-          detail={dotted(counted(stages.length, 'stage'), `version ${version}`)}
+          detail={dotted(counted(stages, 'stage'), `version ${version}`)}
           onPress={() => open(id)}
         />
       )}
@@ -28,10 +31,27 @@ export function TemplatesScreen() {
         <NothingYet
           icon={ListChecks}
           title="No templates yet"
-          advice="Write the stages and checks of an ITP once, then run it on every lot."
+          advice="Import the ITP that you already use, adapt a starter, or write your own. Then run it on every lot."
         />
       }
       bar={<Button icon={Plus} label="New template" onPress={create} />}
-    />
+    >
+      <View className="flex-row gap-3">
+        <Button
+          kind="plain"
+          className="flex-1"
+          icon={FileUp}
+          label="Import"
+          onPress={importFile}
+        />
+        <Button
+          kind="plain"
+          className="flex-1"
+          icon={BookOpen}
+          label="Starters"
+          onPress={browseStarters}
+        />
+      </View>
+    </ListScreen>
   );
 }

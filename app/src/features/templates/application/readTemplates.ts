@@ -1,0 +1,56 @@
+import {
+  itpTemplateType,
+  itpTemplateVersionType,
+  templateChanges,
+  templateVersionId,
+} from '@site-records/domain';
+import type { LocalRecords } from '../../../infrastructure/records/localRecords';
+
+export async function readTemplateList(records: LocalRecords) {
+  const templates = await records.list(itpTemplateType);
+  return templates
+    .map(({ id, name, version, stages }) => ({
+      id,
+      name,
+      version,
+      stages: stages.length,
+    }))
+    .sort((a, b) => a.name.localeCompare(b.name));
+}
+
+/** Newest first. */
+export async function readVersions(records: LocalRecords, templateId: string) {
+  const kept = await records.list(itpTemplateVersionType, {
+    parentKey: templateId,
+  });
+  return kept
+    .map(({ version, name, createdAt, createdBy }) => ({
+      version,
+      name,
+      createdAt,
+      createdBy,
+    }))
+    .sort((a, b) => b.version - a.version);
+}
+
+export async function readVersion(
+  records: LocalRecords,
+  templateId: string,
+  version: number,
+) {
+  const numbered = (number: number) =>
+    records.get(itpTemplateVersionType, templateVersionId(templateId, number));
+  const [kept, before, current] = await Promise.all([
+    numbered(version),
+    numbered(version - 1),
+    records.get(itpTemplateType, templateId),
+  ]);
+  return (
+    kept &&
+    current && {
+      kept,
+      changes: before ? templateChanges(before, kept) : [],
+      current: { id: current.id, seq: current.seq, version: current.version },
+    }
+  );
+}
