@@ -2,7 +2,8 @@ const screens = require('./app/jest.config');
 
 const SLOWER = '\\.(full|release)\\.test\\.ts$';
 
-const SHIPPED_AS_ESM = '(client-zip|ensure-string|@exodus/bytes)';
+const SHIPPED_AS_ESM =
+  '(asn1js|pkijs|bytestreamjs|@peculiar/utils|@noble/hashes|client-zip|ensure-string|@exodus/bytes)';
 
 const onNode = (displayName, testMatch, more) => ({
   displayName,
@@ -33,7 +34,10 @@ const onPhone = platform => ({
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
   globals: { PHONE_OS: platform },
-  setupFilesAfterEnv: [...screens.setupFilesAfterEnv, '<rootDir>/e2e/native/fakes/install.ts'],
+  setupFilesAfterEnv: [
+    ...screens.setupFilesAfterEnv,
+    '<rootDir>/e2e/native/fakes/install.ts',
+  ],
 });
 
 module.exports = {

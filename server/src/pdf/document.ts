@@ -71,6 +71,8 @@ export type Block =
   | { kind: 'signatures'; signatures: SignatureBox[] }
   /** A tinted panel, with a QR code if it has a link. */
   | { kind: 'panel'; link?: string; lines: Paragraph[] }
+  /** A QR code that fills most of the page's width. */
+  | { kind: 'poster'; link: string }
   | { kind: 'newPage' };
 
 export type MaybeBlock = Block | Nothing;

@@ -72,7 +72,6 @@ export class Sealer {
     const { context, printer } = this;
     const identity =
       this.identity ?? (await this.adopt(await ownIdentity(context, printer)));
-    await dropExpiredHandouts(context);
     while (this.nudged && !this.stopped) {
       this.nudged = false;
       const claimed = await claimJob(context.db);
@@ -81,6 +80,7 @@ export class Sealer {
         await this.attempt(identity, claimed.job, claimed.abandonedId);
       }
     }
+    await dropExpiredHandouts(context);
   }
 
   private async attempt(

@@ -1,1 +1,2 @@
 export { ShareItpButton } from './components/ShareItpButton';
+export { useShareItp } from './hooks/useShareItp';

@@ -17,7 +17,8 @@ type Of<Kind> = Extract<Block, { kind: Kind }>;
 const GUTTER = 6;
 const CELL = 6;
 const INSET = 12;
-const QR_SIZE = 78;
+const QR_SIZE = 96;
+const POSTER_SIZE = 440;
 
 /** Rows of `across` equal columns. */
 function grid<T>(
@@ -144,6 +145,11 @@ export function layOut(
         photoTile(canvas, fileId, width),
         ...type.set([caption], width, TYPE.caption),
       ]);
+    case 'poster': {
+      const x = PAGE.left + (PAGE.width - POSTER_SIZE) / 2;
+      const strips = [qrCode(canvas, block.link, POSTER_SIZE)];
+      return { rows: [{ columns: [{ x, strips }] }] };
+    }
     case 'table':
       return table(canvas, block);
     case 'signatures':

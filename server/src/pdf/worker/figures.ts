@@ -1,4 +1,4 @@
-import qrcode from 'qrcode-generator';
+import { qrShape } from '@site-records/domain';
 import { COLOURS, TYPE } from './look';
 import type { Strip, Typesetter } from './typesetter';
 
@@ -45,25 +45,14 @@ export function signatureInk(canvas: Canvas, fileId: string): Strip {
 
 /** A QR code, with its quiet zone, that is also a link. */
 export function qrCode({ pdf }: Canvas, link: string, size: number): Strip {
-  const code = qrcode(0, 'M');
-  code.addData(link);
-  code.make();
-  const count = code.getModuleCount();
-  const unit = size / (count + 8);
+  const shape = qrShape(link);
   const draw = (x: number, y: number) => {
     pdf.rect(x, y, size, size).fill(COLOURS.paper);
     pdf
       .save()
-      .translate(x + 4 * unit, y + 4 * unit)
-      .scale(unit);
-    for (let row = 0; row < count; row++) {
-      for (let column = 0; column < count; column++) {
-        if (code.isDark(row, column)) {
-          pdf.rect(column, row, 1, 1);
-        }
-      }
-    }
-    pdf.fill('#000000').restore();
+      .translate(x, y)
+      .scale(size / shape.size);
+    pdf.path(shape.path).fill('#000000').restore();
     pdf.link(x, y, size, size, link);
   };
   return { height: size, draw };

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { create, type Font } from 'fontkit';
+import { prepareFont } from './shaping';
 
 const FILES = {
   regular: 'Inter_400Regular',
@@ -16,32 +17,9 @@ export type FontName = keyof typeof FILES;
 
 const FALLBACKS: FontName[] = ['regular', 'arabic', 'chinese', 'emoji'];
 const LIGATURES_NEEDED: FontName[] = ['arabic', 'emoji'];
-const REMEMBERED_WORDS = 20_000;
 
 const EMOJI = /\p{Emoji_Presentation}|\ufe0f|\u20e3/u;
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/u;
-
-/**
- * Shaping is most of the cost of a PDF, so each word is shaped once. Ligatures
- * are off where they are only ornament: Inter would print "->" as an arrow.
- */
-function rememberShapes(font: Font, ligatures: boolean): void {
-  const shape = font.layout.bind(font);
-  const shaped = new Map<string, ReturnType<typeof shape>>();
-  font.layout = text => {
-    let run = shaped.get(text);
-    if (!run) {
-      run = shape(text, ligatures ? {} : { calt: false, liga: false });
-      if (shaped.size >= REMEMBERED_WORDS) {
-        shaped.clear();
-      }
-      shaped.set(text, run);
-    }
-    // pdfkit scales the positions in place.
-    const positions = run.positions.map(position => ({ ...position }));
-    return Object.create(run, { positions: { value: positions } });
-  };
-}
 
 const opened = new Map<string, Font>();
 
@@ -53,8 +31,10 @@ export class Fonts {
     let font = opened.get(name);
     if (!font) {
       const path = join(this.folder, `${FILES[name]}.ttf`);
-      font = create(readFileSync(path)) as Font;
-      rememberShapes(font, LIGATURES_NEEDED.includes(name));
+      font = prepareFont(
+        create(readFileSync(path)) as Font,
+        LIGATURES_NEEDED.includes(name),
+      );
       opened.set(name, font);
     }
     return font;

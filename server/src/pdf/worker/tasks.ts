@@ -15,6 +15,9 @@ interface Sealable extends Printable {
   identity: Identity;
 }
 
+/** Info-ZIP garbles UTF-8 names in an archive that says it was made on DOS. */
+const UNIX_FILE = { os: 3, attrs: 0o100644 * 0x10000 };
+
 const drawing = () => import('./drawDocument');
 
 /** What the Printer's thread can do. Each task loads its libraries when first run. */
@@ -43,7 +46,7 @@ export const tasks = {
 
   /** PDFs and photos are compressed already. */
   zip: async (files: Record<string, Uint8Array>): Promise<Uint8Array> =>
-    zipSync(files, { level: 0 }),
+    zipSync(files, { level: 0, ...UNIX_FILE }),
 };
 
 export type Tasks = typeof tasks;

@@ -8,7 +8,6 @@ import {
   outsideLimits,
   readingText,
   resultsByItem,
-  siteDateTime,
   tallyResults,
   type ChecklistItem,
   type DefectStatus,
@@ -24,6 +23,7 @@ import {
   type Pill,
   type Tone,
 } from '../../pdf/document';
+import { timeWithOffset } from '../../pdf/wording';
 import type { Scene } from '../sealable';
 
 /** A defect raised on an item, as it stood at signing. */
@@ -111,11 +111,11 @@ export async function checklistBlocks(
     ]);
     for (const fileId of photoIds) {
       const file = await reader.get(fileType, fileId);
-      const added = file && siteDateTime(file.createdAt, project.timeZone);
+      const added = file && timeWithOffset(file.createdAt, project.timeZone);
       const name = `Photo ${photos.length + 1} · item ${number}`;
       photos.push({
         fileId,
-        caption: added ? `${name}\nAdded ${added}` : name,
+        caption: added ? `${name}\n${added}` : name,
       });
     }
   }

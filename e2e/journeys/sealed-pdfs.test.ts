@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
+import { spacedHash } from '@site-records/domain';
+import { unzipSync } from 'fflate';
+import {
+  passedWith,
+  plainStages,
+  sealingJob,
+  sealOf,
+} from '../../server/src/testing/sealing';
+import { ADMIN, setScene } from '../support/scene';
+
+const scene = setScene();
+
+async function downloadFrom(phone, button) {
+  const [download] = await Promise.all([
+    phone.page.waitForEvent('download'),
+    phone.tap(button),
+  ]);
+  return buffer(await download.createReadStream());
+}
+
+test('an admin seals a stage without a lost photo and shares it, and an auditor checks the copy', async () => {
+  const api = await scene.server.api(ADMIN);
+  const job = await sealingJob(api, plainStages(1));
+  const id = await job.sign('a', passedWith(randomUUID()));
+  const phone = await scene.phone(ADMIN);
+  await phone.visit(`/itps/${job.itpId}?stageId=a`);
+  await phone.sees(/Waiting for 1 photo to upload from another device/);
+
+  await phone.tap('Photos gone for good?');
+  await phone.tap('Declare missing');
+  await phone.sees('What happened is required');
+  await phone.fill('What happened', 'The phone was stolen');
+  await phone.tap('Declare missing');
+  await phone.tap('Show whole hashes');
+  const { seal, pdf } = await sealOf(api, id);
+  await phone.sees(spacedHash(seal.sha256));
+  await phone.sees(spacedHash(seal.fingerprint));
+
+  expect((await downloadFrom(phone, 'Share')).equals(pdf)).toBe(true);
+  const lot = unzipSync(await downloadFrom(phone, 'Share ITP'));
+  expect(pdf.equals(lot['Stage 1 Pour 1.pdf'])).toBe(true);
+
+  const { page } = phone;
+  await page.goto(`${scene.server.url}/public/seals/${seal.id}`);
+  await phone.sees('This server issued this seal.');
+  await phone.sees(spacedHash(seal.fingerprint));
+  await page.getByLabel('Choose the PDF').setInputFiles({
+    name: 'copy.pdf',
+    mimeType: 'application/pdf',
+    buffer: pdf,
+  });
+  await phone.sees(/^Genuine: copy\.pdf/);
+  const dataTransfer = await page.evaluateHandle(
+    bytes => {
+      const dragged = new globalThis.DataTransfer();
+      dragged.items.add(new File([new Uint8Array(bytes)], 'edited.pdf'));
+      return dragged;
+    },
+    [...pdf, 10],
+  );
+  await page.dispatchEvent('h1', 'drop', { dataTransfer });
+  await phone.sees(/^No match: edited\.pdf/);
+});

@@ -1,0 +1,23 @@
+import sharp from 'sharp';
+
+/** Those that must be shown as a portrait, with the red square at the top left. */
+export const UPRIGHT_SAMPLES = [1, 2, 3, 6, 8]
+  .map(n => `orientation-${n}.jpg`)
+  .concat('png named as jpg.jpg');
+
+/** Which quarters of a picture hold pure red: top left, top right, bottom left, bottom right. */
+export async function redQuarters(bytes) {
+  const pixels = await sharp(bytes)
+    .resize(40, 40, { fit: 'fill' })
+    .raw()
+    .toBuffer();
+  const quarters = new Set();
+  for (let i = 0; i < 1600; i++) {
+    if (pixels[i * 3] > 180 && pixels[i * 3 + 1] < 80) {
+      quarters.add(
+        `${i < 800 ? 'top' : 'bottom'} ${i % 40 < 20 ? 'left' : 'right'}`,
+      );
+    }
+  }
+  return [...quarters];
+}

@@ -1,0 +1,64 @@
+import type { Font, GlyphRun, Subset } from 'fontkit';
+
+/** The parts of a subset that fontkit does not publish. */
+interface SubsetInternals extends Subset {
+  glyphs: number[];
+  mapping: Record<number, number>;
+}
+
+const REMEMBERED_WORDS = 20_000;
+
+/** Above every glyph's id. */
+const ALIASES = 0x10000;
+
+/**
+ * A PDF maps each glyph back to one text, but Arabic letters that differ only
+ * in their dots share a glyph. So a glyph is embedded once for each character
+ * that it stands for, and copying or searching gives what was typed.
+ */
+function withAliases({ glyphs, positions, advanceWidth }: GlyphRun) {
+  return {
+    positions,
+    advanceWidth,
+    glyphs: glyphs.map(glyph => ({
+      id: glyph.id + ALIASES * (glyph.codePoints[0] ?? 0),
+      advanceWidth: glyph.advanceWidth,
+      codePoints: glyph.codePoints,
+    })),
+  };
+}
+
+function acceptAliases(font: Font): void {
+  const createSubset = font.createSubset.bind(font);
+  font.createSubset = () => {
+    const subset = createSubset() as SubsetInternals;
+    subset.includeGlyph = (id: number) =>
+      (subset.mapping[id] ??= subset.glyphs.push(id % ALIASES) - 1);
+    return subset;
+  };
+}
+
+/**
+ * Readies a font for pdfkit. Shaping is most of the cost of a PDF, so each word
+ * is shaped once. Without `ligatures`, "->" stays two characters and no arrow.
+ */
+export function prepareFont(font: Font, ligatures: boolean): Font {
+  const shape = font.layout.bind(font);
+  const shaped = new Map<string, ReturnType<typeof withAliases>>();
+  font.layout = text => {
+    let run = shaped.get(text);
+    if (!run) {
+      const features = ligatures ? undefined : { calt: false, liga: false };
+      run = withAliases(shape(text, features));
+      if (shaped.size >= REMEMBERED_WORDS) {
+        shaped.clear();
+      }
+      shaped.set(text, run);
+    }
+    // pdfkit scales the positions in place.
+    const positions = run.positions.map(position => ({ ...position }));
+    return { ...run, positions } as GlyphRun;
+  };
+  acceptAliases(font);
+  return font;
+}
