@@ -116,7 +116,7 @@ export class Layout {
       const caption = dotted(
         titleOf(one),
         this.qualifier(one, leaf),
-        !sealed && (many ? capitalised(noun) : label),
+        !sealed && label !== 'PDF' && (many ? capitalised(noun) : label),
       );
       const subject = this.subjectOf(one);
       const folder = this.folder(

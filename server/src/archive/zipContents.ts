@@ -51,11 +51,11 @@ async function contentsOf(zip: StreamZip.StreamZipAsync): Promise<ZipContents> {
 
 export async function withZip<T>(
   file: string,
-  use: (contents: ZipContents) => Promise<T>,
+  work: (contents: ZipContents) => Promise<T>,
 ): Promise<T> {
   const zip = new StreamZip.async({ file });
   try {
-    return await use(await contentsOf(zip));
+    return await work(await contentsOf(zip));
   } finally {
     // One that never opened has nothing to close, and its own error is the one to show.
     await zip.close().catch(() => {});

@@ -1,12 +1,12 @@
 import { newInductionCode, projectType } from '@site-records/domain';
 import type { Device } from '../../../infrastructure/di/device';
-import type { ProjectDetails } from './manageProject';
+import type { ProjectBasics } from './manageProject';
 
 export const deviceTimeZone = (): string =>
   Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 export const createProject = (
   { writer }: Device,
-  project: ProjectDetails,
+  project: ProjectBasics,
 ): Promise<string> =>
   writer.create(projectType, { ...project, inductionCode: newInductionCode() });

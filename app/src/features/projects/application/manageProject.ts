@@ -7,7 +7,7 @@ import {
 import type { Device } from '../../../infrastructure/di/device';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 
-export type ProjectDetails = Pick<
+export type ProjectBasics = Pick<
   Project,
   'name' | 'siteAddress' | 'startDate' | 'timeZone'
 >;
@@ -16,14 +16,14 @@ export type ProjectDetails = Pick<
 export const editProject = (
   { writer }: Device,
   seen: Seen<Project>,
-  details: ProjectDetails,
+  details: ProjectBasics,
 ) =>
   writer.update(
     projectType,
     seen,
     Object.fromEntries(
       Object.entries(details).filter(
-        ([name, value]) => value !== seen[name as keyof ProjectDetails],
+        ([name, value]) => value !== seen[name as keyof ProjectBasics],
       ),
     ),
   );

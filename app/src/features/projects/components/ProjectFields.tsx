@@ -1,9 +1,9 @@
 import { bound, FormField } from '../../../components/fields/FormField';
 import { TextField } from '../../../components/fields/TextField';
 import type { FieldsForm } from '../../../hooks/useFieldsForm';
-import type { ProjectDetails } from '../application/manageProject';
+import type { ProjectBasics } from '../application/manageProject';
 
-export function ProjectFields({ form }: { form: FieldsForm<ProjectDetails> }) {
+export function ProjectFields({ form }: { form: FieldsForm<ProjectBasics> }) {
   return (
     <>
       <FormField form={form} name="name" />

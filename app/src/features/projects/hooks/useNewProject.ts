@@ -4,13 +4,13 @@ import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useNow } from '../../../hooks/useNow';
 import { useGo } from '../../../navigation/useGo';
 import { createProject, deviceTimeZone } from '../application/createProject';
-import type { ProjectDetails } from '../application/manageProject';
+import type { ProjectBasics } from '../application/manageProject';
 
 export function useNewProject() {
   const device = useDevice();
   const { back } = useGo();
   const timeZone = deviceTimeZone();
-  const form = useDraftForm<ProjectDetails>('new project', {
+  const form = useDraftForm<ProjectBasics>('new project', {
     fields: projectType.fields,
     initial: {
       name: '',
