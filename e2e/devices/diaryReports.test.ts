@@ -1,0 +1,162 @@
+import { delayType, deliveryType } from '@site-records/domain';
+import { readSiteDay } from '../../app/src/features/diary/application/readSiteDay';
+import {
+  signOffDay,
+  writeOnDay,
+} from '../../app/src/features/diary/application/writeDiary';
+import { describeRange } from '../../server/src/diary/describeRange';
+import { sealableDay } from '../../server/src/diary/sealableDay';
+import { pictureIds } from '../../server/src/pdf/document';
+import { sceneOf } from '../../server/src/sealing/scene';
+import { photoBytes, sampleJob } from '../../server/src/testing/sampleJob';
+import { dataUri, setDevices, signatureOf } from '../support/devices';
+import { eventually } from '../support/eventually';
+
+const site = setDevices();
+
+const [SIGNED, OPEN, EMPTY] = ['2026-03-04', '2026-03-05', '2026-03-06'];
+
+/** Every piece of text that a document prints, in order. */
+const wordsOf = ({ title, blocks }) => {
+  const words = [];
+  JSON.stringify([title, blocks], (key, value) => {
+    if (
+      typeof value === 'string' &&
+      !['kind', 'style', 'tone', 'fileId'].includes(key)
+    ) {
+      words.push(value);
+    }
+    return value;
+  });
+  return words.filter(Boolean).join('|').replaceAll('\n', '|');
+};
+
+test('a sealed day never changes, and reports show it with its addenda and the hours lost', async () => {
+  const admin = await site.server.newCompany();
+  const { projectId } = await sampleJob(admin);
+  const device = await site.deviceOf(admin);
+  const { writer, records } = device;
+  const write = (date, changed) =>
+    writeOnDay(device, { projectId, date, seq: 0 }, changed);
+  const delay = (date, cause, from, to, photoIds = []) =>
+    writer.create(delayType, {
+      projectId,
+      cause,
+      photoIds,
+      from: `${date}T${from}:00+11:00`,
+      to: `${date}T${to}:00+11:00`,
+    });
+  async function signAndSeal() {
+    const shown = await readSiteDay(
+      records,
+      projectId,
+      'Australia/Sydney',
+      SIGNED,
+    );
+    const id = await signOffDay(
+      device,
+      shown,
+      await signatureOf('Sample Signer'),
+    );
+    await device.sync.syncNow();
+    return eventually(async () => {
+      const signoff = await admin.one('diarySignoff', id);
+      expect(signoff.pdfId).not.toBeNull();
+      return signoff;
+    });
+  }
+
+  const photoId = await device.files.keep(
+    projectId,
+    'photo',
+    dataUri(await photoBytes()),
+  );
+  await delay(SIGNED, 'rain', '08:00', '11:00', [photoId]);
+  await delay(SIGNED, 'rain', '10:00', '12:00');
+  await delay(OPEN, 'design', '07:00', '08:30');
+  await write(SIGNED, { weather: 'Rain', rainMm: 4, workforce: 12 });
+  const first = await signAndSeal();
+  const sealedBytes = await admin.download(first.pdfId);
+
+  await write(SIGNED, { rainMm: 18 });
+  const second = await signAndSeal();
+  await delay(SIGNED, 'wind', '11:00', '13:00');
+  await writer.create(deliveryType, {
+    projectId,
+    supplier: 'Out of range',
+    receivedAt: '2026-03-07T00:00:00+11:00',
+  });
+  await device.sync.syncNow();
+  expect(await admin.one('diarySignoff', first.id)).toEqual(first);
+  expect((await admin.download(first.pdfId)).equals(sealedBytes)).toBe(true);
+
+  const { companyId } = admin.member;
+  const scene = await sceneOf(site.server.context.ledger.read(companyId), {
+    companyId,
+    projectId,
+  });
+  const addendum = wordsOf(
+    (await sealableDay.describe(second, scene)).document,
+  );
+  expect(addendum).toMatch(
+    /^Addendum to Wednesday 4 March 2026.*Rain · 18 mm\|Was: Rain · 4 mm\|Changed /,
+  );
+  expect(addendum).not.toContain('Delay');
+
+  const report = name =>
+    describeRange({ report: name, first: SIGNED, last: EMPTY }, scene);
+  const diary = await report('diary');
+  expect(wordsOf(diary)).toMatch(
+    /4 March.*Signed off by .*Rain · 4 mm.*Addendum signed by .*18 mm.*Addenda, not signed.*Delay: wind.*5 March 2026\|Not signed off.*Delay: design.*6 March 2026\|Nothing recorded/,
+  );
+  expect(wordsOf(diary)).not.toContain('Out of range');
+  expect(pictureIds(diary)).toContain(photoId);
+
+  const delays = await report('delays');
+  const { sha256 } = await admin.one('file', first.pdfId);
+  expect(wordsOf(delays)).toContain(
+    'Rain|4 h|1|Wind|2 h|1|Design|1.5 h|1|All causes|6.5 h|2',
+  );
+  expect(wordsOf(delays)).toMatch(
+    /Weather\|Rain · 18 mm\|Workforce\|12 people\|Delay\|5 h.*Signed addendum: .*Was: Rain · 4 mm.*Addendum, not signed: \|Delay: wind.*5 March.*Not signed off/,
+  );
+  expect(wordsOf(delays).replaceAll(' ', '')).toContain(sha256);
+  expect(pictureIds(delays)).toEqual([photoId]);
+});
+
+test("a report is made for the project's own staff alone, and a bad range is refused", async () => {
+  const admin = await site.server.newCompany();
+  const { projectId } = await sampleJob(admin);
+  const ask = (who, range) =>
+    who.post(`/projects/${projectId}/diary-report`, {
+      report: 'diary',
+      first: SIGNED,
+      last: OPEN,
+      ...range,
+    });
+
+  const { body } = await ask(await site.server.newMember(admin, 'member'));
+  expect(body.fileName).toBe(
+    'Site diary 4 Mar 2026 to 5 Mar 2026, Harbour Townhouses.pdf',
+  );
+  expect(await (await fetch(body.downloadUrl)).text()).toMatch(/^%PDF-/);
+
+  const refusals = [
+    await ask(
+      await site.server.newMember(admin, 'subcontractor', {
+        projectIds: [projectId],
+      }),
+    ),
+    await ask(await site.server.newCompany()),
+    await ask(admin, { last: '2026-02-30' }),
+    await ask(admin, { last: '2026-03-01' }),
+    await ask(admin, { last: '2027-03-01' }),
+  ];
+  expect(refusals).toMatchObject([
+    { status: 403 },
+    { status: 404 },
+    { body: { message: expect.stringContaining('must be a date') } },
+    { body: { message: 'The last day cannot be before the first.' } },
+    { body: { message: expect.stringContaining('limited to 93 days') } },
+  ]);
+});
