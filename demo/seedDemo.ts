@@ -10,6 +10,7 @@ import {
 import { seedDiary } from './seedDiary';
 import { seedLot, seedTemplate } from './seedItps';
 import { seedRecords } from './seedRecords';
+import { seedInduction, seedSafety } from './seedSafety';
 
 const HOUR_MS = 60 * 60_000;
 
@@ -51,6 +52,7 @@ export async function seedDemo(serverUrl: string): Promise<void> {
     projectIds: [projectId],
   });
   await seedRecords(admin, { projectId, timeZone });
+  await seedInduction(admin, projectId);
   await admin.sync.syncNow();
 
   const supervisor = await signIn(DEMO.supervisor);
@@ -65,9 +67,11 @@ export async function seedDemo(serverUrl: string): Promise<void> {
     await seedLot(supervisor, { projectId, templateId, location }, signed);
   }
   hoursAgo = 0;
-  await seedDiary(supervisor, { projectId, timeZone }, hours => {
+  const backdate = (hours: number) => {
     hoursAgo = hours;
-  });
+  };
+  await seedSafety(supervisor, projectId, backdate);
+  await seedDiary(supervisor, { projectId, timeZone }, backdate);
   await supervisor.sync.syncNow();
 
   await Promise.all([admin.close(), supervisor.close()]);

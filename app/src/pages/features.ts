@@ -16,6 +16,7 @@ import { syncFeature } from '../features/sync';
 import { teamFeature } from '../features/team';
 import { templatesFeature } from '../features/templates';
 import { viewerFeature } from '../features/viewer';
+import { walksFeature } from '../features/walks';
 import type { Feature } from '../navigation/feature';
 import type { TabName } from '../navigation/routes';
 
@@ -38,6 +39,7 @@ export const FEATURES: readonly Feature[] = [
   teamFeature,
   templatesFeature,
   viewerFeature,
+  walksFeature,
 ];
 
 /** The screens of one tab's stack or, with no tab, those that cover the tabs. */

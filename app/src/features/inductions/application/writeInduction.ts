@@ -21,3 +21,9 @@ export async function saveInduction(
 
 export const replaceSiteCode = ({ writer }: Device, project: Seen<Project>) =>
   writer.update(projectType, project, { inductionCode: newInductionCode() });
+
+export const sharePoster = (
+  { files }: Device,
+  { id, inductionCode }: Project,
+) =>
+  files.shareFromServer(`/projects/${id}/induction-poster`, { inductionCode });

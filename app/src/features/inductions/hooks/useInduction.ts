@@ -1,11 +1,11 @@
 import { inductionPath } from '@site-records/domain';
 import { useState } from 'react';
-import { tell } from '../../../hooks/useAction';
+import { useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
 import { useRole } from '../../../hooks/useRecords';
 import { useGo } from '../../../navigation/useGo';
 import type { Site } from '../application/readInductions';
-import { replaceSiteCode } from '../application/writeInduction';
+import { replaceSiteCode, sharePoster } from '../application/writeInduction';
 
 const LOOPBACK = /^https?:\/\/(localhost|127\.[\d.]+|\[::1\])(:|\/|$)/;
 
@@ -21,10 +21,8 @@ export function useInduction({ project }: Site) {
     sheet,
     setSheet,
     edit: () => go.to('EditInduction', { projectId: project.id }),
-    async replaceCode() {
-      await replaceSiteCode(device, project);
-      tell('Code replaced. Print the new poster.');
-    },
+    poster: useAction(() => sharePoster(device, project)),
+    replaceCode: () => replaceSiteCode(device, project),
     back: go.back,
   };
 }

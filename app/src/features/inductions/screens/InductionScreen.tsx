@@ -1,6 +1,7 @@
 import { ANSWERS, type Induction } from '@site-records/domain';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Printer from 'lucide-react-native/icons/printer';
 import { Button, IconButton } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
@@ -81,6 +82,13 @@ function SiteInduction({ site }: { site: Site }) {
         {view.onlyOnThisComputer && (
           <Notice text="Phones cannot reach this address. Open the app at the server's public address for a code that they can use." />
         )}
+        <Button
+          kind="plain"
+          icon={Printer}
+          label="Poster"
+          busy={view.poster.busy}
+          onPress={view.poster.run}
+        />
         {isAdmin && (
           <Button
             kind="link"

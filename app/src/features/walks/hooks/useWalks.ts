@@ -1,0 +1,44 @@
+import {
+  safetyWalkType,
+  siteDateTime,
+  type SafetyWalk,
+} from '@site-records/domain';
+import { useAction } from '../../../hooks/useAction';
+import { useDevice } from '../../../hooks/useDevice';
+import { useRead } from '../../../hooks/useRead';
+import { useRecordList, useRole, useSiteZone } from '../../../hooks/useRecords';
+import { useGo, useParams } from '../../../navigation/useGo';
+import {
+  readWalkTemplates,
+  startWalk,
+  type OfferedTemplate,
+} from '../application/walks';
+
+export function useWalkList() {
+  const { projectId } = useParams<'Walks'>();
+  const timeZone = useSiteZone(projectId);
+  return {
+    projectId,
+    read: useRecordList(safetyWalkType, { projectId }),
+    whenOf: ({ signedAt, createdAt }: SafetyWalk) =>
+      timeZone && siteDateTime(signedAt ?? createdAt, timeZone),
+  };
+}
+
+export function useStartWalk() {
+  const { projectId } = useParams<'StartWalk'>();
+  const device = useDevice();
+  const go = useGo();
+  return {
+    templates: useRead(readWalkTemplates),
+    start: useAction(async (template: OfferedTemplate) =>
+      go.instead('Walk', {
+        walkId: await startWalk(device, projectId, template),
+      }),
+    ).run,
+    edit:
+      useRole() === 'admin' &&
+      ((templateId?: string) => go.to('WalkTemplate', { templateId })),
+    back: go.back,
+  };
+}
