@@ -6,7 +6,7 @@ import {
   type Witness,
 } from '@site-records/domain';
 import { useRef, useState } from 'react';
-import { tellError } from '../../../hooks/useAction';
+import { tellError, useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
 import type { Signature } from '../../../infrastructure/files/keepSignature';
 import type { Seen } from '../../../infrastructure/records/localRecords';
@@ -18,6 +18,7 @@ import {
   type StageAsSeen,
 } from '../application/runItp';
 import { useChecklist, useShownToSigner } from './useChecklist';
+import { useStageResult } from './useItp';
 import type { StageView } from './useStage';
 
 /** A stage that is not yet signed: its checklist, its witness and countersigners, and signing it. */
@@ -60,13 +61,16 @@ export function useOpenStage(
   const awaited = missingCountersigners(stage, countersignatures);
   const countersigned = countersignatures.map(one => one.id).join();
 
-  /** Outside parties sign finished results, since any later change would clear their signatures. */
-  const onceFinished = (open: (party?: string) => void) => (party?: string) => {
+  const { refetch } = useStageResult(itp.id, stage.id);
+  /** Outside parties are shown finished, saved results, since any later change would clear their signatures. */
+  const onceFinished = useAction(async (open: () => void) => {
     setSigning(null);
     if (checklist.confirmFinished()) {
-      open(party);
+      // A read waits its turn behind the saves.
+      await refetch();
+      open();
     }
-  };
+  });
   const place = { itpId: itp.id, stageId: stage.id };
 
   return {
@@ -83,16 +87,16 @@ export function useOpenStage(
     guarded: countersigned !== '' && countersigned !== changingAfter,
     allowChanges: () => setChangingAfter(countersigned),
     saveWitness: (next: Witness) => recordWitness(device, inHand(saved), next),
-    countersign: onceFinished(party =>
-      go.to('Countersign', { ...place, party }),
-    ),
-    attachCertificate: onceFinished(party =>
-      go.to('AttachCertificate', {
-        ...place,
-        party,
-        covers: resultsFingerprint(checklist.results),
-      }),
-    ),
+    countersign: (party?: string) =>
+      onceFinished.run(() => go.to('Countersign', { ...place, party })),
+    attachCertificate: (party: string) =>
+      onceFinished.run(() =>
+        go.to('AttachCertificate', {
+          ...place,
+          party,
+          covers: resultsFingerprint(checklist.results),
+        }),
+      ),
     askToSign() {
       if (!checklist.confirmFinished()) {
         return;

@@ -1,0 +1,76 @@
+import { sampleJob } from '../../server/src/testing/sampleJob';
+import { eventually } from '../support/eventually';
+import { ADMIN, setScene } from '../support/scene';
+
+const scene = setScene();
+
+const ITEMS = Array.from({ length: 500 }, (_, i) => ({
+  id: `${i}`,
+  text: `Anchor ${i + 1} is tight`,
+  photoRequired: i === 499,
+}));
+
+test('in a 500-item stage that someone else is working on, nothing is signed unseen and no typing is lost', async () => {
+  const api = await scene.server.api(ADMIN);
+  const job = await sampleJob(api, [
+    { id: 'anchors', title: 'Anchors', items: ITEMS },
+    {
+      id: 'grout',
+      title: 'Grout',
+      items: [{ id: 'flush', text: 'Grout is flush' }],
+    },
+  ]);
+  const phone = await scene.phone(ADMIN);
+  await phone.visit(`/itps/${job.itpId}?stageId=anchors&itemId=250`);
+  const onScreen = testId =>
+    eventually(async () => {
+      const { y } = await phone.testId(testId).boundingBox();
+      expect(y > 100 && y < 700).toBe(true);
+    });
+  await onScreen('item 1.251');
+  await phone.tap('Pass the rest');
+  await phone.sees('499 of 500 done · saved');
+  await phone.tap('Sign stage');
+  await phone.sees('Needs an outcome and a photo');
+  await onScreen('item 1.500');
+
+  await phone.tap('Stage 2: Grout', 'tab');
+  await phone.tap('Pass the rest');
+  await phone.tap('Sign stage');
+  await phone.tap('Add a countersignature');
+  await phone.sees('Check these results, then countersign.');
+  await phone.page.goBack();
+  await phone.sees('Nothing was signed');
+  await phone.tap(/^Continue as /);
+
+  await phone.tap('Sign stage');
+  await phone.sees('1 pass');
+  await api.push(
+    job.stageItem('grout', {
+      results: [{ itemId: 'flush', note: 'Void at the north end' }],
+    }),
+  );
+  await phone.sees('The results changed just now. Check them, then sign.');
+  await phone.stopsSeeing('Sign and lock');
+
+  // Typing never pauses, so the other signature arrives while it is still unsaved.
+  await phone.fill('Note on 2.1', 'Filled.');
+  const signed = api.push(job.signItem('grout'));
+  while ((await phone.text('Locked').count()) === 0) {
+    await phone.page.keyboard.type('.', { delay: 100 });
+  }
+  expect(await signed).toMatchObject([{ status: 200 }]);
+  await eventually(async () =>
+    expect(await api.all('conflict')).toContainEqual(
+      expect.objectContaining({
+        reason: 'after_signing',
+        other: expect.objectContaining({
+          results: [
+            { itemId: 'flush', note: expect.stringMatching(/^Filled/) },
+          ],
+        }),
+      }),
+    ),
+  );
+  await phone.sees(/Filled\./);
+});
