@@ -5,7 +5,6 @@ import {
   type Crew,
   type Plant,
 } from '@site-records/domain';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Chips } from '../../../components/Chips';
 import { Detail } from '../../../components/Detail';
@@ -19,7 +18,7 @@ import {
   usePlantForm,
   type DaySheetProps,
 } from '../hooks/useDayForms';
-import { FormSheet } from './FormSheet';
+import { FormSheet, SideBySide } from './FormSheet';
 
 export function CrewSheet({ crew, ...props }: DaySheetProps & { crew?: Crew }) {
   const { form, remove } = useCrewForm(props, crew);
@@ -31,14 +30,7 @@ export function CrewSheet({ crew, ...props }: DaySheetProps & { crew?: Crew }) {
       onRemove={remove}
     >
       <FormField form={form} name="company" />
-      <View className="flex-row gap-2">
-        <View className="flex-1">
-          <FormField form={form} name="people" />
-        </View>
-        <View className="flex-1">
-          <FormField form={form} name="hours" />
-        </View>
-      </View>
+      <SideBySide form={form} names={['people', 'hours']} />
       <FormField form={form} name="work" />
     </FormSheet>
   );

@@ -4,7 +4,6 @@ import {
   peopleText,
   stillThere,
 } from '@site-records/domain';
-import { View } from 'react-native';
 import { Chips } from '../../../components/Chips';
 import { Detail } from '../../../components/Detail';
 import { bound, FormField } from '../../../components/fields/FormField';
@@ -20,7 +19,7 @@ import {
   useWeatherForm,
   type DaySheetProps,
 } from '../hooks/useDayForms';
-import { FormSheet } from './FormSheet';
+import { FormSheet, SideBySide } from './FormSheet';
 import { WEATHER_ICONS } from './weatherIcon';
 
 export function WeatherSheet(props: DaySheetProps) {
@@ -28,14 +27,7 @@ export function WeatherSheet(props: DaySheetProps) {
   const words = new Set([...WEATHER_ICONS.keys(), weather].filter(Boolean));
   return (
     <FormSheet title="Weather" form={form} onClose={props.onClose}>
-      <View className="flex-row gap-2">
-        <View className="flex-1">
-          <FormField form={form} name="rainMm" />
-        </View>
-        <View className="flex-1">
-          <FormField form={form} name="temperature" />
-        </View>
-      </View>
+      <SideBySide form={form} names={['rainMm', 'temperature']} />
       <Labelled
         label="Conditions"
         hint="One tap saves. The numbers are optional."
