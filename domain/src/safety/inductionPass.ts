@@ -42,7 +42,8 @@ const fields = {
         `must be ${CODE_LENGTH} capital letters or digits`,
       ),
     )
-    .fixed(),
+    .fixed()
+    .secret(),
   ...workerFields,
   inductionId: field.ref('Induction', 'induction'),
   wordingId: field.ref('Wording signed', 'inductionWording'),

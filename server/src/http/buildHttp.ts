@@ -13,6 +13,7 @@ import type { ServerContext } from '../context';
 import { blobRoutes } from '../files/blobRoutes';
 import { diaryRoutes } from '../diary/routes';
 import { fileRoutes } from '../files/routes';
+import { posterRoutes } from '../inductions/poster';
 import { inductionRoutes } from '../inductions/routes';
 import { handoutRoutes } from '../pdf/handouts';
 import { sealPageRoutes, sealRoutes } from '../sealing/routes';
@@ -41,6 +42,7 @@ const GUARDED_ROUTES: Routes[] = [
   syncRoutes,
   fileRoutes,
   diaryRoutes,
+  posterRoutes,
   archiveRoutes,
 ];
 
