@@ -26,10 +26,15 @@ export async function intactBytes(
   return hash.digest('hex') === file.sha256 ? Buffer.concat(chunks) : null;
 }
 
-function thumbnail({ kind }: SiteFile, bytes: Buffer): Promise<Buffer> {
+/** Upright, and at most `edge` pixels each way. */
+export function thumbnail(
+  { kind }: Pick<SiteFile, 'kind'>,
+  bytes: Buffer,
+  edge = THUMBNAIL_EDGE,
+): Promise<Buffer> {
   const upright = sharp(bytes, { autoOrient: true, failOn: 'truncated' })
     .flatten({ background: 'white' })
-    .resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, {
+    .resize(edge, edge, {
       fit: 'inside',
       withoutEnlargement: true,
     });

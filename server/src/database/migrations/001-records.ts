@@ -1,89 +1,66 @@
-import type { ColumnDefinitionBuilder, Migration } from 'kysely';
+import { inSteps, key, required } from './steps';
 
-const required = (column: ColumnDefinitionBuilder) => column.notNull();
-const key = (column: ColumnDefinitionBuilder) => column.notNull().primaryKey();
-
-export const records: Migration = {
-  async up({ schema }) {
-    const steps = [
-      schema
-        .createTable('installation')
-        .addColumn('name', 'text', key)
-        .addColumn('value', 'text', required),
-      schema
-        .createTable('companies')
-        .addColumn('id', 'text', key)
-        .addColumn('counter', 'integer', required),
-      schema
-        .createTable('records')
-        .addColumn('companyId', 'text', required)
-        .addColumn('tableName', 'text', required)
-        .addColumn('id', 'text', required)
-        .addColumn('seq', 'integer', required)
-        .addColumn('projectId', 'text')
-        .addColumn('parentKey', 'text')
-        .addColumn('data', 'text', required)
-        .addColumn('stamps', 'text', required)
-        .addPrimaryKeyConstraint('recordsKey', [
-          'companyId',
-          'tableName',
-          'id',
-        ]),
-      schema
-        .createIndex('recordsBySeq')
-        .on('records')
-        .columns(['companyId', 'seq'])
-        .unique(),
-      schema
-        .createIndex('recordsByParent')
-        .on('records')
-        .columns(['tableName', 'parentKey', 'companyId']),
-      schema
-        .createIndex('recordsByProject')
-        .on('records')
-        .columns(['companyId', 'projectId', 'tableName']),
-      schema
-        .createTable('changes')
-        .addColumn('companyId', 'text', required)
-        .addColumn('id', 'text', required)
-        .addColumn('memberId', 'text', required)
-        .addColumn('tableName', 'text', required)
-        .addColumn('recordId', 'text', required)
-        .addColumn('op', 'text', required)
-        .addColumn('payload', 'text', required)
-        .addColumn('device', 'text', required)
-        .addColumn('deviceTime', 'text', required)
-        .addColumn('clockSkewMs', 'double precision')
-        .addColumn('receivedAt', 'text', required)
-        .addColumn('result', 'text', required)
-        .addPrimaryKeyConstraint('changesKey', ['companyId', 'memberId', 'id']),
-      schema
-        .createTable('fileClaims')
-        .addColumn('companyId', 'text', required)
-        .addColumn('fileId', 'text', required)
-        .addColumn('claim', 'text', required),
-      schema
-        .createIndex('fileClaimsByFile')
-        .on('fileClaims')
-        .columns(['companyId', 'fileId']),
-      schema
-        .createTable('signInCodes')
-        .addColumn('id', 'text', key)
-        .addColumn('email', 'text', required)
-        .addColumn('codeHash', 'text')
-        .addColumn('tries', 'integer', required)
-        .addColumn('createdAt', 'text', required),
-      schema.createIndex('codesByEmail').on('signInCodes').column('email'),
-      schema
-        .createTable('sessions')
-        .addColumn('tokenHash', 'text', key)
-        .addColumn('email', 'text', required)
-        .addColumn('companyId', 'text')
-        .addColumn('memberId', 'text')
-        .addColumn('expiresAt', 'text', required),
-    ];
-    for (const step of steps) {
-      await step.execute();
-    }
-  },
-};
+export const records = inSteps(schema => [
+  schema
+    .createTable('installation')
+    .addColumn('name', 'text', key)
+    .addColumn('value', 'text', required),
+  schema
+    .createTable('companies')
+    .addColumn('id', 'text', key)
+    .addColumn('counter', 'integer', required),
+  schema
+    .createTable('records')
+    .addColumn('companyId', 'text', required)
+    .addColumn('tableName', 'text', required)
+    .addColumn('id', 'text', required)
+    .addColumn('seq', 'integer', required)
+    .addColumn('projectId', 'text')
+    .addColumn('parentKey', 'text')
+    .addColumn('data', 'text', required)
+    .addColumn('stamps', 'text', required)
+    .addPrimaryKeyConstraint('recordsKey', ['companyId', 'tableName', 'id']),
+  schema
+    .createIndex('recordsBySeq')
+    .on('records')
+    .columns(['companyId', 'seq'])
+    .unique(),
+  schema
+    .createIndex('recordsByParent')
+    .on('records')
+    .columns(['tableName', 'parentKey', 'companyId']),
+  schema
+    .createIndex('recordsByProject')
+    .on('records')
+    .columns(['companyId', 'projectId', 'tableName']),
+  schema
+    .createTable('changes')
+    .addColumn('companyId', 'text', required)
+    .addColumn('id', 'text', required)
+    .addColumn('memberId', 'text', required)
+    .addColumn('tableName', 'text', required)
+    .addColumn('recordId', 'text', required)
+    .addColumn('op', 'text', required)
+    .addColumn('payload', 'text', required)
+    .addColumn('device', 'text', required)
+    .addColumn('deviceTime', 'text', required)
+    .addColumn('clockSkewMs', 'double precision')
+    .addColumn('receivedAt', 'text', required)
+    .addColumn('result', 'text', required)
+    .addPrimaryKeyConstraint('changesKey', ['companyId', 'memberId', 'id']),
+  schema
+    .createTable('fileClaims')
+    .addColumn('companyId', 'text', required)
+    .addColumn('fileId', 'text', required)
+    .addColumn('claim', 'text', required),
+  schema
+    .createIndex('fileClaimsByFile')
+    .on('fileClaims')
+    .columns(['companyId', 'fileId']),
+  schema
+    .createTable('erasedRecords')
+    .addColumn('companyId', 'text', required)
+    .addColumn('id', 'text', required)
+    .addColumn('hasBytes', 'integer', required)
+    .addPrimaryKeyConstraint('erasedRecordsKey', ['companyId', 'id']),
+]);
