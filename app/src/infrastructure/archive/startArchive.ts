@@ -63,7 +63,7 @@ export const startArchive: StartArchive = async (size, signal) => {
     async addText(path, pieces) {
       const file = await prepare(path);
       await fs.writeFile(file, '');
-      for (const piece of inLargePieces(pieces)) {
+      for await (const piece of inLargePieces(pieces)) {
         await fs.appendFile(file, piece);
       }
       return fs.hash(file, 'sha256');

@@ -26,5 +26,7 @@
         <data android:scheme="siterecords"/>
       </intent-filter>
     </activity>
+    <!-- ML Kit, which reads QR codes, would send usage reports to Google through this. -->
+    <service android:name="com.google.android.datatransport.runtime.backends.TransportBackendDiscovery" tools:node="remove" tools:ignore="MissingClass"/>
   </application>
 </manifest>
