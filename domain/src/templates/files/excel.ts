@@ -1,7 +1,7 @@
 import { numberFormats, shownNumber } from './excelNumbers';
 import { addRow, IMPORT_LIMITS, type Grid, type GridRow } from './grid';
 import { damagedFile, type OfficeZip } from './officeZip';
-import { attribute, below, ownText, type XmlNode } from './xml';
+import { attribute, below, isOn, ownText, type XmlNode } from './xml';
 
 /** "B5" is column 1 of row 5. */
 function addressOf(name: string) {
@@ -22,7 +22,12 @@ const stringOf = (node: XmlNode | undefined) =>
       String.fromCharCode(parseInt(hex, 16)),
     );
 
-type CellReader = (cell: XmlNode) => string;
+interface CellReader {
+  text(cell: XmlNode): string;
+  isBold(cell: XmlNode): boolean;
+}
+
+const styleOf = (cell: XmlNode) => Number(attribute(cell, 's') ?? 0);
 
 function cellReader(
   zip: OfficeZip,
@@ -33,11 +38,16 @@ function cellReader(
   const part = (type: string) =>
     zip.xml(parts.find(one => one.type === type)?.path);
   const strings = below(part('sharedStrings'), 'sst', 'si').map(stringOf);
-  const formats = numberFormats(part('styles'));
+  const styles = part('styles');
+  const formats = numberFormats(styles);
+  const fonts = below(styles, 'styleSheet', 'fonts', 'font');
+  const bold = below(styles, 'styleSheet', 'cellXfs', 'xf').map(style =>
+    isOn(below(fonts[Number(attribute(style, 'fontId'))], 'b')[0]),
+  );
   const from1904 = attribute(below(workbook, 'workbookPr')[0], 'date1904');
   const calendar = from1904 === '1' || from1904 === 'true' ? 1904 : 1900;
 
-  return cell => {
+  function text(cell: XmlNode): string {
     const type = attribute(cell, 't') ?? 'n';
     if (type === 'inlineStr') {
       return stringOf(below(cell, 'is')[0]);
@@ -52,11 +62,12 @@ function cellReader(
     if (type === 'b') {
       return value === '0' ? 'FALSE' : 'TRUE';
     }
-    const format = formats[Number(attribute(cell, 's') ?? 0)] ?? '';
+    const format = formats[styleOf(cell)] ?? '';
     return type === 'n' && Number.isFinite(Number(value))
       ? shownNumber(Number(value), format, calendar)
       : value;
-  };
+  }
+  return { text, isBold: cell => bold[styleOf(cell)] ?? false };
 }
 
 function rowsOf(sheet: XmlNode, read: CellReader): GridRow[] {
@@ -66,14 +77,16 @@ function rowsOf(sheet: XmlNode, read: CellReader): GridRow[] {
     number = Number(attribute(row, 'r') ?? number + 1);
     const cells: string[] = [];
     let column = -1;
+    let bold = true;
     for (const cell of below(row, 'c')) {
       const name = attribute(cell, 'r');
       column = name ? addressOf(name).column : column + 1;
       if (column < IMPORT_LIMITS.columns) {
-        cells[column] = read(cell);
+        cells[column] = read.text(cell);
+        bold &&= !cells[column] || read.isBold(cell);
       }
     }
-    addRow(rows, { number, cells });
+    addRow(rows, { number, cells, bold });
   }
   return rows;
 }

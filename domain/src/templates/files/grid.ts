@@ -17,6 +17,8 @@ export interface GridRow {
   carried?: number[];
   /** Its text is merged across columns. */
   spans?: boolean;
+  /** All of its text is bold. */
+  bold?: boolean;
 }
 
 /** A sheet, a Word table or a text file. It holds only rows with text in them. */

@@ -10,6 +10,7 @@ import {
   attribute,
   below,
   childrenOf,
+  isOn,
   ownText,
   tagOf,
   type XmlNode,
@@ -72,11 +73,36 @@ function textOf(node: XmlNode): string {
 const countAt = (node: XmlNode, ...path: string[]) =>
   Number(attribute(below(node, ...path)[0], 'val')) || 0;
 
+const styleOf = (paragraph: XmlNode) =>
+  attribute(below(paragraph, 'pPr', 'pStyle')[0], 'val') ?? '';
+
+const isListed = (paragraph: XmlNode) =>
+  countAt(paragraph, 'pPr', 'numPr', 'numId') > 0 ||
+  /^list(bullet|number)/i.test(styleOf(paragraph));
+
+/** Word keeps a list's bullets apart from its text, so they are put back. */
+function cellText(cell: XmlNode): string {
+  const blocks = contentOf(cell).map(block => {
+    const text = textOf(block);
+    return { text, listed: text.trim() !== '' && isListed(block) };
+  });
+  const bullet = blocks.filter(block => block.listed).length > 1 ? '• ' : '';
+  return blocks
+    .map(({ text, listed }) => (listed ? bullet + text : text))
+    .join('')
+    .trim();
+}
+
+const isBold = (cell: XmlNode) =>
+  below(cell, 'p', 'r').every(
+    run => isOn(below(run, 'rPr', 'b')[0]) || !textOf(run).trim(),
+  );
+
 function rowsOf(table: XmlNode): GridRow[] {
   const rows: GridRow[] = [];
   let above: string[] = [];
   partsOf(table, 'tr').forEach((element, index) => {
-    const row: GridRow = { number: index + 1, cells: [] };
+    const row: GridRow = { number: index + 1, cells: [], bold: true };
     let column = countAt(element, 'trPr', 'gridBefore');
     let written = false;
     for (const cell of partsOf(element, 'tc')) {
@@ -89,8 +115,9 @@ function rowsOf(table: XmlNode): GridRow[] {
         row.cells[column] = above[column] ?? '';
         (row.carried ??= []).push(column);
       } else {
-        const text = textOf(cell).trim();
+        const text = cellText(cell);
         row.cells[column] = text;
+        row.bold &&= isBold(cell);
         row.spans ||= width > 1 && text !== '';
         written ||= text !== '';
       }
@@ -117,9 +144,7 @@ function blocksOf(parent: XmlNode): XmlNode[] {
 }
 
 const isHeading = (paragraph: XmlNode) =>
-  /^(heading|title)/i.test(
-    attribute(below(paragraph, 'pPr', 'pStyle')[0], 'val') ?? '',
-  );
+  /^(heading|title)/i.test(styleOf(paragraph));
 
 /** A document's tables and paragraphs, in order. Each table's caption is the heading nearest above it. */
 export function readDocument(body: XmlNode): Grid[] {

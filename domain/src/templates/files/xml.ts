@@ -40,6 +40,10 @@ export const below = (node: XmlNode | undefined, ...path: string[]) =>
 export const attribute = (node: XmlNode | undefined, name: string) =>
   (node?.[':@'] as Record<string, string | undefined> | undefined)?.[name];
 
+/** Whether a switch such as `<b/>` is there, and not turned off. */
+export const isOn = (node: XmlNode | undefined) =>
+  !!node && !['0', 'false'].includes(attribute(node, 'val') ?? '');
+
 /** The text directly inside an element. */
 export const ownText = (node: XmlNode | undefined) =>
   childrenOf(node)

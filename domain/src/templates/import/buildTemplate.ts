@@ -10,7 +10,7 @@ import {
 } from '../blanks';
 import { filledCells, oneLine, type GridRow } from '../files/grid';
 import { pointInText, strongest } from './codes';
-import { extendItem, itemOfRow, pointOfRow } from './readItem';
+import { extendItem, itemsOfRow, pointOfRow } from './readItem';
 import { RoleRow } from './roleRow';
 import { isMarker, kindsOf, type RowKind } from './rowKinds';
 import type { ImportPlan, ImportTable } from './tables';
@@ -179,7 +179,7 @@ class Gatherer {
     }
     const above = this.waiting ? undefined : this.open?.items.at(-1);
     const { where } = say('');
-    let item = above;
+    let items = above ? [above] : [];
     if (kind === 'more' && above) {
       extendItem(above, row, onDoubt);
       if (row.number && row.own('number').length > 0) {
@@ -187,28 +187,28 @@ class Gatherer {
       }
     } else if (row.item || row.stage) {
       const stage = this.stageForItem(where.replace('Row', 'row'));
-      item = itemOfRow(row, onDoubt);
-      if (!item.text) {
-        item.text = stage.title;
+      items = itemsOfRow(row, onDoubt);
+      if (items[0]?.text === '') {
+        items[0].text = stage.title;
         onDoubt('It has no item text, so the stage’s title was used.');
       }
-      if (stage.items.push(item) > LIMITS.stageItems) {
+      if (stage.items.push(...items) > LIMITS.stageItems) {
         throw refuse.tooLarge(
           `A stage is limited to ${LIMITS.stageItems} items, and “${stage.title.slice(0, 80)}” has more. Split it into stages.`,
         );
       }
     }
     this.raise(pointOfRow(row, onDoubt));
-    if (!item) {
+    if (items.length === 0) {
       return 'Nothing in the item column';
     }
-    const texts = [
+    const texts = items.flatMap(item => [
       this.open?.title,
       item.text,
       item.criteria,
       item.reference,
       item.measurement?.unit,
-    ];
+    ]);
     if (texts.some(isTooLong)) {
       throw refuse.tooLarge(
         `${where} has text past the limit of 4,000 characters. Shorten it, then import the file again.`,
@@ -236,7 +236,9 @@ export function buildTemplate(plan: ImportPlan): ImportedTemplate {
       continue;
     }
     if (!own || table.skipped) {
-      const skipped = table.hidden ? 'A hidden sheet' : 'Not chosen';
+      const skipped = table.hidden
+        ? 'A hidden sheet'
+        : 'Not chosen under Columns';
       gatherer.leave(table, table.reason ?? skipped);
     } else if (!own.includes('item')) {
       gatherer.leave(table, 'No column holds the items');

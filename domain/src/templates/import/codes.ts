@@ -8,17 +8,21 @@ export const wordsOf = (text: string) =>
     .match(/[a-z]+/g) ?? [];
 
 const HOLD = /^(m?hp?|hold(ing|point)?s?|hw|wh)$/;
-const WITNESS = /^(wp?|wit(ness(ed|ing|point)?)?)$/;
+const WITNESS = /^(wp?|witn?|witness(ed|ing|point)?)$/;
 const NEITHER =
-  /^([rsivamtdx]p?|review|surveill?ance|surv|inspect(ion)?|monitor|verify|visual|self|check|test|approv(e|al)|audit|records?|documents?|n|na|nil|none|no|normal|standard|routine)$/;
+  /^([rsivamtdx]p?|rev(iew)?|surveill?ance|surv|inspect(ion)?|monitor|verify|visual|self|check|test|approv(e|al)|audit|records?|documents?|n|na|nil|none|no|normal|standard|routine)$/;
 const FILLER = /^(points?|pt|and|or|mandatory)$/;
 
 export const strongest = (...points: StagePoint[]): StagePoint =>
   (['hold', 'witness'] as const).find(one => points.includes(one)) ?? 'none';
 
+/** "No hold point", "hold-down bolts", "24 h notice" and "w/ photos". */
+const NOT_CODES =
+  /\b(no|non|not( an?)?)[ -]\w+|\bhold(ing)?[ -]down|\d ?h(?= [a-z]{3})|\bw\/ (?=[a-z]{3})/gi;
+
 /** What a cell of codes asks for: "H, R", "HP1", "Witness (engineer)". */
 export function pointOfCodes(cell: string): StagePoint {
-  const words = wordsOf(cell.replace(/\b(no|non|not( an?)?)[ -]\w+/gi, ''));
+  const words = wordsOf(cell.replace(NOT_CODES, ''));
   if (words.some(word => HOLD.test(word))) {
     return 'hold';
   }

@@ -141,6 +141,47 @@ function settleText(columns: Column[], sectioned: boolean): void {
   }
 }
 
+/** A Stage column of numbers is only numbering where another column gives each stage's name. */
+function settleStageNumbers(columns: Column[]): void {
+  const stages = columns.filter(one => one.role === 'stage');
+  const numbered = stages.filter(one => mostly(one, isNumbering));
+  const starts = ({ values }: Column) =>
+    values.map((cell, row) => !!cell && cell !== values[row - 1]).join();
+  const names = columns
+    .filter(one => one.role === 'ignore' && rank(one) >= 0)
+    .slice(0, -1);
+  for (const column of numbered) {
+    if (
+      numbered.length < stages.length ||
+      names.some(
+        one => one.hint === 'activity' && starts(one) === starts(column),
+      )
+    ) {
+      column.role = 'number';
+    }
+  }
+}
+
+/** After the items and their criteria, "Verification" says what proves them. */
+function settleVerification(
+  columns: Column[],
+  headings: readonly (readonly string[])[],
+): void {
+  const criteria = columns.findIndex(one => one.role === 'criteria');
+  const before = columns.filter(
+    one => one.at < criteria && one.role === 'ignore' && rank(one) >= 0,
+  );
+  for (const column of columns.slice(criteria + 1)) {
+    if (
+      column.role === 'ignore' &&
+      /^verification$/i.test(headings[column.at]?.[0] ?? '') &&
+      before.some(one => !groups(one, column))
+    ) {
+      column.role = 'evidence';
+    }
+  }
+}
+
 /** What each column holds, from its heading and its cells. `headings` gives each column's, lowest first. */
 export function assignColumns(
   headings: readonly (readonly string[])[],
@@ -158,11 +199,8 @@ export function assignColumns(
     };
     return { ...column, role: roleAlone(column) };
   });
-  const stages = columns.filter(one => one.role === 'stage');
-  const numbered = stages.filter(one => mostly(one, isNumbering));
-  if (numbered.length < stages.length) {
-    numbered.forEach(one => (one.role = 'number'));
-  }
+  settleStageNumbers(columns);
+  settleVerification(columns, headings);
   settleText(columns, sample[0] !== full[0]);
   if (!columns.some(one => one.role === 'min' || one.role === 'max')) {
     // With no limits beside it, a unit is as likely to be an apartment.

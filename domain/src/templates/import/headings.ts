@@ -33,13 +33,13 @@ const HINTS: readonly (readonly [Hint, RegExp])[] = [
   ],
   [
     'answer',
-    /\b(sign|signed|signoff|signatures?|initials?|dates?|released?)\b/,
+    /\b(sign|signed|signoff|signatures?|initials?|dates?|released?|response|answer)\b/,
   ],
   ['hold', /\bhold(point)?s?\b|^hp?$/],
   ['witness', /\bwitness(point)?s?\b|^wp?$/],
   [
     'photo',
-    /^(?!.*\b(records?|no|ref|number)\b).*\b(photo\w*|pictures?|images?)\b/,
+    /^(?!.*\b(records?|no|ref|number)\b).*\b(photo\w*|pictures?|pics?|images?)\b/,
   ],
   [
     'number',
@@ -47,7 +47,7 @@ const HINTS: readonly (readonly [Hint, RegExp])[] = [
   ],
   [
     'criteria',
-    /\b(criteri\w+|acceptance|acceptable|tolerances?|expected|conformance requirements?)\b|^limits?$/,
+    /\b(criter\w+|accept[ae]nce|acceptable|tolerances?|expected|conformance requirements?)\b|^limits?$/,
   ],
   [
     'other',
@@ -56,16 +56,16 @@ const HINTS: readonly (readonly [Hint, RegExp])[] = [
   ['evidence', /\b(records?|evidence|verifying|deliverables?)\b/],
   [
     'reference',
-    /\b(refs?|references?|standards?|specs?|specifications?|clauses?|drawings?|dwgs?|documents?|docs?|ncc|nzs)\b/,
+    /\b(refs?|refe?r+[ae]nces?|standards?|specs?|specifications?|clauses?|drawings?|dwgs?|documents?|docs?|ncc|nzs)\b/,
   ],
   [
     'party',
-    /\b(by|who|responsib\w+|party|(sub)?contractor|sub|builder|engineer|client|superintendent|certifier|principal|consultant|supervisor|inspector|council|architect)\b/,
+    /\b(by|who|responsib\w+|party|(sub)?contractor|sub|builder|engineer|client|superintendent|certifier|principal|consultant|supervisor|inspector|council|architect|subbie|foreman|surveyor|supt|pca)\b|^(s c|[smhp]c)$/,
   ],
   ['point', /\b(points?|type|codes?|key|level|intervention)\b/],
   [
     'answer',
-    /^(yes|y|n a|na|ok|pass|fail|done|tick|checked|completed?|complies|compliant|conforms)\b|\b(results?|status|outcome|comments?|remarks?|notes?|response|answer)\b/,
+    /^(yes|y|n a|na|ok|pass|fail|done|tick|checked|completed?|complies|compliant|conforms)\b|\b(results?|status|outcome|comments?|remarks?|notes?)\b/,
   ],
   ['unit', /^(units?|uom|unit of measure(ment)?)$/],
   ['min', /^(min|minimum|lowest|lower)( limit| value)?$/],
@@ -76,11 +76,11 @@ const HINTS: readonly (readonly [Hint, RegExp])[] = [
   ],
   [
     'check',
-    /\b(checks?|checklist|checked|checking|checkpoints?|questions?|inspect|inspected|verif\w+|characteristics?)\b|^(?!.*activit).*\b(inspections?|tests?)\b/,
+    /\b(checks?|checklist|checked|checking|checkpoints?|questions?|inspect|inspected|verif\w+|characteristics?)\b|^what\b|^(?!.*activit).*\b(inspections?|tests?)\b/,
   ],
   [
     'item',
-    /\b(items?|description|desc|tasks?|details?|text)\b|\b(inspection|test) activit/,
+    /\b(items?|d[ei]scri\w+|desc|tasks?|details?|text)\b|\b(inspection|test) activit/,
   ],
   [
     'activity',
@@ -91,7 +91,7 @@ const HINTS: readonly (readonly [Hint, RegExp])[] = [
 
 /** Words that headings are made of, besides those that give a hint alone. */
 const JOINING = new Set(
-  'a an and or of to be the for is what per if required req d needed name title applicable relevant controlling governing construction quality control qa qc itp head main site lot as r s n value'.split(
+  'a an and or of to be the for is what per if required req d needed name title applicable relevant controlling governing construction quality control qa qc itp head main site lot as pt reqd r s n value'.split(
     ' ',
   ),
 );
@@ -126,7 +126,7 @@ export function hintOf(cell: string): Hint | undefined {
 }
 
 /** "Acceptance criteria" is only a heading; "Check cover to steel" merely has a heading's word in it. */
-const isOnlyHeading = (cell: string) =>
+export const isOnlyHeading = (cell: string) =>
   !/\d|:$/.test(unbracketed(cell).trim()) &&
   headingWords(unbracketed(cell)).every(
     word => JOINING.has(word) || hintOfWords(word),
@@ -161,14 +161,16 @@ export function headingScore({ cells }: GridRow): number {
   if (
     !namesItems ||
     sure.length === 0 ||
-    hints.length * 2 < filled ||
+    (hints.length * 2 < filled && new Set(sure).size < 3) ||
     (has(['money']) && !has(TELLING))
   ) {
     return 0;
   }
+  // A column for each of fifty lots counts against it no more than a few would.
+  const unknown = Math.min(filled - hints.length, hints.length);
   return filled === 1
     ? 0.5
-    : hints.length + 2 * new Set(sure).size - (filled - hints.length) / 2;
+    : hints.length + 2 * new Set(sure).size - unknown / 2;
 }
 
 /** Whether a row can only be headings, so that it starts another table wherever it is. */

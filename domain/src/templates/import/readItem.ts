@@ -1,6 +1,6 @@
 import type { ChecklistItem } from '../../itp';
-import { readNumber } from '../../records';
-import { blankItem, type StagePoint } from '../blanks';
+import { newId, readNumber } from '../../records';
+import type { StagePoint } from '../blanks';
 import { oneLine } from '../files/grid';
 import {
   asksForPhoto,
@@ -31,7 +31,10 @@ function pointOfTick(cell: string, point: StagePoint): StagePoint {
 
 function pointOfCell(cell: string, onDoubt: OnDoubt): StagePoint {
   const point = pointOfCodes(cell);
-  if (point === 'none' && /^(y|yes|true|[✓✔☑])$/i.test(cell)) {
+  if (
+    point === 'none' &&
+    /^(y|yes|true|[✓✔☑])$|^(mandatory|critical)\b/i.test(cell)
+  ) {
     onDoubt(
       `${quoted(cell)} does not say hold or witness, so it was read as a hold point.`,
     );
@@ -45,10 +48,24 @@ function pointOfCell(cell: string, onDoubt: OnDoubt): StagePoint {
   return point;
 }
 
+/** A column that is not imported, such as Remarks, may still say "HOLD POINT". */
+function pointOfRemark(cell: string, onDoubt: OnDoubt): StagePoint {
+  const point = pointInText(cell);
+  if (point !== 'none') {
+    onDoubt(`${quoted(cell)} was read as a ${point} point.`);
+  }
+  return point;
+}
+
 export const pointOfRow = (row: RoleRow, onDoubt: OnDoubt) =>
   strongest(
     pointInText(row.lone?.text ?? row.item),
     ...row.all('criteria').map(pointInText),
+    ...row
+      .all('number')
+      .filter(cell => /^[hw]p\W?\d*$/i.test(cell))
+      .map(pointOfCodes),
+    ...row.own('ignore').map(cell => pointOfRemark(cell, onDoubt)),
     ...row.all('point').map(cell => pointOfCell(cell, onDoubt)),
     ...row.all('hold').map(cell => pointOfTick(cell, 'hold')),
     ...row.all('witness').map(cell => pointOfTick(cell, 'witness')),
@@ -93,14 +110,23 @@ const said = (cells: string[]) => cells.filter(cell => !/^[-–—]$/.test(cell)
 const LISTED =
   /^([•☐□▪·] ?|(\d{1,3}[.)]|\d{1,3}(\.\d{1,3})+\.?) (?=[A-Z][a-z]))/;
 
-export const itemOfRow = (row: RoleRow, onDoubt: OnDoubt): ChecklistItem => ({
-  ...blankItem(),
-  text: (row.number ? '' : row.item.replace(LISTED, '')) || row.item,
-  criteria: said(row.all('criteria')).join('\n'),
-  reference: oneLine(said(row.all('reference')).join('; ')),
-  photoRequired: needsPhoto(row, onDoubt),
-  measurement: measurementOf(row, onDoubt),
-});
+const BULLET = /^([•☐□▪·] ?|([-–*]|\(?(\d{1,2}|[a-z]|[ivx]{2,4})[.)]) )(?=\S)/;
+
+/** One item, or one for each line of a cell that is nothing but a list. */
+export function itemsOfRow(row: RoleRow, onDoubt: OnDoubt): ChecklistItem[] {
+  const lines = row.item.split('\n');
+  const texts =
+    lines.length > 1 && lines.every(line => BULLET.test(line))
+      ? lines.map(line => line.replace(BULLET, ''))
+      : [(row.number ? '' : row.item.replace(LISTED, '')) || row.item];
+  const details = {
+    criteria: said(row.all('criteria')).join('\n'),
+    reference: oneLine(said(row.all('reference')).join('; ')),
+    photoRequired: needsPhoto(row, onDoubt),
+    measurement: measurementOf(row, onDoubt),
+  };
+  return texts.map(text => ({ id: newId(), text, ...details }));
+}
 
 /** Adds what a row with no item of its own says about the item above it. */
 export function extendItem(

@@ -68,6 +68,7 @@ function sectionTest(rows: readonly RoleRow[]) {
   const counted = share(texts, row => /^\d/.test(row.number)) >= 0.5;
   const prefixed = share(texts, row => /^(\d+|[A-Z])[.)]\s/.test(row.item));
   const shouting = share(texts, row => isUpperCase(row.item)) > 0.6;
+  const bolded = share(texts, row => row.source.bold) > 0.6;
   const opensWithOne = !!texts[0]?.lone && full.length >= texts.length / 2;
 
   return (row: RoleRow, next: RoleRow | undefined): boolean => {
@@ -75,7 +76,10 @@ function sectionTest(rows: readonly RoleRow[]) {
     if (staged || !isTitleLike(item) || !next) {
       return false;
     }
-    if (number && next.number.startsWith(`${number}.`)) {
+    if (
+      (number && next.number.startsWith(`${number}.`)) ||
+      (source.bold && !bolded && texts[0]?.source.bold)
+    ) {
       return true;
     }
     if (number) {
@@ -102,15 +106,22 @@ export function isSigningRow(row: GridRow): boolean {
   return labels > 1 && labels * 2 > cells.length;
 }
 
-function isSignature(row: RoleRow): boolean {
+function isSignature(row: RoleRow, amongItems: boolean): boolean {
   const cells = filledCells(row.source);
   const labels = cells.filter(cell => SIGNING_LABEL.test(cell));
   const [first = ''] = cells;
   // A stage may be called "Sign-off".
   const titled = /^sign[ -]?off$/i.test(first) && labels.length === 1;
+  // And an item "Position".
+  const checked =
+    amongItems &&
+    row.detailed &&
+    labels.length === 1 &&
+    /^position$/i.test(row.item);
   return (
     !row.number &&
     !titled &&
+    !checked &&
     (labels[0] === first ||
       isSigningRow(row.source) ||
       (labels.length > 0 && (PARTY_LABEL.test(first) || !row.item)) ||
@@ -129,9 +140,9 @@ export const couldBeTitle = (text: string) =>
   ![SIGNING_LABEL, LEGEND, NOTE].some(pattern => pattern.test(text));
 
 /** The kind of a row that is about the checklist, and no part of it. */
-function kindOfAside(row: RoleRow): RowKind | undefined {
+function kindOfAside(row: RoleRow, amongItems: boolean): RowKind | undefined {
   const { lone, first, number } = row;
-  if (isSignature(row)) {
+  if (isSignature(row, amongItems)) {
     return 'signature';
   }
   if (TOTAL.test(first)) {
@@ -212,7 +223,7 @@ export function kindsOf(rows: readonly RoleRow[]): RowKind[] {
   let aside: Aside | undefined;
   let begun = false;
   return rows.map((row, at) => {
-    const own = kindOfAside(row);
+    const own = kindOfAside(row, !aside);
     if (own) {
       const opens = own === 'signature' || ASIDE_HEADING.test(row.first);
       const tabular =

@@ -13,6 +13,7 @@ import {
   isPlainlyHeadings,
   isSubheadings,
 } from './headings';
+import { reshaped } from './reshape';
 import { couldBeTitle, isSigningRow } from './rowKinds';
 
 export interface ImportColumn {
@@ -128,22 +129,26 @@ function captionFromTitles(tables: ImportTable[]): void {
   }
 }
 
+/** The names of sheets and tables that are kept beside a checklist. */
+const SIDE_SHEET =
+  /\b(index|contents|register|log|ncrs?|lookups?|instructions|history)$|^(lists?|defects?( list)?)$/i;
+
 /** Finds the headings in each grid, and what their columns hold. */
 export function planTables(fileName: string, grids: Grid[]): ImportPlan {
   const tables: ImportTable[] = [];
   const layouts: Block[] = [];
   const byHeadings = new Map<string, number>();
 
-  function add(grid: Grid, { headings, body }: Block) {
+  function add(grid: Grid, { headings, body }: Block, aside = false) {
     const key = JSON.stringify(headings.map(row => row.cells.map(folded)));
     const layout = byHeadings.get(key) ?? layouts.length;
     byHeadings.set(key, layout);
     const all = (layouts[layout] ??= { headings, body: [] });
     body.forEach(row => all.body.push(row));
-    tables.push({ ...grid, rows: body, layout, skipped: grid.hidden });
+    tables.push({ ...grid, rows: body, layout, skipped: grid.hidden || aside });
   }
 
-  const filled = grids.filter(grid => grid.rows.length > 0);
+  const filled = reshaped(grids.filter(grid => grid.rows.length > 0));
   const found = filled.map(grid => findHeadings(grid.prose ? [] : grid.rows));
   const best = found.reduce((most, { score }) => Math.max(most, score), 0);
   filled.forEach((grid, index) => {
@@ -153,8 +158,9 @@ export function planTables(fileName: string, grids: Grid[]): ImportPlan {
     if (at >= 0 && score >= best * 0.45 && !isFrontMatter(grid, at)) {
       const above = grid.rows.slice(0, at);
       tables.push({ ...grid, rows: above, reason: 'Above the headings' });
+      const aside = score < best && SIDE_SHEET.test(grid.caption);
       blocksOf(grid.rows.slice(at)).forEach((block, nth) =>
-        add(nth ? { ...grid, caption: '' } : grid, block),
+        add(nth ? { ...grid, caption: '' } : grid, block, aside),
       );
     } else if (last && !grid.prose && carriesOn(grid, last)) {
       add(grid, { headings: last.headings, body: grid.rows });

@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 import { importTemplate, pointOfStage } from '..';
-import { wordDocument, workbook } from './officeFiles';
+import { wordBold, wordDocument, wordList, workbook } from './officeFiles';
 
 const csv = (...lines) => strToU8(lines.join('\n'));
 const read = bytes => importTemplate('file', bytes);
@@ -16,6 +16,18 @@ const SLAB = [
   'Set-out: Pegs match | Fill compacted',
   'Pre-pour [H]: Steel tied | Cover right',
   'Pour [W]: Docket matches',
+];
+
+const tickSheet = bold => [
+  ['Item', 'Yes', 'No'],
+  [bold('Set-out')],
+  ['Pegs match'],
+  ['Fill compacted'],
+  [bold('Pre-pour (hold point)')],
+  ['Steel tied'],
+  ['Cover right'],
+  [bold('Pour (witness point)')],
+  ['Docket matches'],
 ];
 
 describe('the same plan, laid out in other ways', () => {
@@ -311,6 +323,102 @@ describe('the same plan, laid out in other ways', () => {
           ['Pour', 'Docket matches', 'W'],
         ],
       ),
+      'a column for each lot, and misspelt headings': csv(
+        'Stage,Discription,Hold Pt?,Witness Pt?,Lot 1,Lot 2,Lot 3,Lot 4,Lot 5',
+        'Set-out,Pegs match,N,N',
+        'Set-out,Fill compacted,N,N',
+        'Pre-pour,Steel tied,Y,N',
+        'Pre-pour,Cover right,N,N',
+        'Pour,Docket matches,N,Y',
+      ),
+      'stages by number and by name, and parties by their initials': csv(
+        'Stage,Activity,What to look for,S/C,MC,PCA',
+        '1,Set-out,Pegs match,I,Rev,',
+        '1,Set-out,Fill compacted,I,S w/ photos,',
+        '2,Pre-pour,Steel tied,I,R,H',
+        '2,Pre-pour,Cover right,I,R,',
+        '3,Pour,Docket matches,I,Witn. (24 h notice),',
+      ),
+      'points in the numbering and the remarks, and a Verification column': csv(
+        '#,Activity,Criteria,Verification,Remarks',
+        ',Set-out',
+        '1,Pegs match,As drawn,Survey,Hold-down bolts too',
+        '2,Fill compacted,As specified,Test report,',
+        ',Pre-pour',
+        '3,Steel tied,As drawn,Checklist,',
+        'HP,Cover right,As drawn,Certificate,',
+        ',Pour',
+        '4,Docket matches,As ordered,Docket,Witness point - give notice',
+      ),
+      'stages that Excel shows only in bold': workbook({
+        rows: tickSheet(bold => ({ bold })),
+      }),
+      'stages that Word shows only in bold': wordDocument(tickSheet(wordBold)),
+      'a stage’s title in each row of headings': csv(
+        '1,Set-out,Acceptance criteria,H/W',
+        '1.1,Pegs match,As drawn,',
+        '1.2,Fill compacted,,',
+        '2,Pre-pour,Acceptance criteria,H/W',
+        '2.1,Steel tied,,H',
+        '2.2,Cover right,,',
+        '3,Pour,Acceptance criteria,H/W',
+        '3.1,Docket matches,,W',
+      ),
+      'a Word table headed by each stage’s title': wordDocument(
+        [
+          ['Set-out', 'Yes', 'No'],
+          ['Pegs match', '☐', '☐'],
+          ['Fill compacted', '☐', '☐'],
+        ],
+        [
+          ['Pre-pour (H)', 'Yes', 'No'],
+          ['Steel tied', '☐', '☐'],
+          ['Cover right', '☐', '☐'],
+        ],
+        [
+          ['Pour (W)', 'Yes', 'No'],
+          ['Docket matches', '☐', '☐'],
+        ],
+      ),
+      'a list of checks in one cell': wordDocument([
+        ['Stage', 'Checks', 'Point'],
+        ['Set-out', wordList('Pegs match', 'Fill compacted'), ''],
+        ['Pre-pour', 'a) Steel tied\nb) Cover right', 'H'],
+        ['Pour', wordList('Docket matches'), 'W'],
+      ]),
+      'a list printed in two columns': csv(
+        'Stage,Item,Point,,Stage,Item,Point',
+        'Set-out,Pegs match,,,Pre-pour,Cover right,H',
+        'Set-out,Fill compacted,,,Pour,Docket matches,W',
+        'Pre-pour,Steel tied',
+      ),
+      'an index and a log in the same workbook': workbook(
+        {
+          name: 'Index',
+          rows: [
+            ['ITP No', 'Description', 'Status'],
+            ['ITP-01', 'Slab', 'Approved'],
+          ],
+        },
+        {
+          name: 'Slab',
+          rows: [
+            ['Stage', 'Check', 'Criteria', 'Point'],
+            ['Set-out', 'Pegs match'],
+            ['', 'Fill compacted'],
+            ['Pre-pour', 'Steel tied', '', 'H'],
+            ['', 'Cover right'],
+            ['Pour', 'Docket matches', '', 'W'],
+          ],
+        },
+        {
+          name: 'NCR log',
+          rows: [
+            ['No', 'Description', 'Status'],
+            [1, 'Honeycombing', 'Open'],
+          ],
+        },
+      ),
     }),
   )('%s', (_, bytes) => expect(outline(bytes)).toEqual(SLAB));
 });
@@ -333,11 +441,12 @@ test('text that only looks like a number, a code or a signature stays as it is',
         'Sign-off,Date stamp legible,',
         'Sign-off,=SUM(A1),',
         'Sign-off,Total depth as drawn,',
+        ',Position,R',
       ),
     ),
   ).toEqual([
     '28 day tests: 2.4 m walls braced | Hold-down bolts tight | Hold point released by the engineer',
-    'Sign-off: Name plate fixed | Date stamp legible | =SUM(A1) | Total depth as drawn',
+    'Sign-off: Name plate fixed | Date stamp legible | =SUM(A1) | Total depth as drawn | Position',
   ]);
 });
 

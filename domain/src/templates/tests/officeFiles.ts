@@ -30,6 +30,12 @@ function excelCell(cell, name) {
   if (typeof cell === 'string') {
     return `<c r="${name}" t="inlineStr"><is><t>${escaped(cell)}</t></is></c>`;
   }
+  if (cell.bold) {
+    return excelCell(cell.bold, name).replace(
+      '<c ',
+      `<c s="${FORMATS.length}" `,
+    );
+  }
   const { value = cell, format = 'General' } = cell;
   return `<c r="${name}" s="${FORMATS.indexOf(format)}"><v>${value}</v></c>`;
 }
@@ -46,7 +52,7 @@ const worksheet = ({ rows, merges = [] }) =>
     .map(range => `<mergeCell ref="${range}"/>`)
     .join('')}</mergeCells></worksheet>`;
 
-/** Each sheet is `{name, rows, merges, state}`. A cell is text, a boolean, a number or `{value, format}`. */
+/** Each sheet is `{name, rows, merges, state}`. A cell is text, a boolean, a number, `{value, format}` or `{bold: text}`. */
 export const workbook = (...sheets) =>
   zipped({
     '_rels/.rels': links([['officeDocument', 'xl/workbook.xml']]),
@@ -65,13 +71,23 @@ export const workbook = (...sheets) =>
         `<numFmt numFmtId="${200 + at}" formatCode="${escaped(code)}"/>`,
     ).join(
       '',
-    )}</numFmts><cellXfs>${FORMATS.map((_, at) => `<xf numFmtId="${200 + at}"/>`).join('')}</cellXfs></styleSheet>`,
+    )}</numFmts><fonts><font/><font><b/></font></fonts><cellXfs>${FORMATS.map((_, at) => `<xf numFmtId="${200 + at}" fontId="0"/>`).join('')}<xf fontId="1"/></cellXfs></styleSheet>`,
     ...Object.fromEntries(
       sheets.map((sheet, at) => [`xl/s${at}.xml`, worksheet(sheet)]),
     ),
   });
 
 const paragraph = text => `<w:p><w:r><w:t>${escaped(text)}</w:t></w:r></w:p>`;
+
+export const wordBold = text => ({
+  xml: paragraph(text).replace('<w:r>', '<w:r><w:rPr><w:b/></w:rPr>'),
+});
+
+const LISTED = '<w:p><w:pPr><w:numPr><w:numId w:val="1"/></w:numPr></w:pPr>';
+
+export const wordList = (...texts) => ({
+  xml: texts.map(text => paragraph(text).replace('<w:p>', LISTED)).join(''),
+});
 
 function wordCell(cell) {
   const {
