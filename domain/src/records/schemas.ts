@@ -19,10 +19,16 @@ const fitsLimit = (text: string) =>
   (text.length <= 2 * LIMITS.textCharacters &&
     [...text].length <= LIMITS.textCharacters);
 
-export const textSchema = stringThat(
+/** Text of any length. */
+export const plainString = stringThat(
   text => !text.includes('\0'),
   'holds a NUL character',
-  stringThat(fitsLimit, 'is limited to 4,000 characters'),
+);
+
+export const textSchema = stringThat(
+  fitsLimit,
+  'is limited to 4,000 characters',
+  plainString,
 );
 
 export const idSchema = stringThat(isId, 'must be a lower-case UUID');

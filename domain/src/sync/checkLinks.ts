@@ -32,8 +32,9 @@ export async function linkedProjects(
 /** A record's use of a file, which may arrive before the file does. */
 export interface FileClaim extends Pick<FileLink, 'id' | 'fileKinds'> {
   projectId: string | null;
-  /** Set where the file must be this member's own upload. */
-  uploaderId: string | null;
+  claimedBy: string;
+  /** Whether the file must be that member's own upload. */
+  ownOnly: boolean;
 }
 
 export const claimsOf = (
@@ -45,14 +46,15 @@ export const claimsOf = (
     id,
     fileKinds,
     projectId,
+    claimedBy: actor.memberId,
     // Otherwise a subcontractor could read any file by attaching it to their own defect.
-    uploaderId: actor.role === 'subcontractor' ? actor.memberId : null,
+    ownOnly: actor.role === 'subcontractor',
   }));
 
 export const claimFits = (claim: FileClaim, file: SiteFile): boolean =>
   claim.fileKinds.includes(file.kind) &&
   (claim.projectId ?? file.projectId) === file.projectId &&
-  (claim.uploaderId ?? file.createdBy) === file.createdBy;
+  (!claim.ownOnly || claim.claimedBy === file.createdBy);
 
 export async function checkClaims(
   claims: readonly FileClaim[],

@@ -21,6 +21,10 @@ export function announceFile(
   announced: FileAnnouncement,
 ): Promise<SiteFile> {
   checkFileSize(announced.kind, announced.size);
+  const limited = role === 'subcontractor';
+  if (limited && announced.kind !== 'photo') {
+    throw refuse.notAllowed('A subcontractor uploads only photos.');
+  }
   return ledger.write(companyId, async entry => {
     const file: SiteFile = {
       createdAt: new Date().toISOString(),
@@ -30,21 +34,18 @@ export function announceFile(
       uploaded: false,
     };
     const outOfReach =
-      role === 'subcontractor' &&
+      limited &&
       !(await reachOf(entry, memberId)).projectIds.has(file.projectId);
     if (outOfReach) {
       throw refuse.notAllowed('You do not have access to this project.');
     }
     const known = await entry.get(fileType, file.id);
     if (known) {
-      const identity = [
-        'projectId',
-        'kind',
-        'size',
-        'sha256',
-        'createdBy',
-      ] as const;
-      if (identity.some(name => known[name] !== file[name])) {
+      const identity = ['projectId', 'kind', 'size', 'sha256'] as const;
+      if (
+        identity.some(name => known[name] !== file[name]) ||
+        (limited && known.createdBy !== memberId)
+      ) {
         throw refuse.conflict('Another file already has this id.');
       }
       return known;

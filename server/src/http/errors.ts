@@ -5,6 +5,9 @@ import { logFault } from '../logFault';
 /** As the file system, SQLite and PostgreSQL each say it. */
 const FULL_DISK = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100'];
 
+export const isFullDisk = (error: unknown): boolean =>
+  FULL_DISK.includes((error as NodeJS.ErrnoException).code ?? '');
+
 export function asRefusal(
   error: FastifyError,
   request: FastifyRequest,
@@ -24,7 +27,7 @@ export function asRefusal(
     return refuse.malformed(error.message);
   }
   logFault(`${request.method} ${request.routeOptions.url}`, error);
-  if (FULL_DISK.includes(error.code)) {
+  if (isFullDisk(error)) {
     return refuse.serverFull();
   }
   return refuse.serverFault();

@@ -10,7 +10,7 @@ import { sharedStorage } from './sharedStorage';
 export const DIST = join(__dirname, '../../../dist');
 
 /** The real server on a free loopback port and a temp folder. Sign-in codes land in `codes`. */
-export async function testServer(env = {}) {
+export async function testServer(env = {}, extend) {
   const dataDir = mkdtempSync(join(tmpdir(), 'site-records-test-'));
   const codes = new Map();
   const storage = globalThis.ON_SHARED_STORAGE ? await sharedStorage() : {};
@@ -26,7 +26,7 @@ export async function testServer(env = {}) {
       admission.deliverCode = async (email, code) =>
         void codes.set(email, code);
     }
-    return startServer({ settings, assetsDir: DIST, admission });
+    return startServer({ settings, assetsDir: DIST, admission, extend });
   };
   let running = await start('0');
   const { url } = running;

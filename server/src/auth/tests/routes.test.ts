@@ -1,0 +1,161 @@
+import { randomUUID } from 'node:crypto';
+import { everyRole } from '../../testing/everyRole';
+import { testServer } from '../../testing/testServer';
+
+const served = new Set();
+let server, callers, job, companyId, project;
+beforeAll(async () => {
+  server = await testServer({}, http =>
+    http.addHook('onRoute', ({ method, url }) =>
+      [method]
+        .flat()
+        .filter(one => one !== 'HEAD')
+        .forEach(one => served.add(`${one} ${url}`)),
+    ),
+  );
+  ({ callers, job } = await everyRole(server));
+  project = await callers.admin.one('project', job.projectId);
+  ({ companyId } = project);
+});
+afterAll(() => server.stop());
+
+const ROLES = [
+  'admin',
+  'member',
+  'subcontractor',
+  'removed',
+  'outsider',
+  'newcomer',
+  'nobody',
+];
+
+const everyone = status => ROLES.map(() => status);
+const ANY_TOKEN = [200, 200, 200, 401, 200, 200, 401];
+const OWN_COMPANY = [200, 200, 200, 401, 200, 403, 401];
+const OWN_STAFF = [200, 200, 403, 401, 200, 403, 401];
+const THIS_COMPANY = [200, 200, 200, 401, 404, 403, 401];
+const THIS_STAFF = [200, 200, 403, 401, 404, 403, 401];
+
+const forgedLink = () => [
+  `/blobs/${companyId}/${job.photoId}?expires=${Date.now() + 60_000}&signature=${'0'.repeat(64)}`,
+];
+const wrongSiteCode = route => [
+  route.replace(
+    ':companyId/:projectId/:code',
+    `${companyId}/${project.id}/AAAAAAAAAAAA`,
+  ),
+];
+
+/** Each route: the status for each of ROLES, and what gives the path and body to try. */
+const ROUTES = {
+  'GET /*': [everyone(404), () => ['/records.sqlite']],
+  'GET /health': [everyone(200)],
+  'POST /auth/code': [
+    everyone(200),
+    path => [path, { email: `${randomUUID()}@example.com` }],
+  ],
+  'POST /auth/verify': [
+    everyone(401),
+    path => [path, { email: callers.admin.member.email, code: '000000' }],
+  ],
+  'GET /blobs/:companyId/:id': [everyone(403), forgedLink],
+  'PUT /blobs/:companyId/:id': [everyone(403), forgedLink],
+  'GET /blobs/handouts/:id': [
+    everyone(403),
+    () => [`/blobs/handouts/${job.pdfId}`],
+  ],
+  'GET /public/seals/:id': [
+    everyone(200),
+    () => [`/public/seals/${job.ids.seal}`],
+  ],
+  'GET /public/induction/:companyId/:projectId/:code': [
+    everyone(401),
+    wrongSiteCode,
+  ],
+  'POST /public/induction/:companyId/:projectId/:code': [
+    everyone(401),
+    wrongSiteCode,
+  ],
+
+  'GET /sync/pull': [OWN_COMPANY],
+  'POST /sync/push': [OWN_COMPANY, path => [path, { items: [] }]],
+  'POST /files': [
+    [200, 200, 200, 401, 424, 403, 401],
+    path => [
+      path,
+      {
+        id: randomUUID(),
+        projectId: project.id,
+        kind: 'photo',
+        size: 1,
+        sha256: '0'.repeat(64),
+      },
+    ],
+  ],
+  'GET /files/:id': [THIS_COMPANY, () => [`/files/${job.photoId}`]],
+  'POST /files/:id/complete': [
+    THIS_COMPANY,
+    () => [`/files/${job.photoId}/complete`],
+  ],
+  'POST /archive/links': [OWN_STAFF, path => [path, { ids: [job.photoId] }]],
+  'GET /sealing/:id': [OWN_STAFF, () => [`/sealing/${job.ids.diarySignoff}`]],
+  'POST /itps/:id/bundle': [THIS_STAFF, () => [`/itps/${job.itpId}/bundle`]],
+  'POST /projects/:projectId/diary-report': [
+    THIS_STAFF,
+    () => [
+      `/projects/${project.id}/diary-report`,
+      { report: 'delays', first: '2026-03-02', last: '2026-03-02' },
+    ],
+  ],
+  'POST /projects/:id/induction-poster': [
+    THIS_STAFF,
+    () => [
+      `/projects/${project.id}/induction-poster`,
+      { inductionCode: project.inductionCode },
+    ],
+  ],
+
+  'GET /companies': [ANY_TOKEN],
+  'POST /auth/switch': [
+    [200, 200, 200, 401, 404, 404, 401],
+    path => [path, { companyId }],
+  ],
+  'POST /companies': [
+    ANY_TOKEN,
+    path => [path, { name: 'Second', displayName: 'Sample Admin' }],
+  ],
+  // Last, since it ends the tokens.
+  'POST /auth/sign-out': [ANY_TOKEN],
+};
+
+test('every route has a row here, but for the scripts of public pages', () => {
+  expect(Object.keys(ROUTES).sort()).toEqual(
+    [...served].filter(route => !/^GET \S+\.js$/.test(route)).sort(),
+  );
+});
+
+test.each(Object.entries(ROUTES))(
+  '%s',
+  async (route, [statuses, request = path => [path]]) => {
+    const [method, pattern] = route.split(' ');
+    const answers = [];
+    for (const role of ROLES) {
+      const [path, body] = request(pattern);
+      const { token } = callers[role];
+      const reply = await fetch(server.url + path, {
+        method,
+        headers: {
+          ...(token && { authorization: `Bearer ${token}` }),
+          ...(body && { 'content-type': 'application/json' }),
+        },
+        body: body && JSON.stringify(body),
+      });
+      const text = await reply.text();
+      if (!['admin', 'member', 'subcontractor'].includes(role)) {
+        expect(text).not.toContain(companyId);
+      }
+      answers.push(`${role} ${reply.status}`);
+    }
+    expect(answers).toEqual(ROLES.map((role, i) => `${role} ${statuses[i]}`));
+  },
+);
