@@ -53,6 +53,7 @@ export async function serve(command = 'serve', env = {}, cli = CLI) {
     dataDir,
     codeFor,
     halt,
+    pid: () => child.pid,
     resume: () => start(new URL(url).port),
     /** An API client signed in as `email`, in a new company if it has none. For setting a scene quickly. */
     async api(email) {

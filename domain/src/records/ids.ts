@@ -1,3 +1,4 @@
+import { strToU8 } from 'fflate';
 import { NIL, v4, v5, validate } from 'uuid';
 import { canonicalJson } from './json';
 
@@ -5,7 +6,8 @@ export const newId = (): string => v4();
 
 /** The id that every device gives to "the same" record: UUID v5 of `name` in `namespace`. */
 export const derivedId = (namespace: string, name: string): string =>
-  v5(name, namespace);
+  // uuid's own encoder throws on half a surrogate pair.
+  v5(strToU8(name), namespace);
 
 /** An id for a list's entry that came without one: the same entry, sent again, gets the same. */
 export const entryKey = (entry: unknown): string =>

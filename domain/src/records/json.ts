@@ -31,6 +31,12 @@ export function sameValue(a: unknown, b: unknown): boolean {
   return false;
 }
 
+export const nestsDeeper = (value: unknown, levels: number): boolean =>
+  typeof value === 'object' &&
+  value !== null &&
+  (levels === 0 ||
+    Object.values(value).some(inner => nestsDeeper(inner, levels - 1)));
+
 export const isBlank = (value: unknown): boolean =>
   value === undefined ||
   value === null ||

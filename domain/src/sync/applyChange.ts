@@ -5,6 +5,7 @@ import {
   derivedId,
   indexKeys,
   linksOf,
+  nestsDeeper,
   sameValue,
   type Actor,
   type Bag,
@@ -45,10 +46,30 @@ export interface AppliedChange {
   lost?: Refusal;
 }
 
+const DEEPEST_FIELD = 10;
+const LONGEST_LIST = 10_000;
+
+/** Shorthand is rewritten before the payload is validated, so its size is checked here. */
+function spelledOut(type: RecordType, change: Change, before?: SiteRecord) {
+  const { id, payload } = change;
+  if (!type.expand) {
+    return payload;
+  }
+  for (const name of Object.keys(type.fields)) {
+    const value = payload[name];
+    if (Array.isArray(value) && value.length > LONGEST_LIST) {
+      throw refuse.invalid(`${name} has more than ${LONGEST_LIST} entries.`);
+    }
+    if (nestsDeeper(value, DEEPEST_FIELD)) {
+      throw refuse.invalid(`${name} is nested too deeply.`);
+    }
+  }
+  return type.expand(payload, id, before);
+}
+
 /** Validates the payload, and returns only what it said, so that a default never overwrites a value. */
 function readPatch(type: RecordType, change: Change, before?: SiteRecord): Bag {
-  const payload =
-    type.expand?.(change.payload, change.id, before) ?? change.payload;
+  const payload = spelledOut(type, change, before);
   const valid = checked(type.schemas[before ? 'update' : 'create'], payload);
   return Object.fromEntries(
     Object.entries(valid).filter(([name]) => payload[name] !== undefined),

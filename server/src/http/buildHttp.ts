@@ -20,6 +20,7 @@ import { sealPageRoutes, sealRoutes } from '../sealing/routes';
 import { syncRoutes } from '../sync/routes';
 import { serveBrowserApp } from './browserApp';
 import { replyWithRefusal } from './errors';
+import { limitJsonValues } from './jsonBodies';
 import { createListener } from './listener';
 import { refuseOldApps } from './protocolCheck';
 import { rateLimitStore } from './rateLimitStore';
@@ -63,6 +64,7 @@ export async function buildHttp(
 ): Promise<FastifyInstance> {
   const http = await createListener(context.settings);
   http.setErrorHandler(replyWithRefusal);
+  limitJsonValues(http);
   http.setValidatorCompiler<Joi.Schema>(({ schema, httpPart }) => {
     const whole = schema.required().label(httpPart ?? 'request');
     return (data: unknown) => {

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { usingSetting, type Settings } from '../settings';
+import { replyWithRefusal } from './errors';
 
 /** Long enough for a 100 MB drawing over a weak signal. */
 const REQUEST_TIMEOUT_MS = 30 * 60_000;
@@ -13,6 +14,7 @@ export async function createListener({
   const options = {
     trustProxy: trustProxy ?? false,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: replyWithRefusal,
   };
   if (!tls) {
     return Fastify(options);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { restorationType } from '@site-records/domain';
 import { apiClient } from './apiClient';
-import { CREATED_TABLES, creationOf, furnishedJob } from './everyTable';
+import { CREATED_TABLES, creationOf, furnishedJob } from './furnishedJob';
 import { sealOf } from './sealing';
 
 /** Makes one record of each table in a job, and returns their ids by table. */

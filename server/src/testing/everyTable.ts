@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { newPassCode, recordTypeOf } from '@site-records/domain';
+import { newPassCode } from '@site-records/domain';
 import { SLAB_STAGES } from '../../../domain/src/testing/sampleRecords';
-import { photoBytes, sampleJob, signatureBytes } from './sampleJob';
 
 const AT = '2026-03-02T09:05:00+11:00';
 const LATER = '2026-03-02T11:05:00+11:00';
@@ -285,35 +284,3 @@ export const EVERY_TABLE = {
     change: { name: 'Daily' },
   },
 };
-
-/** A sample job with all that the rows' payloads refer to. Its defects go to `assigneeId`. */
-export async function furnishedJob(admin, assigneeId = null) {
-  const job = await sampleJob(admin);
-  const upload = async (kind, bytes) =>
-    (await admin.upload(job.projectId, kind, await bytes)).id;
-  const inductionId = await admin.create(
-    'induction',
-    EVERY_TABLE.induction.create(job),
-  );
-  const wordings = await admin.all('inductionWording');
-  return {
-    ...job,
-    assigneeId,
-    inductionId,
-    wordingId: wordings.find(one => one.projectId === job.projectId).id,
-    photoId: await upload('photo', photoBytes()),
-    signatureId: await upload('signature', signatureBytes()),
-    pdfId: await upload('pdf', Buffer.from('%PDF-1.7\n%%EOF\n')),
-  };
-}
-
-/** An item that creates a valid record of a table. */
-export function creationOf(table, job) {
-  const payload = EVERY_TABLE[table].create?.(job) ?? {};
-  const recordId = recordTypeOf(table).derivedId?.(payload) ?? randomUUID();
-  return { op: 'create', table, recordId, payload };
-}
-
-export const CREATED_TABLES = Object.keys(EVERY_TABLE).filter(
-  table => EVERY_TABLE[table].create,
-);

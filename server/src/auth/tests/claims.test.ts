@@ -5,7 +5,7 @@ import {
   CREATED_TABLES,
   creationOf,
   furnishedJob,
-} from '../../testing/everyTable';
+} from '../../testing/furnishedJob';
 import { photoBytes, signatureBytes } from '../../testing/sampleJob';
 import { testServer } from '../../testing/testServer';
 

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { RECORD_TYPES } from '@site-records/domain';
 import { everyRole } from '../../testing/everyRole';
-import { creationOf, EVERY_TABLE } from '../../testing/everyTable';
+import { EVERY_TABLE } from '../../testing/everyTable';
+import { creationOf } from '../../testing/furnishedJob';
 import { testServer } from '../../testing/testServer';
 
 let server, callers, job, otherJob;
