@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { ScreenFrame, type ScreenProps } from './Screen';
+import { Scroller } from './Scroller';
 import { Waiting, type Loading } from './Waiting';
 
 interface Props<Row> extends ScreenProps {
@@ -44,7 +45,7 @@ export function ListScreen<Row>(props: Props<Row>) {
         data={rows}
         initialScrollIndex={firstRow}
         keyExtractor={keyOf}
-        keyboardShouldPersistTaps="handled"
+        renderScrollComponent={Scroller}
         maintainVisibleContentPosition={STAY_AT_TOP}
         renderItem={({ item, index }) => (
           // Keyed, so that a recycled cell never keeps another row's state.

@@ -1,9 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCrampedByKeyboard } from '../hooks/useCrampedByKeyboard';
 import { IconButton } from './Button';
+import { Scroller } from './Scroller';
 import { Words } from './Words';
 
 /** Keeps content to a readable width in a wide window. */
@@ -28,15 +30,53 @@ export interface ScreenProps {
   children?: ReactNode;
 }
 
+/** The width of an average letter of Inter Bold, in ems. */
+const LETTER_EMS = 0.56;
+
+function Header({ title, subtitle, onBack, actions }: ScreenProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const room = Math.min(width, 672) - (onBack ? 62 : 24) - (actions ? 64 : 12);
+  // The largest size at which the title stays on one line.
+  const fits = room / (title.length * LETTER_EMS * fontScale);
+  const smaller = fits >= 20 ? 'longTitle' : 'heading';
+  return (
+    <View
+      className={`flex-row items-center gap-1 pb-3 pr-3 pt-5 ${onBack ? 'pl-2.5' : 'pl-6'}`}
+    >
+      {onBack && (
+        <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
+      )}
+      <View className="flex-1">
+        <Words
+          role="heading"
+          aria-level={1}
+          kind={fits >= 24 ? 'title' : smaller}
+          numberOfLines={2}
+        >
+          {title}
+        </Words>
+        {!!subtitle && (
+          <Words kind="small" ink="quiet" numberOfLines={2}>
+            {subtitle}
+          </Words>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
 /** A screen's header and bottom bar, around content that does its own scrolling. */
 export function ScreenFrame(props: ScreenProps) {
-  const { title, subtitle, onBack, actions, pinned, bar, floating, children } =
-    props;
+  const { pinned, bar, floating, children } = props;
   const insets = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottom = aboveTabs ? 0 : insets.bottom;
+  const cramped = useCrampedByKeyboard();
   const width = props.wide ? 'w-full' : READABLE;
   return (
     <View
+      role="main"
       className="flex-1 bg-background"
       style={{
         paddingTop: insets.top,
@@ -44,25 +84,16 @@ export function ScreenFrame(props: ScreenProps) {
         paddingRight: insets.right,
       }}
     >
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
-        <View
-          className={`${width} flex-row items-center gap-1 pb-3 pt-5 ${onBack ? 'pl-2.5' : 'pl-6'} pr-3`}
-        >
-          {onBack && (
-            <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
-          )}
-          <View className="flex-1">
-            <Words role="heading" aria-level={1} kind="title" numberOfLines={2}>
-              {title}
-            </Words>
-            {!!subtitle && (
-              <Words kind="small" ink="quiet" numberOfLines={2}>
-                {subtitle}
-              </Words>
-            )}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        className="flex-1"
+      >
+        {!cramped && (
+          <View className={width}>
+            <Header {...props} />
           </View>
-          {actions}
-        </View>
+        )}
         {!!pinned && (
           <View className={`${width} gap-3 px-6 pb-3`}>{pinned}</View>
         )}
@@ -74,7 +105,7 @@ export function ScreenFrame(props: ScreenProps) {
         </View>
         <View
           className={bar ? 'border-t border-border bg-card' : ''}
-          style={!aboveTabs && { paddingBottom: insets.bottom }}
+          style={{ paddingBottom: bottom }}
         >
           {!!bar && (
             <View className={`${READABLE} gap-2 px-6 py-3`}>{bar}</View>
@@ -89,14 +120,11 @@ export function ScreenFrame(props: ScreenProps) {
 export function Screen({ children, ...frame }: ScreenProps) {
   return (
     <ScreenFrame {...frame}>
-      <ScrollView
-        scrollEnabled={!frame.still}
-        keyboardShouldPersistTaps="handled"
-      >
+      <Scroller scrollEnabled={!frame.still}>
         <View className={`gap-3 px-6 ${frame.floating ? 'pb-28' : 'pb-6'}`}>
           {children}
         </View>
-      </ScrollView>
+      </Scroller>
     </ScreenFrame>
   );
 }

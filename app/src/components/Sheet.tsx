@@ -1,18 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLook } from '../hooks/useLook';
+import { useCrampedByKeyboard } from '../hooks/useCrampedByKeyboard';
 import { IconButton } from './Button';
 import { Viewfinder } from './media/Viewfinder';
-import { Messages } from './Messages';
+import { Overlay } from './Overlay';
 import { READABLE } from './Screen';
+import { Scroller } from './Scroller';
 import { Words } from './Words';
 
 interface Props {
@@ -27,30 +22,32 @@ interface Props {
 
 /** A bottom sheet. Render it only while it is open. */
 export function Sheet({ title, onClose, children, bar, still }: Props) {
-  const insets = useSafeAreaInsets();
-  // A modal is outside the root view, so it needs the tokens, and a place for messages, of its own.
-  const { tokens } = useLook();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const cramped = useCrampedByKeyboard();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <View style={tokens} className="flex-1 bg-black/50">
-        <KeyboardAvoidingView behavior="padding" className="flex-1">
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onClose}
-            className="min-h-16 grow"
-          />
-          <View
-            className={`${READABLE} shrink rounded-t-3xl bg-card`}
-            style={{ paddingBottom: insets.bottom }}
-          >
-            <View className="flex-row items-center pb-1 pl-6 pr-3 pt-3">
+    <Overlay label={title} onClose={onClose} className="bg-black/50">
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        className="flex-1"
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          className={cramped ? 'grow' : 'min-h-8 grow'}
+          style={{ marginTop: top }}
+        />
+        <View
+          className={`${READABLE} shrink rounded-t-3xl bg-card pt-3`}
+          style={{
+            paddingBottom: bottom,
+            paddingLeft: left,
+            paddingRight: right,
+          }}
+        >
+          {!cramped && (
+            <View className="flex-row items-center pb-1 pl-6 pr-3">
               <Words
                 role="heading"
                 aria-level={2}
@@ -62,18 +59,14 @@ export function Sheet({ title, onClose, children, bar, still }: Props) {
               </Words>
               <IconButton icon={X} label="Close" onPress={onClose} />
             </View>
-            <ScrollView
-              scrollEnabled={!still}
-              keyboardShouldPersistTaps="handled"
-            >
-              <View className="gap-3 px-6 pb-4">{children}</View>
-            </ScrollView>
-            {!!bar && <View className="gap-2 px-6 pb-4">{bar}</View>}
-          </View>
-        </KeyboardAvoidingView>
-        <Messages />
-        <Viewfinder />
-      </View>
-    </Modal>
+          )}
+          <Scroller scrollEnabled={!still} alwaysBounceVertical={false}>
+            <View className="gap-3 px-6 pb-4">{children}</View>
+          </Scroller>
+          {!!bar && <View className="gap-2 px-6 pb-4">{bar}</View>}
+        </View>
+      </KeyboardAvoidingView>
+      <Viewfinder />
+    </Overlay>
   );
 }

@@ -3,6 +3,7 @@ import type { Colour } from '../pages/theme';
 
 const KINDS = {
   title: 'font-sans text-2xl font-bold',
+  longTitle: 'font-sans text-xl font-bold',
   heading: 'font-sans text-lg font-bold',
   strong: 'font-sans text-base font-semibold',
   body: 'font-sans text-base',
@@ -31,6 +32,9 @@ const COLOURS = {
   'fail-ink': 'text-fail-ink',
 } satisfies Partial<Record<Colour, string>>;
 
+/** Text follows the phone's text size up to double. iOS goes on to 3.6 times, at which a header and a bar fill the screen. */
+export const MOST_TEXT_SCALE = 2;
+
 export type Ink = keyof typeof COLOURS;
 
 interface Props extends TextProps {
@@ -46,6 +50,10 @@ export function Words({
   ...rest
 }: Props) {
   return (
-    <Text className={`${KINDS[kind]} ${COLOURS[ink]} ${className}`} {...rest} />
+    <Text
+      maxFontSizeMultiplier={MOST_TEXT_SCALE}
+      className={`${KINDS[kind]} ${COLOURS[ink]} ${className}`}
+      {...rest}
+    />
   );
 }

@@ -1,3 +1,4 @@
+import { colorScheme } from 'nativewind';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StatusBar, View } from 'react-native';
 import { Viewfinder } from '../components/media/Viewfinder';
@@ -34,6 +35,8 @@ export function Themed({
       .read('look')
       .then(saved => saved && setChoice(saved as LookChoice), tellError);
   }, [secrets]);
+  // The keyboard, pickers and share sheet follow the choice too.
+  useEffect(() => colorScheme.set(choice), [choice]);
   const value = useMemo(
     () => ({
       choice,

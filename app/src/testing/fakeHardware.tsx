@@ -33,7 +33,10 @@ jest.mock('react-native-signature-canvas', () => {
   return ({ ref, onEnd, onGetData, onOK }) => {
     useImperativeHandle(ref, () => ({
       getData: () => onGetData(JSON.stringify(strokes)),
-      readSignature: () => onOK('data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAABgAAAAIAQMAAADZb60gAAAABlBMVEX39/c/Pz+N2peRAAAACXBIWXMAAAsTAAALEwEAmpwYAAAAJklEQVQImQXBQREAIAgAsHk8+JHAIMYigtGMYhQ2JA7rUWjisvEZJdoC/kwDX94AAAAASUVORK5CYII='),
+      readSignature: () =>
+        onOK(
+          'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAABgAAAAIAQMAAADZb60gAAAABlBMVEX39/c/Pz+N2peRAAAACXBIWXMAAAsTAAALEwEAmpwYAAAAJklEQVQImQXBQREAIAgAsHk8+JHAIMYigtGMYhQ2JA7rUWjisvEZJdoC/kwDX94AAAAASUVORK5CYII=',
+        ),
     }));
     return <Pressable aria-label="Signature pad" onPress={onEnd} />;
   };
@@ -46,9 +49,14 @@ jest.mock('react-native-vision-camera', () => ({
   Camera: 'Camera',
   useCameraDevice: () => ({ hasFlash: true }),
   usePhotoOutput: () => ({}),
+  isScannedCode: object => 'value' in object,
+  useObjectOutput: ({ onObjectsScanned }) => ({
+    onBarcodeScanned: codes =>
+      onObjectsScanned(codes.map(({ rawValue }) => ({ value: rawValue }))),
+  }),
 }));
 
-/** A test scans by calling `onBarcodeScanned` on the Camera's first output. */
+/** A test scans by calling `onBarcodeScanned` on the Camera's first output, on either platform. */
 jest.mock('react-native-vision-camera-barcode-scanner', () => ({
   useBarcodeScannerOutput: options => options,
 }));

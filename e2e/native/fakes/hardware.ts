@@ -10,6 +10,10 @@ export const hardware = {
   /** What the camera sees, and the pickers offer, by path. */
   photo: '',
   document: '',
+  /** Whether the person backs out of a picker. */
+  cancels: false,
+  /** Holds a QR code in front of the open scanner. */
+  showQrCode: (_text: string): void => {},
   shared: [] as string[],
   connectionListeners: new Set<() => void>(),
 };
@@ -20,9 +24,11 @@ export function installAfresh(): void {
   ['Documents', 'Caches'].forEach(name => mkdirSync(join(hardware.home, name)));
   hardware.keychain.clear();
   hardware.cameraAllowed = true;
+  hardware.cancels = false;
   hardware.shared = [];
 }
 
 let made = 0;
 
-export const newCachePath = (name: string) => join(hardware.home, 'Caches', `${++made}-${name}`);
+export const newCachePath = (name: string) =>
+  join(hardware.home, 'Caches', `${++made}-${name}`);

@@ -4,23 +4,41 @@ jest.unmock('../../../app/src/infrastructure/di/appPlatform');
 const mockDefault = value => ({ __esModule: true, default: value });
 
 jest.mock('@dr.pogodin/react-native-fs', () =>
-  Object.defineProperty(require('./files').reactNativeFs, '__esModule', { value: true }),
+  Object.defineProperty(require('./files').reactNativeFs, '__esModule', {
+    value: true,
+  }),
 );
-jest.mock('react-native-blob-util', () => mockDefault(require('./files').blobUtil));
-jest.mock('@react-native-documents/picker', () => require('./files').documentPicker);
+jest.mock('react-native-blob-util', () =>
+  mockDefault(require('./files').blobUtil),
+);
+jest.mock(
+  '@react-native-documents/picker',
+  () => require('./files').documentPicker,
+);
 jest.mock('react-native-zip-archive', () => require('./files').zipArchive);
 jest.mock('react-native-share', () => mockDefault(require('./files').share));
 jest.mock('react-native-image-picker', () => require('./pictures').imagePicker);
-jest.mock('expo-image-manipulator', () => require('./pictures').imageManipulator);
-jest.mock('react-native-pdf-thumbnail', () => mockDefault(require('./pictures').pdfThumbnail));
+jest.mock(
+  'expo-image-manipulator',
+  () => require('./pictures').imageManipulator,
+);
+jest.mock('react-native-pdf-thumbnail', () =>
+  mockDefault(require('./pictures').pdfThumbnail),
+);
 jest.mock('react-native-vision-camera', () => ({
   Camera: 'Camera',
   useCameraDevice: () => ({ hasFlash: true }),
-  usePhotoOutput: () => require('./pictures').photoOutput,
+  ...require('./pictures').visionCamera,
 }));
+jest.mock(
+  'react-native-vision-camera-barcode-scanner',
+  () => require('./pictures').barcodeScanner,
+);
 jest.mock('expo-sqlite', () => require('./system').sqlite);
 jest.mock('expo-secure-store', () => require('./system').secureStore);
-jest.mock('@react-native-community/netinfo', () => mockDefault(require('./system').netInfo));
+jest.mock('@react-native-community/netinfo', () =>
+  mockDefault(require('./system').netInfo),
+);
 jest.mock('react-native-device-info', () => require('./system').deviceInfo);
 jest.mock('react-native-permissions', () => ({
   ...require('react-native-permissions/mock'),

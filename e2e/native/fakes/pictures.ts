@@ -1,20 +1,48 @@
+import { copyFileSync } from 'node:fs';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import type * as Manipulator from 'expo-image-manipulator';
 import type * as Picker from 'react-native-image-picker';
 import type PdfThumbnail from 'react-native-pdf-thumbnail';
-import type { CameraPhotoOutput } from 'react-native-vision-camera';
+import type * as Vision from 'react-native-vision-camera';
+import type * as Barcodes from 'react-native-vision-camera-barcode-scanner';
 import sharp from 'sharp';
 import { hardware, newCachePath } from './hardware';
 
-const photoUri = () => pathToFileURL(hardware.photo).href;
+/** Each library hands over a temporary file of its own. */
+function photoPath(): string {
+  const path = newCachePath('photo.jpg');
+  copyFileSync(hardware.photo, path);
+  return path;
+}
+
+const photoUri = () => pathToFileURL(photoPath()).href;
 
 export const imagePicker = {
-  launchImageLibrary: async () => ({ assets: [{ uri: photoUri() }] }),
+  launchImageLibrary: async () =>
+    hardware.cancels ? { didCancel: true } : { assets: [{ uri: photoUri() }] },
 } satisfies Partial<typeof Picker>;
 
-export const photoOutput = {
-  capturePhotoToFile: async () => ({ filePath: hardware.photo }),
-} satisfies Partial<CameraPhotoOutput>;
+const photoOutput: Partial<Vision.CameraPhotoOutput> = {
+  capturePhotoToFile: async () => ({ filePath: photoPath() }),
+};
+
+export const visionCamera = {
+  usePhotoOutput: () => photoOutput as Vision.CameraPhotoOutput,
+  isScannedCode: (object): object is Vision.ScannedCode => 'value' in object,
+  useObjectOutput({ onObjectsScanned }) {
+    hardware.showQrCode = value =>
+      onObjectsScanned?.([{ value } as Vision.ScannedCode]);
+    return {} as Vision.CameraObjectOutput;
+  },
+} satisfies Partial<typeof Vision>;
+
+export const barcodeScanner = {
+  useBarcodeScannerOutput({ onBarcodeScanned }) {
+    hardware.showQrCode = rawValue =>
+      onBarcodeScanned([{ rawValue } as Barcodes.Barcode]);
+    return {} as Vision.CameraOutput;
+  },
+} satisfies Partial<typeof Barcodes>;
 
 export const pdfThumbnail = {
   generate: async () => ({ uri: photoUri(), width: 3024, height: 4032 }),
@@ -29,13 +57,19 @@ function manipulate(uri: string) {
     },
     async renderAsync() {
       const upright = sharp(fileURLToPath(uri), { autoOrient: true });
-      const { width, height } = { ...(await upright.metadata()).autoOrient, ...size } as { width: number; height: number };
+      const { width, height } = {
+        ...(await upright.metadata()).autoOrient,
+        ...size,
+      } as { width: number; height: number };
       const image = {
         width,
         height,
         async saveAsync() {
           const path = newCachePath('saved.jpg');
-          await upright.resize(width, height, { fit: 'fill' }).jpeg().toFile(path);
+          await upright
+            .resize(width, height, { fit: 'fill' })
+            .jpeg()
+            .toFile(path);
           return { uri: pathToFileURL(path).href, width, height };
         },
         release() {},
@@ -47,4 +81,7 @@ function manipulate(uri: string) {
   return context;
 }
 
-export const imageManipulator = { ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg' } };
+export const imageManipulator = {
+  ImageManipulator: { manipulate },
+  SaveFormat: { JPEG: 'jpeg' },
+};

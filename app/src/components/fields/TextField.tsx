@@ -1,5 +1,6 @@
 import { TextInput, type TextInputProps } from 'react-native';
 import { useLook } from '../../hooks/useLook';
+import { MOST_TEXT_SCALE } from '../Words';
 import { boxOf, Labelled, type FieldProps } from './Labelled';
 
 export interface TextFieldProps
@@ -28,7 +29,9 @@ export function TextField({
         onChangeText={text => onChange(text.replaceAll('\0', ''))}
         placeholderTextColor={useLook().colours.quiet}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`${boxOf(error ?? flagged)} py-2.5 font-sans text-base text-foreground ${input.multiline ? 'min-h-20' : ''}`}
+        maxFontSizeMultiplier={MOST_TEXT_SCALE}
+        // With a line height, iOS sets a single line too low.
+        className={`${boxOf(error ?? flagged)} py-2.5 font-sans text-foreground ${input.multiline ? 'min-h-20 text-base' : 'text-[16px]'}`}
         {...input}
       />
     </Labelled>

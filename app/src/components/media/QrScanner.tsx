@@ -1,44 +1,20 @@
-import { useEffect, useState } from 'react';
-import { AppState, StyleSheet } from 'react-native';
+import { useState } from 'react';
 import { openSettings } from 'react-native-permissions';
-import { Camera, useCameraDevice } from 'react-native-vision-camera';
-import {
-  useBarcodeScannerOutput,
-  type TargetBarcodeFormat,
-} from 'react-native-vision-camera-barcode-scanner';
+import { useCameraDevice } from 'react-native-vision-camera';
 import { useCameraAccess } from '../../hooks/useCameraAccess';
+import { CameraPicture } from './CameraPicture';
 import {
   NoCamera,
   ScanWindow,
   useSightings,
   type QrScannerProps,
 } from './scanning';
+import { useQrOutput } from './useQrOutput';
 
-// The library makes a new camera output whenever this list's identity changes.
-const FORMATS: TargetBarcodeFormat[] = ['qr-code'];
-
-function useInFront() {
-  const [inFront, setInFront] = useState(true);
-  useEffect(() => {
-    const changes = AppState.addEventListener('change', state =>
-      setInFront(state === 'active'),
-    );
-    return () => changes.remove();
-  }, []);
-  return inFront;
-}
-
-/** The library's own CodeScanner view throws where there is no back camera, so this joins its parts. */
 function LiveScanner({ onScan }: QrScannerProps) {
   const device = useCameraDevice('back');
-  const inFront = useInFront();
-  const sighted = useSightings(onScan);
   const [fault, setFault] = useState<Error | null>(null);
-  const output = useBarcodeScannerOutput({
-    barcodeFormats: FORMATS,
-    onBarcodeScanned: ([first]) => sighted(first?.rawValue),
-    onError: setFault,
-  });
+  const output = useQrOutput(useSightings(onScan), setFault);
   if (fault) {
     return (
       <NoCamera
@@ -49,14 +25,7 @@ function LiveScanner({ onScan }: QrScannerProps) {
   }
   return device ? (
     <ScanWindow>
-      <Camera
-        isActive={inFront}
-        device={device}
-        outputs={[output]}
-        enableNativeTapToFocusGesture
-        onError={setFault}
-        style={StyleSheet.absoluteFill}
-      />
+      <CameraPicture device={device} outputs={[output]} onError={setFault} />
     </ScanWindow>
   ) : (
     <NoCamera reason="No camera was found on this device." />

@@ -1,32 +1,34 @@
 import Aperture from 'lucide-react-native/icons/aperture';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useEffect, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { openSettings } from 'react-native-permissions';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  Camera,
-  useCameraDevice,
-  usePhotoOutput,
-} from 'react-native-vision-camera';
+import { useCameraDevice, usePhotoOutput } from 'react-native-vision-camera';
 import { useAction } from '../../hooks/useAction';
 import { useCameraAccess } from '../../hooks/useCameraAccess';
+import { LookContext } from '../../hooks/useLook';
 import { lendViewfinder } from '../../infrastructure/camera/viewfinders';
 import { uriOfPath } from '../../infrastructure/files/paths';
-import { LOOKS } from '../../pages/theme';
 import { Button } from '../Button';
-import { Messages } from '../Messages';
 import { NothingYet } from '../NothingYet';
 import { Notice } from '../Notice';
+import { Overlay } from '../Overlay';
+import { CameraPicture } from './CameraPicture';
 
 type Finish = (uris: string[]) => void;
+
+const ALWAYS_DARK = { choice: 'dark', choose() {} } as const;
 
 function LiveCamera({ onFinish }: { onFinish: Finish }) {
   const device = useCameraDevice('back');
   const output = usePhotoOutput({ containerFormat: 'jpeg' });
   const [fault, setFault] = useState<Error | null>(null);
   const shutter = useAction(async () => {
-    const flashMode = device?.hasFlash ? 'auto' : 'off';
+    if (!device) {
+      throw new Error('No camera was found on this device.');
+    }
+    const flashMode = device.hasFlash ? 'auto' : 'off';
     const { filePath } = await output.capturePhotoToFile({ flashMode }, {});
     onFinish([uriOfPath(filePath)]);
   });
@@ -34,15 +36,11 @@ function LiveCamera({ onFinish }: { onFinish: Finish }) {
     <>
       <View className="flex-1 overflow-hidden rounded-2xl bg-black">
         {device && (
-          <Camera
-            isActive
+          <CameraPicture
             device={device}
             outputs={[output]}
             resizeMode="contain"
-            enableNativeZoomGesture
-            enableNativeTapToFocusGesture
             onError={setFault}
-            style={StyleSheet.absoluteFill}
           />
         )}
       </View>
@@ -59,38 +57,36 @@ function LiveCamera({ onFinish }: { onFinish: Finish }) {
 
 function CameraPage({ onFinish }: { onFinish: Finish }) {
   const access = useCameraAccess();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const cancel = () => onFinish([]);
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={cancel}
-    >
-      <View style={LOOKS.dark.tokens} className="flex-1 bg-background">
-        <View
-          className="flex-1 justify-end gap-3 px-4 py-3"
-          style={{ marginTop: top, marginBottom: bottom }}
-        >
-          {access === 'granted' && <LiveCamera onFinish={onFinish} />}
-          {access === 'denied' && (
-            <NothingYet
-              icon={CameraOff}
-              title="The camera is off for this app"
-              advice="Allow it in Settings, or choose a photo from the library."
-            >
-              <Button
-                label="Open settings"
-                onPress={() => openSettings('application')}
-              />
-            </NothingYet>
-          )}
-          <Button kind="plain" label="Cancel" onPress={cancel} />
-        </View>
-        <Messages />
+    <Overlay label="Camera" onClose={cancel} className="bg-background">
+      <StatusBar barStyle="light-content" />
+      <View
+        className="flex-1 justify-end gap-3 px-4 py-3"
+        style={{
+          marginTop: top,
+          marginBottom: bottom,
+          marginLeft: left,
+          marginRight: right,
+        }}
+      >
+        {access === 'granted' && <LiveCamera onFinish={onFinish} />}
+        {access === 'denied' && (
+          <NothingYet
+            icon={CameraOff}
+            title="The camera is off for this app"
+            advice="Allow it in Settings, or choose a photo from the library."
+          >
+            <Button
+              label="Open settings"
+              onPress={() => openSettings('application')}
+            />
+          </NothingYet>
+        )}
+        <Button kind="plain" label="Cancel" onPress={cancel} />
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 
@@ -103,12 +99,14 @@ export function Viewfinder() {
   );
   return (
     asked && (
-      <CameraPage
-        onFinish={uris => {
-          setAsked(null);
-          asked.finish(uris);
-        }}
-      />
+      <LookContext value={ALWAYS_DARK}>
+        <CameraPage
+          onFinish={uris => {
+            setAsked(null);
+            asked.finish(uris);
+          }}
+        />
+      </LookContext>
     )
   );
 }

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { Modal, View } from 'react-native';
+import { useLook } from '../hooks/useLook';
+import { Messages } from './Messages';
+import { useTurnToOpen } from './useTurnToOpen';
+
+interface Props {
+  label: string;
+  /** Called by Android's back button, and by Escape. */
+  onClose(): void;
+  /** Its background. */
+  className: string;
+  children: ReactNode;
+}
+
+/** Covers the whole window. Render it only while it is open. */
+export function Overlay({ label, onClose, className, children }: Props) {
+  // A modal is outside the root view, so it needs the tokens, and a place for messages, of its own.
+  const { tokens } = useLook();
+  return (
+    useTurnToOpen() && (
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        supportedOrientations={[
+          'portrait',
+          'portrait-upside-down',
+          'landscape',
+        ]}
+        aria-label={label}
+        onRequestClose={onClose}
+      >
+        <View style={tokens} className={`flex-1 ${className}`}>
+          {children}
+          <Messages />
+        </View>
+      </Modal>
+    )
+  );
+}
