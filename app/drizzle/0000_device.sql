@@ -1,9 +1,8 @@
 CREATE TABLE `diaryMarks` (
-	`recordId` text NOT NULL,
-	`tableName` text NOT NULL,
+	`row` integer NOT NULL,
 	`at` text NOT NULL,
 	`projectId` text NOT NULL,
-	PRIMARY KEY(`recordId`, `tableName`, `at`)
+	PRIMARY KEY(`row`, `at`)
 );
 --> statement-breakpoint
 CREATE INDEX `marksByTime` ON `diaryMarks` (`projectId`,`at`);--> statement-breakpoint
@@ -51,17 +50,19 @@ CREATE TABLE `files` (
 --> statement-breakpoint
 CREATE INDEX `filesByState` ON `files` (`state`,`doneAt`);--> statement-breakpoint
 CREATE TABLE `records` (
+	`row` integer PRIMARY KEY NOT NULL,
 	`tableName` text NOT NULL,
 	`id` text NOT NULL,
 	`projectId` text,
 	`parentKey` text,
 	`status` text,
+	`createdAt` text,
 	`seq` integer NOT NULL,
 	`server` text,
-	`local` text,
-	PRIMARY KEY(`tableName`, `id`)
+	`local` text
 );
 --> statement-breakpoint
-CREATE INDEX `recordsByProject` ON `records` (`tableName`,`projectId`,`status`);--> statement-breakpoint
+CREATE UNIQUE INDEX `recordsById` ON `records` (`tableName`,`id`);--> statement-breakpoint
+CREATE INDEX `recordsByProject` ON `records` (`tableName`,`projectId`,`status`,`createdAt`);--> statement-breakpoint
 CREATE INDEX `recordsByParent` ON `records` (`tableName`,`parentKey`,`projectId`);--> statement-breakpoint
 CREATE INDEX `recordsChangedHere` ON `records` (`tableName`) WHERE local is not null;

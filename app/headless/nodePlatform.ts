@@ -4,6 +4,7 @@ import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import Sqlite from 'better-sqlite3';
+import { keptStatements } from '../src/infrastructure/database/keptStatements';
 import type {
   FileVault,
   Platform,
@@ -13,15 +14,18 @@ import type {
 function sqliteAt(path: string): SqliteDriver {
   const db = new Sqlite(path);
   db.pragma('journal_mode = WAL');
+  const withStatement = keptStatements(sql =>
+    db.prepare<unknown[], unknown[]>(sql),
+  );
   return {
-    async query(sql, params) {
-      const statement = db.prepare<unknown[], unknown[]>(sql);
-      if (statement.reader) {
-        return statement.raw().all(params);
-      }
-      statement.run(params);
-      return [];
-    },
+    query: (sql, params) =>
+      withStatement(sql, statement => {
+        if (statement.reader) {
+          return statement.raw().all(params);
+        }
+        statement.run(params);
+        return [];
+      }),
     close: async () => void db.close(),
   };
 }

@@ -3,6 +3,7 @@ import {
   hashKey,
   QueryClient,
   useQuery,
+  type keepPreviousData,
   type Query,
 } from '@tanstack/react-query';
 import type { Topic } from '../infrastructure/database/localDatabase';
@@ -37,20 +38,19 @@ export function queryClientFor({ db }: Device): QueryClient {
   return client;
 }
 
-type Read<Args extends unknown[], Data> = (
+export type Read<Args extends unknown[], Data> = (
   records: LocalRecords,
   ...args: Args
 ) => Promise<Data>;
 
-function useReadIf<Args extends unknown[], Data>(
-  enabled: boolean,
+export function useReadWith<Args extends unknown[], Data>(
   read: Read<Args, Data>,
   args: Args,
+  options?: { enabled: boolean; placeholderData?: typeof keepPreviousData },
 ) {
   const { db } = useDevice();
   return useQuery({
     queryKey: keyFor.read(read, args),
-    enabled,
     async queryFn({ client, queryKey }) {
       const topics = new Set<Topic>();
       topicsRead.set(
@@ -60,6 +60,7 @@ function useReadIf<Args extends unknown[], Data>(
       const records = new LocalRecords(db.sql, topic => topics.add(topic));
       return (await read(records, ...args)) ?? null;
     },
+    ...options,
   });
 }
 
@@ -67,10 +68,10 @@ function useReadIf<Args extends unknown[], Data>(
 export const useRead = <Args extends unknown[], Data>(
   read: Read<Args, Data>,
   ...args: Args
-) => useReadIf(true, read, args);
+) => useReadWith(read, args);
 
 /** For a long read: while another screen covers this one, it waits, and so does not slow that screen. */
 export const useReadWhileShown = <Args extends unknown[], Data>(
   read: Read<Args, Data>,
   ...args: Args
-) => useReadIf(useIsFocused(), read, args);
+) => useReadWith(read, args, { enabled: useIsFocused() });

@@ -41,6 +41,12 @@ export interface PushReply {
   results: ChangeResult[];
 }
 
+export interface PullQuery {
+  since: string;
+  /** Which records come first when `since` is empty. The default is `oldest`. */
+  order?: 'oldest' | 'newest';
+}
+
 export interface PulledRecord {
   table: string;
   id: string;

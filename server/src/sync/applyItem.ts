@@ -61,8 +61,8 @@ export async function applyItem(
     write => write.type === type && write.record.id === recordId,
   );
   checkInReach(change, own?.record, reach);
+  await noteFileClaims(entry, applied.fileClaims);
   applied.writes.forEach(write => entry.put(write.type, write.record));
   entry.putStamps(table, recordId, applied.stamps);
-  await noteFileClaims(entry, applied.fileClaims);
   return applied.lost;
 }

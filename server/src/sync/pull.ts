@@ -1,44 +1,8 @@
-import { MEGABYTE, type Actor, type PullReply } from '@site-records/domain';
+import type { Actor, PullQuery, PullReply } from '@site-records/domain';
 import type { ServerContext } from '../context';
-import { rowsOf, type RecordRow } from './subcontractorReach';
+import { headStart, historyPage } from './newestFirst';
+import { changesAfter, fitting, type Page } from './pages';
 import { viewChanges } from './subcontractorView';
-
-const PAGE_RECORDS = 2000;
-const PAGE_BYTES = 2 * MEGABYTE;
-
-interface Page extends Pick<PullReply, 'removed' | 'more'> {
-  rows: RecordRow[];
-  position: number;
-}
-
-/** The first items that fit on a page, and always at least one. */
-function fitting<T>(items: T[], bytesOf: (item: T) => number): T[] {
-  let bytes = 0;
-  return items
-    .slice(0, PAGE_RECORDS)
-    .filter((item, i) => (bytes += bytesOf(item)) <= PAGE_BYTES || i === 0);
-}
-
-async function companyPage(
-  { db }: ServerContext,
-  { companyId }: Actor,
-  after: number,
-): Promise<Page> {
-  const later = rowsOf({ trx: db, companyId })
-    .where('seq', '>', after)
-    .orderBy('seq');
-  const sizes = await later
-    .clearSelect()
-    .select(eb => ['seq', eb.fn<number>('octet_length', ['data']).as('bytes')])
-    .limit(PAGE_RECORDS + 1)
-    .execute();
-  const taken = fitting(sizes, size => size.bytes);
-  const position = taken.at(-1)?.seq ?? after;
-  const rows =
-    taken.length > 0 ? await later.where('seq', '<=', position).execute() : [];
-  // A row that was rewritten between the two queries has moved to a later page.
-  return { rows, removed: [], position, more: rows.length < sizes.length };
-}
 
 async function viewPage(
   context: ServerContext,
@@ -62,22 +26,43 @@ async function viewPage(
   };
 }
 
+function companyPage(
+  { db }: ServerContext,
+  { companyId }: Actor,
+  { since, order }: PullQuery,
+  [position = 0, historyBelow]: number[],
+): Promise<Page> {
+  const company = { trx: db, companyId };
+  if (historyBelow) {
+    return historyPage(company, position, historyBelow);
+  }
+  return order === 'newest' && since === ''
+    ? headStart(company)
+    : changesAfter(company, position);
+}
+
 /**
  * The JSON text of a PullReply. Stored records are passed on without being parsed.
  * A cursor is `EPOCH.ACCESS.POSITION`: the company's counter for staff, and a subcontractor's view's version for them.
+ * While history is still to be sent, it ends with `.SEQ`, below which that lies.
  */
 export async function pullPage(
   context: ServerContext,
   actor: Actor,
-  since: string,
+  query: PullQuery,
 ): Promise<string> {
+  const { since } = query;
   const { epoch } = context.installation;
   const limited = actor.role === 'subcontractor';
   const scope = `${epoch}.${limited ? actor.memberId : 'all'}.`;
-  const position = since.startsWith(scope) ? since.slice(scope.length) : '';
-  const { rows, removed, more, ...page } = await (
-    limited ? viewPage : companyPage
-  )(context, actor, /^\d{1,9}$/.test(position) ? Number(position) : 0);
+  const place = since.startsWith(scope) ? since.slice(scope.length) : '';
+  const numbers = /^\d{1,9}(\.\d{1,9})?$/.test(place)
+    ? place.split('.').map(Number)
+    : [];
+  const page = await (limited
+    ? viewPage(context, actor, numbers[0] ?? 0)
+    : companyPage(context, actor, query, numbers));
+  const { rows, removed = [], more, position, historyBelow } = page;
 
   const records = rows.map(
     ({ tableName: table, id, seq, data }) =>
@@ -86,7 +71,7 @@ export async function pullPage(
   const rest: Omit<PullReply, 'records'> = {
     removed,
     removeAll: limited && since.includes('.all.'),
-    cursor: `${scope}${page.position}`,
+    cursor: `${scope}${position}${historyBelow ? `.${historyBelow}` : ''}`,
     more,
     epoch,
     serverTime: new Date().toISOString(),

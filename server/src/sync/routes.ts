@@ -5,6 +5,7 @@ import {
   LIMITS,
   refuse,
   textSchema,
+  type PullQuery,
   type PushReply,
   type PushRequest,
 } from '@site-records/domain';
@@ -28,7 +29,10 @@ const pushBody = Joi.object({
   epoch: keySchema,
 });
 
-const pullQuery = Joi.object({ since: Joi.string().allow('').default('') });
+const pullQuery = Joi.object<PullQuery>({
+  since: Joi.string().allow('').default(''),
+  order: Joi.string().valid('oldest', 'newest'),
+});
 
 export function syncRoutes(guarded: FastifyInstance, context: ServerContext) {
   guarded.post<{ Body: Omit<PushRequest, 'items'> & { items: RawItem[] } }>(
@@ -53,12 +57,12 @@ export function syncRoutes(guarded: FastifyInstance, context: ServerContext) {
     },
   );
 
-  guarded.get<{ Querystring: { since: string } }>(
+  guarded.get<{ Querystring: PullQuery }>(
     '/sync/pull',
     { schema: { querystring: pullQuery } },
     async (request, reply) =>
       reply
         .type('application/json')
-        .send(await pullPage(context, actorIn(request), request.query.since)),
+        .send(await pullPage(context, actorIn(request), request.query)),
   );
 }

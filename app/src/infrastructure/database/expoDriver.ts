@@ -1,19 +1,20 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { SqliteDriver } from '../platform';
+import { keptStatements } from './keptStatements';
 
 /** Only the asynchronous API: in the browser the synchronous one times out and cuts results short. */
 export async function expoDriver(name: string): Promise<SqliteDriver> {
   const db = await openDatabaseAsync(name);
+  const withStatement = keptStatements(
+    sql => db.prepareAsync(sql),
+    statement => statement.finalizeAsync(),
+  );
   return {
-    async query(sql, params) {
-      const statement = await db.prepareAsync(sql);
-      try {
+    query: (sql, params) =>
+      withStatement(sql, async statement => {
         const result = await statement.executeForRawResultAsync(params);
-        return await result.getAllAsync();
-      } finally {
-        await statement.finalizeAsync();
-      }
-    },
+        return result.getAllAsync();
+      }),
     close: () => db.closeAsync(),
   };
 }

@@ -8,7 +8,7 @@ export type Sql = SqliteRemoteDatabase;
 export type Topic = string;
 
 /** A write transaction. `changed` collects what it touched, to tell listeners after the commit. */
-export interface Transaction {
+export interface Transaction extends Pick<SqliteDriver, 'query'> {
   sql: Sql;
   changed: Set<Topic>;
 }
@@ -23,12 +23,13 @@ const sqlOver = (query: SqliteDriver['query']): Sql =>
 export class LocalDatabase {
   /** For reads. Inside `write`, use only the transaction's own. */
   readonly sql: Sql;
-  private readonly inTransaction: Sql;
+  private readonly inTransaction: Omit<Transaction, 'changed'>;
   private readonly turn = new Mutex();
   private readonly listeners = new Set<(changed: Set<Topic>) => void>();
 
   constructor(private readonly driver: SqliteDriver) {
-    this.inTransaction = sqlOver((text, params) => driver.query(text, params));
+    const query: SqliteDriver['query'] = (...args) => driver.query(...args);
+    this.inTransaction = { sql: sqlOver(query), query };
     this.sql = sqlOver((text, params) =>
       this.turn.runExclusive(() => driver.query(text, params)),
     );
@@ -39,7 +40,7 @@ export class LocalDatabase {
     const result = await this.turn.runExclusive(async () => {
       await this.driver.query('BEGIN IMMEDIATE', []);
       try {
-        const value = await work({ sql: this.inTransaction, changed });
+        const value = await work({ ...this.inTransaction, changed });
         await this.driver.query('COMMIT', []);
         return value;
       } catch (error) {

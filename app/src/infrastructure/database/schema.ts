@@ -6,17 +6,20 @@ import {
   primaryKey,
   sqliteTable,
   text,
+  uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 
 /** Every record type, as JSON. The user sees `local` where there is one, and otherwise `server`. */
 export const recordRows = sqliteTable(
   'records',
   {
+    row: integer().primaryKey(),
     table: text('tableName').notNull(),
     id: text().notNull(),
     projectId: text(),
     parentKey: text(),
     status: text(),
+    createdAt: text(),
     seq: integer().notNull(),
     /** The server's last state; null until it has the record. */
     server: text(),
@@ -24,8 +27,13 @@ export const recordRows = sqliteTable(
     local: text(),
   },
   row => [
-    primaryKey({ columns: [row.table, row.id] }),
-    index('recordsByProject').on(row.table, row.projectId, row.status),
+    uniqueIndex('recordsById').on(row.table, row.id),
+    index('recordsByProject').on(
+      row.table,
+      row.projectId,
+      row.status,
+      row.createdAt,
+    ),
     index('recordsByParent').on(row.table, row.parentKey, row.projectId),
     index('recordsChangedHere')
       .on(row.table)
@@ -37,13 +45,13 @@ export const recordRows = sqliteTable(
 export const diaryMarks = sqliteTable(
   'diaryMarks',
   {
-    recordId: text().notNull(),
-    table: text('tableName').notNull(),
+    /** The record's. Unlike its id, it rises, so that new marks are written side by side. */
+    row: integer().notNull(),
     at: text().notNull(),
     projectId: text().notNull(),
   },
   row => [
-    primaryKey({ columns: [row.recordId, row.table, row.at] }),
+    primaryKey({ columns: [row.row, row.at] }),
     index('marksByTime').on(row.projectId, row.at),
   ],
 );

@@ -7,7 +7,8 @@ import {
   type SiteRecord,
   type Span,
 } from '@site-records/domain';
-import { and, count, eq, gte, inArray, lt, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gte, inArray, lt, sql } from 'drizzle-orm';
+import { among } from '../database/among';
 import { factTopic, readFact } from '../database/facts';
 import type { Sql, Topic } from '../database/localDatabase';
 import { diaryMarks, ownFiles, recordRows } from '../database/schema';
@@ -17,6 +18,8 @@ export type Seen<R> = R & { seq: number };
 
 export interface LocalFilter extends RecordFilter {
   statuses?: readonly string[];
+  /** A field with its value. No index holds it, so each record that the rest of the filter lets through is looked into. */
+  having?: [field: string, value: string | null];
 }
 
 const shown = {
@@ -48,13 +51,14 @@ export class LocalRecords implements RecordReader {
   }
 
   private matching(type: RecordType, filter: LocalFilter) {
-    const { projectId, parentKey, statuses } = filter;
+    const { projectId, parentKey, statuses, having } = filter;
     this.onRead(type.table);
     return and(
       eq(recordRows.table, type.table),
       projectId === undefined ? undefined : eq(recordRows.projectId, projectId),
       parentKey === undefined ? undefined : eq(recordRows.parentKey, parentKey),
       statuses && inArray(recordRows.status, [...statuses]),
+      having && sql`${shown.json} ->> ${having[0]} is ${having[1]}`,
     );
   }
 
@@ -64,6 +68,39 @@ export class LocalRecords implements RecordReader {
       .from(recordRows)
       .where(and(this.matching(type, {}), eq(recordRows.id, id)));
     return row && parse<R>(row);
+  }
+
+  /** Those that the device holds, in no order. */
+  async getMany<R extends SiteRecord>(
+    type: RecordType<R>,
+    ids: readonly string[],
+  ) {
+    const rows = await this.db
+      .select(shown)
+      .from(recordRows)
+      .where(and(this.matching(type, {}), among(recordRows.id, ids)));
+    return rows.map(row => parse<R>(row));
+  }
+
+  /** Newest first. The index picks them, so the others are never read. */
+  async newest<R extends SiteRecord>(
+    type: RecordType<R>,
+    filter: LocalFilter,
+    limit: number,
+  ) {
+    const order = [desc(recordRows.createdAt), desc(recordRows.row)];
+    const picked = this.db
+      .select({ row: recordRows.row })
+      .from(recordRows)
+      .where(this.matching(type, filter))
+      .orderBy(...order)
+      .limit(limit);
+    const rows = await this.db
+      .select(shown)
+      .from(recordRows)
+      .where(inArray(recordRows.row, picked))
+      .orderBy(...order);
+    return rows.map(row => parse<R>(row));
   }
 
   /** Oldest first. */
@@ -95,11 +132,7 @@ export class LocalRecords implements RecordReader {
       .from(diaryMarks)
       .crossJoin(recordRows)
       .where(
-        and(
-          markedIn(projectId, span),
-          eq(recordRows.table, diaryMarks.table),
-          eq(recordRows.id, diaryMarks.recordId),
-        ),
+        and(markedIn(projectId, span), eq(recordRows.row, diaryMarks.row)),
       );
     return rows.flatMap(row => {
       const type = findRecordType(row.table);

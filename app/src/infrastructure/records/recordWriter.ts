@@ -154,7 +154,8 @@ export class RecordWriter {
             applied.fileClaims.map(claim => claim.id),
           );
           const baseSeq = op === 'create' ? 0 : await baseSeqOf(tx, edit);
-          if (op === 'update' && edits.length === 1 && writes.length === 1) {
+          const alone = edits.length === 1 && writes.length === 1;
+          if (op === 'update' && alone && !lost) {
             await dropRetyped(tx, edit, payload);
           }
           items.push({

@@ -3,112 +3,123 @@ import {
   findRecordType,
   grouped,
   indexKeys,
+  notInDiary,
   type PulledRecord,
   type RecordWrite,
-  type SiteRecord,
 } from '@site-records/domain';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
+import { listed } from '../database/among';
 import type { Transaction } from '../database/localDatabase';
-import { diaryMarks, recordRows } from '../database/schema';
+import type { SqlValue } from '../platform';
 
-type Column = keyof typeof recordRows.$inferInsert;
+type Key = Pick<PulledRecord, 'table' | 'id'>;
 
-interface Version {
-  table: string;
-  data: SiteRecord;
-  columns: { seq: number; server: string | null; local: string | null };
-}
+const ROWS_A_STATEMENT = 200;
 
-async function clearMarks(tx: Transaction, table: string, ids: string[]) {
-  await tx.sql
-    .delete(diaryMarks)
-    .where(and(eq(diaryMarks.table, table), inArray(diaryMarks.recordId, ids)));
-  tx.changed.add(table);
+/** What saving each version of a record does to its row, beside the index columns. */
+const REPLACES = {
+  server: 'seq = excluded.seq, server = excluded.server, local = null',
+  local: 'local = excluded.local',
+};
+
+type Version = keyof typeof REPLACES;
+
+/** Plain SQL, because Drizzle takes longer to build so large a statement than SQLite takes to run it. */
+const upsert = (version: Version, rows: number) =>
+  `insert into records (tableName, id, projectId, parentKey, status, createdAt, seq, ${version})
+  values ${Array(rows).fill('(?,?,?,?,?,?,?,?)').join()}
+  on conflict (tableName, id) do update set
+    projectId = excluded.projectId, parentKey = excluded.parentKey, status = excluded.status,
+    createdAt = excluded.createdAt, ${REPLACES[version]}`;
+
+/** Joins each list, as `value`, to the record whose table and id it starts with. */
+const withRecords = (lists: SqlValue[][]) =>
+  sql`${listed(lists)} cross join records
+    where tableName = value ->> 0 and records.id = value ->> 1`;
+
+const rowsOf = (keys: readonly Key[]) =>
+  sql`select row from ${withRecords(keys.map(key => [key.table, key.id]))}`;
+
+const clearMarks = (tx: Transaction, keys: readonly Key[]) =>
+  tx.sql.run(sql`delete from diaryMarks where row in (${rowsOf(keys)})`);
+
+async function saveMarks(tx: Transaction, records: readonly PulledRecord[]) {
+  const diaryOf = ({ table }: Key) =>
+    findRecordType(table)?.diary ?? notInDiary;
+  const inDiary = records.filter(record => diaryOf(record) !== notInDiary);
+  const marks = inDiary.flatMap(record =>
+    diaryOf(record)(record.data).map(({ at }) => [record.table, record.id, at]),
+  );
+  if (inDiary.length > 0) {
+    await clearMarks(tx, inDiary);
+  }
+  if (marks.length > 0) {
+    await tx.sql.run(
+      sql`insert or ignore into diaryMarks (row, at, projectId)
+        select row, value ->> 2, projectId from ${withRecords(marks)} and projectId is not null`,
+    );
+    tx.changed.add('diaryMarks');
+  }
 }
 
 /** Writes rows with their index columns and diary marks. A table from a newer server is kept, unindexed. */
-async function saveVersions(
+async function saveRows(
   tx: Transaction,
-  all: Version[],
-  replaced: Column[],
+  version: Version,
+  records: readonly PulledRecord[],
 ) {
-  const set = Object.fromEntries(
-    ['projectId', 'parentKey', 'status', ...replaced].map(name => [
-      name,
-      sql`excluded.${sql.identifier(name)}`,
-    ]),
-  );
-  for (const [table, versions] of grouped(all, version => version.table)) {
-    const type = findRecordType(table);
-    for (const some of chunked(versions)) {
-      const marks: (typeof diaryMarks.$inferInsert)[] = [];
-      const rows = some.map(({ data, columns }) => {
-        const keys = type && indexKeys(type, data);
-        const projectId = keys?.projectId;
-        if (type && projectId) {
-          for (const { at } of type.diary(data)) {
-            marks.push({ table, recordId: data.id, at, projectId });
-          }
-        }
-        return { table, id: data.id, ...keys, ...columns };
-      });
-      await tx.sql
-        .insert(recordRows)
-        .values(rows)
-        .onConflictDoUpdate({ target: [recordRows.table, recordRows.id], set });
-      await clearMarks(
-        tx,
+  // A table's rows are read together, so they are stored together.
+  const byTable = [...grouped(records, record => record.table).values()].flat();
+  for (const some of chunked(byTable, ROWS_A_STATEMENT)) {
+    const values: SqlValue[] = [];
+    for (const { table, id, seq, data } of some) {
+      const type = findRecordType(table);
+      const keys = type && indexKeys(type, data);
+      values.push(
         table,
-        rows.map(row => row.id),
+        id,
+        keys?.projectId ?? null,
+        keys?.parentKey ?? null,
+        keys?.status ?? null,
+        data.createdAt ?? null,
+        seq,
+        JSON.stringify(data),
       );
-      for (const values of chunked(marks)) {
-        await tx.sql.insert(diaryMarks).values(values).onConflictDoNothing();
-        tx.changed.add('diaryMarks');
-      }
+      tx.changed.add(table);
     }
+    await tx.query(upsert(version, some.length), values);
   }
+  await saveMarks(tx, records);
 }
 
 /** Stores the server's state, and shows it in place of any local version. */
 export const saveServerRows = (
   tx: Transaction,
   records: readonly PulledRecord[],
-) =>
-  saveVersions(
-    tx,
-    records.map(({ table, seq, data }) => ({
-      table,
-      data,
-      columns: { seq, server: JSON.stringify(data), local: null },
-    })),
-    ['seq', 'server', 'local'],
-  );
+) => saveRows(tx, 'server', records);
 
 export const saveLocalRows = (
   tx: Transaction,
   writes: readonly RecordWrite[],
 ) =>
-  saveVersions(
+  saveRows(
     tx,
+    'local',
     writes.map(({ type, record }) => ({
       table: type.table,
+      id: record.id,
+      seq: 0,
       data: record,
-      columns: { seq: 0, server: null, local: JSON.stringify(record) },
     })),
-    ['local'],
   );
 
 export async function removeRows(
   tx: Transaction,
-  keys: readonly { table: string; id: string }[],
+  keys: readonly Key[],
 ): Promise<void> {
-  for (const [table, some] of grouped(keys, key => key.table)) {
-    for (const ids of chunked(some.map(key => key.id))) {
-      await tx.sql
-        .delete(recordRows)
-        .where(and(eq(recordRows.table, table), inArray(recordRows.id, ids)));
-      await clearMarks(tx, table, ids);
-      tx.changed.add('diaryMarks');
-    }
+  if (keys.length > 0) {
+    await clearMarks(tx, keys);
+    await tx.sql.run(sql`delete from records where row in (${rowsOf(keys)})`);
+    keys.forEach(({ table }) => tx.changed.add(table).add('diaryMarks'));
   }
 }

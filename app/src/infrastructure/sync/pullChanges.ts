@@ -5,12 +5,13 @@ import { forgetErasedProjects } from '../projects/forgetErased';
 import { CLOCK_SKEW_FACT } from '../records/recordWriter';
 import { saveServerRows } from '../records/saveRows';
 import { forgetRemoved } from './forgetRemoved';
+import { pause } from './lane';
 import { newAssignments } from './newAssignments';
-import { reapplyOutbox } from './reapplyOutbox';
+import { countChangedHere, reapplyOutbox } from './reapplyOutbox';
 import { finishSentItems, noteEpoch, pruneAcknowledged } from './replay';
 import type { SyncParts } from './syncParts';
 
-const CURSOR_FACT = 'cursor';
+export const CURSOR_FACT = 'cursor';
 
 /** Set once a pull has reached the end, so that "no projects" can be told from "not here yet". */
 export const CAUGHT_UP_FACT = 'caughtUp';
@@ -39,6 +40,7 @@ async function savePage(
   const caughtUp = await readFact<boolean>(tx.sql, CAUGHT_UP_FACT);
   const news =
     caughtUp && (await newAssignments(tx, page.records, actor.memberId));
+  const changedHere = await countChangedHere(tx);
   const restored = await noteEpoch(tx, page.epoch);
   await forgetRemoved(tx, page, vault);
   await saveServerRows(tx, page.records);
@@ -51,24 +53,47 @@ async function savePage(
   if (!page.more && !caughtUp) {
     await writeFact(tx, CAUGHT_UP_FACT, true);
   }
-  if (moved || finished) {
+  // Until the last page, the outbox is applied again only if this one replaced some of its work.
+  const stale = page.more
+    ? changedHere !== (await countChangedHere(tx))
+    : moved || finished;
+  if (stale) {
     await reapplyOutbox(tx, actor);
   }
   return { news, restored };
 }
 
-/** Fetches what changed. Each page commits together with its cursor. Never run it during a push. */
-export async function pullChanges(parts: SyncParts) {
-  const { db, api, platform, actor, notifier } = parts;
+async function fetchPage({ api, platform }: SyncParts, since: string) {
+  const path = `/sync/pull?since=${encodeURIComponent(since)}&order=newest`;
+  const asked = platform.now().getTime();
+  const page = await api.get<PullReply>(path, 'cursor');
+  const answered = platform.now().getTime();
+  return { page, skewMs: skewOf(asked, answered, Date.parse(page.serverTime)) };
+}
+
+/**
+ * Fetches what changed. Each page commits together with its cursor. Never run it during a push.
+ * It stops short, with `more`, if `givesWay` says so between two pages.
+ */
+export async function pullChanges(parts: SyncParts, givesWay = () => false) {
+  const { db, actor, notifier } = parts;
   const first = (await readFact<string>(db.sql, CURSOR_FACT)) ?? '';
-  let [since, restored] = [first, false];
-  for (let more = true; more;) {
-    const path = `/sync/pull?since=${encodeURIComponent(since)}`;
-    const asked = platform.now().getTime();
-    const page = await api.get<PullReply>(path, 'cursor');
-    const answered = platform.now().getTime();
+  let [since, restored, more] = [first, false, true];
+  let coming = fetchPage(parts, first);
+  while (more) {
+    const { page, skewMs } = await coming;
+    if (since !== first && givesWay()) {
+      break;
+    }
+    if (page.more) {
+      coming = fetchPage(parts, page.cursor);
+      // Its failure is met when it is awaited.
+      coming.catch(() => {});
+      // Lets the request leave, and a tap be answered, before this page is saved.
+      await pause(0);
+    }
     const saved = await db.write(async tx => {
-      await noteSkew(tx, skewOf(asked, answered, Date.parse(page.serverTime)));
+      await noteSkew(tx, skewMs);
       return savePage(tx, page, page.cursor !== since, parts);
     });
     if (saved.news) {
@@ -77,5 +102,5 @@ export async function pullChanges(parts: SyncParts) {
     restored ||= saved.restored;
     ({ cursor: since, more } = page);
   }
-  return { moved: since !== first, restored };
+  return { moved: since !== first, restored, more };
 }

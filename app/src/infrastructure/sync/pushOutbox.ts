@@ -6,8 +6,9 @@ import {
   type PushReply,
   type PushRequest,
 } from '@site-records/domain';
-import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { messageOf } from '../api/serverApi';
+import { among } from '../database/among';
 import { readFact } from '../database/facts';
 import type { Transaction } from '../database/localDatabase';
 import { outboxItems } from '../database/schema';
@@ -19,10 +20,10 @@ import type { SyncParts } from './syncParts';
 /** Well under the server's limit, so that a push gets through a weak signal. */
 const BATCH_LENGTH = 2 * MEGABYTE;
 
-const among = (rows: readonly OutboxRow[]) =>
-  inArray(
-    outboxItems.id,
-    rows.map(row => row.id),
+const these = (rows: readonly OutboxRow[]) =>
+  among(
+    outboxItems.position,
+    rows.map(row => row.position),
   );
 
 /** An item's columns once the server has answered it. */
@@ -54,7 +55,7 @@ async function pushBatch(
     .catch(async (error: unknown) => {
       await db.write(async tx => {
         const lastError = messageOf(error);
-        await tx.sql.update(outboxItems).set({ lastError }).where(among(batch));
+        await tx.sql.update(outboxItems).set({ lastError }).where(these(batch));
         tx.changed.add('outbox');
       });
       throw error;
@@ -69,7 +70,7 @@ async function pushBatch(
   await db.write(async tx => {
     const alike = grouped(answered, row => JSON.stringify(row.next));
     for (const [next, rows] of alike) {
-      await tx.sql.update(outboxItems).set(JSON.parse(next)).where(among(rows));
+      await tx.sql.update(outboxItems).set(JSON.parse(next)).where(these(rows));
     }
     tx.changed.add('outbox');
     if (answered.some(row => row.next.state === 'failed')) {
@@ -101,7 +102,7 @@ async function takeBatch(tx: Transaction, after: number, held: Set<string>) {
     await tx.sql
       .update(outboxItems)
       .set({ attempts: sql`${outboxItems.attempts} + 1` })
-      .where(among(batch));
+      .where(these(batch));
   }
   return { batch, last: taken.at(-1)?.position };
 }

@@ -7,6 +7,9 @@ import { LocalRecords } from '../records/localRecords';
 import { removeRows, saveLocalRows, saveServerRows } from '../records/saveRows';
 import { changeOf } from './outbox';
 
+export const countChangedHere = async ({ sql }: Transaction) =>
+  sql.$count(recordRows, isNotNull(recordRows.local));
+
 /** Rebuilds what the user sees: the server's last state, with the live outbox items applied on top. */
 export async function reapplyOutbox(
   tx: Transaction,

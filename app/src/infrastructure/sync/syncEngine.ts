@@ -1,12 +1,16 @@
 import { Refusal } from '@site-records/domain';
+import { Mutex } from 'async-mutex';
 import { messageOf, Unreachable } from '../api/serverApi';
-import { backOffMs, Lane } from './lane';
+import { backOffMs, Lane, pause } from './lane';
 import { pullChanges } from './pullChanges';
 import { pushOutbox } from './pushOutbox';
 import type { SyncParts } from './syncParts';
 import { hasUntriedFiles, uploadFiles } from './uploadFiles';
 
 const POLL_MS = 3000;
+
+/** A long pull rests this long after each save, so that the user's next tap does not wait on it. */
+const GIVE_WAY_MS = 1500;
 
 /** How the last try to reach the server went. */
 export type ServerContact =
@@ -40,7 +44,9 @@ export class SyncEngine {
   private readonly uploads = new Lane(() => uploadFiles(this.parts));
   private readonly downloads = new Lane(() => this.parts.files.resume());
   private cleanUps: (() => void)[] = [];
+  private readonly pulling = new Mutex();
   private pulled = false;
+  private savedLately = false;
   /** A push that fails, or that leaves items waiting, backs off on its own while pulls go on. */
   private push = {
     setbacks: 0,
@@ -63,6 +69,7 @@ export class SyncEngine {
       () => clearInterval(poll),
       db.onChange(changed => {
         if (changed.has('saved')) {
+          this.savedLately = true;
           this.wakeWaitingItems();
           // Typing goes with the next poll, by when several pauses have become one item.
           void (changed.has('typing') || this.records.nudge());
@@ -70,7 +77,7 @@ export class SyncEngine {
       }),
       platform.watchConnection(() => void this.syncNow()),
     ];
-    this.records.nudge();
+    this.records.nudge(true);
   }
 
   async stop(): Promise<void> {
@@ -90,6 +97,11 @@ export class SyncEngine {
     if (this.pulled) {
       await this.uploads.run();
     }
+  }
+
+  /** No pull lands while `work` runs, so it reads a steady set of records. */
+  holdRecords<T>(work: () => Promise<T>): Promise<T> {
+    return this.pulling.runExclusive(work);
   }
 
   onContact = (listener: () => void): (() => void) => {
@@ -122,16 +134,29 @@ export class SyncEngine {
       : 0;
   }
 
+  private async giveWay(): Promise<void> {
+    while (this.savedLately) {
+      this.savedLately = false;
+      await pause(GIVE_WAY_MS);
+    }
+  }
+
   private async syncRecords(): Promise<void> {
     try {
       for (let again = true; again;) {
+        this.savedLately = false;
         await this.pushIfDue();
-        const { moved, restored } = await pullChanges(this.parts);
+        const { moved, restored, more } = await this.pulling.runExclusive(() =>
+          pullChanges(this.parts, () => this.savedLately),
+        );
         this.push.error = restored ? null : this.push.error;
         if (moved) {
           this.wakeWaitingItems();
         }
-        again = restored;
+        if (more) {
+          await this.giveWay();
+        }
+        again = restored || more;
       }
     } catch (error) {
       // The lane backs off now, and each of its tries pushes too.
