@@ -56,15 +56,19 @@ const WET_AREA = [
   items: [{ id: 'done', text: `${title} as specified` }],
 }));
 
-async function countersignAsEngineer(phone) {
+async function countersignAsEngineer(phone, { again = false } = {}) {
   await phone.tap('Engineer: sign on this phone');
   await phone.sees('Check these results, then countersign as Engineer.');
   expect(await phone.role('tab', /^Stage/).count()).toBe(0);
   expect(await phone.role('button', 'Back').count()).toBe(0);
   await phone.tap('Countersign');
-  await phone.fill('Name', 'Sample Engineer');
-  await phone.fill('Company', 'Sample Structures');
-  await phone.fill('Registration number', 'PRE0001');
+  if (again) {
+    await phone.tap('Same as last time: Sample Engineer, Sample Structures');
+  } else {
+    await phone.fill('Name', 'Sample Engineer');
+    await phone.fill('Company', 'Sample Structures');
+    await phone.fill('Registration number', 'PRE0001');
+  }
   await phone.drawSignature();
   await phone.tap('Save my signature');
   await phone.sees('Your signature is saved');
@@ -130,7 +134,7 @@ test('a week on site with no signal: a slab, its engineer, a failed item, 24 bat
   await site.tap('Save');
   await site.sees(/^Notified Sample Certifier/);
   await site.tap('Back');
-  await site.sees('Continue: Slab on ground · Lot 4');
+  await site.sees('Continue: Lot 4');
   await site.tap(/^Continue: /);
   await site.tap('Pass the rest');
   await signOpenStage(site);
@@ -143,7 +147,7 @@ test('a week on site with no signal: a slab, its engineer, a failed item, 24 bat
   await site.tap('Start re-inspection');
   await site.fill('Reading for 1.1 · mm', '35');
   await passItems(site, '1.1');
-  await countersignAsEngineer(site);
+  await countersignAsEngineer(site, { again: true });
   await signOpenStage(site);
   await site.tap('Done');
   await site.sees(/^Re-inspected in ITP-\w{6} · Complete$/);
@@ -182,14 +186,15 @@ test('a week on site with no signal: a slab, its engineer, a failed item, 24 bat
   const office = await scene.phone(ADMIN);
   await office.visit(`/projects/${projectId}/itps`);
   await office.tap('Failed 1', 'radio');
-  await office.sees('Waterproofing · Unit 102');
+  await office.stopsSeeing('Unit 101');
+  await office.sees('Unit 102');
   await office.tap('All 26', 'radio');
   const slab = (await api.all('itp')).find(
     itp => itp.location === 'Lot 4' && !itp.previousItpId,
   );
   await office.fill('Search ITPs', slab.reference.toLowerCase());
   await office.sees('All 1');
-  await office.tap(/Slab on ground · Lot 4/);
+  await office.tap(new RegExp(`^Lot 4 ${slab.reference}`));
   await office.tap(/^Stage 2: Pre-pour/, 'tab');
   await office.sees('Cleared by re-inspection');
   await office.tap('Attachments and details');

@@ -1,7 +1,7 @@
 import { counted, grouped, isBag } from '../records';
 import type { Conflict } from '../sync/conflict';
 import { itemKey, type ItemAddress } from './reinspection';
-import type { ItpSummary } from './summary';
+import { currentStage, type ItpSummary, type StageSummary } from './summary';
 
 export interface ItpItem extends ItemAddress {
   itpId: string;
@@ -67,42 +67,58 @@ export function failuresByItp({
   const unseenIn = grouped(unseenFails, one => `${one.itpId}/${one.stageId}`);
   const reinspections = grouped(lines, line => line.previousItpId);
 
-  const unseenIds = (itpId: string, stageId: string) =>
-    (unseenIn.get(`${itpId}/${stageId}`) ?? []).map(one => one.itemId);
+  const failedIds = ({ itpId }: ItpSummary, { id, failed }: StageSummary) => [
+    ...new Set(
+      [...failed, ...(unseenIn.get(`${itpId}/${id}`) ?? [])].map(
+        one => one.itemId,
+      ),
+    ),
+  ];
 
-  function putRightLater(itpId: string, item: ItemAddress): boolean {
-    return (reinspections.get(itpId) ?? []).some(again => {
-      const stage = again.stages.find(({ id }) => id === item.stageId);
-      const failedAgain = [
-        ...(stage?.failed ?? []),
-        ...unseenIds(again.itpId, item.stageId),
-      ];
-      return failedAgain.includes(item.itemId)
-        ? clearedBy(again.itpId, item) !== null
-        : stage?.passed.includes(item.itemId) ||
-            putRightLater(again.itpId, item);
+  const stageOf = (line: ItpSummary, item: ItemAddress) =>
+    line.stages.find(({ id }) => id === item.stageId);
+
+  /** A pass that is older than the Fail puts nothing right. */
+  function putRightLater(
+    line: ItpSummary,
+    item: ItemAddress,
+    failedAt: string,
+  ): boolean {
+    return (reinspections.get(line.itpId) ?? []).some(again => {
+      const stage = stageOf(again, item);
+      if (stage && failedIds(again, stage).includes(item.itemId)) {
+        return failureOf(again, item).clearedBy !== null;
+      }
+      const pass = stage?.passed.find(one => one.itemId === item.itemId);
+      return (
+        (!!pass?.at && pass.at >= failedAt) ||
+        putRightLater(again, item, failedAt)
+      );
     });
   }
 
-  function clearedBy(itpId: string, item: ItemAddress): Failure['clearedBy'] {
-    if (putRightLater(itpId, item)) {
-      return 'reinspection';
-    }
-    return defectsOn.get(keyIn(itpId, item))?.every(one => one.closed)
-      ? 'defect'
-      : null;
+  function failureOf(line: ItpSummary, item: ItemAddress): Failure {
+    const seen = stageOf(line, item)?.failed.find(
+      one => one.itemId === item.itemId,
+    );
+    const raised = defectsOn.get(keyIn(line.itpId, item));
+    const byDefect = raised?.every(one => one.closed) ? 'defect' : null;
+    return {
+      ...item,
+      unseen: !seen,
+      clearedBy: putRightLater(line, item, seen?.at ?? '')
+        ? 'reinspection'
+        : byDefect,
+    };
   }
 
   return new Map(
-    lines.map(({ itpId, stages }) => [
-      itpId,
-      stages.flatMap(({ id: stageId, failed }) =>
-        [...new Set([...failed, ...unseenIds(itpId, stageId)])].map(itemId => ({
-          stageId,
-          itemId,
-          unseen: !failed.includes(itemId),
-          clearedBy: clearedBy(itpId, { stageId, itemId }),
-        })),
+    lines.map(line => [
+      line.itpId,
+      line.stages.flatMap(stage =>
+        failedIds(line, stage).map(itemId =>
+          failureOf(line, { stageId: stage.id, itemId }),
+        ),
       ),
     ]),
   );
@@ -114,15 +130,14 @@ export const outstanding = (failures: readonly Failure[]): Failure[] =>
 export const outstandingText = (count: number) =>
   `${counted(count, 'failed item')} outstanding`;
 
-/** The first stage that is not signed. */
-export const currentStage = (line: ItpSummary) =>
-  line.stages.find(stage => stage.progress !== 'signed');
-
 /** "Stage 2 of 4: Pre-pour", "Complete" or "Complete, 1 failed item outstanding". */
 export function standingText(
   line: ItpSummary,
   failures: readonly Failure[],
 ): string {
+  if (line.status === 'withdrawn') {
+    return 'Withdrawn';
+  }
   const stage = currentStage(line);
   if (stage) {
     return `Stage ${line.stages.indexOf(stage) + 1} of ${line.stages.length}: ${stage.title}`;

@@ -8,14 +8,17 @@ import {
   STAFF,
   type RecordOf,
   type RecordReader,
+  type RuleContext,
 } from '../records';
 import { stagesField } from './checklist';
 import { isPartOf, REINSPECTION_SCOPES } from './reinspection';
 import {
-  ITP_STATUSES,
   itpSummaryId,
   itpSummaryType,
+  mayWithdraw,
+  registerPlace,
   summariseStage,
+  withStatus,
 } from './summary';
 import {
   itpTemplateType,
@@ -43,8 +46,14 @@ const fields = {
     .choice('Items re-inspected', REINSPECTION_SCOPES)
     .optional()
     .fixed(),
+  /** Started by mistake. It is kept, and any work that is recorded on it reopens it. */
+  withdrawn: field.flag('Withdrawn'),
   status: field
-    .choice('Status', ITP_STATUSES)
+    .choice('Status', {
+      open: 'Open',
+      complete: 'Complete',
+      withdrawn: 'Withdrawn',
+    })
     .orElse(() => 'open')
     .serverSet(),
   completedAt: field.instant('Completed').optional().serverSet(),
@@ -126,20 +135,42 @@ function referenceOf(itpId: string): string {
   return `ITP-${Array.from({ length: 6 }, letter).join('')}`;
 }
 
+async function withdrawOrReopen(
+  itp: Itp,
+  { reader, put }: RuleContext<Itp>,
+): Promise<Itp> {
+  const line = await reader.get(itpSummaryType, itpSummaryId(itp.id));
+  if (!line || !mayWithdraw(line)) {
+    throw refuse.invalid(
+      'An ITP with a signed stage or a failed item cannot be withdrawn.',
+    );
+  }
+  put(itpSummaryType, {
+    ...line,
+    status: itp.withdrawn ? 'withdrawn' : withStatus(line.stages).status,
+  });
+  return { ...itp, status: itp.withdrawn ? 'withdrawn' : 'open' };
+}
+
 export const itpType = defineRecord(fields, {
   table: 'itp',
   noun: 'ITP',
   title: itpTitle,
   writers: STAFF,
   parentKey: itp => itp.templateId,
-  async rules(itp, { before, reader, put }): Promise<Itp> {
+  async rules(itp, context): Promise<Itp> {
+    const { before, reader, put } = context;
     if (before) {
-      return itp;
+      return withdrawOrReopen(itp, context);
     }
+    const previous =
+      itp.previousItpId &&
+      (await reader.get(itpSummaryType, itpSummaryId(itp.previousItpId)));
     const started = {
       ...itp,
       ...(await wordingFor(itp, reader)),
       reference: referenceOf(itp.id),
+      withdrawn: false,
     };
     put(itpSummaryType, {
       id: itpSummaryId(itp.id),
@@ -153,8 +184,8 @@ export const itpType = defineRecord(fields, {
       reference: started.reference,
       name: started.name,
       location: itp.location,
-      status: itp.status,
-      stages: started.stages.map(stage => summariseStage(stage)),
+      place: previous ? previous.place : registerPlace(itp),
+      ...withStatus(started.stages.map(stage => summariseStage(stage))),
     });
     return started;
   },

@@ -23,7 +23,12 @@ import { itpTitle, itpType, type Itp } from './itp';
 import { resultsField } from './results';
 import { checkResults, stageInTheWay, tallyResults } from './signing';
 import { signOffFields, witnessSignOff } from './signOff';
-import { itpSummaryId, itpSummaryType, summariseStage } from './summary';
+import {
+  itpSummaryId,
+  itpSummaryType,
+  summariseStage,
+  withStatus,
+} from './summary';
 import { witnessFields } from './witness';
 
 const fields = {
@@ -81,6 +86,7 @@ async function admitSignature(
     );
     put(itpType, {
       ...itp,
+      withdrawn: false,
       status: 'complete',
       completedAt: last.signedAt,
       completedBy: last.signedBy,
@@ -102,13 +108,9 @@ async function updateSummary(
       ? summariseStage(stage, recorded, line.previousItpId !== null)
       : one,
   );
-  if (!sameValue(stages, line.stages)) {
-    const complete = stages.every(one => one.progress === 'signed');
-    put(itpSummaryType, {
-      ...line,
-      stages,
-      status: complete ? 'complete' : 'open',
-    });
+  const next = { ...line, ...withStatus(stages) };
+  if (!sameValue(next, line)) {
+    put(itpSummaryType, next);
   }
 }
 
@@ -135,6 +137,9 @@ export const itpStageResultType = defineRecord(fields, {
       },
       context,
     );
+    if (itp.withdrawn) {
+      context.put(itpType, { ...itp, withdrawn: false, status: 'open' });
+    }
     if (next.locked) {
       await admitSignature(itp, stage, next, context);
     }

@@ -6,13 +6,21 @@ import {
   LIMITS,
   notInDiary,
   type RecordOf,
+  type RecordReader,
   type ValuesOf,
 } from '../records';
 import type { Stage } from './checklist';
+import { lotKey } from './lots';
 import type { ItemResult } from './results';
 
-const itemIds = (label: string) =>
-  field.list(field.key(label), { max: LIMITS.stageItems });
+const outcomes = (label: string) =>
+  field.list(
+    field.group(label, {
+      itemId: field.key('Item'),
+      at: field.instant('Recorded').optional(),
+    }),
+    { max: LIMITS.stageItems },
+  );
 
 const stageFields = {
   id: field.key(),
@@ -24,14 +32,12 @@ const stageFields = {
     started: 'Started',
     signed: 'Signed',
   }),
-  failed: itemIds('Failed items'),
+  failed: outcomes('Failed items'),
   /** Only in a re-inspection, and only once the stage is signed. */
-  passed: itemIds('Passed on re-inspection'),
+  passed: outcomes('Passed on re-inspection'),
 };
 
 export type StageSummary = ValuesOf<typeof stageFields>;
-
-export const ITP_STATUSES = { open: 'Open', complete: 'Complete' };
 
 const fields = {
   projectId: field.project(),
@@ -41,7 +47,18 @@ const fields = {
   reference: field.text('Reference'),
   name: field.text('Name'),
   location: field.text('Location or lot'),
-  status: field.choice('Status', ITP_STATUSES),
+  /** Its `registerPlace`. A re-inspection takes that of the ITP that it repeats. */
+  place: field.text('Place in the register'),
+  /** All that a list filters by, since the status is indexed. A failed item may have been put right since. */
+  status: field.choice('Status', {
+    open: 'Open',
+    open_failed: 'Open, and an item failed',
+    held: 'At a hold point',
+    held_failed: 'At a hold point, and an item failed',
+    complete: 'Complete',
+    complete_failed: 'Complete, and an item failed',
+    withdrawn: 'Withdrawn',
+  }),
   stages: field.list(field.group('Stages', stageFields), {
     max: LIMITS.stages,
   }),
@@ -58,9 +75,57 @@ export const itpSummaryType = defineRecord(fields, {
   noun: 'ITP register line',
   title: line => dotted(line.name, line.location),
   writers: [],
-  parentKey: line => line.previousItpId,
+  parentKey: line => line.place,
   diary: notInDiary,
 });
+
+/** A database refuses a key of thousands of characters. */
+const PLACE_CHARACTERS = 100;
+
+/** Text that sorts one register's lots together, and Lot 2 before Lot 10. */
+export function registerPlace({
+  projectId,
+  templateId,
+  location,
+}: Pick<ItpSummary, 'projectId' | 'templateId' | 'location'>): string {
+  const lot = [...lotKey(location)].slice(0, PLACE_CHARACTERS).join('');
+  return `${projectId} ${templateId} ${lot.replace(/\d+/g, digits => digits.padStart(8, '0'))}`;
+}
+
+/** The ITPs that re-inspect this one. */
+export const readReinspections = async (
+  reader: RecordReader,
+  { itpId, place }: ItpSummary,
+) =>
+  (await reader.list(itpSummaryType, { parentKey: place })).filter(
+    line => line.previousItpId === itpId,
+  );
+
+type Progress = Pick<ItpSummary, 'stages'>;
+
+/** The first stage that is not signed. */
+export const currentStage = ({ stages }: Progress) =>
+  stages.find(stage => stage.progress !== 'signed');
+
+const anyFailed = ({ stages }: Progress) =>
+  stages.some(stage => stage.failed.length > 0);
+
+/** Withdrawing must never hide a signature or a failed item. */
+export const mayWithdraw = (line: Progress) =>
+  !anyFailed(line) && line.stages.every(stage => stage.progress !== 'signed');
+
+/** The stages, with the status that follows from them. */
+export function withStatus(
+  stages: StageSummary[],
+): Pick<ItpSummary, 'stages' | 'status'> {
+  const current = currentStage({ stages });
+  const unfinished = current?.holdPoint ? 'held' : 'open';
+  const status = current ? unfinished : 'complete';
+  return {
+    stages,
+    status: anyFailed({ stages }) ? `${status}_failed` : status,
+  };
+}
 
 export function summariseStage(
   { id, title, holdPoint, witnessPoint }: Stage,
@@ -69,8 +134,10 @@ export function summariseStage(
 ): StageSummary {
   const { locked = false, results = [] } = recorded ?? {};
   const having = (outcome: ItemResult['outcome']) =>
-    results.filter(one => one.outcome === outcome).map(one => one.itemId);
-  const unsigned = having(null).length < results.length ? 'started' : 'blank';
+    results
+      .filter(one => one.outcome === outcome)
+      .map(({ itemId, recordedAt: at }) => ({ itemId, at }));
+  const unsigned = results.some(one => one.outcome) ? 'started' : 'blank';
   return {
     id,
     title,

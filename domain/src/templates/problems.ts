@@ -29,14 +29,8 @@ function problemsOf(schema: Joi.Schema, value: unknown): FieldProblems {
 export const templateNameProblem = (name: string) =>
   problemsOf(objectSchema(itpTemplateType.fields), { name }).name;
 
-export function itemProblems(item: ChecklistItem): FieldProblems {
-  const { min, max } = item.measurement ?? {};
-  const crossed =
-    typeof min === 'number' && typeof max === 'number' && min > max;
-  return crossed
-    ? { max: 'Highest must not be below lowest' }
-    : problemsOf(itemsField.is.schema, [item]);
-}
+export const itemProblems = (item: ChecklistItem) =>
+  problemsOf(itemsField.is.schema, [item]);
 
 /** A stage's own problems, and not its items'. */
 export const stageProblems = (stage: Stage) =>

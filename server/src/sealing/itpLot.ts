@@ -7,6 +7,7 @@ import {
   itpSummaryId,
   itpSummaryType,
   itpType,
+  readReinspections,
   refuse,
   unseenFailedItemIds,
   type RecordReader,
@@ -51,8 +52,8 @@ export type Inspection = Awaited<ReturnType<typeof readInspection>>;
 export async function readLot(reader: RecordReader, itpId: string) {
   const first = await readInspection(reader, itpId);
   const inspections = [first];
-  for (const { itp } of inspections) {
-    const later = await reader.list(itpSummaryType, { parentKey: itp.id });
+  for (const earlier of inspections) {
+    const later = await readReinspections(reader, earlier.line);
     for (const line of oldestFirst(later)) {
       inspections.push(await readInspection(reader, line.itpId));
     }

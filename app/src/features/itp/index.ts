@@ -20,7 +20,8 @@ export { ChecklistBar } from './components/ChecklistBar';
 export { ItemCard } from './components/ItemCard';
 export { LockedItem } from './components/LockedItem';
 export { Tally } from './components/Tally';
-export { useChecklist, useShownToSigner } from './hooks/useChecklist';
+export { useChecklist, type ResultsAsSeen } from './hooks/useChecklist';
+export { useShownToSigner } from './hooks/useShownToSigner';
 
 declare module '../../navigation/routes' {
   interface Routes {

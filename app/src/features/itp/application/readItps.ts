@@ -9,11 +9,15 @@ import {
   itpSummaryType,
   itpType,
   projectType,
+  readReinspections,
   unseenFailedItemIds,
+  type Conflict,
   type Failure,
   type ItpSummary,
 } from '@site-records/domain';
-import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { alias, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { among } from '../../../infrastructure/database/among';
 import { recordRows } from '../../../infrastructure/database/schema';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
 
@@ -31,70 +35,111 @@ export interface ItpStanding {
   conflictedStageIds: string[];
 }
 
-/** The items that defects were raised on, without reading the defects whole. */
-async function defectLinks(
+type Rows = Record<'local' | 'server', SQLiteColumn>;
+
+const jsonOf = ({ local, server }: Rows) =>
+  sql<string>`coalesce(${local}, ${server})`;
+
+export const valueOf = (field: string, rows: Rows = recordRows) =>
+  sql<string>`(${jsonOf(rows)} ->> ${field})`;
+
+export const isLine = eq(recordRows.table, itpSummaryType.table);
+
+/** Register lines. Lists read these, and never the ITPs' wording or results. */
+export async function readLines(
   records: LocalRecords,
-  projectId: string,
-  itpIds?: string[],
-) {
-  const { table, parentKey, status, local, server } = recordRows;
-  const value = (path: string) =>
-    sql<string>`json_extract(coalesce(${local}, ${server}), ${path})`;
+  where: SQL | undefined,
+  order: SQL[] = [],
+  limit = -1,
+): Promise<ItpSummary[]> {
+  const rows = await records
+    .reading(itpSummaryType.table)
+    .select({ json: jsonOf(recordRows) })
+    .from(recordRows)
+    .where(and(isLine, where))
+    .orderBy(...order)
+    .limit(limit);
+  return rows.map(row => JSON.parse(row.json));
+}
+
+/** The items that defects were raised on, without reading the defects whole. */
+async function defectLinks(records: LocalRecords, itpIds: string[]) {
+  const { table, parentKey, status } = recordRows;
   const rows = await records
     .reading(defectType.table)
     .select({
       itpId: sql<string>`${parentKey}`,
-      stageId: value('$.sourceStageId'),
-      itemId: value('$.sourceItemId'),
+      stageId: valueOf('sourceStageId'),
+      itemId: valueOf('sourceItemId'),
       status,
     })
     .from(recordRows)
-    .where(
-      and(
-        eq(table, defectType.table),
-        eq(recordRows.projectId, projectId),
-        itpIds ? inArray(parentKey, itpIds) : isNotNull(parentKey),
-      ),
-    );
+    .where(and(eq(table, defectType.table), among(parentKey, itpIds)));
   return rows.map(row => ({ ...row, closed: row.status === 'closed' }));
 }
 
-async function stageConflicts(records: LocalRecords, projectId: string) {
-  const conflicts = (await records.list(conflictType, { projectId })).filter(
-    conflict => conflict.table === itpStageResultType.table,
-  );
-  const stages = [];
-  for (const [id, theirs] of grouped(
-    conflicts,
-    conflict => conflict.recordId,
-  )) {
-    const open = theirs.some(conflict => conflict.status === 'open');
-    const failedIds = unseenFailedItemIds(theirs);
-    const stage =
-      (open || failedIds.length > 0) &&
-      (await records.get(itpStageResultType, id));
-    if (stage) {
-      stages.push({
-        itpId: stage.itpId,
-        stageId: stage.stageId,
-        open,
-        failedIds,
-      });
-    }
-  }
-  return stages;
-}
-
-async function standingsOf(
+/** The stages that have had a conflict, in all of a project's ITPs or in some. */
+export async function readConflictedStages(
   records: LocalRecords,
   projectId: string,
+  itpIds?: string[],
+) {
+  const stage = alias(recordRows, 'stage');
+  const rows = await records
+    .reading(conflictType.table)
+    .select({
+      itpId: sql<string>`${stage.parentKey}`,
+      stageId: valueOf('stageId', stage),
+      json: sql<string>`json_group_array(json(${jsonOf(recordRows)}))`,
+    })
+    .from(recordRows)
+    .crossJoin(stage)
+    .where(
+      and(
+        eq(recordRows.table, conflictType.table),
+        eq(recordRows.projectId, projectId),
+        eq(stage.table, itpStageResultType.table),
+        eq(stage.id, recordRows.parentKey),
+        itpIds && among(stage.parentKey, itpIds),
+      ),
+    )
+    .groupBy(stage.row);
+  return rows.map(({ json, ...address }) => {
+    const conflicts: Conflict[] = JSON.parse(json);
+    conflicts.sort((a, b) => (a.createdAt < b.createdAt ? -1 : 1));
+    return {
+      ...address,
+      open: conflicts.some(conflict => conflict.status === 'open'),
+      failedIds: unseenFailedItemIds(conflicts),
+    };
+  });
+}
+
+/** How each of these ITPs of one project stands. */
+export async function standingsOf(
+  records: LocalRecords,
   lines: ItpSummary[],
-  onlyItpIds?: string[],
 ): Promise<ItpStanding[]> {
-  const conflicted = await stageConflicts(records, projectId);
+  const later = await readLines(
+    records,
+    and(
+      among(
+        recordRows.parentKey,
+        lines.map(line => line.place),
+      ),
+      isNotNull(valueOf('previousItpId')),
+    ),
+  );
+  const all = new Map([...lines, ...later].map(line => [line.itpId, line]));
+  const itpIds = [...all.keys()];
+  const conflicted = await readConflictedStages(
+    records,
+    lines[0]?.projectId ?? '',
+    itpIds,
+  );
   const failures = failuresByItp({
-    lines,
-    defects: await defectLinks(records, projectId, onlyItpIds),
+    lines: [...all.values()],
+    defects: await defectLinks(records, itpIds),
     unseenFails: conflicted.flatMap(({ itpId, stageId, failedIds }) =>
       failedIds.map(itemId => ({ itpId, stageId, itemId })),
     ),
@@ -112,40 +157,20 @@ async function standingsOf(
   }));
 }
 
-/** How each of a project's ITPs stands, oldest first. It reads their register lines, never their wording or results. */
-export const readStandings = async (records: LocalRecords, projectId: string) =>
-  standingsOf(
-    records,
-    projectId,
-    await records.list(itpSummaryType, { projectId }),
-  );
-
 /** How one ITP stands, with the ITP that it re-inspects and those that re-inspect it. */
 export async function readStanding(records: LocalRecords, itpId: string) {
   const line = await records.get(itpSummaryType, itpSummaryId(itpId));
   if (!line) {
     return null;
   }
-  const family = [line];
-  for (const { itpId: parentKey } of family) {
-    family.push(...(await records.list(itpSummaryType, { parentKey })));
-  }
-  const [own, ...later] = await standingsOf(
-    records,
-    line.projectId,
-    family,
-    family.map(one => one.itpId),
-  );
+  const [own, ...reinspections] = await standingsOf(records, [
+    line,
+    ...(await readReinspections(records, line)),
+  ]);
   const previous =
     line.previousItpId &&
     (await records.get(itpSummaryType, itpSummaryId(line.previousItpId)));
-  return (
-    own && {
-      ...own,
-      previous: previous || null,
-      reinspections: later.filter(one => one.line.previousItpId === itpId),
-    }
-  );
+  return own && { ...own, previous: previous || null, reinspections };
 }
 
 /** The ITP with its wording, which changes only when it is completed. */

@@ -1,88 +1,93 @@
 import {
   currentStage,
+  itpSummaryType,
+  itpTemplateType,
+  itpType,
   outstanding,
   type StageSummary,
 } from '@site-records/domain';
-import type { ItpStanding } from './readItps';
+import { and, eq, exists } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+import { recordRows } from '../../../infrastructure/database/schema';
+import type { LocalRecords } from '../../../infrastructure/records/localRecords';
+import { findItps, type ItpFilter, type ItpScope } from './findItps';
+import { valueOf, type ItpStanding } from './readItps';
 
-export const ITP_FILTERS = {
-  all: 'All',
-  open: 'Open',
-  hold: 'Hold point',
-  failed: 'Failed',
-  complete: 'Complete',
-};
+/** The template on which an ITP was last started in this project. */
+export const readLastTemplateId = async (
+  records: LocalRecords,
+  projectId: string,
+) => (await records.newest(itpSummaryType, { projectId }, 1))[0]?.templateId;
 
-export type ItpFilter = keyof typeof ITP_FILTERS;
-
-export const PASSES: Record<ItpFilter, (itp: ItpStanding) => boolean> = {
-  all: () => true,
-  open: ({ line }) => line.status === 'open',
-  hold: ({ line }) => currentStage(line)?.holdPoint ?? false,
-  failed: ({ failures }) => outstanding(failures).length > 0,
-  complete: ({ line }) => line.status === 'complete',
-};
-
-/** Each filter with its count, for chips. */
-export const filterChoices = (
-  itps: readonly ItpStanding[],
-  filters: readonly ItpFilter[],
-) =>
-  filters.map(
-    filter =>
-      [
-        filter,
-        `${ITP_FILTERS[filter]} ${itps.filter(PASSES[filter]).length}`,
-      ] as const,
-  );
-
-/** Those whose reference, name or lot holds every word. */
-export function searchItps(
-  itps: readonly ItpStanding[],
-  search: string,
-): ItpStanding[] {
-  const words = search.toLowerCase().split(/\s+/).filter(Boolean);
-  return itps.filter(({ line }) => {
-    const [text, reference] = [
-      `${line.name} ${line.location}`.toLowerCase(),
-      line.reference.toLowerCase(),
-    ];
-    // A short word, such as the 4 of "Lot 4", would turn up in references by chance.
-    return words.every(
-      word =>
-        text.includes(word) || (word.length > 3 && reference.includes(word)),
+/** The templates that have a register in this project. */
+export async function readUsedTemplates(
+  records: LocalRecords,
+  projectId: string,
+) {
+  const db = records.reading(itpTemplateType.table, itpType.table);
+  const itp = alias(recordRows, 'itp');
+  const runs = db
+    .select({ row: itp.row })
+    .from(itp)
+    .where(
+      and(
+        eq(itp.table, itpType.table),
+        eq(itp.parentKey, recordRows.id),
+        eq(itp.projectId, projectId),
+      ),
     );
-  });
+  const used = await db
+    .select({ id: recordRows.id, name: valueOf('name') })
+    .from(recordRows)
+    .where(and(eq(recordRows.table, itpTemplateType.table), exists(runs)));
+  return used.sort((a, b) => a.name.localeCompare(b.name));
 }
 
-const inNumberOrder = new Intl.Collator('en-AU', { numeric: true });
+export type RegisterColumn = Pick<
+  StageSummary,
+  'id' | 'title' | 'holdPoint' | 'witnessPoint'
+> & { number: number };
 
-/** Lot 2 before Lot 10, and a re-inspection after the ITP that it repeats. */
-export const byLot = (a: ItpStanding, b: ItpStanding): number =>
-  inNumberOrder.compare(a.line.location, b.line.location) ||
-  a.line.createdAt.localeCompare(b.line.createdAt);
-
-/** The stages of ITPs given oldest first: those of the newest, with any that only others have kept in their place. */
-export function registerColumns(itps: readonly ItpStanding[]): StageSummary[] {
-  const newestFirst = itps.map(itp => itp.line).reverse();
-  const columns: StageSummary[] = [];
+/** The template's stages, with any that only earlier versions had kept in their place. */
+function registerColumns(
+  wordings: readonly { stages: readonly Omit<RegisterColumn, 'number'>[] }[],
+): RegisterColumn[] {
+  const columns: Omit<RegisterColumn, 'number'>[] = [];
   const known = new Set<string>();
-  const wholeFirst = [
-    ...newestFirst.filter(line => !line.previousItpId),
-    ...newestFirst.filter(line => line.previousItpId),
-  ];
-  for (const { stages } of wholeFirst) {
-    stages.forEach((stage, index) => {
-      if (!known.has(stage.id)) {
-        known.add(stage.id);
+  for (const { stages } of wordings) {
+    stages.forEach(({ id, title, holdPoint, witnessPoint }, index) => {
+      if (!known.has(id)) {
+        known.add(id);
         const after = columns.findIndex(
-          ({ id }) => id === stages[index - 1]?.id,
+          one => one.id === stages[index - 1]?.id,
         );
-        columns.splice(after + 1, 0, stage);
+        columns.splice(after + 1, 0, { id, title, holdPoint, witnessPoint });
       }
     });
   }
-  return columns;
+  return columns.map((column, index) => ({ ...column, number: index + 1 }));
+}
+
+/** One template's lots and stages: the template asked for, or else the one last started. */
+export async function readRegister(
+  records: LocalRecords,
+  limit: number,
+  { projectId, templateId: asked }: ItpScope,
+  filter: ItpFilter,
+) {
+  const templateId = asked ?? (await readLastTemplateId(records, projectId));
+  const template = await records.get(itpTemplateType, templateId ?? '');
+  const itps = template
+    ? await findItps(records, limit, { projectId, templateId }, filter)
+    : [];
+  return {
+    templateId,
+    name: template?.name,
+    itps,
+    columns: registerColumns(
+      template ? [template, ...itps.map(itp => itp.line)] : [],
+    ),
+  };
 }
 
 export const CELL_STATES = {

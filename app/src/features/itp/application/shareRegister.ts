@@ -3,12 +3,11 @@ import {
   legalFileName,
   outstanding,
   standingText,
-  type StageSummary,
 } from '@site-records/domain';
 import { strFromU8, strToU8 } from 'fflate';
 import type { Device } from '../../../infrastructure/di/device';
-import type { ItpStanding } from './readItps';
-import { CELL_STATES, cellState } from './register';
+import { EVERY_ITP, type ItpFilter, type ItpScope } from './findItps';
+import { CELL_STATES, cellState, readRegister } from './register';
 
 const KEPT_AS = 'register.csv';
 
@@ -22,11 +21,15 @@ const HEADINGS = [
 
 /** Shares the register as a spreadsheet: a row for each ITP, and a column for each stage. */
 export async function shareRegister(
-  { vault, platform }: Device,
-  name: string,
-  itps: readonly ItpStanding[],
-  stages: readonly StageSummary[],
+  { records, vault, platform }: Device,
+  scope: ItpScope,
+  filter: ItpFilter,
 ): Promise<void> {
+  const {
+    name,
+    itps,
+    columns: stages,
+  } = await readRegister(records, EVERY_ITP, scope, filter);
   const rows = itps.map(itp => [
     itp.line.location,
     itp.line.reference,

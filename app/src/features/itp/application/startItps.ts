@@ -1,8 +1,6 @@
 import {
-  itpSummaryType,
   itpTemplateType,
   itpType,
-  lotKey,
   onlyItems,
   refuse,
   type ItemAddress,
@@ -11,6 +9,7 @@ import {
 import type { Device } from '../../../infrastructure/di/device';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
 import { creating } from '../../../infrastructure/records/recordWriter';
+import { readLastTemplateId } from './register';
 
 /** Starts an ITP on each lot, all or none, each with its own copy of the template's wording. Returns their ids. */
 export async function startItps(
@@ -30,15 +29,18 @@ export async function startItps(
   return edits.map(edit => edit.recordId);
 }
 
-/** The `lotKey` of each lot that already has an ITP on this template. */
-export const readStartedLots = async (
+/** The template to offer first: the one last used in the project, or the only one. */
+export async function readLikelyTemplate(
   records: LocalRecords,
   projectId: string,
-  templateId: string,
-) =>
-  (await records.list(itpSummaryType, { projectId }))
-    .filter(line => line.templateId === templateId)
-    .map(line => lotKey(line.location));
+) {
+  const templates = await records.count(itpTemplateType);
+  const likelyId =
+    templates === 1
+      ? (await records.list(itpTemplateType))[0]?.id
+      : await readLastTemplateId(records, projectId);
+  return { none: templates === 0, likelyId: likelyId ?? '' };
+}
 
 /** Starts a new ITP that refers to this one, for the failed items given or else for all. Returns its id. */
 export const reinspect = (

@@ -1,3 +1,4 @@
+import { currentStage } from '@site-records/domain';
 import { useRead } from '../../../hooks/useRead';
 import { useGo } from '../../../navigation/useGo';
 import { readStanding } from '../application/readItps';
@@ -7,7 +8,7 @@ import { ItpRow } from './ItpRow';
 function ContinueItp({ itpId }: { itpId: string }) {
   const go = useGo();
   const itp = useRead(readStanding, itpId).data;
-  return itp?.line.status === 'open' ? (
+  return itp && itp.line.status !== 'withdrawn' && currentStage(itp.line) ? (
     <ItpRow
       lead="Continue"
       itp={itp}

@@ -10,6 +10,7 @@ import {
 } from '@site-records/domain';
 import Camera from 'lucide-react-native/icons/camera';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Images from 'lucide-react-native/icons/images';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -18,11 +19,11 @@ import { Card } from '../../../components/Card';
 import { TextField } from '../../../components/fields/TextField';
 import { Icon } from '../../../components/Icon';
 import { PhotoStrip } from '../../../components/media/PhotoStrip';
+import { MenuSheet } from '../../../components/MenuSheet';
 import { Words } from '../../../components/Words';
 import { useAddPhotos } from '../../../hooks/useAddPhotos';
 import type { Checklist } from '../hooks/useChecklist';
 import { OutcomeButtons } from './OutcomeButtons';
-import { PhotoSourceSheet } from './PhotoSourceSheet';
 import { ReadingField } from './ReadingField';
 import { RecordedBy } from './RecordedBy';
 
@@ -64,7 +65,7 @@ const OpenItem = memo((props: Props) => {
     <Card
       testID={`item ${number}`}
       flagged={needs.length > 0}
-      className="gap-2.5 p-3"
+      className="gap-2 px-3 pb-2 pt-3"
     >
       <View className="gap-0.5">
         <Words kind="strong">{`${number} ${item.text}`}</Words>
@@ -137,11 +138,22 @@ const OpenItem = memo((props: Props) => {
         onRemove={id => record({ itemId, removedPhotoIds: [id] })}
       />
       {props.children}
-      {!!outcome && <RecordedBy projectId={projectId} result={result} />}
+      <RecordedBy projectId={projectId} result={result} />
       {choosingSource && (
-        <PhotoSourceSheet
+        <MenuSheet
           title={`Add photo to ${number}`}
-          onPick={photos.run}
+          options={[
+            {
+              title: 'Take photo',
+              icon: Camera,
+              onPress: () => photos.run('camera'),
+            },
+            {
+              title: 'Choose from library',
+              icon: Images,
+              onPress: () => photos.run('library'),
+            },
+          ]}
           onClose={() => setChoosingSource(false)}
         />
       )}

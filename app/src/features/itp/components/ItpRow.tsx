@@ -1,50 +1,88 @@
 import {
   currentStage,
-  dotted,
   outstanding,
   outstandingText,
   standingText,
 } from '@site-records/domain';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Hand from 'lucide-react-native/icons/hand';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { RowCard } from '../../../components/Card';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
 import { Pill } from '../../../components/Pill';
+import { Words } from '../../../components/Words';
 import type { ItpStanding } from '../application/readItps';
+import { cellState } from '../application/register';
+import { CELL_LOOKS } from './cellLooks';
+import { StageBar } from './StageStrip';
 
 interface Props {
   itp: ItpStanding;
-  /** Put before the title, such as "Continue". */
+  /** Put before the lot, such as "Continue". */
   lead?: string;
   onOpen(itpId: string): void;
 }
 
-export function ItpRow({ itp, lead, onOpen }: Props) {
+/** An ITP in a list. The lot leads, since it is what tells one from the next. */
+export const ItpRow = memo(({ itp, lead, onOpen }: Props) => {
   const { line, failures, conflictedStageIds } = itp;
-  const stage = currentStage(line);
+  const stage = line.status !== 'withdrawn' && currentStage(line);
   const failed = outstanding(failures).length;
-  const sound = stage
-    ? ({ icon: ClipboardCheck, tone: 'primary' } as const)
-    : ({ icon: CircleCheck, tone: 'pass' } as const);
-  const title = dotted(line.name, line.location);
   return (
-    <RowCard
-      {...(failed > 0 ? { icon: TriangleAlert, tone: 'fail' } : sound)}
-      title={lead ? `${lead}: ${title}` : title}
-      detail={standingText(line, failures)}
+    <Card
+      testID="ITP row"
       onPress={() => onOpen(line.itpId)}
+      className="gap-2 p-4"
     >
-      <Pill label={line.reference} />
-      {!!line.previousItpId && <Pill icon={RotateCcw} label="Re-inspection" />}
-      {stage?.holdPoint && <Pill tone="hold" icon={Hand} label="Hold point" />}
-      {stage && failed > 0 && (
-        <Pill tone="fail" label={outstandingText(failed)} />
-      )}
-      {conflictedStageIds.length > 0 && (
-        <Pill tone="hold" icon={TriangleAlert} label="Conflict" />
-      )}
-    </RowCard>
+      <View>
+        <View className="flex-row items-baseline gap-3">
+          <Words kind="strong" numberOfLines={3} className="flex-1">
+            {lead ? `${lead}: ${line.location}` : line.location}
+          </Words>
+          <Words kind="mono" ink="quiet">
+            {line.reference}
+          </Words>
+        </View>
+        <Words kind="small" ink="quiet" numberOfLines={2}>
+          {line.name}
+        </Words>
+      </View>
+      <View className="flex-row gap-0.5">
+        {line.stages.map(({ id }) => (
+          <StageBar
+            key={id}
+            tone={CELL_LOOKS[cellState(itp, id) ?? 'blank'].tone}
+            className="flex-1"
+          />
+        ))}
+      </View>
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Words
+          kind="small"
+          ink={!stage && failed > 0 ? 'fail-ink' : 'foreground'}
+          numberOfLines={2}
+          className="max-w-full grow"
+        >
+          {standingText(line, failures)}
+        </Words>
+        {stage && stage.holdPoint && (
+          <Pill tone="hold" icon={Hand} label="Hold point" />
+        )}
+        {stage && failed > 0 && (
+          <Pill
+            tone="fail"
+            icon={TriangleAlert}
+            label={outstandingText(failed)}
+          />
+        )}
+        {!!line.previousItpId && (
+          <Pill icon={RotateCcw} label="Re-inspection" />
+        )}
+        {conflictedStageIds.length > 0 && (
+          <Pill tone="hold" icon={TriangleAlert} label="Conflict" />
+        )}
+      </View>
+    </Card>
   );
-}
+});

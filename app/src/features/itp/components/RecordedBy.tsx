@@ -1,24 +1,21 @@
-import { dotted, siteDateTime, type ItemResult } from '@site-records/domain';
+import type { ItemResult } from '@site-records/domain';
 import { Words } from '../../../components/Words';
-import { useMemberNames, useSiteZone } from '../../../hooks/useRecords';
+import { useByline } from '../../../hooks/useByline';
 
-/** Who last changed an item, and when. */
-export function RecordedBy({
-  projectId,
-  result,
-}: {
+interface Props {
   projectId: string;
   result: ItemResult;
-}) {
-  const nameOf = useMemberNames();
-  const timeZone = useSiteZone(projectId);
-  const { recordedBy, recordedAt } = result;
+}
+
+/** Who last changed an item, and when. It always takes its line, so that a tap never moves the next item from under a thumb. */
+export function RecordedBy({ projectId, result }: Props) {
+  const byline = useByline(projectId);
+  const { outcome, recordedBy, recordedAt } = result;
+  const recorded =
+    recordedBy && recordedAt ? byline(recordedBy, recordedAt) : 'Saving';
   return (
     <Words kind="caption" ink="quiet" numberOfLines={1}>
-      {dotted(
-        nameOf(recordedBy),
-        recordedAt && timeZone && siteDateTime(recordedAt, timeZone),
-      ) || 'Saving'}
+      {outcome ? recorded : 'Not checked'}
     </Words>
   );
 }

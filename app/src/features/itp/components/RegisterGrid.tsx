@@ -1,81 +1,107 @@
-import type { StageSummary } from '@site-records/domain';
-import Check from 'lucide-react-native/icons/check';
-import CircleDotDashed from 'lucide-react-native/icons/circle-dot-dashed';
-import Hand from 'lucide-react-native/icons/hand';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { dotted, outstanding } from '@site-records/domain';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
+import { IconButton } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
-import { Pill, type PillLook } from '../../../components/Pill';
+import { Pill } from '../../../components/Pill';
 import { TINT } from '../../../components/tones';
 import { Words } from '../../../components/Words';
-import type { Tone } from '../../../pages/theme';
 import type { ItpStanding } from '../application/readItps';
-import {
-  CELL_STATES,
-  cellState,
-  type CellState,
-} from '../application/register';
-
-const LOOKS: Record<CellState, PillLook & { tone: Tone }> = {
-  signed: { label: CELL_STATES.signed, tone: 'pass', icon: Check },
-  failed: { label: CELL_STATES.failed, tone: 'fail', icon: TriangleAlert },
-  hold: { label: CELL_STATES.hold, tone: 'hold', icon: Hand },
-  started: {
-    label: CELL_STATES.started,
-    tone: 'primary',
-    icon: CircleDotDashed,
-  },
-  blank: { label: CELL_STATES.blank, tone: 'quiet' },
-};
-
-type Column = StageSummary & { number: number };
+import { cellState, type RegisterColumn } from '../application/register';
+import type {
+  RegisterLayout,
+  RegisterPaging,
+} from '../hooks/useRegisterLayout';
+import { CELL_LOOKS } from './cellLooks';
 
 const SIDES = 'flex-row items-center border-x border-border bg-card pl-4 pr-2';
 
 /** In a wide window the lots stay beside their cells. */
 const LOT = 'max-w-xs flex-1';
 
-const pointOf = ({ holdPoint, witnessPoint }: Column) =>
+const pointOf = ({ holdPoint, witnessPoint }: RegisterColumn) =>
   (holdPoint && ' H') || (witnessPoint && ' W') || '';
 
-export function RegisterHeading({ columns }: { columns: readonly Column[] }) {
+interface HeadingProps {
+  layout: RegisterLayout;
+  paging: RegisterPaging;
+}
+
+export function RegisterHeading({ layout, paging }: HeadingProps) {
+  const { columns, titled, cell } = layout;
   return (
-    <View className={`${SIDES} rounded-t-2xl border-t pb-1 pt-3`}>
-      <Words kind="section" ink="quiet" className={LOT}>
-        Lot
-      </Words>
-      {columns.map(column => (
-        <Words
-          key={column.id}
-          kind="tag"
-          ink="quiet"
-          className="w-12 text-center"
-        >
-          {`${column.number}${pointOf(column)}`}
+    <>
+      <View className={`${SIDES} rounded-t-2xl border-t pt-2`}>
+        {!titled && (
+          <Words
+            kind="caption"
+            ink="quiet"
+            numberOfLines={4}
+            className="flex-1 py-1"
+          >
+            {dotted(...columns.map(one => `${one.number}\u00a0${one.title}`))}
+          </Words>
+        )}
+        {paging && (
+          <>
+            <IconButton
+              icon={ChevronLeft}
+              label="Earlier stages"
+              {...paging.earlier}
+            />
+            <IconButton
+              icon={ChevronRight}
+              label="Later stages"
+              {...paging.later}
+            />
+          </>
+        )}
+      </View>
+      <View className={`${SIDES} border-b pb-2 pt-1`}>
+        <Words kind="section" ink="quiet" className={`${LOT} self-start`}>
+          Lot
         </Words>
-      ))}
-    </View>
+        {columns.map(column => (
+          <View key={column.id} style={cell} className="self-start px-1">
+            <Words kind="tag" ink="quiet" className="text-center">
+              {`${column.number}${pointOf(column)}`}
+            </Words>
+            {titled && (
+              <Words kind="tag" numberOfLines={3} className="text-center">
+                {column.title}
+              </Words>
+            )}
+          </View>
+        ))}
+      </View>
+    </>
   );
 }
 
 interface RowProps {
   itp: ItpStanding;
-  columns: readonly Column[];
+  layout: RegisterLayout;
   onOpen(itpId: string, stageId?: string): void;
 }
 
-export function RegisterRow({ itp, columns, onOpen }: RowProps) {
+export const RegisterRow = memo(({ itp, layout, onOpen }: RowProps) => {
   const { itpId, location, previousItpId } = itp.line;
   const lot = previousItpId ? `${location} re-inspection` : location;
+  const failed = outstanding(itp.failures);
+  const outOfView =
+    failed.some(one => !layout.columns.some(({ id }) => id === one.stageId)) &&
+    `${failed.length} failed`;
   return (
     <View className={SIDES}>
       <Pressable
         role="button"
-        aria-label={lot}
+        aria-label={dotted(lot, outOfView)}
         onPress={() => onOpen(itpId)}
-        className={`${LOT} min-h-12 justify-center active:opacity-70`}
+        className={`${LOT} min-h-12 justify-center py-1 pr-1 active:opacity-70`}
       >
-        <Words kind="label" numberOfLines={2}>
+        <Words kind="label" numberOfLines={3}>
           {location}
         </Words>
         {!!previousItpId && (
@@ -83,20 +109,26 @@ export function RegisterRow({ itp, columns, onOpen }: RowProps) {
             Re-inspection
           </Words>
         )}
+        {!!outOfView && (
+          <Words kind="tag" ink="fail-ink">
+            {outOfView}
+          </Words>
+        )}
       </Pressable>
-      {columns.map(({ id, title }) => {
+      {layout.columns.map(({ id, title }) => {
         const state = cellState(itp, id);
         if (!state) {
-          return <View key={id} className="w-12" />;
+          return <View key={id} style={layout.cell} />;
         }
-        const { label, tone, icon } = LOOKS[state];
+        const { label, tone, icon } = CELL_LOOKS[state];
         return (
           <Pressable
             key={id}
             role="button"
             aria-label={`${lot}, ${title}: ${label}`}
             onPress={() => onOpen(itpId, id)}
-            className="h-12 w-12 p-1 active:opacity-70"
+            style={layout.cell}
+            className="h-12 p-1 active:opacity-70"
           >
             <View
               className={`flex-1 items-center justify-center rounded-xl ${TINT[tone]}`}
@@ -108,7 +140,7 @@ export function RegisterRow({ itp, columns, onOpen }: RowProps) {
       })}
     </View>
   );
-}
+});
 
 /** Closes the grid, and says what its marks mean. */
 export function RegisterKey() {
@@ -116,7 +148,7 @@ export function RegisterKey() {
     <>
       <View className="h-4 rounded-b-2xl border-x border-b border-border bg-card" />
       <View className="flex-row flex-wrap gap-2">
-        {Object.values(LOOKS).map(
+        {Object.values(CELL_LOOKS).map(
           look => look.icon && <Pill key={look.label} {...look} />,
         )}
       </View>

@@ -1,5 +1,6 @@
 import {
   DEFECT_STATUSES,
+  dotted,
   outstandingText,
   resultsByItem,
   type ChecklistItem,
@@ -9,6 +10,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { Button } from '../../../components/Button';
 import { SignSheet } from '../../../components/media/SignSheet';
 import { Notice } from '../../../components/Notice';
+import { Words } from '../../../components/Words';
 import type { StageAsSeen } from '../application/runItp';
 import type { OpenStageView } from '../hooks/useOpenStage';
 import type { StageView } from '../hooks/useStage';
@@ -50,6 +52,9 @@ export function SignStageSheet({ view, open, shown }: Props) {
       onSign={open.sign}
       onClose={open.stopSigning}
     >
+      <Words kind="small" ink="quiet" numberOfLines={2}>
+        {dotted(view.itp.location, view.itp.name)}
+      </Words>
       <Tally results={shown.results} failures={failuresText(view, shown)} />
       {failedElsewhere.length > 0 && (
         <Notice
@@ -79,7 +84,7 @@ export function SignStageSheet({ view, open, shown }: Props) {
         />
       ))}
       <Button
-        kind="plain"
+        kind="link"
         icon={UserPlus}
         label="Add a countersignature"
         onPress={open.countersign}

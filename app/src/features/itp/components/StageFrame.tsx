@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../../components/Button';
 import { ListScreen } from '../../../components/ListScreen';
 import { Pill } from '../../../components/Pill';
+import { Words } from '../../../components/Words';
 import type { StageView } from '../hooks/useStage';
 import { StageStrip } from './StageStrip';
 
@@ -19,20 +20,19 @@ type Props = Omit<
   locked: boolean;
 };
 
+/** The strip may cut off a longer one. */
+const SHORT_TITLE_CHARACTERS = 24;
+
 /** A stage's items, under the ITP's name and its strip of stages. */
-export function StageFrame({ view, locked, ...list }: Props) {
+export function StageFrame({ view, locked, children, ...list }: Props) {
   const { itp, stage } = view;
   return (
     <ListScreen
       title={itp.name}
-      subtitle={dotted(
-        itp.location,
-
-        `version ${itp.templateVersion}`,
-      )}
+      subtitle={dotted(itp.location, `version ${itp.templateVersion}`)}
       onBack={view.back}
       actions={
-        <View>
+        <View className="pr-3">
           {locked && <Pill tone="pass" icon={Lock} label="Locked" />}
           {!locked && stage.holdPoint && (
             <Pill tone="hold" icon={Hand} label="Hold point" />
@@ -60,6 +60,13 @@ export function StageFrame({ view, locked, ...list }: Props) {
       keyOf={item => item.id}
       firstRow={list.rows ? view.firstRow : undefined}
       {...list}
-    />
+    >
+      {stage.title.length > SHORT_TITLE_CHARACTERS && (
+        <Words role="heading" aria-level={2} kind="strong">
+          {`${view.index + 1}. ${stage.title}`}
+        </Words>
+      )}
+      {children}
+    </ListScreen>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  currentStage,
   dotted,
   outstanding,
   outstandingText,
@@ -23,13 +24,19 @@ export function StageNotices({ view }: { view: StageView }) {
     conflictElsewhere,
     previous,
   } = view;
-  const complete = line.status === 'complete';
+  const complete = !currentStage(line);
   const [failed] = complete ? outstanding(failures) : failedElsewhere;
   const failedIn = itp.stages.filter(({ id }) =>
     failedElsewhere.some(one => one.stageId === id),
   );
   return (
     <>
+      {itp.withdrawn && (
+        <Notice
+          tone="hold"
+          text="This ITP was withdrawn. Recording anything on it reopens it."
+        />
+      )}
       {complete && !failed && (
         <Notice
           tone="pass"

@@ -10,9 +10,21 @@ import {
 import { Icon } from '../../../components/Icon';
 import { SOLID } from '../../../components/tones';
 import { Words } from '../../../components/Words';
+import type { Tone } from '../../../pages/theme';
 
 /** How much of the stage before stays in view. */
-const LEAD_IN = 100;
+const LEAD_IN = 80;
+
+export function StageBar({
+  tone,
+  className = '',
+}: {
+  tone: Tone;
+  className?: string;
+}) {
+  const fill = tone === 'quiet' ? 'bg-border' : SOLID[tone];
+  return <View className={`h-1.5 rounded-full ${fill} ${className}`} />;
+}
 
 interface Props {
   stages: readonly Stage[];
@@ -51,9 +63,7 @@ export function StageStrip({ stages, openId, signedIds, onOpen }: Props) {
             onLayout={open ? bringIntoView : undefined}
             className={`min-h-12 min-w-14 grow justify-center gap-1.5 active:opacity-70 ${open ? 'max-w-56' : 'max-w-32'}`}
           >
-            <View
-              className={`h-1.5 rounded-full ${tone === 'quiet' ? 'bg-border' : SOLID[tone]}`}
-            />
+            <StageBar tone={tone} />
             <View className="flex-row items-center gap-1">
               {signed && <Icon of={Lock} ink="pass" size={12} />}
               <Words

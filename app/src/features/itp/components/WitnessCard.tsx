@@ -1,6 +1,5 @@
 import {
   ATTENDANCE,
-  dotted,
   siteDateTime,
   witnessFields,
   type Witness,
@@ -12,13 +11,17 @@ import { Chips } from '../../../components/Chips';
 import { FormField } from '../../../components/fields/FormField';
 import { Labelled } from '../../../components/fields/Labelled';
 import { DraftNotice, SubmitBar } from '../../../components/FormScreen';
-import { Pill } from '../../../components/Pill';
+import { Pill, type PillLook } from '../../../components/Pill';
 import { Sheet } from '../../../components/Sheet';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useNow } from '../../../hooks/useNow';
 import type { StageView } from '../hooks/useStage';
 
-const TONES = { awaited: 'hold', attended: 'pass', absent: 'quiet' } as const;
+const LOOKS: Record<Witness['attendance'], PillLook> = {
+  awaited: { tone: 'hold', label: 'Attendance not recorded' },
+  attended: { tone: 'pass', label: ATTENDANCE.attended },
+  absent: { label: ATTENDANCE.absent },
+};
 
 interface Props {
   view: StageView;
@@ -82,21 +85,14 @@ export function WitnessCard(props: Props) {
       <RowCard
         icon={Eye}
         title="Witness point"
-        detail={
-          witness
-            ? dotted(
-                `Notified ${witness.notified}`,
-                siteDateTime(witness.notifiedAt, view.timeZone),
-              )
-            : unrecorded
-        }
+        detail={witness ? `Notified ${witness.notified}` : unrecorded}
         onPress={onSave && (() => setEditing(true))}
       >
         {witness && (
-          <Pill
-            tone={TONES[witness.attendance]}
-            label={ATTENDANCE[witness.attendance]}
-          />
+          <>
+            <Pill label={siteDateTime(witness.notifiedAt, view.timeZone)} />
+            <Pill {...LOOKS[witness.attendance]} />
+          </>
         )}
       </RowCard>
       {editing && <WitnessSheet {...props} onClose={() => setEditing(false)} />}

@@ -24,6 +24,9 @@ export function itemFailure(
     return null;
   }
   const reinspected = failure?.clearedBy === 'reinspection';
+  // Until the stage is signed, an item can fail again after its defect was closed.
+  const signed = view.signedIds.has(view.stage.id);
+  const raised = defects.some(one => signed || one.status !== 'closed');
   return (
     <>
       {failure?.unseen && (
@@ -54,7 +57,7 @@ export function itemFailure(
           text="Cleared by re-inspection"
         />
       )}
-      {!reinspected && defects.length === 0 && (
+      {failed && !reinspected && !raised && (
         <Button
           kind="danger"
           icon={Flag}

@@ -1,27 +1,37 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import {
   passableItems,
-  resultsFingerprint,
   unfinishedItems,
   type ChecklistItem,
   type ItemResult,
   type ItemResultPatch,
 } from '@site-records/domain';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { tellError } from '../../../hooks/useAction';
 import { useLiveResults } from './useLiveResults';
+
+export interface ResultsAsSeen {
+  results: ItemResult[];
+  seq: number;
+}
 
 interface Options {
   items: readonly ChecklistItem[];
-  /** As the record holds them. */
-  saved: readonly ItemResult[] | undefined;
-  save(patches: ItemResultPatch[]): Promise<unknown>;
+  /** The record that holds the results; null until something is recorded. */
+  saved: ResultsAsSeen | null;
+  save(patches: ItemResultPatch[], seenSeq: number): Promise<unknown>;
 }
 
 /** Runs one checklist: its results as they are entered, what is missing, and "Pass the rest". */
 export function useChecklist({ items, saved, save }: Options) {
-  const live = useLiveResults(saved, save);
+  const seenSeq = useRef(0);
+  const live = useLiveResults(saved?.results, patches =>
+    save(patches, seenSeq.current),
+  );
+  // Typing covers what others put in the same box meanwhile, so it does not count as seen.
+  if (!live.saving) {
+    seenSeq.current = saved?.seq ?? 0;
+  }
   const { byItem, record } = live;
   const list = useRef<FlashListRef<ChecklistItem>>(null);
   const [showMissing, setShowMissing] = useState(false);
@@ -45,6 +55,7 @@ export function useChecklist({ items, saved, save }: Options) {
     items,
     /** As on the screen, with anything still being typed. */
     results,
+    asSeen: (): ResultsAsSeen => ({ results, seq: seenSeq.current }),
     list,
     missingCount: missing.length,
     showMissing,
@@ -61,7 +72,7 @@ export function useChecklist({ items, saved, save }: Options) {
     passTheRest:
       passable.length > 0
         ? () => {
-            setPassedIds(passable.map(item => item.id));
+            setPassedIds([...undoable, ...passable.map(item => item.id)]);
             void record(
               ...passable.map(({ id }) => ({
                 itemId: id,
@@ -81,26 +92,3 @@ export function useChecklist({ items, saved, save }: Options) {
 }
 
 export type Checklist = ReturnType<typeof useChecklist>;
-
-/**
- * Holds what a signer was shown, from when they are asked to sign. If the
- * results change meanwhile, it lets go and says so: nobody signs what they have not seen.
- */
-export function useShownToSigner<
-  Shown extends { results: readonly ItemResult[] },
->(current: readonly ItemResult[]) {
-  const [shown, setShown] = useState<Shown | null>(null);
-  const changed = useMemo(
-    () =>
-      shown !== null &&
-      resultsFingerprint(shown.results) !== resultsFingerprint(current),
-    [shown, current],
-  );
-  useEffect(() => {
-    if (changed) {
-      setShown(null);
-      tellError('The results changed just now. Check them, then sign.');
-    }
-  }, [changed]);
-  return [changed ? null : shown, setShown] as const;
-}

@@ -9,7 +9,7 @@ import { useDevice } from '../../../hooks/useDevice';
 import { useMemberNames } from '../../../hooks/useRecords';
 import { useGo, useParams } from '../../../navigation/useGo';
 import { countersign, type StageAsSeen } from '../application/runItp';
-import { useShownToSigner } from './useChecklist';
+import { useShownToSigner } from './useShownToSigner';
 import { useCountersignerForm } from './useCountersigner';
 import { useItp, useStageResult } from './useItp';
 
@@ -26,6 +26,7 @@ export function useCountersign() {
   const results = seen?.results ?? NO_RESULTS;
   const [shown, show] = useShownToSigner<StageAsSeen>(results);
   const [png, setPng] = useState<string | null>(null);
+  const [drawing, setDrawing] = useState(false);
   const [ended, setEnded] = useState<'signed' | 'unsigned' | null>(null);
   usePreventRemove(!!run && !ended, () => setEnded('unsigned'));
 
@@ -56,6 +57,8 @@ export function useCountersign() {
     results,
     form,
     setPng,
+    drawing,
+    setDrawing,
     signing: shown !== null,
     startSigning() {
       setPng(null);

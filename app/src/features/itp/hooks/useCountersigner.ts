@@ -4,7 +4,9 @@ import {
   type Fields,
 } from '@site-records/domain';
 import { useDraftForm } from '../../../hooks/useDraftForm';
+import { useFact } from '../../../hooks/useFact';
 import type { Countersigner } from '../application/runItp';
+import { useItp } from './useItp';
 
 interface Place {
   itpId: string;
@@ -19,7 +21,11 @@ export function useCountersignerForm<More extends Bag>(
   more: { kind: string; fields?: Fields; initial: More },
   onSubmit: (who: Countersigner, more: More) => Promise<unknown>,
 ) {
-  return useDraftForm(`${more.kind} ${itpId} ${stageId} ${party}`, {
+  const projectId = useItp(itpId).run?.itp.projectId;
+  const [last, setLast] = useFact<Omit<Countersigner, 'party'>>(
+    `countersigner ${projectId} ${party}`,
+  );
+  const form = useDraftForm(`${more.kind} ${itpId} ${stageId} ${party}`, {
     fields: more.fields ?? countersignatureFields,
     initial: {
       name: '',
@@ -28,12 +34,22 @@ export function useCountersignerForm<More extends Bag>(
       registration: '',
       ...more.initial,
     },
-    onSubmit(values) {
+    async onSubmit(values) {
       const { name, company, role, registration } = values;
-      return onSubmit(
-        { party: party ?? role, name, company, role, registration },
-        values,
-      );
+      const who = { name, company, role, registration };
+      await onSubmit({ ...who, party: party ?? role }, values);
+      await setLast(who);
     },
   });
+  return {
+    ...form,
+    /** One engineer signs lot after lot. Their details are offered, and never assumed. */
+    sameAsLast:
+      last && !form.values.name
+        ? {
+            text: `Same as last time: ${last.name}, ${last.company}`,
+            onPress: () => form.setAll({ ...form.values, ...last }),
+          }
+        : undefined,
+  };
 }

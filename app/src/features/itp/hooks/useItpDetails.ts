@@ -1,22 +1,33 @@
 import {
-  dotted,
   itpAttachmentType,
-  siteDateTime,
+  itpType,
+  mayWithdraw,
   type SiteRecord,
 } from '@site-records/domain';
-import { useMemberNames, useRecordList } from '../../../hooks/useRecords';
+import { useAction } from '../../../hooks/useAction';
+import { useByline } from '../../../hooks/useByline';
+import { useDevice } from '../../../hooks/useDevice';
+import { useRecordList } from '../../../hooks/useRecords';
 import { useGo } from '../../../navigation/useGo';
 import type { ItpInHand } from './useItp';
 
-export function useItpDetails({ itp, timeZone }: ItpInHand) {
+export function useItpDetails({ itp, line }: ItpInHand) {
   const go = useGo();
-  const nameOf = useMemberNames();
-  const { id: itpId, projectId, templateId } = itp;
+  const { writer } = useDevice();
+  const { id: itpId, projectId, templateId, withdrawn } = itp;
+  const byline = useByline(projectId);
+  const withdrawal = useAction(() =>
+    writer.update(itpType, itp, { withdrawn: !withdrawn }),
+  );
   return {
     attachments:
       useRecordList(itpAttachmentType, { parentKey: itpId }).data ?? [],
-    whoAndWhen: ({ createdBy, createdAt }: SiteRecord) =>
-      dotted(nameOf(createdBy), siteDateTime(createdAt, timeZone)),
+    whoAndWhen: (made: SiteRecord) => byline(made.createdBy, made.createdAt),
+    withdrawal: mayWithdraw(line) && {
+      label: withdrawn ? 'Reopen this ITP' : 'Started by mistake? Withdraw it',
+      busy: withdrawal.busy,
+      onPress: withdrawal.run,
+    },
     attach: () => go.to('AttachToItp', { itpId }),
     reinspect: () => go.to('Reinspect', { itpId }),
     openItp: (id: string) => go.to('ItpRun', { itpId: id }),

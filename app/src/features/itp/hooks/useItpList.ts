@@ -1,59 +1,46 @@
 import { projectType } from '@site-records/domain';
-import { useDeferredValue, useMemo, useState } from 'react';
-import { useReadWhileShown } from '../../../hooks/useRead';
+import { useCallback, useDeferredValue, useState } from 'react';
+import { usePages } from '../../../hooks/usePages';
 import { useRecord } from '../../../hooks/useRecords';
 import { useGo, useParams } from '../../../navigation/useGo';
-import { readStandings } from '../application/readItps';
-import {
-  byLot,
-  filterChoices,
-  PASSES,
-  searchItps,
-  type ItpFilter,
-} from '../application/register';
+import { findItps, type ItpFilter } from '../application/findItps';
+import { useItpCounts } from './useItpCounts';
+
+const FILTERS: ItpFilter[] = ['all', 'open', 'complete', 'hold', 'failed'];
+
+/** Each word is a term of the query, and SQLite limits those. */
+const SEARCH_CHARACTERS = 100;
 
 export function useItpList() {
   const { projectId } = useParams<'ItpList'>();
   const go = useGo();
-  const read = useReadWhileShown(readStandings, projectId);
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<ItpFilter>('all');
-  const sought = useDeferredValue(search);
-  const newestFirst = useMemo(
-    () =>
-      read.data &&
-      [...read.data].sort((a, b) =>
-        a.line.createdAt === b.line.createdAt
-          ? byLot(a, b)
-          : a.line.createdAt < b.line.createdAt
-            ? 1
-            : -1,
-      ),
-    [read.data],
-  );
-  const found = useMemo(
-    () => newestFirst && searchItps(newestFirst, sought),
-    [newestFirst, sought],
-  );
+  const scope = { projectId, search: useDeferredValue(search) };
+  const read = usePages(findItps, scope, filter);
+  const { counts, chipsFor } = useItpCounts(scope, !!read.data);
+  const withdrawn = !!counts?.withdrawn || filter === 'withdrawn';
+  // Once there is something to search, the box stays, whatever a search finds.
+  const [any, setAny] = useState(false);
+  if (!any && (read.data?.[0] || withdrawn)) {
+    setAny(true);
+  }
   return {
     read,
-    rows: useMemo(() => found?.filter(PASSES[filter]), [found, filter]),
-    any: !!read.data?.length,
-    search: { value: search, onChange: setSearch },
+    any,
+    search: {
+      value: search,
+      onChange: setSearch,
+      maxLength: SEARCH_CHARACTERS,
+    },
     filter: {
       value: filter,
       onChange: (next: ItpFilter) => setFilter(next),
-      choices: filterChoices(found ?? [], [
-        'all',
-        'open',
-        'complete',
-        'hold',
-        'failed',
-      ]),
+      choices: chipsFor(withdrawn ? [...FILTERS, 'withdrawn'] : FILTERS),
     },
     projectName: useRecord(projectType, projectId).data?.name,
     start: () => go.to('StartItp', { projectId }),
-    open: (itpId: string) => go.to('ItpRun', { itpId }),
+    open: useCallback((itpId: string) => go.to('ItpRun', { itpId }), [go]),
     openRegister: () => go.to('ItpRegister', { projectId }),
     back: go.back,
   };

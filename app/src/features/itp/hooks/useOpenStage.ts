@@ -5,7 +5,7 @@ import {
   type ItpStageResult,
   type Witness,
 } from '@site-records/domain';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { tellError, useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
 import type { Signature } from '../../../infrastructure/files/keepSignature';
@@ -17,8 +17,9 @@ import {
   signStage,
   type StageAsSeen,
 } from '../application/runItp';
-import { useChecklist, useShownToSigner } from './useChecklist';
+import { useChecklist } from './useChecklist';
 import { useStageResult } from './useItp';
+import { useShownToSigner } from './useShownToSigner';
 import type { StageView } from './useStage';
 
 /** A stage that is not yet signed: its checklist, its witness and countersigners, and signing it. */
@@ -29,29 +30,19 @@ export function useOpenStage(
   const { itp, stage, index, signedIds } = view;
   const device = useDevice();
   const go = useGo();
-  const { witness = null, countersignatures = [], seq = 0 } = saved ?? {};
+  const { witness = null, countersignatures = [] } = saved ?? {};
   const inHand = (seen: StageAsSeen | null) => ({
     itp,
     stageId: stage.id,
     seen,
   });
 
-  const seenSeq = useRef(seq);
   const checklist = useChecklist({
     items: stage.items,
-    saved: saved?.results,
-    save: patches =>
-      recordResults(
-        device,
-        inHand(saved && { ...saved, seq: seenSeq.current }),
-        patches,
-      ),
+    saved,
+    save: (patches, seq) =>
+      recordResults(device, inHand(saved && { ...saved, seq }), patches),
   });
-  // Typing covers what others put in the same box meanwhile, so it does not count as seen.
-  if (!checklist.saving) {
-    seenSeq.current = seq;
-  }
-
   const [signing, setSigning] = useShownToSigner<StageAsSeen>(
     checklist.results,
   );
@@ -108,12 +99,7 @@ export function useOpenStage(
         setShowAwaited(true);
         checklist.list.current?.scrollToEnd({ animated: true });
       } else {
-        setSigning({
-          results: checklist.results,
-          witness,
-          countersignatures,
-          seq: seenSeq.current,
-        });
+        setSigning({ ...checklist.asSeen(), witness, countersignatures });
       }
     },
     signing,

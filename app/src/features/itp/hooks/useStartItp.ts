@@ -1,6 +1,5 @@
 import {
   counted,
-  itpTemplateType,
   itpType,
   lotKey,
   readLots,
@@ -9,16 +8,13 @@ import {
 import { useDevice } from '../../../hooks/useDevice';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useRead } from '../../../hooks/useRead';
-import type { LocalRecords } from '../../../infrastructure/records/localRecords';
 import { useRole } from '../../../hooks/useRecords';
 import { useGo, useParams } from '../../../navigation/useGo';
+import { readStartedLots } from '../application/findItps';
 import { startItp } from '../application/runItp';
-import { readStartedLots, startItps } from '../application/startItps';
+import { readLikelyTemplate, startItps } from '../application/startItps';
 
 const MOST_NAMED = 6;
-
-const countTemplates = (records: LocalRecords) =>
-  records.count(itpTemplateType);
 
 const named = (lots: readonly string[]) =>
   (lots.length > MOST_NAMED
@@ -37,14 +33,24 @@ function tryReading(text: string): { lots: string[]; problem?: string } {
   }
 }
 
-export function useStartItp() {
+/** What the form waits for. */
+export function useTemplateToStart() {
+  const go = useGo();
+  return {
+    read: useRead(readLikelyTemplate, useParams<'StartItp'>().projectId),
+    addTemplate: useRole() === 'admin' && (() => go.to('Templates')),
+    back: go.back,
+  };
+}
+
+export function useStartItp(likelyId: string) {
   const { projectId, ...asked } = useParams<'StartItp'>();
   const device = useDevice();
   const go = useGo();
   const form = useDraftForm(`start ITP ${projectId} ${asked.templateId}`, {
     fields: itpType.fields,
     initial: {
-      templateId: asked.templateId ?? '',
+      templateId: asked.templateId ?? likelyId,
       location: '',
       many: !!asked.many,
     },
@@ -56,7 +62,7 @@ export function useStartItp() {
         return;
       }
       const taken = new Set(
-        await readStartedLots(device.records, projectId, templateId),
+        await readStartedLots(device.records, { projectId, templateId }),
       );
       const lots = readLots(location).filter(lot => !taken.has(lotKey(lot)));
       const [itpId, ...more] = await startItps(
@@ -78,7 +84,9 @@ export function useStartItp() {
   });
 
   const { templateId, location, many } = form.values;
-  const started = new Set(useRead(readStartedLots, projectId, templateId).data);
+  const started = new Set(
+    useRead(readStartedLots, { projectId, templateId }).data,
+  );
   const { lots, problem } = tryReading(location);
   const fresh = lots.filter(lot => !started.has(lotKey(lot)));
   const repeated = lots.filter(lot => started.has(lotKey(lot)));
@@ -104,9 +112,6 @@ export function useStartItp() {
       !many &&
       lots.length > 1 &&
       `Is that ${lots.length} lots? Start an ITP on each.`,
-    noTemplates: useRead(countTemplates).data === 0,
-    writeTemplate:
-      useRole() === 'admin' ? () => go.to('TemplateEditor') : undefined,
     back: go.back,
   };
 }

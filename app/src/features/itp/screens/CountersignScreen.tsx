@@ -1,8 +1,7 @@
-import { dotted, itpTitle } from '@site-records/domain';
+import { dotted } from '@site-records/domain';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { SubmitBar } from '../../../components/FormScreen';
@@ -20,8 +19,7 @@ import { useCountersign } from '../hooks/useCountersign';
 
 export function CountersignScreen() {
   const view = useCountersign();
-  const { run, index, party, form, ended } = view;
-  const [drawing, setDrawing] = useState(false);
+  const { run, index, party, form, ended, drawing, setDrawing } = view;
   const stage = run?.itp.stages[index];
   if (!run || !stage) {
     return (
@@ -49,7 +47,7 @@ export function CountersignScreen() {
     <>
       <ListScreen
         title={stage.title}
-        subtitle={dotted(itpTitle(run.itp), run.itp.reference)}
+        subtitle={run.itp.location}
         rows={stage.items}
         keyOf={item => item.id}
         renderRow={(item, row) => (
@@ -76,6 +74,9 @@ export function CountersignScreen() {
           </View>
         }
       >
+        <Words kind="small" ink="quiet">
+          {dotted(run.itp.name, run.itp.reference)}
+        </Words>
         <Words>{`Check these results, then countersign${party ? ` as ${party}` : ''}.`}</Words>
         <Tally results={view.results} />
       </ListScreen>

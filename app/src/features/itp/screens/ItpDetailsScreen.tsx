@@ -57,6 +57,7 @@ function ItpDetails({ run }: { run: ItpInHand }) {
           value={`${itp.name}, version ${itp.templateVersion}`}
         />
         <ShareItpButton itpId={itp.id} />
+        {view.withdrawal && <Button kind="link" {...view.withdrawal} />}
       </Card>
       {previous && (
         <RowCard

@@ -31,7 +31,7 @@ export function ItpListScreen() {
         )
       }
       read={list.read}
-      rows={list.rows}
+      rows={list.read.data}
       keyOf={row => row.line.id}
       renderRow={itp => <ItpRow itp={itp} onOpen={list.open} />}
       empty={

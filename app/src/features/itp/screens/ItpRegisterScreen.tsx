@@ -1,18 +1,13 @@
-import { dotted } from '@site-records/domain';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
 import { Chips } from '../../../components/Chips';
 import { ListScreen } from '../../../components/ListScreen';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { NothingYet } from '../../../components/NothingYet';
-import { Words } from '../../../components/Words';
 import {
   RegisterHeading,
   RegisterKey,
@@ -22,8 +17,8 @@ import { useItpRegister } from '../hooks/useItpRegister';
 
 export function ItpRegisterScreen() {
   const register = useItpRegister();
-  const { rows, columns, paging, templates, any } = register;
-  const [choosing, setChoosing] = useState(false);
+  const { rows, layout, paging, templates, any, choosing, setChoosing } =
+    register;
   const gridded = !!rows?.length;
   return (
     <>
@@ -54,39 +49,9 @@ export function ItpRegisterScreen() {
         }
         pinned={
           any && (
-            <View className="-mb-3">
+            <View className="-mb-3 gap-1">
               <Chips label="Show" {...register.filter} />
-              <View className="mb-1 flex-row items-center">
-                <Words
-                  kind="caption"
-                  ink="quiet"
-                  numberOfLines={3}
-                  className="flex-1"
-                >
-                  {dotted(
-                    ...columns.map(
-                      ({ number, title }) => `${number}\u00a0${title}`,
-                    ),
-                  )}
-                </Words>
-                {paging && (
-                  <>
-                    <IconButton
-                      icon={ChevronLeft}
-                      label="Earlier stages"
-                      disabled={!paging.earlier}
-                      onPress={() => paging.earlier?.()}
-                    />
-                    <IconButton
-                      icon={ChevronRight}
-                      label="Later stages"
-                      disabled={!paging.later}
-                      onPress={() => paging.later?.()}
-                    />
-                  </>
-                )}
-              </View>
-              {gridded && <RegisterHeading columns={columns} />}
+              {gridded && <RegisterHeading layout={layout} paging={paging} />}
             </View>
           )
         }
@@ -94,7 +59,7 @@ export function ItpRegisterScreen() {
         rows={rows}
         keyOf={row => row.line.id}
         renderRow={itp => (
-          <RegisterRow itp={itp} columns={columns} onOpen={register.open} />
+          <RegisterRow itp={itp} layout={layout} onOpen={register.open} />
         )}
         footer={gridded && <RegisterKey />}
         empty={

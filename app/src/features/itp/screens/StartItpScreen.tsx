@@ -6,26 +6,15 @@ import { FormScreen } from '../../../components/FormScreen';
 import { NothingYet } from '../../../components/NothingYet';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
-import { useStartItp } from '../hooks/useStartItp';
+import { WaitingScreen } from '../../../components/Waiting';
+import { useStartItp, useTemplateToStart } from '../hooks/useStartItp';
 
 const HOW_MANY = Object.entries({ one: 'One lot', many: 'Many lots' });
 
-export function StartItpScreen() {
-  const start = useStartItp();
-  const { form, many, noTemplates, writeTemplate, back } = start;
-  return noTemplates ? (
-    <Screen title="Start ITP" onBack={back}>
-      <NothingYet
-        icon={ListChecks}
-        title="No templates yet"
-        advice={`An ITP follows a template. ${writeTemplate ? 'Write one first.' : 'Ask an admin to add one.'}`}
-      >
-        {writeTemplate && (
-          <Button label="New template" onPress={writeTemplate} />
-        )}
-      </NothingYet>
-    </Screen>
-  ) : (
+function StartItpForm({ likelyId }: { likelyId: string }) {
+  const start = useStartItp(likelyId);
+  const { form, many, back } = start;
+  return (
     <FormScreen
       title="Start ITP"
       onBack={back}
@@ -42,7 +31,7 @@ export function StartItpScreen() {
       <FormField
         form={form}
         name="location"
-        hint={many ? 'Such as Unit 101-124, 130' : undefined}
+        hint={many ? 'Such as Unit 101-124, 130' : 'Such as Lot 4'}
         input={
           many
             ? { label: 'Lots', multiline: true }
@@ -60,5 +49,25 @@ export function StartItpScreen() {
       {!!start.preview && <Notice text={start.preview} />}
       {!!start.warning && <Notice tone="hold" text={start.warning} />}
     </FormScreen>
+  );
+}
+
+export function StartItpScreen() {
+  const { read, addTemplate, back } = useTemplateToStart();
+  if (!read.data) {
+    return <WaitingScreen title="Start ITP" read={read} onBack={back} />;
+  }
+  return read.data.none ? (
+    <Screen title="Start ITP" onBack={back}>
+      <NothingYet
+        icon={ListChecks}
+        title="No templates yet"
+        advice={`An ITP follows a template. ${addTemplate ? 'Import yours, adapt a starter, or write one.' : 'Ask an admin to add one.'}`}
+      >
+        {addTemplate && <Button label="Add a template" onPress={addTemplate} />}
+      </NothingYet>
+    </Screen>
+  ) : (
+    <StartItpForm likelyId={read.data.likelyId} />
   );
 }

@@ -1,8 +1,6 @@
 import { itpTemplateType, type TemplateWording } from '@site-records/domain';
 import type { Device } from '../../../infrastructure/di/device';
 
-export { blankItem, blankStage } from '@site-records/domain';
-
 /** Makes a template, or a new version of the one that was `seen`. Returns its id. */
 export async function saveTemplate(
   { writer }: Device,

@@ -98,6 +98,9 @@ test('the largest template draws only what is in view, and warns when another sa
     { id, seq: 0 },
     { name: 'Tower B' },
   );
+  // That write was on a connection of the test's own, so the app sees it only when it next starts.
+  screen.unmount();
+  renderApp(device, `template?templateId=${id}`);
   expect(
     await screen.findByText(/^Version 2 was saved after you began/),
   ).toBeOnTheScreen();

@@ -3,7 +3,7 @@ import {
   safetyWalkType,
   starterWalk,
   walkTemplateType,
-  type ItemResult,
+  type ItemResultPatch,
   type SafetyWalk,
   type WalkTemplate,
 } from '@site-records/domain';
@@ -12,12 +12,16 @@ import {
   keepSignature,
   type Signature,
 } from '../../../infrastructure/files/keepSignature';
-import type { LocalRecords } from '../../../infrastructure/records/localRecords';
-
-export type Wording = Pick<WalkTemplate, 'name' | 'items'>;
+import type {
+  LocalRecords,
+  Seen,
+} from '../../../infrastructure/records/localRecords';
+import { updating } from '../../../infrastructure/records/recordWriter';
 
 /** Its id is null for the starter template. */
-export type OfferedTemplate = Wording & { id: string | null };
+export type OfferedTemplate = Pick<WalkTemplate, 'name' | 'items'> & {
+  id: string | null;
+};
 
 export const summariseWalks = async (
   records: LocalRecords,
@@ -38,16 +42,21 @@ export const startWalk = (
   { id: templateId, name, items }: OfferedTemplate,
 ) => writer.create(safetyWalkType, { projectId, templateId, name, items });
 
-export interface ShownWalk {
-  results: ItemResult[];
-  seq: number;
-}
+/** What was still being entered when another device's signature arrived is kept as a conflict. */
+export const recordWalkResults = (
+  { writer }: Device,
+  seen: { id: string; seq: number },
+  results: ItemResultPatch[],
+) =>
+  writer.commit([
+    { ...updating(safetyWalkType, seen, { results }), evenIfSigned: true },
+  ]);
 
 /** Locks the walk with the results exactly as the signer saw them. */
 export async function signWalk(
   device: Device,
   { id, projectId }: SafetyWalk,
-  { results, seq }: ShownWalk,
+  { results, seq }: Seen<Pick<SafetyWalk, 'results'>>,
   signature: Signature,
 ) {
   await device.writer.update(

@@ -1,0 +1,32 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useReadWith } from '../../../hooks/useRead';
+import {
+  countItps,
+  type ItpFilter,
+  type ItpScope,
+} from '../application/findItps';
+
+const LABELS: Record<ItpFilter, string> = {
+  all: 'All',
+  open: 'Open',
+  hold: 'Hold point',
+  failed: 'Failed',
+  complete: 'Complete',
+  withdrawn: 'Withdrawn',
+};
+
+/** Counts look at the whole job, so they wait until the first rows are `shown`. */
+export function useItpCounts(scope: ItpScope, shown: boolean) {
+  const counts = useReadWith(countItps, [scope], {
+    enabled: useIsFocused() && shown,
+    placeholderData: keepPreviousData,
+  }).data;
+  return {
+    counts,
+    chipsFor: (filters: ItpFilter[]) =>
+      filters.map(
+        one => [one, `${LABELS[one]} ${counts?.[one] ?? ''}`.trim()] as const,
+      ),
+  };
+}
