@@ -17,7 +17,7 @@ import {
   joinCompany,
   membershipsOf,
 } from './memberships';
-import { openSession } from './sessions';
+import { closeSession, lastCompanyOf, openSession } from './sessions';
 
 // A whole crew may sign in from behind one address.
 const config = { rateLimit: { max: 300, timeWindow: '10 minutes' } };
@@ -38,8 +38,10 @@ export function signInRoutes(open: FastifyInstance, context: ServerContext) {
     async ({ body }) => {
       await redeemCode(context, body.email, body.code.replace(/\s/g, ''));
       const email = context.admission.accountFor(body.email);
-      const [first] = await membershipsOf(context, email);
-      const member = first ? await joinCompany(context, first) : null;
+      const places = await membershipsOf(context, email);
+      const last = await lastCompanyOf(context, email);
+      const place = places.find(one => one.companyId === last) ?? places[0];
+      const member = place ? await joinCompany(context, place) : null;
       return openSession(context, email, member);
     },
   );
@@ -82,10 +84,7 @@ export function accountRoutes(
   );
 
   guarded.post('/auth/sign-out', async ({ session }) => {
-    await context.db
-      .deleteFrom('sessions')
-      .where('tokenHash', '=', session.tokenHash)
-      .execute();
+    await closeSession(context, session);
     return { signedOut: true };
   });
 }

@@ -48,6 +48,31 @@ export async function openSession(
   return { token, member, installationId: installation.id };
 }
 
+/** The row stays, with no token that fits it, for `lastCompanyOf`. */
+export async function closeSession(
+  { db }: ServerContext,
+  { tokenHash }: Session,
+): Promise<void> {
+  await db
+    .updateTable('sessions')
+    .set({ tokenHash: `closed ${tokenHash}` })
+    .where('tokenHash', '=', tokenHash)
+    .execute();
+}
+
+/** The company that an email last signed in or switched to. */
+export async function lastCompanyOf({ db }: ServerContext, email: string) {
+  const last = await db
+    .selectFrom('sessions')
+    .select('companyId')
+    .where('email', '=', email)
+    .where('companyId', 'is not', null)
+    .orderBy('expiresAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return last?.companyId;
+}
+
 async function findSession(
   { db, ledger }: ServerContext,
   authorization = '',

@@ -94,6 +94,7 @@ export function blobRoutes(open: FastifyInstance, context: ServerContext) {
           `attachment; filename="${file.id}.${extension}"`,
         )
         .header('content-security-policy', "default-src 'none'; sandbox")
+        .header('cache-control', 'no-store')
         .send(await context.blobs.read(file));
     },
   );

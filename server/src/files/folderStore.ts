@@ -1,5 +1,5 @@
 import { createWriteStream, existsSync } from 'node:fs';
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { newId } from '@site-records/domain';
@@ -14,15 +14,35 @@ async function syncFolder(folder: string): Promise<void> {
   }
 }
 
+/** No upload takes this long, even in another process. */
+const ABANDONED_MS = 24 * 60 * 60_000;
+
+/** Removes what a killed process left half written. Each name begins with its time. */
+async function sweepPartials(root: string): Promise<void> {
+  for (const name of await readdir(root)) {
+    if (
+      name.endsWith('.partial') &&
+      parseInt(name, 10) < Date.now() - ABANDONED_MS
+    ) {
+      await rm(join(root, name), { force: true });
+    }
+  }
+}
+
 /** Files in a folder on this machine, as `COMPANY/ID`. */
 export function folderStore(root: string): BlobStore {
   const pathOf = ({ companyId, id }: BlobKey) => join(root, companyId, id);
+  let swept = false;
   return {
     async put(spec, bytes) {
       const path = pathOf(spec);
-      const partial = `${path}.${newId()}.partial`;
+      const partial = join(root, `${Date.now()}-${newId()}.partial`);
       if (await mkdir(dirname(path), { recursive: true, mode: 0o700 })) {
         await syncFolder(root);
+      }
+      if (!swept) {
+        swept = true;
+        await sweepPartials(root);
       }
       try {
         await pipeline(

@@ -34,6 +34,9 @@ async function upload(
     throw refuse.badFile('The file is no longer on this device.');
   }
   const status = await transfers.upload(file, uploadUrl);
+  if (status === 422) {
+    throw refuse.badFile('The file was damaged on this device, or on its way.');
+  }
   if (status !== 200) {
     throw new Error(`The upload was not accepted (${status}).`);
   }

@@ -49,6 +49,17 @@ test('a code works once', async () => {
   expect(await verify('once@example.com', code)).toEqual(NOT_RECOGNISED);
 });
 
+test('a code is six digits, and is not stored', async () => {
+  const code = await codeFor('stored@example.com');
+  expect(code).toMatch(/^\d{6}$/);
+  const [{ codeHash }] = await server.context.db
+    .selectFrom('signInCodes')
+    .select('codeHash')
+    .where('email', '=', 'stored@example.com')
+    .execute();
+  expect(codeHash).toMatch(/^[0-9a-f]{64}$/);
+});
+
 test('five wrong tries use a code up', async () => {
   const code = await codeFor('guess@example.com');
   for (let i = 0; i < 5; i++) {

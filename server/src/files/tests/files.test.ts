@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { sha256Of } from '../../sealing/sha256';
 import { photoBytes, sampleJob, signatureBytes } from '../../testing/sampleJob';
 import { testServer } from '../../testing/testServer';
+import { folderStore } from '../folderStore';
 
 let server, admin, projectId, photo;
 beforeAll(async () => {
@@ -77,4 +81,41 @@ test('another company cannot get a file, and an upload link does not download it
   );
   const { body } = await admin.announce(projectId, 'photo', photo, id);
   expect((await fetch(body.uploadUrl)).status).toBe(403);
+});
+
+test('a file that holds a page is served so that it cannot run, and only for ten minutes', async () => {
+  const page = Buffer.from('%PDF-1.7\n<html><script>alert(1)</script></html>');
+  const { id } = await admin.upload(projectId, 'pdf', page);
+  const { downloadUrl } = (await admin.get(`/files/${id}`)).body;
+  const reply = await fetch(downloadUrl, { headers: { accept: 'text/html' } });
+  expect(await reply.text()).toBe(String(page));
+  expect(Object.fromEntries(reply.headers)).toMatchObject({
+    'content-type': 'application/pdf',
+    'content-disposition': `attachment; filename="${id}.pdf"`,
+    'content-security-policy': "default-src 'none'; sandbox",
+    'x-content-type-options': 'nosniff',
+    'cache-control': 'no-store',
+  });
+
+  const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 601_000);
+  const { status } = await fetch(downloadUrl);
+  later.mockRestore();
+  expect(status).toBe(403);
+});
+
+test('a half-written file that a killed server left is removed once it is a day old', async () => {
+  const root = join(server.dataDir, 'swept');
+  mkdirSync(root);
+  const left = [25, 1].map(hours =>
+    join(root, `${Date.now() - hours * 3_600_000}-a.partial`),
+  );
+  left.forEach(path => writeFileSync(path, 'half'));
+  const spec = {
+    companyId: 'a',
+    id: 'b',
+    size: photo.length,
+    sha256: sha256Of(photo),
+  };
+  await folderStore(root).put(spec, [photo]);
+  expect(left.map(existsSync)).toEqual([false, true]);
 });
