@@ -166,7 +166,7 @@ async function settle(world) {
 
 /**
  * Runs five devices through a storm against `server`, which is `{url, codeFor(email)}` and must let companies be created.
- * Returns each broken promise, and how often each event happened. `tamper` may rewrite the server's replies.
+ * Returns each broken promise, how often each event happened, and the admin's API client. `tamper` may rewrite the server's replies.
  */
 export async function simulate(server, seed, tamper = (_url, body) => body) {
   pictures ??= {
@@ -234,5 +234,5 @@ export async function simulate(server, seed, tamper = (_url, body) => body) {
     await Promise.all(world.phones.map(phone => phone.device.close()));
     rmSync(home, { recursive: true });
   }
-  return { violations, counts: world.counts };
+  return { violations, counts: world.counts, admin };
 }

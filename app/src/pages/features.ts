@@ -10,6 +10,7 @@ import { itpFeature } from '../features/itp';
 import { observationsFeature } from '../features/observations';
 import { permitsFeature } from '../features/permits';
 import { projectsFeature } from '../features/projects';
+import { restoresFeature } from '../features/restores';
 import { rfisFeature } from '../features/rfis';
 import { swmsFeature } from '../features/swms';
 import { syncFeature } from '../features/sync';
@@ -33,6 +34,7 @@ export const FEATURES: readonly Feature[] = [
   observationsFeature,
   permitsFeature,
   projectsFeature,
+  restoresFeature,
   rfisFeature,
   swmsFeature,
   syncFeature,

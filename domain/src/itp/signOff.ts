@@ -1,5 +1,6 @@
 import { refuse } from '../errors';
 import { field, type RuleContext, type ValuesOf } from '../records';
+import { firstReceivedField } from '../restores';
 
 /** The fields of anything that is signed, locked and then sealed as a PDF. */
 export const signOffFields = {
@@ -10,6 +11,7 @@ export const signOffFields = {
   signatureImageId: field.file('Signature', 'signature').optional(),
   signedBy: field.member('Signed by').optional().serverSet(),
   receivedAt: field.instant('Received by server').optional().serverSet(),
+  firstReceivedAt: firstReceivedField,
   device: field.text('Device').optional().serverSet(),
   clockSkewMs: field.number('Device clock ahead (ms)').optional().serverSet(),
   pdfId: field.file('PDF', 'pdf').optional().serverSet(),

@@ -7,8 +7,9 @@ import {
   statusEvents,
   statusLogField,
   type RecordOf,
-  type RecordReader,
+  type RuleContext,
 } from '../records';
+import { restorationsIn } from '../restores';
 
 export const RFI_STATUSES = {
   open: 'Open',
@@ -20,8 +21,10 @@ export type RfiStatus = keyof typeof RFI_STATUSES;
 
 const fields = {
   projectId: field.project(),
-  /** Null until the server has it. */
-  number: field.count('Number').optional().serverSet(),
+  /** Null until the server has it. A device's counts only when it resends the RFI after a restore. */
+  number: field.count('Number').optional(),
+  /** The restored server gave this number out again before the first RFI came back. */
+  duplicateNumber: field.flag('Duplicate number').serverSet(),
   question: field.text('Question', { long: true }),
   requiredBy: field.date('Required by'),
   response: field.note('Response').optional(),
@@ -45,12 +48,22 @@ function statusOf({ status, response }: Rfi, before?: Rfi): RfiStatus {
   return status === 'closed' ? status : unclosed;
 }
 
-async function nextNumber(
-  reader: RecordReader,
-  projectId: string,
-): Promise<number> {
-  const others = await reader.list(rfiType, { projectId });
-  return others.reduce((most, rfi) => Math.max(most, rfi.number ?? 0), 0) + 1;
+/** The next number or, for an RFI resent after a restore, the one that it was issued with. */
+async function numbered(
+  rfi: Rfi,
+  { reader, put }: RuleContext<Rfi>,
+): Promise<Rfi> {
+  const others = await reader.list(rfiType, { projectId: rfi.projectId });
+  if (!rfi.number || (await restorationsIn(reader)).length === 0) {
+    const last = others.reduce(
+      (most, one) => Math.max(most, one.number ?? 0),
+      0,
+    );
+    return { ...rfi, number: last + 1 };
+  }
+  const twins = others.filter(other => other.number === rfi.number);
+  twins.forEach(twin => put(rfiType, { ...twin, duplicateNumber: true }));
+  return { ...rfi, duplicateNumber: twins.length > 0 };
 }
 
 // They leave out the number, so that a diary signed offline does not differ once it arrives.
@@ -65,14 +78,12 @@ export const rfiType = defineRecord(fields, {
   noun: 'RFI',
   title: ({ number }) => (number ? `RFI ${number}` : 'Number pending'),
   writers: STAFF,
-  async rules(rfi, context): Promise<Rfi> {
-    const { before, receipt, reader } = context;
-    const number =
-      rfi.number ?? (receipt && (await nextNumber(reader, rfi.projectId)));
-    return logStatus(
-      { ...rfi, number, status: statusOf(rfi, before) },
-      context,
-    );
+  expand: (payload, _changeId, before) =>
+    before ? { ...payload, number: undefined } : payload,
+  async rules(merged, context): Promise<Rfi> {
+    const { before, receipt } = context;
+    const rfi = receipt && !before ? await numbered(merged, context) : merged;
+    return logStatus({ ...rfi, status: statusOf(rfi, before) }, context);
   },
   diary: rfi => statusEvents(rfi, 'rfi', DIARY_TITLES, rfi.question),
 });

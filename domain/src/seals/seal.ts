@@ -28,6 +28,7 @@ const fields = {
   recordSha256: hash('record.json SHA-256'),
   fingerprint: hash('Certificate fingerprint'),
   sealedAt: field.instant('Sealed'),
+  reissued: field.flag('Reissued after a restore'),
 };
 
 /** One sealed PDF. Its id is random, and is the address of its public page. */

@@ -18,6 +18,7 @@ import {
   type Stamps,
 } from '../records';
 import { recordTypeOf } from '../registry';
+import { ledToSignature } from '../restores';
 import {
   checkClaims,
   claimsOf,
@@ -123,6 +124,9 @@ export async function applyChange(
   const stamps = server?.stamps ?? {};
   const unchanged = { writes: [], stamps, fileClaims: [] };
   if (before && change.op === 'create' && !type.derivedId) {
+    return unchanged;
+  }
+  if (locked && ledToSignature(before, patch)) {
     return unchanged;
   }
 

@@ -9,10 +9,13 @@ import {
   stringThat,
   type ArchiveManifest,
   type Bag,
+  type Seal,
 } from '@site-records/domain';
 import Joi from 'joi';
 import { checkSealedPdf } from '../sealing/checkSealedPdf';
-import { sealGaps, type ChainLink } from './sealGaps';
+import { restoreInWords } from '../sealing/restores';
+import type { Restore } from '../sealing/sealedRecord';
+import { lastKept, sealGaps, type ChainLink } from './sealGaps';
 import { checkSums, withZip, type ZipContents } from './zipContents';
 
 type ArchivedProject = ArchiveManifest['projects'][number];
@@ -22,6 +25,8 @@ export interface ArchiveCheck {
   fileCount: number;
   /** The fingerprint of each sealed PDF's certificate. */
   sealers: string[];
+  /** Each restore of the server that a seal tells of, in words. */
+  restores: string[];
   /** Empty if the archive is intact. */
   problems: string[];
 }
@@ -47,36 +52,41 @@ const readJson = async <T>(zip: ZipContents, path: string) =>
 /** The hash of each PDF that the project's records say was sealed, with what it is. */
 async function sealedPdfsOf(zip: ZipContents, { data }: ArchivedProject) {
   const named = new Map<unknown, string>();
+  const seals = new Map<unknown, Seal>();
   const hashOf = new Map<unknown, unknown>();
   for (const [table, path] of Object.entries(data)) {
     for (const record of await readJson<Bag[]>(zip, path)) {
       if (table === fileType.table) {
         hashOf.set(record.id, record.sha256);
       } else if (table === sealType.table) {
+        seals.set(record.pdfId, record as unknown as Seal);
         named.set(record.pdfId, `seal ${record.number} (${record.title})`);
       } else if (record.locked && record.pdfId && !named.has(record.pdfId)) {
         named.set(record.pdfId, `the sealed ${table} ${record.id}`);
       }
     }
   }
-  return [...named].map(([id, what]) => ({ sha256: hashOf.get(id), what }));
+  return [...named].map(([id, what]) => ({
+    sha256: hashOf.get(id),
+    what,
+    seal: seals.get(id),
+  }));
 }
 
 async function checkProject(
   zip: ZipContents,
   pathByHash: Map<unknown, string>,
   project: ArchivedProject,
-  { manifest, sealers }: ArchiveCheck,
+  check: ArchiveCheck,
 ): Promise<string[]> {
+  const { manifest, sealers } = check;
   const omitted = new Set(manifest.omissions.map(one => one.id));
   const problems: string[] = [];
   const links: ChainLink[] = [];
-  for (const { sha256, what } of await sealedPdfsOf(zip, project)) {
-    const path = pathByHash.get(sha256);
-    if (!path) {
-      problems.push(`the PDF of ${what} is missing or was altered`);
-      continue;
-    }
+  // Only what a seal states counts: the archive's own records are not signed.
+  const stated = new Map<string, Restore>();
+  const named = await sealedPdfsOf(zip, project);
+  for (const path of named.flatMap(one => pathByHash.get(one.sha256) ?? [])) {
     const pdf = checkSealedPdf(await zip.read(path));
     if (!pdf.intact) {
       problems.push(
@@ -90,6 +100,7 @@ async function checkProject(
       continue;
     }
     sealers.push(pdf.fingerprint);
+    pdf.sealed.restores.forEach(one => stated.set(one.restoredAt, one));
     const date = siteDate(seal.sealedAt, project.timeZone);
     links.push({ ...seal, sha256: pdf.sha256, date });
     // SHA256SUMS is not signed, but the hashes inside a seal are.
@@ -105,7 +116,21 @@ async function checkProject(
       }
     }
   }
-  return [...problems, ...sealGaps(links, manifest)];
+  const restores = [...stated.values()];
+  check.restores.push(
+    ...restores.map(one => restoreInWords(one, project.timeZone)),
+  );
+  for (const { sha256, what, seal } of named) {
+    if (pathByHash.has(sha256)) {
+      continue;
+    }
+    if (seal && seal.number > lastKept(seal, restores)) {
+      check.restores.push(`The PDF of ${what} was lost in that restore.`);
+    } else {
+      problems.push(`the PDF of ${what} is missing or was altered`);
+    }
+  }
+  return [...problems, ...sealGaps(links, manifest, restores)];
 }
 
 /** Checks every hash and seal of an archive, offline. Throws if it is not one that can be read. */
@@ -121,6 +146,7 @@ export const checkArchive = (file: string): Promise<ArchiveCheck> =>
       problems,
       fileCount: zip.hashes.size,
       sealers: [],
+      restores: [],
     };
     const pathByHash = new Map(
       [...zip.hashes].map(([path, hash]) => [hash, path]),

@@ -68,6 +68,7 @@ function judge(check: ArchiveCheck, trust: Trust): Judgement {
     ...(manifest.synced ? [] : [UNSYNCED_WARNING]),
     `Files: ${fileCount}`,
     `Sealed PDFs: ${sealers.length}`,
+    ...listed([...new Set(check.restores)]),
     ...[...new Set(sealers)].map(one => `Certificate fingerprint: ${one}`),
     ...listed(
       manifest.omissions.map(

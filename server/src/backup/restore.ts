@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { chmod, copyFile, mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { newId, restorationType } from '@site-records/domain';
+import { newId, restorationType, type Restoration } from '@site-records/domain';
 import { connectSqlite, migrated } from '../database/openDatabase';
 import type { Database } from '../database/schema';
 import { Ledger } from '../ledger/ledger';
@@ -17,6 +17,20 @@ import {
 
 /** More than a company writes between backups, so that no seq which a device remembers is given out again. */
 const COUNTER_LEAP = 1_000_000;
+
+async function sealsKept(db: Database, companyId: string) {
+  const ends = await db
+    .selectFrom('sealChain')
+    .select(eb => ['projectId', 'epoch', eb.fn.max('number').as('last')])
+    .where('companyId', '=', companyId)
+    .groupBy(['projectId', 'epoch'])
+    .execute();
+  const kept: Restoration['sealsKept'] = {};
+  for (const { projectId, epoch, last } of ends) {
+    kept[projectId] = { ...kept[projectId], [epoch]: last };
+  }
+  return kept;
+}
 
 /** Makes devices fetch afresh and resend, and holds each company until an admin has checked its team. */
 async function startNewEpoch(db: Database, backupAt: string): Promise<void> {
@@ -38,6 +52,7 @@ async function startNewEpoch(db: Database, backupAt: string): Promise<void> {
         createdBy: '',
         createdAt: new Date().toISOString(),
         backupAt,
+        sealsKept: await sealsKept(entry.trx, companyId),
         status: 'waiting',
       }),
     );

@@ -1,4 +1,4 @@
-import { refuse, restorationType } from '@site-records/domain';
+import { refuse, unconfirmedRestore } from '@site-records/domain';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
 
@@ -11,13 +11,9 @@ export function holdUntilTeamConfirmed(
     'onRequest',
     async ({ session: { member }, routeOptions }) => {
       const aboutAccount = /^\/(auth|companies)\b/.test(routeOptions.url ?? '');
-      if (member && member.role !== 'admin' && !aboutAccount) {
-        const restores = await ledger
-          .read(member.companyId)
-          .list(restorationType);
-        if (restores.some(({ status }) => status === 'waiting')) {
-          throw refuse.teamUnconfirmed();
-        }
+      const held = member && member.role !== 'admin' && !aboutAccount;
+      if (held && (await unconfirmedRestore(ledger.read(member.companyId)))) {
+        throw refuse.teamUnconfirmed();
       }
     },
   );

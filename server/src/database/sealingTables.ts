@@ -1,5 +1,5 @@
 export interface SealingTables {
-  /** One row for each signed record that has no PDF yet. */
+  /** One row for each signed record that has no PDF yet and, after a restore, each uploaded PDF that may be ours. */
   sealJobs: {
     companyId: string;
     recordId: string;

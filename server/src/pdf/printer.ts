@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { Worker } from 'node:worker_threads';
-import type { Tasks } from './worker/tasks';
+import type { PrinterTasks } from './worker/printerTasks';
 
 const TASK_LIMIT_MS = 5 * 60_000;
 
@@ -16,10 +16,13 @@ export class Printer {
 
   constructor(private readonly assetsDir: string) {}
 
-  run<Name extends keyof Tasks>(name: Name, input: Parameters<Tasks[Name]>[0]) {
+  run<Name extends keyof PrinterTasks>(
+    name: Name,
+    input: Parameters<PrinterTasks[Name]>[0],
+  ) {
     const result = this.last.then(() => this.ask({ name, input }));
     this.last = result.catch(() => {});
-    return result as ReturnType<Tasks[Name]>;
+    return result as ReturnType<PrinterTasks[Name]>;
   }
 
   async stop(): Promise<void> {

@@ -1,15 +1,5 @@
-import {
-  chunked,
-  fileType,
-  missingPhotosType,
-  newId,
-  type MissingPhotos,
-  type SiteFile,
-} from '@site-records/domain';
+import { newId } from '@site-records/domain';
 import type { Database, Tables } from '../database/schema';
-import type { LedgerWatcher } from '../ledger/ledger';
-import { sealableFor } from './sealables';
-import type { SignedRecord } from './sealedRecord';
 
 /** A job that this process has taken up. */
 export type Job = Tables['sealJobs'] & { draftId: string };
@@ -20,56 +10,6 @@ export const LEASE_MS = 6000;
 const LONGEST_BACK_OFF_MS = 10 * 60_000;
 
 const fromNow = (ms: number) => new Date(Date.now() + ms).toISOString();
-
-/** Queues a job in the transaction that locks its record, and wakes it in the one that brings what it waits for. */
-export const queueJobs =
-  (onQueued: () => void): LedgerWatcher =>
-  async (writes, { trx, companyId, afterCommit }) => {
-    const of = <R>(wanted: (table: string) => unknown) =>
-      writes.flatMap(({ type, record }) =>
-        wanted(type.table) ? [record as R] : [],
-      );
-    const dueAt = fromNow(0);
-    const jobs = writes.flatMap(({ type, record }) => {
-      const { id, locked, pdfId, projectId } = record as SignedRecord;
-      return locked && !pdfId && sealableFor(type.table)
-        ? [{ recordId: id, tableName: type.table, projectId }]
-        : [];
-    });
-    const fresh = { companyId, dueAt, failures: 0, damagedIds: '[]' };
-    for (const some of chunked(jobs)) {
-      await trx
-        .insertInto('sealJobs')
-        .values(some.map(job => ({ ...job, ...fresh })))
-        .onConflict(conflict => conflict.doNothing())
-        .execute();
-    }
-
-    const wake = async (column: 'waitingFor' | 'recordId', ids: string[]) => {
-      let woken = 0;
-      for (const some of chunked(ids)) {
-        const { numUpdatedRows } = await trx
-          .updateTable('sealJobs')
-          .set({ dueAt, waitingFor: null })
-          .where('companyId', '=', companyId)
-          .where(column, 'in', some)
-          .executeTakeFirst();
-        woken += Number(numUpdatedRows);
-      }
-      return woken;
-    };
-    const arrived = of<SiteFile>(table => table === fileType.table)
-      .filter(file => file.uploaded)
-      .map(file => file.id);
-    const excused = of<MissingPhotos>(
-      table => table === missingPhotosType.table,
-    ).map(declared => declared.recordId);
-    const woken =
-      (await wake('waitingFor', arrived)) + (await wake('recordId', excused));
-    if (jobs.length + woken > 0) {
-      afterCommit.push(onQueued);
-    }
-  };
 
 /**
  * Takes the job that has been due longest, in a project where none is running.
@@ -138,13 +78,18 @@ export const releaseJob = (db: Database, job: Job) =>
 export const waitForFile = (db: Database, job: Job, fileId: string) =>
   amend(db, job, { draftId: null, dueAt: null, waitingFor: fileId });
 
+const backedOff = ({ failures }: Job) => ({
+  draftId: null,
+  dueAt: fromNow(Math.min(2000 * 2 ** failures, LONGEST_BACK_OFF_MS)),
+  failures: failures + 1,
+});
+
 export const retryLater = (db: Database, job: Job, damagedIds: string[]) =>
-  amend(db, job, {
-    draftId: null,
-    dueAt: fromNow(Math.min(2000 * 2 ** job.failures, LONGEST_BACK_OFF_MS)),
-    failures: job.failures + 1,
-    damagedIds: JSON.stringify(damagedIds),
-  });
+  amend(db, job, { ...backedOff(job), damagedIds: JSON.stringify(damagedIds) });
+
+/** Tries again later, or as soon as this record is signed. */
+export const waitForRecord = (db: Database, job: Job, recordId: string) =>
+  amend(db, job, { ...backedOff(job), waitingFor: recordId });
 
 /** Says whether this attempt still held the job. */
 export async function finishJob(

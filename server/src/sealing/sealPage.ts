@@ -73,6 +73,7 @@ export const unknownSealPage = () =>
     html`${notice('fail', 'This server has no record of that seal.')}
       <p>
         Check the address. If it is right, ask the builder about the PDF: it was
-        not sealed here, or its project has been deleted.
+        not sealed here, its project has been deleted, or the server was
+        restored from a backup older than the seal.
       </p>`,
   );

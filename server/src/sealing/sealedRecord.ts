@@ -1,4 +1,4 @@
-import type { SignOff, SiteRecord } from '@site-records/domain';
+import type { SeriesEnds, SignOff, SiteRecord } from '@site-records/domain';
 
 export const RECORD_FILE = 'record.json';
 export const RECORD_FORMAT = 'site-records-seal/1';
@@ -13,6 +13,14 @@ export interface SealedFile {
   missing: { declaredBy: string; declaredAt: string; reason: string } | null;
 }
 
+/** A restore of the server from a backup. */
+export interface Restore {
+  backupAt: string;
+  restoredAt: string;
+  /** Of this project. */
+  sealsKept: SeriesEnds;
+}
+
 /** The attachment of a sealed PDF. */
 export interface SealedRecord {
   format: typeof RECORD_FORMAT;
@@ -23,7 +31,13 @@ export interface SealedRecord {
     /** Of the whole PDF of the seal before. */
     previousSha256: string | null;
     sealedAt: string;
+    /** The id of this PDF's file record. */
+    pdfId: string;
+    /** Whether a restore may have lost an earlier PDF of this record. */
+    reissued: boolean;
   };
+  /** Oldest first. They account for seals that earlier series lack. */
+  restores: Restore[];
   company: { id: string; name: string };
   project: { id: string; name: string; siteAddress: string; timeZone: string };
   title: string;

@@ -3,6 +3,7 @@ import type { ServerContext } from '../context';
 import { logFault } from '../logFault';
 import { dropExpiredHandouts } from '../pdf/handouts';
 import { Printer } from '../pdf/printer';
+import { DamagedFiles } from './buildSeal';
 import {
   ownIdentity,
   rememberCertificate,
@@ -12,13 +13,14 @@ import {
 import {
   claimJob,
   LEASE_MS,
-  queueJobs,
   releaseJob,
   renewLease,
   retryLater,
   type Job,
 } from './jobs';
-import { DamagedFiles, sealRecord } from './sealRecord';
+import { queueJobs } from './queueJobs';
+import { sealRecord } from './sealRecord';
+import { takeBack } from './takeBack';
 
 /** How soon it finds a retry that has fallen due, or a job that another process dropped. */
 const POLL_MS = 1000;
@@ -98,7 +100,9 @@ export class Sealer {
       if (abandonedId) {
         await this.dropUnlessIssued(job.companyId, abandonedId);
       }
-      await sealRecord({ context, printer, identity }, job);
+      await (job.tableName === fileType.table
+        ? takeBack(context, printer, job)
+        : sealRecord({ context, printer, identity }, job));
     } catch (error) {
       if (this.stopped) {
         await releaseJob(db, job);

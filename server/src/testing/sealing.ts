@@ -36,6 +36,25 @@ export async function sealOf(api, recordId) {
   return { seal, pdf: await api.download(seal.pdfId) };
 }
 
+/** Waits for the records' seals, and checks that they are the only PDFs, in one chain under one key. */
+export async function expectOneChain(api, recordIds) {
+  for (const id of recordIds) {
+    await sealOf(api, id);
+  }
+  const seals = (await api.all('seal')).sort((a, b) => a.number - b.number);
+  expect(
+    seals.map(seal => [seal.number, seal.previousSha256, seal.fingerprint]),
+  ).toEqual(
+    recordIds.map((_, i) => [
+      i + 1,
+      seals[i - 1]?.sha256 ?? null,
+      seals[0].fingerprint,
+    ]),
+  );
+  const files = await api.all('file');
+  expect(files.filter(file => file.kind === 'pdf')).toHaveLength(seals.length);
+}
+
 /** Stages named a, b, c…, each with the one item "1". */
 export const plainStages = count =>
   Array.from({ length: count }, (_, i) => ({

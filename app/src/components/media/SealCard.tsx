@@ -57,6 +57,9 @@ export function SealCard({ signed, title, timeZone }: Props) {
       {!!receivedAt && (
         <SealFacts receivedAt={receivedAt} seal={seal} timeZone={timeZone} />
       )}
+      {seal?.reissued && (
+        <Notice text="This PDF was reissued after the server was restored from a backup. A copy from before is still valid." />
+      )}
       {pdfId ? (
         <View className="flex-row gap-2">
           <Button

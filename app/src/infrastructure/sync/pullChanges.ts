@@ -8,7 +8,12 @@ import { forgetRemoved } from './forgetRemoved';
 import { pause } from './lane';
 import { newAssignments } from './newAssignments';
 import { countChangedHere, reapplyOutbox } from './reapplyOutbox';
-import { finishSentItems, noteEpoch, pruneAcknowledged } from './replay';
+import {
+  finishRestore,
+  finishSentItems,
+  noteEpoch,
+  pruneAcknowledged,
+} from './replay';
 import type { SyncParts } from './syncParts';
 
 export const CURSOR_FACT = 'cursor';
@@ -45,6 +50,9 @@ async function savePage(
   await forgetRemoved(tx, page, vault);
   await saveServerRows(tx, page.records);
   await forgetErasedProjects(tx, page.records, vault);
+  if (!page.more) {
+    await finishRestore(tx, vault);
+  }
   const finished = !page.more && (await finishSentItems(tx, serverNow));
   if (moved) {
     await writeFact(tx, CURSOR_FACT, page.cursor);

@@ -1,12 +1,17 @@
+import { restorationType } from '@site-records/domain';
 import { and, eq, inArray, isNull, lt } from 'drizzle-orm';
 import { readFact, writeFact } from '../database/facts';
 import type { Transaction } from '../database/localDatabase';
 import { outboxItems, ownFiles, recordRows } from '../database/schema';
 import { vaultName } from '../files/fileTransfers';
 import type { FileVault } from '../platform';
+import { noteWhatWasIssued, settleLostFiles } from './afterRestore';
 import { AFRESH } from './outbox';
 
 export const EPOCH_FACT = 'epoch';
+
+/** Set from when a restore is noticed until all of the restored server's records are here. */
+const RESTORING_FACT = 'restoring';
 
 const KEPT_MS = 30 * 24 * 60 * 60_000;
 
@@ -23,6 +28,12 @@ export async function noteEpoch(
   if (known === null) {
     return false;
   }
+  await writeFact(tx, RESTORING_FACT, true);
+  await noteWhatWasIssued(tx);
+  // Confirming the team after an earlier restore says nothing of this one.
+  await tx.sql
+    .delete(outboxItems)
+    .where(eq(outboxItems.table, restorationType.table));
   // The old epoch's counts say nothing of what the restored server has since been sent.
   await tx.sql.update(recordRows).set({ seq: 0 });
   await tx.sql.update(outboxItems).set({ baseSeq: 0 });
@@ -36,6 +47,15 @@ export async function noteEpoch(
     .where(eq(ownFiles.state, 'uploaded'));
   tx.changed.add('outbox').add('files');
   return true;
+}
+
+/** Call it as a pull ends. After a restore, the records that still have no seq are those that the server lacks. */
+export async function finishRestore(tx: Transaction, vault: FileVault) {
+  if (await readFact<boolean>(tx.sql, RESTORING_FACT)) {
+    await settleLostFiles(tx, vault);
+    await writeFact(tx, RESTORING_FACT, null);
+    tx.changed.add('files');
+  }
 }
 
 /** The pull has caught up with everything acknowledged before it began. Says whether there was any. */

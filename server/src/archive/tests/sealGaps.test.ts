@@ -12,6 +12,7 @@ const seal = (number, more) => ({
   sha256: `hash ${number}`,
   previousSha256: number > 1 ? `hash ${number - 1}` : null,
   date: day(number),
+  sealedAt: day(number),
   ...more,
 });
 const seals = (...numbers) => numbers.map(number => seal(number));
@@ -35,6 +36,18 @@ test('a restored server numbers afresh', () => {
   expect(sealGaps([...seals(1, 2), seal(1, { epoch: 'next' })], ALL)).toEqual(
     [],
   );
+});
+
+test('a restore accounts only for seals made between its backup and itself', () => {
+  const restores = [{ restoredAt: day(10), sealsKept: { first: 3 } }];
+  expect(sealGaps(seals(1, 2, 3, 6), ALL, restores)).toEqual([]);
+  expect(sealGaps(seals(1, 2, 6), ALL, restores)).toEqual([
+    'there is a gap: seal 3 is missing',
+  ]);
+  const later = seal(2, { epoch: 'next', sealedAt: day(11) });
+  expect(sealGaps([later], ALL, restores)).toEqual([
+    'there is a gap: seal 1 is missing',
+  ]);
 });
 
 test('what a date range leaves out is no gap, but a seal taken from inside it is', () => {

@@ -8,6 +8,7 @@ import {
 } from '@site-records/domain';
 import { mono, quiet, strong, type MaybeBlock } from '../../pdf/document';
 import { timeWithOffset } from '../../pdf/wording';
+import { restoreInWords, restoreSince } from '../restores';
 import type { Signer } from '../sealable';
 import type { SealedRecord, SignedRecord } from '../sealedRecord';
 import { RECORD_FILE } from '../sealedRecord';
@@ -90,6 +91,27 @@ function missingNotices({ files, project }: SealedRecord): MaybeBlock[] {
   );
 }
 
+function reissueNotice({
+  record,
+  restores,
+  project,
+}: SealedRecord): MaybeBlock {
+  const { timeZone } = project;
+  const restore = restoreSince(record, restores);
+  return (
+    restore && {
+      kind: 'notice',
+      tone: 'hold',
+      lines: [
+        strong('Reissue'),
+        `${restoreInWords(restore, timeZone)} That held no PDF of this record. Any that was sealed in between is still valid.`,
+        record.firstReceivedAt &&
+          `The signer’s device says that the server first received it on ${timeWithOffset(record.firstReceivedAt, timeZone)}.`,
+      ],
+    }
+  );
+}
+
 interface Proof {
   recordSha256: string;
   fingerprint: string;
@@ -106,6 +128,7 @@ export function sealBlocks(sealed: SealedRecord, proof: Proof): MaybeBlock[] {
   ];
   return [
     ...missingNotices(sealed),
+    reissueNotice(sealed),
     {
       kind: 'panel',
       link: proof.link,

@@ -6,6 +6,7 @@ import {
 } from '@site-records/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Copy from 'lucide-react-native/icons/copy';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { Pill, type PillLook } from '../../../components/Pill';
 import { OverduePill } from '../../../components/records/OverduePill';
@@ -25,6 +26,9 @@ export function RfiPills({ rfi }: { rfi: Rfi }) {
     <>
       <Pill {...RFI_LOOKS[rfi.status]} />
       <OverduePill record={rfi} isOverdue={isRfiOverdue} />
+      {rfi.duplicateNumber && (
+        <Pill label="Duplicate number" tone="fail" icon={Copy} />
+      )}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { rfiType, type Rfi } from '@site-records/domain';
+import { Notice } from '../../../components/Notice';
 import { StatusHistory } from '../../../components/records/RecordHistory';
 import { RecordScreen } from '../../../components/records/RecordScreen';
 import { StepButtons } from '../../../components/records/StepButtons';
@@ -18,6 +19,12 @@ function RfiDetails({ rfi }: { rfi: Seen<Rfi> }) {
       edit={rfi.status === 'open' && ['EditRfi', { rfiId: rfi.id }]}
       bar={<StepButtons steps={useRfiSteps(rfi)} />}
     >
+      {rfi.duplicateNumber && (
+        <Notice
+          tone="hold"
+          text={`Another RFI is also number ${rfi.number}, because the server was restored from a backup. Both keep the number, so quote the question with it.`}
+        />
+      )}
       <StatusHistory record={rfi} looks={RFI_LOOKS} />
     </RecordScreen>
   );

@@ -21,7 +21,7 @@ const UNIX_FILE = { os: 3, attrs: 0o100644 * 0x10000 };
 const drawing = () => import('./drawDocument');
 
 /** What the Printer's thread can do. Each task loads its libraries when first run. */
-export const tasks = {
+export const printerTasks = {
   async print({ document, pictures }: Printable): Promise<Uint8Array> {
     const { drawDocument, newPdf } = await drawing();
     const pdf = newPdf(document, new Date());
@@ -39,6 +39,11 @@ export const tasks = {
     );
   },
 
+  async check(bytes: Uint8Array) {
+    const { checkSealedPdf } = await import('../../sealing/checkSealedPdf');
+    return checkSealedPdf(bytes);
+  },
+
   async selfIssue(installationId: string): Promise<string> {
     const { selfIssue } = await import('../../sealing/signature/selfIssue');
     return selfIssue(installationId);
@@ -49,4 +54,4 @@ export const tasks = {
     zipSync(files, { level: 0, ...UNIX_FILE }),
 };
 
-export type Tasks = typeof tasks;
+export type PrinterTasks = typeof printerTasks;

@@ -1,0 +1,338 @@
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import {
+  canonicalJson,
+  deliveryType,
+  itpStageResultType,
+  memberType,
+  restorationType,
+  rfiType,
+  safetyWalkType,
+  siteDate,
+  stageResultId,
+  starterWalk,
+  unconfirmedRestore,
+} from '@site-records/domain';
+import Sqlite from 'better-sqlite3';
+import { nodePlatform, signInHeadless } from '../../app/headless';
+import { readSiteDay } from '../../app/src/features/diary/application/readSiteDay';
+import {
+  signOffDay,
+  writeOnDay,
+} from '../../app/src/features/diary/application/writeDiary';
+import {
+  recordResults,
+  signStage,
+  startItp,
+} from '../../app/src/features/itp/application/runItp';
+import {
+  signWalk,
+  startWalk,
+} from '../../app/src/features/walks/application/walks';
+import { apiClient } from '../../server/src/testing/apiClient';
+import { photoBytes, sampleJob } from '../../server/src/testing/sampleJob';
+import { plainStages, sealOf } from '../../server/src/testing/sealing';
+import { unsentOn } from '../simulation/promises';
+import { setArchives } from '../support/archives';
+import { scratchFolders, siteRecords } from '../support/cli';
+import { dataUri, signatureOf } from '../support/devices';
+import { eventually } from '../support/eventually';
+import { serve } from '../support/serve';
+
+const ZONE = 'Australia/Sydney';
+
+let server, phones, admin, supervisor, job, backups;
+
+afterEach(async () => {
+  await Promise.all(phones.map(phone => phone.device.close()));
+  await server.stop();
+});
+const scratch = scratchFolders();
+const disk = setArchives();
+
+/** The app's real stack, which keeps its folder when it signs in again. */
+async function phoneOf(email) {
+  const platform = nodePlatform(scratch());
+  const phone = {
+    async signIn() {
+      await phone.device?.close();
+      phone.device = await signInHeadless(platform, {
+        serverUrl: server.url,
+        email,
+        readCode: () => server.codeFor(email),
+        company: { name: 'Sample Builders', displayName: 'Sample Admin' },
+      });
+      phone.api = apiClient(server.url, phone.device.account);
+    },
+    sync: () => phone.device.sync.syncNow(),
+    keepPhoto: async colour =>
+      phone.device.files.keep(
+        job.projectId,
+        'photo',
+        dataUri(await photoBytes(colour)),
+      ),
+    /** Waits for a record's PDF, and opens it on this device. */
+    async fetchPdf(recordId) {
+      const issued = await sealOf(phone.api, recordId);
+      await phone.sync();
+      await phone.device.files.open(issued.seal.pdfId);
+      return issued;
+    },
+  };
+  await phone.signIn();
+  phones.push(phone);
+  return phone;
+}
+
+async function newSupervisor(email) {
+  await admin.device.writer.create(memberType, { email });
+  await admin.sync();
+  return phoneOf(email);
+}
+
+beforeEach(async () => {
+  [server, phones, backups] = [await serve(), [], scratch()];
+  admin = await phoneOf('admin@example.com');
+  job = await sampleJob(admin.api, plainStages(4));
+  supervisor = await newSupervisor('supervisor@example.com');
+});
+
+const command = (...args) => siteRecords(args, { DATA_DIR: server.dataDir });
+
+const backUp = async () =>
+  expect(await command('backup', backups)).toMatchObject({ code: 0 });
+
+async function loseServerAndRestore() {
+  await server.halt('SIGKILL');
+  rmSync(server.dataDir, { recursive: true });
+  mkdirSync(server.dataDir);
+  expect(await command('restore', backups)).toMatchObject({ code: 0 });
+  await server.resume();
+}
+
+async function confirmTeam() {
+  const { records, writer } = admin.device;
+  await writer.update(restorationType, await unconfirmedRestore(records), {
+    status: 'confirmed',
+  });
+  await admin.sync();
+}
+
+/** Fails the item, then passes it with a photo and signs, so that the steps differ from what is signed. */
+async function inspect(phone, stageId, itpId = job.itpId) {
+  const { device } = phone;
+  const id = stageResultId(itpId, stageId);
+  const inHand = async () => ({
+    itp: { id: itpId, projectId: job.projectId },
+    stageId,
+    seen: await device.records.get(itpStageResultType, id),
+  });
+  const photoIds = [await phone.keepPhoto()];
+  for (const step of [{ outcome: 'fail' }, { outcome: 'pass', photoIds }]) {
+    await recordResults(device, await inHand(), [{ itemId: '1', ...step }]);
+    await phone.sync();
+  }
+  await signStage(device, await inHand(), await signatureOf('Sample Signer'));
+  await phone.sync();
+  return id;
+}
+
+async function signWalkAndDay({ device, sync }) {
+  const { projectId } = job;
+  const signature = await signatureOf('Sample Signer');
+  const walkId = await startWalk(device, projectId, {
+    id: null,
+    ...starterWalk(),
+  });
+  const walk = await device.records.get(safetyWalkType, walkId);
+  const results = walk.items.map(({ id }) => ({ itemId: id, outcome: 'pass' }));
+  await signWalk(device, walk, { results, seq: walk.seq }, signature);
+  const today = siteDate(new Date().toISOString(), ZONE);
+  const day = await readSiteDay(device.records, projectId, ZONE, today);
+  const dayId = await signOffDay(device, day, signature);
+  await sync();
+  return [walkId, dayId];
+}
+
+const raiseRfi = async (phone, question) => {
+  const rfi = { projectId: job.projectId, question, requiredBy: '2027-02-01' };
+  await phone.device.writer.create(rfiType, rfi);
+  await phone.sync();
+};
+
+/** Every record on the server, as comparable lines. */
+const onServer = async () =>
+  (await admin.api.pull()).records
+    .filter(({ table }) => table !== 'restoration')
+    .map(({ table, data }) => `${table} ${canonicalJson(data)}`)
+    .sort();
+
+async function expectNothingUnsent() {
+  for (const phone of phones) {
+    await phone.sync();
+    expect(await unsentOn(phone.device)).toEqual([]);
+  }
+}
+
+test('a restored server ends with every record, photo and PDF, exactly as they were', async () => {
+  const { projectId, templateId } = job;
+  await sealOf(admin.api, await inspect(supervisor, 'a'));
+  await backUp();
+
+  // Work by someone whom the backup does not know, on an ITP from another device.
+  const newcomer = await newSupervisor('newcomer@example.com');
+  const itpId = await startItp(supervisor.device, {
+    projectId,
+    templateId,
+    location: 'Lot 5',
+  });
+  await supervisor.sync();
+  await newcomer.sync();
+  await newcomer.fetchPdf(await inspect(newcomer, 'a', itpId));
+  const stageId = await inspect(supervisor, 'b');
+  await Promise.all([admin.fetchPdf(stageId), supervisor.fetchPdf(stageId)]);
+  await supervisor.device.writer.create(deliveryType, {
+    projectId,
+    supplier: 'Sample Concrete',
+    docketPhotoId: await supervisor.keepPhoto('red'),
+    receivedAt: new Date().toISOString(),
+  });
+  await raiseRfi(supervisor, 'Which mesh?');
+  await raiseRfi(admin, 'Which sealant?');
+  for (const id of await signWalkAndDay(supervisor)) {
+    await supervisor.fetchPdf(id);
+  }
+  const before = await onServer();
+  const files = await admin.api.all('file');
+  const bytesOf = async () =>
+    Buffer.concat(
+      await Promise.all(files.map(({ id }) => admin.api.download(id))),
+    );
+  const bytes = await bytesOf();
+
+  await loseServerAndRestore();
+  await supervisor.sync();
+  expect(supervisor.device.sync.contact).toBe('signedOut');
+  await supervisor.signIn();
+  expect(supervisor.device.sync.problem).toMatch(/an admin has confirmed/);
+  await admin.signIn();
+  await confirmTeam();
+  // The admin's copy of the PDF is enough, before its signer is back.
+  await eventually(async () =>
+    expect(await admin.api.one('itpStageResult', stageId)).toMatchObject({
+      locked: true,
+    }),
+  );
+  await newcomer.signIn();
+  await eventually(async () => {
+    await expectNothingUnsent();
+    expect(await onServer()).toEqual(before);
+  }, 60_000);
+  expect((await bytesOf()).equals(bytes)).toBe(true);
+});
+
+test('a PDF that no device returns is reissued, and verify reports a restore, not a gap', async () => {
+  await sealOf(admin.api, await inspect(admin, 'a'));
+  await backUp();
+  const unheld = await sealOf(admin.api, await inspect(admin, 'b'));
+  const heldElsewhere = await supervisor.fetchPdf(await inspect(admin, 'c'));
+  const held = await admin.fetchPdf(await inspect(admin, 'd'));
+  const stageOf = ({ seal }) => admin.api.one('itpStageResult', seal.recordId);
+  const { receivedAt } = await stageOf(unheld);
+
+  await loseServerAndRestore();
+  await admin.signIn();
+  expect((await sealOf(admin.api, held.seal.recordId)).pdf).toEqual(held.pdf);
+  await sealOf(admin.api, heldElsewhere.seal.recordId);
+  const reissue = await sealOf(admin.api, unheld.seal.recordId);
+  expect(reissue.seal.reissued).toBe(true);
+  expect(reissue.seal.epoch).not.toBe(unheld.seal.epoch);
+  expect((await stageOf(unheld)).firstReceivedAt).toBe(receivedAt);
+  const path = join(scratch(), 'reissue.pdf');
+  writeFileSync(path, reissue.pdf);
+  expect(await command('verify', path)).toEqual({
+    code: 0,
+    printed: expect.stringMatching(/Reissue: .*The server was restored on/s),
+  });
+
+  const archive = await disk.exportFrom(admin.device);
+  expect(await command('verify', archive.path)).toEqual({
+    code: 0,
+    printed: expect.stringMatching(
+      /The server was restored on.*seal 2 .* was lost in that restore/s,
+    ),
+  });
+
+  // The original takes its place again whenever it turns up, and its QR code works.
+  await confirmTeam();
+  await supervisor.signIn();
+  await eventually(async () =>
+    expect((await stageOf(heldElsewhere)).pdfId).toBe(heldElsewhere.seal.pdfId),
+  );
+  const page = await fetch(
+    `${server.url}/public/seals/${heldElsewhere.seal.id}`,
+  );
+  expect(await page.text()).toContain('This server issued this seal');
+  await expectNothingUnsent();
+});
+
+test('work done meanwhile meets the resent work, and nothing is overwritten', async () => {
+  const day = { projectId: job.projectId, date: '2027-01-05', seq: 0 };
+  await backUp();
+  await writeOnDay(supervisor.device, day, { weather: 'Showers' });
+  await raiseRfi(supervisor, 'Which mesh?');
+
+  await loseServerAndRestore();
+  const signedOffline = await inspect(supervisor, 'a');
+  await admin.signIn();
+  await writeOnDay(admin.device, day, { weather: 'Fine' });
+  await raiseRfi(admin, 'Which sealant?');
+  await confirmTeam();
+  await supervisor.signIn();
+  await raiseRfi(supervisor, 'Which tile?');
+
+  const rfis = await admin.api.all('rfi');
+  expect(
+    rfis.map(rfi => [rfi.question, rfi.number, rfi.duplicateNumber]).sort(),
+  ).toEqual([
+    ['Which mesh?', 1, true],
+    ['Which sealant?', 1, true],
+    ['Which tile?', 2, false],
+  ]);
+  expect(await admin.api.all('conflict')).toMatchObject([
+    { standing: 'Showers', other: 'Fine' },
+  ]);
+  expect((await sealOf(admin.api, signedOffline)).seal.reissued).toBe(false);
+
+  // The same backup again: the team must be confirmed afresh.
+  await loseServerAndRestore();
+  await admin.signIn();
+  await confirmTeam();
+  await supervisor.signIn();
+  expect(await admin.api.all('rfi')).toHaveLength(3);
+  await expectNothingUnsent();
+});
+
+test('a returned PDF counts only if it is intact and our key sealed it', async () => {
+  await backUp();
+  const ours = await sealOf(admin.api, await inspect(supervisor, 'a'));
+  const forgotten = await sealOf(admin.api, await inspect(supervisor, 'b'));
+  await loseServerAndRestore();
+  await admin.signIn();
+  const offer = async ({ pdfId }, bytes) => {
+    const reply = await admin.api.upload(job.projectId, 'pdf', bytes, pdfId);
+    expect(reply.status).toBe(200);
+    await eventually(() => expect(query('select * from sealJobs')).toEqual([]));
+  };
+  const query = sql => {
+    const db = new Sqlite(join(server.dataDir, 'records.sqlite'));
+    const rows = db.prepare(sql).all();
+    db.close();
+    return rows;
+  };
+  await offer(ours.seal, Buffer.concat([ours.pdf, Buffer.from('\n')]));
+  query('delete from sealCertificates returning *');
+  await offer(forgotten.seal, forgotten.pdf);
+  expect(await admin.api.all('seal')).toEqual([]);
+  expect(await admin.api.all('itpStageResult')).toEqual([]);
+});

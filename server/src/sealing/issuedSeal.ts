@@ -1,0 +1,52 @@
+import { fileType, sealType } from '@site-records/domain';
+import type { LedgerEntry } from '../ledger/ledger';
+import type { SealedRecord } from './sealedRecord';
+import { sealFacts } from './sealFacts';
+
+/** All that the server keeps of a sealed PDF, besides its bytes. It can all be read from them. */
+export interface IssuedSeal {
+  sealed: SealedRecord;
+  size: number;
+  sha256: string;
+  recordSha256: string;
+  fingerprint: string;
+}
+
+/** Gives a PDF that is in the store its records, its public page and its place in the chain. */
+export async function enterSeal(
+  entry: LedgerEntry,
+  { sealed, size, sha256, recordSha256, fingerprint }: IssuedSeal,
+): Promise<void> {
+  const { seal, record, table, title } = sealed;
+  const { companyId, projectId } = record;
+  const { id, epoch, number } = seal;
+  const facts = JSON.stringify(sealFacts(sealed));
+  await entry.trx
+    .insertInto('sealChain')
+    .values({ id, companyId, projectId, epoch, number, sha256, facts })
+    .execute();
+  const head = {
+    companyId,
+    projectId,
+    sha256,
+    createdBy: record.signedBy ?? record.createdBy,
+    createdAt: seal.sealedAt,
+  };
+  // In this order, a device never learns of the PDF before its file.
+  entry.put(fileType, {
+    ...head,
+    id: seal.pdfId,
+    size,
+    kind: 'pdf',
+    uploaded: true,
+  });
+  entry.put(sealType, {
+    ...head,
+    ...seal,
+    recordSha256,
+    fingerprint,
+    table,
+    recordId: record.id,
+    title,
+  });
+}

@@ -1,0 +1,128 @@
+import {
+  applyChange,
+  asBag,
+  fileType,
+  Refusal,
+  sealType,
+  type RecordType,
+} from '@site-records/domain';
+import type { ServerContext } from '../context';
+import type { LedgerEntry } from '../ledger/ledger';
+import { intactBytes } from '../pdf/pictures';
+import type { Printer } from '../pdf/printer';
+import { enterSeal, type IssuedSeal } from './issuedSeal';
+import { finishJob, waitForRecord, type Job } from './jobs';
+import { sealableFor } from './sealables';
+import type { SealedRecord, SignedRecord } from './sealedRecord';
+
+/** The seal in an uploaded PDF, if one of this server's keys made it under this very id. */
+async function ownSealIn(
+  { ledger, blobs, db }: ServerContext,
+  printer: Printer,
+  { companyId, recordId: pdfId }: Job,
+): Promise<IssuedSeal | undefined> {
+  const file = await ledger.read(companyId).get(fileType, pdfId);
+  const bytes = file && (await intactBytes(blobs, file));
+  const check = bytes && (await printer.run('check', bytes));
+  if (!file || !check?.intact) {
+    return undefined;
+  }
+  const ours = await db
+    .selectFrom('sealCertificates')
+    .select('fingerprint')
+    .where('fingerprint', '=', check.fingerprint)
+    .executeTakeFirst();
+  const { seal, company } = check.sealed;
+  return ours && seal.pdfId === pdfId && company.id === companyId
+    ? { ...check, size: file.size }
+    : undefined;
+}
+
+/** Applies the signature as its device would have, so that all that follows from it is written too. */
+async function signAgain(
+  entry: LedgerEntry,
+  sealed: SealedRecord,
+  op: 'create' | 'update',
+) {
+  const { seal, table, record } = sealed;
+  const { id: recordId, companyId, clockSkewMs } = record;
+  const memberId = record.signedBy ?? record.createdBy;
+  // The signer saw their own earlier values. Anyone else's that differ are kept as conflicts.
+  const stamps = Object.entries(await entry.stamps(table, recordId)).filter(
+    ([, stamp]) => stamp.by !== memberId,
+  );
+  const { writes } = await applyChange(
+    { id: seal.id, op, table, recordId, payload: asBag(record) },
+    {
+      actor: { memberId, companyId, role: 'member' },
+      reader: entry,
+      at: record.signedAt ?? record.createdAt,
+      server: {
+        receipt: { at: seal.sealedAt, device: '', clockSkewMs },
+        stamps: Object.fromEntries(stamps),
+        seq: entry.firstSeq,
+        deviceId: seal.id,
+      },
+    },
+  );
+  writes.forEach(write => entry.put(write.type, write.record));
+}
+
+/** Puts the record back exactly as it was sealed, unless another signature or an earlier PDF stands. */
+async function reinstate(
+  entry: LedgerEntry,
+  type: RecordType<SignedRecord>,
+  sealed: SealedRecord,
+) {
+  const { seal, record } = sealed;
+  const current = await entry.get(type, record.id);
+  if (current?.locked) {
+    const seals = await entry.list(sealType, { parentKey: record.id });
+    const standing = seals.find(one => one.pdfId === current.pdfId);
+    if (
+      current.signatureImageId !== record.signatureImageId ||
+      (standing && standing.sealedAt <= seal.sealedAt)
+    ) {
+      return;
+    }
+  } else {
+    await signAgain(entry, sealed, current ? 'update' : 'create');
+  }
+  entry.put(type, { ...record, pdfId: seal.pdfId });
+}
+
+/**
+ * After a restore, devices upload the sealed PDFs that the backup missed. One that
+ * our key verifies is entered as it was issued. Any other upload stays a plain file.
+ */
+export async function takeBack(
+  context: ServerContext,
+  printer: Printer,
+  job: Job,
+): Promise<void> {
+  const { ledger, db } = context;
+  const issued = await ownSealIn(context, printer, job);
+  const sealable = issued && sealableFor(issued.sealed.table);
+  if (!sealable) {
+    await finishJob(db, job);
+    return;
+  }
+  const { sealed } = issued;
+  // The PDF is kept even if the ITP or project that it belongs to never comes back.
+  await ledger.write(job.companyId, async entry => {
+    if (!(await entry.get(sealType, sealed.seal.id))) {
+      await enterSeal(entry, issued);
+    }
+  });
+  try {
+    await ledger.write(job.companyId, async entry => {
+      await reinstate(entry, sealable.type, sealed);
+      await finishJob(entry.trx, job);
+    });
+  } catch (error) {
+    if (!(error instanceof Refusal && error.status === 424)) {
+      throw error;
+    }
+    await waitForRecord(db, job, sealed.record.id);
+  }
+}
