@@ -11,7 +11,7 @@ const HERMESC = {
 }[process.platform];
 
 const WEB_ONLY =
-  /\.web\.[jt]sx?$|node_modules\/(react-dom|react-native-web|signature_pad|jsqr|client-zip|idb-keyval|pdfjs-dist)\//;
+  /\.web\.[jt]sx?$|node_modules\/(react-dom|react-native-web|signature_pad|jsqr|hash-wasm|idb-keyval|pdfjs-dist)\//;
 
 const folder = await mkdtemp(join(tmpdir(), 'site-records-bundles-'));
 for (const platform of ['ios', 'android']) {

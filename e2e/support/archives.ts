@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { createHash, randomUUID } from 'node:crypto';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { open, readFile, rm } from 'node:fs/promises';
+import { mkdtempSync, openAsBlob, readFileSync, rmSync } from 'node:fs';
+import { open, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -57,32 +57,41 @@ export function readArchive(path) {
   return { path, entries, names, bytes, text, sheet };
 }
 
-/** Gives a test file the browser's ZIP writer over a temp folder, which holds `room` bytes. */
-export function setArchives() {
+/** The browser's ZIP writer over a folder, which has `room` for so many more bytes. */
+export function zipOnDisk(disk, download) {
   async function openFile() {
     const path = join(disk.folder, `${randomUUID()}.zip`);
     const file = await open(path, 'w');
     return {
-      async write(bytes) {
+      async write(bytes, position) {
         if ((disk.room -= bytes.length) < 0) {
           throw new Error('The disk is full');
         }
-        await file.write(bytes);
+        await file.write(bytes, { position });
       },
-      close: () => file.close().then(() => pathToFileURL(path).href),
+      async close(length) {
+        await file.truncate(length);
+        await file.close();
+        return pathToFileURL(path).href;
+      },
       discard: () => file.close().then(() => rm(path)),
     };
   }
+  return streamedZip(openFile, async uri =>
+    uri.startsWith('file:')
+      ? new Response(await openAsBlob(fileURLToPath(uri)))
+      : download(uri),
+  );
+}
+
+/** Gives a test file a temp folder to export to. */
+export function setArchives() {
   const disk = {
     folder: '',
     room: Infinity,
     /** For a device's platform. */
     startArchive: (_size, signal) =>
-      streamedZip(openFile, async uri =>
-        uri.startsWith('file:')
-          ? new Response(await readFile(new URL(uri)))
-          : fetch(uri, { signal }),
-      ),
+      zipOnDisk(disk, uri => fetch(uri, { signal })),
     async exportFrom(device, choices = {}, watch = {}) {
       const built = await buildArchive(
         { ...device, platform: { ...device.platform, ...disk } },

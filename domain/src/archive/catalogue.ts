@@ -1,6 +1,7 @@
 import { projectType } from '../projects';
 import {
   asBag,
+  dotted,
   grouped,
   indexKeys,
   isBag,
@@ -53,15 +54,15 @@ function groupsById({ fields, values }: Holder, found: Map<string, Holder>) {
   return found;
 }
 
-/** Every record that an archive may draw on, and what people call each. */
+/** Some records with those that they refer to, and what people call each. */
 export class Catalogue implements RecordReader {
   private readonly byTable: Map<string, Map<string, RecordWrite>>;
   private readonly groups = new WeakMap<Bag, Map<string, Holder>>();
 
   /** `homeZone` is the time zone of records that belong to no project. */
   constructor(
-    readonly all: readonly RecordWrite[],
-    readonly homeZone: string,
+    all: readonly RecordWrite[],
+    private readonly homeZone: string,
   ) {
     this.byTable = new Map(
       [...grouped(all, ({ type }) => type.table)].map(([table, some]) => [
@@ -76,7 +77,7 @@ export class Catalogue implements RecordReader {
   }
 
   /** For an id whose field does not say which table it is in. */
-  findAnywhere(id: string): RecordWrite | undefined {
+  private findAnywhere(id: string): RecordWrite | undefined {
     return [...this.byTable.values()].find(table => table.has(id))?.get(id);
   }
 
@@ -124,6 +125,11 @@ export class Catalogue implements RecordReader {
       !merelyLinked
       ? parent
       : undefined;
+  }
+
+  /** "Slab on ground · Lot 4 · Set-out" */
+  fullTitle(one: RecordWrite): string {
+    return dotted(titleOf(this.parentOf(one)), titleOf(one));
   }
 
   /** Where a record's keys, such as a stage's or an item's id, are looked up: the nearest first. */

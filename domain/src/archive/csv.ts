@@ -18,17 +18,24 @@ const fitted = (cell: Cell) =>
     ? `${cell.slice(0, CELL_LENGTH)}… (the rest is in the JSON)`
     : cell;
 
-const line = (cells: Cell[]) =>
-  `${Papa.unparse([cells.map(fitted)], {
-    escapeFormulae: NOT_LEFT_AS_TEXT,
-    // Where the list separator is a semicolon, an unquoted one would start a new cell.
-    quotes: (cell: Cell) => typeof cell === 'string' && /[;\t]/.test(cell),
-  })}\r\n`;
+/** One row or more. */
+export const csvRows = (rows: readonly Cell[][]) =>
+  `${Papa.unparse(
+    rows.map(cells => cells.map(fitted)),
+    {
+      escapeFormulae: NOT_LEFT_AS_TEXT,
+      // Where the list separator is a semicolon, an unquoted one would start a new cell.
+      quotes: (cell: Cell) => typeof cell === 'string' && /[;\t]/.test(cell),
+    },
+  )}\r\n`;
+
+export const csvHeading = (headings: string[]) =>
+  BYTE_ORDER_MARK + csvRows([headings]);
 
 /** A CSV for Excel, a line at a time. */
 export function* csvLines(headings: string[], rows: Iterable<Cell[]>) {
-  yield BYTE_ORDER_MARK + line(headings);
+  yield csvHeading(headings);
   for (const row of rows) {
-    yield line(row);
+    yield csvRows([row]);
   }
 }

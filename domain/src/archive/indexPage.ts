@@ -1,22 +1,21 @@
-import { fileType } from '../files';
-import { counted, dotted, grouped, type RecordWrite } from '../records';
+import { counted, dotted, grouped } from '../records';
 import { formatDay, siteDateTime } from '../time';
-import { titleOf } from './catalogue';
-import type { PlacedFile } from './layout';
+import type { PlacedFile, Shelf } from './layout';
 import {
   OMISSION_REASONS,
   ROOT_FILES,
   UNSYNCED_WARNING,
   type ArchiveManifest,
+  type Omission,
 } from './manifest';
-import { pluralOf } from './names';
 import type { DateRange } from './selection';
+import type { Scratch } from './sources';
 
 /** One project's part of the page, or the company's own. */
 export interface IndexSection {
   title: string;
   detail: string;
-  files: readonly PlacedFile[];
+  shelves: readonly Shelf[];
   sheets: readonly { name: string; path: string }[];
 }
 
@@ -51,49 +50,60 @@ export function rangeInWords({ from, to }: DateRange): string {
   return to ? `Up to ${formatDay(to)}` : 'All dates';
 }
 
-function* listed(files: readonly PlacedFile[]) {
-  yield '<ul>';
-  for (const file of files) {
-    yield fileItem(file);
-  }
-  yield '</ul>';
-}
+const listed = (files: readonly PlacedFile[]) =>
+  files.length > 0 ? `<ul>${files.map(fileItem).join('')}</ul>` : '';
 
 /** A record's sealed PDFs in plain view, with the photos and signatures behind them folded away. */
-function* subjectPart(subject: RecordWrite, files: readonly PlacedFile[]) {
+function subjectPart(files: readonly PlacedFile[]): string {
+  const title = files[0]?.subject;
+  const heading = title ? `<h3>${escaped(title)}</h3>` : '';
   const sealed = files.filter(file => file.sealed);
   const rest = files.filter(file => !file.sealed);
-  yield `<h3>${escaped(titleOf(subject))}</h3>`;
-  yield* listed(sealed.length > 0 ? sealed : rest);
-  if (sealed.length > 0 && rest.length > 0) {
-    yield `<details><summary>${counted(rest.length, 'other file')}</summary>`;
-    yield* listed(rest);
-    yield '</details>';
-  }
+  return sealed.length > 0 && rest.length > 0
+    ? `${heading}${listed(sealed)}<details><summary>${counted(rest.length, 'other file')}</summary>${listed(rest)}</details>`
+    : heading + listed(files);
 }
 
-const hasSeals = (files: readonly PlacedFile[]) =>
-  files.some(file => file.sealed);
+const folderOf = ({ path }: PlacedFile) => path.slice(0, path.lastIndexOf('/'));
 
-function* sectionPart(
-  { title, detail, files, sheets }: IndexSection,
+interface Contents {
+  scratch: Scratch;
+  omissions: readonly Omission[];
+}
+
+async function* shelfPart(shelf: Shelf, { scratch, omissions }: Contents) {
+  const { name, path, hasSeals } = shelf;
+  const omitted = new Set(
+    omissions.filter(one => one.what.startsWith(path)).map(one => one.id),
+  );
+  const count = shelf.count - omitted.size;
+  if (count === 0) {
+    return;
+  }
+  yield `<details${hasSeals ? ' open' : ''}><summary>${escaped(name)} <small>${counted(count, 'file')}</small></summary>\n`;
+  // The last subject on a page may run on to the next.
+  let unfinished: PlacedFile[] = [];
+  for await (const page of scratch.pages<PlacedFile>(path)) {
+    const present = page.filter(file => !omitted.has(file.id));
+    const subjects = [
+      ...grouped([...unfinished, ...present], folderOf).values(),
+    ];
+    unfinished = (page[0]?.subject && subjects.pop()) || [];
+    yield subjects.map(subjectPart).join('');
+  }
+  yield `${subjectPart(unfinished)}</details>\n`;
+}
+
+async function* sectionPart(
+  { title, detail, shelves, sheets }: IndexSection,
   id: string,
+  contents: Contents,
 ) {
   yield `<h2 id="${id}">${escaped(title)}</h2><p>${escaped(detail)}</p>\n`;
-  const types = [...grouped(files, file => file.subject.type)].sort(
-    ([, a], [, b]) => Number(hasSeals(b)) - Number(hasSeals(a)),
-  );
-  for (const [type, some] of types) {
-    const name = type === fileType ? 'Other files' : pluralOf(type);
-    yield `<details${hasSeals(some) ? ' open' : ''}><summary>${escaped(name)} <small>${counted(some.length, 'file')}</small></summary>\n`;
-    if (type === fileType) {
-      yield* listed(some);
-    } else {
-      for (const [subject, own] of grouped(some, file => file.subject)) {
-        yield* subjectPart(subject, own);
-      }
-    }
-    yield '</details>\n';
+  for (const shelf of [...shelves].sort(
+    (a, b) => Number(b.hasSeals) - Number(a.hasSeals) || b.count - a.count,
+  )) {
+    yield* shelfPart(shelf, contents);
   }
   yield `<details><summary>Spreadsheets <small>${counted(sheets.length, 'file')}</small></summary><ul>`;
   yield* sheets.map(({ name, path }) => `<li>${link(path, name)}</li>\n`);
@@ -111,9 +121,10 @@ function* omissionsPart({ omissions }: ArchiveManifest) {
 }
 
 /** A page that needs no script and no connection: from project, to lot, to PDF. */
-export function* indexPage(
+export async function* indexPage(
   manifest: ArchiveManifest,
   sections: readonly IndexSection[],
+  scratch: Scratch,
   timeZone: string,
 ) {
   const title = escaped(`${manifest.company}: site records`);
@@ -135,7 +146,7 @@ ${manifest.synced ? '' : `<p><strong>${UNSYNCED_WARNING}</strong></p>`}
   yield '</ul>\n';
   yield* omissionsPart(manifest);
   for (const [index, section] of sections.entries()) {
-    yield* sectionPart(section, `s${index}`);
+    yield* sectionPart(section, `s${index}`, { ...manifest, scratch });
   }
   yield '</body></html>\n';
 }

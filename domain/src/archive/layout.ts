@@ -1,150 +1,193 @@
 import { FILE_FORMATS, fileType, type SiteFile } from '../files';
-import { projectType } from '../projects';
-import { asBag, dotted, type RecordWrite } from '../records';
-import {
-  captionOf,
-  isKeyField,
-  projectIdOf,
-  titleOf,
-  type Catalogue,
-} from './catalogue';
+import type { Project } from '../projects';
+import { grouped, type RecordWrite } from '../records';
+import { projectIdOf, titleOf, type Catalogue } from './catalogue';
+import type { DescribedFile } from './describeFiles';
 import { ROOT_FILES } from './manifest';
-import { capitalised, Paths, pluralOf, ROOM, type NameForm } from './names';
-import { leavesOf, type Leaf } from './values';
+import { Names, pluralOf, ROOM, type NameForm } from './names';
+import { ageKey, type Scratch, type ScratchRow } from './sources';
 
-const COMPANY_FOLDER = 'Company/';
+const COMPANY = 'Company';
 
-export interface PlacedFile {
-  id: string;
+export interface PlacedFile extends Pick<
+  DescribedFile,
+  'id' | 'caption' | 'date' | 'sealed'
+> {
   path: string;
   /** Undefined if a record names it but this device has not heard of it. */
-  file?: SiteFile;
-  /** What it is, within its subject: "Set-out · Signature". */
-  caption: string;
+  file?: Pick<SiteFile, 'kind' | 'size' | 'sha256' | 'uploaded'>;
+  /** The title of the record whose folder it is in. */
+  subject: string;
+}
+
+/** The files of one record type in one project. Its path names the scratch list of its `PlacedFile`s. */
+export interface Shelf {
+  projectId: string | null;
+  name: string;
+  path: string;
+  count: number;
+  bytes: number;
+  hasSeals: boolean;
+}
+
+/** A name that starts with a date, so that it can clash only with those of its folder and day. */
+interface DatedName {
+  folder: string;
   date: string;
-  sealed: boolean;
-  /** The record whose folder it is in: an ITP, for a stage's PDF. */
-  subject: RecordWrite;
+  text: string;
+  extension?: string;
 }
 
 /** Decides where each record's files go: project, record type, record, file. */
 export class Layout {
-  readonly files = new Map<string, PlacedFile>();
-  private readonly paths: Paths;
-  private readonly folders = new Map<unknown, string>([[null, COMPANY_FOLDER]]);
+  readonly shelves = new Map<string, Shelf>();
+  private readonly homes = new Map<string | null, string>();
+  private readonly undated = new Map<string, Names>();
 
-  /** `records` come oldest first, so a file that several share goes with the first to use it. */
   constructor(
-    private readonly catalogue: Catalogue,
-    records: readonly RecordWrite[],
-    form?: NameForm,
+    projects: readonly Project[],
+    private readonly scratch: Scratch,
+    private readonly form?: NameForm,
   ) {
-    this.paths = new Paths(form);
-    for (const name of [...Object.values(ROOT_FILES), 'Company']) {
-      this.paths.claim('', name, Infinity);
+    for (const name of [...Object.values(ROOT_FILES), COMPANY]) {
+      this.claim('', name, Infinity);
     }
-    for (const { type, record } of records) {
-      if (type === projectType) {
-        this.folder(record.id, '', type.title(record), ROOM.project);
-      }
+    for (const { id, name } of projects) {
+      this.homes.set(id, this.claim('', name, ROOM.project));
     }
-    records.forEach(one => this.placeLinked(one));
-    records
-      .filter(one => one.type === fileType && !this.files.has(one.record.id))
-      .forEach(one => this.placeLoose(one));
-    // Documents have folders of their own, so the files' names need not stay in memory.
-    this.paths = new Paths(form);
-  }
-
-  /** A project's folder or, for null, the company's. */
-  homeOf(projectId: string | null): string {
-    return this.folders.get(projectId) ?? COMPANY_FOLDER;
   }
 
   /** A path for a document that the archive itself writes. */
   document(projectId: string | null, kind: 'csv' | 'json', name: string) {
     const folder = kind === 'csv' ? 'Spreadsheets/' : 'Data/';
-    const home = this.homeOf(projectId);
-    return this.paths.claim(home + folder, name, ROOM.file, `.${kind}`);
-  }
-
-  private folder(key: unknown, within: string, name: string, room: number) {
-    const folder =
-      this.folders.get(key) ?? `${this.paths.claim(within, name, room)}/`;
-    this.folders.set(key, folder);
-    return folder;
-  }
-
-  private typeFolder(one: RecordWrite, name: string): string {
-    const home = this.homeOf(projectIdOf(one));
-    return this.folder(home + name, home, name, ROOM.type);
-  }
-
-  private subjectOf(one: RecordWrite): RecordWrite {
-    const line = new Set([one]);
-    for (const link of line) {
-      line.add(this.catalogue.parentOf(link) ?? link);
-    }
-    return [...line].pop() ?? one;
-  }
-
-  /** What the group around a file says of it: the item that a photo shows, a drawing's revision. */
-  private qualifier(one: RecordWrite, { group }: Leaf): string {
-    if (!group) {
-      return '';
-    }
-    const { fields, values } = group;
-    const key = Object.keys(fields).find(name => isKeyField(fields, name));
-    return key
-      ? this.catalogue.nameOfKey(this.catalogue.scopesOf(one), values[key])
-      : captionOf(group, false);
-  }
-
-  private placeLinked(one: RecordWrite): void {
-    const { catalogue } = this;
-    for (const leaf of leavesOf(one.type.fields, one.record)) {
-      const { shape, label, many } = leaf.field.is;
-      const id = String(leaf.value);
-      if (shape.kind !== 'file' || this.files.has(id)) {
-        continue;
-      }
-      const file = catalogue.find(fileType.table, id)?.record as
-        SiteFile | undefined;
-      const { noun, extension } =
-        FILE_FORMATS[file?.kind ?? shape.fileKinds[0] ?? 'pdf'];
-      const sealed = id === asBag(one.record).pdfId && !!one.type.isLocked;
-      const caption = dotted(
-        titleOf(one),
-        this.qualifier(one, leaf),
-        !sealed && label !== 'PDF' && (many ? capitalised(noun) : label),
-      );
-      const subject = this.subjectOf(one);
-      const folder = this.folder(
-        subject,
-        this.typeFolder(subject, pluralOf(subject.type)),
-        `${catalogue.dateOf(subject)} ${titleOf(subject)}`,
-        ROOM.record,
-      );
-      const date = catalogue.dateOf(one);
-      const name = `${date} ${caption}`;
-      const path = this.paths.claim(folder, name, ROOM.file, `.${extension}`);
-      this.files.set(id, { id, path, file, caption, date, sealed, subject });
-    }
-  }
-
-  /** A file that no record in the archive shows any more, such as a photo that was taken off an item. */
-  private placeLoose(one: RecordWrite): void {
-    const file = one.record as SiteFile;
-    const { noun, extension } = FILE_FORMATS[file.kind];
-    const [date, caption] = [this.catalogue.dateOf(one), capitalised(noun)];
-    const path = this.paths.claim(
-      this.typeFolder(one, 'Other files'),
-      `${date} ${caption}`,
+    return this.claim(
+      this.homeOf(projectId) + folder,
+      name,
       ROOM.file,
-      `.${extension}`,
+      `.${kind}`,
     );
-    const { id } = file;
-    const placed = { id, path, file, caption, date, subject: one };
-    this.files.set(id, { ...placed, sealed: false });
+  }
+
+  /** By file id. */
+  pathsOf(fileIds: readonly string[]) {
+    return this.scratch.get<string>('paths', fileIds);
+  }
+
+  /** A file that has a place keeps it, so one that several records share goes with the first. */
+  async place(catalogue: Catalogue, described: readonly DescribedFile[]) {
+    const known = await this.pathsOf(described.map(one => one.id));
+    const files = described.filter(
+      ({ id }) => !known.has(id) && known.set(id, ''),
+    );
+    const folders = await this.foldersOf(
+      catalogue,
+      files.map(one => one.subject),
+    );
+    const named = await this.claimDated(files, ROOM.file, one => ({
+      folder:
+        folders.get(ageKey(one.subject)) ?? this.shelfOf(one.subject).path,
+      date: one.date,
+      text: one.caption,
+      extension: `.${FILE_FORMATS[one.kind].extension}`,
+    }));
+    await this.scratch.put(
+      named.flatMap(([one, path]) => this.shelve(one, path)),
+    );
+  }
+
+  private shelve(described: DescribedFile, path: string): ScratchRow[] {
+    const { id, file, caption, date, sealed, subject } = described;
+    const shelf = this.shelfOf(subject);
+    const turn = String(++shelf.count).padStart(9, '0');
+    shelf.bytes += file?.size ?? 0;
+    shelf.hasSeals ||= sealed;
+    const title = subject.type === fileType ? '' : titleOf(subject);
+    const placed: PlacedFile = {
+      id,
+      path,
+      caption,
+      date,
+      sealed,
+      subject: title,
+    };
+    if (file) {
+      const { kind, size, sha256, uploaded } = file;
+      placed.file = { kind, size, sha256, uploaded };
+    }
+    return [
+      ['paths', id, path],
+      [shelf.path, `${ageKey(subject)} ${turn}`, placed],
+    ];
+  }
+
+  private homeOf(projectId: string | null): string {
+    return `${this.homes.get(projectId) ?? COMPANY}/`;
+  }
+
+  private shelfOf(subject: RecordWrite): Shelf {
+    const projectId = projectIdOf(subject);
+    const key = `${projectId} ${subject.type.table}`;
+    let shelf = this.shelves.get(key);
+    if (!shelf) {
+      const name =
+        subject.type === fileType ? 'Other files' : pluralOf(subject.type);
+      const path = `${this.claim(this.homeOf(projectId), name, ROOM.type)}/`;
+      shelf = { projectId, name, path, count: 0, bytes: 0, hasSeals: false };
+      this.shelves.set(key, shelf);
+    }
+    return shelf;
+  }
+
+  /** Each subject's folder, by its `ageKey`. A loose file has none of its own. */
+  private async foldersOf(catalogue: Catalogue, all: readonly RecordWrite[]) {
+    const subjects = [...new Set(all)].filter(one => one.type !== fileType);
+    const known = await this.scratch.get<string>(
+      'folders',
+      subjects.map(ageKey),
+    );
+    const named = await this.claimDated(
+      subjects.filter(one => !known.has(ageKey(one))),
+      ROOM.record,
+      one => ({
+        folder: this.shelfOf(one).path,
+        date: catalogue.dateOf(one),
+        text: titleOf(one),
+      }),
+    );
+    const added = named.map(
+      ([one, path]) => [ageKey(one), `${path}/`] as const,
+    );
+    await this.scratch.put(added.map(row => ['folders', ...row]));
+    return new Map([...known, ...added]);
+  }
+
+  private claim(folder: string, ...name: Parameters<Names['claim']>): string {
+    const names = this.undated.get(folder) ?? new Names(this.form);
+    this.undated.set(folder, names);
+    return folder + names.claim(...name);
+  }
+
+  /** Each thing with its path. Only the names taken on these folders' days are read. */
+  private async claimDated<T>(
+    things: readonly T[],
+    room: number,
+    nameOf: (thing: T) => DatedName,
+  ) {
+    const wanted = things.map(thing => ({ thing, path: '', ...nameOf(thing) }));
+    const days = grouped(wanted, ({ folder, date }) => date + folder);
+    const taken = await this.scratch.get<[string, number][]>('names', [
+      ...days.keys(),
+    ]);
+    const rows = [...days].map(([day, some]): ScratchRow => {
+      const names = new Names(this.form, new Map(taken.get(day)));
+      for (const one of some) {
+        one.path =
+          one.folder +
+          names.claim(`${one.date} ${one.text}`, room, one.extension);
+      }
+      return ['names', day, [...names.taken]];
+    });
+    await this.scratch.put(rows);
+    return wanted.map(({ thing, path }) => [thing, path] as const);
   }
 }

@@ -32,32 +32,32 @@ export function shortName(text: string, room: number): string {
 }
 
 /** What Windows and macOS take for the same name. */
-const folded = (path: string) =>
-  path.toLowerCase().toUpperCase().normalize('NFD');
+const folded = (name: string) =>
+  name.toLowerCase().toUpperCase().normalize('NFD');
 
 /** Whether an accented letter is one character or two. Links and hashes must name a file as its ZIP entry does. */
 export type NameForm = 'NFC' | 'NFD';
 
-/** Hands out paths that differ on every file system. */
-export class Paths {
-  private readonly taken = new Map<string, number>();
+/** Hands out the names in one folder, which differ on every file system. */
+export class Names {
+  constructor(
+    private readonly form: NameForm = 'NFC',
+    /** How many times each name has been asked for. */
+    readonly taken = new Map<string, number>(),
+  ) {}
 
-  constructor(private readonly form: NameForm = 'NFC') {}
-
-  /** `folder` ends in a slash, or is empty. */
-  claim(folder: string, text: string, room: number, extension = ''): string {
+  claim(text: string, room: number, extension = ''): string {
     const numbered = (suffix: string) =>
-      folder +
       shortName(text, room - suffix.length).normalize(this.form) +
       suffix +
       extension;
     const wanted = numbered('');
     const key = folded(wanted);
-    let [path, copies] = [wanted, this.taken.get(key) ?? 1];
-    while (this.taken.has(folded(path))) {
-      path = numbered(` (${++copies})`);
+    let [name, copies] = [wanted, this.taken.get(key) ?? 1];
+    while (this.taken.has(folded(name))) {
+      name = numbered(` (${++copies})`);
     }
-    this.taken.set(folded(path), 1).set(key, copies);
-    return path;
+    this.taken.set(folded(name), 1).set(key, copies);
+    return name;
   }
 }

@@ -1,19 +1,20 @@
-import { diaryEntries, type DiaryEntry } from '../diary';
+import { fileType } from '../files';
 import { projectType, type Project } from '../projects';
 import {
   asBag,
   dotted,
-  grouped,
+  linksOf,
   type RecordType,
   type RecordWrite,
 } from '../records';
-import { RECORD_TYPES } from '../registry';
 import { companyType } from '../team';
-import { siteDate, siteDaysSpan } from '../time';
-import { Catalogue, projectIdOf, titleOf } from './catalogue';
+import { siteDate } from '../time';
+import { projectIdOf, titleOf } from './catalogue';
 import { csvLines } from './csv';
+import { filesShownBy, looseFile } from './describeFiles';
 import { indexPage, type IndexSection } from './indexPage';
 import { Layout, type PlacedFile } from './layout';
+import { Library, refOf, type Ref } from './library';
 import {
   OMISSION_REASONS,
   ROOT_FILES,
@@ -21,9 +22,18 @@ import {
   type Omission,
 } from './manifest';
 import { ROOM, shortName, type NameForm } from './names';
+import {
+  RecordDocuments,
+  recordsList,
+  type ArchiveDocument,
+} from './recordDocuments';
 import { selectRecords, type ArchiveScope } from './selection';
-import { diarySheet, sheetsOf } from './sheets';
-import { archivedValues } from './values';
+import {
+  ageKey,
+  type ArchiveSource,
+  type Scratch,
+  type ScratchRow,
+} from './sources';
 
 export interface ArchiveRequest extends ArchiveScope {
   exportedAt: string;
@@ -35,83 +45,114 @@ export interface ArchiveRequest extends ArchiveScope {
   nameForm?: NameForm;
 }
 
-/** A file that the archive itself writes. Its text comes in pieces, so that none is held whole. */
-export interface ArchiveDocument {
-  path: string;
-  text: Iterable<string>;
-}
-
 export interface ArchivePlan {
   fileName: string;
-  recordCount: number;
-  files: PlacedFile[];
+  fileCount: number;
+  /** About how large the archive will be. */
+  bytes: number;
+  files(): AsyncIterable<PlacedFile[]>;
   /** Signed records that have no PDF yet. */
   unsealed: Omission[];
   /** Everything but the files and SHA256SUMS. Call it once, when it is known what was left out. */
-  documents(omissions: Omission[]): Generator<ArchiveDocument>;
+  documents(omissions: Omission[]): AsyncIterable<ArchiveDocument>;
 }
 
-const isOfProject = (type: RecordType) =>
-  type === projectType || 'projectId' in type.fields;
+/** A generous guess at a record's JSON, its rows and its line of the index. */
+const BYTES_PER_RECORD = 4096;
 
-function* jsonLines(records: readonly RecordWrite[]) {
-  yield '[';
-  for (const [index, one] of records.entries()) {
-    yield `${index ? ',' : ''}\n${JSON.stringify(archivedValues(one))}`;
+const isUnsealed = ({ type, record }: RecordWrite) =>
+  !!type.isLocked?.(record) && asBag(record).pdfId === null;
+
+/** For the few types that have few records. Oldest first. */
+async function readAll(library: Library, type: RecordType) {
+  const all: RecordWrite[] = [];
+  for await (const page of library.pages(type)) {
+    all.push(...page);
   }
-  yield '\n]\n';
+  return all.sort((a, b) => (ageKey(a) < ageKey(b) ? -1 : 1));
 }
 
-const unsealedAmong = (catalogue: Catalogue, records: RecordWrite[]) =>
-  records
-    .filter(
-      ({ type, record }) =>
-        type.isLocked?.(record) && asBag(record).pdfId === null,
-    )
-    .map((one): Omission => ({
-      id: one.record.id,
-      what: dotted(titleOf(catalogue.parentOf(one)), titleOf(one)),
-      reason: 'unsealed',
-    }));
+function omissionsSheet(omissions: readonly Omission[]): ArchiveDocument[] {
+  const rows = omissions.map(one => [
+    one.what,
+    OMISSION_REASONS[one.reason],
+    one.id,
+  ]);
+  const text = csvLines(['What', 'Why', 'Id'], rows);
+  return rows.length > 0 ? [{ path: ROOT_FILES.omissions, text }] : [];
+}
 
-/** Decides what goes where. `all` holds the records of the projects in scope, and the company's own. */
+/** Lists the chosen records in the scratch: by project and type, and those that show files once more. */
+async function listChosen(
+  batches: AsyncIterable<RecordWrite[]>,
+  scratch: Scratch,
+) {
+  const lists = new Set<string>();
+  let recordCount = 0;
+  for await (const batch of batches) {
+    const rows = batch.flatMap(one => {
+      const own = recordsList(projectIdOf(one), one.type);
+      lists.add(own);
+      const showsFiles = linksOf(one.type.fields, one.record).files.length > 0;
+      return (showsFiles ? [own, 'showing files'] : [own]).map(
+        (list): ScratchRow => [list, ageKey(one), refOf(one)],
+      );
+    });
+    await scratch.put(rows);
+    recordCount += batch.length;
+  }
+  return { lists, recordCount };
+}
+
+/** Decides what goes where, holding only a page of records at a time. */
 export async function planArchive(
-  all: readonly RecordWrite[],
+  source: ArchiveSource,
+  scratch: Scratch,
   request: ArchiveRequest,
 ): Promise<ArchivePlan> {
-  const { from, to, exportedAt, exportedBy, timeZone } = request;
-  const catalogue = new Catalogue(
-    all.map(({ type, record }) => ({
-      type,
-      record: type.asOf?.(record, exportedAt) ?? record,
-    })),
-    timeZone,
-  );
-  const records = selectRecords(catalogue, request);
-  const layout = new Layout(catalogue, records, request.nameForm);
-  const files = [...layout.files.values()];
-  const homes = grouped(records, projectIdOf);
-  const company = titleOf(records.find(one => one.type === companyType));
-  const projects = records
-    .filter(one => one.type === projectType)
-    .map(one => one.record as Project);
-
-  const diaries = new Map<Project, DiaryEntry[]>();
-  for (const project of projects) {
-    const [first, last] = [from ?? '1000-01-01', to ?? '2999-12-31'];
-    const span = siteDaysSpan(first, last, project.timeZone);
-    const own = homes.get(project.id) ?? [];
-    diaries.set(project, await diaryEntries(own, span, catalogue));
-  }
-
-  function* documents(omissions: Omission[]) {
-    const omitted = new Set(omissions.map(one => one.id));
-    const pathOf = (id: string) =>
-      (!omitted.has(id) && layout.files.get(id)?.path) || 'Not included';
-    const present = grouped(
-      files.filter(file => !omitted.has(file.id)),
-      file => projectIdOf(file.subject),
+  const { from, to, exportedAt, exportedBy, synced, timeZone } = request;
+  const library = new Library(source, exportedAt, timeZone);
+  const company = titleOf((await readAll(library, companyType))[0]);
+  const projects = (await readAll(library, projectType))
+    .map(one => one.record as Project)
+    .filter(
+      ({ id, status }) =>
+        status !== 'erased' && (request.projectId ?? id) === id,
     );
+  const { lists, recordCount } = await listChosen(
+    selectRecords(library, projects, request),
+    scratch,
+  );
+
+  const layout = new Layout(projects, scratch, request.nameForm);
+  const unsealed: Omission[] = [];
+  async function placeFiles(list: string, filesOf: typeof filesShownBy) {
+    for await (const refs of scratch.pages<Ref>(list)) {
+      const placed = await layout.pathsOf(
+        refs.flatMap(([table, id]) => (table === fileType.table ? id : [])),
+      );
+      const { records, catalogue } = await library.open(
+        refs.filter(([, id]) => !placed.has(id)),
+      );
+      await layout.place(
+        catalogue,
+        records.flatMap(one => filesOf(catalogue, one)),
+      );
+      for (const one of records.filter(isUnsealed)) {
+        const what = catalogue.fullTitle(one);
+        unsealed.push({ id: one.record.id, what, reason: 'unsealed' });
+      }
+    }
+  }
+  await placeFiles('showing files', filesShownBy);
+  for (const { id } of projects) {
+    await placeFiles(recordsList(id, fileType), looseFile);
+  }
+  const shelves = [...layout.shelves.values()];
+
+  async function* documents(omissions: Omission[]) {
+    const omitted = new Set(omissions.map(one => one.id));
+    const parts = { library, scratch, layout, omitted, range: request };
     const sections: IndexSection[] = [];
     const manifest: ArchiveManifest = {
       format: 1,
@@ -120,68 +161,55 @@ export async function planArchive(
       exportedBy,
       from,
       to,
-      synced: request.synced,
+      synced,
       projects: [],
       omissions,
     };
-
     for (const project of [...projects, null]) {
-      const id = project?.id ?? null;
-      const byType = grouped(homes.get(id) ?? [], one => one.type);
-      const data: Record<string, string> = {};
-      const sheets = project
-        ? [diarySheet(diaries.get(project) ?? [], project.timeZone, pathOf)]
-        : [];
-      for (const type of RECORD_TYPES) {
-        const some = byType.get(type) ?? [];
-        if (some.length > 0 || isOfProject(type) === !!project) {
-          const path = layout.document(id, 'json', type.table);
-          data[type.table] = path;
-          yield { path, text: jsonLines(some) };
-          sheets.push(...sheetsOf(type, some, { catalogue, pathOf }));
-        }
-      }
-      const placed = sheets
-        .sort((a, b) => a.name.localeCompare(b.name))
-        .map(one => ({ ...one, path: layout.document(id, 'csv', one.name) }));
-      for (const { path, headings, rows } of placed) {
-        yield { path, text: csvLines(headings, rows()) };
-      }
+      const written = new RecordDocuments(project, parts);
+      yield* written.write(list => lists.has(list));
       sections.push({
         title: project?.name ?? 'Company',
         detail: project
-          ? dotted(project.siteAddress, `Times are ${project.timeZone}`)
+          ? dotted(
+              project.siteAddress,
+              `Times are the site’s (${project.timeZone})`,
+            )
           : 'People and templates',
-        files: present.get(id) ?? [],
-        sheets: placed,
+        shelves: shelves.filter(one => one.projectId === (project?.id ?? null)),
+        sheets: written.sheets,
       });
       if (project) {
-        const { name, timeZone: zone } = project;
-        manifest.projects.push({ id: project.id, name, timeZone: zone, data });
+        const { id, name, timeZone: zone } = project;
+        manifest.projects.push({
+          id,
+          name,
+          timeZone: zone,
+          data: written.data,
+        });
       }
     }
-
-    if (omissions.length > 0) {
-      const rows = omissions.map(one => [
-        one.what,
-        OMISSION_REASONS[one.reason],
-        one.id,
-      ]);
-      const text = csvLines(['What', 'Why', 'Id'], rows);
-      yield { path: ROOT_FILES.omissions, text };
-    }
+    yield* omissionsSheet(omissions);
     const json = `${JSON.stringify(manifest, null, 2)}\n`;
     yield { path: ROOT_FILES.manifest, text: [json] };
-    const page = indexPage(manifest, sections, timeZone);
+    const page = indexPage(manifest, sections, scratch, timeZone);
     yield { path: ROOT_FILES.index, text: page };
   }
 
   const subject = request.projectId ? (projects[0]?.name ?? '') : company;
   return {
     fileName: `${shortName(subject, ROOM.project)} ${siteDate(exportedAt, timeZone)}.zip`,
-    recordCount: records.length,
-    files,
-    unsealed: unsealedAmong(catalogue, records),
+    fileCount: shelves.reduce((sum, one) => sum + one.count, 0),
+    bytes: shelves.reduce(
+      (sum, one) => sum + one.bytes,
+      recordCount * BYTES_PER_RECORD,
+    ),
+    async *files() {
+      for (const { path } of shelves) {
+        yield* scratch.pages<PlacedFile>(path);
+      }
+    },
+    unsealed,
     documents,
   };
 }

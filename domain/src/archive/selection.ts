@@ -1,11 +1,12 @@
 import { fileType } from '../files';
-import { projectType } from '../projects';
+import { projectType, type Project } from '../projects';
 import { linksOf, type RecordWrite } from '../records';
-import { findRecordType } from '../registry';
+import { findRecordType, RECORD_TYPES } from '../registry';
 import { conflictType, type Conflict } from '../sync';
 import { companyType, memberType } from '../team';
 import { siteDate } from '../time';
-import { projectIdOf, type Catalogue } from './catalogue';
+import { projectIdOf } from './catalogue';
+import { isOfProject, parentRefs, type Library, type Ref } from './library';
 import { leavesOf } from './values';
 
 /** The first and last of the site's days. Null leaves that end open. */
@@ -26,7 +27,6 @@ export const isWithin = ({ from, to }: DateRange, date: string) =>
 function touches(range: DateRange, one: RecordWrite, timeZone: string) {
   const at = (instant: string) => isWithin(range, siteDate(instant, timeZone));
   return (
-    (range.from === null && range.to === null) ||
     at(one.record.createdAt) ||
     leavesOf(one.type.fields, one.record).some(
       ({ field: { is }, value }) =>
@@ -43,40 +43,54 @@ function holdsSecret({ type, record }: RecordWrite): boolean {
   );
 }
 
-/** The records in scope, with every record and file that they refer to. Oldest first. */
-export function selectRecords(
-  catalogue: Catalogue,
+function neededBy(one: RecordWrite): Ref[] {
+  const { records, files } = linksOf(one.type.fields, one.record);
+  return [
+    [memberType.table, one.record.createdBy],
+    ...parentRefs(one),
+    ...records.map(({ table, id }): Ref => [table, id]),
+    ...files.map(({ id }): Ref => [fileType.table, id]),
+  ];
+}
+
+/** The records in scope, with every record and file that they refer to, in batches. One may come more than once. */
+export async function* selectRecords(
+  library: Library,
+  projects: readonly Project[],
   scope: ArchiveScope,
-): RecordWrite[] {
-  const inScope = (one: RecordWrite) =>
-    scope.projectId === null || projectIdOf(one) === scope.projectId;
-  const chosen = new Set(
-    catalogue.all.filter(
-      one =>
-        one.type === companyType ||
-        (inScope(one) &&
-          !holdsSecret(one) &&
-          (one.type === projectType ||
-            touches(scope, one, catalogue.zoneOf(one)))),
-    ),
+) {
+  const zones = new Map<string | null, string>([
+    [null, library.homeZone],
+    ...projects.map(({ id, timeZone }) => [id, timeZone] as const),
+  ]);
+  const allDates = scope.from === null && scope.to === null;
+  function isAskedFor(one: RecordWrite) {
+    const projectId = projectIdOf(one);
+    const zone = zones.get(projectId);
+    return (
+      one.type === companyType ||
+      (!!zone &&
+        (scope.projectId ?? projectId) === projectId &&
+        !holdsSecret(one) &&
+        (allDates || one.type === projectType || touches(scope, one, zone)))
+    );
+  }
+  const takenWhole = new Set(
+    allDates ? RECORD_TYPES.filter(isOfProject).map(type => type.table) : [],
   );
-  // A set's loop also visits what is added during it.
-  for (const one of chosen) {
-    const { records, files } = linksOf(one.type.fields, one.record);
-    for (const other of [
-      catalogue.parentOf(one),
-      catalogue.find(memberType.table, one.record.createdBy),
-      ...records.map(link => catalogue.find(link.table, link.id)),
-      ...files.map(link => catalogue.find(fileType.table, link.id)),
-    ]) {
-      if (other && (inScope(other) || projectIdOf(other) === null)) {
-        chosen.add(other);
+  for (const type of RECORD_TYPES) {
+    for await (const page of library.pages(type)) {
+      const asked = new Set<string>();
+      let chosen = page.filter(isAskedFor);
+      while (chosen.length > 0) {
+        yield chosen;
+        const needed = chosen
+          .flatMap(neededBy)
+          .filter(([table]) => !takenWhole.has(table));
+        chosen = (await library.find(needed, asked)).filter(one =>
+          zones.has(projectIdOf(one)),
+        );
       }
     }
   }
-  return [...chosen].sort(({ record: a }, { record: b }) =>
-    (a.createdAt === b.createdAt ? a.id < b.id : a.createdAt < b.createdAt)
-      ? -1
-      : 1,
-  );
 }

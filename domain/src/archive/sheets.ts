@@ -2,7 +2,6 @@ import type { DiaryEntry } from '../diary';
 import { fileType } from '../files';
 import {
   asBag,
-  dotted,
   field,
   isBag,
   type Bag,
@@ -10,7 +9,8 @@ import {
   type RecordType,
   type RecordWrite,
 } from '../records';
-import { captionOf, titleOf, type Catalogue } from './catalogue';
+import { recordTypeOf } from '../registry';
+import { captionOf, type Catalogue } from './catalogue';
 import { columnsOf, sheetTime, type RowContext } from './columns';
 import type { Cell } from './csv';
 import { capitalised, pluralOf } from './names';
@@ -43,10 +43,6 @@ const HEAD_FIELDS: Fields = {
   createdAt: field.instant('Created'),
   createdBy: field.member('Created by'),
 };
-
-/** "Slab on ground · Lot 4 · Set-out" */
-const fullTitle = (catalogue: Catalogue, one: RecordWrite) =>
-  dotted(titleOf(catalogue.parentOf(one)), titleOf(one));
 
 function sheetOf({ name, fields, lead, rows }: Level): Sheet {
   const columns = columnsOf(fields);
@@ -100,12 +96,12 @@ function levelsUnder(
   });
 }
 
-/** A record type's sheet, and one for each of its lists that has rows. */
+/** A record type's sheet, and one for each of its lists. */
 export function sheetsOf(
   type: RecordType,
   records: readonly RecordWrite[],
   source: Source,
-): Sheet[] {
+): [Sheet, ...Sheet[]] {
   const { catalogue, pathOf } = source;
   const noun = capitalised(type.noun);
   const top: Level = {
@@ -117,12 +113,14 @@ export function sheetsOf(
         const { id } = one.record;
         const scopes = catalogue.scopesOf(one);
         yield {
-          lead: [
-            type === fileType ? pathOf(id) : fullTitle(catalogue, one),
-            id,
-          ],
+          lead: [type === fileType ? pathOf(id) : catalogue.fullTitle(one), id],
           values: asBag(one.record),
-          context: { ...source, timeZone: catalogue.zoneOf(one), scopes },
+          context: {
+            catalogue,
+            pathOf,
+            timeZone: catalogue.zoneOf(one),
+            scopes,
+          },
         };
       }
     },
@@ -130,30 +128,24 @@ export function sheetsOf(
   const lists = levelsUnder(top, {
     headings: [noun, `${noun} id`],
     cells: row => row.lead,
-  }).filter(level => !level.rows()[Symbol.iterator]().next().done);
-  return [top, ...lists].map(sheetOf);
+  });
+  return [sheetOf(top), ...lists.map(sheetOf)];
 }
 
-export function diarySheet(
-  entries: readonly DiaryEntry[],
-  timeZone: string,
-  pathOf: Source['pathOf'],
-): Sheet {
-  const columns: Record<string, (entry: DiaryEntry) => Cell> = {
-    Time: entry => sheetTime(entry.at, timeZone),
-    Entry: entry => entry.title,
-    Detail: entry => entry.detail,
-    By: entry => entry.byName,
-    Entered: ({ enteredAt }) => enteredAt && sheetTime(enteredAt, timeZone),
-    Photos: entry => entry.photoIds.map(pathOf).join('\n'),
-    'Record type': entry => entry.table,
-    'Record id': entry => entry.recordId,
-    'Time zone': () => timeZone,
-  };
-  return {
-    name: 'Diary entries',
-    headings: Object.keys(columns),
-    rows: () =>
-      entries.map(entry => Object.values(columns).map(cell => cell(entry))),
-  };
-}
+type DiaryCell = (
+  entry: DiaryEntry,
+  row: Pick<RowContext, 'timeZone' | 'pathOf'>,
+) => Cell;
+
+export const DIARY_COLUMNS: Record<string, DiaryCell> = {
+  Time: (entry, row) => sheetTime(entry.at, row.timeZone),
+  Entry: entry => entry.title,
+  Detail: entry => entry.detail,
+  By: entry => entry.byName,
+  Entered: ({ enteredAt }, row) =>
+    enteredAt && sheetTime(enteredAt, row.timeZone),
+  Photos: (entry, row) => entry.photoIds.map(row.pathOf).join('\n'),
+  'Record type': entry => capitalised(recordTypeOf(entry.table).noun),
+  'Record id': entry => entry.recordId,
+  'Time zone': (_entry, row) => row.timeZone,
+};

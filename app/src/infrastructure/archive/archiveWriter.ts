@@ -1,3 +1,10 @@
+import { MEGABYTE } from '@site-records/domain';
+
+/** A larger file is never held in memory whole. */
+export const LARGE_FILE = 4 * MEGABYTE;
+
+type Pieces = Iterable<string> | AsyncIterable<string>;
+
 /** Where a file's bytes are: at a URI that the vault gave, or at the server's link. */
 export interface FileSource {
   uri: string;
@@ -13,7 +20,7 @@ export interface ArchiveWriter {
     sha256: string,
   ): Promise<'added' | 'damaged' | 'unreachable'>;
   /** Returns the text's SHA-256. */
-  addText(path: string, pieces: Iterable<string>): Promise<string>;
+  addText(path: string, pieces: Pieces): Promise<string>;
   /** Closes the ZIP, and returns a URI that the platform can share. */
   finish(): Promise<string>;
   /** Removes everything that was written. */
@@ -37,9 +44,9 @@ export class NotEnoughSpace extends Error {
 const PIECE_LENGTH = 256 * 1024;
 
 /** Joins lines into pieces that are worth a write each. */
-export function* inLargePieces(pieces: Iterable<string>) {
+export async function* inLargePieces(pieces: Pieces) {
   let joined = '';
-  for (const piece of pieces) {
+  for await (const piece of pieces) {
     joined += piece;
     if (joined.length >= PIECE_LENGTH) {
       yield joined;

@@ -1,7 +1,7 @@
 import { newId } from '@site-records/domain';
 import { NotEnoughSpace, type StartArchive } from './archiveWriter';
 import { archiveFolder, clearOldArchives } from './archiveFolder.web';
-import type { DiskFile } from './chunks.web';
+import type { DiskFile } from './bufferedFile';
 import { streamedZip } from './streamedZip.web';
 
 function explained(error: unknown): never {
@@ -15,8 +15,10 @@ async function openFile(): Promise<DiskFile> {
   const file = await folder.getFileHandle(name, { create: true });
   const stream = await file.createWritable();
   return {
-    write: bytes => stream.write(bytes).catch(explained),
-    async close() {
+    write: (data, position) =>
+      stream.write({ type: 'write', data, position }).catch(explained),
+    async close(length) {
+      await stream.truncate(length).catch(explained);
       await stream.close().catch(explained);
       return URL.createObjectURL(await file.getFile());
     },

@@ -1,138 +1,127 @@
-import { sha256 as sha256Hash } from '@noble/hashes/sha256';
-import { bytesToHex } from '@noble/hashes/utils';
-import { MEGABYTE } from '@site-records/domain';
-import { makeZip } from 'client-zip';
+import { Mutex } from 'async-mutex';
 import { sha256Of } from '../files/sha256.web';
-import type { ArchiveWriter } from './archiveWriter';
-import {
-  bodyOf,
-  drain,
-  encoded,
-  hashing,
-  pour,
-  type Chunks,
-  type DiskFile,
-} from './chunks.web';
-import { zip64Ending } from './zip64Ending';
+import { inLargePieces, LARGE_FILE, type ArchiveWriter } from './archiveWriter';
+import { BufferedFile, type DiskFile } from './bufferedFile';
+import { directoryHeader, ending, localHeader } from './zipHeaders';
 
-/** The largest file that is held in memory while it is checked. */
-const HELD_WHOLE = 4 * MEGABYTE;
+type Chunks = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 
-interface Entry {
-  name: string;
-  input: Uint8Array | ReadableStream<Uint8Array>;
-}
+const utf8 = (text: string) => new TextEncoder().encode(text);
 
-/** The ZIP's bytes. Its last chunk is held back, to put what ZIP64 needs before it. */
-async function* zipChunks(entries: ReadableStream<Entry>, count: () => number) {
-  let last: Uint8Array | undefined;
-  for await (const chunk of drain(makeZip(drain(entries)))) {
-    if (last) {
-      yield last;
-    }
-    last = chunk;
+async function* bodyOf({ body }: Response) {
+  const reader = body?.getReader();
+  for (let next; (next = await reader?.read()) && !next.done;) {
+    yield next.value;
   }
-  yield* last ? [zip64Ending(last, count()), last] : [];
 }
 
-/** Writes a ZIP as its entries come, holding only the files that are on their way. */
+/**
+ * Writes a ZIP as its entries come, holding only the files that are on their way.
+ * ZIP libraries keep every entry's directory record in memory; here they wait in a second file.
+ */
 export async function streamedZip(
   openFile: () => Promise<DiskFile>,
   read: (uri: string) => Promise<Response>,
 ): Promise<ArchiveWriter> {
-  const sink = await openFile();
-  const { readable, writable } = new TransformStream<Entry, Entry>();
-  const entries = writable.getWriter();
-  const waiting = new Set<(error: unknown) => void>();
+  const { createCRC32, createSHA256 } = await import('hash-wasm');
+  const [crc, sha] = [await createCRC32(), await createSHA256()];
+  const zip = new BufferedFile(await openFile());
+  const directory = new BufferedFile(await openFile());
+  const [turn, modified] = [new Mutex(), new Date()];
+  let unfinished = [zip, directory];
   let count = 0;
-  let failure: unknown;
-  const poured = pour(
-    zipChunks(readable, () => count),
-    sink,
-  ).catch(error => {
-    failure = error;
-    waiting.forEach(reject => reject(error));
-  });
 
-  /** Once the disk has failed nothing more is read, so a step must not wait for ever. */
-  const unlessFailed = (step: Promise<unknown>) =>
-    new Promise((resolve, reject) => {
-      waiting.add(reject);
-      step.then(resolve, reject).finally(() => waiting.delete(reject));
-      if (failure) {
-        reject(failure);
+  /** Adds the entry, and takes it back unless `isSound` once all of it is there. */
+  async function write(path: string, chunks: Chunks, isSound = () => true) {
+    const offset = zip.length;
+    const entry = { name: utf8(path), offset, modified, crc32: 0, size: 0 };
+    await zip.append(localHeader(entry));
+    crc.init();
+    for await (const chunk of chunks) {
+      crc.update(chunk);
+      entry.size += chunk.length;
+      await zip.append(chunk);
+    }
+    if (isSound()) {
+      entry.crc32 = parseInt(crc.digest(), 16);
+      await zip.overwrite(localHeader(entry), offset);
+      await directory.append(directoryHeader(entry));
+      count++;
+    } else {
+      zip.rewind(offset);
+    }
+  }
+
+  /** Returns the SHA-256 of what came. It is kept only if that is the one `wanted`, if any. */
+  const writeHashed = (path: string, chunks: Chunks, wanted?: string) =>
+    turn.runExclusive(async () => {
+      let found = '';
+      async function* hashed() {
+        sha.init();
+        for await (const chunk of chunks) {
+          sha.update(chunk);
+          yield chunk;
+        }
+        found = sha.digest();
       }
+      await write(path, hashed(), () => found === (wanted ?? found));
+      return found;
     });
 
-  function add(entry: Entry) {
-    count++;
-    return unlessFailed(entries.write(entry));
-  }
-
-  /** Resolves once the last chunk has been taken. */
-  async function addStream(name: string, chunks: Chunks) {
-    const body = new TransformStream<Uint8Array, Uint8Array>();
-    const writer = body.writable.getWriter();
-    await add({ name, input: body.readable });
-    for await (const chunk of chunks) {
-      await unlessFailed(writer.write(chunk));
-    }
-    await unlessFailed(writer.close());
-  }
-
-  /** An entry cannot be taken back, so a large file is checked on disk before it goes in. */
-  async function addLarge(name: string, reply: Response, sha256: string) {
-    const scratch = await openFile();
-    try {
-      const hash = sha256Hash.create();
-      let cutShort = false;
-      const arriving = async function* () {
-        try {
-          yield* bodyOf(reply);
-        } catch {
-          cutShort = true;
-        }
-      };
-      await pour(hashing(arriving(), hash), scratch);
-      if (bytesToHex(hash.digest()) !== sha256) {
-        return cutShort ? 'unreachable' : 'damaged';
+  async function addLarge(path: string, reply: Response, sha256: string) {
+    let fault: 'damaged' | 'unreachable' = 'damaged';
+    async function* arriving() {
+      try {
+        yield* bodyOf(reply);
+      } catch {
+        fault = 'unreachable';
       }
-      await addStream(name, bodyOf(await read(await scratch.close())));
-      return 'added';
-    } finally {
-      await scratch.discard();
     }
+    return (await writeHashed(path, arriving(), sha256)) === sha256
+      ? 'added'
+      : fault;
   }
 
   return {
-    async addFile(name, { uri }, sha256) {
+    async addFile(path, { uri }, sha256) {
       const reply = await read(uri).catch(() => null);
       if (!reply?.ok) {
         return 'unreachable';
       }
-      if (Number(reply.headers.get('content-length')) > HELD_WHOLE) {
-        return addLarge(name, reply, sha256);
+      if (Number(reply.headers.get('content-length')) > LARGE_FILE) {
+        return addLarge(path, reply, sha256);
       }
+      // The browser's own hash is several times faster, but takes only a whole file.
       const bytes = await reply.arrayBuffer().catch(() => null);
       if (!bytes || (await sha256Of(bytes)) !== sha256) {
         return bytes ? 'damaged' : 'unreachable';
       }
-      await add({ name, input: new Uint8Array(bytes) });
+      await turn.runExclusive(() => write(path, [new Uint8Array(bytes)]));
       return 'added';
     },
 
-    async addText(name, pieces) {
-      const hash = sha256Hash.create();
-      await addStream(name, hashing(encoded(pieces), hash));
-      return bytesToHex(hash.digest());
+    addText(path, pieces) {
+      async function* encoded() {
+        for await (const piece of inLargePieces(pieces)) {
+          yield utf8(piece);
+        }
+      }
+      return writeHashed(path, encoded());
     },
 
     async finish() {
-      await unlessFailed(entries.close());
-      await unlessFailed(poured);
-      return sink.close();
+      const offset = zip.length;
+      for await (const chunk of bodyOf(await read(await directory.close()))) {
+        await zip.append(chunk);
+      }
+      unfinished = [zip];
+      await directory.discard();
+      await zip.append(ending(count, zip.length - offset, offset));
+      return zip.close();
     },
 
-    discard: () => sink.discard(),
+    async discard() {
+      await Promise.all(unfinished.map(file => file.discard()));
+    },
   };
 }

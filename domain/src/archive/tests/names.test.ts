@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { Paths, pluralOf, ROOM, shortName } from '../names';
+import { Names, pluralOf, ROOM, shortName } from '../names';
 
 const AWKWARD = [
   ...['CON', 'nul.txt', 'aux .', 'COM¹', '..', '.', ' ', '/', '\\', ':', '*'],
@@ -15,9 +15,9 @@ const typed = fc
 test('whatever was typed, names are legal, short and unique on every system', () => {
   fc.assert(
     fc.property(fc.array(typed, { maxLength: 30 }), texts => {
-      const paths = new Paths();
+      const folder = new Names();
       const names = [...texts, ...texts].map(text =>
-        paths.claim('', text, ROOM.file),
+        folder.claim(text, ROOM.file),
       );
       for (const name of names) {
         expect(name).toMatch(/^[^<>:"/\\|?*\p{Cc}\p{Cf}\p{Cs}]+$/u);
@@ -39,8 +39,8 @@ test('a long name keeps its date and its lot', () => {
 });
 
 test('names can be decomposed, as iOS stores them', () => {
-  expect(new Paths('NFD').claim('', 'Caf\u00e9', 9)).toBe('Cafe\u0301');
-  expect(new Paths().claim('', 'Cafe\u0301', 9)).toBe('Caf\u00e9');
+  expect(new Names('NFD').claim('Caf\u00e9', 9)).toBe('Cafe\u0301');
+  expect(new Names().claim('Cafe\u0301', 9)).toBe('Caf\u00e9');
 });
 
 test('record types are named in the plural', () => {

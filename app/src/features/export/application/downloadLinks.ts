@@ -6,16 +6,18 @@ type Batch = Promise<DownloadLinksReply | null>;
 
 /** Links to files, asked for in batches ahead of need, so that each file costs one round trip and not two. */
 export class DownloadLinks {
-  private readonly places: Map<string, number>;
+  private ids: readonly string[] = [];
   private readonly asked = new Map<string, Batch>();
 
-  /** `ids` come in about the order that they will be wanted. */
   constructor(
     private readonly api: ServerApi,
-    private readonly ids: readonly string[],
     private readonly signal: AbortSignal,
-  ) {
-    this.places = new Map(ids.map((id, place) => [id, place]));
+  ) {}
+
+  /** Names the files that will be wanted next, in about that order. */
+  expect(ids: readonly string[]): void {
+    this.ids = ids;
+    this.asked.clear();
   }
 
   /** Null if there is none to be had. Asking again renews it, and those after it, which may have expired too. */
@@ -27,7 +29,7 @@ export class DownloadLinks {
   }
 
   private askFrom(id: string): Batch {
-    const place = this.places.get(id) ?? 0;
+    const place = this.ids.indexOf(id);
     const ids = this.ids.slice(place, place + LINKS_AT_ONCE);
     const batch = orNull(
       this.api.post<DownloadLinksReply>(

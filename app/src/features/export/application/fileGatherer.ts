@@ -1,8 +1,4 @@
-import type {
-  OmissionReason,
-  PlacedFile,
-  SiteFile,
-} from '@site-records/domain';
+import type { OmissionReason, PlacedFile } from '@site-records/domain';
 import type { ArchiveWriter } from '../../../infrastructure/archive/archiveWriter';
 import { vaultName } from '../../../infrastructure/files/fileShelf';
 import type { FileVault } from '../../../infrastructure/platform';
@@ -22,17 +18,17 @@ export class FileGatherer {
 
   constructor(
     private readonly vault: FileVault,
-    private readonly links: DownloadLinks,
+    readonly links: DownloadLinks,
     private readonly writer: ArchiveWriter,
     private readonly localCopies: boolean,
     private readonly signal: AbortSignal,
   ) {}
 
-  async add({ path, file }: PlacedFile): Promise<Outcome> {
+  async add({ id, path, file }: PlacedFile): Promise<Outcome> {
     if (!file) {
       return 'elsewhere';
     }
-    const uri = await this.vault.uriOf(vaultName(file));
+    const uri = await this.vault.uriOf(vaultName({ id, kind: file.kind }));
     if (!file.uploaded && !(uri && this.localCopies)) {
       return uri ? 'declined' : 'elsewhere';
     }
@@ -42,10 +38,14 @@ export class FileGatherer {
     if (held === 'added') {
       return held;
     }
-    return file.uploaded ? this.fetch(path, file) : 'damaged';
+    return file.uploaded ? this.fetch(id, path, file.sha256) : 'damaged';
   }
 
-  private async fetch(path: string, file: SiteFile): Promise<Outcome> {
+  private async fetch(
+    id: string,
+    path: string,
+    sha256: string,
+  ): Promise<Outcome> {
     let outcome: Outcome = 'unreachable';
     for (const pause of PAUSES_MS) {
       if (this.signal.aborted || this.failedInARow >= PATIENCE) {
@@ -54,7 +54,7 @@ export class FileGatherer {
       if (pause) {
         await new Promise<void>(resolve => setTimeout(resolve, pause));
       }
-      outcome = await this.fetchOnce(path, file);
+      outcome = await this.fetchOnce(id, path, sha256);
       if (outcome === 'added') {
         break;
       }
@@ -63,7 +63,7 @@ export class FileGatherer {
     return outcome;
   }
 
-  private async fetchOnce(path: string, { id, sha256 }: SiteFile) {
+  private async fetchOnce(id: string, path: string, sha256: string) {
     const uri = await this.links.take(id);
     return uri
       ? this.writer.addFile(path, { uri, held: false }, sha256)

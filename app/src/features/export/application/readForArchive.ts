@@ -1,14 +1,24 @@
 import {
+  chunked,
   fileType,
-  projectType,
-  RECORD_TYPES,
+  isOfProject,
   type Actor,
+  type ArchiveSource,
   type RecordType,
-  type RecordWrite,
   type SiteRecord,
   type SiteFile,
 } from '@site-records/domain';
-import { and, eq, gt, inArray, like, ne, notInArray, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  gt,
+  inArray,
+  like,
+  ne,
+  notInArray,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { ownFiles, recordRows } from '../../../infrastructure/database/schema';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
 
@@ -41,66 +51,57 @@ async function readOwnFiles(
   }));
 }
 
-/** A browser's database copies a result several times over, so a large table is read a page at a time. */
-async function readInPages(
-  records: LocalRecords,
-  { table }: RecordType,
-  projectId: string | null,
-): Promise<SiteRecord[]> {
-  const { id, local, server } = recordRows;
-  const all: SiteRecord[] = [];
-  for (let more = true; more;) {
-    const rows = await records
-      .reading(table)
-      .select({ local, server })
-      .from(recordRows)
-      .where(
-        and(
-          eq(recordRows.table, table),
-          // The plus keeps SQLite on the primary key, which is already in order.
-          projectId ? sql`+${recordRows.projectId} = ${projectId}` : undefined,
-          gt(id, all.at(-1)?.id ?? ''),
-        ),
-      )
-      .orderBy(id)
-      .limit(PAGE);
-    rows.forEach(row => all.push(JSON.parse(row.local ?? row.server ?? '')));
-    more = rows.length === PAGE;
-  }
-  return all;
-}
-
 /** What the user sees of one project or of all, unsent work included, with the company's own records. */
 export async function readForArchive(
   records: LocalRecords,
   actor: Actor,
   projectId: string | null,
-): Promise<RecordWrite[]> {
-  const projects = (await records.list(projectType)).filter(
-    ({ id, status }) => status !== 'erased' && (projectId ?? id) === id,
-  );
-  const wanted = new Set(projects.map(project => project.id));
+): Promise<ArchiveSource> {
+  const { id, local, server } = recordRows;
   const own = await readOwnFiles(records, actor, projectId);
-  const ownIds = new Set(own.map(file => file.id));
-  const all: RecordWrite[] = own
-    .filter(file => wanted.has(file.projectId))
-    .map(record => ({ type: fileType, record }));
-  for (const type of RECORD_TYPES) {
-    const scoped = type === projectType || 'projectId' in type.fields;
-    for (const record of await readInPages(
-      records,
-      type,
-      scoped ? projectId : null,
-    )) {
-      const skipped =
-        (type === projectType && !wanted.has(record.id)) ||
-        (type === fileType && ownIds.has(record.id));
-      if (!skipped) {
-        all.push({ type, record });
-      }
-    }
+  const ownById = new Map(own.map(file => [file.id, file]));
+  const notOwn = (type: RecordType, some: SiteRecord[]) =>
+    type === fileType ? some.filter(file => !ownById.has(file.id)) : some;
+
+  async function read(
+    { table }: RecordType,
+    most: number,
+    ...where: (SQL | undefined)[]
+  ) {
+    const rows = await records
+      .reading(table)
+      .select({ json: sql<string>`coalesce(${local}, ${server})` })
+      .from(recordRows)
+      .where(and(eq(recordRows.table, table), ...where))
+      .orderBy(id)
+      .limit(most);
+    return rows.map((row): SiteRecord => JSON.parse(row.json));
   }
-  return all;
+
+  return {
+    async *pages(type) {
+      // The plus keeps SQLite on the primary key, which is already in order.
+      const inProject =
+        projectId && isOfProject(type)
+          ? sql`+${recordRows.projectId} = ${projectId}`
+          : undefined;
+      yield* type === fileType ? chunked(own, PAGE) : [];
+      let page: SiteRecord[] = [];
+      do {
+        page = await read(type, PAGE, inProject, gt(id, page.at(-1)?.id ?? ''));
+        yield notOwn(type, page);
+      } while (page.length === PAGE);
+    },
+    async find(type, ids) {
+      const listed = sql`${id} in (select value from json_each(${JSON.stringify(ids)}))`;
+      return [
+        ...notOwn(type, await read(type, ids.length, listed)),
+        ...(type === fileType
+          ? ids.flatMap(one => ownById.get(one) ?? [])
+          : []),
+      ];
+    },
+  };
 }
 
 /** How many files the server lacks: those that this device holds, and those that others do. */

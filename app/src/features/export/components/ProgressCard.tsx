@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Words } from '../../../components/Words';
-import type { ArchiveProgress } from '../application/buildArchive';
+import type { ArchiveProgress } from '../application/fillArchive';
 
 const STEPS = {
   syncing: 'Fetching the latest records',

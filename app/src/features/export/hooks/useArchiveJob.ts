@@ -3,10 +3,10 @@ import { useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
 import {
   buildArchive,
-  type ArchiveProgress,
   type BuiltArchive,
   type ExportChoices,
 } from '../application/buildArchive';
+import type { ArchiveProgress } from '../application/fillArchive';
 
 const REDRAW_MS = 200;
 

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import * as domain from '../..';
+import * as domain from '@site-records/domain';
 import { archiveOf } from './archiveOf';
 
 const { RECORD_TYPES, fileType, newId, formatAtSite } = domain;
@@ -76,10 +76,8 @@ function oneOfEach() {
 }
 
 const { made, files, all } = oneOfEach();
-const built = archiveOf(all, {
-  timeZone: ZONE,
-  exportedAt: '2026-01-01T00:00:00.000Z',
-});
+const request = { timeZone: ZONE, exportedAt: '2026-01-01T00:00:00.000Z' };
+const built = archiveOf(all, request);
 
 test('every record type that the domain declares is among those archived', () => {
   const declared = Object.values(domain).filter(one => one?.schemas?.create);
@@ -113,10 +111,10 @@ test.each(made.map(one => [one.type.table, one]))(
 );
 
 test('every file has a path, which the index links to', async () => {
-  const { plan, documents } = await built;
+  const { files: placed, documents } = await built;
   const links = [...documents.get('index.html').matchAll(/href="([^"]+)"/g)];
   const linked = links.map(([, href]) => decodeURIComponent(href));
-  const pathOf = id => plan.files.find(file => file.id === id)?.path;
+  const pathOf = id => placed.find(file => file.id === id)?.path;
   expect(files.length).toBeGreaterThan(10);
   expect(files.filter(({ id }) => !linked.includes(pathOf(id)))).toEqual([]);
 });
@@ -126,4 +124,8 @@ test('codes that let someone in are nowhere in it', async () => {
   const secrets = made.flatMap(one => one.seen).filter(one => one.secret);
   expect(secrets.map(one => one.name)).toContain('inductionCode');
   expect(secrets.filter(({ cell }) => text.includes(cell))).toEqual([]);
+});
+
+test('an archive is the same however few records are held at a time', async () => {
+  expect(await archiveOf(all, request, 1)).toEqual(await built);
 });

@@ -1,0 +1,107 @@
+import {
+  ROOT_FILES,
+  sumLine,
+  type ArchivePlan,
+  type Omission,
+  type PlacedFile,
+} from '@site-records/domain';
+import {
+  LARGE_FILE,
+  type ArchiveWriter,
+} from '../../../infrastructure/archive/archiveWriter';
+import type { FileGatherer } from './fileGatherer';
+
+/** Small files are fetched several at a time. Large ones go singly. */
+const AT_ONCE = 8;
+
+export interface ArchiveProgress {
+  step: 'syncing' | 'reading' | 'files' | 'closing';
+  done: number;
+  total: number;
+}
+
+export interface Watch {
+  signal: AbortSignal;
+  onProgress(progress: ArchiveProgress): void;
+}
+
+export function stopIfCancelled({ signal }: Watch): void {
+  if (signal.aborted) {
+    throw new Error('Cancelled');
+  }
+}
+
+const isLarge = ({ file }: PlacedFile) => (file?.size ?? 0) > LARGE_FILE;
+
+/** Calls `work` on each item, `lanes` at a time. It stops at the first error, once what is under way has ended. */
+async function inLanes<T>(
+  items: readonly T[],
+  lanes: number,
+  work: (item: T) => Promise<void>,
+) {
+  let next = 0;
+  const errors: unknown[] = [];
+  const lane = async () => {
+    while (next < items.length && errors.length === 0) {
+      await work(items[next++] as T).catch(error => errors.push(error));
+    }
+  };
+  await Promise.all(Array.from({ length: lanes }, lane));
+  if (errors.length > 0) {
+    throw errors[0];
+  }
+}
+
+/** Writes the plan's files, then its documents, then the hashes of both, and closes the ZIP. */
+export async function fillArchive(
+  plan: ArchivePlan,
+  writer: ArchiveWriter,
+  gatherer: FileGatherer,
+  watch: Watch,
+) {
+  const total = plan.fileCount;
+  const missing = new Map<string, Omission>();
+  let done = 0;
+  async function add(placed: PlacedFile) {
+    const outcome = await gatherer.add(placed);
+    stopIfCancelled(watch);
+    if (outcome !== 'added') {
+      const { id, path } = placed;
+      missing.set(id, { id, what: path, reason: outcome });
+    }
+    watch.onProgress({ step: 'files', done: ++done, total });
+  }
+  for await (const page of plan.files()) {
+    const [large, small] = [
+      page.filter(isLarge),
+      page.filter(one => !isLarge(one)),
+    ];
+    gatherer.links.expect([...large, ...small].map(one => one.id));
+    await inLanes(large, 1, add);
+    await inLanes(small, AT_ONCE, add);
+  }
+
+  watch.onProgress({ step: 'closing', done, total });
+  const omissions = [
+    ...plan.unsealed,
+    ...[...missing.values()].sort((a, b) => (a.what < b.what ? -1 : 1)),
+  ];
+  const documentSums: string[] = [];
+  for await (const { path, text } of plan.documents(omissions)) {
+    documentSums.push(sumLine(await writer.addText(path, text), path));
+  }
+  async function* sums() {
+    yield documentSums.join('');
+    for await (const page of plan.files()) {
+      yield page
+        .map(({ id, path, file }) =>
+          file && !missing.has(id) ? sumLine(file.sha256, path) : '',
+        )
+        .join('');
+    }
+  }
+  await writer.addText(ROOT_FILES.sums, sums());
+  const uri = await writer.finish();
+  stopIfCancelled(watch);
+  return { uri, omissions, fileCount: total - missing.size };
+}
