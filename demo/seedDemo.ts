@@ -1,24 +1,20 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { addDays, DEMO, memberType, siteDate } from '@site-records/domain';
+import { DEMO, memberType } from '@site-records/domain';
 import { nodePlatform, signInHeadless } from '../app/headless';
-import {
-  createProject,
-  deviceTimeZone,
-} from '../app/src/features/projects/application/createProject';
+import { createProject } from '../app/src/features/projects/application/createProject';
 import { seedDiary } from './seedDiary';
 import { seedLot, seedTemplate } from './seedItps';
 import { seedRecords } from './seedRecords';
 import { seedInduction, seedSafety } from './seedSafety';
-
-const HOUR_MS = 60 * 60_000;
+import { siteClock } from './siteClock';
 
 /** Fills a demo server as its people would: on devices of their own, through the app's use cases. */
 export async function seedDemo(serverUrl: string): Promise<void> {
   const folder = await mkdtemp(join(tmpdir(), 'site-records-seed-'));
-  let hoursAgo = 0;
-  const now = () => new Date(Date.now() - hoursAgo * HOUR_MS);
+  const clock = siteClock();
+  const { now, timeZone } = clock;
   const signIn = (email: string) =>
     signInHeadless(
       nodePlatform(folder, { now, deviceLabel: () => 'Demo device' }),
@@ -31,12 +27,11 @@ export async function seedDemo(serverUrl: string): Promise<void> {
     );
 
   const admin = await signIn(DEMO.admin);
-  const timeZone = deviceTimeZone();
-  const today = siteDate(now().toISOString(), timeZone);
+  clock.set(30, '09:00');
   const projectId = await createProject(admin, {
     name: 'Harbour Townhouses',
     siteAddress: '12 Example St, Newcastle',
-    startDate: addDays(today, -30),
+    startDate: clock.day(30),
     timeZone,
   });
   const templateId = await seedTemplate(admin);
@@ -51,27 +46,25 @@ export async function seedDemo(serverUrl: string): Promise<void> {
     role: 'subcontractor',
     projectIds: [projectId],
   });
-  await seedRecords(admin, { projectId, timeZone });
   await seedInduction(admin, projectId);
+  await seedRecords(admin, projectId, clock);
+  clock.release();
   await admin.sync.syncNow();
 
   const supervisor = await signIn(DEMO.supervisor);
   const lots = [
-    { location: 'Lot 1', signed: 4, hours: 49 },
-    { location: 'Lot 2', signed: 3, hours: 25 },
-    { location: 'Lot 3', signed: 2, hours: 2 },
-    { location: 'Lot 4', signed: 1, hours: 0.5 },
+    { location: 'Lot 1', signed: 4, daysAgo: 2, time: '10:40' },
+    { location: 'Lot 2', signed: 3, daysAgo: 1, time: '08:15' },
+    { location: 'Lot 3', signed: 2, daysAgo: 0, time: '07:40' },
+    { location: 'Lot 4', signed: 1, daysAgo: 0, time: '09:35' },
   ];
-  for (const { location, signed, hours } of lots) {
-    hoursAgo = hours;
+  for (const { location, signed, daysAgo, time } of lots) {
+    clock.set(daysAgo, time);
     await seedLot(supervisor, { projectId, templateId, location }, signed);
   }
-  hoursAgo = 0;
-  const backdate = (hours: number) => {
-    hoursAgo = hours;
-  };
-  await seedSafety(supervisor, projectId, backdate);
-  await seedDiary(supervisor, { projectId, timeZone }, backdate);
+  await seedSafety(supervisor, projectId, clock);
+  await seedDiary(supervisor, projectId, clock);
+  clock.release();
   await supervisor.sync.syncNow();
 
   await Promise.all([admin.close(), supervisor.close()]);

@@ -1,10 +1,7 @@
 import {
-  addDays,
   delayType,
   deliveryType,
   newId,
-  siteDate,
-  siteInstant,
   siteInstructionType,
   sitePhotoType,
 } from '@site-records/domain';
@@ -16,28 +13,17 @@ import {
 } from '../app/src/features/diary/application/writeDiary';
 import type { Device } from '../app/src/infrastructure/di/device';
 import { drawSignature, drawSitePhoto } from './pictures';
-
-const HOUR_MS = 60 * 60_000;
+import type { SiteClock } from './siteClock';
 
 /** A signed day with an addendum, a wet day that is still to sign, and today. Run it last, so that the signed day holds the other seeds' records. */
 export async function seedDiary(
   device: Device,
-  { projectId, timeZone }: { projectId: string; timeZone: string },
-  setHoursAgo: (hours: number) => void,
+  projectId: string,
+  clock: SiteClock,
 ): Promise<void> {
   const { writer, files, records } = device;
-  const now = new Date().toISOString();
-  const daysAgo = (days: number) => ({
-    projectId,
-    date: addDays(siteDate(now, timeZone), -days),
-    seq: 0,
-  });
-  const [signed, wet, today] = [daysAgo(2), daysAgo(1), daysAgo(0)];
-  function clockTo({ date }: { date: string }, time: string): string {
-    const instant = siteInstant(date, time, timeZone);
-    setHoursAgo((Date.now() - Date.parse(instant)) / HOUR_MS);
-    return instant;
-  }
+  const day = (daysAgo: number) => ({ projectId, date: clock.day(daysAgo), seq: 0 });
+  const [signed, wet, today] = [day(2), day(1), day(0)];
   const photo = async (tilt: number) =>
     files.keep(projectId, 'photo', await drawSitePhoto(tilt));
   const row = () => ({ id: newId(), removed: false });
@@ -60,7 +46,7 @@ export async function seedDiary(
     projectId,
     supplier: 'Sample Steel',
     items: '24 sheets SL82, docket 7731',
-    receivedAt: clockTo(signed, '08:10'),
+    receivedAt: clock.set(2, '08:10'),
   });
   await writeOnDay(device, signed, {
     weather: 'Fine',
@@ -69,18 +55,18 @@ export async function seedDiary(
   });
   await writer.create(sitePhotoType, {
     projectId,
-    takenAt: clockTo(signed, '14:20'),
+    takenAt: clock.set(2, '14:20'),
     photoIds: [await photo(4), await photo(-9)],
     caption: 'Mesh placed, Lot 4',
   });
-  clockTo(signed, '23:30');
+  clock.set(2, '15:40');
   await signOffDay(
     device,
-    await readSiteDay(records, projectId, timeZone, signed.date),
+    await readSiteDay(records, projectId, clock.timeZone, signed.date),
     { signerName: 'Sample Supervisor', png: await drawSignature() },
   );
 
-  clockTo(wet, '06:50');
+  clock.set(1, '06:50');
   await writeOnDay(device, signed, {
     note: 'Two sheets of mesh were bent, and went back on the truck.',
   });
@@ -88,8 +74,8 @@ export async function seedDiary(
   await writer.create(delayType, {
     projectId,
     cause: 'rain',
-    to: clockTo(wet, '14:00'),
-    from: clockTo(wet, '11:30'),
+    to: clock.set(1, '14:00'),
+    from: clock.set(1, '11:30'),
     workAffected: 'Pour stopped, Lot 3',
     photoIds: [await photo(12)],
   });
@@ -97,16 +83,16 @@ export async function seedDiary(
     projectId,
     givenBy: 'Sample Engineer',
     text: 'Form a construction joint at grid C and scabble it before the next pour.',
-    givenAt: clockTo(wet, '12:15'),
+    givenAt: clock.set(1, '12:15'),
   });
   await writeOnDay(device, wet, { weather: 'Rain', rainMm: 18 });
 
-  setHoursAgo(0);
+  clock.set(0, '06:55');
   await copyResources(device, today, resources);
   await writer.create(deliveryType, {
     projectId,
     supplier: 'Sample Concrete',
     items: '7.2 m³ N32, docket 40112',
-    receivedAt: now,
+    receivedAt: clock.set(0, '09:05'),
   });
 }

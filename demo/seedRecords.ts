@@ -1,5 +1,4 @@
 import {
-  addDays,
   DEMO,
   defectType,
   drawingType,
@@ -8,7 +7,6 @@ import {
   observationType,
   permitType,
   rfiType,
-  siteDate,
   siteInstant,
 } from '@site-records/domain';
 import { updateDefect } from '../app/src/features/defects/application/defects';
@@ -19,13 +17,9 @@ import {
 import type { Device } from '../app/src/infrastructure/di/device';
 import { drawSheet } from './drawSheet';
 import { drawSitePhoto } from './pictures';
+import type { SiteClock } from './siteClock';
 
-interface Site {
-  projectId: string;
-  timeZone: string;
-}
-
-async function seedDrawings(admin: Device, projectId: string) {
+async function seedDrawings(admin: Device, projectId: string, clock: SiteClock) {
   const upload = async (number: string, rev: string) => {
     const bytes = await drawSheet(`${number} rev ${rev}`);
     const uri = `data:application/pdf;base64,${bytes.toString('base64')}`;
@@ -43,28 +37,32 @@ async function seedDrawings(admin: Device, projectId: string) {
     drawingType,
     await add('A-101', 'Ground floor plan'),
   );
+  clock.set(1, '15:05');
   await addRevision(admin, plan!, await upload('A-101', 'B'));
 }
 
-async function seedDefects(admin: Device, projectId: string, today: string) {
+async function seedDefects(admin: Device, projectId: string, clock: SiteClock) {
   const { writer, records, files } = admin;
   const [subcontractor] = await records.list(memberType, {
     parentKey: DEMO.subcontractor,
   });
   const assigned = { projectId, assigneeMemberId: subcontractor?.id };
+  clock.set(2, '13:10');
   await writer.create(defectType, {
     ...assigned,
     title: 'Membrane torn at the waste pipe',
     location: 'Lot 3',
-    dueDate: addDays(today, -1),
+    dueDate: clock.day(1),
     photoIds: [await files.keep(projectId, 'photo', await drawSitePhoto(12))],
   });
+  clock.set(0, '07:20');
   const defectId = await writer.create(defectType, {
     ...assigned,
     title: 'Honeycombing on the edge beam',
     location: 'Lot 1',
-    dueDate: addDays(today, 5),
+    dueDate: clock.day(-5),
   });
+  clock.set(0, '09:50');
   const started = await records.get(defectType, defectId);
   await updateDefect(admin, started!, {
     status: 'in_progress',
@@ -75,12 +73,13 @@ async function seedDefects(admin: Device, projectId: string, today: string) {
 /** Defects, drawings, an observation, a permit, an RFI and a form template. */
 export async function seedRecords(
   admin: Device,
-  { projectId, timeZone }: Site,
+  projectId: string,
+  clock: SiteClock,
 ) {
-  const { writer, platform } = admin;
-  const today = siteDate(platform.now().toISOString(), timeZone);
-  await seedDrawings(admin, projectId);
-  await seedDefects(admin, projectId, today);
+  const { writer } = admin;
+  await seedDrawings(admin, projectId, clock);
+  await seedDefects(admin, projectId, clock);
+  clock.set(1, '09:30');
   await writer.create(observationType, {
     projectId,
     type: 'positive',
@@ -90,13 +89,14 @@ export async function seedRecords(
     projectId,
     kind: 'Excavation',
     status: 'active',
-    validFrom: siteInstant(today, '07:00', timeZone),
-    validTo: siteInstant(addDays(today, 7), '17:00', timeZone),
+    validFrom: clock.set(2, '07:30'),
+    validTo: siteInstant(clock.day(-7), '17:00', clock.timeZone),
   });
+  clock.set(0, '08:25');
   await writer.create(rfiType, {
     projectId,
     question: 'Is the set-down to the Lot 4 bathroom 30 mm or 50 mm?',
-    requiredBy: addDays(today, 4),
+    requiredBy: clock.day(-4),
   });
   await writer.create(formTemplateType, {
     name: 'Plant pre-start check',

@@ -19,6 +19,7 @@ import {
 import type { Device } from '../app/src/infrastructure/di/device';
 import { drawSheet } from './drawSheet';
 import { drawSignature } from './pictures';
+import type { SiteClock } from './siteClock';
 
 export const seedInduction = (admin: Device, projectId: string) =>
   saveInduction(
@@ -45,32 +46,37 @@ export const seedInduction = (admin: Device, projectId: string) =>
     null,
   );
 
-type Backdate = (hoursAgo: number) => void;
+const CREWS = { 'Sample Concrete': 4, 'Sample Steel': 2, 'Sample Plumbing': 2 };
 
-/** Three workers are inducted yesterday, one of whom forgets to sign out, and all are back today. */
-async function seedWorkers(
-  device: Device,
-  projectId: string,
-  backdate: Backdate,
-) {
+/** Eight workers are inducted two days ago, and are back each morning since. Yesterday one forgot to sign out. */
+async function seedWorkers(device: Device, projectId: string, clock: SiteClock) {
   const { project, induction } = (await readSite(device.records, projectId))!;
-  const crews = ['Sample Concrete', 'Sample Concrete', 'Sample Plumbing'];
-  for (const [index, company] of crews.entries()) {
-    backdate(27 - index / 4);
-    const passId = await inductWorker(device, project, induction!, {
-      personName: `Sample Worker ${index + 1}`,
-      company,
-      phone: '',
-      answer1: 'no',
-      answer2: 'yes',
-      signature: await drawSignature(),
-    });
-    if (index > 0) {
-      backdate(24);
-      await moveWorker(device, project, passId, 'out');
+  const signature = await drawSignature();
+  const passIds: string[] = [];
+  clock.set(2, '06:35');
+  for (const [company, people] of Object.entries(CREWS)) {
+    for (let n = 0; n < people; n++) {
+      const passId = await inductWorker(device, project, induction!, {
+        personName: `Sample Worker ${passIds.length + 1}`,
+        company,
+        phone: '',
+        answer1: 'no',
+        answer2: 'yes',
+        signature,
+      });
+      passIds.push(passId);
     }
-    backdate(0.6 - index / 10);
-    await moveWorker(device, project, passId, 'in');
+  }
+  for (const [daysAgo, time, way, who] of [
+    [2, '15:05', 'out', passIds],
+    [1, '06:40', 'in', passIds],
+    [1, '14:40', 'out', passIds.slice(1)],
+    [0, '06:31', 'in', passIds],
+  ] as const) {
+    clock.set(daysAgo, time);
+    for (const passId of who) {
+      await moveWorker(device, project, passId, way);
+    }
   }
 }
 
@@ -110,19 +116,19 @@ async function seedWalk(device: Device, projectId: string) {
 export async function seedSafety(
   device: Device,
   projectId: string,
-  backdate: Backdate,
+  clock: SiteClock,
 ) {
-  await seedWorkers(device, projectId, backdate);
-  backdate(26);
+  await seedWorkers(device, projectId, clock);
+  clock.set(2, '07:05');
   await seedSwms(device, projectId);
+  clock.set(1, '07:25');
   await seedWalk(device, projectId);
   await device.writer.create(incidentType, {
     projectId,
-    occurredAt: device.platform.now().toISOString(),
+    occurredAt: clock.set(1, '10:20'),
     type: 'near_miss',
     description: 'A formwork plank slid off the stack beside the Lot 3 path.',
     people: 'Sample Worker 2',
     actions: 'Restacked and strapped the planks.',
   });
-  backdate(0);
 }

@@ -10,7 +10,7 @@ import {
   type RecordWrite,
 } from '../records';
 import { recordTypeOf } from '../registry';
-import { captionOf, type Catalogue } from './catalogue';
+import { captionOf } from './catalogue';
 import { columnsOf, sheetTime, type RowContext } from './columns';
 import type { Cell } from './csv';
 import { capitalised, pluralOf } from './names';
