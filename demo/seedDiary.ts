@@ -22,7 +22,11 @@ export async function seedDiary(
   clock: SiteClock,
 ): Promise<void> {
   const { writer, files, records } = device;
-  const day = (daysAgo: number) => ({ projectId, date: clock.day(daysAgo), seq: 0 });
+  const day = (daysAgo: number) => ({
+    projectId,
+    date: clock.day(daysAgo),
+    seq: 0,
+  });
   const [signed, wet, today] = [day(2), day(1), day(0)];
   const photo = async (tilt: number) =>
     files.keep(projectId, 'photo', await drawSitePhoto(tilt));

@@ -19,7 +19,11 @@ import { drawSheet } from './drawSheet';
 import { drawSitePhoto } from './pictures';
 import type { SiteClock } from './siteClock';
 
-async function seedDrawings(admin: Device, projectId: string, clock: SiteClock) {
+async function seedDrawings(
+  admin: Device,
+  projectId: string,
+  clock: SiteClock,
+) {
   const upload = async (number: string, rev: string) => {
     const bytes = await drawSheet(`${number} rev ${rev}`);
     const uri = `data:application/pdf;base64,${bytes.toString('base64')}`;
@@ -32,6 +36,7 @@ async function seedDrawings(admin: Device, projectId: string, clock: SiteClock) 
       title,
       ...(await upload(number, 'A')),
     });
+  clock.set(2, '09:10');
   await add('S-201', 'Slab and footings');
   const plan = await admin.records.get(
     drawingType,

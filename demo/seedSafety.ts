@@ -49,7 +49,11 @@ export const seedInduction = (admin: Device, projectId: string) =>
 const CREWS = { 'Sample Concrete': 4, 'Sample Steel': 2, 'Sample Plumbing': 2 };
 
 /** Eight workers are inducted two days ago, and are back each morning since. Yesterday one forgot to sign out. */
-async function seedWorkers(device: Device, projectId: string, clock: SiteClock) {
+async function seedWorkers(
+  device: Device,
+  projectId: string,
+  clock: SiteClock,
+) {
   const { project, induction } = (await readSite(device.records, projectId))!;
   const signature = await drawSignature();
   const passIds: string[] = [];

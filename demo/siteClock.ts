@@ -1,11 +1,20 @@
-import { addDays, formatAtSite, siteDate, siteInstant } from '@site-records/domain';
+import {
+  addDays,
+  formatAtSite,
+  siteDate,
+  siteInstant,
+} from '@site-records/domain';
 import { deviceTimeZone } from '../app/src/features/projects/application/createProject';
 
 /** Today's seeded work is all done by this time. */
 const MID_MORNING = '10:00';
 
 /** It is always past mid-morning in one of these, and each has a Newcastle. */
-const OTHER_ZONES = ['Australia/Sydney', 'Europe/London', 'America/Los_Angeles'];
+const OTHER_ZONES = [
+  'Australia/Sydney',
+  'Europe/London',
+  'America/Los_Angeles',
+];
 
 /** How long each step of a seed seems to take. */
 const STEP_MS = 15_000;
@@ -17,7 +26,8 @@ export function siteClock() {
     [deviceTimeZone(), ...OTHER_ZONES].find(
       zone => formatAtSite(started, zone, 'HH:mm') >= MID_MORNING,
     ) ?? 'UTC';
-  const day = (daysAgo: number) => addDays(siteDate(started, timeZone), -daysAgo);
+  const day = (daysAgo: number) =>
+    addDays(siteDate(started, timeZone), -daysAgo);
   let ms: number | null = null;
   return {
     timeZone,

@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { deliveryType } from '@site-records/domain';
+import { deliveryType, diaryDayId } from '@site-records/domain';
 import { countNotUploaded } from '../../app/src/features/export/application/readForArchive';
 import { offlineDevice } from '../../app/src/testing/offlineDevice';
 import { photoBytes, sampleJob } from '../../server/src/testing/sampleJob';
@@ -44,6 +44,8 @@ test('results, history, conflicts and diary entries are rows, with names and sit
     createdAt: '2027-01-05T20:42:00Z',
   });
   await admin.update('defect', defectId, { status: 'in_progress' });
+  const day = { projectId, date: '2020-03-02', weather: 'Rain', notes: 'Wet.' };
+  await admin.update('diaryDay', diaryDayId(projectId, day.date), day);
 
   const archive = await disk.exportFrom(await site.deviceOf(admin));
 
@@ -75,6 +77,10 @@ test('results, history, conflicts and diary entries are rows, with names and sit
   ]);
   expect(archive.sheet('Conflicts')).toMatchObject([
     { Record: 'Set-out', 'Other value': 'pass' },
+  ]);
+  expect(archive.sheet('Diary entries').slice(0, 2)).toMatchObject([
+    { Date: '2020-03-02', Entry: 'Note', Detail: 'Wet.', By: 'Sample Admin' },
+    { Date: '2020-03-02', Entry: 'Weather', Detail: 'Rain' },
   ]);
   expect(archive.sheet('Diary entries')).toContainEqual(
     expect.objectContaining({

@@ -163,3 +163,16 @@ test('work for an erased project is refused, and stays on the device with its ph
     await admin.update('project', projectId, { status: 'active' }),
   ).toMatchObject({ status: 403, code: 'project_erased' });
 });
+
+test("one member's refused work never blocks another's", async () => {
+  const liveId = await admin.create('project', { name: 'Hall' });
+  const other = await site.server.newMember(admin, 'member');
+  await remove();
+  await daysPass(31);
+
+  expect(
+    await other.update('defect', liveId, { projectId, title: 'Crack' }),
+  ).toMatchObject({ code: 'project_erased' });
+  await admin.create('defect', { projectId: liveId, title: 'Kept crack' });
+  expect(await admin.all('defect')).toMatchObject([{ title: 'Kept crack' }]);
+});

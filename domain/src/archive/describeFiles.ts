@@ -1,5 +1,6 @@
 import { FILE_FORMATS, fileType, type SiteFile } from '../files';
 import { asBag, dotted, type FileKind, type RecordWrite } from '../records';
+import { siteDate } from '../time';
 import { captionOf, isKeyField, titleOf, type Catalogue } from './catalogue';
 import { capitalised } from './names';
 import { leavesOf, type Leaf } from './values';
@@ -37,6 +38,18 @@ function qualifier(catalogue: Catalogue, one: RecordWrite, { group }: Leaf) {
     : captionOf(group, false);
 }
 
+/** A revision or a step in a history has a time of its own. */
+function dateOf(catalogue: Catalogue, one: RecordWrite, { group }: Leaf) {
+  const at =
+    group &&
+    leavesOf(group.fields, group.values).find(
+      leaf => leaf.field.is.shape.kind === 'instant',
+    );
+  return at
+    ? siteDate(String(at.value), catalogue.zoneOf(one))
+    : catalogue.dateOf(one);
+}
+
 /** The files that a record shows. */
 export const filesShownBy = (
   catalogue: Catalogue,
@@ -63,7 +76,7 @@ export const filesShownBy = (
         qualifier(catalogue, one, leaf),
         !sealed && label !== 'PDF' && what,
       ),
-      date: catalogue.dateOf(one),
+      date: dateOf(catalogue, one, leaf),
       subject: subjectOf(catalogue, one),
     };
   });

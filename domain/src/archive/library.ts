@@ -9,6 +9,7 @@ import {
 } from '../records';
 import { fileType } from '../files';
 import { findRecordType, RECORD_TYPES } from '../registry';
+import { memberType } from '../team';
 import { Catalogue } from './catalogue';
 import type { ArchiveSource } from './sources';
 import { leavesOf } from './values';
@@ -19,6 +20,11 @@ export type Ref = readonly [table: string, id: string];
 export const refOf = ({ type, record }: RecordWrite): Ref => [
   type.table,
   record.id,
+];
+
+export const creatorOf = ({ record }: RecordWrite): Ref => [
+  memberType.table,
+  record.createdBy,
 ];
 
 export const isOfProject = (type: RecordType) =>
@@ -92,7 +98,10 @@ export class Library {
   async open(refs: readonly Ref[]) {
     const asked = new Set<string>();
     let all = await this.find(refs, asked);
-    let more = await this.find(all.flatMap(mentionsIn), asked);
+    let more = await this.find(
+      all.flatMap(one => [creatorOf(one), ...mentionsIn(one)]),
+      asked,
+    );
     while (more.length > 0) {
       all = all.concat(more);
       more = await this.find(more.flatMap(parentRefs), asked);

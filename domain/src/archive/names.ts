@@ -10,13 +10,14 @@ export const ROOM = { project: 30, type: 22, record: 50, file: 60 };
 export const capitalised = (text: string) =>
   text.charAt(0).toUpperCase() + text.slice(1);
 
-/** "Deliveries", "ITPs", "Induction passes", "SWMS". */
+const plural = (words: string) =>
+  /S$/.test(words)
+    ? words
+    : `${words.replace(/([^aeiou])y$/, '$1ie').replace(/(s|x|ch|sh)$/, '$1e')}s`;
+
+/** "Deliveries", "ITPs", "SWMS", "Declarations of missing photos". */
 export const pluralOf = ({ noun }: RecordType) =>
-  capitalised(
-    /S$/.test(noun)
-      ? noun
-      : `${noun.replace(/([^aeiou])y$/, '$1ie').replace(/(s|x|ch|sh)$/, '$1e')}s`,
-  );
+  capitalised(noun.replace(/^.*?(?= of |$)/, plural));
 
 /** A legal name of at most `room` units. It is cut in the middle, because the end holds the lot or the label. */
 export function shortName(text: string, room: number): string {

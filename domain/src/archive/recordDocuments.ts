@@ -1,9 +1,8 @@
-import { diaryEntries } from '../diary';
+import { diaryLines, placeInDiary } from '../diary';
 import { fileType } from '../files';
 import type { Project } from '../projects';
 import { linksOf, type RecordType, type RecordWrite } from '../records';
 import { RECORD_TYPES } from '../registry';
-import { siteDaysSpan } from '../time';
 import type { RowContext } from './columns';
 import { csvHeading, csvRows } from './csv';
 import type { Layout } from './layout';
@@ -144,15 +143,15 @@ export class RecordDocuments {
       return [];
     }
     const [{ from, to }, { timeZone }] = [this.parts.range, this.project];
-    const span = siteDaysSpan(
-      from ?? '1000-01-01',
-      to ?? '2999-12-31',
+    const days = {
+      first: from ?? '1000-01-01',
+      last: to ?? '2999-12-31',
       timeZone,
-    );
+    };
     const cells = Object.values(DIARY_COLUMNS);
-    return (await diaryEntries(records, span, catalogue)).map(entry => [
+    return (await diaryLines(records, days, catalogue)).map(entry => [
       this.rowsList(DIARY_SHEET),
-      entry.at + entry.key,
+      placeInDiary(entry),
       csvRows([cells.map(cell => cell(entry, { timeZone, pathOf }))]),
     ]);
   }

@@ -3,10 +3,16 @@ import { projectType, type Project } from '../projects';
 import { linksOf, type RecordWrite } from '../records';
 import { findRecordType, RECORD_TYPES } from '../registry';
 import { conflictType, type Conflict } from '../sync';
-import { companyType, memberType } from '../team';
+import { companyType } from '../team';
 import { siteDate } from '../time';
 import { projectIdOf } from './catalogue';
-import { isOfProject, parentRefs, type Library, type Ref } from './library';
+import {
+  creatorOf,
+  isOfProject,
+  parentRefs,
+  type Library,
+  type Ref,
+} from './library';
 import { leavesOf } from './values';
 
 /** The first and last of the site's days. Null leaves that end open. */
@@ -46,7 +52,7 @@ function holdsSecret({ type, record }: RecordWrite): boolean {
 function neededBy(one: RecordWrite): Ref[] {
   const { records, files } = linksOf(one.type.fields, one.record);
   return [
-    [memberType.table, one.record.createdBy],
+    creatorOf(one),
     ...parentRefs(one),
     ...records.map(({ table, id }): Ref => [table, id]),
     ...files.map(({ id }): Ref => [fileType.table, id]),

@@ -1,4 +1,4 @@
-import type { DiaryEntry } from '../diary';
+import type { DatedLine } from '../diary';
 import { fileType } from '../files';
 import {
   asBag,
@@ -133,12 +133,13 @@ export function sheetsOf(
 }
 
 type DiaryCell = (
-  entry: DiaryEntry,
+  entry: DatedLine,
   row: Pick<RowContext, 'timeZone' | 'pathOf'>,
 ) => Cell;
 
 export const DIARY_COLUMNS: Record<string, DiaryCell> = {
-  Time: (entry, row) => sheetTime(entry.at, row.timeZone),
+  Date: entry => entry.date,
+  Time: ({ at }, row) => at && sheetTime(at, row.timeZone),
   Entry: entry => entry.title,
   Detail: entry => entry.detail,
   By: entry => entry.byName,

@@ -19,4 +19,4 @@ export type ScratchRow = readonly [list: string, key: string, value: unknown];
 
 /** A key that sorts records oldest first. */
 export const ageKey = ({ type, record }: RecordWrite) =>
-  `${record.createdAt} ${record.id} ${type.table}`;
+  `${record.createdAt} ${type.table} ${record.id}`;

@@ -1,6 +1,6 @@
 import type { RecordReader, RecordWrite, SiteRecord } from '../records';
 import { memberName, memberType } from '../team';
-import { siteDate, type Span } from '../time';
+import { siteDate, siteDaysSpan, type Span } from '../time';
 import type { Correctable } from './correctable';
 import { diaryDayType, writtenFacts, type DiaryDay } from './diaryDay';
 import { byTime, type DiaryLine } from './line';
@@ -102,6 +102,37 @@ export async function writtenLines(
         enteredAt: change?.at ?? null,
       }),
     );
+  }
+  return lines;
+}
+
+export type DatedLine = DiaryLine & { date: string };
+
+/** A key that sorts lines by day, then by time, with the untimed first. */
+export const placeInDiary = ({ date, at, key }: DatedLine) =>
+  `${date} ${at ?? ''} ${key}`;
+
+/** All that the records put in the diary on these days, in no order: entries, and diary days' notes and facts. */
+export async function diaryLines(
+  records: readonly RecordWrite[],
+  { first, last, timeZone }: { first: string; last: string; timeZone: string },
+  reader: RecordReader,
+): Promise<DatedLine[]> {
+  const span = siteDaysSpan(first, last, timeZone);
+  const lines: DatedLine[] = (await diaryEntries(records, span, reader)).map(
+    entry => ({
+      ...entry,
+      date: siteDate(entry.at, timeZone),
+    }),
+  );
+  for (const { record } of records.filter(one => one.type === diaryDayType)) {
+    const day = record as DiaryDay;
+    if (day.date >= first && day.date <= last) {
+      const { notes, facts } = await writtenLines(day, timeZone, reader);
+      lines.push(
+        ...[...facts, ...notes].map(line => ({ ...line, date: day.date })),
+      );
+    }
   }
   return lines;
 }

@@ -1,13 +1,11 @@
-import Joi from 'joi';
-import { dotted, Field, field, type ValuesOf } from '../records';
+import { dotted, Field, field, plainString, type ValuesOf } from '../records';
 import { siteClock, siteDate, siteDateTime } from '../time';
 
 /** Put together from several fields, so it may be longer than any one. */
 const words = (label: string) =>
-  new Field({ ...field.note(label).is, schema: Joi.string().allow('') });
+  new Field({ ...field.note(label).is, schema: plainString.allow('') });
 
-const code = (label: string) =>
-  field.data<string>(label, Joi.string().max(200));
+const code = (label: string) => field.data<string>(label, plainString.max(200));
 
 /** One line of a day. A sign-off keeps these as they were shown, so none refers to another record. */
 export const diaryLineFields = {

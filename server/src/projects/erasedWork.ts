@@ -1,11 +1,13 @@
 import {
   chunked,
+  derivedId,
   findRecordType,
   indexKeys,
   isId,
   linksOf,
   projectType,
   refuse,
+  type Actor,
   type Change,
 } from '@site-records/domain';
 import type { LedgerEntry, LedgerWatcher } from '../ledger/ledger';
@@ -20,11 +22,17 @@ const erasedIn = ({ trx, companyId }: LedgerEntry) =>
 /** Most companies have erased nothing, and one query a push finds that out. */
 const anyErased = new WeakMap<LedgerEntry, boolean>();
 
-async function isErased(entry: LedgerEntry, ids: string[]): Promise<boolean> {
+async function isErased(
+  entry: LedgerEntry,
+  ids: string[],
+  ownMark: (id: string) => string,
+): Promise<boolean> {
   if (!anyErased.has(entry)) {
     anyErased.set(entry, !!(await erasedIn(entry).executeTakeFirst()));
   }
-  for (const some of anyErased.get(entry) ? chunked(ids) : []) {
+  for (const some of anyErased.get(entry)
+    ? chunked([...ids, ...ids.map(ownMark)])
+    : []) {
     if (await erasedIn(entry).where('id', 'in', some).executeTakeFirst()) {
       return true;
     }
@@ -36,6 +44,7 @@ async function isErased(entry: LedgerEntry, ids: string[]): Promise<boolean> {
 export async function refuseErasedWork(
   entry: LedgerEntry,
   { table, recordId, payload }: Change,
+  { memberId }: Actor,
 ): Promise<void> {
   const type = findRecordType(table);
   if (!type || !(type === projectType || 'projectId' in type.fields)) {
@@ -43,14 +52,20 @@ export async function refuseErasedWork(
   }
   const linked = linksOf(type.fields, payload).records.map(link => link.id);
   // No database takes every string as a parameter, and these are not validated yet.
-  if (!(await isErased(entry, [recordId, ...linked.filter(isId)]))) {
+  const ids = [recordId, ...linked.filter(isId)];
+  const ownMark = (id: string) => derivedId(memberId, id);
+  if (!(await isErased(entry, ids, ownMark))) {
     return;
   }
   if (!(await entry.get(type, recordId))) {
-    // The device may have queued more work under this record.
+    // The device may have queued more work under this record. The mark is the sender's own, so it blocks nobody else.
     await entry.trx
       .insertInto('erasedRecords')
-      .values({ companyId: entry.companyId, id: recordId, hasBytes: 0 })
+      .values({
+        companyId: entry.companyId,
+        id: ownMark(recordId),
+        hasBytes: 0,
+      })
       .onConflict(row => row.doNothing())
       .execute();
   }

@@ -40,7 +40,7 @@ export async function applyItem(
   change: Change,
   { actor, reach, deviceId, at, receipt }: ItemOrigin,
 ): Promise<Refusal | undefined> {
-  await refuseErasedWork(entry, change);
+  await refuseErasedWork(entry, change, actor);
   const { table, recordId } = change;
   const type = findRecordType(table);
   if (reach && type) {

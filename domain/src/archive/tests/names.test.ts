@@ -44,12 +44,20 @@ test('names can be decomposed, as iOS stores them', () => {
 });
 
 test('record types are named in the plural', () => {
-  const nouns = ['delivery', 'diary day', 'ITP', 'SWMS', 'induction pass'];
+  const nouns = [
+    'delivery',
+    'diary day',
+    'ITP',
+    'SWMS',
+    'induction pass',
+    'copy of photos',
+  ];
   expect(nouns.map(noun => pluralOf({ noun }))).toEqual([
     'Deliveries',
     'Diary days',
     'ITPs',
     'SWMS',
     'Induction passes',
+    'Copies of photos',
   ]);
 });

@@ -8,17 +8,7 @@ import {
   type SiteRecord,
   type SiteFile,
 } from '@site-records/domain';
-import {
-  and,
-  eq,
-  gt,
-  inArray,
-  like,
-  ne,
-  notInArray,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
+import { and, eq, gt, inArray, like, ne, notInArray, sql } from 'drizzle-orm';
 import { ownFiles, recordRows } from '../../../infrastructure/database/schema';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
 
@@ -63,39 +53,35 @@ export async function readForArchive(
   const notOwn = (type: RecordType, some: SiteRecord[]) =>
     type === fileType ? some.filter(file => !ownById.has(file.id)) : some;
 
-  async function read(
-    { table }: RecordType,
-    most: number,
-    ...where: (SQL | undefined)[]
-  ) {
+  async function readPage(type: RecordType, afterId = '') {
+    const { table } = type;
+    // The plus keeps SQLite on the index by id, which is already in order.
+    const inProject =
+      projectId && isOfProject(type)
+        ? sql`+${recordRows.projectId} = ${projectId}`
+        : undefined;
     const rows = await records
       .reading(table)
       .select({ json: sql<string>`coalesce(${local}, ${server})` })
       .from(recordRows)
-      .where(and(eq(recordRows.table, table), ...where))
+      .where(and(eq(recordRows.table, table), inProject, gt(id, afterId)))
       .orderBy(id)
-      .limit(most);
+      .limit(PAGE);
     return rows.map((row): SiteRecord => JSON.parse(row.json));
   }
 
   return {
     async *pages(type) {
-      // The plus keeps SQLite on the primary key, which is already in order.
-      const inProject =
-        projectId && isOfProject(type)
-          ? sql`+${recordRows.projectId} = ${projectId}`
-          : undefined;
       yield* type === fileType ? chunked(own, PAGE) : [];
       let page: SiteRecord[] = [];
       do {
-        page = await read(type, PAGE, inProject, gt(id, page.at(-1)?.id ?? ''));
+        page = await readPage(type, page.at(-1)?.id);
         yield notOwn(type, page);
       } while (page.length === PAGE);
     },
     async find(type, ids) {
-      const listed = sql`${id} in (select value from json_each(${JSON.stringify(ids)}))`;
       return [
-        ...notOwn(type, await read(type, ids.length, listed)),
+        ...notOwn(type, await records.getMany(type, ids)),
         ...(type === fileType
           ? ids.flatMap(one => ownById.get(one) ?? [])
           : []),

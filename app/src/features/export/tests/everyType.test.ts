@@ -76,6 +76,7 @@ function oneOfEach() {
 }
 
 const { made, files, all } = oneOfEach();
+const member = made.find(one => one.type === domain.memberType).record;
 const request = { timeZone: ZONE, exportedAt: '2026-01-01T00:00:00.000Z' };
 const built = archiveOf(all, request);
 
@@ -100,6 +101,8 @@ test.each(made.map(one => [one.type.table, one]))(
       .flat();
     const open = seen.filter(one => !one.secret);
     expect(open.filter(({ cell }) => !cells.includes(cell))).toEqual([]);
+
+    expect(cells).toContain(domain.memberName(member));
 
     const json = having(`/Data/${table}.json`).flatMap(JSON.parse);
     expect(json).toContainEqual(
