@@ -108,17 +108,26 @@ export async function inductVisitor(
   inducting: Omit<Inducting, 'signatureImageId'>,
 ): Promise<string> {
   const file = await storeSignature(context, project, inducting.form.signature);
-  return context.ledger.write(project.companyId, async entry => {
-    const held = await entry.get(inductionPassType, inducting.passId);
-    if (held?.wordingId === wordingIdOf(inducting.induction)) {
-      return held.code;
-    }
-    const { code, steps } = await inductSteps(gateOf(entry, project), {
-      ...inducting,
-      signatureImageId: file.id,
+  let kept = false;
+  try {
+    return await context.ledger.write(project.companyId, async entry => {
+      const held = await entry.get(inductionPassType, inducting.passId);
+      if (held?.wordingId === wordingIdOf(inducting.induction)) {
+        return held.code;
+      }
+      const { code, steps } = await inductSteps(gateOf(entry, project), {
+        ...inducting,
+        signatureImageId: file.id,
+      });
+      entry.put(fileType, file);
+      await saveSteps(entry, steps);
+      kept = true;
+      return code;
     });
-    entry.put(fileType, file);
-    await saveSteps(entry, steps);
-    return code;
-  });
+  } finally {
+    // With no record of its own, a signature would outlive its project's erasure.
+    if (!kept) {
+      await context.blobs.remove(file);
+    }
+  }
 }

@@ -21,6 +21,7 @@ test('a worker who answers and signs gets a pass and is signed in, once however 
   const form = await worker.filledForm(' Worker One ', {
     phone: '0400 000 000',
   });
+  const stored = jest.spyOn(server.context.blobs, 'put');
   const pages = await Promise.all([1, 2, 3].map(() => worker.open(form)));
   pages.forEach(({ page }) => expect(page).toContain('Signed in at'));
 
@@ -40,6 +41,10 @@ test('a worker who answers and signs gets a pass and is signed in, once however 
   expect(await admin.download(visits[0].signatureImageId)).toEqual(
     await signatureBytes(),
   );
+  const left = await Promise.all(
+    stored.mock.calls.map(([file]) => server.context.blobs.has(file)),
+  );
+  expect(left.filter(Boolean)).toHaveLength(1);
 });
 
 test('wrong and missing answers are pointed out, keep what was entered, and block the induction', async () => {
