@@ -17,17 +17,22 @@ import {
   recognisePass,
 } from '../../app/src/features/inductions/application/workGate';
 import { saveInduction } from '../../app/src/features/inductions/application/writeInduction';
-import { acknowledgeSwms } from '../../app/src/features/swms/application/swms';
+import {
+  acknowledgeSwms,
+  keepSwmsAtHand,
+} from '../../app/src/features/swms/application/swms';
 import {
   readWalkTemplates,
   signWalk,
   startWalk,
 } from '../../app/src/features/walks/application/walks';
+import { drawSheet } from '../../demo/drawSheet';
 import {
   sampleInduction,
   webVisitor,
 } from '../../server/src/testing/sampleInduction';
 import { setDevices, signatureOf } from '../support/devices';
+import { eventually } from '../support/eventually';
 
 const site = setDevices();
 let admin, member, job;
@@ -56,6 +61,22 @@ describe('a SWMS', () => {
     activity,
     fileId: randomUUID(),
     ...more,
+  });
+
+  test('downloads unasked, to be read with no signal', async () => {
+    const phone = await deviceOf(member);
+    const stop = keepSwmsAtHand(phone);
+    const { id: fileId } = await admin.upload(
+      job.projectId,
+      'pdf',
+      await drawSheet('Excavation'),
+    );
+    await admin.create('swms', swms('Excavation', { fileId }));
+    await phone.sync.syncNow();
+    await eventually(async () =>
+      expect(await phone.vault.uriOf(`${fileId}.pdf`)).not.toBeNull(),
+    );
+    stop();
   });
 
   test('is superseded by a new version, which starts with no acknowledgements while the old keeps its own', async () => {

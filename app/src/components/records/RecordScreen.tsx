@@ -28,6 +28,8 @@ interface Props<R extends SiteRecord> {
   /** The type's own title for the record, unless given. */
   title?: string;
   pills?: ReactNode;
+  /** Above the card: what must be known before reading it. */
+  warning?: ReactNode;
   /** The fields to show, in order. Blank ones are left out. */
   shown: readonly (keyof R & string)[];
   /** In the card, after those fields. */
@@ -79,6 +81,7 @@ export function RecordScreen<R extends SiteRecord & { projectId: string }>(
           {pills}
         </View>
       )}
+      {props.warning}
       <ConflictNotice recordId={record.id} />
       <Card>
         {shown.map(name => {
@@ -95,7 +98,7 @@ export function RecordScreen<R extends SiteRecord & { projectId: string }>(
           );
         })}
         {details}
-        <Words kind="caption" ink="quiet">{`Recorded: ${recorded}`}</Words>
+        <Words kind="caption" ink="quiet">{`By ${recorded}`}</Words>
       </Card>
       {children}
     </Screen>

@@ -1,7 +1,7 @@
 import type { Swms } from '@site-records/domain';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import type { Feature } from '../../navigation/feature';
-import { summariseSwms } from './application/swms';
+import { keepSwmsAtHand, summariseSwms } from './application/swms';
 import { NewSwmsScreen } from './screens/NewSwmsScreen';
 import { SwmsListScreen } from './screens/SwmsListScreen';
 import { SwmsScreen } from './screens/SwmsScreen';
@@ -51,4 +51,5 @@ export const swmsFeature: Feature = {
     swmsIssued: { icon: FileCheck, tone: 'primary', many: 'SWMS issued' },
   },
   opens: { swms: ({ id }: Swms) => ['Swms', { swmsId: id }] },
+  watch: keepSwmsAtHand,
 };

@@ -1,7 +1,7 @@
-import { drawingType, projectType } from '@site-records/domain';
+import { drawingType } from '@site-records/domain';
 import { writeFact } from '../../../infrastructure/database/facts';
 import type { Device } from '../../../infrastructure/di/device';
-import { Lane } from '../../../infrastructure/sync/lane';
+import { keepAtHand } from '../../../infrastructure/files/keepAtHand';
 import { readDrawings } from './drawings';
 
 /** When this device last heard from the server which revisions are current. */
@@ -24,42 +24,15 @@ function noteChecks({ db, sync, platform }: Device) {
   });
 }
 
-/** Downloads the current revisions of active projects in the background, until it is stopped. */
+/** Downloads current revisions in the background, and notes each check of them, until it is stopped. */
 export function keepDrawingsAtHand(device: Device): () => void {
-  const { db, records, files, platform } = device;
-  let stopped = false;
-
-  const downloads = new Lane(async () => {
-    const failures: unknown[] = [];
-    for (const project of await records.list(projectType, {
-      statuses: ['active'],
-    })) {
-      for (const { current } of await readDrawings(records, project.id)) {
-        if (!stopped) {
-          await files.open(current.fileId).catch(error => failures.push(error));
-        }
-      }
-    }
-    if (failures.length > 0) {
-      throw failures[0];
-    }
-  });
-  const download = () => void downloads.run();
-  downloads.start();
-  download();
-
-  const cleanUps = [
+  const stops = [
     noteChecks(device),
-    db.onChange(
-      changed =>
-        [drawingType, projectType].some(({ table }) => changed.has(table)) &&
-        download(),
+    keepAtHand(device, drawingType, async (records, projectId) =>
+      (await readDrawings(records, projectId)).map(
+        ({ current }) => current.fileId,
+      ),
     ),
-    platform.watchConnection(download),
   ];
-  return () => {
-    stopped = true;
-    cleanUps.forEach(cleanUp => cleanUp());
-    void downloads.stop();
-  };
+  return () => stops.forEach(stop => stop());
 }

@@ -1,5 +1,6 @@
 import { newId, swmsType, type Swms } from '@site-records/domain';
 import type { Device } from '../../../infrastructure/di/device';
+import { keepAtHand } from '../../../infrastructure/files/keepAtHand';
 import type {
   LocalRecords,
   Seen,
@@ -14,6 +15,12 @@ export const readCurrentSwms = async (
 ) =>
   (await records.list(swmsType, { projectId, statuses: ['current'] })).sort(
     (a, b) => a.activity.localeCompare(b.activity),
+  );
+
+/** So that a worker can read what they acknowledge with no signal. */
+export const keepSwmsAtHand = (device: Device) =>
+  keepAtHand(device, swmsType, async (records, projectId) =>
+    (await readCurrentSwms(records, projectId)).map(swms => swms.fileId),
   );
 
 /** `memberId` is null for a named worker who has no account. */

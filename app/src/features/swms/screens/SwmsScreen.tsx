@@ -59,17 +59,20 @@ function SwmsDetails({ swms }: { swms: Seen<Swms> }) {
           {acknowledged && <Pill label="Acknowledged by you" />}
         </>
       }
+      warning={
+        superseded &&
+        current && (
+          <Notice
+            tone="fail"
+            text={`Do not work from this. Open version ${current.version}.`}
+            onPress={() => view.open(current)}
+          />
+        )
+      }
       shown={['version']}
       details={<PdfRow id={swms.fileId} title={swmsType.title(swms)} />}
       bar={!superseded && (staff || !acknowledged) && bar}
     >
-      {superseded && current && (
-        <Notice
-          tone="fail"
-          text={`Do not work from this. Open version ${current.version}.`}
-          onPress={() => view.open(current)}
-        />
-      )}
       {!superseded && staff && (
         <Button
           kind="plain"

@@ -1,0 +1,45 @@
+import { projectType, type RecordType } from '@site-records/domain';
+import type { Device } from '../di/device';
+import type { LocalRecords } from '../records/localRecords';
+import { Lane } from '../sync/lane';
+
+/** Downloads some of each active project's files in the background, and again when `type` changes, until it is stopped. */
+export function keepAtHand(
+  { db, records, files, platform }: Device,
+  type: RecordType,
+  wanted: (records: LocalRecords, projectId: string) => Promise<string[]>,
+): () => void {
+  let stopped = false;
+
+  const downloads = new Lane(async () => {
+    const failures: unknown[] = [];
+    const active = await records.list(projectType, { statuses: ['active'] });
+    for (const project of active) {
+      for (const fileId of await wanted(records, project.id)) {
+        if (!stopped) {
+          await files.open(fileId).catch(error => failures.push(error));
+        }
+      }
+    }
+    if (failures.length > 0) {
+      throw failures[0];
+    }
+  });
+  const download = () => void downloads.run();
+  downloads.start();
+  download();
+
+  const cleanUps = [
+    db.onChange(
+      changed =>
+        [type, projectType].some(({ table }) => changed.has(table)) &&
+        download(),
+    ),
+    platform.watchConnection(download),
+  ];
+  return () => {
+    stopped = true;
+    cleanUps.forEach(cleanUp => cleanUp());
+    void downloads.stop();
+  };
+}
