@@ -34,3 +34,6 @@ body {
 #root {
   display: flex;
 }
+textarea {
+  field-sizing: content;
+}

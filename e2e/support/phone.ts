@@ -30,9 +30,17 @@ export async function openPhone(server, options = {}) {
     visit: path => phone.page.goto(server.url + path),
     setOffline: offline => phone.page.context().setOffline(offline),
 
+    /** Picks from a field's chips, or from the sheet that it opens. */
     async choose(label, option) {
-      await phone.tap(new RegExp(`^${label}: `));
-      await phone.tap(option);
+      const chips = phone.role('radiogroup', label);
+      const box = phone.role('button', new RegExp(`^${label}: `));
+      await chips.or(box).waitFor();
+      if (await box.isVisible()) {
+        await box.click();
+        await phone.tap(option);
+      } else {
+        await chips.getByRole('radio', named(option)).click();
+      }
     },
 
     /** Taps a button that opens the file dialog, and answers it. */

@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import Check from 'lucide-react-native/icons/check';
 import { Pressable, View } from 'react-native';
 import { afterClosing } from './afterClosing';
+import { TextField } from './fields/TextField';
 import { Icon, IconTile, type Glyph } from './Icon';
 import { Sheet } from './Sheet';
 import { Words } from './Words';
@@ -19,12 +21,35 @@ interface Props {
   onClose(): void;
 }
 
-/** Choices or actions in a bottom sheet, which closes when one is picked. */
+const MOST_UNSEARCHED = 15;
+const MOST_SHOWN = 50;
+
+/** Choices or actions in a bottom sheet, which closes when one is picked. A long list can be searched. */
 export function MenuSheet({ title, options, onClose }: Props) {
+  const [query, setQuery] = useState('');
+  const sought = query.trim().toLowerCase();
+  const found = options.filter(option =>
+    option.title.toLowerCase().includes(sought),
+  );
   return (
     <Sheet title={title} onClose={onClose}>
+      {options.length > MOST_UNSEARCHED && (
+        <TextField
+          unlabelled
+          label="Search"
+          placeholder="Search"
+          autoCorrect={false}
+          value={query}
+          onChange={setQuery}
+          hint={
+            found.length === 0
+              ? 'Nothing matches. Try fewer letters.'
+              : undefined
+          }
+        />
+      )}
       <View>
-        {options.map(option => (
+        {found.slice(0, MOST_SHOWN).map(option => (
           <Pressable
             key={option.key ?? option.title}
             role="button"
@@ -46,6 +71,12 @@ export function MenuSheet({ title, options, onClose }: Props) {
           </Pressable>
         ))}
       </View>
+      {found.length > MOST_SHOWN && (
+        <Words
+          kind="small"
+          ink="quiet"
+        >{`Search to see the other ${found.length - MOST_SHOWN}.`}</Words>
+      )}
     </Sheet>
   );
 }

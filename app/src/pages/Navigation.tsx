@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
+import { guarded } from '../components/ScreenGuard';
 import { useDevice } from '../hooks/useDevice';
 import { useLook } from '../hooks/useLook';
 import { FeaturesContext } from '../navigation/feature';
@@ -36,6 +37,12 @@ const documentTitle = {
     `${options?.title ?? 'Projects'} · Site Records`,
 };
 
+const screenOptions = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back, which would take a signature's stroke or a drawing's pan.
+  fullScreenGestureEnabled: false,
+};
+
 export function Navigation() {
   const device = useDevice();
   useEffect(() => {
@@ -56,7 +63,7 @@ export function Navigation() {
         theme={theme}
         documentTitle={documentTitle}
       >
-        <Root.Navigator screenOptions={{ headerShown: false }}>
+        <Root.Navigator screenLayout={guarded} screenOptions={screenOptions}>
           <Root.Screen name="Tabs" component={MainTabs} />
           {screensIn().map(({ name, component, title }) => (
             <Root.Screen

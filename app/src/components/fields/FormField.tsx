@@ -3,6 +3,7 @@ import { getIn } from 'formik';
 import type { FieldsForm } from '../../hooks/useFieldsForm';
 import { useSiteZone } from '../../hooks/useRecords';
 import { CheckField } from './CheckField';
+import { ChipsField } from './ChipsField';
 import { ChoiceField } from './ChoiceField';
 import { DateField, InstantField } from './DateField';
 import { FilesField } from './FilesField';
@@ -14,6 +15,8 @@ import { RecordField } from './RecordField';
 import { SignatureField } from './SignatureField';
 import { TextField, type TextFieldProps } from './TextField';
 import { YesNoField } from './YesNoField';
+
+const MOST_CHIPS = 4;
 
 /** The props that tie an input to one of a form's values. `path` may be nested, such as `stages.0.title`. */
 export function bound<Value, Values extends Bag = Bag>(
@@ -91,13 +94,11 @@ export function FormField<Values extends Bag>({
       ) : (
         <CheckField {...props<boolean>()} />
       );
-    case 'choice':
-      return (
-        <ChoiceField
-          choices={Object.entries(shape.choices)}
-          {...props<string>()}
-        />
-      );
+    case 'choice': {
+      const choices = Object.entries(shape.choices);
+      const Choices = choices.length <= MOST_CHIPS ? ChipsField : ChoiceField;
+      return <Choices choices={choices} {...props<string>()} />;
+    }
     case 'date':
       return <DateField clearable={clearable} {...props<string | null>()} />;
     case 'instant':

@@ -1,5 +1,5 @@
-import { Chips } from '../Chips';
-import { Labelled, type FieldProps } from './Labelled';
+import { ChipsField } from './ChipsField';
+import type { FieldProps } from './Labelled';
 
 const CHOICES = [
   ['true', 'Yes'],
@@ -8,22 +8,18 @@ const CHOICES = [
 
 /** Unlike a tick box, it can be left unanswered. A second tap takes the answer back. */
 export function YesNoField({
-  label,
   value,
   onChange,
-  error,
-  hint,
+  ...field
 }: FieldProps<boolean | null>) {
   return (
-    <Labelled label={label} error={error} hint={hint}>
-      <Chips<string>
-        label={label}
-        choices={CHOICES}
-        value={String(value)}
-        onChange={chosen =>
-          onChange(chosen === String(value) ? null : chosen === 'true')
-        }
-      />
-    </Labelled>
+    <ChipsField
+      {...field}
+      choices={CHOICES}
+      value={String(value)}
+      onChange={chosen =>
+        onChange(chosen === String(value) ? null : chosen === 'true')
+      }
+    />
   );
 }

@@ -1,10 +1,8 @@
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { useFileFacts } from '../../hooks/useFile';
-import { Button } from '../Button';
-import { Sheet } from '../Sheet';
 import { Words } from '../Words';
+import { PhotoViewer } from './PhotoViewer';
 import { StoredImage } from './StoredImage';
 
 function Thumbnail({
@@ -48,44 +46,24 @@ interface Props {
 
 /** Thumbnails, each with its "not uploaded" badge. A tap shows the photo large. */
 export function PhotoStrip({ ids, onRemove }: Props) {
-  const [openId, setOpenId] = useState<string | null>(null);
-  const labelOf = (id: string) => `Photo ${ids.indexOf(id) + 1}`;
-  const close = () => setOpenId(null);
+  const [open, setOpen] = useState<number | null>(null);
   return ids.length === 0 ? null : (
     <View className="flex-row flex-wrap gap-2">
-      {ids.map(id => (
+      {ids.map((id, place) => (
         <Thumbnail
           key={id}
           id={id}
-          label={labelOf(id)}
-          onPress={() => setOpenId(id)}
+          label={`Photo ${place + 1}`}
+          onPress={() => setOpen(place)}
         />
       ))}
-      {openId && (
-        <Sheet
-          title={`${labelOf(openId)} of ${ids.length}`}
-          onClose={close}
-          bar={
-            onRemove && (
-              <Button
-                kind="danger"
-                icon={Trash}
-                label="Remove photo"
-                onPress={() => {
-                  close();
-                  onRemove(openId);
-                }}
-              />
-            )
-          }
-        >
-          <StoredImage
-            id={openId}
-            label={labelOf(openId)}
-            fit="contain"
-            className="h-[440px] w-full rounded-xl bg-muted"
-          />
-        </Sheet>
+      {open !== null && (
+        <PhotoViewer
+          ids={ids}
+          first={open}
+          onRemove={onRemove}
+          onClose={() => setOpen(null)}
+        />
       )}
     </View>
   );

@@ -5,7 +5,7 @@ import {
   type RecordType,
   type SiteRecord,
 } from '@site-records/domain';
-import type { ComponentProps } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useDevice } from '../../hooks/useDevice';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import type { FieldsForm } from '../../hooks/useFieldsForm';
@@ -25,18 +25,22 @@ interface FieldsProps<Values extends Bag> extends Pick<
   form: FieldsForm<Values>;
   /** The fields to ask for, in order. */
   asked: readonly string[];
+  /** Above them. */
+  lead?: ReactNode;
   projectId: string;
 }
 
 /** A form of declared fields, within a project. */
 export function FieldsScreen<Values extends Bag>({
   asked,
+  lead,
   projectId,
   ...screen
 }: FieldsProps<Values>) {
   const project = useRecord(projectType, projectId).data;
   return (
     <FormScreen {...screen} subtitle={project?.name} onBack={useGo().back}>
+      {lead}
       {asked.map(name => (
         <FormField
           key={name}
@@ -105,23 +109,29 @@ export function NewRecordScreen<R extends SiteRecord>(props: NewProps<R>) {
 
 type InProject = SiteRecord & { projectId: string };
 
+interface EditProps<R extends InProject> extends RecordFormProps<R> {
+  /** What to show of the record above the fields. */
+  lead?(record: R): ReactNode;
+}
+
 function EditRecordForm<R extends InProject>(
-  props: RecordFormProps<R> & { record: Seen<R> },
+  props: EditProps<R> & { record: Seen<R> },
 ) {
-  const { type, asked, title, record } = props;
+  const { type, asked, title, lead, record } = props;
   return (
     <FieldsScreen
       title={title ?? `Edit ${type.noun}`}
       submitLabel="Save changes"
       form={useEditForm(type, record, asked, useGo().back)}
       asked={asked}
+      lead={lead?.(record)}
       projectId={record.projectId}
     />
   );
 }
 
 export function EditRecordScreen<R extends InProject>(
-  props: RecordFormProps<R> & { id: string },
+  props: EditProps<R> & { id: string },
 ) {
   return (
     <WithRecord type={props.type} id={props.id}>

@@ -8,6 +8,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Glyph } from '../../components/Icon';
+import { guarded } from '../../components/ScreenGuard';
 import { useLook } from '../../hooks/useLook';
 import { useRole } from '../../hooks/useRecords';
 import type { TabName } from '../../navigation/routes';
@@ -26,7 +27,10 @@ function tab(
 ) {
   const Stack = createNativeStackNavigator();
   const TabStack = () => (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenLayout={guarded}
+      screenOptions={{ headerShown: false }}
+    >
       {screensIn(name).map(screen => (
         <Stack.Screen
           key={screen.name}
@@ -65,6 +69,7 @@ export function MainTabs() {
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colours.quiet,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
         tabBarLabelStyle: {

@@ -1,7 +1,7 @@
 import { bound, FormField } from '../../../components/fields/FormField';
-import { TextField } from '../../../components/fields/TextField';
 import type { FieldsForm } from '../../../hooks/useFieldsForm';
 import type { ProjectBasics } from '../application/manageProject';
+import { TimeZoneField } from './TimeZoneField';
 
 export function ProjectFields({ form }: { form: FieldsForm<ProjectBasics> }) {
   return (
@@ -9,13 +9,7 @@ export function ProjectFields({ form }: { form: FieldsForm<ProjectBasics> }) {
       <FormField form={form} name="name" />
       <FormField form={form} name="siteAddress" />
       <FormField form={form} name="startDate" />
-      <TextField
-        label="Time zone"
-        hint="The diary's days and the times on PDFs follow it."
-        autoCapitalize="none"
-        autoCorrect={false}
-        {...bound<string>(form, 'timeZone')}
-      />
+      <TimeZoneField {...bound<string>(form, 'timeZone')} />
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { dotted } from '@site-records/domain';
 import { View } from 'react-native';
 import { Card, RowCard } from '../../../components/Card';
 import { IconTile, type Glyph } from '../../../components/Icon';
@@ -27,10 +26,12 @@ export function SectionTile({
   projectId,
   open,
 }: TileProps) {
-  const summary = dotted(
+  const summary = [
     useSummary(links[0], projectId),
     useSummary(links[1], projectId),
-  );
+  ]
+    .filter(Boolean)
+    .join('\n');
   return (
     <View className="w-1/2 p-1.5">
       <Card onPress={open} className="grow gap-2 p-4">

@@ -3,6 +3,7 @@ import { isListedProject, projectType } from '@site-records/domain';
 import { useCallback, useState } from 'react';
 import { tellError } from '../../../hooks/useAction';
 import { useLastProjectId } from '../../../hooks/useFact';
+import { useQuickActions } from '../../../hooks/useQuickActions';
 import { useRecord, useRole } from '../../../hooks/useRecords';
 import { useFeatures } from '../../../navigation/feature';
 import { useGo, useParams } from '../../../navigation/useGo';
@@ -36,6 +37,7 @@ export function useProjectHome() {
     openSettings: isStaff
       ? () => go.to('ProjectSettings', { projectId })
       : undefined,
+    additions: useQuickActions(projectId),
     adding,
     setAdding,
     back: () => go.to('Projects'),

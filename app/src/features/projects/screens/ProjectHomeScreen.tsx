@@ -1,10 +1,8 @@
 import Settings from 'lucide-react-native/icons/settings';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/Button';
-import {
-  QuickActionsSheet,
-  RoundAddButton,
-} from '../../../components/QuickActions';
+import { MenuSheet } from '../../../components/MenuSheet';
+import { RoundAddButton } from '../../../components/RoundAddButton';
 import { Screen } from '../../../components/Screen';
 import { SyncBanner } from '../../../components/SyncBanner';
 import { WaitingScreen } from '../../../components/Waiting';
@@ -49,8 +47,9 @@ export function ProjectHomeScreen() {
         ))}
       </View>
       {adding && (
-        <QuickActionsSheet
-          projectId={projectId}
+        <MenuSheet
+          title="Add"
+          options={view.additions}
           onClose={() => setAdding(false)}
         />
       )}

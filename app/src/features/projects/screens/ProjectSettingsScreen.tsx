@@ -18,6 +18,7 @@ import { WaitingScreen } from '../../../components/Waiting';
 import { DeleteProjectSheet } from '../components/DeleteProjectSheet';
 import { EditProjectSheet } from '../components/EditProjectSheet';
 import { ProjectStanding } from '../components/ProjectStanding';
+import { zoneInWords } from '../components/TimeZoneField';
 import { useProjectSettings } from '../hooks/useProjectSettings';
 
 const TITLE = 'Project settings';
@@ -51,8 +52,8 @@ export function ProjectSettingsScreen() {
           icon={Pencil}
           title="Edit details"
           detail={dotted(
-            startDate && `Starts ${formatDay(startDate)}`,
-            project.timeZone,
+            startDate && `From ${formatDay(startDate)}`,
+            zoneInWords(project.timeZone),
           )}
           onPress={() => setSheet('edit')}
         />

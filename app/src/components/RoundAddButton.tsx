@@ -1,19 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { Pressable } from 'react-native';
-import { useQuickActions } from '../hooks/useQuickActions';
 import { Icon } from './Icon';
-import { MenuSheet } from './MenuSheet';
-
-interface Props {
-  projectId: string;
-  date?: string;
-  onClose(): void;
-}
-
-export function QuickActionsSheet({ projectId, date, onClose }: Props) {
-  const options = useQuickActions(projectId, date);
-  return <MenuSheet title="Add" options={options} onClose={onClose} />;
-}
 
 export function RoundAddButton({
   label,
