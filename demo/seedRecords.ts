@@ -2,6 +2,7 @@ import {
   DEMO,
   defectType,
   drawingType,
+  formEntryType,
   formTemplateType,
   memberType,
   observationType,
@@ -16,7 +17,7 @@ import {
 } from '../app/src/features/drawings/application/drawings';
 import type { Device } from '../app/src/infrastructure/di/device';
 import { drawSheet } from './drawSheet';
-import { drawSitePhoto } from './pictures';
+import { drawSignature, drawSitePhoto } from './pictures';
 import type { SiteClock } from './siteClock';
 
 async function seedDrawings(
@@ -75,7 +76,30 @@ async function seedDefects(admin: Device, projectId: string, clock: SiteClock) {
   });
 }
 
-/** Defects, drawings, an observation, a permit, an RFI and a form template. */
+async function seedForm({ writer, files }: Device, projectId: string) {
+  const templateId = await writer.create(formTemplateType, {
+    name: 'Plant pre-start check',
+    fields: [
+      { label: 'Machine', kind: 'text' },
+      { label: 'Hour meter', kind: 'number' },
+      { label: 'Safe to operate', kind: 'yesno' },
+      { label: 'Any damage', kind: 'photo' },
+      { label: 'Operator', kind: 'signature' },
+    ],
+  });
+  await writer.create(formEntryType, {
+    projectId,
+    templateId,
+    values: {
+      Machine: '5 t excavator',
+      'Hour meter': 1284,
+      'Safe to operate': true,
+      Operator: await files.keep(projectId, 'signature', await drawSignature()),
+    },
+  });
+}
+
+/** Defects, drawings, an observation, a permit, an RFI and a form. */
 export async function seedRecords(
   admin: Device,
   projectId: string,
@@ -103,14 +127,5 @@ export async function seedRecords(
     question: 'Is the set-down to the Lot 4 bathroom 30 mm or 50 mm?',
     requiredBy: clock.day(-4),
   });
-  await writer.create(formTemplateType, {
-    name: 'Plant pre-start check',
-    fields: [
-      { label: 'Machine', kind: 'text' },
-      { label: 'Hour meter', kind: 'number' },
-      { label: 'Safe to operate', kind: 'yesno' },
-      { label: 'Any damage', kind: 'photo' },
-      { label: 'Operator', kind: 'signature' },
-    ],
-  });
+  await seedForm(admin, projectId);
 }
