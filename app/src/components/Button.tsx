@@ -7,7 +7,7 @@ const KINDS = {
   main: ['bg-primary', 'on-solid'],
   plain: ['border border-border bg-card', 'foreground'],
   danger: ['border border-border bg-card', 'fail-ink'],
-  link: ['', 'primary'],
+  link: ['', 'primary-ink'],
   /** Looks disabled but takes the tap, so that the screen can say what is missing. */
   blocked: ['bg-muted', 'quiet'],
 } satisfies Record<string, [string, Ink]>;

@@ -16,7 +16,7 @@ export function PickerBox({ label, shown, icon, error, onPress }: Props) {
   return (
     <Pressable
       role="button"
-      aria-label={`${label}: ${shown ?? 'not chosen'}`}
+      aria-label={`${label}: ${shown ?? 'Choose'}`}
       onPress={onPress}
       className={`${boxOf(error)} flex-row items-center gap-2 py-2 active:opacity-70`}
     >
