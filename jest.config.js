@@ -45,7 +45,7 @@ module.exports = {
   projects: [
     onNode('node', [
       '{domain,server,app}/**/*.test.ts',
-      'e2e/{devices,operations}/*.test.ts',
+      'e2e/{devices,formats,operations}/*.test.ts',
     ]),
     '<rootDir>/app/jest.config.js',
     onPhone('ios'),

@@ -29,12 +29,14 @@ const jest =
 
 const command = name => args => runNode('dist/cli.mjs', [name, ...args]);
 
+const script = path => args => runNode('scripts/run-ts.mjs', [path, ...args]);
+
 const TASKS = {
   serve: command('serve'),
   demo: command('demo'),
-  bench: args => runNode('scripts/run-ts.mjs', ['bench/main.ts', ...args]),
-  simulate: args =>
-    runNode('scripts/run-ts.mjs', ['e2e/simulation/main.ts', ...args]),
+  bench: script('bench/main.ts'),
+  simulate: script('e2e/simulation/main.ts'),
+  screenshots: script('e2e/screenshots/main.ts'),
   test: jest('node', 'screens', 'ios', 'android', 'browser'),
   'test:full': jest('full', 'postgres'),
   'test:release': jest('release'),
