@@ -41,8 +41,11 @@ const bytesAt = uri => readFileSync(new URL(uri));
 test('records go before files, and one bad photo holds up nothing', async () => {
   const bad = await raiseWith(dataUri(photo.subarray(0, 900)));
   const good = await raiseWith(dataUri(photo));
+  const told = jest.fn();
+  device.notifier.register(told);
   signal.requests.length = 0;
   await device.sync.syncNow();
+  expect(told.mock.calls).toEqual([[expect.stringContaining('damaged')]]);
   expect(signal.requests[0]).toBe('POST /sync/push');
   expect(await admin.all('defect')).toHaveLength(2);
   expect((await admin.download(good)).equals(photo)).toBe(true);

@@ -50,6 +50,7 @@ export async function everyRole(server) {
         createdBy,
         createdAt,
         backupAt: createdAt,
+        sealsKept: {},
         status: 'confirmed',
       }),
     );

@@ -22,3 +22,7 @@ export class InAppNotifier implements Notifier {
     }
   }
 }
+
+/** What to say when the server refuses some work for this reason. */
+export const refusalNews = (reason: string | null): string =>
+  `Not sent, and kept in the sync queue. ${reason ?? ''}`.trim();

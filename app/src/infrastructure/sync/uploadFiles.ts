@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { messageOf, Unreachable } from '../api/serverApi';
 import { ownFiles } from '../database/schema';
 import { vaultName } from '../files/fileTransfers';
+import { refusalNews } from './notifier';
 import { putOff } from './outbox';
 import type { SyncParts } from './syncParts';
 
@@ -72,7 +73,7 @@ export async function hasUntriedFiles({ db }: SyncParts): Promise<boolean> {
 
 /** Uploads each queued file, those tried least first. One that fails holds up no other. */
 export async function uploadFiles(parts: SyncParts): Promise<void> {
-  const { db, platform } = parts;
+  const { db, platform, notifier, actor } = parts;
   const queued = await db.sql
     .select()
     .from(ownFiles)
@@ -94,7 +95,11 @@ export async function uploadFiles(parts: SyncParts): Promise<void> {
     if (stopsAll(error)) {
       throw error;
     }
-    toRetry ??= isFinal(error) ? undefined : error;
+    if (isFinal(error)) {
+      notifier.notify(actor.memberId, refusalNews(messageOf(error)));
+    } else {
+      toRetry ??= error;
+    }
   }
   if (toRetry) {
     throw toRetry;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { eventually } from '../../../../e2e/support/eventually';
 import { isPostgres } from '../../backup/copyTables';
 import { logFault } from '../../logFault';
 import { readSettings } from '../../settings';
@@ -81,6 +82,22 @@ test('rate limits are counted in the database, so they outlive a process', async
   const first = await remaining();
   await server.restart();
   expect(await remaining()).toBe(first - 1);
+});
+
+test('a request under way is answered as the server stops, and its connection then closes', async () => {
+  let stopped;
+  const stopping = await testServer({}, http => {
+    http.server.keepAliveTimeout = 600_000;
+    http.get('/slow', async () => {
+      stopped = stopping.stop();
+      await eventually(() => expect(http.server.listening).toBe(false));
+      return { answered: true };
+    });
+  });
+  expect(await (await fetch(`${stopping.url}/slow`)).json()).toEqual({
+    answered: true,
+  });
+  await stopped;
 });
 
 test('a full disk refuses the write, and the same item is accepted once there is room', async () => {
