@@ -21,7 +21,7 @@ export interface TransferWatch {
 
 /** Durable storage for files, by name. Names are relative, because an update can move the app's folder. */
 export interface FileVault {
-  /** Copies in the file at a `file:`, `blob:` or `data:` URI. */
+  /** Takes in the file at a `file:`, `blob:` or `data:` URI. A phone moves it, so it must be a temporary one. */
   keep(name: string, sourceUri: string): Promise<FileDigest>;
   /** A URI that this platform can show or share; null if the file is not held. */
   uriOf(name: string): Promise<string | null>;

@@ -21,6 +21,8 @@ export function InkPad({ onBegin, onEnd }: InkPadProps) {
       penColor={PAPER.ink}
       backgroundColor={PAPER.paper}
       minWidth={1}
+      // Android then keeps a stroke from the scroll view at once, before `onBegin` has arrived.
+      nestedScrollEnabled
       onBegin={onBegin}
       onEnd={() => pad.current?.getData()}
       onGetData={json =>

@@ -2,28 +2,39 @@ import * as fs from '@dr.pogodin/react-native-fs';
 import { MEGABYTE } from '@site-records/domain';
 import { NO_COMPRESSION, zip } from 'react-native-zip-archive';
 import { pathOfUri, uriOfPath } from '../files/paths';
+import { removeIfThere } from '../files/removeIfThere';
 import {
   inLargePieces,
   NotEnoughSpace,
   type StartArchive,
 } from './archiveWriter';
 
+const PATIENCE_MS = 30_000;
+
 const megabytes = (bytes: number) => `${Math.ceil(bytes / MEGABYTE)} MB`;
 
-async function removeIfThere(path: string): Promise<void> {
-  if (await fs.exists(path)) {
-    await fs.unlink(path);
-  }
-}
-
 /** Says whether the server sent the file. */
-async function download(fromUrl: string, toFile: string, signal: AbortSignal) {
-  const { jobId, promise } = fs.downloadFile({ fromUrl, toFile });
-  const stop = () => fs.stopDownload(jobId);
-  signal.addEventListener('abort', stop);
-  const reply = await promise.catch(() => null);
-  signal.removeEventListener('abort', stop);
-  return reply?.statusCode === 200;
+function download(fromUrl: string, toFile: string, signal: AbortSignal) {
+  return new Promise<boolean>(resolve => {
+    const stop = () => fs.stopDownload(jobId);
+    const end = (sent: boolean) => {
+      signal.removeEventListener('abort', stop);
+      resolve(sent);
+    };
+    const { jobId, promise } = fs.downloadFile({
+      fromUrl,
+      toFile,
+      connectionTimeout: PATIENCE_MS,
+      readTimeout: PATIENCE_MS,
+      // On iOS a download that breaks part-way only reports this, and its promise never settles.
+      resumable: () => end(false),
+    });
+    signal.addEventListener('abort', stop);
+    promise.then(
+      reply => end(reply.statusCode === 200),
+      () => end(false),
+    );
+  });
 }
 
 /** Lays the archive out as a folder and then zips that, which takes twice its size. */

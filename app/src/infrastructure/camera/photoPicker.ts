@@ -1,5 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibrary } from 'react-native-image-picker';
+import { pathOfUri } from '../files/paths';
+import { removeIfThere } from '../files/removeIfThere';
 import type { PhotoPicker } from '../platform';
 import { PHOTO_QUALITY, photoSize, unreadablePhoto } from './photoSize';
 import { takePhoto } from './viewfinders';
@@ -11,7 +13,9 @@ async function chooseFromLibrary(most: number): Promise<string[]> {
     selectionLimit: most,
   });
   if (reply.errorCode) {
-    throw new Error(reply.errorMessage ?? 'The library could not be opened.');
+    throw new Error(
+      'The photos could not be fetched from the library. Try again, or choose others.',
+    );
   }
   return (reply.assets ?? []).flatMap(asset => asset.uri ?? []);
 }
@@ -32,6 +36,8 @@ export const photoPicker: PhotoPicker = {
       compress: PHOTO_QUALITY,
     });
     [context, upright, sized].forEach(native => native.release());
+    // The camera and the picker each leave a full-size copy that nothing else clears.
+    await removeIfThere(pathOfUri(uri));
     return saved.uri;
   },
 };

@@ -6,10 +6,12 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
-import { newId } from '@site-records/domain';
+import { FILE_FORMATS, MEGABYTE, newId } from '@site-records/domain';
 import { strToU8 } from 'fflate';
 import type { DocumentPicker } from '../platform';
 import { pathOfUri } from './paths';
+
+const LARGEST_BYTES = FILE_FORMATS.drawing.maxMegabytes * MEGABYTE;
 
 function unlessCancelled(error: unknown): [] {
   if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
@@ -25,6 +27,11 @@ export const documentPicker: DocumentPicker = {
     if (!picked) {
       return null;
     }
+    const name = picked.name ?? 'Document';
+    if (picked.size && picked.size > LARGEST_BYTES) {
+      // Its size alone gets it refused, so nobody waits for a copy.
+      return { uri: picked.uri, name, size: picked.size };
+    }
     // Android gives a content:// URI, which only this library can read.
     const [copy] = await keepLocalCopy({
       files: [{ uri: picked.uri, fileName: newId() }],
@@ -34,7 +41,7 @@ export const documentPicker: DocumentPicker = {
       throw new Error(`That file could not be read: ${copy.copyError}`);
     }
     const { size } = await stat(pathOfUri(copy.localUri));
-    return { uri: copy.localUri, name: picked.name ?? 'Document', size };
+    return { uri: copy.localUri, name, size };
   },
 
   // "ascii" here means one character for each byte.

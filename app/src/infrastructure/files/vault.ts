@@ -2,12 +2,19 @@ import * as fs from '@dr.pogodin/react-native-fs';
 import BlobUtil from 'react-native-blob-util';
 import type { FileVault } from '../platform';
 import { pathOfUri, uriOfPath } from './paths';
+import { removeIfThere } from './removeIfThere';
 
 /** Files under the app's documents folder, which the system never purges. */
 export async function openVault(vaultName: string): Promise<FileVault> {
   const folder = `${fs.DocumentDirectoryPath}/files/${vaultName}`;
   await fs.mkdir(folder);
   const pathOf = (name: string) => `${folder}/${name}`;
+
+  // iOS refuses to move onto a file.
+  async function moveIn(from: string, name: string) {
+    await removeIfThere(pathOf(name));
+    await fs.moveFile(from, pathOf(name));
+  }
 
   return {
     async keep(name, sourceUri) {
@@ -18,7 +25,7 @@ export async function openVault(vaultName: string): Promise<FileVault> {
             sourceUri.slice(sourceUri.indexOf(',') + 1),
             'base64',
           )
-        : fs.copyFile(pathOfUri(sourceUri), path));
+        : moveIn(pathOfUri(sourceUri), name));
       const { size } = await fs.stat(path);
       return { size, sha256: await fs.hash(path, 'sha256') };
     },
@@ -42,18 +49,20 @@ export async function openVault(vaultName: string): Promise<FileVault> {
       const partial = pathOf(`${name}.partial`);
       const task = BlobUtil.config({ path: partial }).fetch('GET', url);
       signal.addEventListener('abort', () => task.cancel());
-      await task.progress(onBytes);
-      const intact = (await fs.hash(partial, 'sha256')) === sha256;
-      await (intact ? fs.moveFile(partial, pathOf(name)) : fs.unlink(partial));
-      return intact;
+      try {
+        await task.progress(onBytes);
+        const intact = (await fs.hash(partial, 'sha256')) === sha256;
+        if (intact) {
+          await moveIn(partial, name);
+        }
+        return intact;
+      } finally {
+        await removeIfThere(partial);
+      }
     },
 
     persist: async () => true,
 
-    async remove(name) {
-      if (await fs.exists(pathOf(name))) {
-        await fs.unlink(pathOf(name));
-      }
-    },
+    remove: name => removeIfThere(pathOf(name)),
   };
 }
