@@ -1,12 +1,27 @@
+import { execFileSync } from 'node:child_process';
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
+import { StyleSheet } from 'react-native-css-interop';
+// Under Jest, NativeWind styles nothing unless this is loaded.
+import 'react-native-css-interop/dist/runtime/components';
 import { renderApp } from '../../app/src/testing/renderApp';
+import { signatureBytes } from '../../server/src/testing/sampleJob';
 import { serve } from '../support/serve';
 import { hardware, installAfresh } from './fakes/hardware';
 
 // Screens and sheets underneath the open one can still be in the tree.
 const last = async finding => (await finding).at(-1);
+
+function loadStyles() {
+  const compiled = execFileSync(
+    process.execPath,
+    [join(__dirname, 'compileStyles.js')],
+    { env: { NATIVEWIND_OS: Platform.OS } },
+  );
+  StyleSheet.registerCompiled(JSON.parse(compiled));
+}
 
 /** The whole app as the phone builds it, with its own adapters, against the real server. */
 export function setNativePhone() {
@@ -17,12 +32,16 @@ export function setNativePhone() {
     sees: text => last(screen.findAllByText(text)),
     field: label => last(screen.findAllByLabelText(label)),
     async tap(name, role = 'button') {
-      const control = await waitFor(() => screen.getAllByRole(role, { name, disabled: false }).at(-1));
+      const control = await waitFor(() =>
+        screen.getAllByRole(role, { name, disabled: false }).at(-1),
+      );
       fireEvent.press(control);
     },
     press: control => fireEvent.press(control),
-    fill: async (label, text) => fireEvent.changeText(await phone.field(label), text),
-    drawSignature: async () => fireEvent.press(await phone.field('Signature pad')),
+    fill: async (label, text) =>
+      fireEvent.changeText(await phone.field(label), text),
+    drawSignature: async () =>
+      fireEvent.press(await phone.field('Signature pad')),
 
     /** Installs the app, signs in, and opens a screen by its link. */
     async signIn(email, path) {
@@ -36,10 +55,13 @@ export function setNativePhone() {
   };
 
   beforeAll(async () => {
+    loadStyles();
+    hardware.signature = `data:image/png;base64,${(await signatureBytes()).toString('base64')}`;
     phone.server = await serve();
   });
   beforeEach(() => {
     installAfresh();
+    AppState.addEventListener.mockClear();
     homes.push(hardware.home);
     hardware.photo = join(__dirname, '../samples/photos/orientation-6.jpg');
   });

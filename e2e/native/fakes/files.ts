@@ -6,7 +6,10 @@ import type * as Fs from '@dr.pogodin/react-native-fs';
 import type * as Documents from '@react-native-documents/picker';
 import { zipSync } from 'fflate';
 import type BlobUtil from 'react-native-blob-util';
-import type { FetchBlobResponse, StatefulPromise } from 'react-native-blob-util';
+import type {
+  FetchBlobResponse,
+  StatefulPromise,
+} from 'react-native-blob-util';
 import type Share from 'react-native-share';
 import type * as Zip from 'react-native-zip-archive';
 import { hardware, newCachePath } from './hardware';
@@ -14,7 +17,13 @@ import { hardware, newCachePath } from './hardware';
 const encodingOf = (given: unknown) => (given === 'base64' ? 'base64' : 'utf8');
 
 /** As on iOS, where copying or moving onto a file is an error. */
-const copy = (from: string, into: string) => fs.copyFileSync(from, into, fs.constants.COPYFILE_EXCL);
+const copy = (from: string, into: string) =>
+  fs.copyFileSync(from, into, fs.constants.COPYFILE_EXCL);
+
+function factsOf(path: string) {
+  const { size, mtime } = fs.statSync(path);
+  return { path, size, mtime };
+}
 
 async function saveReply(url: string, path: string): Promise<number> {
   const reply = await fetch(url);
@@ -37,15 +46,30 @@ export const reactNativeFs = {
     copy(from, into);
     fs.rmSync(from);
   },
-  writeFile: async (path, text, encoding) => fs.writeFileSync(path, text, encodingOf(encoding)),
-  appendFile: async (path, text, encoding) => fs.appendFileSync(path, text, encodingOf(encoding)),
-  read: async (path, length) => fs.readFileSync(path).toString('latin1', 0, length),
-  stat: async path => ({ size: fs.statSync(path).size }) as Fs.StatResultT,
-  hash: async (path, algorithm) => createHash(algorithm).update(fs.readFileSync(path)).digest('hex'),
+  writeFile: async (path, text, encoding) =>
+    fs.writeFileSync(path, text, encodingOf(encoding)),
+  appendFile: async (path, text, encoding) =>
+    fs.appendFileSync(path, text, encodingOf(encoding)),
+  async read(path, length) {
+    const text = fs.readFileSync(path).toString('latin1', 0, length);
+    hardware.bytesRead += text.length;
+    return text;
+  },
+  stat: async path => factsOf(path) as Fs.StatResultT,
+  readDir: async folder =>
+    fs
+      .readdirSync(folder)
+      .map(name => factsOf(join(folder, name)) as Fs.ReadDirResItemT),
+  hash: async (path, algorithm) =>
+    createHash(algorithm).update(fs.readFileSync(path)).digest('hex'),
   getFSInfo: async () => ({ freeSpace: 2 ** 32 }) as Fs.FSInfoResultT,
   downloadFile: ({ fromUrl, toFile }) => ({
     jobId: 1,
-    promise: saveReply(fromUrl, toFile).then(statusCode => ({ jobId: 1, statusCode, bytesWritten: 0 })),
+    promise: saveReply(fromUrl, toFile).then(statusCode => ({
+      jobId: 1,
+      statusCode,
+      bytesWritten: 0,
+    })),
   }),
   stopDownload() {},
 } satisfies Partial<typeof Fs>;
@@ -53,7 +77,12 @@ export const reactNativeFs = {
 function task(status: Promise<number>) {
   const reply = status.then(code => ({ info: () => ({ status: code }) }));
   const same = () => reply;
-  return Object.assign(reply, { progress: same, uploadProgress: same, cancel: same, expire: same }) as unknown as StatefulPromise<FetchBlobResponse>;
+  return Object.assign(reply, {
+    progress: same,
+    uploadProgress: same,
+    cancel: same,
+    expire: same,
+  }) as unknown as StatefulPromise<FetchBlobResponse>;
 }
 
 const WRAPPED = 'ReactNativeBlobUtil-file://';
@@ -62,20 +91,43 @@ export const blobUtil = {
   wrap: path => WRAPPED + path,
   fetch: (method, url, headers, wrapped) =>
     task(
-      fetch(url, { method, headers, body: fs.readFileSync(wrapped.slice(WRAPPED.length)) }).then(
-        async reply => (await reply.text(), reply.status),
-      ),
+      fetch(url, {
+        method,
+        headers,
+        body: fs.readFileSync(wrapped.slice(WRAPPED.length)),
+      }).then(async reply => (await reply.text(), reply.status)),
     ),
-  config: ({ path = '' }) => ({ fetch: (_method, url) => task(saveReply(url, path)) }) as typeof BlobUtil,
+  config: ({ path = '' }) =>
+    ({
+      fetch: (_method, url) => task(saveReply(url, path)),
+    }) as typeof BlobUtil,
 } satisfies Partial<typeof BlobUtil>;
 
 export const documentPicker = {
   types: { pdf: 'com.adobe.pdf', allFiles: 'public.item' },
-  pick: async () => [{ uri: 'content://documents/1', name: 'Chosen.pdf' }],
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' } satisfies Partial<
+    typeof Documents.errorCodes
+  >,
+  isErrorWithCode: (error: object) => 'code' in error,
+  async pick(): Promise<Partial<Documents.DocumentPickerResponse>[]> {
+    if (hardware.cancels) {
+      throw Object.assign(new Error('user canceled'), {
+        code: 'OPERATION_CANCELED',
+      });
+    }
+    const { size } = factsOf(hardware.document);
+    return [{ uri: 'content://documents/1', name: 'Chosen.pdf', size }];
+  },
   async keepLocalCopy({ files: [file] }) {
     const path = newCachePath(file.fileName);
     copy(hardware.document, path);
-    return [{ status: 'success', sourceUri: file.uri, localUri: pathToFileURL(path).href }];
+    return [
+      {
+        status: 'success',
+        sourceUri: file.uri,
+        localUri: pathToFileURL(path).href,
+      },
+    ];
   },
 } satisfies Pick<typeof Documents, 'keepLocalCopy'> & Record<string, unknown>;
 
@@ -86,8 +138,14 @@ export const zipArchive = {
       .readdirSync(String(source), { recursive: true, withFileTypes: true })
       .filter(entry => entry.isFile())
       .map(entry => join(entry.parentPath, entry.name))
-      .map(path => [relative(String(source), path), new Uint8Array(fs.readFileSync(path))]);
-    fs.writeFileSync(target, zipSync(Object.fromEntries(entries), { level: 0 }));
+      .map(path => [
+        relative(String(source), path),
+        new Uint8Array(fs.readFileSync(path)),
+      ]);
+    fs.writeFileSync(
+      target,
+      zipSync(Object.fromEntries(entries), { level: 0 }),
+    );
     return target;
   },
 } satisfies Partial<typeof Zip>;

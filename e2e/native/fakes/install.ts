@@ -44,3 +44,11 @@ jest.mock('react-native-permissions', () => ({
   ...require('react-native-permissions/mock'),
   ...require('./system').permissions,
 }));
+jest.unmock('react-native-signature-canvas');
+jest.mock('react-native-webview', () => ({
+  WebView: require('./views').SignaturePage,
+}));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  ...mockDefault('DateTimePicker'),
+  DateTimePickerAndroid: require('./views').androidDatePicker,
+}));

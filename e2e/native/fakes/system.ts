@@ -12,7 +12,9 @@ function statementOn(db: Sqlite.Database, sql: string) {
   const statement = db.prepare(sql);
   return {
     async executeForRawResultAsync(params: ExpoSqlite.SQLiteBindParams) {
-      const rows = statement.reader ? statement.raw().all(params) : (statement.run(params), []);
+      const rows = statement.reader
+        ? statement.raw().all(params)
+        : (statement.run(params), []);
       return { getAllAsync: async () => rows };
     },
     async finalizeAsync() {},
@@ -24,7 +26,8 @@ export const sqlite = {
   async openDatabaseAsync(name) {
     const db = new Sqlite(join(hardware.home, 'Documents', name));
     return {
-      prepareAsync: async sql => statementOn(db, sql) as unknown as ExpoSqlite.SQLiteStatement,
+      prepareAsync: async sql =>
+        statementOn(db, sql) as unknown as ExpoSqlite.SQLiteStatement,
       closeAsync: async () => void db.close(),
     } satisfies Partial<ExpoSqlite.SQLiteDatabase> as ExpoSqlite.SQLiteDatabase;
   },
@@ -40,7 +43,8 @@ function keyOf(name: string): string {
 
 export const secureStore = {
   getItemAsync: async name => hardware.keychain.get(keyOf(name)) ?? null,
-  setItemAsync: async (name, value) => void hardware.keychain.set(keyOf(name), value),
+  setItemAsync: async (name, value) =>
+    void hardware.keychain.set(keyOf(name), value),
   deleteItemAsync: async name => void hardware.keychain.delete(keyOf(name)),
 } satisfies Partial<typeof SecureStore>;
 
@@ -60,7 +64,8 @@ export const deviceInfo = {
   getVersion: () => '0.1.0',
 } satisfies Partial<typeof DeviceInfo>;
 
-const cameraStatus = async () => (hardware.cameraAllowed ? 'granted' : 'blocked');
+const cameraStatus = async () =>
+  hardware.cameraAllowed ? 'granted' : 'blocked';
 
 export const permissions = {
   check: cameraStatus,

@@ -3,12 +3,6 @@ import { ServerApi } from '../../../infrastructure/api/serverApi';
 import type { Device, SignedIn } from '../../../infrastructure/di/device';
 import type { Platform } from '../../../infrastructure/platform';
 
-/** An address as people type it: "records.example.com/" means https://records.example.com. */
-export function serverUrlOf(typed: string): string {
-  const address = typed.trim().replace(/\/+$/, '');
-  return /^https?:\/\//i.test(address) ? address : `https://${address}`;
-}
-
 export const askForCode = (
   platform: Platform,
   serverUrl: string,

@@ -1,12 +1,11 @@
 import {
   codeCheckFields,
-  codeRequestFields,
-  field,
   newCompanyFields,
   type SignInReply,
 } from '@site-records/domain';
 import { useState } from 'react';
 import { tell, useAction } from '../../../hooks/useAction';
+import { useBackButton } from '../../../hooks/useBackButton';
 import { useDoor } from '../../../hooks/useDevice';
 import { useFieldsForm } from '../../../hooks/useFieldsForm';
 import {
@@ -14,20 +13,13 @@ import {
   askForCode,
   checkCode,
   createCompany,
-  serverUrlOf,
 } from '../application/signIn';
-
-const emailFields = {
-  ...codeRequestFields,
-  server: field.text('Server address'),
-};
+import { useEmailStep, type CodeSent } from './useEmailStep';
 
 /** Email, then the code, then for someone new their company. */
 export function useSignIn() {
   const { platform, enter } = useDoor();
-  const [sent, setSent] = useState<{ serverUrl: string; email: string } | null>(
-    null,
-  );
+  const [sent, setSent] = useState<CodeSent | null>(null);
   const [newcomer, setNewcomer] = useState<SignInReply | null>(null);
   const { serverUrl = '', email = '' } = sent ?? {};
 
@@ -36,18 +28,7 @@ export function useSignIn() {
     await (account ? enter(account) : setNewcomer(reply));
   }
 
-  const emailForm = useFieldsForm({
-    fields: emailFields,
-    initial: { server: platform.serverUrl ?? '', email: '' },
-    async onSubmit(values) {
-      const asked = {
-        serverUrl: serverUrlOf(values.server),
-        email: values.email,
-      };
-      await askForCode(platform, asked.serverUrl, asked.email);
-      setSent(asked);
-    },
-  });
+  const emailStep = useEmailStep(setSent);
 
   const codeForm = useFieldsForm({
     fields: codeCheckFields,
@@ -75,6 +56,13 @@ export function useSignIn() {
     tell('A new code is on its way.');
   });
 
+  function startAgain() {
+    setSent(null);
+    setNewcomer(null);
+    codeForm.setAll({ code: '' });
+  }
+  useBackButton(sent && startAgain);
+
   const afterEmail = newcomer ? 'company' : 'code';
   return {
     step: sent ? afterEmail : 'email',
@@ -84,15 +72,10 @@ export function useSignIn() {
       email: email.toLowerCase(),
       companyIds: [],
     },
-    asksForServer: platform.serverUrl === null,
-    emailForm,
+    emailStep,
     codeForm,
     companyForm,
     resend,
-    startAgain() {
-      setSent(null);
-      setNewcomer(null);
-      codeForm.setAll({ code: '' });
-    },
+    startAgain,
   };
 }

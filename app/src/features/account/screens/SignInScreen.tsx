@@ -1,19 +1,20 @@
-import HardHat from 'lucide-react-native/icons/hard-hat';
 import { Button } from '../../../components/Button';
-import { RowCard } from '../../../components/Card';
 import { FormField } from '../../../components/fields/FormField';
 import { FormScreen } from '../../../components/FormScreen';
 import { Words } from '../../../components/Words';
 import { CompanyFields } from '../components/CompanyFields';
 import { LeftWork } from '../components/LeftWork';
+import { ServerField } from '../components/ServerField';
+import { Welcome } from '../components/Welcome';
 import { useSignIn } from '../hooks/useSignIn';
 
 export function SignInScreen() {
-  const { step, emailForm, codeForm, companyForm, ...view } = useSignIn();
+  const { step, emailStep, codeForm, companyForm, ...view } = useSignIn();
 
   if (step === 'company') {
     return (
       <FormScreen
+        key={step}
         title="Create company"
         subtitle={view.email}
         onBack={view.startAgain}
@@ -33,6 +34,7 @@ export function SignInScreen() {
   if (step === 'code') {
     return (
       <FormScreen
+        key={step}
         title="Enter your code"
         subtitle={view.email}
         onBack={view.startAgain}
@@ -61,29 +63,14 @@ export function SignInScreen() {
   }
 
   return (
-    <FormScreen title="Sign in" form={emailForm} submitLabel="Send code">
-      <RowCard
-        icon={HardHat}
-        title="Site Records"
-        detail="Inspections and the site diary, with or without signal."
-      />
-      {view.asksForServer && (
-        <FormField
-          form={emailForm}
-          name="server"
-          hint="Your company's own, such as records.example.com."
-          input={{
-            inputMode: 'url',
-            autoCapitalize: 'none',
-            autoCorrect: false,
-          }}
-        />
-      )}
+    <FormScreen title="Sign in" form={emailStep.form} submitLabel="Send code">
+      <Welcome />
+      {emailStep.asksForServer && <ServerField {...emailStep} />}
       <FormField
-        form={emailForm}
+        form={emailStep.form}
         name="email"
         hint="You get a one-time code. There is no password."
-        input={{ onSubmitEditing: emailForm.submit }}
+        input={{ onSubmitEditing: emailStep.form.submit }}
       />
     </FormScreen>
   );

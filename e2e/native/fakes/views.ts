@@ -1,0 +1,39 @@
+import type { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { createElement, useImperativeHandle, type Ref } from 'react';
+import { Pressable } from 'react-native';
+import type WebView from 'react-native-webview';
+import type { WebViewMessageEvent, WebViewProps } from 'react-native-webview';
+import { hardware } from './hardware';
+
+const STROKES = [{ points: [0, 200].map(x => ({ x, y: 40 })) }];
+
+type Handle = Pick<WebView, 'injectJavaScript'>;
+
+/** The signature library's page, on which one press draws a stroke. */
+export function SignaturePage({
+  ref,
+  onMessage,
+}: WebViewProps & { ref: Ref<Handle> }) {
+  const post = (data: string) =>
+    onMessage?.({ nativeEvent: { data } } as WebViewMessageEvent);
+  useImperativeHandle(ref, () => ({
+    injectJavaScript: script =>
+      post(
+        script.startsWith('getData(')
+          ? JSON.stringify(STROKES)
+          : hardware.signature,
+      ),
+  }));
+  return createElement(Pressable, {
+    'aria-label': 'Signature pad',
+    onPressIn: () => post('BEGIN'),
+    onPress: () => post('END'),
+  });
+}
+
+export const androidDatePicker = {
+  open({ onValueChange }) {
+    const nativeEvent = { timestamp: hardware.date.getTime(), utcOffset: 0 };
+    onValueChange?.({ nativeEvent }, hardware.date);
+  },
+} satisfies Partial<typeof DateTimePickerAndroid>;

@@ -1,0 +1,195 @@
+import { randomUUID } from 'node:crypto';
+import { readdirSync, statSync, truncateSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  AppState,
+  DeviceEventEmitter,
+  Modal,
+  Platform,
+  ScrollView,
+} from 'react-native';
+import { renderApp } from '../../app/src/testing/renderApp';
+import { sampleJob } from '../../server/src/testing/sampleJob';
+import { hardware, newCachePath } from './fakes/hardware';
+import { setNativePhone } from './nativePhone';
+
+const phone = setNativePhone();
+
+/** Signs in to a new company's job, at a path made from its ids. */
+async function openJob(pathOf) {
+  const email = `admin-${randomUUID()}@example.com`;
+  const api = await phone.server.api(email);
+  const job = await sampleJob(api);
+  await phone.signIn(email, pathOf(job));
+  return { api, ...job };
+}
+
+const system = (event, detail) =>
+  act(() => DeviceEventEmitter.emit(event, detail));
+
+const cached = () => readdirSync(join(hardware.home, 'Caches'));
+
+describe('signing in', () => {
+  test('a server that does not answer is named', async () => {
+    renderApp({});
+    await phone.fill('Server address', `${phone.server.url}/projects`);
+    await phone.fill('Email', 'admin@example.com');
+    await phone.server.halt();
+    await phone.tap('Send code');
+    const problem = await phone
+      .sees(/^No Site Records server/)
+      .finally(phone.server.resume);
+    expect(problem).toHaveTextContent(
+      `at ${phone.server.url}. Check the address`,
+      { exact: false },
+    );
+  });
+
+  test('the address is read from a QR code, and offered again next time', async () => {
+    renderApp({});
+    await phone.tap('Scan QR code');
+    await waitFor(() => screen.UNSAFE_getByType('Camera'));
+    act(() => hardware.showQrCode('7KQ2M4XP'));
+    await phone.sees('That QR code holds no server address.');
+    act(() => hardware.showQrCode(phone.server.url));
+    await phone.fill('Email', 'scanner@example.com');
+    await phone.tap('Send code');
+    await phone.sees('Enter your code');
+
+    screen.unmount();
+    renderApp({});
+    expect(await screen.findByDisplayValue(phone.server.url)).toBeOnTheScreen();
+  });
+
+  test("class names give the theme's colours and font", async () => {
+    renderApp({});
+    expect(await phone.role('button', 'Send code')).toHaveStyle({
+      backgroundColor: 'rgba(37, 99, 235, 1)',
+      minHeight: 52,
+    });
+    expect(await phone.sees('Send code')).toHaveStyle({
+      fontFamily: 'Inter',
+      fontWeight: '600',
+    });
+  });
+
+  if (Platform.OS === 'android') {
+    test('the back button goes from the code to the email', async () => {
+      renderApp({});
+      await phone.fill('Server address', phone.server.url);
+      await phone.fill('Email', 'typo@example.com');
+      await phone.tap('Send code');
+      await phone.sees('Enter your code');
+      await waitFor(() => {
+        system('hardwareBackPress');
+        expect(screen.getByDisplayValue('typo@example.com')).toBeOnTheScreen();
+      });
+    });
+  }
+});
+
+test('coming back to the app syncs, with no wait for the next poll', async () => {
+  const { api } = await openJob(() => '');
+  await screen.findByTestId('Open ITPs');
+  const before = AppState.currentState;
+  // It stays so, which stops the polls.
+  AppState.currentState = 'background';
+  await api.create('project', { name: 'Made meanwhile' });
+  AppState.addEventListener.mock.calls.forEach(([, tell]) => tell('active'));
+  const project = phone
+    .sees('Made meanwhile')
+    .finally(() => (AppState.currentState = before));
+  expect(await project).toBeOnTheScreen();
+});
+
+test('a photo is still in its form after the system ends the app, and leaves no copy in the cache', async () => {
+  const { projectId } = await openJob(job => `projects/${job.projectId}`);
+  const openForm = async () => {
+    await phone.tap('Quick add');
+    await phone.tap('New defect');
+  };
+  await openForm();
+  await phone.tap('Take photo');
+  await phone.tap('Capture');
+  await phone.role('button', 'Photo 1, not uploaded');
+  expect(cached()).toEqual([]);
+
+  screen.unmount();
+  renderApp({}, `projects/${projectId}`);
+  await openForm();
+  const photo = await waitFor(() =>
+    screen.UNSAFE_getByProps({ resizeMethod: 'resize' }),
+  );
+  expect(statSync(fileURLToPath(photo.props.source.uri)).size).toBeGreaterThan(
+    1000,
+  );
+});
+
+test("a date is chosen with the system's picker", async () => {
+  await openJob(() => 'new-project');
+  hardware.date = new Date(2027, 2, 9, 23, 30);
+  await phone.tap(/^Start date/);
+  if (Platform.OS === 'ios') {
+    const picker = await waitFor(() =>
+      screen.UNSAFE_getByType('DateTimePicker'),
+    );
+    fireEvent(picker, 'valueChange', {}, hardware.date);
+    await phone.tap('Done');
+  }
+  expect(await phone.sees('9 Mar 2027')).toBeOnTheScreen();
+});
+
+test('a 100 MB drawing is hashed, uploaded and opened with only its first bytes read by JavaScript', async () => {
+  const size = 100 * 2 ** 20;
+  const { api } = await openJob(job => `projects/${job.projectId}/drawings`);
+  hardware.document = newCachePath('plan.pdf');
+  writeFileSync(hardware.document, '%PDF-1.7');
+  truncateSync(hardware.document, size);
+
+  await phone.tap('New drawing');
+  await phone.fill('Number', 'A-101');
+  await phone.fill('Revision', 'A');
+  hardware.cancels = true;
+  await phone.tap('Choose PDF');
+  hardware.cancels = false;
+  await phone.tap('Choose PDF');
+  await phone.sees('Choose another PDF');
+  expect(screen.queryByText(/cancel/i)).toBeNull();
+  await phone.tap('Save drawing');
+  await phone.tap(/A-101/);
+
+  const viewer = await waitFor(() => screen.UNSAFE_getByType('Pdf'));
+  expect(statSync(fileURLToPath(viewer.props.source.uri)).size).toBe(size);
+  await waitFor(async () =>
+    expect(await api.all('file')).toMatchObject([{ size, uploaded: true }]),
+  );
+  expect(hardware.bytesRead).toBe(1024);
+});
+
+test('the sheet holds still while a finger is on the signature pad', async () => {
+  await openJob(job => `itps/${job.itpId}`);
+  await phone.tap('Pass 1.1', 'radio');
+  await phone.tap('Pass 1.2', 'radio');
+  await phone.sees(/^2 of 2 done/);
+  await phone.tap('Sign stage');
+  const pad = await phone.field('Signature pad');
+  const scrolls = () =>
+    screen.UNSAFE_getByType(Modal).findByType(ScrollView).props.scrollEnabled;
+  fireEvent(pad, 'pressIn');
+  expect(scrolls()).toBe(false);
+  fireEvent.press(pad);
+  expect(scrolls()).toBe(true);
+});
+
+test('on a phone held sideways the header makes way for the keyboard, and the field and button stay', async () => {
+  renderApp({});
+  await phone.role('heading', 'Sign in');
+  system('keyboardDidShow', { endCoordinates: { screenY: 180, height: 210 } });
+  expect(screen.queryByRole('heading')).toBeNull();
+  expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+  expect(screen.getByText('Send code')).toBeOnTheScreen();
+  system('keyboardDidHide');
+  expect(screen.getByRole('heading')).toBeOnTheScreen();
+});
