@@ -95,7 +95,7 @@ export const blobUtil = {
         method,
         headers,
         body: fs.readFileSync(wrapped.slice(WRAPPED.length)),
-      }).then(async reply => (await reply.text(), reply.status)),
+      }).then(reply => reply.text().then(() => reply.status)),
     ),
   config: ({ path = '' }) =>
     ({
