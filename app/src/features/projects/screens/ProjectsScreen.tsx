@@ -7,6 +7,7 @@ import { RowCard } from '../../../components/Card';
 import { ListScreen } from '../../../components/ListScreen';
 import { NothingYet } from '../../../components/NothingYet';
 import { SectionLabel } from '../../../components/SectionLabel';
+import { TeamCheck } from '../../restores';
 import { ProjectCountsCard } from '../components/ProjectCountsCard';
 import { erasureWarning } from '../components/ProjectStanding';
 import { useProjectList } from '../hooks/useProjectList';
@@ -69,6 +70,8 @@ export function ProjectsScreen() {
           />
         )
       }
-    />
+    >
+      <TeamCheck />
+    </ListScreen>
   );
 }
