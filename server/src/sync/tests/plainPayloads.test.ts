@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { v5 } from 'uuid';
 import { photoBytes, signatureBytes } from '../../testing/sampleJob';
 import { testServer } from '../../testing/testServer';
