@@ -12,8 +12,13 @@ type Form = Pick<FieldsForm<Bag>, 'failure' | 'busy' | 'submit'> & {
 
 /** The button that submits a form, under whatever stopped it last time. */
 export function SubmitBar({ form, label }: { form: Form; label: string }) {
-  const invalid = Object.keys(form.errors).length > 0;
-  const problem = invalid ? 'Check the marked fields.' : form.failure;
+  const [first, ...others] = Object.values(form.errors);
+  // The field may have scrolled out of sight.
+  const invalid =
+    typeof first === 'string' && others.length === 0
+      ? `Check the marked field: ${first}`
+      : 'Check the marked fields.';
+  const problem = first ? invalid : form.failure;
   return (
     <>
       {!!problem && <Notice tone="fail" text={problem} />}

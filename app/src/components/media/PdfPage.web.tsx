@@ -4,6 +4,9 @@ import { useEffect, useRef, useState } from 'react';
 /** Browsers refuse canvases much larger than this. */
 const MOST_PIXELS = 16_000_000;
 
+/** PDF.js draws a hairline one pixel wide, which at fewer pixels blackens a detailed drawing. */
+const LEAST_DENSITY = 2;
+
 const A4_SHAPE = 210 / 297;
 
 interface Props {
@@ -34,7 +37,8 @@ export function PdfPage({ pdf, number, width }: Props) {
       const page = await pdf.getPage(number);
       const natural = page.getViewport({ scale: 1 });
       const scale = Math.min(
-        (width * window.devicePixelRatio) / natural.width,
+        (width * Math.max(LEAST_DENSITY, window.devicePixelRatio)) /
+          natural.width,
         Math.sqrt(MOST_PIXELS / (natural.width * natural.height)),
       );
       const viewport = page.getViewport({ scale });

@@ -10,7 +10,7 @@ import { PdfPage } from './PdfPage.web';
 
 const MARGINS = 24;
 const WIDEST_FIT = 1100;
-const MOST_ZOOM = 8;
+const MOST_ZOOM = 16;
 
 export function PdfPages({ uri, onError }: PdfPagesProps) {
   const [pdf, setPdf] = useState<PDFDocumentProxy | null>(null);

@@ -26,7 +26,7 @@ function Thumbnail({
       <StoredImage
         id={id}
         label={label}
-        className="h-[72px] w-[72px] rounded-xl bg-muted"
+        className="h-[88px] w-[88px] rounded-xl bg-muted"
       />
       {waiting && (
         <View className="absolute bottom-0 w-full rounded-b-xl bg-hold py-0.5">

@@ -3,6 +3,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { View } from 'react-native';
 import { RowCard } from '../../../components/Card';
 import { ChoiceField } from '../../../components/fields/ChoiceField';
+import { StoredImage } from '../../../components/media/StoredImage';
 import { Pill } from '../../../components/Pill';
 import { RecordListScreen } from '../../../components/records/RecordListScreen';
 import { SyncBanner } from '../../../components/SyncBanner';
@@ -42,7 +43,20 @@ function DefectList({ projectId }: { projectId?: string }) {
       root={!projectId}
       {...{ projectId, read, rows }}
       renderRow={(defect, open) => (
-        <RowCard title={defect.title} detail={detailOf(defect)} onPress={open}>
+        <RowCard
+          title={defect.title}
+          detail={detailOf(defect)}
+          picture={
+            defect.photoIds[0] && (
+              <StoredImage
+                id={defect.photoIds[0]}
+                label="Photo"
+                className="h-14 w-14 self-start rounded-xl bg-muted"
+              />
+            )
+          }
+          onPress={open}
+        >
           <DefectPills defect={defect} />
           {defect.dueDate && defect.status !== 'closed' && (
             <Pill label={`Due ${formatDay(defect.dueDate)}`} />
