@@ -21,13 +21,13 @@ const LIGATURES_NEEDED: FontName[] = ['arabic', 'emoji'];
 const EMOJI = /\p{Emoji_Presentation}|\ufe0f|\u20e3/u;
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/u;
 
-const opened = new Map<string, Font>();
+const opened = new Map<string, ReturnType<typeof prepareFont>>();
 
 /** The bundled fonts, each parsed once and only when needed. */
 export class Fonts {
   constructor(private readonly folder: string) {}
 
-  get(name: FontName): Font {
+  private prepared(name: FontName) {
     let font = opened.get(name);
     if (!font) {
       const path = join(this.folder, `${FILES[name]}.ttf`);
@@ -40,10 +40,13 @@ export class Fonts {
     return font;
   }
 
+  get(name: FontName): Font {
+    return this.prepared(name).font;
+  }
+
   /** In ems. */
   widthOf(name: FontName, text: string): number {
-    const font = this.get(name);
-    return font.layout(text).advanceWidth / font.unitsPerEm;
+    return this.prepared(name).widthOf(text);
   }
 
   /** The font for one grapheme, and what to print in it. What no font has is spelt out, as "[U+0915]". */

@@ -24,6 +24,7 @@ const NEVER_FIRST = /[\p{Pe}\p{Pf}\p{Po}]/u;
 
 /** Longer runs are shaped in parts, so that one endless word costs no more than many short ones. */
 const LONGEST_PIECE = 64;
+const ASCII_PIECE = new RegExp(` |[^ ]{1,${LONGEST_PIECE}}`, 'g');
 
 /** One character with the grapheme's direction, since bidi-js reads UTF-16 units. */
 function directionOf(grapheme: string): string {
@@ -42,23 +43,34 @@ function mayBreakBetween(before: string, after: string): boolean {
   );
 }
 
+/** The same pieces, sooner, for text that needs no fallback font or reordering. */
+function asciiPieces(text: string, style: TextStyle): Piece[] {
+  const { font } = style;
+  // Hashes never repeat, but their characters do, and a fixed-width font has no kerning.
+  const parts = font === 'mono' ? [...text] : (text.match(ASCII_PIECE) ?? []);
+  return parts.map((part, index) => ({
+    graphemes: part.split(''),
+    font,
+    style,
+    level: 0,
+    space: part === ' ',
+    breakable: parts[index - 1] === ' ',
+  }));
+}
+
 /** Divides one line of text by font, direction and break, in reading order. */
 export function piecesOf(text: string, style: TextStyle, fonts: Fonts) {
-  const plain = ASCII.test(text);
-  const graphemes = plain
-    ? [...text]
-    : Array.from(segmenter.segment(text), ({ segment }) => segment);
-  const order = plain
-    ? undefined
-    : bidi.getEmbeddingLevels(graphemes.map(directionOf).join(''));
+  if (ASCII.test(text)) {
+    return { pieces: asciiPieces(text, style), rightToLeft: false };
+  }
+  const graphemes = Array.from(segmenter.segment(text), one => one.segment);
+  const order = bidi.getEmbeddingLevels(graphemes.map(directionOf).join(''));
   const pieces: Piece[] = [];
   graphemes.forEach((grapheme, index) => {
-    const level = order?.levels[index] ?? 0;
+    const level = order.levels[index] ?? 0;
     const facing =
       (level % 2 === 1 && bidi.getMirroredCharacter(grapheme)) || grapheme;
-    const { font, text: printed } = plain
-      ? { font: style.font, text: grapheme }
-      : fonts.cover(facing, style.font);
+    const { font, text: printed } = fonts.cover(facing, style.font);
     const space = grapheme === ' ';
     const breakable = mayBreakBetween(graphemes[index - 1] ?? '', grapheme);
     const last = pieces.at(-1);
@@ -74,7 +86,7 @@ export function piecesOf(text: string, style: TextStyle, fonts: Fonts) {
       pieces.push({ graphemes: begun, font, style, level, space, breakable });
     }
   });
-  return { pieces, rightToLeft: order?.paragraphs[0]?.level === 1 };
+  return { pieces, rightToLeft: order.paragraphs[0]?.level === 1 };
 }
 
 /** What to hand to the shaper, which reverses Arabic script itself, its digits included. */
@@ -90,7 +102,10 @@ export function shapingText({ graphemes, level }: Piece): string {
 export function leftToRight<T extends { level: number }>(
   pieces: readonly T[],
   level = 0,
-): T[] {
+): readonly T[] {
+  if (pieces.every(piece => piece.level === 0)) {
+    return pieces;
+  }
   const runs: T[][] = [];
   for (const piece of pieces) {
     const run = runs.at(-1);

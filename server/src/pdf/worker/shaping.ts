@@ -42,10 +42,10 @@ function acceptAliases(font: Font): void {
  * Readies a font for pdfkit. Shaping is most of the cost of a PDF, so each word
  * is shaped once. Without `ligatures`, "->" stays two characters and no arrow.
  */
-export function prepareFont(font: Font, ligatures: boolean): Font {
+export function prepareFont(font: Font, ligatures: boolean) {
   const shape = font.layout.bind(font);
   const shaped = new Map<string, ReturnType<typeof withAliases>>();
-  font.layout = text => {
+  function runOf(text: string) {
     let run = shaped.get(text);
     if (!run) {
       const features = ligatures ? undefined : { calt: false, liga: false };
@@ -55,10 +55,22 @@ export function prepareFont(font: Font, ligatures: boolean): Font {
       }
       shaped.set(text, run);
     }
+    return run;
+  }
+  font.layout = text => {
+    const { glyphs, advanceWidth, positions } = runOf(text);
     // pdfkit scales the positions in place.
-    const positions = run.positions.map(position => ({ ...position }));
-    return { ...run, positions } as GlyphRun;
+    const copies = positions.map(({ xAdvance, xOffset, yOffset }) => ({
+      xAdvance,
+      xOffset,
+      yOffset,
+    }));
+    return { glyphs, advanceWidth, positions: copies } as GlyphRun;
   };
   acceptAliases(font);
-  return font;
+  const { unitsPerEm } = font;
+  return {
+    font,
+    widthOf: (text: string) => runOf(text).advanceWidth / unitsPerEm,
+  };
 }

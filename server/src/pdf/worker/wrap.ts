@@ -8,8 +8,10 @@ export const totalWidth = (pieces: readonly Measured[]) =>
 
 function measure(piece: Piece, fonts: Fonts): Measured {
   const text = shapingText(piece);
-  const width = fonts.widthOf(piece.font, text) * piece.style.size;
-  return { ...piece, text, width };
+  const { graphemes, font, style, level, space, breakable } = piece;
+  const width = fonts.widthOf(font, text) * style.size;
+  // Spreading `piece` here takes a tenth of a PDF's time.
+  return { graphemes, font, style, level, space, breakable, text, width };
 }
 
 /** Halves a piece until each part is narrower than `most`. */

@@ -96,11 +96,7 @@ export async function checklistBlocks(
     const limits = item.measurement && limitsText(item.measurement);
     rows.push([
       [number],
-      [
-        strong(item.text),
-        quiet(item.criteria),
-        quiet(dotted(limits, item.reference)),
-      ],
+      [strong(item.text), quiet(dotted(item.criteria, limits, item.reference))],
       [outcome && { pill: OUTCOMES[outcome], tone: TONES[outcome] }],
       [
         readingLine(item, reading ?? null),
@@ -121,9 +117,9 @@ export async function checklistBlocks(
   }
   const columns = [
     { label: 'No.', width: items.length > 9 ? 44 : 36 },
-    { label: 'Item and acceptance criteria', width: 192 },
+    { label: 'Item and acceptance criteria', width: 225 },
     { label: 'Outcome', width: 68 },
-    { label: 'Reading, note, photos', width: 227 },
+    { label: 'Reading, note, photos', width: 194 },
   ];
   return [
     { kind: 'table', columns, rows },

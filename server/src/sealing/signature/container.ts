@@ -48,15 +48,29 @@ export function bytesToSign(chain: Chain, digest: Uint8Array): Buffer {
   return Buffer.from(new Set({ value }).toBER());
 }
 
+const readChain = (chain: Chain) => ({
+  bytes: Buffer.concat(chain),
+  certificates: chain.map(der => Certificate.fromBER(new Uint8Array(der))) as [
+    Certificate,
+    ...Certificate[],
+  ],
+  keyType: new X509Certificate(chain[0]).publicKey.asymmetricKeyType,
+});
+
+/** Seal after seal has the same certificates, and reading them takes longer than signing. */
+let lastChain: ReturnType<typeof readChain> | undefined;
+
 /** The detached CMS signature. The same parts always give the same bytes. */
 export function container(
   chain: Chain,
   digest: Uint8Array,
   signature: Uint8Array,
 ): Buffer {
-  const parse = (der: Uint8Array) => Certificate.fromBER(new Uint8Array(der));
-  const { issuer, serialNumber } = parse(chain[0]);
-  const { asymmetricKeyType } = new X509Certificate(chain[0]).publicKey;
+  if (!lastChain?.bytes.equals(Buffer.concat(chain))) {
+    lastChain = readChain(chain);
+  }
+  const { certificates, keyType } = lastChain;
+  const [{ issuer, serialNumber }] = certificates;
   const sha256 = new AlgorithmIdentifier({ algorithmId: OID.sha256 });
   const signer = new SignerInfo({
     version: 1,
@@ -67,7 +81,7 @@ export function container(
       attributes: attributes(chain, digest),
     }),
     signatureAlgorithm: new AlgorithmIdentifier(
-      asymmetricKeyType === 'rsa'
+      keyType === 'rsa'
         ? { algorithmId: OID.rsa, algorithmParams: new Null() }
         : { algorithmId: OID.ecdsaWithSha256 },
     ),
@@ -79,7 +93,7 @@ export function container(
     encapContentInfo: new EncapsulatedContentInfo({
       eContentType: ContentInfo.DATA,
     }),
-    certificates: chain.map(parse),
+    certificates,
     signerInfos: [signer],
   });
   const whole = new ContentInfo({
