@@ -3,13 +3,14 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { ScreenFrame, type ScreenProps } from './Screen';
 import { Scroller } from './Scroller';
+import { StillArriving } from './StillArriving';
 import { Waiting, type Loading } from './Waiting';
 
 interface Props<Row> extends ScreenProps {
   /** Undefined while they are being read. */
   rows: readonly Row[] | null | undefined;
-  /** The read behind `rows`, so that its error can be shown. */
-  read?: Loading;
+  /** The read behind `rows`, so that its error can be shown, and its next page asked for. */
+  read?: Loading & { showMore?(shown: number): void };
   keyOf(row: Row): string;
   renderRow(row: Row, index: number): ReactElement;
   empty?: ReactElement;
@@ -47,9 +48,15 @@ export function ListScreen<Row>(props: Props<Row>) {
         keyExtractor={keyOf}
         renderScrollComponent={Scroller}
         maintainVisibleContentPosition={STAY_AT_TOP}
+        onEndReached={() => read?.showMore?.(rows?.length ?? 0)}
+        onEndReachedThreshold={1}
         renderItem={({ item, index }) => (
           // Keyed, so that a recycled cell never keeps another row's state.
-          <View key={keyOf(item)} className={joined ? 'px-6' : 'px-6 pb-3'}>
+          <View
+            key={keyOf(item)}
+            testID="list-row"
+            className={joined ? 'px-6' : 'px-6 pb-3'}
+          >
             {renderRow(item, index)}
           </View>
         )}
@@ -61,6 +68,7 @@ export function ListScreen<Row>(props: Props<Row>) {
         }
         ListFooterComponent={
           <View className={`gap-3 px-6 ${frame.floating ? 'pb-28' : 'pb-3'}`}>
+            <StillArriving />
             {footer}
           </View>
         }

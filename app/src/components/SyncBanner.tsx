@@ -7,6 +7,7 @@ import type { ComponentProps } from 'react';
 import { useSyncStatus, useSyncWarnings } from '../hooks/useSyncStatus';
 import { useGo } from '../navigation/useGo';
 import { Notice } from './Notice';
+import { StillArriving } from './StillArriving';
 
 const OUT_OF_TOUCH = {
   offline: 'Offline',
@@ -67,6 +68,7 @@ export function SyncBanner() {
         {...wording}
         onPress={() => go.to('SyncQueue')}
       />
+      <StillArriving />
       <SyncWarnings workAtRisk={stuck && status.pending + status.failed > 0} />
     </>
   );

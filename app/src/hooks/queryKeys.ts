@@ -15,9 +15,10 @@ export const keyFor = {
     idOf(read),
     ...args,
   ],
-  fileUri: (id: string | null, available: boolean) => [
+  fileUri: (id: string | null, size: string, available: boolean) => [
     'fileUri',
     id,
+    size,
     available,
   ],
   storagePersists: ['storagePersists'],

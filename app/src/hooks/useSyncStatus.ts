@@ -3,7 +3,10 @@ import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { CLOCK_SKEW_FACT } from '../infrastructure/records/recordWriter';
 import { countUnsent } from '../infrastructure/sync/outbox';
-import { CAUGHT_UP_FACT } from '../infrastructure/sync/pullChanges';
+import {
+  CAUGHT_UP_FACT,
+  hasHistoryToCome,
+} from '../infrastructure/sync/pullChanges';
 import { keyFor } from './queryKeys';
 import { useDevice } from './useDevice';
 import { useFact } from './useFact';
@@ -46,3 +49,5 @@ export function useSyncWarnings(workAtRisk: boolean): string[] {
 
 /** Whether this device has ever had all the company's records. */
 export const useCaughtUp = () => useFact<boolean>(CAUGHT_UP_FACT)[0] === true;
+
+export const useHistoryToCome = () => useRead(hasHistoryToCome).data === true;

@@ -47,8 +47,13 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
-export const isCalendarDate = (date: string): boolean =>
-  /^\d{4}-\d\d-\d\d$/.test(date) && dayjs.utc(date).format(DATE) === date;
+export function isCalendarDate(date: string): boolean {
+  const [, year = NaN, month = NaN, day = NaN] =
+    /^(\d{4})-(\d\d)-(\d\d)$/.exec(date)?.map(Number) ?? [];
+  // A day or month that does not exist rolls over into another month or year.
+  const found = new Date(Date.UTC(year, month - 1, day));
+  return found.getUTCFullYear() === year && found.getUTCMonth() === month - 1;
+}
 
 /** Formats an instant as the site's clocks showed it, with a dayjs pattern. */
 export function formatAtSite(

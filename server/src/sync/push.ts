@@ -15,6 +15,7 @@ import Joi from 'joi';
 import type { Tables } from '../database/schema';
 import { followTeamChanges } from '../auth/teamChanges';
 import type { ServerContext } from '../context';
+import { isFullDisk } from '../http/errors';
 import type { LedgerEntry } from '../ledger/ledger';
 import { logFault } from '../logFault';
 import { applyItem } from './applyItem';
@@ -206,6 +207,9 @@ export async function pushItems(
     holding.forEach(recordId => held.add(recordId));
     return results;
   } catch (error) {
+    if (isFullDisk(error)) {
+      throw error;
+    }
     if (items.length > 1) {
       const half = Math.ceil(items.length / 2);
       return [

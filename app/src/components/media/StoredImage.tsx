@@ -6,6 +6,7 @@ import { Icon } from '../Icon';
 interface Props {
   id: string;
   label: string;
+  /** `cover` is for a photo in a small square, and fetches only its thumbnail. */
   fit?: 'cover' | 'contain';
   /** Its size, corners and background. */
   className: string;
@@ -13,7 +14,9 @@ interface Props {
 
 /** A photo or signature by file id, fetched if this device does not hold it. */
 export function StoredImage({ id, label, fit = 'cover', className }: Props) {
-  const uri = useFileUri(id).data;
+  const small = useFileUri(id, 'small').data;
+  // With no signal, the thumbnail stands in for a photo that was never opened here.
+  const uri = useFileUri(id, fit === 'cover' ? 'small' : 'full').data ?? small;
   return (
     <View
       className={`items-center justify-center overflow-hidden ${className}`}

@@ -44,7 +44,12 @@ export function RecordListScreen<R extends SiteRecord>(props: Props<R>) {
       {...list}
       subtitle={useRecord(projectType, projectId).data?.name}
       onBack={root ? undefined : go.back}
-      rows={rows ?? list.read.data?.slice().reverse()}
+      rows={
+        rows ??
+        ('showMore' in list.read
+          ? list.read.data
+          : list.read.data?.slice().reverse())
+      }
       keyOf={record => record.id}
       renderRow={record =>
         renderRow(record, () => go.toRecord(type.table, record))

@@ -1,10 +1,6 @@
 import type { SqliteDriver } from '../platform';
 import { expoDriver } from './expoDriver';
+import { setUpForPhone } from './pragmas';
 
-export async function openSqlite(name: string): Promise<SqliteDriver> {
-  const driver = await expoDriver(`${name}.db`);
-  await driver.query('PRAGMA journal_mode = WAL', []);
-  await driver.query('PRAGMA synchronous = FULL', []);
-  await driver.query('PRAGMA cache_size = -16000', []);
-  return driver;
-}
+export const openSqlite = async (name: string): Promise<SqliteDriver> =>
+  setUpForPhone(await expoDriver(`${name}.db`));

@@ -1,5 +1,6 @@
 import type { SqliteDriver } from '../platform';
 import { expoDriver } from './expoDriver';
+import { setUpForBrowser } from './pragmas';
 
 const POOL_FILES = 32;
 
@@ -22,9 +23,5 @@ async function widenPool(): Promise<void> {
 export async function openSqlite(name: string): Promise<SqliteDriver> {
   void navigator.storage.persist();
   await (poolReady ??= widenPool());
-  const driver = await expoDriver(name);
-  // One tab holds the database, so SQLite need not look for other writers, or make a new journal for each commit.
-  await driver.query('PRAGMA locking_mode = EXCLUSIVE', []);
-  await driver.query('PRAGMA cache_size = -16000', []);
-  return driver;
+  return setUpForBrowser(await expoDriver(name));
 }

@@ -15,6 +15,7 @@ import { ownFiles } from '../database/schema';
 import type { FileVault, Platform } from '../platform';
 import { LocalRecords } from '../records/localRecords';
 import { vaultName, type FileTransfers } from './fileTransfers';
+import { thumbnailName } from './removeFile';
 
 export { vaultName };
 
@@ -75,11 +76,12 @@ export class FileShelf {
 
   /** A local URI for the file. One that is not held is downloaded, and checked against its hash. */
   open(id: string): Promise<string> {
-    const opening =
-      this.opening.get(id) ??
-      this.find(id).finally(() => this.opening.delete(id));
-    this.opening.set(id, opening);
-    return opening;
+    return this.once(id, () => this.find(id));
+  }
+
+  /** A local URI for a photo in a list: its thumbnail, fetched unless the photo itself is held. */
+  openSmall(id: string): Promise<string> {
+    return this.once(thumbnailName(id), () => this.findSmall(id));
   }
 
   async share(id: string, title: string): Promise<void> {
@@ -113,6 +115,13 @@ export class FileShelf {
     }
   }
 
+  private once(key: string, find: () => Promise<string>): Promise<string> {
+    const opening =
+      this.opening.get(key) ?? find().finally(() => this.opening.delete(key));
+    this.opening.set(key, opening);
+    return opening;
+  }
+
   private markWanted(id: string, wanted: boolean): Promise<void> {
     return this.db.write(async tx => {
       const ids = (await readFact<string[]>(tx.sql, WANTED_FACT)) ?? [];
@@ -144,6 +153,26 @@ export class FileShelf {
       await this.markWanted(id, true);
     }
     return this.fetch(file, link.downloadUrl);
+  }
+
+  private async findSmall(id: string): Promise<string> {
+    const name = thumbnailName(id);
+    const held =
+      (await this.vault.uriOf(name)) ??
+      (await this.vault.uriOf(vaultName({ id, kind: 'photo' })));
+    if (held) {
+      return held;
+    }
+    const { dataUrl } = await this.api.get<{ dataUrl: string }>(
+      `/files/${id}/thumbnail`,
+      'dataUrl',
+    );
+    // The vault would copy in any other kind of URI too.
+    if (!dataUrl.startsWith('data:')) {
+      throw new Unreachable();
+    }
+    await this.vault.keep(name, dataUrl);
+    return (await this.vault.uriOf(name)) ?? dataUrl;
   }
 
   private async fetch(...[file, link]: Parameters<FileTransfers['download']>) {

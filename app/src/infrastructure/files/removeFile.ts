@@ -1,8 +1,8 @@
 import type { FileKind } from '@site-records/domain';
 import type { FileVault } from '../platform';
-import { vaultName } from './fileShelf';
+import { vaultName } from './fileTransfers';
 
-/** Where the vault keeps the picture of a drawing's first page. */
+/** Where the vault keeps the small picture of a photo, or of a drawing's first page. */
 export const thumbnailName = (fileId: string) => `${fileId}.thumbnail.jpg`;
 
 /** Takes a file off this device, with any picture that was made of it. */

@@ -2,6 +2,7 @@ import type { PullReply } from '@site-records/domain';
 import { readFact, writeFact } from '../database/facts';
 import type { Transaction } from '../database/localDatabase';
 import { forgetErasedProjects } from '../projects/forgetErased';
+import type { LocalRecords } from '../records/localRecords';
 import { CLOCK_SKEW_FACT } from '../records/recordWriter';
 import { saveServerRows } from '../records/saveRows';
 import { forgetRemoved } from './forgetRemoved';
@@ -16,10 +17,14 @@ import {
 } from './replay';
 import type { SyncParts } from './syncParts';
 
-export const CURSOR_FACT = 'cursor';
+const CURSOR_FACT = 'cursor';
 
 /** Set once a pull has reached the end, so that "no projects" can be told from "not here yet". */
 export const CAUGHT_UP_FACT = 'caughtUp';
+
+/** Whether the first sync has brought some of the records, and not yet all. */
+export const hasHistoryToCome = async (records: LocalRecords) =>
+  !(await records.fact(CAUGHT_UP_FACT)) && !!(await records.fact(CURSOR_FACT));
 
 /** Smaller drifts than this are not worth a write. */
 const SKEW_STEP_MS = 10_000;

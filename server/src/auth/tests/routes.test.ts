@@ -93,6 +93,10 @@ const ROUTES = {
     ],
   ],
   'GET /files/:id': [THIS_COMPANY, () => [`/files/${job.photoId}`]],
+  'GET /files/:id/thumbnail': [
+    THIS_COMPANY,
+    () => [`/files/${job.photoId}/thumbnail`],
+  ],
   'POST /files/:id/complete': [
     THIS_COMPANY,
     () => [`/files/${job.photoId}/complete`],

@@ -9,6 +9,7 @@ import {
   type Defect,
 } from '@site-records/domain';
 import { useState } from 'react';
+import { useRecordPages } from '../../../hooks/usePages';
 import {
   useMemberNames,
   useRecordList,
@@ -30,9 +31,10 @@ const GROUPS: Record<string, readonly string[]> = {
 export function useDefectList(projectId?: string) {
   const [status, setStatus] = useState('unclosed');
   const [assignee, setAssignee] = useState<string | null>('any');
-  const read = useRecordList(defectType, {
+  const read = useRecordPages(defectType, {
     projectId,
     statuses: GROUPS[status] ?? [status],
+    having: assignee === 'any' ? undefined : ['assigneeMemberId', assignee],
   });
   const members = useRecordList(memberType).data ?? [];
   const projects = useRecordList(projectType).data;
@@ -47,11 +49,7 @@ export function useDefectList(projectId?: string) {
   ];
   return {
     read,
-    rows: read.data
-      ?.filter(
-        defect => assignee === 'any' || defect.assigneeMemberId === assignee,
-      )
-      .reverse(),
+    rows: read.data ?? undefined,
     staff,
     filtered: status !== 'unclosed' || assignee !== 'any',
     statusFilter: {
