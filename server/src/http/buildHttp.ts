@@ -13,6 +13,7 @@ import type { ServerContext } from '../context';
 import { blobRoutes } from '../files/blobRoutes';
 import { diaryRoutes } from '../diary/routes';
 import { fileRoutes } from '../files/routes';
+import { thumbnailRoutes } from '../files/thumbnailRoutes';
 import { posterRoutes } from '../inductions/poster';
 import { inductionRoutes } from '../inductions/routes';
 import { handoutRoutes } from '../pdf/handouts';
@@ -42,6 +43,7 @@ const GUARDED_ROUTES: Routes[] = [
   accountRoutes,
   syncRoutes,
   fileRoutes,
+  thumbnailRoutes,
   diaryRoutes,
   posterRoutes,
   archiveRoutes,
