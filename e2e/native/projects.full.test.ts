@@ -9,6 +9,10 @@ const read = (...path) => readFileSync(join(...path), 'utf8');
 const packageAt = name => join(CHECKOUT, 'node_modules', name);
 const tool = (name, ...args) =>
   runProgram(join(CHECKOUT, 'node_modules/.bin', name), args, { cwd: APP });
+const autolinking = async (...args) =>
+  JSON.parse(
+    (await tool('expo-modules-autolinking', ...args, '--json')).printed,
+  );
 const all = (text, pattern) =>
   [...new Set([...text.matchAll(pattern)].map(match => match[1]))].sort();
 
@@ -26,12 +30,12 @@ test.each([
 ])(
   'autolinking finds every native library for %s',
   async (platform, expoPlatform, leftOut) => {
-    const json = async (...args) =>
-      JSON.parse(
-        (await tool('expo-modules-autolinking', ...args, '--json')).printed,
-      );
-    const community = await json('react-native-config', '--platform', platform);
-    const expo = await json('resolve', '--platform', expoPlatform);
+    const community = await autolinking(
+      'react-native-config',
+      '--platform',
+      platform,
+    );
+    const expo = await autolinking('resolve', '--platform', expoPlatform);
     expect(NATIVE_LIBRARIES).toContain('expo-sqlite');
     const linked = [
       ...Object.keys(community.dependencies).filter(
@@ -44,6 +48,31 @@ test.each([
     );
   },
 );
+
+test('each class that autolinking names for Android is declared in that package', async () => {
+  const linked = await autolinking(
+    'react-native-config',
+    '--platform',
+    'android',
+  );
+  const libraries = Object.values(linked.dependencies).flatMap(
+    ({ platforms }) => platforms.android ?? [],
+  );
+  const undeclared = libraries.filter(({ sourceDir, packageImportPath }) => {
+    const [, inPackage, name] = /import ([\w.]+)\.(\w+);/.exec(
+      packageImportPath,
+    );
+    const declaration = new RegExp(
+      `^package ${inPackage};?$.*class ${name}\\b`,
+      'ms',
+    );
+    return !readdirSync(join(sourceDir, 'src'), { recursive: true })
+      .filter(file => /\.(java|kt)$/.test(file))
+      .some(file => declaration.test(read(sourceDir, 'src', file)));
+  });
+  expect(libraries.length).toBeGreaterThan(20);
+  expect(undeclared).toEqual([]);
+});
 
 test('codegen passes for both platforms', async () => {
   const folder = scratch();
@@ -117,6 +146,7 @@ describe('permissions', () => {
     );
     expect(all(plist, /<key>NS(\w+)UsageDescription/g)).toEqual([
       'Camera',
+      'LocalNetwork',
       'PhotoLibrary',
     ]);
   });
