@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { readdirSync, statSync, truncateSync, writeFileSync } from 'node:fs';
+import {
+  readdirSync,
+  rmSync,
+  statSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -61,6 +67,15 @@ describe('signing in', () => {
     screen.unmount();
     renderApp({});
     expect(await screen.findByDisplayValue(phone.server.url)).toBeOnTheScreen();
+  });
+
+  test('a new install is signed out, though the keychain outlives the old one', async () => {
+    await openJob(() => '');
+    await screen.findByTestId('Open ITPs');
+    screen.unmount();
+    rmSync(join(hardware.home, 'Documents/install-id'));
+    renderApp({});
+    expect(await phone.role('button', 'Send code')).toBeOnTheScreen();
   });
 
   test("class names give the theme's colours and font", async () => {
@@ -165,7 +180,7 @@ test('a 100 MB drawing is hashed, uploaded and opened with only its first bytes 
   await waitFor(async () =>
     expect(await api.all('file')).toMatchObject([{ size, uploaded: true }]),
   );
-  expect(hardware.bytesRead).toBe(1024);
+  expect(hardware.largestRead).toBe(1024);
 });
 
 test('the sheet holds still while a finger is on the signature pad', async () => {

@@ -20,6 +20,12 @@ const encodingOf = (given: unknown) => (given === 'base64' ? 'base64' : 'utf8');
 const copy = (from: string, into: string) =>
   fs.copyFileSync(from, into, fs.constants.COPYFILE_EXCL);
 
+async function handOver(path: string, length?: number) {
+  const text = fs.readFileSync(path).toString('latin1', 0, length);
+  hardware.largestRead = Math.max(hardware.largestRead, text.length);
+  return text;
+}
+
 function factsOf(path: string) {
   const { size, mtime } = fs.statSync(path);
   return { path, size, mtime };
@@ -50,11 +56,8 @@ export const reactNativeFs = {
     fs.writeFileSync(path, text, encodingOf(encoding)),
   appendFile: async (path, text, encoding) =>
     fs.appendFileSync(path, text, encodingOf(encoding)),
-  async read(path, length) {
-    const text = fs.readFileSync(path).toString('latin1', 0, length);
-    hardware.bytesRead += text.length;
-    return text;
-  },
+  read: handOver,
+  readFile: path => handOver(path),
   stat: async path => factsOf(path) as Fs.StatResultT,
   readDir: async folder =>
     fs

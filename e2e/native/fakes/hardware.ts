@@ -13,8 +13,8 @@ export const hardware = {
   /** What the signature pad and the date picker give. */
   signature: '',
   date: new Date(0),
-  /** How much of any file has been handed to JavaScript. */
-  bytesRead: 0,
+  /** The most bytes of a file that JavaScript has been handed at once. */
+  largestRead: 0,
   /** Whether the person backs out of a picker. */
   cancels: false,
   /** Holds a QR code in front of the open scanner. */
@@ -30,7 +30,7 @@ export function installAfresh(): void {
   hardware.keychain.clear();
   hardware.cameraAllowed = true;
   hardware.cancels = false;
-  hardware.bytesRead = 0;
+  hardware.largestRead = 0;
   hardware.shared = [];
 }
 

@@ -34,18 +34,20 @@ export const sqlite = {
 } satisfies Partial<typeof ExpoSqlite>;
 
 /** The library accepts only these characters in a key. */
-function keyOf(name: string): string {
+function keyOf(name: string, options?: SecureStore.SecureStoreOptions): string {
   if (!/^[\w.-]+$/.test(name)) {
     throw new Error(`Invalid key provided to SecureStore: ${name}`);
   }
-  return name;
+  return `${options?.keychainService} ${name}`;
 }
 
 export const secureStore = {
-  getItemAsync: async name => hardware.keychain.get(keyOf(name)) ?? null,
-  setItemAsync: async (name, value) =>
-    void hardware.keychain.set(keyOf(name), value),
-  deleteItemAsync: async name => void hardware.keychain.delete(keyOf(name)),
+  getItemAsync: async (name, options) =>
+    hardware.keychain.get(keyOf(name, options)) ?? null,
+  setItemAsync: async (name, value, options) =>
+    void hardware.keychain.set(keyOf(name, options), value),
+  deleteItemAsync: async (name, options) =>
+    void hardware.keychain.delete(keyOf(name, options)),
 } satisfies Partial<typeof SecureStore>;
 
 export const netInfo = {

@@ -28,7 +28,7 @@ export function ServerField(step: ReturnType<typeof useEmailStep>) {
           <QrScanner onScan={step.scanned} />
           <Words kind="small" ink="quiet">
             Anyone who is signed in can show the code, under Account, then
-            Connect a phone. A site's induction poster works too.
+            Connect a phone. A site’s induction poster works too.
           </Words>
         </Sheet>
       )}
