@@ -1,4 +1,5 @@
-import { rfiType } from '@site-records/domain';
+import { rfiType, type Rfi } from '@site-records/domain';
+import { Detail } from '../../../components/Detail';
 import {
   EditRecordScreen,
   NewRecordScreen,
@@ -28,6 +29,10 @@ export function EditRfiScreen() {
   );
 }
 
+const questionOf = (rfi: Rfi) => (
+  <Detail label="Question" value={rfi.question} />
+);
+
 export function AnswerRfiScreen() {
   const { rfiId } = useParams<'AnswerRfi'>();
   return (
@@ -35,6 +40,7 @@ export function AnswerRfiScreen() {
       type={rfiType}
       id={rfiId}
       title="RFI response"
+      lead={questionOf}
       asked={['response']}
     />
   );
