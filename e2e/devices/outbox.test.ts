@@ -186,8 +186,10 @@ test('a wrong clock is measured, warned of, and kept with the change even if it 
 });
 
 describe('a refused item', () => {
-  let refused, schoolId;
+  let refused, schoolId, told;
   beforeEach(async () => {
+    told = jest.fn();
+    device.notifier.register(told);
     schoolId = await device.writer.create(projectType, { name: 'School' });
     await raise('Loose rail', schoolId);
     await raise();
@@ -195,7 +197,10 @@ describe('a refused item', () => {
     [refused] = await queueAfterSync();
   });
 
-  test('stays with its content, and holds only what depends on it, which needs attention after an hour', async () => {
+  test('is told of, stays with its content, and holds only what depends on it, which needs attention after an hour', async () => {
+    expect(told.mock.calls).toEqual([
+      [expect.stringMatching(/^Not sent.*Your role cannot/)],
+    ]);
     expect(await admin.all('defect')).toMatchObject([
       { title: 'Cracked tile' },
     ]);

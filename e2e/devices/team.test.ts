@@ -119,6 +119,30 @@ test('the last admin is stopped on the device, before anything is queued', async
   expect(await readQueue(device.records)).toEqual([]);
 });
 
+test("a removed member's device keeps only their unsent work, which is sent if they are brought back", async () => {
+  const device = await deviceAs('member');
+  const all = await tablesOn(device);
+  await device.files.open(job.pdfId);
+  await device.writer.create(defectType, {
+    projectId: job.projectId,
+    title: 'Loose rail',
+  });
+  await changeMember(device, { status: 'removed' });
+  expect(await tablesOn(device)).toEqual([
+    'company',
+    'defect',
+    'member',
+    'project',
+  ]);
+  expect(await device.vault.uriOf(`${job.pdfId}.pdf`)).toBeNull();
+
+  await changeMember(device, { status: 'invited' });
+  expect(await tablesOn(await site.signInAgain(device))).toEqual(
+    [...all, 'defect'].sort(),
+  );
+  expect(await admin.all('defect')).toMatchObject([{ title: 'Loose rail' }]);
+});
+
 test('a removed member shares their unsent work as a file, even after signing out, and an admin can send it on', async () => {
   const share = jest.fn();
   const device = await deviceAs('member', {

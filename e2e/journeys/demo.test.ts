@@ -10,7 +10,7 @@ test('any email opens the seeded project, and the switch makes syncing fail', as
 
   const demo = apiClient(scene.server.url);
   await demo.post('/demo/fail', { failing: true });
-  await phone.sees('Server not responding');
+  await phone.sees('Server cannot sync now');
   await demo.post('/demo/fail', { failing: false });
   await phone.sees('Synced');
 

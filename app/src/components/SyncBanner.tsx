@@ -11,7 +11,7 @@ import { StillArriving } from './StillArriving';
 
 const OUT_OF_TOUCH = {
   offline: 'Offline',
-  failing: 'Server not responding',
+  failing: 'Server cannot sync now',
   signedOut: 'Sign in again to sync',
   removed: 'You are no longer in this company',
   outdated: 'Update the app to sync',

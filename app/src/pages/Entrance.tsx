@@ -1,7 +1,7 @@
 import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Waiting } from '../components/Waiting';
-import { SignInScreen } from '../features/account';
+import { noteLeftWork, SignInScreen, UnlessRemoved } from '../features/account';
 import { UnlessGuest } from '../features/inductions';
 import { tellNews } from '../hooks/useAction';
 import { DeviceContext, DoorContext } from '../hooks/useDevice';
@@ -61,6 +61,9 @@ export function Entrance({ platform }: { platform: Platform }) {
     () => ({
       platform,
       async enter(account: SignedIn | null) {
+        if (open.current) {
+          await noteLeftWork(open.current);
+        }
         if (!account) {
           forgetAddress();
         }
@@ -83,7 +86,9 @@ export function Entrance({ platform }: { platform: Platform }) {
         <DeviceContext value={stage.device}>
           <QueryClientProvider client={stage.queries}>
             <UnlessGuest>
-              <Navigation />
+              <UnlessRemoved>
+                <Navigation />
+              </UnlessRemoved>
             </UnlessGuest>
           </QueryClientProvider>
         </DeviceContext>

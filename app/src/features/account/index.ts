@@ -1,17 +1,21 @@
 import { STAFF } from '@site-records/domain';
 import Building from 'lucide-react-native/icons/building';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { Feature } from '../../navigation/feature';
 import { AccountScreen } from './screens/AccountScreen';
 import { CompaniesScreen } from './screens/CompaniesScreen';
+import { ConnectPhoneScreen } from './screens/ConnectPhoneScreen';
 
-export { endSession } from './application/signIn';
+export { noteLeftWork } from './application/leftWork';
 export { useLeave } from './hooks/useLeave';
+export { UnlessRemoved } from './screens/RemovedScreen';
 export { SignInScreen } from './screens/SignInScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
     Account: undefined;
     Companies: undefined;
+    ConnectPhone: undefined;
   }
 }
 
@@ -30,8 +34,21 @@ export const accountFeature: Feature = {
       path: 'switch-company',
       title: 'Switch company',
     },
+    {
+      name: 'ConnectPhone',
+      component: ConnectPhoneScreen,
+      path: 'connect-phone',
+      title: 'Connect a phone',
+    },
   ],
   accountLinks: [
+    {
+      title: 'Connect a phone',
+      icon: Smartphone,
+      order: 80,
+      roles: [...STAFF, 'subcontractor'],
+      to: ['ConnectPhone'],
+    },
     {
       title: 'Switch company',
       icon: Building,

@@ -9,7 +9,7 @@ import { removeRows } from '../records/saveRows';
 /** Drops what the member may no longer read, with the files fetched for it. Files made on this device stay. */
 export async function forgetRemoved(
   tx: Transaction,
-  { removed, removeAll }: PullReply,
+  { removed, removeAll }: Pick<PullReply, 'removed' | 'removeAll'>,
   vault: FileVault,
 ): Promise<void> {
   const gone = removeAll

@@ -17,7 +17,7 @@ import {
 } from './replay';
 import type { SyncParts } from './syncParts';
 
-const CURSOR_FACT = 'cursor';
+export const CURSOR_FACT = 'cursor';
 
 /** Set once a pull has reached the end, so that "no projects" can be told from "not here yet". */
 export const CAUGHT_UP_FACT = 'caughtUp';

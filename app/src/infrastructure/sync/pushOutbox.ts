@@ -12,6 +12,7 @@ import { among } from '../database/among';
 import { readFact } from '../database/facts';
 import type { Transaction } from '../database/localDatabase';
 import { outboxItems } from '../database/schema';
+import { refusalNews } from './notifier';
 import { changeOf, putOff, type OutboxRow } from './outbox';
 import { reapplyOutbox } from './reapplyOutbox';
 import { EPOCH_FACT } from './replay';
@@ -43,7 +44,7 @@ async function pushBatch(
   parts: SyncParts,
   batch: OutboxRow[],
 ): Promise<OutboxRow[]> {
-  const { db, api, platform, actor, deviceId } = parts;
+  const { db, api, platform, actor, deviceId, notifier } = parts;
   const request: PushRequest = {
     items: batch.map(changeOf),
     device: { id: deviceId, label: platform.deviceLabel() },
@@ -67,16 +68,20 @@ async function pushBatch(
     const answer = answers.get(row.id);
     return answer ? [{ ...row, next: afterAnswer(row, answer, now) }] : [];
   });
+  const refused = answered.find(row => row.next.state === 'failed');
   await db.write(async tx => {
     const alike = grouped(answered, row => JSON.stringify(row.next));
     for (const [next, rows] of alike) {
       await tx.sql.update(outboxItems).set(JSON.parse(next)).where(these(rows));
     }
     tx.changed.add('outbox');
-    if (answered.some(row => row.next.state === 'failed')) {
+    if (refused) {
       await reapplyOutbox(tx, actor);
     }
   });
+  if (refused) {
+    notifier.notify(actor.memberId, refusalNews(refused.next.lastError));
+  }
   const settled = new Set(
     answered.filter(row => row.next.state !== 'pending').map(row => row.id),
   );

@@ -1,6 +1,7 @@
 import { Refusal } from '@site-records/domain';
 import { Mutex } from 'async-mutex';
 import { messageOf, Unreachable } from '../api/serverApi';
+import { forgetCompany } from './forgetCompany';
 import { backOffMs, Lane, pause } from './lane';
 import { pullChanges } from './pullChanges';
 import { pushOutbox } from './pushOutbox';
@@ -163,6 +164,9 @@ export class SyncEngine {
       this.push.due = true;
       this.pulled = false;
       this.report(error);
+      if (this.contact === 'removed') {
+        await forgetCompany(this.parts);
+      }
       throw error;
     }
     this.pulled = true;

@@ -1,6 +1,5 @@
 import type { SignInReply } from '@site-records/domain';
 import { useDevice, useDoor } from '../../../hooks/useDevice';
-import { noteLeftWork } from '../application/leftWork';
 import { accountOf, endSession } from '../application/signIn';
 
 /** Leaves this account, for the one that a reply opens or, with none, for Sign in. */
@@ -8,7 +7,6 @@ export function useLeave() {
   const device = useDevice();
   const { enter } = useDoor();
   return async (next?: SignInReply) => {
-    await noteLeftWork(device);
     endSession(device);
     await enter(next ? accountOf(device.account.serverUrl, next) : null);
   };

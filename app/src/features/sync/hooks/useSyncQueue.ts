@@ -7,12 +7,6 @@ import { useGo } from '../../../navigation/useGo';
 import { readQueue } from '../application/readQueue';
 import { shareUnsentWork } from '../application/shareUnsentWork';
 
-const ADVICE = {
-  signedOut: 'Your session has ended. Sign in again, and this work is sent.',
-  removed:
-    'Nothing more can be sent. Share what is waiting as a file, and give it to the site manager.',
-};
-
 export function useSyncQueue() {
   const device = useDevice();
   const { sync } = device;
@@ -23,14 +17,15 @@ export function useSyncQueue() {
   const queue = useRead(readQueue);
   const [openId, setOpenId] = useState<string | null>(null);
   const unsent = status.pending + status.failed > 0;
-  const shutOut = contact === 'signedOut' || contact === 'removed';
   return {
     queue,
     status,
     unsent,
-    advice: shutOut
-      ? unsent && ADVICE[contact]
-      : contact === 'failing' && problem,
+    advice:
+      contact === 'signedOut'
+        ? unsent &&
+          'Your session has ended. Sign in again, and this work is sent.'
+        : contact === 'failing' && problem,
     opened: queue.data?.find(entry => entry.id === openId),
     open: setOpenId,
     syncNow: useAction(() => sync.syncNow()),

@@ -21,7 +21,7 @@ function QueueBar({ view }: { view: ReturnType<typeof useSyncQueue> }) {
     <>
       {unsent && (
         <Button
-          kind={status.contact === 'removed' ? 'main' : 'plain'}
+          kind="plain"
           icon={Share}
           label="Share unsent work"
           busy={share.busy}
@@ -32,7 +32,6 @@ function QueueBar({ view }: { view: ReturnType<typeof useSyncQueue> }) {
         <Button icon={LogIn} label="Sign in again" onPress={signInAgain.run} />
       ) : (
         <Button
-          kind={status.contact === 'removed' ? 'plain' : 'main'}
           icon={RefreshCw}
           label="Sync now"
           busy={syncNow.busy}
