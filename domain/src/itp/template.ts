@@ -4,6 +4,7 @@ import {
   derivedId,
   field,
   notInDiary,
+  sameValue,
   type RecordOf,
 } from '../records';
 import { stagesField } from './checklist';
@@ -34,6 +35,10 @@ const fields = {
   name: versionFields.name,
   stages: stagesField,
   version: versionFields.version.serverSet(),
+  /** A retired template is no longer offered for new ITPs. */
+  status: field
+    .choice('Status', { active: 'In use', removed: 'Retired' })
+    .orElse(() => 'active'),
 };
 
 export type ItpTemplate = RecordOf<typeof fields>;
@@ -44,6 +49,9 @@ export const itpTemplateType = defineRecord(fields, {
   title: template => template.name,
   writers: ADMINS,
   rules(template, { before, actor, at, put }) {
+    if (sameValue(before, { ...template, status: before?.status })) {
+      return template;
+    }
     const version = (before?.version ?? 0) + 1;
     put(itpTemplateVersionType, {
       id: templateVersionId(template.id, version),

@@ -112,7 +112,7 @@ export const itpFeature: Feature = {
   ],
   quickActions: [
     {
-      order: 60,
+      order: 5,
       title: 'Start ITP',
       icon: ClipboardCheck,
       to: projectId => ['StartItp', { projectId }],

@@ -34,12 +34,12 @@ export async function readLikelyTemplate(
   records: LocalRecords,
   projectId: string,
 ) {
-  const templates = await records.count(itpTemplateType);
-  const likelyId =
-    templates === 1
-      ? (await records.list(itpTemplateType))[0]?.id
-      : await readLastTemplateId(records, projectId);
-  return { none: templates === 0, likelyId: likelyId ?? '' };
+  const offered = await records.list(itpTemplateType, { statuses: ['active'] });
+  const lastId = await readLastTemplateId(records, projectId);
+  const likely = offered.find(
+    ({ id }) => id === lastId || offered.length === 1,
+  );
+  return { none: offered.length === 0, likelyId: likely?.id ?? '' };
 }
 
 /** Starts a new ITP that refers to this one, for the failed items given or else for all. Returns its id. */

@@ -3,7 +3,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import Hand from 'lucide-react-native/icons/hand';
 import Lock from 'lucide-react-native/icons/lock';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import type { ComponentProps } from 'react';
+import { memo, type ComponentProps } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/Button';
 import { ListScreen } from '../../../components/ListScreen';
@@ -19,6 +19,22 @@ type Props = Omit<
   view: StageView;
   locked: boolean;
 };
+
+const StageChoice = memo(({ view }: { view: StageView }) => (
+  <View className="-mr-3 flex-row items-center gap-1">
+    <StageStrip
+      stages={view.itp.stages}
+      openId={view.stage.id}
+      signedIds={view.signedIds}
+      onOpen={view.openStage}
+    />
+    <IconButton
+      icon={Paperclip}
+      label="Attachments and details"
+      onPress={view.openDetails}
+    />
+  </View>
+));
 
 /** The strip may cut off a longer one. */
 const SHORT_TITLE_CHARACTERS = 24;
@@ -42,21 +58,7 @@ export function StageFrame({ view, locked, children, ...list }: Props) {
           )}
         </View>
       }
-      pinned={
-        <View className="-mr-3 flex-row items-center gap-1">
-          <StageStrip
-            stages={itp.stages}
-            openId={stage.id}
-            signedIds={view.signedIds}
-            onOpen={view.openStage}
-          />
-          <IconButton
-            icon={Paperclip}
-            label="Attachments and details"
-            onPress={view.openDetails}
-          />
-        </View>
-      }
+      pinned={<StageChoice view={view} />}
       keyOf={item => item.id}
       firstRow={list.rows ? view.firstRow : undefined}
       {...list}

@@ -9,12 +9,13 @@ import {
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
 import { ConflictNotice } from '../../../components/ConflictNotice';
 import { Notice } from '../../../components/Notice';
 import type { StageView } from '../hooks/useStage';
 
 /** What anyone on this stage should know of the rest of the ITP. */
-export function StageNotices({ view }: { view: StageView }) {
+export const StageNotices = memo(({ view }: { view: StageView }) => {
   const {
     itp,
     line,
@@ -88,4 +89,4 @@ export function StageNotices({ view }: { view: StageView }) {
       <ConflictNotice recordId={stageResultId(itp.id, stage.id)} />
     </>
   );
-}
+});

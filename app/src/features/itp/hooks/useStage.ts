@@ -1,4 +1,5 @@
 import {
+  currentStage,
   defectType,
   dotted,
   grouped,
@@ -36,7 +37,8 @@ export function useStage(run: ItpInHand, stage: Stage) {
     ...run,
     stage,
     index,
-    next: itp.stages[index + 1],
+    /** After the last stage, one that was skipped. */
+    next: itp.stages[index + 1] ?? currentStage(line),
     signedIds: new Set(
       line.stages.filter(one => one.progress === 'signed').map(one => one.id),
     ),

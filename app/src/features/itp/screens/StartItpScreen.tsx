@@ -54,7 +54,8 @@ function StartItpForm({ likelyId }: { likelyId: string }) {
 
 export function StartItpScreen() {
   const { read, addTemplate, back } = useTemplateToStart();
-  if (!read.data) {
+  // The form keeps the template that it opens with, so an answer from an earlier visit will not do.
+  if (!read.data || (read.isStale && !read.isFetchedAfterMount)) {
     return <WaitingScreen title="Start ITP" read={read} onBack={back} />;
   }
   return read.data.none ? (

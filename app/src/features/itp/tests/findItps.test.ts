@@ -4,7 +4,11 @@ import { countItps, findItps, readStartedLots } from '../application/findItps';
 import { summariseItps } from '../application/readItps';
 import { readRegister, readUsedTemplates } from '../application/register';
 import { recordResults } from '../application/runItp';
-import { reinspect, startItps } from '../application/startItps';
+import {
+  readLikelyTemplate,
+  reinspect,
+  startItps,
+} from '../application/startItps';
 
 const stage = (id, more = {}) => ({
   id,
@@ -129,4 +133,23 @@ test('a withdrawn ITP leaves the lists and frees its lot, until work is recorded
   expect(await list('open')).toEqual(['Lto 4']);
   expect(await summariseItps(records, projectId)).toBe('1 open ITP');
   await expect(withdraw()).rejects.toThrow('cannot be withdrawn');
+});
+
+test('the template offered first is the last used, unless it is retired, which makes no version', async () => {
+  const { device, records, projectId, template, start } = await job();
+  const roof = await template('Roof', stage('Sheets'));
+  const slab = await template('Slab', stage('Pour'));
+  const likely = async () =>
+    (await readLikelyTemplate(records, projectId)).likelyId;
+  expect(await likely()).toBe('');
+  await start(slab, 'Lot 1');
+  expect(await likely()).toBe(slab);
+
+  await device.writer.update(
+    itpTemplateType,
+    { id: slab, seq: 0 },
+    { status: 'removed' },
+  );
+  expect(await likely()).toBe(roof);
+  expect((await records.get(itpTemplateType, slab)).version).toBe(1);
 });

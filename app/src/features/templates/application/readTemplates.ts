@@ -9,13 +9,17 @@ import type { LocalRecords } from '../../../infrastructure/records/localRecords'
 export async function readTemplateList(records: LocalRecords) {
   const templates = await records.list(itpTemplateType);
   return templates
-    .map(({ id, name, version, stages }) => ({
+    .map(({ id, name, version, stages, status }) => ({
+      retired: status === 'removed',
       id,
       name,
       version,
       stages: stages.length,
     }))
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .sort(
+      (a, b) =>
+        Number(a.retired) - Number(b.retired) || a.name.localeCompare(b.name),
+    );
 }
 
 /** Newest first. */

@@ -46,8 +46,7 @@ export function Countersigners({
         <Button
           kind="link"
           icon={Plus}
-          label="Other"
-          spoken="Add another party"
+          label="Add another party"
           onPress={() => setTyped('')}
         />
       </View>

@@ -2,6 +2,7 @@ import {
   blankStage,
   copyOfStage,
   firstProblem,
+  itpTemplateType,
   LIMITS,
   removedAt,
   STARTER_TEMPLATES,
@@ -142,6 +143,18 @@ export function useTemplateEditor(source?: Seen<ItpTemplate>) {
     go.to('Templates');
   });
 
+  const retired = edited?.status === 'removed';
+  const retire = useAction(async (seen: Seen<ItpTemplate>) => {
+    await device.writer.update(itpTemplateType, seen, {
+      status: retired ? 'active' : 'removed',
+    });
+    tell(
+      retired
+        ? 'It is offered for new ITPs again.'
+        : 'Retired. ITPs already started carry on.',
+    );
+  });
+
   const reload = () => void reset().catch(tellError);
 
   const addStage = () => {
@@ -172,6 +185,10 @@ export function useTemplateEditor(source?: Seen<ItpTemplate>) {
     changeItems,
     sendItem,
     addStage: stages.length < LIMITS.stages ? addStage : undefined,
+    retirement: edited && {
+      label: retired ? 'Use this template again' : 'Retire this template',
+      onPress: () => retire.run(edited),
+    },
     reload,
     form: {
       errors: {},

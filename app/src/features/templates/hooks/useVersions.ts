@@ -1,4 +1,5 @@
 import { dotted, siteDateTime } from '@site-records/domain';
+import { useState } from 'react';
 import { tell } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
 import { useRead } from '../../../hooks/useRead';
@@ -37,8 +38,11 @@ export function useVersion() {
   const { templateId, version } = useParams<'TemplateVersion'>();
   const read = useRead(readVersion, templateId, Number(version));
   const { kept, current } = read.data ?? {};
+  const [asking, setAsking] = useState(false);
   return {
     read,
+    asking,
+    setAsking,
     outline: useOutline(kept?.stages ?? NO_STAGES),
     savedBy: useSavedBy(),
     async restore() {

@@ -64,6 +64,7 @@ function Editor({ source }: { source?: Seen<ItpTemplate> }) {
               text={`Saving makes version ${edited.version + 1}. ITPs already started keep their wording.`}
             />
           )}
+          {editor.retirement && <Button kind="link" {...editor.retirement} />}
         </>
       }
       bar={<SubmitBar form={form} label="Save template" />}

@@ -19,11 +19,16 @@ export function TemplatesScreen() {
       read={read}
       rows={read.data}
       keyOf={template => template.id}
-      renderRow={({ id, name, stages, version }) => (
+      renderRow={({ id, name, stages, version, retired }) => (
         <RowCard
           icon={ListChecks}
+          tone={retired ? 'quiet' : 'primary'}
           title={name}
-          detail={dotted(counted(stages, 'stage'), `version ${version}`)}
+          detail={dotted(
+            retired && 'Retired',
+            counted(stages, 'stage'),
+            `version ${version}`,
+          )}
           onPress={() => open(id)}
         />
       )}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
@@ -12,8 +11,8 @@ import { useVersion } from '../hooks/useVersions';
 const CHANGES_SHOWN = 50;
 
 export function VersionScreen() {
-  const { read, outline, savedBy, restore, back } = useVersion();
-  const [asking, setAsking] = useState(false);
+  const { read, outline, savedBy, asking, setAsking, restore, back } =
+    useVersion();
   if (!read.data) {
     return <WaitingScreen title="Version" read={read} onBack={back} />;
   }

@@ -106,5 +106,6 @@ test('the largest template draws only what is in view, and warns when another sa
   ).toBeOnTheScreen();
   await press('Discard mine');
   expect(await screen.findByDisplayValue('Tower B')).toBeOnTheScreen();
-  expect(screen.getByDisplayValue('Bay 0')).toBeOnTheScreen();
+  await press(/^1\. Level 0/);
+  expect(await screen.findByDisplayValue('Bay 0')).toBeOnTheScreen();
 });

@@ -5,8 +5,9 @@ import {
 } from '@site-records/domain';
 import { useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
+import { useRecordPages } from '../../../hooks/usePages';
 import { useRead } from '../../../hooks/useRead';
-import { useRecordList, useRole, useSiteZone } from '../../../hooks/useRecords';
+import { useRole, useSiteZone } from '../../../hooks/useRecords';
 import { useGo, useParams } from '../../../navigation/useGo';
 import {
   readWalkTemplates,
@@ -19,7 +20,7 @@ export function useWalkList() {
   const timeZone = useSiteZone(projectId);
   return {
     projectId,
-    read: useRecordList(safetyWalkType, { projectId }),
+    read: useRecordPages(safetyWalkType, { projectId }),
     whenOf: ({ signedAt, createdAt }: SafetyWalk) =>
       timeZone && siteDateTime(signedAt ?? createdAt, timeZone),
   };

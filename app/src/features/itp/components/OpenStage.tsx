@@ -1,0 +1,103 @@
+import type { ItpStageResult } from '@site-records/domain';
+import Hand from 'lucide-react-native/icons/hand';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import type { Seen } from '../../../infrastructure/records/localRecords';
+import { useOpenStage } from '../hooks/useOpenStage';
+import type { StageView } from '../hooks/useStage';
+import { ChecklistBar } from './ChecklistBar';
+import { Countersignatures } from './Countersignatures';
+import { ItemCard } from './ItemCard';
+import { itemFailure } from './itemFailure';
+import { LockedItem } from './LockedItem';
+import { SignStageSheet } from './SignStageSheet';
+import { StageFrame } from './StageFrame';
+import { StageNotices } from './StageNotices';
+import { WitnessCard } from './WitnessCard';
+
+export function OpenStage({
+  view,
+  saved,
+}: {
+  view: StageView;
+  saved: Seen<ItpStageResult> | null;
+}) {
+  const open = useOpenStage(view, saved);
+  const { checklist, blocker, guarded } = open;
+  return (
+    <>
+      <StageFrame
+        view={view}
+        locked={false}
+        listRef={checklist.list}
+        rows={view.stage.items}
+        renderRow={(item, row) => {
+          const [number, result] = [
+            view.numberOf(row),
+            checklist.byItem.get(item.id),
+          ];
+          const shown = {
+            item,
+            number,
+            children: itemFailure(view, item, number, result),
+          };
+          return guarded ? (
+            <LockedItem {...shown} result={result} />
+          ) : (
+            <ItemCard
+              {...shown}
+              projectId={view.itp.projectId}
+              checklist={checklist}
+            />
+          );
+        }}
+        footer={<Countersignatures open={open} timeZone={view.timeZone} />}
+        bar={
+          <ChecklistBar
+            checklist={
+              guarded ? { ...checklist, undoPassTheRest: undefined } : checklist
+            }
+            signLabel="Sign stage"
+            blocked={!!blocker || open.awaited.length > 0}
+            onSign={open.askToSign}
+          />
+        }
+      >
+        {blocker && (
+          <Notice
+            tone="hold"
+            icon={Hand}
+            text={`“${blocker.title}” must be signed before this stage can be.`}
+            onPress={() => view.openStage(blocker.id)}
+          />
+        )}
+        <StageNotices view={view} />
+        {view.stage.witnessPoint && (
+          <WitnessCard
+            view={view}
+            witness={open.witness}
+            onSave={open.saveWitness}
+          />
+        )}
+        {open.countersignatures.length > 0 && (
+          <Notice
+            tone={guarded ? 'quiet' : 'hold'}
+            text="Changing a result clears the countersignatures."
+          >
+            {guarded && (
+              <Button
+                kind="link"
+                label="Change"
+                spoken="Change results"
+                onPress={open.allowChanges}
+              />
+            )}
+          </Notice>
+        )}
+      </StageFrame>
+      {open.signing && (
+        <SignStageSheet view={view} open={open} shown={open.signing} />
+      )}
+    </>
+  );
+}

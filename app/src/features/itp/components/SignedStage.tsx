@@ -1,0 +1,76 @@
+import {
+  dotted,
+  itpTitle,
+  resultsByItem,
+  type ItpStageResult,
+} from '@site-records/domain';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { SealCard } from '../../../components/media/SealCard';
+import { ShareItpButton } from '../../seals';
+import type { StageView } from '../hooks/useStage';
+import { CountersignatureCard } from './Countersignatures';
+import { itemFailure } from './itemFailure';
+import { LockedItem } from './LockedItem';
+import { StageFrame } from './StageFrame';
+import { StageNotices } from './StageNotices';
+import { WitnessCard } from './WitnessCard';
+
+export function SignedStage({
+  view,
+  signed,
+}: {
+  view: StageView;
+  signed: ItpStageResult;
+}) {
+  const { itp, stage, next, timeZone } = view;
+  const results = resultsByItem(signed.results);
+  return (
+    <StageFrame
+      view={view}
+      locked
+      rows={stage.items}
+      footer={signed.countersignatures.map(given => (
+        <CountersignatureCard
+          key={given.id}
+          given={given}
+          timeZone={timeZone}
+        />
+      ))}
+      renderRow={(item, row) => {
+        const [number, result] = [view.numberOf(row), results.get(item.id)];
+        return (
+          <LockedItem item={item} number={number} result={result}>
+            {itemFailure(view, item, number, result)}
+          </LockedItem>
+        );
+      }}
+      bar={
+        <View className="flex-row gap-2">
+          <Button
+            kind="plain"
+            label="Re-inspect"
+            onPress={view.reinspect}
+            className="flex-1"
+          />
+          <Button
+            label={next ? 'Next stage' : 'Done'}
+            onPress={next ? () => view.openStage(next.id) : view.back}
+            className="flex-1"
+          />
+        </View>
+      }
+    >
+      <StageNotices view={view} />
+      <SealCard
+        signed={signed}
+        title={dotted(itpTitle(itp), stage.title)}
+        timeZone={timeZone}
+      />
+      {itp.status === 'complete' && <ShareItpButton itpId={itp.id} />}
+      {stage.witnessPoint && (
+        <WitnessCard view={view} witness={signed.witness} />
+      )}
+    </StageFrame>
+  );
+}
