@@ -1,4 +1,10 @@
-import { appendFileSync, chmodSync, readdirSync, writeFileSync } from 'node:fs';
+import {
+  appendFileSync,
+  chmodSync,
+  readdirSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { photoBytes, sampleJob } from '../../server/src/testing/sampleJob';
 import { testServer } from '../../server/src/testing/testServer';
@@ -81,14 +87,38 @@ test('neither command overwrites what it should not', async () => {
   expect(refused).toEqual(failing('the backup of another installation'));
 });
 
-test('a damaged backup is refused, and says which part', async () => {
+async function expectRestoredWithoutPhoto(...flags) {
+  const DATA_DIR = scratch();
+  expect(
+    await siteRecords(['restore', folder, ...flags], { DATA_DIR }),
+  ).toMatchObject({ code: 0 });
+  const restored = await testServer({ DATA_DIR });
+  try {
+    const again = await restored.signIn(admin.member.email);
+    expect((await again.one('file', photoId)).uploaded).toBe(false);
+    await again.upload(projectId, 'photo', await photoBytes(), photoId);
+    expect(await again.download(photoId)).toEqual(await photoBytes());
+  } finally {
+    await restored.stop();
+  }
+}
+
+test('a file that the server has lost is reported, and the rest is still backed up', async () => {
+  rmSync(join(server.dataDir, 'files', admin.member.companyId, photoId));
+  folder = scratch();
+  expect(await backUp()).toEqual(failing(photoId));
+  await expectRestoredWithoutPhoto();
+});
+
+test('a damaged backup is refused and says which part, but one bad file need not cost the rest', async () => {
   writeFileSync(
     join(folder, 'files', admin.member.companyId, photoId),
     'damaged',
   );
   expect(await restoreInto(scratch())).toEqual(
-    failing(`${photoId} could not be restored`),
+    failing(`${photoId}\nMend them`),
   );
+  await expectRestoredWithoutPhoto('--skip-damaged');
 
   const database = join(
     folder,

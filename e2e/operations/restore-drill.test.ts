@@ -1,4 +1,4 @@
-import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import {
   canonicalJson,
@@ -34,6 +34,7 @@ import { photoBytes, sampleJob } from '../../server/src/testing/sampleJob';
 import { plainStages, sealOf } from '../../server/src/testing/sealing';
 import { unsentOn } from '../simulation/promises';
 import { setArchives } from '../support/archives';
+import { backUpAgainstLoss } from '../support/backups';
 import { scratchFolders, siteRecords } from '../support/cli';
 import { dataUri, signatureOf } from '../support/devices';
 import { eventually } from '../support/eventually';
@@ -41,7 +42,7 @@ import { serve } from '../support/serve';
 
 const ZONE = 'Australia/Sydney';
 
-let server, phones, admin, supervisor, job, backups;
+let server, phones, admin, supervisor, job, loseServerAndRestore;
 
 afterEach(async () => {
   await Promise.all(phones.map(phone => phone.device.close()));
@@ -91,7 +92,7 @@ async function newSupervisor(email) {
 }
 
 beforeEach(async () => {
-  [server, phones, backups] = [await serve(), [], scratch()];
+  [server, phones] = [await serve(), []];
   admin = await phoneOf('admin@example.com');
   job = await sampleJob(admin.api, plainStages(4));
   supervisor = await newSupervisor('supervisor@example.com');
@@ -99,15 +100,8 @@ beforeEach(async () => {
 
 const command = (...args) => siteRecords(args, { DATA_DIR: server.dataDir });
 
-const backUp = async () =>
-  expect(await command('backup', backups)).toMatchObject({ code: 0 });
-
-async function loseServerAndRestore() {
-  await server.halt('SIGKILL');
-  rmSync(server.dataDir, { recursive: true });
-  mkdirSync(server.dataDir);
-  expect(await command('restore', backups)).toMatchObject({ code: 0 });
-  await server.resume();
+async function backUp() {
+  loseServerAndRestore = await backUpAgainstLoss(server, scratch());
 }
 
 async function confirmTeam() {

@@ -1,22 +1,28 @@
 import { existsSync } from 'node:fs';
 import { chmod, mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import type { SiteFile } from '@site-records/domain';
 import { sql } from 'kysely';
 import { loadInstallation } from '../database/installation';
 import { connectSqlite, migrated } from '../database/openDatabase';
 import type { Settings } from '../settings';
 import { openStorage, sqlitePath, type Storage } from '../storage/openStorage';
+import {
+  copyIntact,
+  fileKey,
+  markNotUploaded,
+  uploadedFiles,
+} from './copyFiles';
 import { copyTables, isPostgres } from './copyTables';
 import {
   filesOfBackup,
   manifestPath,
   readManifest,
   sha256OfFile,
-  uploadedFiles,
   type BackupManifest,
 } from './manifest';
 
-/** Copies the database as of one moment, then each file of it that the folder lacks. */
+/** Copies the database as of one moment, then each file of it that the folder lacks. A damaged one stops no other. */
 async function copyInto(folder: string, path: string, { db, blobs }: Storage) {
   await writeFile(path, '', { mode: 0o600 });
   const snapshot = await migrated(connectSqlite(path));
@@ -27,25 +33,22 @@ async function copyInto(folder: string, path: string, { db, blobs }: Storage) {
     await reading.execute(from =>
       snapshot.transaction().execute(to => copyTables(from, to)),
     );
-    await sql`pragma journal_mode = DELETE`.execute(snapshot);
 
     const kept = filesOfBackup(folder);
     const counts = { files: 0, newFiles: 0 };
+    const damaged: SiteFile[] = [];
     for await (const file of uploadedFiles(snapshot)) {
-      counts.files++;
-      if (!(await kept.has(file))) {
-        await blobs
-          .read(file)
-          .then(bytes => kept.put(file, bytes))
-          .catch((error: Error) => {
-            throw new Error(
-              `File ${file.companyId}/${file.id} could not be copied: ${error.message}`,
-            );
-          });
-        counts.newFiles++;
+      const isNew = !(await kept.has(file));
+      if (isNew && !(await copyIntact(file, blobs, kept))) {
+        damaged.push(file);
+      } else {
+        counts.files++;
+        counts.newFiles += Number(isNew);
       }
     }
-    return counts;
+    await markNotUploaded(snapshot, damaged);
+    await sql`pragma journal_mode = DELETE`.execute(snapshot);
+    return { ...counts, damaged: damaged.map(fileKey) };
   } finally {
     await snapshot.destroy();
   }

@@ -3,8 +3,6 @@ import { createReadStream, existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { fileType, type SiteFile } from '@site-records/domain';
-import type { Database } from '../database/schema';
 import { folderStore } from '../files/folderStore';
 
 /** `backup.json`. It is written last, so it always names a whole backup. */
@@ -33,20 +31,4 @@ export async function sha256OfFile(path: string): Promise<string> {
   const hash = createHash('sha256');
   await pipeline(createReadStream(path), hash);
   return hash.digest('hex');
-}
-
-/** The files whose bytes a backup's database says exist. */
-export async function* uploadedFiles(
-  snapshot: Database,
-): AsyncGenerator<SiteFile> {
-  const rows = snapshot
-    .selectFrom('records')
-    .select('data')
-    .where('tableName', '=', fileType.table);
-  for await (const { data } of rows.stream()) {
-    const file = JSON.parse(data) as SiteFile;
-    if (file.uploaded) {
-      yield file;
-    }
-  }
 }

@@ -1,19 +1,25 @@
 import { randomBytes } from 'node:crypto';
 import { chmod, copyFile, mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { newId, restorationType, type Restoration } from '@site-records/domain';
+import {
+  newId,
+  restorationType,
+  type Restoration,
+  type SiteFile,
+} from '@site-records/domain';
 import { connectSqlite, migrated } from '../database/openDatabase';
 import type { Database } from '../database/schema';
 import { Ledger } from '../ledger/ledger';
 import type { Settings } from '../settings';
 import { openStorage, type Storage } from '../storage/openStorage';
-import { copyTables } from './copyTables';
 import {
-  filesOfBackup,
-  readManifest,
-  sha256OfFile,
+  copyIntact,
+  fileKey,
+  markNotUploaded,
   uploadedFiles,
-} from './manifest';
+} from './copyFiles';
+import { copyTables } from './copyTables';
+import { filesOfBackup, readManifest, sha256OfFile } from './manifest';
 
 /** More than a company writes between backups, so that no seq which a device remembers is given out again. */
 const COUNTER_LEAP = 1_000_000;
@@ -65,24 +71,25 @@ async function restoreFiles(
   { blobs }: Storage,
 ) {
   const kept = filesOfBackup(folder);
+  const damaged: SiteFile[] = [];
   let files = 0;
   for await (const file of uploadedFiles(snapshot)) {
-    // Storing a file checks its hash.
-    await kept
-      .read(file)
-      .then(bytes => blobs.put(file, bytes))
-      .catch((error: Error) => {
-        throw new Error(
-          `files/${file.companyId}/${file.id} could not be restored: ${error.message}`,
-        );
-      });
-    files++;
+    if (await copyIntact(file, kept, blobs)) {
+      files++;
+    } else {
+      damaged.push(file);
+    }
   }
-  return files;
+  await markNotUploaded(snapshot, damaged);
+  return { files, damaged: damaged.map(fileKey) };
 }
 
 /** Restores into empty storage. The records go in last, in one transaction, so a failed restore can be run again. */
-export async function restore(settings: Settings, folder: string) {
+export async function restore(
+  settings: Settings,
+  folder: string,
+  { skipDamaged = false } = {},
+) {
   const manifest = await readManifest(folder);
   if (!manifest) {
     throw new Error(`There is no backup in ${folder}.`);
@@ -120,9 +127,14 @@ export async function restore(settings: Settings, folder: string) {
     await chmod(copy, 0o600);
     const from = (snapshot = await migrated(connectSqlite(copy)));
     await startNewEpoch(from, manifest.takenAt);
-    const files = await restoreFiles(folder, from, storage);
+    const { files, damaged } = await restoreFiles(folder, from, storage);
+    if (damaged.length > 0 && !skipDamaged) {
+      throw new Error(
+        `No records were restored, because these files in the backup are lost or damaged:\n${damaged.join('\n')}\nMend them from another copy, or run again with --skip-damaged.`,
+      );
+    }
     await storage.db.transaction().execute(to => copyTables(from, to));
-    return { takenAt: manifest.takenAt, files };
+    return { takenAt: manifest.takenAt, files, damaged };
   } finally {
     await snapshot?.destroy();
     await storage.db.destroy();

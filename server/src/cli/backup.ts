@@ -15,25 +15,33 @@ export const backupCommand = () =>
     .argument('<dir>', 'the backup folder; a later run copies only new files')
     .addHelpText('after', SAME_SETTINGS)
     .action(async (dir: string) => {
-      const { takenAt, files, newFiles } = await backUp(
+      const { takenAt, files, newFiles, damaged } = await backUp(
         readSettings(process.env),
         resolve(dir),
       );
       console.log(
         `Backed up as of ${takenAt}: ${counted(files, 'file')}, ${newFiles} new.`,
       );
+      if (damaged.length > 0) {
+        throw new Error(
+          `It lacks these files, because the server’s copies are lost or damaged:\n${damaged.join('\n')}`,
+        );
+      }
     });
 
 export const restoreCommand = () =>
   new Command('restore')
     .description('fill an empty server, which must be stopped, from a backup')
     .argument('<dir>', 'a folder that backup wrote')
+    .option('--skip-damaged', 'go on without files that fail their hashes')
     .addHelpText('after', SAME_SETTINGS)
-    .action(async (dir: string) => {
-      const { takenAt, files } = await restore(
+    .action(async (dir: string, options: { skipDamaged?: boolean }) => {
+      const { takenAt, files, damaged } = await restore(
         readSettings(process.env),
         resolve(dir),
+        options,
       );
+      damaged.forEach(key => console.log(`Skipped ${key}.`));
       console.log(`Restored the backup of ${takenAt}, with ${counted(files, 'file')}.
 Start the server. Everyone must sign in again, and an admin must confirm the
 team before others can sync. Devices then resend what the backup missed.`);
