@@ -86,7 +86,7 @@ export async function buildSeal(
     restores,
     company: { id: company.id, name: company.name },
     project: { id: project.id, name, siteAddress, timeZone },
-    title: dotted(described.document.title, described.document.subtitle),
+    title: described.title ?? sealable.type.title(record),
     table: sealable.type.table,
     record,
     signers: signers.map(one => ({

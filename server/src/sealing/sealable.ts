@@ -24,6 +24,8 @@ export interface Signer {
 }
 
 export interface Description {
+  /** Names the seal on its public page, where the record's own title would not say enough. */
+  title?: string;
   /** The signatures and the seal are added after its blocks. */
   document: PdfDocument;
   /** Any besides the record's own. */

@@ -116,6 +116,7 @@ function failureRow(
       ],
       quiet(history.findLast(entry => entry.note)?.note ?? ''),
     ]);
+  const done = [...defectLines, ...reinspectionLines(itp.id, failure, telling)];
   return [
     [`${number}.${index + 1}`],
     [
@@ -129,7 +130,9 @@ function failureRow(
         ? { pill: 'Closed', tone: 'pass' }
         : { pill: 'Outstanding', tone: 'fail' },
     ],
-    [...defectLines, ...reinspectionLines(itp.id, failure, telling)],
+    done.some(Boolean)
+      ? done
+      : [quiet('No defect or signed re-inspection yet')],
   ];
 }
 

@@ -146,7 +146,9 @@ export const sealableStage: Sealable<ItpStageResult> = {
       scene,
     );
     const unplaced = defects.filter(one => !itemIds.has(one.itemId ?? ''));
+    const subtitle = `Stage ${stageNumber} of ${stageCount}: ${stageName(stage)}`;
     return {
+      title: dotted(title, subtitle),
       context,
       signers: others.map(one => one.signer),
       document: {
@@ -156,7 +158,7 @@ export const sealableStage: Sealable<ItpStageResult> = {
           itp.reference,
         ),
         title,
-        subtitle: `Stage ${stageNumber} of ${stageCount}: ${stageName(stage)}`,
+        subtitle,
         badge: outcomeBadge(results),
         footer: dotted(scene.project.name, title, `Stage ${stageNumber}`),
         blocks: [

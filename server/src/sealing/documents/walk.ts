@@ -15,6 +15,7 @@ export const sealableWalk: Sealable<SafetyWalk> = {
     const { company, project } = scene;
     const day = formatAtSite(createdAt, project.timeZone, 'D MMMM YYYY');
     return {
+      title: dotted(name, day),
       document: {
         eyebrow: dotted(company.name, 'Safety walk'),
         title: name,

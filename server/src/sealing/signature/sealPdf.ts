@@ -6,7 +6,7 @@ import { RECORD_FILE } from '../sealedRecord';
 import { bytesToSign, container } from './container';
 import { digestAround, findSlot, slotText, wholeRange } from './slot';
 
-/** The parts of pdfkit that it does not publish. Only this file touches them. */
+/** The parts of pdfkit that it does not publish. */
 interface Internals {
   _root: { data: Record<string, unknown> };
   page: { dictionary: unknown; annotations: unknown[] };
