@@ -3,9 +3,10 @@ import {
   type RecordType,
   type SiteRecord,
 } from '@site-records/domain';
+import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { useRecord } from '../../hooks/useRecords';
+import { useRecord, useRole } from '../../hooks/useRecords';
 import type { Destination } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { Button } from '../Button';
@@ -35,10 +36,18 @@ interface Props<R extends SiteRecord> extends Pick<
   children?: ReactNode;
 }
 
+/** For a subcontractor who follows a link, and must not take the list to be empty. */
+const STAFF_ONLY = {
+  icon: Lock,
+  title: "Only for the builder's staff",
+  advice: 'Ask the site manager for what you need from these records.',
+};
+
 /** A list of one type's records, with its empty state and its button to add one. */
 export function RecordListScreen<R extends SiteRecord>(props: Props<R>) {
   const { type, projectId, rows, renderRow, empty, add, root, ...list } = props;
   const go = useGo();
+  const hidden = useRole() === 'subcontractor' && !type.forSubcontractor;
   return (
     <ListScreen
       {...list}
@@ -54,9 +63,10 @@ export function RecordListScreen<R extends SiteRecord>(props: Props<R>) {
       renderRow={record =>
         renderRow(record, () => go.toRecord(type.table, record))
       }
-      empty={<NothingYet {...empty} />}
+      empty={<NothingYet {...(hidden ? STAFF_ONLY : empty)} />}
       bar={
-        add && (
+        add &&
+        !hidden && (
           <Button
             icon={Plus}
             label={add.label}
