@@ -13,6 +13,9 @@ const HERMESC = {
 const WEB_ONLY =
   /\.web\.[jt]sx?$|node_modules\/(react-dom|react-native-web|signature_pad|jsqr|hash-wasm|idb-keyval|pdfjs-dist)\//;
 
+// Its native half is not linked on iOS, so importing it would crash the app.
+const ANDROID_ONLY = /vision-camera-barcode-scanner/;
+
 const folder = await mkdtemp(join(tmpdir(), 'site-records-bundles-'));
 for (const platform of ['ios', 'android']) {
   const bundle = join(folder, `${platform}.js`);
@@ -27,10 +30,14 @@ for (const platform of ['ios', 'android']) {
     `--assets-dest=${join(folder, platform)}`,
   ]);
   const { sources } = JSON.parse(await readFile(`${bundle}.map`, 'utf8'));
-  const strays = sources.filter(source => WEB_ONLY.test(source));
+  const strays = sources.filter(
+    source =>
+      WEB_ONLY.test(source) ||
+      (platform === 'ios' && ANDROID_ONLY.test(source)),
+  );
   if (strays.length > 0) {
     throw new Error(
-      `The ${platform} bundle holds web-only modules:\n${strays.join('\n')}`,
+      `The ${platform} bundle holds another platform's modules:\n${strays.join('\n')}`,
     );
   }
   const hermesc = join(ROOT, 'node_modules/hermes-compiler/hermesc', HERMESC);

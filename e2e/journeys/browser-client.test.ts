@@ -1,3 +1,5 @@
+import jsQR from 'jsqr';
+import sharp from 'sharp';
 import { ADMIN, setScene } from '../support/scene';
 
 const scene = setScene();
@@ -49,4 +51,18 @@ test('one browser holds the records of more people than SQLite has files for by 
     await phone.tap('Account', 'tab');
     await phone.tap('Sign out');
   }
+});
+
+test("Connect a phone shows the server's address as a QR code", async () => {
+  await scene.server.api(ADMIN);
+  const phone = await scene.phone(ADMIN, { colorScheme: 'dark' });
+  await phone.tap('Account', 'tab');
+  await phone.tap('Connect a phone');
+  await phone.sees(/^This address works only on this computer/);
+  const picture = await phone.role('img', /^QR code/).screenshot();
+  const { data, info } = await sharp(picture)
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  expect(jsQR(data, info.width, info.height).data).toBe(scene.server.url);
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { useLook } from '../hooks/useLook';
 import { Messages } from './Messages';
+import { MOST_TEXT_SCALE, MostTextScale } from './textScale';
 import { useTurnToOpen } from './useTurnToOpen';
 
 interface Props {
@@ -32,7 +33,7 @@ export function Overlay({ label, onClose, className, children }: Props) {
         onRequestClose={onClose}
       >
         <View style={tokens} className={`flex-1 ${className}`}>
-          {children}
+          <MostTextScale value={MOST_TEXT_SCALE}>{children}</MostTextScale>
           <Messages />
         </View>
       </Modal>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCrampedByKeyboard } from '../hooks/useCrampedByKeyboard';
 import { IconButton } from './Button';
 import { Scroller } from './Scroller';
+import { FIXED_TEXT_SCALE, MostTextScale } from './textScale';
 import { Words } from './Words';
 
 /** Keeps content to a readable width in a wide window. */
@@ -37,7 +38,8 @@ function Header({ title, subtitle, onBack, actions }: ScreenProps) {
   const { width, fontScale } = useWindowDimensions();
   const room = Math.min(width, 672) - (onBack ? 62 : 24) - (actions ? 64 : 12);
   // The largest size at which the title stays on one line.
-  const fits = room / (title.length * LETTER_EMS * fontScale);
+  const fits =
+    room / (title.length * LETTER_EMS * Math.min(fontScale, FIXED_TEXT_SCALE));
   const smaller = fits >= 20 ? 'longTitle' : 'heading';
   return (
     <View
@@ -89,14 +91,18 @@ export function ScreenFrame(props: ScreenProps) {
         keyboardVerticalOffset={-bottom}
         className="flex-1"
       >
-        {!cramped && (
-          <View className={width}>
+        <MostTextScale value={FIXED_TEXT_SCALE}>
+          {/* It stays mounted, as the keyboard may belong to a sheet that one of its actions opened. */}
+          <View
+            aria-hidden={cramped}
+            className={cramped ? 'h-0 overflow-hidden' : width}
+          >
             <Header {...props} />
           </View>
-        )}
-        {!!pinned && (
-          <View className={`${width} gap-3 px-6 pb-3`}>{pinned}</View>
-        )}
+          {!!pinned && (
+            <View className={`${width} gap-3 px-6 pb-3`}>{pinned}</View>
+          )}
+        </MostTextScale>
         <View className={`${width} flex-1`}>
           {children}
           {!!floating && (
@@ -108,7 +114,9 @@ export function ScreenFrame(props: ScreenProps) {
           style={{ paddingBottom: bottom }}
         >
           {!!bar && (
-            <View className={`${READABLE} gap-2 px-6 py-3`}>{bar}</View>
+            <View className={`${READABLE} gap-2 px-6 py-3`}>
+              <MostTextScale value={FIXED_TEXT_SCALE}>{bar}</MostTextScale>
+            </View>
           )}
         </View>
       </KeyboardAvoidingView>

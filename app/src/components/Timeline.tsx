@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '../pages/theme';
+import { FIXED_TEXT_SCALE } from './textScale';
 import { SOLID } from './tones';
 import { Words } from './Words';
 
@@ -21,7 +22,11 @@ export function TimelineRow({
 }: Props) {
   return (
     <View testID={testID} className="flex-row">
-      <Words kind="tag" className="w-12 pt-3.5">
+      <Words
+        kind="tag"
+        maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+        className="w-12 pt-3.5"
+      >
         {when}
       </Words>
       <View className="mr-2 w-2.5 items-center">

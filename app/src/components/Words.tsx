@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { Colour } from '../pages/theme';
+import { MostTextScale } from './textScale';
 
 const KINDS = {
   title: 'font-sans text-2xl font-bold',
@@ -32,9 +34,6 @@ const COLOURS = {
   'fail-ink': 'text-fail-ink',
 } satisfies Partial<Record<Colour, string>>;
 
-/** Text follows the phone's text size up to double. iOS goes on to 3.6 times, at which a header and a bar fill the screen. */
-export const MOST_TEXT_SCALE = 2;
-
 export type Ink = keyof typeof COLOURS;
 
 interface Props extends TextProps {
@@ -51,7 +50,7 @@ export function Words({
 }: Props) {
   return (
     <Text
-      maxFontSizeMultiplier={MOST_TEXT_SCALE}
+      maxFontSizeMultiplier={useContext(MostTextScale)}
       className={`${KINDS[kind]} ${COLOURS[ink]} ${className}`}
       {...rest}
     />

@@ -1,6 +1,6 @@
 import { TextInput, type TextInputProps } from 'react-native';
 import { useLook } from '../../hooks/useLook';
-import { MOST_TEXT_SCALE } from '../Words';
+import { MOST_TEXT_SCALE } from '../textScale';
 import { boxOf, Labelled, type FieldProps } from './Labelled';
 
 export interface TextFieldProps

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { useFileFacts } from '../../hooks/useFile';
+import { FIXED_TEXT_SCALE } from '../textScale';
 import { Words } from '../Words';
 import { PhotoViewer } from './PhotoViewer';
 import { StoredImage } from './StoredImage';
@@ -30,7 +31,12 @@ function Thumbnail({
       />
       {waiting && (
         <View className="absolute bottom-0 w-full rounded-b-xl bg-hold py-0.5">
-          <Words kind="tag" ink="on-solid" className="text-center">
+          <Words
+            kind="tag"
+            maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+            ink="on-solid"
+            className="text-center"
+          >
             Not uploaded
           </Words>
         </View>

@@ -13,7 +13,7 @@ export function ServerField(step: ReturnType<typeof useEmailStep>) {
       <FormField
         form={step.form}
         name="server"
-        hint="Your company's own, such as records.example.com."
+        hint="Such as records.example.com"
         input={{ inputMode: 'url', autoCapitalize: 'none', autoCorrect: false }}
       />
       <Button
