@@ -11,12 +11,15 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
 
 const LIFETIME_MS = 180 * 24 * 60 * 60_000;
+const FRESH_MS = 100;
 
 export interface Session {
   tokenHash: string;
   email: string;
   /** Null until the person creates or joins a company. */
   member: Member | null;
+  /** By `performance.now()`. */
+  readAt: number;
 }
 
 declare module 'fastify' {
@@ -99,7 +102,12 @@ async function findSession(
   if (!live || expiresAt <= new Date().toISOString()) {
     throw refuse.signedOut();
   }
-  return { tokenHash, email, member: member ?? null };
+  return {
+    tokenHash,
+    email,
+    member: member ?? null,
+    readAt: performance.now(),
+  };
 }
 
 /** Refuses every request in this scope that has no live token, before its body is read. */
@@ -108,8 +116,15 @@ export function requireSession(
   context: ServerContext,
 ): void {
   scope.decorateRequest('session');
-  scope.addHook('onRequest', async request => {
+  const admit = async (request: FastifyRequest) => {
     request.session = await findSession(context, request.headers.authorization);
+  };
+  scope.addHook('onRequest', admit);
+  // A slow body must not carry a role past the moment that it was taken away.
+  scope.addHook('preHandler', async request => {
+    if (performance.now() - request.session.readAt > FRESH_MS) {
+      await admit(request);
+    }
   });
 }
 

@@ -3,6 +3,7 @@ import { RECORD_TYPES } from '@site-records/domain';
 import { everyRole } from '../../testing/everyRole';
 import { EVERY_TABLE } from '../../testing/everyTable';
 import { creationOf } from '../../testing/furnishedJob';
+import { sealOf } from '../../testing/sealing';
 import { testServer } from '../../testing/testServer';
 
 let server, callers, job, otherJob;
@@ -100,6 +101,10 @@ test.each(ROWS)(
       admin: writers === 'server' ? 403 : 200,
     };
 
+    // Sealing writes in its own time.
+    for (const { id, pdfId } of await admin.all('diarySignoff')) {
+      await (pdfId || sealOf(admin, id));
+    }
     const { cursor } = await admin.pull();
     // Whatever an outsider sends stays in their own company.
     await outsider.push(creationOf(table, job), update, {

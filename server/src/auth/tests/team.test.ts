@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { apiClient } from '../../testing/apiClient';
 import { testServer } from '../../testing/testServer';
 
@@ -59,6 +62,24 @@ test("a removed member's token stops at once and for good, and their records and
   await change(admin, second, { status: 'invited' });
   expect((await second.get('/sync/pull')).status).toBe(401);
   expect((await server.signIn(email)).member.id).toBe(id);
+});
+
+test('a push that began before a removal and ends after it is refused', async () => {
+  const second = await server.newMember(admin, 'admin');
+  const slow = request(`${server.url}/sync/push`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${second.token}`,
+      'content-type': 'application/json',
+    },
+  });
+  const answered = once(slow, 'response');
+  slow.write('{"items":');
+  await sleep(300);
+  await change(admin, second, { status: 'removed' });
+  slow.end('[]}');
+  const [reply] = await answered;
+  expect(reply.resume().statusCode).toBe(401);
 });
 
 test('a new role counts from the next request', async () => {
