@@ -98,10 +98,11 @@ export class ValueWording {
   async ofPatch(fields: Fields, patch: Bag): Promise<DescribedValues> {
     const parts: DescribedValues[] = [];
     for (const [name, declared] of Object.entries(fields)) {
-      const { label, shape, setBy } = declared.is;
+      const { label, shape, setBy, secret } = declared.is;
       const value = patch[name];
       const isKey = shape.kind === 'data' && /^id$|Id$/.test(name);
-      if (isBlank(value) || value === false || isKey || setBy === 'server') {
+      const unspoken = isKey || secret || setBy === 'server';
+      if (isBlank(value) || value === false || unspoken) {
         continue;
       }
       const { lines, photoIds } = await this.ofValue(declared, value);

@@ -1,6 +1,9 @@
+import { ADMINS } from '@site-records/domain';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import type { Feature } from '../../navigation/feature';
 import { summariseTeam } from './application/changeTeam';
+import { CompanyNameScreen } from './screens/CompanyNameScreen';
 import { InviteMemberScreen } from './screens/InviteMemberScreen';
 import { MemberScreen } from './screens/MemberScreen';
 import { TeamScreen } from './screens/TeamScreen';
@@ -11,6 +14,7 @@ declare module '../../navigation/routes' {
     Team: { projectId?: string } | undefined;
     InviteMember: { projectId?: string };
     Member: { memberId: string };
+    CompanyName: undefined;
   }
 }
 
@@ -31,6 +35,12 @@ export const teamFeature: Feature = {
       path: 'team/:memberId',
       title: 'Member',
     },
+    {
+      name: 'CompanyName',
+      component: CompanyNameScreen,
+      path: 'company-name',
+      title: 'Rename company',
+    },
   ],
   sectionLinks: [
     {
@@ -40,5 +50,14 @@ export const teamFeature: Feature = {
       summary: summariseTeam,
     },
   ],
-  accountLinks: [{ ...link, to: ['Team'] }],
+  accountLinks: [
+    { ...link, to: ['Team'] },
+    {
+      title: 'Rename company',
+      icon: Pencil,
+      order: 85,
+      roles: ADMINS,
+      to: ['CompanyName'],
+    },
+  ],
 };

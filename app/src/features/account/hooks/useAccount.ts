@@ -1,4 +1,4 @@
-import { companyType, counted, dotted, ROLES } from '@site-records/domain';
+import { companyType, counted, ROLES } from '@site-records/domain';
 import { useContext } from 'react';
 import { useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
@@ -20,7 +20,8 @@ export function useAccount() {
   return {
     company: useRecord(companyType, companyId).data?.name,
     name: useMemberNames()(memberId) || email,
-    detail: dotted(ROLES[role], email),
+    email,
+    role: ROLES[role],
     links: offeredTo(role, links).map(link => ({
       ...link,
       open: () => go.to(...link.to),

@@ -4,6 +4,7 @@ import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
 import { ChoiceField } from '../../../components/fields/ChoiceField';
 import { Notice } from '../../../components/Notice';
+import { Pill } from '../../../components/Pill';
 import { Screen } from '../../../components/Screen';
 import { SyncBanner } from '../../../components/SyncBanner';
 import { LOOK_CHOICES, type LookChoice } from '../../../hooks/useLook';
@@ -14,7 +15,9 @@ export function AccountScreen() {
   return (
     <Screen title="Account" subtitle={view.company}>
       <SyncBanner />
-      <RowCard icon={CircleUser} title={view.name} detail={view.detail} />
+      <RowCard icon={CircleUser} title={view.name} detail={view.email}>
+        <Pill label={view.role} />
+      </RowCard>
       {view.links.map(({ title, icon, open }) => (
         <RowCard key={title} icon={icon} title={title} onPress={open} />
       ))}

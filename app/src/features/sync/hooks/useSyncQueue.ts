@@ -4,7 +4,7 @@ import { useDevice, useDoor } from '../../../hooks/useDevice';
 import { useRead } from '../../../hooks/useRead';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { useGo } from '../../../navigation/useGo';
-import { readQueue } from '../application/readQueue';
+import { readQueue, type QueueEntry } from '../application/readQueue';
 import { shareUnsentWork } from '../application/shareUnsentWork';
 
 export function useSyncQueue() {
@@ -26,6 +26,10 @@ export function useSyncQueue() {
         ? unsent &&
           'Your session has ended. Sign in again, and this work is sent.'
         : contact === 'failing' && problem,
+    /** What is wrong with the connection is said once, and not on each row. */
+    detailOf: ({ lastError, needsAttention }: QueueEntry) =>
+      ((needsAttention || contact === 'online') && lastError) ||
+      'Waiting to be sent',
     opened: queue.data?.find(entry => entry.id === openId),
     open: setOpenId,
     syncNow: useAction(() => sync.syncNow()),

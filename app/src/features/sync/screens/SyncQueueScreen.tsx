@@ -57,7 +57,7 @@ export function SyncQueueScreen() {
           icon={row.needsAttention ? CircleAlert : CloudUpload}
           tone={row.needsAttention ? 'fail' : 'primary'}
           title={row.title}
-          detail={row.lastError ?? 'Waiting to be sent'}
+          detail={view.detailOf(row)}
           onPress={() => open(row.id)}
         >
           {row.needsAttention ? (

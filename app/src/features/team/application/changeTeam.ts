@@ -1,38 +1,28 @@
-import {
-  counted,
-  memberType,
-  sameValue,
-  type Member,
-} from '@site-records/domain';
+import { counted, memberType, type Member } from '@site-records/domain';
 import type { Device } from '../../../infrastructure/di/device';
 import type {
   LocalRecords,
   Seen,
 } from '../../../infrastructure/records/localRecords';
 
-export type MemberDetails = Pick<
-  Member,
-  'email' | 'displayName' | 'role' | 'projectIds'
->;
+export type MemberDetails = Pick<Member, 'displayName' | 'role' | 'projectIds'>;
+
+export type Invitation = MemberDetails & Pick<Member, 'email'>;
 
 /** Staff read every project, so only a subcontractor has a list of them. */
-const withoutUnusedProjects = (details: MemberDetails): MemberDetails =>
-  details.role === 'subcontractor' ? details : { ...details, projectIds: [] };
+const withoutUnusedProjects = (details: Partial<Invitation>) =>
+  details.role && details.role !== 'subcontractor'
+    ? { ...details, projectIds: [] }
+    : details;
 
-export const inviteMember = ({ writer }: Device, details: MemberDetails) =>
-  writer.create(memberType, withoutUnusedProjects(details));
+export const inviteMember = ({ writer }: Device, invitation: Invitation) =>
+  writer.create(memberType, withoutUnusedProjects(invitation));
 
-/** Sends only what differs, so that another admin's change to the rest stands. */
-export function changeMember(
+export const changeMember = (
   { writer }: Device,
-  member: Seen<Member>,
-  details: MemberDetails,
-) {
-  const changed = Object.entries(withoutUnusedProjects(details)).filter(
-    ([name, value]) => !sameValue(member[name as keyof MemberDetails], value),
-  );
-  return writer.update(memberType, member, Object.fromEntries(changed));
-}
+  seen: { id: string; seq: number },
+  changed: Partial<MemberDetails>,
+) => writer.update(memberType, seen, withoutUnusedProjects(changed));
 
 export const removeMember = ({ writer }: Device, member: Seen<Member>) =>
   writer.update(memberType, member, { status: 'removed' });

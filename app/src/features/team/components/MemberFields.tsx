@@ -15,7 +15,11 @@ const ROLE_HINTS: Record<Role, string> = {
     'Sees only their own defects, and the SWMS and drawings of their projects.',
 };
 
-export function MemberFields({ form }: { form: FieldsForm<MemberDetails> }) {
+export function MemberFields<Values extends MemberDetails>({
+  form,
+}: {
+  form: FieldsForm<Values>;
+}) {
   const projects = useProjectChoices();
   const { role, projectIds } = form.values;
   const choose = (id: string, chosen: boolean) =>

@@ -6,9 +6,10 @@ import {
 } from '@site-records/domain';
 import { useState } from 'react';
 import { tell, useAction } from '../../../hooks/useAction';
+import { useChangesForm } from '../../../hooks/useChangesForm';
 import { useDevice } from '../../../hooks/useDevice';
 import { useDraftForm } from '../../../hooks/useDraftForm';
-import { useRecord, useRecordList } from '../../../hooks/useRecords';
+import { useRecordList } from '../../../hooks/useRecords';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useGo, useParams } from '../../../navigation/useGo';
 import {
@@ -16,6 +17,7 @@ import {
   changeMember,
   inviteMember,
   removeMember,
+  type Invitation,
   type MemberDetails,
 } from '../application/changeTeam';
 
@@ -29,7 +31,7 @@ export function useInviteMember() {
   const { projectId } = useParams<'InviteMember'>();
   const device = useDevice();
   const { back } = useGo();
-  const form = useDraftForm<MemberDetails>('invitation', {
+  const form = useDraftForm<Invitation>('invitation', {
     fields,
     initial: {
       email: '',
@@ -46,21 +48,17 @@ export function useInviteMember() {
   return { form, back };
 }
 
-export function useMember() {
-  const { memberId } = useParams<'Member'>();
-  return { member: useRecord(memberType, memberId), back: useGo().back };
-}
-
 export function useChangeMember(member: Seen<Member>) {
   const device = useDevice();
   const { back } = useGo();
-  const [opened] = useState(member);
   const [removing, setRemoving] = useState(false);
-  const { email, displayName, role, projectIds } = opened;
-  const form = useDraftForm<MemberDetails>(`member ${member.id}`, {
+  const { id, displayName, role, projectIds } = member;
+  const form = useChangesForm<MemberDetails>(`member ${id}`, {
     fields,
-    initial: { email, displayName, role, projectIds },
-    onSubmit: details => changeMember(device, opened, details).then(back),
+    seen: { displayName, role, projectIds },
+    seq: member.seq,
+    onSave: ({ changed, seq }) =>
+      changeMember(device, { id, seq }, changed).then(back),
   });
   return {
     form,

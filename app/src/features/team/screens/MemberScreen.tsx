@@ -1,14 +1,15 @@
-import { memberName, type Member } from '@site-records/domain';
+import { memberName, memberType, type Member } from '@site-records/domain';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { ConflictNotice } from '../../../components/ConflictNotice';
 import { FormScreen } from '../../../components/FormScreen';
 import { Notice } from '../../../components/Notice';
-import { WaitingScreen } from '../../../components/Waiting';
+import { WithRecord } from '../../../components/records/WithRecord';
 import type { Seen } from '../../../infrastructure/records/localRecords';
+import { useParams } from '../../../navigation/useGo';
 import { MemberFields } from '../components/MemberFields';
-import { useChangeMember, useMember } from '../hooks/useMemberForm';
+import { useChangeMember } from '../hooks/useMemberForm';
 
 function MemberForm({ member }: { member: Seen<Member> }) {
   const { form, bringBack, ...view } = useChangeMember(member);
@@ -55,10 +56,9 @@ function MemberForm({ member }: { member: Seen<Member> }) {
 }
 
 export function MemberScreen() {
-  const { member, back } = useMember();
-  return member.data ? (
-    <MemberForm member={member.data} />
-  ) : (
-    <WaitingScreen read={member} title="Member" onBack={back} />
+  return (
+    <WithRecord type={memberType} id={useParams<'Member'>().memberId}>
+      {member => <MemberForm member={member} />}
+    </WithRecord>
   );
 }
