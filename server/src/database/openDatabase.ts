@@ -5,6 +5,7 @@ import {
   PostgresDialect,
   SqliteAdapter,
   SqliteDialect,
+  type SqliteDatabase,
 } from 'kysely';
 import pg from 'pg';
 import { MIGRATIONS } from './migrations';
@@ -23,6 +24,24 @@ class Dialect extends SqliteDialect {
   }
 }
 
+const MOST_STATEMENTS = 200;
+
+/** Kysely prepares a statement afresh for every query. */
+function keepingStatements(database: Sqlite.Database): SqliteDatabase {
+  const kept = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => database.close(),
+    prepare(sql) {
+      const statement = kept.get(sql) ?? database.prepare(sql);
+      if (kept.size > MOST_STATEMENTS) {
+        kept.clear();
+      }
+      kept.set(sql, statement);
+      return statement;
+    },
+  };
+}
+
 export function connectSqlite(
   file: string,
   options?: Sqlite.Options,
@@ -35,7 +54,9 @@ export function connectSqlite(
     // An erased project's text must not linger in free pages.
     database.pragma('secure_delete = ON');
   }
-  return new Kysely<Tables>({ dialect: new Dialect({ database }) });
+  return new Kysely<Tables>({
+    dialect: new Dialect({ database: keepingStatements(database) }),
+  });
 }
 
 export function connectPostgres(connectionString: string): Database {

@@ -14,6 +14,7 @@ export interface Tables extends SealingTables {
     seq: number;
     projectId: string | null;
     parentKey: string | null;
+    assigneeId: string | null;
     data: string;
     stamps: string;
   };

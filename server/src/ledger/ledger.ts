@@ -94,6 +94,7 @@ async function save(entry: LedgerEntry): Promise<void> {
       seq: firstSeq + rows.length,
       projectId,
       parentKey,
+      assigneeId: type.assignee?.(record) ?? null,
       data: JSON.stringify(record),
       stamps: JSON.stringify(await entry.stamps(type.table, record.id)),
     });
@@ -107,6 +108,7 @@ async function save(entry: LedgerEntry): Promise<void> {
           seq: eb.ref('excluded.seq'),
           projectId: eb.ref('excluded.projectId'),
           parentKey: eb.ref('excluded.parentKey'),
+          assigneeId: eb.ref('excluded.assigneeId'),
           data: eb.ref('excluded.data'),
           stamps: eb.ref('excluded.stamps'),
         })),

@@ -1,6 +1,5 @@
 import {
   fileType,
-  indexKeys,
   linksOf,
   memberType,
   RECORD_TYPES,
@@ -28,8 +27,10 @@ export interface RecordRow {
   data: string;
 }
 
-const tablesWith = (part: 'assignee' | 'forSubcontractor') =>
-  RECORD_TYPES.filter(type => type[part]).map(type => type.table);
+/** Tables in which a subcontractor may read records that are not assigned to them. */
+const SHARED_TABLES = RECORD_TYPES.filter(
+  type => type.forSubcontractor && !type.assignee,
+).map(type => type.table);
 
 export const rowsOf = ({ trx, companyId }: CompanyScope) =>
   trx
@@ -39,24 +40,23 @@ export const rowsOf = ({ trx, companyId }: CompanyScope) =>
 
 export const keyOf = (row: RecordRow) => recordKey(row.tableName, row.id);
 
+const assignedTo = (scope: CompanyScope, memberId: string) =>
+  rowsOf(scope).where('assigneeId', '=', memberId);
+
 /** The projects that a subcontractor was added to or has a record assigned in, and the records that say so. */
 export async function reachOf(scope: CompanyScope, memberId: string) {
   const own = await rowsOf(scope)
     .where('tableName', '=', memberType.table)
     .where('id', '=', memberId)
     .executeTakeFirstOrThrow();
-  const mentions = await rowsOf(scope)
-    .where('tableName', 'in', tablesWith('assignee'))
-    .where('data', 'like', `%${memberId}%`)
+  const assigned = await assignedTo(scope, memberId)
+    .select('projectId')
     .execute();
   const projectIds = new Set((JSON.parse(own.data) as Member).projectIds);
   const grounds = [keyOf(own)];
-  for (const row of mentions) {
-    const type = recordTypeOf(row.tableName);
-    const record = JSON.parse(row.data) as SiteRecord;
-    const { projectId } = indexKeys(type, record);
-    if (projectId && type.assignee?.(record) === memberId) {
-      projectIds.add(projectId);
+  for (const row of assigned) {
+    if (row.projectId) {
+      projectIds.add(row.projectId);
       grounds.push(keyOf(row));
     }
   }
@@ -101,8 +101,8 @@ export async function readVisible(
   scope: CompanyScope,
   reach: SubcontractorReach,
 ) {
-  const candidates = await rowsOf(scope)
-    .where('tableName', 'in', tablesWith('forSubcontractor'))
+  const shared = await rowsOf(scope)
+    .where('tableName', 'in', SHARED_TABLES)
     .where(eb =>
       eb.or([
         eb('projectId', 'is', null),
@@ -112,8 +112,10 @@ export async function readVisible(
         ),
       ]),
     )
-    .orderBy('seq')
     .execute();
+  const assigned = await assignedTo(scope, reach.memberId).execute();
+  // Asked for this order, the database would walk every record of the company.
+  const candidates = [...shared, ...assigned].sort((a, b) => a.seq - b.seq);
   const shown: RecordRow[] = [];
   const [fileIds, memberIds] = [new Set<string>(), new Set<string>()];
   for (const row of candidates) {

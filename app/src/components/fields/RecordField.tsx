@@ -1,5 +1,5 @@
-import { asBag, recordTypeOf } from '@site-records/domain';
-import { useRecordList } from '../../hooks/useRecords';
+import { recordTypeOf } from '@site-records/domain';
+import { useRecord, useRecordList } from '../../hooks/useRecords';
 import { ChoiceField } from './ChoiceField';
 import type { FieldProps } from './Labelled';
 
@@ -10,17 +10,23 @@ interface Props extends FieldProps<string | null> {
 }
 
 /** Records with these statuses are offered only if already chosen. */
-const FINISHED: unknown[] = ['removed', 'closed'];
+const FINISHED = ['removed', 'closed'];
 
 /** Picks one record of a type, from this project where the type belongs to projects. */
 export function RecordField({ table, projectId, clearable, ...field }: Props) {
   const type = recordTypeOf(table);
-  const filter = 'projectId' in type.fields ? { projectId } : {};
-  const choices = (useRecordList(type, filter).data ?? [])
-    .filter(
-      record =>
-        !FINISHED.includes(asBag(record).status) || record.id === field.value,
-    )
+  const status = type.fields.status?.is.shape;
+  const unfinished = useRecordList(type, {
+    projectId: 'projectId' in type.fields ? projectId : undefined,
+    statuses:
+      status?.kind === 'choice'
+        ? Object.keys(status.choices).filter(one => !FINISHED.includes(one))
+        : undefined,
+  }).data;
+  const chosen = useRecord(type, field.value).data;
+  const choices = (unfinished ?? [])
+    .filter(record => record.id !== chosen?.id)
+    .concat(chosen ?? [])
     .map(record => [record.id, type.title(record)] as const)
     .sort(([, a], [, b]) => a.localeCompare(b));
   return (

@@ -17,6 +17,7 @@ export const records = inSteps(schema => [
     .addColumn('seq', 'integer', required)
     .addColumn('projectId', 'text')
     .addColumn('parentKey', 'text')
+    .addColumn('assigneeId', 'text')
     .addColumn('data', 'text', required)
     .addColumn('stamps', 'text', required)
     .addPrimaryKeyConstraint('recordsKey', ['companyId', 'tableName', 'id']),
@@ -33,6 +34,11 @@ export const records = inSteps(schema => [
     .createIndex('recordsByProject')
     .on('records')
     .columns(['companyId', 'projectId', 'tableName']),
+  schema
+    .createIndex('recordsByAssignee')
+    .on('records')
+    .columns(['companyId', 'assigneeId'])
+    .where('assigneeId', 'is not', null),
   schema
     .createTable('changes')
     .addColumn('companyId', 'text', required)

@@ -4,7 +4,8 @@ import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
 import { RecordListScreen } from '../../../components/records/RecordListScreen';
 import { useByline } from '../../../hooks/useByline';
-import { useRecordList, useRole } from '../../../hooks/useRecords';
+import { useRecordPages } from '../../../hooks/usePages';
+import { useRole } from '../../../hooks/useRecords';
 import { useGo, useParams } from '../../../navigation/useGo';
 
 export function FormListScreen() {
@@ -27,7 +28,7 @@ export function FormListScreen() {
           />
         )
       }
-      read={useRecordList(formEntryType, { projectId })}
+      read={useRecordPages(formEntryType, { projectId })}
       renderRow={({ name, createdBy, createdAt }, open) => (
         <RowCard
           title={name}

@@ -13,7 +13,7 @@ import { RecordListScreen } from '../../../components/records/RecordListScreen';
 import { RecordScreen } from '../../../components/records/RecordScreen';
 import { WithRecord } from '../../../components/records/WithRecord';
 import { useByline } from '../../../hooks/useByline';
-import { useRecordList } from '../../../hooks/useRecords';
+import { useRecordPages } from '../../../hooks/usePages';
 import { useParams } from '../../../navigation/useGo';
 import { OBSERVATION_LOOKS } from '../components/observationLooks';
 
@@ -27,7 +27,7 @@ export function ObservationListScreen() {
       type={observationType}
       title="Observations"
       projectId={projectId}
-      read={useRecordList(observationType, { projectId })}
+      read={useRecordPages(observationType, { projectId })}
       renderRow={({ type, note, createdBy, createdAt }, open) => (
         <RowCard
           {...OBSERVATION_LOOKS[type]}

@@ -9,7 +9,8 @@ import { useState } from 'react';
 import { useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
 import { useNow } from '../../../hooks/useNow';
-import { useRecordList, useSiteZone } from '../../../hooks/useRecords';
+import { useRecordPages } from '../../../hooks/usePages';
+import { useSiteZone } from '../../../hooks/useRecords';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useParams } from '../../../navigation/useGo';
 
@@ -19,7 +20,7 @@ export function usePermitList() {
   const timeZone = useSiteZone(projectId);
   return {
     projectId,
-    read: useRecordList(permitType, { projectId }),
+    read: useRecordPages(permitType, { projectId }),
     statusOf: (permit: Permit) => permitStatus(permit, now),
     periodOf: ({ validFrom, validTo }: Permit) =>
       timeZone &&

@@ -2,7 +2,7 @@ import { dotted, formatDay, rfiType } from '@site-records/domain';
 import MessageCircleQuestion from 'lucide-react-native/icons/message-circle-question-mark';
 import { RowCard } from '../../../components/Card';
 import { RecordListScreen } from '../../../components/records/RecordListScreen';
-import { useRecordList } from '../../../hooks/useRecords';
+import { useRecordPages } from '../../../hooks/usePages';
 import { useParams } from '../../../navigation/useGo';
 import { RfiPills } from '../components/RfiPills';
 
@@ -13,7 +13,7 @@ export function RfiListScreen() {
       type={rfiType}
       title="RFIs"
       projectId={projectId}
-      read={useRecordList(rfiType, { projectId })}
+      read={useRecordPages(rfiType, { projectId })}
       renderRow={(rfi, open) => (
         <RowCard
           title={rfi.question}
