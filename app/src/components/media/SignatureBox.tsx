@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { LOOKS } from '../../pages/theme';
 import { Button } from '../Button';
 import { Labelled } from '../fields/Labelled';
+import { Words } from '../Words';
 import { InkPad } from './InkPad';
 
 interface Props {
@@ -29,6 +30,11 @@ export function SignatureBox({ onChange, onDrawing, error }: Props) {
             onChange(png);
           }}
         />
+        <View className="pointer-events-none absolute left-3 top-3.5">
+          <Words kind="small" ink="quiet">
+            Sign here
+          </Words>
+        </View>
         <Button
           kind="link"
           label="Clear"

@@ -49,14 +49,17 @@ const hasPoints = (column: Column) =>
   mostly(column, isCodes) &&
   column.values.some(cell => isCodes(cell) && pointOfCodes(cell) !== 'none');
 
+/** 1, 1.1, 1.2 or A, A1, A2. With no bare letter among them, S1 and S2 are drawings. */
+const countsRows = (column: Column) =>
+  mostly(column, cell => /^\d+(\.\d+)*\.?$/.test(cell)) ||
+  (mostly(column, isNumbering) && /^A\.?$/.test(column.values[0] ?? ''));
+
 /** The role that needs no other column to decide. */
 function roleAlone(column: Column): ColumnRole {
   const { hint, at } = column;
   switch (hint) {
     case 'reference':
-      return at === 0 && mostly(column, cell => /^\d+(\.\d+)*\.?$/.test(cell))
-        ? 'number'
-        : hint;
+      return at === 0 && countsRows(column) ? 'number' : hint;
     case 'number':
       // "No" is an answer too.
       return at > 1 && !mostly(column, isNumbering) ? 'ignore' : hint;
@@ -67,6 +70,10 @@ function roleAlone(column: Column): ColumnRole {
         ? hint
         : 'ignore';
     case 'stage':
+      // "Critical stage?" is a certifier's hold point.
+      return mostly(column, cell => isTick(cell) && !/\d/.test(cell))
+        ? 'hold'
+        : hint;
     case 'criteria':
     case 'hold':
     case 'witness':

@@ -82,19 +82,25 @@ function needsPhoto(row: RoleRow, onDoubt: OnDoubt): boolean {
   return asked || row.all('evidence').some(asksForPhoto);
 }
 
+/** "65", "65mm" or "≥ 65 mm". */
+const LIMIT =
+  /^(?:[≥≤]|[<>]=)? ?(.*?)(?:(?<=\d) ?([a-zµμ°%][a-zµμ°%/²³]{0,5}))?$/is;
+
 function measurementOf(row: RoleRow, onDoubt: OnDoubt) {
+  let unit = oneLine(row.all('unit').find(cell => !isNo(cell)) ?? '');
   const [min = null, max = null] = (['min', 'max'] as const).map(role => {
-    const cell = row.all(role).find(one => !/^([-–—]|n\/?a)$/i.test(one));
-    const limit = readNumber(cell?.replace('−', '-') ?? '');
-    if (typeof limit === 'string') {
+    const cell = row.all(role).find(one => !/^([-–—]|n\/?a)$/i.test(one)) ?? '';
+    const [, digits = '', own = unit] = LIMIT.exec(cell) ?? [];
+    const limit = readNumber(digits.replace('−', '-'));
+    if (typeof limit === 'string' || (unit && own !== unit)) {
       onDoubt(
-        `The limit ${quoted(limit)} is not a plain number, so it was left out.`,
+        `The limit ${quoted(cell)} is not a plain number, so it was left out.`,
       );
       return null;
     }
+    unit = own;
     return limit;
   });
-  const unit = oneLine(row.all('unit').find(cell => !isNo(cell)) ?? '');
   if (min !== null && max !== null && min > max) {
     onDoubt(
       `The lowest reading, ${min}, is above the highest, ${max}, so both were left out.`,
@@ -128,12 +134,13 @@ export function itemsOfRow(row: RoleRow, onDoubt: OnDoubt): ChecklistItem[] {
   return texts.map(text => ({ id: newId(), text, ...details }));
 }
 
-/** Adds what a row with no item of its own says about the item above it. */
+/** Adds what a row that starts no item says about the item above it. */
 export function extendItem(
   item: ChecklistItem,
   row: RoleRow,
   onDoubt: OnDoubt,
 ) {
+  item.text = `${item.text} ${row.item}`.trim();
   const references = said(row.own('reference')).map(oneLine);
   item.criteria = [item.criteria, ...said(row.own('criteria'))]
     .filter(Boolean)

@@ -41,7 +41,7 @@ const ASIDE_HEADING = new RegExp(
 );
 
 const NOTE =
-  /^(\W? ?(notes?|nb|comments?|source) ?\d? ?:|[*#©]|page \d+( of \d+)?$|end of )/i;
+  /^(\W? ?(notes?|nb|comments?|source) ?\d? ?:|[*#©]|page \d+( of \d+)?$|end of |uncontrolled )/i;
 
 const TOTAL =
   /^((grand|sub)[ -]?)?totals?( items| rows)? ?(:.*)?$|^\(?\d+ (rows?|items|records)\b.{0,12}$/i;
@@ -86,7 +86,8 @@ function sectionTest(rows: readonly RoleRow[]) {
       return nested
         ? isTopLevel(number) &&
             (!next.number || !isTopLevel(next.number) || !!source.spans)
-        : counted && /^[a-z]+\W?$/i.test(number);
+        : (counted && /^[A-Z]+\W?$/.test(number)) ||
+            (/^\d/.test(number) && /^\(?a\W?$/.test(next.number));
     }
     return (
       numbered ||
@@ -133,10 +134,14 @@ function isSignature(row: RoleRow, amongItems: boolean): boolean {
 export const isMarker = (text: string) =>
   /^\W*(hold|witness)/i.test(text) && pointInText(text) !== 'none';
 
+/** A plan that opens with "Hold point 1: Footings" names its stages that way throughout. */
+export const isNumberedMarker = (text = '') =>
+  isMarker(text) && /point (no\.? ?)?\d/i.test(text);
+
 /** Whether a line on its own could be the title of what follows. */
-export const couldBeTitle = (text: string) =>
+export const couldBeTitle = (text: string, markersLead: boolean) =>
   isTitleLike(text) &&
-  !isMarker(text) &&
+  (!isMarker(text) || markersLead) &&
   ![SIGNING_LABEL, LEGEND, NOTE].some(pattern => pattern.test(text));
 
 /** The kind of a row that is about the checklist, and no part of it. */
@@ -217,11 +222,16 @@ function resumes(row: RoleRow, kind: RowKind, aside: Aside): boolean {
   );
 }
 
+/** The rest of a numbered item's sentence, typed on the next row. */
+const runsOn = (row: RoleRow, above: RoleRow | undefined) =>
+  !!above?.number && !row.number && !!row.lone && /^[a-z]{2,} /.test(row.item);
+
 /** What each row is. The rows under a signature block, key or notes heading go with it. */
 export function kindsOf(rows: readonly RoleRow[]): RowKind[] {
   const isSection = sectionTest(rows);
   let aside: Aside | undefined;
   let begun = false;
+  const markersLead = isNumberedMarker(rows[0]?.lone?.text);
   return rows.map((row, at) => {
     const own = kindOfAside(row, !aside);
     if (own) {
@@ -233,7 +243,11 @@ export function kindsOf(rows: readonly RoleRow[]): RowKind[] {
       aside = begun && opens ? { kind: own, tabular } : aside;
       return own;
     }
-    const kind = kindOfContent(row, rows[at + 1], isSection);
+    const content =
+      runsOn(row, rows[at - 1]) && begun
+        ? 'more'
+        : kindOfContent(row, rows[at + 1], isSection);
+    const kind = content === 'marker' && markersLead ? 'section' : content;
     aside = aside && !resumes(row, kind, aside) ? aside : undefined;
     begun ||= kind === 'item';
     return aside?.kind ?? kind;

@@ -14,7 +14,7 @@ import {
   isSubheadings,
 } from './headings';
 import { reshaped } from './reshape';
-import { couldBeTitle, isSigningRow } from './rowKinds';
+import { couldBeTitle, isNumberedMarker, isSigningRow } from './rowKinds';
 
 export interface ImportColumn {
   heading: string;
@@ -120,13 +120,28 @@ function captionFromTitles(tables: ImportTable[]): void {
   const distinct = new Set(titled.map(one => one.title)).size;
   if (
     distinct > 1 &&
-    titled.every(({ title }) => title && couldBeTitle(title))
+    titled.every(
+      ({ title }) =>
+        title && couldBeTitle(title, isNumberedMarker(titled[0]?.title)),
+    )
   ) {
     for (const { table, before, title } of titled) {
       table.caption = title;
       before?.rows.pop();
     }
   }
+}
+
+/** A sheet that is laid out for printing repeats its title block on each page. */
+function titleBlockAgain(above: GridRow[], below: GridRow[]): Set<GridRow> {
+  const textOf = (row: GridRow) => row.cells.join().replace(/page \d+/i, '');
+  // A line alone just above the headings may be a stage's title.
+  const titles = new Set(
+    above
+      .filter(row => row !== above.at(-1) || filledCells(row).length > 1)
+      .map(textOf),
+  );
+  return new Set(below.filter(row => titles.has(textOf(row))));
 }
 
 /** The names of sheets and tables that are kept beside a checklist. */
@@ -159,9 +174,16 @@ export function planTables(fileName: string, grids: Grid[]): ImportPlan {
       const above = grid.rows.slice(0, at);
       tables.push({ ...grid, rows: above, reason: 'Above the headings' });
       const aside = score < best && SIDE_SHEET.test(grid.caption);
-      blocksOf(grid.rows.slice(at)).forEach((block, nth) =>
+      const below = grid.rows.slice(at);
+      const again = titleBlockAgain(above, below);
+      blocksOf(below.filter(row => !again.has(row))).forEach((block, nth) =>
         add(nth ? { ...grid, caption: '' } : grid, block, aside),
       );
+      tables.push({
+        ...grid,
+        rows: [...again],
+        reason: 'The title block again',
+      });
     } else if (last && !grid.prose && carriesOn(grid, last)) {
       add(grid, { headings: last.headings, body: grid.rows });
     } else if (best === 0 && !grid.prose) {

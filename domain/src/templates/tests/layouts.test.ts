@@ -419,6 +419,42 @@ describe('the same plan, laid out in other ways', () => {
           ],
         },
       ),
+      'printed pages, each with the title block, numbered A1, A2': csv(
+        'Sample Builders,,Page 1 of 2',
+        'Project:,Hall,Lot:',
+        'Ref,Item to be inspected,Code',
+        'A,Set-out',
+        'A1,Pegs match,S',
+        'A2,Fill compacted,S',
+        'B,Pre-pour',
+        'B1,Steel tied,H',
+        'Uncontrolled when printed',
+        'Sample Builders,,Page 2 of 2',
+        'Project:,Hall,Lot:',
+        'Ref,Item to be inspected,Code',
+        'B2,Cover right,S',
+        'C,Pour',
+        'C1,Docket matches,W',
+      ),
+      'lettered items under numbered stages': csv(
+        'No,Activity,Criteria,Point',
+        '1,Set-out',
+        'a,Pegs match,As drawn',
+        'b,Fill compacted',
+        '2,Pre-pour,,H',
+        'a,Steel tied',
+        'b,Cover right',
+        '3,Pour,,W',
+        'a,Docket matches',
+      ),
+      'a column that asks whether it is a critical stage': csv(
+        'Stage,Inspection,Critical stage?,Witness',
+        'Set-out,Pegs match,No',
+        'Set-out,Fill compacted,No',
+        'Pre-pour,Steel tied,Yes',
+        'Pre-pour,Cover right,No',
+        'Pour,Docket matches,No,Yes',
+      ),
     }),
   )('%s', (_, bytes) => expect(outline(bytes)).toEqual(SLAB));
 });
@@ -529,4 +565,66 @@ test('limits become a measurement, and what is unclear is a doubt and no guess',
     expect.stringMatching(/^Row 3: “Z” is not a code/),
     expect.stringMatching(/^Row 4: It has text past the last heading/),
   ]);
+});
+
+test.each([
+  [
+    'under one row of headings',
+    [
+      'Item,Criteria',
+      'Hold point 1: Footings',
+      'Depth,600',
+      'Witness point 2: Frame',
+      'Bracing,As drawn',
+    ],
+  ],
+  [
+    'each above its own headings',
+    [
+      'Hold point 1: Footings',
+      'Item,Criteria',
+      'Depth,600',
+      'Witness point 2: Frame',
+      'Item,Criteria',
+      'Bracing,As drawn',
+    ],
+  ],
+])(
+  'numbered hold and witness points name the stages that follow them, %s',
+  (_, lines) => {
+    expect(outline(csv(...lines))).toEqual([
+      'Hold point 1: Footings [H]: Depth',
+      'Witness point 2: Frame [W]: Bracing',
+    ]);
+  },
+);
+
+test('a sentence that runs on to the next row stays one item', () => {
+  expect(
+    outline(
+      csv(
+        'No,Check,Point',
+        '1,Proof roll with a,H',
+        ',loaded water cart',
+        '2,Levels,S',
+      ),
+    ),
+  ).toEqual(['Inspection [H]: Proof roll with a loaded water cart | Levels']);
+});
+
+test('a limit may carry its unit, but never a second unit', () => {
+  const { stages, doubts } = read(
+    csv(
+      'Check,Min,Max,Unit',
+      'Slump,65mm,95 mm,',
+      'Film,≥ 75,,µm',
+      'Depth,600mm,1m,',
+    ),
+  );
+  expect(stages[0].items.map(item => item.measurement)).toEqual([
+    { unit: 'mm', min: 65, max: 95 },
+    { unit: 'µm', min: 75, max: null },
+    { unit: 'mm', min: 600, max: null },
+  ]);
+  expect(doubts).toMatchObject([{ where: 'Row 4' }]);
 });

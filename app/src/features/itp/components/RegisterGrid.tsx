@@ -94,12 +94,12 @@ export const RegisterRow = memo(({ itp, layout, onOpen }: RowProps) => {
     failed.some(one => !layout.columns.some(({ id }) => id === one.stageId)) &&
     `${failed.length} failed`;
   return (
-    <View className={SIDES}>
+    <View className={`${SIDES} border-b`}>
       <Pressable
         role="button"
         aria-label={dotted(lot, outOfView)}
         onPress={() => onOpen(itpId)}
-        className={`${LOT} min-h-12 justify-center py-1 pr-1 active:opacity-70`}
+        className={`${LOT} min-h-[52px] justify-center py-1 pr-1 active:opacity-70`}
       >
         <Words kind="label" numberOfLines={3}>
           {location}
@@ -146,7 +146,7 @@ export const RegisterRow = memo(({ itp, layout, onOpen }: RowProps) => {
 export function RegisterKey() {
   return (
     <>
-      <View className="h-4 rounded-b-2xl border-x border-b border-border bg-card" />
+      <View className="-mt-px h-4 rounded-b-2xl border-x border-b border-border bg-card" />
       <View className="flex-row flex-wrap gap-2">
         {Object.values(CELL_LOOKS).map(
           look => look.icon && <Pill key={look.label} {...look} />,

@@ -7,9 +7,11 @@ import {
 } from '@site-records/domain';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { SignSheet } from '../../../components/media/SignSheet';
 import { Notice } from '../../../components/Notice';
+import { Pill } from '../../../components/Pill';
 import { Words } from '../../../components/Words';
 import type { StageAsSeen } from '../application/runItp';
 import type { OpenStageView } from '../hooks/useOpenStage';
@@ -75,20 +77,22 @@ export function SignStageSheet({ view, open, shown }: Props) {
             text={`This is a witness point, and ${shown.witness ? 'attendance is not recorded' : 'no notification is recorded'}.`}
           />
         )}
-      {shown.countersignatures.map(({ id, party, name }) => (
-        <Notice
-          key={id}
-          tone="pass"
-          icon={BadgeCheck}
-          text={`${party}: ${name}`}
+      <View className="-mb-2 flex-row flex-wrap items-center gap-x-2">
+        {shown.countersignatures.map(({ id, party, name }) => (
+          <Pill
+            key={id}
+            tone="pass"
+            icon={BadgeCheck}
+            label={`${party}: ${name}`}
+          />
+        ))}
+        <Button
+          kind="link"
+          icon={UserPlus}
+          label="Add a countersignature"
+          onPress={open.countersign}
         />
-      ))}
-      <Button
-        kind="link"
-        icon={UserPlus}
-        label="Add a countersignature"
-        onPress={open.countersign}
-      />
+      </View>
     </SignSheet>
   );
 }

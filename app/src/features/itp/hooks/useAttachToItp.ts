@@ -1,4 +1,4 @@
-import { field, itpAttachmentType, itpTitle } from '@site-records/domain';
+import { dotted, field, itpAttachmentType } from '@site-records/domain';
 import { useDevice } from '../../../hooks/useDevice';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useGo, useParams } from '../../../navigation/useGo';
@@ -34,7 +34,7 @@ export function useAttachToItp() {
   return {
     form,
     projectId: itp?.projectId,
-    subtitle: itp && itpTitle(itp),
+    subtitle: itp && dotted(itp.location, itp.name),
     back: go.back,
   };
 }

@@ -1,4 +1,4 @@
-import { itpTitle } from '@site-records/domain';
+import { dotted } from '@site-records/domain';
 import { Chips } from '../../../components/Chips';
 import { FormField } from '../../../components/fields/FormField';
 import { Labelled } from '../../../components/fields/Labelled';
@@ -13,7 +13,7 @@ function ReinspectForm({ run }: { run: ItpInHand }) {
   return (
     <FormScreen
       title="Re-inspect"
-      subtitle={itpTitle(run.itp)}
+      subtitle={dotted(run.itp.location, run.itp.name)}
       onBack={back}
       form={form}
       submitLabel="Start re-inspection"

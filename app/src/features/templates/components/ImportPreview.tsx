@@ -87,7 +87,14 @@ function LeftOutTab({ preview, frame }: TabProps) {
           />
         )
       }
-    />
+    >
+      {rows.length > 0 && (
+        <Notice
+          text="If a row belongs in the template, check what each column was read as."
+          onPress={() => preview.setTab('columns')}
+        />
+      )}
+    </ListScreen>
   );
 }
 
