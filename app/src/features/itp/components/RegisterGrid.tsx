@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import { IconButton } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { Pill } from '../../../components/Pill';
+import { FIXED_TEXT_SCALE } from '../../../components/textScale';
 import { TINT } from '../../../components/tones';
 import { Words } from '../../../components/Words';
 import type { ItpStanding } from '../application/readItps';
@@ -65,7 +66,12 @@ export function RegisterHeading({ layout, paging }: HeadingProps) {
         </Words>
         {columns.map(column => (
           <View key={column.id} style={cell} className="self-start px-1">
-            <Words kind="tag" ink="quiet" className="text-center">
+            <Words
+              kind="tag"
+              ink="quiet"
+              maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+              className="text-center"
+            >
               {`${column.number}${pointOf(column)}`}
             </Words>
             {titled && (

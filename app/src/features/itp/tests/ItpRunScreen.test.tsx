@@ -182,3 +182,18 @@ test('a certificate stands in for a countersignature until a result is changed o
   ).toBeOnTheScreen();
   expect(screen.getByText('Certifier must countersign')).toBeOnTheScreen();
 });
+
+test('an ITP that was started by mistake is withdrawn from its details, and reopened by working on it', async () => {
+  await openStage([{}]);
+  await press('Attachments and details');
+  await press('Started by mistake? Withdraw it');
+  expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
+
+  await press('Back');
+  await screen.findByText(/^This ITP was withdrawn/);
+  await press('Pass 1.1', 'radio');
+  expect(await screen.findByText(/^Sample Admin · \d/)).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.queryByText(/^This ITP was withdrawn/)).toBeNull(),
+  );
+});
