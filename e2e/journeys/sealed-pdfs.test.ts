@@ -25,7 +25,8 @@ test('an admin seals a stage without a lost photo and shares it, and an auditor 
   const job = await sealingJob(api, plainStages(1));
   const id = await job.sign('a', passedWith(randomUUID()));
   const phone = await scene.phone(ADMIN);
-  await phone.visit(`/itps/${job.itpId}?stageId=a`);
+  await phone.visit(`/projects/${job.projectId}/itp-register`);
+  await phone.tap(/^Lot 4, Pour 1: /);
   await phone.sees(/Waiting for 1 photo to upload from another device/);
 
   await phone.tap('Photos gone for good?');

@@ -2,6 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import {
   canonicalJson,
+  defectType,
   deliveryType,
   itpStageResultType,
   memberType,
@@ -15,6 +16,7 @@ import {
 } from '@site-records/domain';
 import Sqlite from 'better-sqlite3';
 import { nodePlatform, signInHeadless } from '../../app/headless';
+import { updateDefect } from '../../app/src/features/defects/application/defects';
 import { readSiteDay } from '../../app/src/features/diary/application/readSiteDay';
 import {
   signOffDay,
@@ -29,6 +31,7 @@ import {
   signWalk,
   startWalk,
 } from '../../app/src/features/walks/application/walks';
+import { releaseSteps } from '../../app/src/infrastructure/sync/heldSteps';
 import { apiClient } from '../../server/src/testing/apiClient';
 import { photoBytes, sampleJob } from '../../server/src/testing/sampleJob';
 import { plainStages, sealOf } from '../../server/src/testing/sealing';
@@ -85,8 +88,8 @@ async function phoneOf(email) {
   return phone;
 }
 
-async function newSupervisor(email) {
-  await admin.device.writer.create(memberType, { email });
+async function invited(email, role = 'member') {
+  await admin.device.writer.create(memberType, { email, role });
   await admin.sync();
   return phoneOf(email);
 }
@@ -95,7 +98,7 @@ beforeEach(async () => {
   [server, phones] = [await serve(), []];
   admin = await phoneOf('admin@example.com');
   job = await sampleJob(admin.api, plainStages(4));
-  supervisor = await newSupervisor('supervisor@example.com');
+  supervisor = await invited('supervisor@example.com');
 });
 
 const command = (...args) => siteRecords(args, { DATA_DIR: server.dataDir });
@@ -148,6 +151,38 @@ async function signWalkAndDay({ device, sync }) {
   return [walkId, dayId];
 }
 
+/** The supervisor assigns a defect, a subcontractor fixes it and the admin closes it. Returns the subcontractor. */
+async function closeOut(defectId) {
+  const trade = await invited('trade@example.com', 'subcontractor');
+  const act = async (phone, change) => {
+    await phone.sync();
+    await change(
+      phone.device,
+      await phone.device.records.get(defectType, defectId),
+    );
+    await phone.sync();
+  };
+  const assigneeMemberId = trade.device.account.memberId;
+  await act(supervisor, ({ writer }, defect) =>
+    writer.update(defectType, defect, { assigneeMemberId }),
+  );
+  for (const [phone, status] of [
+    [trade, 'in_progress'],
+    [trade, 'ready_for_check'],
+    [admin, 'closed'],
+  ]) {
+    const step = { status, note: '', photoIds: [await phone.keepPhoto()] };
+    await act(phone, (device, defect) => updateDefect(device, defect, step));
+  }
+  return trade;
+}
+
+const newDefect = () =>
+  admin.api.create('defect', {
+    projectId: job.projectId,
+    title: 'Cracked tile',
+  });
+
 const raiseRfi = async (phone, question) => {
   const rfi = { projectId: job.projectId, question, requiredBy: '2027-02-01' };
   await phone.device.writer.create(rfiType, rfi);
@@ -171,10 +206,12 @@ async function expectNothingUnsent() {
 test('a restored server ends with every record, photo and PDF, exactly as they were', async () => {
   const { projectId, templateId } = job;
   await sealOf(admin.api, await inspect(supervisor, 'a'));
+  const defectId = await newDefect();
   await backUp();
 
+  const trade = await closeOut(defectId);
   // Work by someone whom the backup does not know, on an ITP from another device.
-  const newcomer = await newSupervisor('newcomer@example.com');
+  const newcomer = await invited('newcomer@example.com');
   const itpId = await startItp(supervisor.device, {
     projectId,
     templateId,
@@ -218,6 +255,7 @@ test('a restored server ends with every record, photo and PDF, exactly as they w
     }),
   );
   await newcomer.signIn();
+  await trade.signIn();
   await eventually(async () => {
     await expectNothingUnsent();
     expect(await onServer()).toEqual(before);
@@ -272,7 +310,9 @@ test('a PDF that no device returns is reissued, and verify reports a restore, no
 
 test('work done meanwhile meets the resent work, and nothing is overwritten', async () => {
   const day = { projectId: job.projectId, date: '2027-01-05', seq: 0 };
+  const defectId = await newDefect();
   await backUp();
+  await closeOut(defectId);
   await writeOnDay(supervisor.device, day, { weather: 'Showers' });
   await raiseRfi(supervisor, 'Which mesh?');
 
@@ -297,6 +337,15 @@ test('work done meanwhile meets the resent work, and nothing is overwritten', as
     { standing: 'Showers', other: 'Fine' },
   ]);
   expect((await sealOf(admin.api, signedOffline)).seal.reissued).toBe(false);
+
+  // The subcontractor never comes back, so after a week the closing photo goes without their steps.
+  const steps = async () => (await admin.api.one('defect', defectId)).history;
+  expect(await steps()).toHaveLength(0);
+  await admin.device.db.write(tx =>
+    releaseSteps(tx, Date.now() + 8 * 86_400_000),
+  );
+  await admin.sync();
+  expect(await steps()).toHaveLength(1);
 
   // The same backup again: the team must be confirmed afresh.
   await loseServerAndRestore();

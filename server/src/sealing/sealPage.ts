@@ -17,11 +17,22 @@ const STYLE = html`<style>
   }
   #copy {
     width: 100%;
-    padding: 32px 16px;
+    padding: 20px 12px;
     border: 1px dashed var(--quiet);
     border-radius: 12px;
     font: inherit;
     cursor: pointer;
+  }
+  #copy::file-selector-button {
+    min-height: 44px;
+    margin-right: 12px;
+    padding: 0 16px;
+    border: 1px solid var(--primary);
+    border-radius: 12px;
+    background: none;
+    color: var(--primary);
+    font: inherit;
+    font-weight: 600;
   }
   #verdict:empty {
     display: none;

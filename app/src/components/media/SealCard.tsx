@@ -44,11 +44,11 @@ export function SealCard({ signed, title, timeZone }: Props) {
           <Words kind="strong">
             {pdfId ? 'Signed and sealed' : 'Signed and locked'}
           </Words>
-          <Words kind="small" ink="quiet">
+          <Words kind="caption" ink="quiet">
             {dotted(signerName, signedAt && siteDateTime(signedAt, timeZone))}
           </Words>
           {signed.countersignatures?.map(({ id, party, name, company }) => (
-            <Words key={id} kind="small" ink="quiet">
+            <Words key={id} kind="caption" ink="quiet">
               {`${party}: ${name}, ${company}`}
             </Words>
           ))}

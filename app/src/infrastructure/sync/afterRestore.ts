@@ -14,6 +14,7 @@ import { vaultName } from '../files/fileTransfers';
 import type { FileVault } from '../platform';
 import { LocalRecords } from '../records/localRecords';
 import { saveServerRows } from '../records/saveRows';
+import { itemsOf, stepsIn, type HeldStep } from './heldSteps';
 import { AFRESH } from './outbox';
 
 const addToPayloads = (tx: Transaction, which: SQL | undefined, values: Bag) =>
@@ -38,8 +39,9 @@ async function signedWork(tx: Transaction, signed: Bag) {
   );
 }
 
-/** Adds to the outbox what only the lost server knew: each RFI's number, and when it received each signature. */
-export async function noteWhatWasIssued(tx: Transaction): Promise<void> {
+/** Adds to the outbox what only the lost server knew: each RFI's number, and when it received each signature. Returns the steps to hold. */
+export async function noteWhatWasIssued(tx: Transaction): Promise<HeldStep[]> {
+  const steps: HeldStep[] = [];
   const { table, recordId } = outboxItems;
   const changed = await tx.sql
     .selectDistinct({ table, recordId })
@@ -52,15 +54,18 @@ export async function noteWhatWasIssued(tx: Transaction): Promise<void> {
         and(eq(recordRows.table, one.table), eq(recordRows.id, one.recordId)),
       );
     const held = JSON.parse(row?.server ?? '{}') as Bag;
-    const its = and(eq(table, one.table), eq(recordId, one.recordId));
+    const its = itemsOf(one);
     if (one.table === rfiType.table && held.number) {
       await addToPayloads(tx, its, { number: held.number });
     } else if (held.locked && held.receivedAt) {
       await addToPayloads(tx, and(its, await signedWork(tx, held)), {
         firstReceivedAt: held.firstReceivedAt ?? held.receivedAt,
       });
+    } else if (held.history) {
+      steps.push(...(await stepsIn(tx, one, held)));
     }
   }
+  return steps;
 }
 
 async function lostByServer<R extends SiteRecord>(

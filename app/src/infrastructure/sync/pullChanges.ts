@@ -56,7 +56,7 @@ async function savePage(
   await saveServerRows(tx, page.records);
   await forgetErasedProjects(tx, page.records, vault);
   if (!page.more) {
-    await finishRestore(tx, vault);
+    await finishRestore(tx, serverNow, vault);
   }
   const finished = !page.more && (await finishSentItems(tx, serverNow));
   if (moved) {

@@ -6,6 +6,7 @@ import { outboxItems, ownFiles, recordRows } from '../database/schema';
 import { vaultName } from '../files/fileTransfers';
 import type { FileVault } from '../platform';
 import { noteWhatWasIssued, settleLostFiles } from './afterRestore';
+import { holdSteps, releaseSteps } from './heldSteps';
 import { AFRESH } from './outbox';
 
 export const EPOCH_FACT = 'epoch';
@@ -29,7 +30,7 @@ export async function noteEpoch(
     return false;
   }
   await writeFact(tx, RESTORING_FACT, true);
-  await noteWhatWasIssued(tx);
+  const steps = await noteWhatWasIssued(tx);
   // Confirming the team after an earlier restore says nothing of this one.
   await tx.sql
     .delete(outboxItems)
@@ -41,6 +42,7 @@ export async function noteEpoch(
     .update(outboxItems)
     .set(AFRESH)
     .where(inArray(outboxItems.state, ['sent', 'done']));
+  await holdSteps(tx, steps);
   await tx.sql
     .update(ownFiles)
     .set(AFRESH)
@@ -50,12 +52,17 @@ export async function noteEpoch(
 }
 
 /** Call it as a pull ends. After a restore, the records that still have no seq are those that the server lacks. */
-export async function finishRestore(tx: Transaction, vault: FileVault) {
+export async function finishRestore(
+  tx: Transaction,
+  serverNow: number,
+  vault: FileVault,
+) {
   if (await readFact<boolean>(tx.sql, RESTORING_FACT)) {
     await settleLostFiles(tx, vault);
     await writeFact(tx, RESTORING_FACT, null);
     tx.changed.add('files');
   }
+  await releaseSteps(tx, serverNow);
 }
 
 /** The pull has caught up with everything acknowledged before it began. Says whether there was any. */
