@@ -104,7 +104,11 @@ test('a sealed day never changes, and reports show it with its addenda and the h
   expect(addendum).not.toContain('Delay');
 
   const report = name =>
-    describeRange({ report: name, first: SIGNED, last: EMPTY }, scene);
+    describeRange(
+      { report: name, first: SIGNED, last: EMPTY },
+      scene,
+      site.server.context.db,
+    );
   const diary = await report('diary');
   expect(wordsOf(diary)).toMatch(
     /4 March.*Signed off by .*Rain · 4 mm.*Addendum signed by .*18 mm.*Addenda, not signed.*Delay: wind.*5 March 2026\|Not signed off.*Delay: design.*6 March 2026\|Nothing recorded/,
@@ -159,4 +163,23 @@ test("a report is made for the project's own staff alone, and a bad range is ref
     { body: { message: 'The last day cannot be before the first.' } },
     { body: { message: expect.stringContaining('limited to 93 days') } },
   ]);
+});
+
+test('a report finds a morning that is last month in UTC, and counts the hour that daylight saving repeats', async () => {
+  const admin = await site.server.newCompany();
+  const { projectId } = await sampleJob(admin);
+  for (const [cause, from, to] of [
+    ['wind', '2026-04-01T07:00+11:00', '2026-04-01T08:00+11:00'],
+    ['rain', '2026-04-04T23:00+11:00', '2026-04-05T04:00+10:00'],
+  ]) {
+    await admin.create('delay', { projectId, cause, from, to });
+  }
+  const { companyId } = admin.member;
+  const { ledger, db } = site.server.context;
+  const report = await describeRange(
+    { report: 'delays', first: '2026-04-01', last: '2026-04-30' },
+    await sceneOf(ledger.read(companyId), { companyId, projectId }),
+    db,
+  );
+  expect(wordsOf(report)).toContain('Rain|6 h|2|Wind|1 h|1|All causes|7 h|3');
 });

@@ -39,7 +39,9 @@ function summarise(
       .join(', '),
     detail: dotted(
       ...details.map(([detail, { length }]) =>
-        detail && length > 1 ? `${detail} (${length})` : detail,
+        detail && length > 1 && details.length > 1
+          ? `${detail}\u00a0(${length})`
+          : detail,
       ),
     ),
     entries,

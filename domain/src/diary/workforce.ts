@@ -38,7 +38,7 @@ export function attendanceText({
   const open = people.filter(person => person.signOutAt === null).length;
   return dotted(
     peopleText(people.length),
-    hours > 0 && hoursText(hours * 60),
+    hours > 0 && hoursText(Math.round(hours * 10) * 6),
     open > 0 && `${open} not signed out`,
   );
 }

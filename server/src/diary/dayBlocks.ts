@@ -3,6 +3,7 @@ import {
   hoursText,
   peopleText,
   provenance,
+  siteAttendanceType,
   siteClock,
   wasText,
   type Addendum,
@@ -44,7 +45,13 @@ function captionOf({ kind, title, detail }: DiaryLine): string {
 const clockOf = ({ at }: DiaryLine, { timeZone }: Page) =>
   at ? siteClock(at, timeZone) : '';
 
-export interface Row {
+const columnsOf = (what: string, origin: string) => [
+  { label: 'Time', width: 11 },
+  { label: what, width: 61 },
+  { label: origin, width: 28 },
+];
+
+interface Row {
   line: DiaryLine;
   /** Under its detail. */
   remarks: Paragraph[];
@@ -71,13 +78,8 @@ export function lineBlocks(
       row.origin,
     ];
   });
-  const columns = [
-    { label: 'Time', width: 11 },
-    { label: what, width: 61 },
-    { label: origin, width: 28 },
-  ];
   return [
-    { kind: 'table', columns, rows: cells },
+    { kind: 'table', columns: columnsOf(what, origin), rows: cells },
     { kind: 'photos', photos },
   ];
 }
@@ -108,6 +110,15 @@ export function dayFigures(day: PrintedDay): Fact[] {
   ];
 }
 
+const isAtGate = ({ table }: DiaryLine) => table === siteAttendanceType.table;
+
+/** Apart from the rest and a line each, since a morning's sign-ins would bury the day's work. */
+const gateTable = (lines: readonly DiaryLine[], page: Page): MaybeBlock => ({
+  kind: 'table',
+  columns: columnsOf('Sign-ins and inductions', 'Company'),
+  rows: lines.map(line => [[clockOf(line, page)], [line.title], [line.detail]]),
+});
+
 /** `before` goes in the row of figures, ahead of the day's own. */
 export function dayBlocks(
   day: PrintedDay,
@@ -127,8 +138,8 @@ export function dayBlocks(
     {
       kind: 'table',
       columns: [
-        { label: 'Workforce and plant', width: 28 },
-        { label: 'Detail', width: 44 },
+        { label: 'Workforce and plant', width: 24 },
+        { label: 'Detail', width: 48 },
         { label: 'Entered by', width: 28 },
       ],
       rows: listed.map(fact => [
@@ -139,10 +150,13 @@ export function dayBlocks(
     },
     day.entries.length === 0 && { kind: 'text', lines: [quiet('No entries.')] },
     ...lineBlocks(
-      day.entries.map(line => entryRow(line, page)),
+      day.entries
+        .filter(line => !isAtGate(line))
+        .map(line => entryRow(line, page)),
       ['Entry', 'By'],
       page,
     ),
+    gateTable(day.entries.filter(isAtGate), page),
   ];
 }
 

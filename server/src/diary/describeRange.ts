@@ -4,6 +4,7 @@ import {
   formatDay,
   type DiaryRange,
 } from '@site-records/domain';
+import type { Database } from '../database/schema';
 import { quiet, type PdfDocument } from '../pdf/document';
 import { timeWithOffset } from '../pdf/wording';
 import type { Scene } from '../sealing/sealable';
@@ -24,6 +25,7 @@ const BLOCKS = { diary: diaryBlocks, delays: delayBlocks };
 export async function describeRange(
   range: DiaryRange,
   scene: Scene,
+  db: Database,
 ): Promise<PdfDocument> {
   const { report, first, last } = range;
   const { company, project } = scene;
@@ -43,7 +45,7 @@ export async function describeRange(
           ),
         ],
       },
-      ...(await BLOCKS[report](await readDays(range, scene), scene)),
+      ...(await BLOCKS[report](await readDays(range, scene, db), scene)),
     ],
   };
 }

@@ -7,7 +7,7 @@ import {
   bySigning,
   type DiarySignoff,
 } from '@site-records/domain';
-import type { MaybeBlock } from '../pdf/document';
+import { quiet, type MaybeBlock } from '../pdf/document';
 import type { Sealable } from '../sealing/sealable';
 import { addendaBlocks, dayBlocks } from './dayBlocks';
 import { signedText } from './signatures';
@@ -27,8 +27,8 @@ export const sealableDay: Sealable<DiarySignoff> = {
       .sort(bySigning);
     const addenda = addendaSignedBy(signoff, earlier);
     const where = {
-      label: 'Project',
-      lines: [project.name, project.siteAddress],
+      label: 'Site',
+      lines: [project.siteAddress, quiet(`${page.timeZone} time`)],
     };
     const isAddendum = follows.length > 0;
     const blocks: MaybeBlock[] = isAddendum
@@ -51,7 +51,7 @@ export const sealableDay: Sealable<DiarySignoff> = {
       document: {
         eyebrow: dotted(company.name, 'Site diary'),
         title: `${isAddendum ? 'Addendum to ' : ''}${longDay(date)}`,
-        subtitle: `Times are the site’s (${page.timeZone})`,
+        subtitle: project.name,
         badge: { pill: isAddendum ? 'Addendum' : 'Signed off', tone: 'pass' },
         footer: dotted(project.name, signoffTitle(signoff)),
         blocks,

@@ -175,7 +175,7 @@ describe('folding', () => {
     expect(rows[0]).toMatchObject({
       kind: 'signedIn',
       title: '3 signed in, 1 inducted',
-      detail: 'Concreters (2) · Steel',
+      detail: 'Concreters\u00a0(2) · Steel',
     });
   });
 

@@ -6,6 +6,7 @@ import {
   siteDate,
   siteDaysSpan,
   stillThere,
+  writtenFacts,
   type RecordType,
 } from '@site-records/domain';
 import { and, between, eq, gte, lt, max, min, sql } from 'drizzle-orm';
@@ -28,12 +29,9 @@ async function datesWith(
   projectId: string,
   [first, last]: [string, string],
 ) {
-  return records
+  const rows = await records
     .reading(table)
-    .select({
-      date: sql<string>`${recordRows.parentKey}`,
-      status: recordRows.status,
-    })
+    .select({ date: sql<string>`${recordRows.parentKey}` })
     .from(recordRows)
     .where(
       and(
@@ -43,6 +41,7 @@ async function datesWith(
         eq(sql`+${recordRows.projectId}`, projectId),
       ),
     );
+  return rows.map(row => row.date);
 }
 
 /** A UTC day touches at most two site days, so its first and last entries name them all. */
@@ -70,6 +69,16 @@ async function datesWithEntries(
     .flatMap(at => (at ? siteDate(at, timeZone) : []));
 }
 
+export const readWrittenDays = (
+  records: LocalRecords,
+  projectId: string,
+  dates: readonly string[],
+) =>
+  records.getMany(
+    diaryDayType,
+    dates.map(date => diaryDayId(projectId, date)),
+  );
+
 export async function readDayStates(
   records: LocalRecords,
   projectId: string,
@@ -78,9 +87,6 @@ export async function readDayStates(
 ) {
   const states: Record<string, DayState> = {};
   const kept = (type: RecordType) => datesWith(records, type, projectId, range);
-  for (const { date, status } of await kept(diaryDayType)) {
-    states[date] = status === 'no_work' ? 'no_work' : 'entries';
-  }
   for (const date of await datesWithEntries(
     records,
     projectId,
@@ -89,8 +95,15 @@ export async function readDayStates(
   )) {
     states[date] = 'entries';
   }
-  for (const { date } of await kept(diarySignoffType)) {
+  for (const date of await kept(diarySignoffType)) {
     states[date] = 'signed';
+  }
+  const others = (await kept(diaryDayType)).filter(date => !states[date]);
+  for (const day of await readWrittenDays(records, projectId, others)) {
+    // All that was written on it may have been undone.
+    if (day.notes.length + writtenFacts(day).size > 0) {
+      states[day.date] = day.status === 'no_work' ? 'no_work' : 'entries';
+    }
   }
   return states;
 }
@@ -101,12 +114,13 @@ export async function readUnsignedDays(
   projectId: string,
   timeZone: string,
   today: string,
+  since: string,
 ) {
   const states = await readDayStates(
     records,
     projectId,
     timeZone,
-    EARLIEST_DAY,
+    since,
     addDays(today, -1),
   );
   return Object.keys(states)
@@ -127,16 +141,13 @@ export async function readLastResources(
     addDays(date, -LOOK_BACK_DAYS),
     addDays(date, -1),
   ]);
-  const working = earlier.filter(({ status }) => status === 'working');
-  for (const one of working
-    .map(day => day.date)
-    .sort()
-    .reverse()) {
-    const day = await records.get(diaryDayType, diaryDayId(projectId, one));
-    const [crews, plant] = [stillThere(day?.crews), stillThere(day?.plant)];
-    if (crews.length + plant.length > 0) {
-      return { date: one, crews, plant };
-    }
-  }
-  return null;
+  const days = (await readWrittenDays(records, projectId, earlier))
+    .filter(day => day.status === 'working')
+    .sort((a, b) => (a.date > b.date ? -1 : 1))
+    .map(({ date, crews, plant }) => ({
+      date,
+      crews: stillThere(crews),
+      plant: stillThere(plant),
+    }));
+  return days.find(day => day.crews.length + day.plant.length > 0) ?? null;
 }

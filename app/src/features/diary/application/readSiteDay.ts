@@ -9,6 +9,7 @@ import {
   siteDaysSpan,
 } from '@site-records/domain';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
+import { CAUGHT_UP_FACT } from '../../../infrastructure/sync/pullChanges';
 
 /** The project asked for, or else the first that is active. */
 export async function readDiaryProject(
@@ -28,11 +29,21 @@ export async function readSiteDay(
   timeZone: string,
   date: string,
 ) {
+  const whole = !!(await records.fact(CAUGHT_UP_FACT));
   const span = siteDaysSpan(date, date, timeZone);
   const sources = await records.inDiary(projectId, span);
   const project = { id: projectId, timeZone };
+  const day = await composeDay(
+    project,
+    date,
+    sources,
+    new RecordOverlay(records),
+  );
   return {
-    ...(await composeDay(project, date, sources, new RecordOverlay(records))),
+    ...day,
+    /** Until the first sync ends, a line that has yet to arrive would pass for one that was removed. */
+    whole,
+    addenda: whole ? day.addenda : [],
     /** The sealed PDFs, by the id of their record. */
     pdfIds: Object.fromEntries(
       sources.flatMap(({ record }) => {

@@ -1,12 +1,15 @@
 import { deliveryType, grouped, looseName } from '@site-records/domain';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
 
+const DELIVERIES_READ = 500;
+
 /** The project's suppliers, the most recent first, each as it was last spelt. */
 export async function readSuppliers(records: LocalRecords, projectId: string) {
-  const names = (await records.list(deliveryType, { projectId }))
+  const names = (
+    await records.newest(deliveryType, { projectId }, DELIVERIES_READ)
+  )
     .filter(delivery => !delivery.withdrawn)
-    .map(delivery => delivery.supplier)
-    .reverse();
+    .map(delivery => delivery.supplier);
   return [...grouped(names, looseName).values()].flatMap(all =>
     all.slice(0, 1),
   );

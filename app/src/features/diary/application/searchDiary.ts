@@ -1,69 +1,61 @@
 import {
   chunked,
   diaryDayType,
-  diaryEntries,
+  diaryLines,
   diaryMatcher,
+  placeInDiary,
   RecordOverlay,
   searchableText,
-  siteDate,
   siteDaysSpan,
-  siteInstant,
-  writtenLines,
-  type DiaryLine,
+  type DatedLine,
 } from '@site-records/domain';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
-import { readDayStates } from './readCalendar';
+import { readDayStates, readWrittenDays } from './readCalendar';
 
 const LATEST_DAY = '2998-12-31';
 
 /** Read a few weeks at a time, so that typing carries on in between. */
 const DAYS_AT_ONCE = 20;
 
-/** Reads the diary from `first` on, once, and gives a search of it that runs in memory. */
+/** Reads the diary from `since` on, once, and gives a search of it that runs in memory. Newest first. */
 export async function readDiarySearch(
   records: LocalRecords,
   projectId: string,
   timeZone: string,
-  first: string,
+  since: string,
 ) {
   const reader = new RecordOverlay(records);
-  const lines: { line: DiaryLine; at: string; text: string }[] = [];
-  const keep = (line: DiaryLine, at: string) =>
-    lines.push({ line, at, text: searchableText(line) });
-
+  const lines: { line: DatedLine; text: string }[] = [];
   const states = await readDayStates(
     records,
     projectId,
     timeZone,
-    first,
+    since,
     LATEST_DAY,
   );
   for (const dates of chunked(Object.keys(states).sort(), DAYS_AT_ONCE)) {
-    const span = siteDaysSpan(
-      dates[0] ?? first,
-      dates[dates.length - 1] ?? first,
-      timeZone,
-    );
-    const sources = await records.inDiary(projectId, span);
-    for (const entry of await diaryEntries(sources, span, reader)) {
-      keep(entry, entry.at);
-    }
+    const [first = since, last = since] = [dates[0], dates.at(-1)];
+    const written = await readWrittenDays(records, projectId, dates);
+    const sources = [
+      ...(await records.inDiary(
+        projectId,
+        siteDaysSpan(first, last, timeZone),
+      )),
+      ...written.map(record => ({ type: diaryDayType, record })),
+    ];
+    (await diaryLines(sources, { first, last, timeZone }, reader))
+      .map(line => ({ line, place: placeInDiary(line) }))
+      .sort((a, b) => (a.place < b.place ? -1 : 1))
+      .forEach(({ line }) => lines.push({ line, text: searchableText(line) }));
   }
-  for (const day of await records.list(diaryDayType, { projectId })) {
-    if (day.date >= first) {
-      const { notes, facts } = await writtenLines(day, timeZone, reader);
-      const start = siteInstant(day.date, '00:00', timeZone);
-      [...notes, ...facts].forEach(line => keep(line, line.at ?? start));
-    }
-  }
-  lines.reverse().sort((a, b) => Number(a.at < b.at) - Number(a.at > b.at));
+  lines.reverse();
 
   return (query: string, most: number) => {
     const matches = diaryMatcher(query);
     const all = lines.filter(({ text }) => matches(text));
-    const found = all
-      .slice(0, most)
-      .map(({ line, at }) => ({ line, date: siteDate(at, timeZone) }));
-    return { found, total: all.length };
+    return {
+      found: all.slice(0, most).map(one => one.line),
+      total: all.length,
+    };
   };
 }

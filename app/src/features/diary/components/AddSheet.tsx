@@ -1,63 +1,44 @@
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import Copy from 'lucide-react-native/icons/copy';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { afterClosing } from '../../../components/afterClosing';
-import { IconTile, type Glyph } from '../../../components/Icon';
+import { Button } from '../../../components/Button';
+import { SectionLabel } from '../../../components/SectionLabel';
 import { Sheet } from '../../../components/Sheet';
-import { Words } from '../../../components/Words';
-import { useQuickActions } from '../../../hooks/useQuickActions';
+import { useAdditions } from '../hooks/useAdditions';
 import type { SiteDayView } from '../hooks/useSiteDay';
+import { Tile, TILE_GRID } from './Tile';
 
-/** A grid, so that everything that can be added to a day shows without scrolling. */
-export function AddSheet({
-  view,
-  onClose,
-}: {
+interface Props {
   view: SiteDayView;
   onClose(): void;
-}) {
-  const { project, date, lookOf, setSheet } = view;
-  const sheet = (
-    is: 'note' | 'crew' | 'plant' | 'copy',
-    title: string,
-    icon: Glyph,
-  ) => ({
-    title,
-    icon,
-    onPress: () => setSheet({ is }),
-  });
-  const options = [
-    sheet('note', 'Add note', lookOf('note').icon),
-    ...useQuickActions(project.id, date),
-    sheet('crew', 'Add crew', lookOf('crew').icon),
-    sheet('plant', 'Add plant', lookOf('plant').icon),
-    sheet('copy', 'Copy crews and plant', Copy),
-    {
-      title: 'No work on site',
-      icon: CalendarOff,
-      onPress: () => view.mark('no_work'),
-    },
-  ];
+}
+
+/** Grids, so that everything that can be added to a day shows without scrolling. */
+export function AddSheet({ view, onClose }: Props) {
+  const { own, others } = useAdditions(view);
+  const closeAnd = (next: () => void) => () => {
+    onClose();
+    afterClosing(next);
+  };
+  const grid = (tiles: typeof own) => (
+    <View className={TILE_GRID}>
+      {tiles.map(tile => (
+        <Tile key={tile.title} {...tile} onPress={closeAnd(tile.onPress)} />
+      ))}
+    </View>
+  );
   return (
     <Sheet title="Add" onClose={onClose}>
-      <View className="-mx-3 flex-row flex-wrap">
-        {options.map(({ title, icon, onPress }) => (
-          <Pressable
-            key={title}
-            role="button"
-            onPress={() => {
-              onClose();
-              afterClosing(onPress);
-            }}
-            className="w-1/4 items-center gap-1 rounded-xl px-0.5 py-2 active:bg-muted"
-          >
-            <IconTile of={icon} />
-            <Words kind="tag" className="text-center">
-              {title}
-            </Words>
-          </Pressable>
-        ))}
-      </View>
+      {grid(own)}
+      {others.length > 0 && <SectionLabel text="Other records" />}
+      {others.length > 0 && grid(others)}
+      {view.day?.written?.status !== 'no_work' && (
+        <Button
+          kind="plain"
+          icon={view.lookOf('noWork').icon}
+          label="No work on site"
+          onPress={closeAnd(() => view.mark('no_work'))}
+        />
+      )}
     </Sheet>
   );
 }

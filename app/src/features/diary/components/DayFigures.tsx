@@ -14,7 +14,7 @@ import { weatherIcon } from './weatherIcon';
 interface FigureProps {
   icon: Glyph;
   name: string;
-  /** Null where nothing is known; the prompt then stands in for the caption. */
+  /** Null where nothing is known, and the prompt stands in. */
   value: string | null;
   caption: string;
   prompt: string;
@@ -22,21 +22,26 @@ interface FigureProps {
 }
 
 function Figure({ icon, name, value, caption, prompt, onPress }: FigureProps) {
+  const ink = value === null ? 'primary' : 'foreground';
   return (
     <Pressable
       role="button"
-      aria-label={value === null ? name : `${name}: ${value}, ${caption}`}
+      aria-label={
+        value === null
+          ? `${prompt} ${name.toLowerCase()}`
+          : `${name}: ${value}, ${caption}`
+      }
       onPress={() => onPress()}
       className="flex-1 rounded-2xl border border-border bg-card p-2.5 active:opacity-70"
     >
       <View className="flex-row items-center gap-1.5">
-        <Icon of={icon} size={16} />
-        <Words kind="label" numberOfLines={1} className="shrink">
-          {value ?? '–'}
+        <Icon of={icon} ink={ink} size={16} />
+        <Words kind="label" ink={ink} numberOfLines={1} className="shrink">
+          {value ?? prompt}
         </Words>
       </View>
       <Words kind="caption" ink="quiet" numberOfLines={2}>
-        {value === null ? prompt : caption}
+        {value === null ? name.toLowerCase() : caption}
       </Words>
     </Pressable>
   );
@@ -49,7 +54,7 @@ function sourceOf({ counted, signedIn, inCrews }: Workforce): string {
   if (signedIn === 0) {
     return 'in crews';
   }
-  return inCrews > 0 ? 'sign-ins and crews' : 'from sign-ins';
+  return inCrews > 0 ? 'with crews' : 'from sign-ins';
 }
 
 interface Props {
@@ -67,7 +72,7 @@ export function DayFigures({ day, onWeather, onWorkforce, onDelay }: Props) {
       <Figure
         icon={weatherIcon(written?.weather)}
         name="Weather"
-        prompt="Add weather"
+        prompt="Add"
         value={written?.weather || (readings ? '–' : null)}
         caption={readings || 'weather'}
         onPress={onWeather}
@@ -75,7 +80,7 @@ export function DayFigures({ day, onWeather, onWorkforce, onDelay }: Props) {
       <Figure
         icon={Users}
         name="Workforce"
-        prompt="Workforce"
+        prompt="Count"
         value={workforce?.total?.toString() ?? null}
         caption={workforce ? sourceOf(workforce) : ''}
         onPress={onWorkforce}
@@ -83,7 +88,7 @@ export function DayFigures({ day, onWeather, onWorkforce, onDelay }: Props) {
       <Figure
         icon={Timer}
         name="Delay"
-        prompt="No delay"
+        prompt="Log"
         value={delayMinutes ? hoursText(delayMinutes) : null}
         caption="delay"
         onPress={onDelay}

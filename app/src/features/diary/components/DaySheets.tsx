@@ -50,7 +50,15 @@ export function DaySheets({ view }: { view: SiteDayView }) {
     case 'weather':
       return <WeatherSheet {...props} />;
     case 'workforce':
-      return <WorkforceSheet {...props} />;
+      return (
+        <WorkforceSheet
+          {...props}
+          onRegister={() => {
+            onClose();
+            view.openRegister();
+          }}
+        />
+      );
     case 'note':
       return <NoteSheet {...props} />;
     case 'crew':

@@ -1,4 +1,10 @@
-import { DELAY_CAUSES, projectType, type Bag } from '@site-records/domain';
+import {
+  DELAY_CAUSES,
+  hoursText,
+  minutesCovered,
+  projectType,
+  type Bag,
+} from '@site-records/domain';
 import { Chips } from '../../../components/Chips';
 import { bound, FormField } from '../../../components/fields/FormField';
 import { Labelled, type FieldProps } from '../../../components/fields/Labelled';
@@ -33,6 +39,13 @@ const CauseField = (input: Input) => (
   </Labelled>
 );
 
+function timeLost({ from, to }: Bag) {
+  const minutes = minutesCovered([{ from: String(from), until: String(to) }]);
+  return minutes > 0
+    ? `${hoursText(minutes)} lost`
+    : 'It must end after it starts.';
+}
+
 interface Props<Values extends Bag> {
   title: string;
   submitLabel: string;
@@ -55,6 +68,14 @@ export function LogForm<Values extends Bag>({
         return <SupplierField key={name} projectId={projectId} {...input} />;
       case 'cause':
         return <CauseField key={name} {...input} />;
+      case 'to':
+        return (
+          <FormField
+            key={name}
+            {...{ form, name, projectId }}
+            hint={timeLost(form.values)}
+          />
+        );
       default:
         return <FormField key={name} {...{ form, name, projectId }} />;
     }

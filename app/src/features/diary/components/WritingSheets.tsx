@@ -4,7 +4,8 @@ import {
   peopleText,
   stillThere,
 } from '@site-records/domain';
-import { Chips } from '../../../components/Chips';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { Detail } from '../../../components/Detail';
 import { bound, FormField } from '../../../components/fields/FormField';
 import { Labelled } from '../../../components/fields/Labelled';
@@ -20,7 +21,8 @@ import {
   type DaySheetProps,
 } from '../hooks/useDayForms';
 import { FormSheet, SideBySide } from './FormSheet';
-import { WEATHER_ICONS } from './weatherIcon';
+import { Tile, TILE_GRID } from './Tile';
+import { WEATHER_ICONS, weatherIcon } from './weatherIcon';
 
 export function WeatherSheet(props: DaySheetProps) {
   const { form, weather, pick } = useWeatherForm(props);
@@ -32,18 +34,23 @@ export function WeatherSheet(props: DaySheetProps) {
         label="Conditions"
         hint="One tap saves. The numbers are optional."
       >
-        <Chips
-          label="Conditions"
-          choices={[...words].map(word => [word, word] as const)}
-          value={weather}
-          onChange={pick}
-        />
+        <View role="radiogroup" aria-label="Conditions" className={TILE_GRID}>
+          {[...words].map(word => (
+            <Tile
+              key={word}
+              title={word}
+              icon={weatherIcon(word)}
+              checked={word === weather}
+              onPress={() => pick(word)}
+            />
+          ))}
+        </View>
       </Labelled>
     </FormSheet>
   );
 }
 
-export function WorkforceSheet(props: DaySheetProps) {
+export function WorkforceSheet(props: DaySheetProps & { onRegister(): void }) {
   const form = useHeadcountForm(props);
   const { register, written, workforce } = props.day;
   const crews = stillThere(written?.crews);
@@ -57,9 +64,6 @@ export function WorkforceSheet(props: DaySheetProps) {
           value={attendanceText(one)}
         />
       ))}
-      {register.companies.length === 0 && (
-        <Words ink="quiet">Nobody signed in on this day.</Words>
-      )}
       {crews.map(({ id, company, people }) => (
         <Detail
           key={id}
@@ -67,6 +71,15 @@ export function WorkforceSheet(props: DaySheetProps) {
           value={`${peopleText(people)} who did not sign in`}
         />
       ))}
+      {register.people.length > 0 ? (
+        <Button
+          kind="plain"
+          label="Open the sign-in register"
+          onPress={props.onRegister}
+        />
+      ) : (
+        <Words ink="quiet">Nobody signed in on this day.</Words>
+      )}
       <NumberField
         whole
         label="Your count"

@@ -1,11 +1,11 @@
 import { addDays, type Project } from '@site-records/domain';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useRead } from '../../../hooks/useRead';
+import { useReadWhileShown } from '../../../hooks/useRead';
 import { useGo } from '../../../navigation/useGo';
 import { EARLIEST_DAY, readUnsignedDays } from '../application/readCalendar';
 import { readDiarySearch } from '../application/searchDiary';
 import { useDiaryLooks } from './useDiaryLooks';
-import { useToday } from './useSiteDay';
+import { useToday } from './useDays';
 
 const RECENT_DAYS = 45;
 const PAGE = 100;
@@ -17,7 +17,13 @@ function useOpenDay(projectId: string) {
 
 export function useUnsignedDays({ id, timeZone }: Project) {
   return {
-    read: useRead(readUnsignedDays, id, timeZone, useToday(timeZone)),
+    read: useReadWhileShown(
+      readUnsignedDays,
+      id,
+      timeZone,
+      useToday(timeZone),
+      EARLIEST_DAY,
+    ),
     openDay: useOpenDay(id),
   };
 }
@@ -25,8 +31,8 @@ export function useUnsignedDays({ id, timeZone }: Project) {
 /** Recent days can be searched at once, while the rest of a long job is read. */
 export function useDiarySearch({ id, timeZone }: Project) {
   const since = addDays(useToday(timeZone), -RECENT_DAYS);
-  const recent = useRead(readDiarySearch, id, timeZone, since);
-  const whole = useRead(
+  const recent = useReadWhileShown(readDiarySearch, id, timeZone, since);
+  const whole = useReadWhileShown(
     readDiarySearch,
     id,
     timeZone,

@@ -1,6 +1,5 @@
 import {
   formatAtSite,
-  isCalendarDate,
   looseName,
   siteDate,
   siteInstant,
@@ -10,15 +9,10 @@ import { useDevice } from '../../../hooks/useDevice';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useNow } from '../../../hooks/useNow';
 import { useRead } from '../../../hooks/useRead';
-import { useGo, useParams } from '../../../navigation/useGo';
+import { useGo } from '../../../navigation/useGo';
 import { readSuppliers } from '../application/readSuppliers';
 import type { Loggable } from './loggables';
-
-/** The day that the screen's URL asks for, or else today. */
-export function useAskedDate(today: string): string {
-  const asked = useParams<'Diary'>().date;
-  return asked && isCalendarDate(asked) ? asked : today;
-}
+import { useAskedDate } from './useDays';
 
 /** A form that starts at this time of day, on the day being looked at. */
 export function useLogForm(

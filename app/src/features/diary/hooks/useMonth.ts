@@ -1,6 +1,6 @@
 import { addDays, formatDay, weekOf, type Project } from '@site-records/domain';
 import { useState } from 'react';
-import { useDayStates } from './useSiteDay';
+import { useDayStates } from './useDays';
 
 export const firstOfMonth = (date: string) => `${date.slice(0, 8)}01`;
 

@@ -1,8 +1,9 @@
 import {
+  addDays,
   diaryDayType,
   dotted,
   findRecordType,
-  siteDate,
+  signoffTitle,
   weekOf,
   type DiaryDay,
   type DiaryLine,
@@ -17,12 +18,12 @@ import { useRead } from '../../../hooks/useRead';
 import type { Signature } from '../../../infrastructure/files/keepSignature';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useGo } from '../../../navigation/useGo';
-import { readDayStates } from '../application/readCalendar';
+import { readUnsignedDays } from '../application/readCalendar';
 import { readSiteDay } from '../application/readSiteDay';
 import { signOffDay, writeOnDay } from '../application/writeDiary';
 import { dayRows } from './dayRows';
+import { useAskedDate, useDayStates, useToday } from './useDays';
 import { useDiaryLooks } from './useDiaryLooks';
-import { useAskedDate } from './useLogOnSite';
 
 export type DaySheet =
   | { is: 'add' | 'date' | 'share' | 'weather' | 'workforce' | 'note' | 'copy' }
@@ -31,27 +32,26 @@ export type DaySheet =
   /** `shown` stays as it was when the sheet opened, so nothing that syncs meanwhile is signed unseen. */
   | { is: 'sign'; shown: SiteDay };
 
-export const useToday = (timeZone: string) => siteDate(useNow(), timeZone);
+export const STILL_ARRIVING =
+  'This device is still fetching records, so the day may not be whole. Sign once it has synced.';
 
-/** The states of the days that `dates` runs over. */
-export const useDayStates = ({ id, timeZone }: Project, dates: string[]) =>
-  useRead(
-    readDayStates,
-    id,
-    timeZone,
-    dates[0] ?? '',
-    dates[dates.length - 1] ?? '',
-  ).data ?? {};
+const REMINDED_DAYS = 14;
 
 export function useSiteDay(project: Project) {
   const { id: projectId, timeZone } = project;
   const device = useDevice();
   const go = useGo();
-  const today = useToday(timeZone);
+  const [sheet, setSheet] = useState<(DaySheet & { today: string }) | null>(
+    null,
+  );
+  // Midnight does not turn the page under someone who is writing or signing.
+  const byTheClock = useToday(timeZone);
+  const today = sheet?.today ?? byTheClock;
+  const showSheet = (next: DaySheet | null) =>
+    setSheet(next && { ...next, today });
   const date = useAskedDate(today);
   const read = useRead(readSiteDay, projectId, timeZone, date);
   const lookOf = useDiaryLooks();
-  const [sheet, setSheet] = useState<DaySheet | null>(null);
   const [opened, setOpened] = useState<string[]>([]);
   const week = weekOf(date);
 
@@ -80,18 +80,26 @@ export function useSiteDay(project: Project) {
   });
   // Read afresh, so that weather saved a moment ago is part of what is signed.
   const startSigning = useAction(async () => {
+    const shown = await readSiteDay(device.records, projectId, timeZone, date);
     if (date > today) {
       tell('A future day cannot be signed.');
+    } else if (!shown.whole) {
+      tell(STILL_ARRIVING);
     } else {
-      const shown = await readSiteDay(
-        device.records,
-        projectId,
-        timeZone,
-        date,
-      );
-      setSheet({ is: 'sign', shown });
+      showSheet({ is: 'sign', shown });
     }
   });
+  const since = addDays(today, -REMINDED_DAYS);
+  const unsigned = useRead(
+    readUnsignedDays,
+    projectId,
+    timeZone,
+    today,
+    since,
+  ).data;
+  const pdfOpener = (fileId: string | null | undefined, title: string) =>
+    fileId ? () => go.to('Pdf', { fileId, title }) : undefined;
+  const [signoff] = day?.signoffs ?? [];
 
   return {
     project,
@@ -104,19 +112,19 @@ export function useSiteDay(project: Project) {
     states: useDayStates(project, week),
     lookOf,
     sheet,
-    setSheet,
+    setSheet: showSheet,
+    signoff,
+    openSealedDay: signoff && pdfOpener(signoff.pdfId, signoffTitle(signoff)),
+    /** Only today carries the reminder. */
+    recentUnsigned: (date === today && day?.whole && unsigned?.length) || 0,
     mark: mark.run,
     pick: (picked: string) =>
       go.change({ date: picked === today ? undefined : picked }),
     /** What a tap on an entry does; nothing for a line that has no record but the day. */
     opener: (entry: DiaryLine) =>
       entry.table === diaryDayType.table ? undefined : () => open.run(entry),
-    pdfOpener({ recordId, title, detail }: DiaryLine) {
-      const fileId = day?.pdfIds[recordId];
-      return fileId
-        ? () => go.to('Pdf', { fileId, title: dotted(detail, title) })
-        : undefined;
-    },
+    pdfOpener: ({ recordId, title, detail }: DiaryLine) =>
+      pdfOpener(day?.pdfIds[recordId], dotted(detail, title)),
     toggleRun: (key: string) =>
       setOpened(keys =>
         keys.includes(key) ? keys.filter(one => one !== key) : [...keys, key],
@@ -125,6 +133,7 @@ export function useSiteDay(project: Project) {
     sign: (shown: SiteDay, signature: Signature) =>
       signOffDay(device, shown, signature),
     logDelay: () => go.to('LogOnSite', { projectId, table: 'delay', date }),
+    openRegister: () => go.to('SiteRegister', { projectId, date }),
     search: () => go.to('DiarySearch', { projectId }),
     listUnsigned: () => go.to('UnsignedDays', { projectId }),
   };

@@ -1,4 +1,9 @@
-import { dotted, formatDay, siteClock } from '@site-records/domain';
+import {
+  dotted,
+  formatDay,
+  placeInDiary,
+  siteClock,
+} from '@site-records/domain';
 import Search from 'lucide-react-native/icons/search';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/fields/TextField';
@@ -32,19 +37,20 @@ function DiarySearch({ project, onBack }: ProjectProps) {
       }
       read={read}
       rows={found}
-      keyOf={({ date, line }) => `${date} ${line.key}`}
-      renderRow={({ date, line }) => (
+      keyOf={placeInDiary}
+      renderRow={line => (
         <EntryCard
           testID="found entry"
           look={search.lookOf(line.kind)}
           title={line.title}
           detail={line.detail}
+          photoIds={line.photoIds}
           byline={dotted(
-            formatDay(date, 'ddd D MMM YYYY'),
+            formatDay(line.date, 'ddd D MMM YYYY'),
             line.at && siteClock(line.at, project.timeZone),
             line.byName,
           )}
-          onPress={() => search.openDay(date)}
+          onPress={() => search.openDay(line.date)}
         />
       )}
       empty={

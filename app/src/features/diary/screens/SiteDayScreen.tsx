@@ -1,9 +1,11 @@
 import {
+  counted,
   diaryDayId,
   formatDay,
   timeFrom,
   type Project,
 } from '@site-records/domain';
+import type { FlashListRef } from '@shopify/flash-list';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
@@ -12,6 +14,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Share from 'lucide-react-native/icons/share';
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
 import { ConflictNotice } from '../../../components/ConflictNotice';
@@ -25,8 +28,13 @@ import { DayRowView } from '../components/DayRowView';
 import { DaySheets } from '../components/DaySheets';
 import { WeekStrip } from '../components/WeekStrip';
 import { forProject } from '../components/screenMakers';
+import type { DayRow } from '../hooks/dayRows';
 import { useDiaryProject } from '../hooks/useDiaryProject';
-import { useSiteDay, type SiteDayView } from '../hooks/useSiteDay';
+import {
+  STILL_ARRIVING,
+  useSiteDay,
+  type SiteDayView,
+} from '../hooks/useSiteDay';
 
 function DayBar({ view }: { view: SiteDayView }) {
   const { day, date, today } = view;
@@ -42,7 +50,7 @@ function DayBar({ view }: { view: SiteDayView }) {
       />
       {(!signed || day.addenda.length > 0) && (
         <Button
-          kind={date > today ? 'blocked' : 'main'}
+          kind={date > today || day?.whole === false ? 'blocked' : 'main'}
           icon={PenLine}
           label={signed ? 'Sign addendum' : 'Sign off day'}
           onPress={view.startSigning}
@@ -54,15 +62,16 @@ function DayBar({ view }: { view: SiteDayView }) {
 }
 
 function DayNotices({ view }: { view: SiteDayView }) {
-  const { project, date, day } = view;
-  const [first] = day?.signoffs ?? [];
+  const { project, date, day, signoff } = view;
   return (
     <>
-      {!!first?.signedAt && (
+      {day?.whole === false && <Notice tone="hold" text={STILL_ARRIVING} />}
+      {!!signoff?.signedAt && (
         <Notice
           tone="pass"
           icon={Lock}
-          text={`Signed off by ${first.signerName}, ${timeFrom(date, first.signedAt, project.timeZone)}`}
+          text={`Signed off by ${signoff.signerName}, ${timeFrom(date, signoff.signedAt, project.timeZone).replace(/ (?=.m$)/, '\u00a0')}`}
+          onPress={view.openSealedDay}
         />
       )}
       {day?.written?.status === 'no_work' && (
@@ -82,12 +91,18 @@ function DayNotices({ view }: { view: SiteDayView }) {
 function SiteDay({ project, onBack }: { project: Project; onBack?(): void }) {
   const view = useSiteDay(project);
   const { date, today, setSheet } = view;
+  const list = useRef<FlashListRef<DayRow>>(null);
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [date],
+  );
   const thisYear = date.slice(0, 4) === today.slice(0, 4);
   const pattern = thisYear ? 'ddd D MMM' : 'D MMM YYYY';
   return (
     <>
       <ListScreen
         joined
+        listRef={list}
         title={formatDay(date, pattern)}
         subtitle={project.name}
         onBack={onBack}
@@ -131,6 +146,15 @@ function SiteDay({ project, onBack }: { project: Project; onBack?(): void }) {
             title="Nothing recorded"
             advice="Sign-ins, inspections, defects and the rest appear here by themselves. Use Add for anything else."
           />
+        }
+        footer={
+          view.recentUnsigned > 0 && (
+            <Notice
+              icon={PenLine}
+              text={`${counted(view.recentUnsigned, 'recent day')} not signed off`}
+              onPress={view.listUnsigned}
+            />
+          )
         }
         bar={<DayBar view={view} />}
       >

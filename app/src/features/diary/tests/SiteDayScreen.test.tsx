@@ -1,5 +1,5 @@
 import { deliveryType, diaryDayType } from '@site-records/domain';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { outboxItems } from '../../../infrastructure/database/schema';
 import { renderApp } from '../../../testing/renderApp';
 import { diaryDevice, sydney } from './diaryDevice';
@@ -24,7 +24,7 @@ test('a sheet refuses bad numbers, and sends only what was changed', async () =>
   await press('Save');
   await sees('18.5 mm · 22 °C');
 
-  await press('Workforce');
+  await press('Count workforce');
   await type('Your count', '1000');
   await press('Save');
   await sees(/must be less than or equal to 999/);
@@ -95,5 +95,48 @@ test('a day is marked as no work and signed, and tomorrow cannot be', async () =
   await sees('Signed off by Sample Admin, 6 Jan 2027, 4:00 pm');
   expect((await site.read('2027-01-05')).signoffs).toMatchObject([
     { facts: [{ title: 'No work on site' }] },
+  ]);
+});
+
+test('while the first sync runs, a day shows no addenda and cannot be signed', async () => {
+  const site = await diaryDevice();
+  await site.sign('2027-01-05');
+  await site.deliver('Late', sydney('09:00', '05'));
+  await site.deliver('Unsigned', sydney('09:00', '04'));
+  await site.setCaughtUp(null);
+  expect((await site.read('2027-01-05')).addenda).toEqual([]);
+  renderApp(site.device, 'diary');
+
+  await sees(/still fetching records/);
+  await press('Sign off day');
+  await waitFor(() =>
+    expect(screen.getAllByText(/still fetching records/)).toHaveLength(2),
+  );
+  expect(screen.queryByLabelText('Signature pad')).toBeNull();
+
+  await act(() => site.setCaughtUp(true));
+  await press('1 recent day not signed off');
+  await sees('Mon 4 January 2027');
+});
+
+test('a note that is begun before midnight stays on its day', async () => {
+  const site = await diaryDevice();
+  site.setClock(sydney('23:59'));
+  const timers = jest.spyOn(globalThis, 'setInterval');
+  renderApp(site.device, 'diary');
+  await sees('Nothing recorded');
+  await press('Add');
+  await press('Add note');
+  await type('Note', 'Pour finished late.');
+
+  site.setClock(sydney('00:01', '07'));
+  const clockTicks = timers.mock.calls.filter(([, ms]) => ms === 20_000);
+  timers.mockRestore();
+  await act(async () => clockTicks.forEach(([tick]) => tick()));
+  await press('Save');
+
+  await sees('Thu 7 Jan');
+  expect((await site.read()).entries).toMatchObject([
+    { detail: 'Pour finished late.' },
   ]);
 });

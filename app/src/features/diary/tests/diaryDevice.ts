@@ -1,4 +1,6 @@
 import { deliveryType, projectType } from '@site-records/domain';
+import { writeFact } from '../../../infrastructure/database/facts';
+import { CAUGHT_UP_FACT } from '../../../infrastructure/sync/pullChanges';
 import { offlineDevice } from '../../../testing/offlineDevice';
 import { readSiteDay } from '../application/readSiteDay';
 import { signOffDay, writeOnDay } from '../application/writeDiary';
@@ -16,7 +18,9 @@ export async function diaryDevice(
 ) {
   let now = sydney('16:00');
   const device = await offlineDevice({ now: () => new Date(now), ...replaced });
-  const { writer, records } = device;
+  const { writer, records, db } = device;
+  const setCaughtUp = is => db.write(tx => writeFact(tx, CAUGHT_UP_FACT, is));
+  await setCaughtUp(true);
   const projectId = await writer.create(projectType, {
     name: 'Hall',
     timeZone,
@@ -27,6 +31,7 @@ export async function diaryDevice(
     projectId,
     timeZone,
     read,
+    setCaughtUp,
     setClock: instant => (now = instant),
     create: (type, payload) => writer.create(type, { projectId, ...payload }),
     change: (type, id, payload) => writer.update(type, { id, seq: 0 }, payload),

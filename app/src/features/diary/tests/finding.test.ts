@@ -15,6 +15,8 @@ test('days are empty, worked, idle or signed, and past ones with work and no sig
   const { device, projectId, timeZone } = site;
   await site.deliver('Long ago', '2024-03-01T09:00:00+11:00');
   await site.write({ status: 'no_work' }, '2027-01-01');
+  await site.write({ status: 'no_work' }, '2027-01-02');
+  await site.write({ status: 'working' }, '2027-01-02');
   await site.write({ note: 'Only a note.' }, '2027-01-03');
   await site.deliver('Signed', sydney('09:00', '04'));
   await site.sign('2027-01-04');
@@ -40,7 +42,13 @@ test('days are empty, worked, idle or signed, and past ones with work and no sig
     '2027-01-06': 'entries',
   });
   expect(
-    await readUnsignedDays(device.records, projectId, timeZone, DATE),
+    await readUnsignedDays(
+      device.records,
+      projectId,
+      timeZone,
+      DATE,
+      EARLIEST_DAY,
+    ),
   ).toEqual(['2027-01-05', '2027-01-03', '2024-03-01']);
 });
 
@@ -134,9 +142,9 @@ test("opening a day reads only by id, by date or by time, so a project's age cos
     const plan = await driver.query(`EXPLAIN QUERY PLAN ${text}`, params);
     steps.push(...plan.map(row => row[3]));
   }
-  const reads = steps.filter(step => /^(SCAN|SEARCH)/.test(step));
+  const reads = steps.filter(step => /^(SCAN|SEARCH) (?!json_each)/.test(step));
   const narrow =
-    /^SEARCH .*( id=\?| parentKey=\?| parentKey>\? AND parentKey<\?| at>\? AND at<\?)/;
+    /^SEARCH .*( id=\?|\(rowid=\?|\(name=\?| parentKey=\?| parentKey>\? AND parentKey<\?| at>\? AND at<\?)/;
   expect(reads.length).toBeGreaterThan(8);
   expect(reads.filter(step => !narrow.test(step))).toEqual([]);
 });

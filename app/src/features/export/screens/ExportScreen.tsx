@@ -51,11 +51,14 @@ export function ExportScreen() {
   return (
     <FormScreen
       title="Export"
-      subtitle="Sealed PDFs, photos and spreadsheets in one ZIP that opens without this app"
       onBack={back}
       form={form}
       submitLabel="Export archive"
     >
+      <Words ink="quiet">
+        Sealed PDFs, photos and spreadsheets, in one ZIP that opens without this
+        app.
+      </Words>
       <SyncBanner />
       <ChoiceField
         label="Project"
