@@ -165,7 +165,7 @@ test("a day's work in the other screens is all in the diary, with nothing typed 
       expected.map(words => expect.stringMatching(`^\\d+:\\d\\d${words}`)),
     ),
   );
-  await phone.role('button', 'Workforce: 1, from sign-ins').waitFor();
+  await phone.role('button', 'Workforce: 1 from sign-ins').waitFor();
   await phone
     .testId('diary entry')
     .filter({ hasText: 'Defect raised' })

@@ -1,17 +1,16 @@
 import { spawnSync } from 'node:child_process';
-import { createHash, randomUUID } from 'node:crypto';
-import { mkdtempSync, openAsBlob, readFileSync, rmSync } from 'node:fs';
-import { open, rm } from 'node:fs/promises';
+import { createHash } from 'node:crypto';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { fileURLToPath, pathToFileURL } from 'node:url';
+import { fileURLToPath } from 'node:url';
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { buildArchive } from '../../app/src/features/export/application/buildArchive';
-import { streamedZip } from '../../app/src/infrastructure/archive/streamedZip.web';
 import { signatureBytes } from '../../server/src/testing/sampleJob';
 import { DIST } from '../../server/src/testing/testServer';
 import { eventually } from './eventually';
+import { zipOnDisk } from './zipOnDisk';
 
 /** Signs a stage of a sample job, and returns the id of its PDF once that is sealed. */
 export async function signAndSeal(api, { projectId, signItem }, stageId) {
@@ -55,33 +54,6 @@ export function readArchive(path) {
     Papa.parse(text(`/${name}.csv`), { header: true, skipEmptyLines: true })
       .data;
   return { path, entries, names, bytes, text, sheet };
-}
-
-/** The browser's ZIP writer over a folder, which has `room` for so many more bytes. */
-export function zipOnDisk(disk, download) {
-  async function openFile() {
-    const path = join(disk.folder, `${randomUUID()}.zip`);
-    const file = await open(path, 'w');
-    return {
-      async write(bytes, position) {
-        if ((disk.room -= bytes.length) < 0) {
-          throw new Error('The disk is full');
-        }
-        await file.write(bytes, { position });
-      },
-      async close(length) {
-        await file.truncate(length);
-        await file.close();
-        return pathToFileURL(path).href;
-      },
-      discard: () => file.close().then(() => rm(path)),
-    };
-  }
-  return streamedZip(openFile, async uri =>
-    uri.startsWith('file:')
-      ? new Response(await openAsBlob(fileURLToPath(uri)))
-      : download(uri),
-  );
 }
 
 /** Gives a test file a temp folder to export to. */

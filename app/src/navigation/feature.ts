@@ -36,7 +36,7 @@ export interface SectionLink extends Offer {
 }
 
 /** Offered by the project home's "+" and the diary's Add. `date` is the diary day being looked at. */
-export interface QuickAction extends Offer {
+export interface Addition extends Offer {
   to(projectId: string, date?: string): Destination;
 }
 
@@ -58,7 +58,7 @@ export interface DiaryLook {
 export interface Feature {
   screens: readonly ScreenEntry[];
   sectionLinks?: readonly SectionLink[];
-  quickActions?: readonly QuickAction[];
+  quickActions?: readonly Addition[];
   accountLinks?: readonly AccountLink[];
   /** Cards above the project home's tiles. */
   homeCards?: readonly ComponentType<{ projectId: string }>[];

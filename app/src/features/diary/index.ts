@@ -16,7 +16,7 @@ import Tractor from 'lucide-react-native/icons/tractor';
 import Truck from 'lucide-react-native/icons/truck';
 import Users from 'lucide-react-native/icons/users';
 import type { Glyph } from '../../components/Icon';
-import type { Feature, QuickAction } from '../../navigation/feature';
+import type { Feature, Addition } from '../../navigation/feature';
 import type { Destination } from '../../navigation/routes';
 import { summariseToday } from './application/readSiteDay';
 import { LOGGABLES, type LoggedTable } from './hooks/loggables';
@@ -39,11 +39,7 @@ declare module '../../navigation/routes' {
   }
 }
 
-const logging = (
-  table: LoggedTable,
-  icon: Glyph,
-  order: number,
-): QuickAction => ({
+const logging = (table: LoggedTable, icon: Glyph, order: number): Addition => ({
   order,
   icon,
   title: LOGGABLES[table].action,

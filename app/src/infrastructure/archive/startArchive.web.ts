@@ -1,39 +1,51 @@
 import { newId } from '@site-records/domain';
-import { NotEnoughSpace, type StartArchive } from './archiveWriter';
 import { archiveFolder, clearOldArchives } from './archiveFolder.web';
+import { NotEnoughSpace, type StartArchive } from './archiveWriter';
 import type { DiskFile } from './bufferedFile';
 import { streamedZip } from './streamedZip.web';
 
-function explained(error: unknown): never {
-  throw error instanceof DOMException && error.name === 'QuotaExceededError'
+function explained({ name, message }: Error): never {
+  throw name === 'QuotaExceededError'
     ? new NotEnoughSpace()
-    : error;
+    : new Error(message);
 }
 
 async function openFile(): Promise<DiskFile> {
   const [folder, name] = [await archiveFolder(), `${newId()}.zip`];
-  const file = await folder.getFileHandle(name, { create: true });
-  const stream = await file.createWritable();
+  const file = await folder
+    .getFileHandle(name, { create: true })
+    .catch(explained);
+  const worker = new Worker('/archive-worker.js');
+  const ask = (...step: unknown[]) =>
+    new Promise<void>((resolve, reject) => {
+      const { port1, port2 } = new MessageChannel();
+      port1.onmessage = ({ data: fault }) => {
+        port1.close();
+        return fault ? reject(fault) : resolve();
+      };
+      worker.onerror = () =>
+        reject(new Error('Reload the page, and export again.'));
+      worker.postMessage(step, [port2]);
+    }).catch(explained);
+  await ask('open', folder.name, name);
+
+  let closing: Promise<void> | undefined;
+  const close = (length: number) =>
+    (closing ??= ask('close', length).finally(() => worker.terminate()));
   return {
-    write: (data, position) =>
-      stream.write({ type: 'write', data, position }).catch(explained),
+    write: (bytes, position) => ask('write', bytes, position),
     async close(length) {
-      await stream.truncate(length).catch(explained);
-      await stream.close().catch(explained);
+      await close(length);
       return URL.createObjectURL(await file.getFile());
     },
-    async discard() {
-      await stream.abort();
-      await folder.removeEntry(name);
-    },
+    discard: () => close(0).finally(() => folder.removeEntry(name)),
   };
 }
 
 /** Streams the ZIP into a file of the site's private storage, from which the browser then downloads it. */
 export const startArchive: StartArchive = async (_size, signal) => {
   await clearOldArchives().catch(explained);
-  return streamedZip(
-    () => openFile().catch(explained),
-    uri => fetch(uri, { signal, cache: 'no-store' }),
+  return streamedZip(openFile, uri =>
+    fetch(uri, { signal, cache: 'no-store' }),
   );
 };

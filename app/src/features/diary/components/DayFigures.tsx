@@ -29,7 +29,7 @@ function Figure({ icon, name, value, caption, prompt, onPress }: FigureProps) {
       aria-label={
         value === null
           ? `${prompt} ${name.toLowerCase()}`
-          : `${name}: ${value}, ${caption}`
+          : `${name}: ${value} ${caption}`
       }
       onPress={() => onPress()}
       className="flex-1 rounded-2xl border border-border bg-card p-2.5 active:opacity-70"

@@ -53,7 +53,7 @@ export function WeekStrip(props: Props) {
         const usual = inMonth?.(date) === false ? 'quiet' : 'foreground';
         const closed = date === today ? 'primary' : usual;
         const ink = open ? 'on-solid' : closed;
-        const name = formatDay(date, 'dddd D MMMM');
+        const name = formatDay(date, 'ddd D MMMM');
         return (
           <Pressable
             key={date}

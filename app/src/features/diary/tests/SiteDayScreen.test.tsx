@@ -30,7 +30,7 @@ test('a sheet refuses bad numbers, and sends only what was changed', async () =>
   await sees(/must be less than or equal to 999/);
   await type('Your count', '0');
   await press('Save');
-  await screen.findByRole('button', { name: 'Workforce: 0, counted' });
+  await screen.findByRole('button', { name: 'Workforce: 0 counted' });
 
   const sent = (await site.device.db.sql.select().from(outboxItems))
     .filter(item => item.table === diaryDayType.table)
@@ -75,18 +75,18 @@ test('a day is marked as no work and signed, and tomorrow cannot be', async () =
   const site = await diaryDevice();
   renderApp(site.device, 'diary');
 
-  await press('Thursday 7 January', 'tab');
+  await press('Thu 7 January', 'tab');
   await sees('Thu 7 Jan');
   await press('Sign off day');
   await sees('A future day cannot be signed.');
 
-  await press('Tuesday 5 January', 'tab');
+  await press('Tue 5 January', 'tab');
   await sees('Tue 5 Jan');
   await screen.findByText('Nothing recorded');
   await press('Add');
   await press('No work on site');
   await screen.findByRole('tab', {
-    name: 'Tuesday 5 January, no work on site',
+    name: 'Tue 5 January, no work on site',
   });
   await screen.findByRole('button', { name: 'Undo' });
   await press('Sign off day');
