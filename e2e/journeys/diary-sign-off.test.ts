@@ -46,7 +46,7 @@ test('a day is written and signed offline, gains an addendum from a late sync, a
   await phone.sees('Crew: Sample Formwork');
 
   // Four taps and a signature.
-  await phone.tap('Add weather');
+  await phone.tap('Enter weather');
   await phone.tap('Storm', 'radio');
   await phone.tap('Sign off day');
   await phone.drawSignature();

@@ -35,7 +35,7 @@ export async function describeRange(
     eyebrow: dotted(company.name, name),
     title: first === last ? longDay(first) : datesText(range),
     subtitle: dotted(project.name, project.siteAddress),
-    footer: dotted(project.name, rangeTitle(range)),
+    footer: dotted(rangeTitle(range), project.name),
     blocks: [
       {
         kind: 'text',

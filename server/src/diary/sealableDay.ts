@@ -53,7 +53,7 @@ export const sealableDay: Sealable<DiarySignoff> = {
         title: `${isAddendum ? 'Addendum to ' : ''}${longDay(date)}`,
         subtitle: project.name,
         badge: { pill: isAddendum ? 'Addendum' : 'Signed off', tone: 'pass' },
-        footer: dotted(project.name, signoffTitle(signoff)),
+        footer: dotted(signoffTitle(signoff), project.name),
         blocks,
       },
     };

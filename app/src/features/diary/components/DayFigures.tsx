@@ -72,7 +72,7 @@ export function DayFigures({ day, onWeather, onWorkforce, onDelay }: Props) {
       <Figure
         icon={weatherIcon(written?.weather)}
         name="Weather"
-        prompt="Add"
+        prompt="Enter"
         value={written?.weather || (readings ? '–' : null)}
         caption={readings || 'weather'}
         onPress={onWeather}

@@ -25,17 +25,16 @@ function AddendumCard({
 }) {
   const { line, change } = addendum;
   const { timeZone } = view.project;
-  const clock = (at: string | null) => at && siteClock(at, timeZone);
   return (
     <EntryCard
       testID="addendum"
       look={view.lookOf(line.kind)}
-      title={dotted(
-        change === 'removed' ? `Removed: ${line.title}` : line.title,
-        clock(line.at),
-      )}
+      title={change === 'removed' ? `Removed: ${line.title}` : line.title}
       detail={line.detail}
-      byline={wasText(addendum, timeZone)}
+      byline={dotted(
+        line.at && `At ${siteClock(line.at, timeZone)}`,
+        wasText(addendum, timeZone),
+      )}
       warning={addendumDate(addendum, timeZone)}
       photoIds={line.photoIds}
       onPress={view.opener(line)}

@@ -13,7 +13,6 @@ import {
 import { useMemo, useState } from 'react';
 import { tell, useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
-import { useNow } from '../../../hooks/useNow';
 import { useRead } from '../../../hooks/useRead';
 import type { Signature } from '../../../infrastructure/files/keepSignature';
 import type { Seen } from '../../../infrastructure/records/localRecords';

@@ -102,7 +102,6 @@ test('while the first sync runs, a day shows no addenda and cannot be signed', a
   const site = await diaryDevice();
   await site.sign('2027-01-05');
   await site.deliver('Late', sydney('09:00', '05'));
-  await site.deliver('Unsigned', sydney('09:00', '04'));
   await site.setCaughtUp(null);
   expect((await site.read('2027-01-05')).addenda).toEqual([]);
   renderApp(site.device, 'diary');
@@ -113,8 +112,12 @@ test('while the first sync runs, a day shows no addenda and cannot be signed', a
     expect(screen.getAllByText(/still fetching records/)).toHaveLength(2),
   );
   expect(screen.queryByLabelText('Signature pad')).toBeNull();
+});
 
-  await act(() => site.setCaughtUp(true));
+test('today leads to recent days that were not signed off', async () => {
+  const site = await diaryDevice();
+  await site.deliver('Unsigned', sydney('09:00', '04'));
+  renderApp(site.device, 'diary');
   await press('1 recent day not signed off');
   await sees('Mon 4 January 2027');
 });
