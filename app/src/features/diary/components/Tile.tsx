@@ -1,4 +1,4 @@
-import { Pressable } from 'react-native';
+import { Pressable, useWindowDimensions } from 'react-native';
 import { IconTile, type Glyph } from '../../../components/Icon';
 import { Words } from '../../../components/Words';
 
@@ -15,12 +15,14 @@ interface Props {
 /** An icon over its name, for a grid. */
 export function Tile({ title, icon, onPress, checked }: Props) {
   const isChoice = checked !== undefined;
+  const usual = isChoice ? 'w-1/5' : 'w-1/4';
+  const width = useWindowDimensions().fontScale > 1.15 ? 'w-1/2' : usual;
   return (
     <Pressable
       role={isChoice ? 'radio' : 'button'}
       aria-checked={checked}
       onPress={() => onPress()}
-      className={`items-center gap-1 rounded-xl border-2 py-1.5 active:bg-muted ${isChoice ? 'w-1/5' : 'w-1/4'} ${checked ? 'border-primary' : 'border-card'}`}
+      className={`items-center gap-1 rounded-xl border-2 py-1.5 active:bg-muted ${width} ${checked ? 'border-primary' : 'border-card'}`}
     >
       <IconTile of={icon} tone={checked === false ? 'quiet' : 'primary'} />
       <Words kind="tag" className="text-center">

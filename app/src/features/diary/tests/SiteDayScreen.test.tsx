@@ -27,7 +27,7 @@ test('a sheet refuses bad numbers, and sends only what was changed', async () =>
   await press('Count workforce');
   await type('Your count', '1000');
   await press('Save');
-  await sees(/must be less than or equal to 999/);
+  await sees(/^Check the marked field: .*999/);
   await type('Your count', '0');
   await press('Save');
   await screen.findByRole('button', { name: 'Workforce: 0 counted' });
