@@ -8,7 +8,7 @@ export type DayLines = Pick<DiarySignoff, 'facts' | 'entries'>;
 
 export const linesOf = ({ facts, entries }: DayLines) => [...facts, ...entries];
 
-export const ADDENDUM_WORDS = {
+const ADDENDUM_WORDS = {
   added: 'Added',
   changed: 'Changed',
   removed: 'Removed',

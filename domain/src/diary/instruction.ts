@@ -1,4 +1,4 @@
-import { defineRecord, field, STAFF, type RecordOf } from '../records';
+import { defineRecord, field, STAFF } from '../records';
 import { correctableFields, loggedEvents, noteCorrection } from './correctable';
 
 const fields = {
@@ -8,8 +8,6 @@ const fields = {
   photoIds: field.files('Photos', 'photo'),
   ...correctableFields,
 };
-
-export type SiteInstruction = RecordOf<typeof fields>;
 
 /** An instruction received on site, from a client, an engineer or an inspector. */
 export const siteInstructionType = defineRecord(fields, {

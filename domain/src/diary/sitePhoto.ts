@@ -1,11 +1,4 @@
-import {
-  counted,
-  defineRecord,
-  field,
-  LIMITS,
-  STAFF,
-  type RecordOf,
-} from '../records';
+import { counted, defineRecord, field, LIMITS, STAFF } from '../records';
 import { correctableFields, loggedEvents, noteCorrection } from './correctable';
 
 const fields = {
@@ -16,8 +9,6 @@ const fields = {
   takenAt: field.instant('Time taken'),
   ...correctableFields,
 };
-
-export type SitePhoto = RecordOf<typeof fields>;
 
 /** Progress photos that share a caption. */
 export const sitePhotoType = defineRecord(fields, {

@@ -144,10 +144,10 @@ export async function readLastResources(
   const days = (await readWrittenDays(records, projectId, earlier))
     .filter(day => day.status === 'working')
     .sort((a, b) => (a.date > b.date ? -1 : 1))
-    .map(({ date, crews, plant }) => ({
-      date,
-      crews: stillThere(crews),
-      plant: stillThere(plant),
+    .map(day => ({
+      date: day.date,
+      crews: stillThere(day.crews),
+      plant: stillThere(day.plant),
     }));
   return days.find(day => day.crews.length + day.plant.length > 0) ?? null;
 }
