@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   deliveryType,
   fileType,
@@ -134,6 +135,28 @@ test('work that is saved meanwhile stays on screen, and is sent before the histo
   expect(seen).toContainEqual({ name: 'Renamed', sent: 1, whole: false });
   expect(seen.filter(({ name }) => name !== 'Renamed')).toEqual([]);
   expect(await records.count(fileType)).toBe(FILES);
+});
+
+test("a screen's read of many steps finishes between two pages", async () => {
+  let online = false;
+  const { db, records, sync } = await deviceThat(
+    page => page > 1 && !online && noSignal(),
+  );
+  const counts = [];
+  async function read() {
+    const seen = new Set();
+    for (let step = 0; step < 20; step++) {
+      // As on a phone, each step leaves time for other work.
+      await db.write(() => sleep(20));
+      seen.add(await records.count(fileType));
+    }
+    return seen.size;
+  }
+  db.onChange(changed => changed.has('file') && counts.push(read()));
+  online = true;
+  await sync.syncNow();
+
+  expect(await Promise.all(counts)).toEqual([1, 1, 1]);
 });
 
 test('a client that asks for no order gets each record once, oldest first', async () => {

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { pause } from '../pause';
 import type { SqliteDriver } from '../platform';
 
 export type Sql = SqliteRemoteDatabase;
@@ -53,6 +54,14 @@ export class LocalDatabase {
       this.listeners.forEach(listener => listener(changed));
     }
     return result;
+  }
+
+  /** Resolves once the reads under way have finished, with any that follow straight on from them. */
+  async idle(): Promise<void> {
+    do {
+      await this.turn.waitForUnlock();
+      await pause(0);
+    } while (this.turn.isLocked());
   }
 
   onChange(listener: (changed: Set<Topic>) => void): () => void {

@@ -6,9 +6,6 @@ export const backOffMs = (failures: number): number =>
   Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures) *
   (0.5 + Math.random() / 2);
 
-export const pause = (ms: number) =>
-  new Promise<void>(resolve => setTimeout(resolve, ms));
-
 /** Runs one job, never twice at once, and after a failure tries again unaided, with back-off and jitter. */
 export class Lane {
   private running: Promise<void> = Promise.resolve();

@@ -6,7 +6,6 @@ import type { LocalRecords } from '../records/localRecords';
 import { CLOCK_SKEW_FACT } from '../records/recordWriter';
 import { saveServerRows } from '../records/saveRows';
 import { forgetRemoved } from './forgetRemoved';
-import { pause } from './lane';
 import { newAssignments } from './newAssignments';
 import { countChangedHere, reapplyOutbox } from './reapplyOutbox';
 import {
@@ -102,8 +101,10 @@ export async function pullChanges(parts: SyncParts, givesWay = () => false) {
       coming = fetchPage(parts, page.cursor);
       // Its failure is met when it is awaited.
       coming.catch(() => {});
-      // Lets the request leave, and a tap be answered, before this page is saved.
-      await pause(0);
+    }
+    if (since !== first) {
+      // Each page restarts the screen's reads, which would never finish if the next did not wait for them.
+      await db.idle();
     }
     const saved = await db.write(async tx => {
       await noteSkew(tx, skewMs);

@@ -1,8 +1,9 @@
 import { Refusal } from '@site-records/domain';
 import { Mutex } from 'async-mutex';
 import { messageOf, Unreachable } from '../api/serverApi';
+import { pause } from '../pause';
 import { forgetCompany } from './forgetCompany';
-import { backOffMs, Lane, pause } from './lane';
+import { backOffMs, Lane } from './lane';
 import { pullChanges } from './pullChanges';
 import { pushOutbox } from './pushOutbox';
 import type { SyncParts } from './syncParts';

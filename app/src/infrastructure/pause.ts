@@ -1,0 +1,2 @@
+export const pause = (ms: number) =>
+  new Promise<void>(resolve => setTimeout(resolve, ms));
