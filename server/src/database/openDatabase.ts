@@ -31,6 +31,10 @@ function keepingStatements(database: Sqlite.Database): SqliteDatabase {
   const kept = new Map<string, Sqlite.Statement>();
   return {
     close: () => database.close(),
+    // By this Kysely knows that SQLite rolled back by itself, as it does on a full disk.
+    get inTransaction() {
+      return database.inTransaction;
+    },
     prepare(sql) {
       const statement = kept.get(sql) ?? database.prepare(sql);
       if (kept.size > MOST_STATEMENTS) {
