@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { strFromU8, unzipSync } from 'fflate';
 import { eventually } from '../support/eventually';
+import { samplePhoto } from '../support/phone';
 import { sampleProject } from '../support/recordSteps';
 import { ADMIN, setScene } from '../support/scene';
 
@@ -121,3 +122,33 @@ test('a supervisor is invited, settles a conflict, has work refused, switches co
   const zip = unzipSync(readFileSync(await (await download).path()));
   expect(strFromU8(zip['unsent.txt'])).toContain('Location: Unit 3 ensuite');
 }, 240_000);
+
+test('the queue warns of a wrong clock, and an upload shows its progress and outlasts the session', async () => {
+  const api = await scene.server.api(ADMIN);
+  const projectId = await sampleProject(api);
+  // Requests that pass through a service worker cannot be held.
+  const phone = await scene.phone(ADMIN, { serviceWorkers: 'block' });
+  await phone.page.clock.setSystemTime(Date.now() + 3 * 60 * 60_000);
+  await phone.page.route('**/blobs/**', () => {});
+  await phone.visit(`/projects/${projectId}/new-defect`);
+  await phone.pickFiles('Take photo', samplePhoto());
+  await phone.role('button', /^Photo 1/).waitFor();
+  await phone.fill('Title', 'Cracked tile');
+  await phone.tap('Save defect');
+  await phone.role('heading', 'Cracked tile').waitFor();
+
+  await phone.visit('/queue');
+  await phone.sees(/clock is 3 hours fast/);
+  await phone.role('progressbar', 'Uploading').waitFor();
+  const pull = await phone.page.waitForRequest(/sync\/pull/);
+  await fetch(`${scene.server.url}/auth/sign-out`, {
+    method: 'POST',
+    headers: { authorization: pull.headers().authorization },
+  });
+  await phone.tap('Sign in again');
+  await phone.page.unrouteAll();
+  await phone.signIn(ADMIN);
+  await eventually(async () =>
+    expect(await api.all('file')).toMatchObject([{ uploaded: true }]),
+  );
+});

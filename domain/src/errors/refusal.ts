@@ -60,6 +60,11 @@ export const refuse = {
     'too_many_requests',
     'Too many tries. Wait a few minutes, then try again.',
   ),
+  tooManyCodesToday: fixed(
+    429,
+    'too_many_requests',
+    'This email has tried 100 codes in a day. Try again tomorrow.',
+  ),
   serverFault: fixed(
     500,
     'server_fault',

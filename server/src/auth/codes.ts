@@ -5,8 +5,12 @@ import { logFault } from '../logFault';
 const LIFETIME_MS = 10 * 60_000;
 const TRIES = 5;
 const CODES_PER_LIFETIME = 10;
+const DAY_MS = 24 * 60 * 60_000;
 
-const oldestLive = () => new Date(Date.now() - LIFETIME_MS).toISOString();
+/** Without it, a month of asking for codes and guessing would get in one time in five. */
+const TRIES_PER_DAY = 100;
+
+const ago = (ms: number) => new Date(Date.now() - ms).toISOString();
 
 /** Sends a new code, which replaces any earlier one. */
 export async function issueCode(
@@ -17,15 +21,20 @@ export async function issueCode(
   await db.transaction().execute(async trx => {
     await trx
       .deleteFrom('signInCodes')
-      .where('createdAt', '<', oldestLive())
+      .where('createdAt', '<', ago(DAY_MS))
       .execute();
     const earlier = await trx
       .updateTable('signInCodes')
       .set({ codeHash: null })
       .where('email', '=', email)
-      .executeTakeFirstOrThrow();
-    if (earlier.numUpdatedRows >= CODES_PER_LIFETIME) {
+      .returning(['createdAt', 'tries'])
+      .execute();
+    const lately = earlier.filter(one => one.createdAt >= ago(LIFETIME_MS));
+    if (lately.length >= CODES_PER_LIFETIME) {
       throw refuse.tooManyRequests();
+    }
+    if (earlier.reduce((sum, one) => sum + one.tries, 0) >= TRIES_PER_DAY) {
+      throw refuse.tooManyCodesToday();
     }
     await trx
       .insertInto('signInCodes')
@@ -34,7 +43,7 @@ export async function issueCode(
         email,
         codeHash: installation.mac('code', email, code),
         tries: 0,
-        createdAt: new Date().toISOString(),
+        createdAt: ago(0),
       })
       .execute();
   });
@@ -62,7 +71,7 @@ export async function redeemCode(
     .where('email', '=', email)
     .where('codeHash', 'is not', null)
     .where('tries', '<', TRIES)
-    .where('createdAt', '>=', oldestLive())
+    .where('createdAt', '>=', ago(LIFETIME_MS))
     .returning('codeHash')
     .execute();
   if (!tried.some(row => row.codeHash === null)) {

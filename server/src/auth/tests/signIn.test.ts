@@ -82,6 +82,21 @@ test('one email gets only so many codes', async () => {
   expect(statuses).toEqual([...Array(10).fill(200), 429]);
 });
 
+test('one email gets only 100 tries in a day', async () => {
+  const email = 'patient@example.com';
+  const ask = async () => (await anyone.post('/auth/code', { email })).status;
+  const start = Date.now();
+  const clock = jest.spyOn(Date, 'now');
+  for (let hour = 0; hour < 20; hour++) {
+    clock.mockReturnValue(start + hour * 3_600_000);
+    expect(await ask()).toBe(200);
+    await Promise.all([1, 2, 3, 4, 5].map(() => verify(email, 'wrong')));
+  }
+  expect(await ask()).toBe(429);
+  clock.mockReturnValue(start + 24.5 * 3_600_000);
+  expect(await ask()).toBe(200);
+});
+
 test('tokens are not stored, and stop at sign-out', async () => {
   const admin = await server.newCompany();
   const stored = JSON.stringify(

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import sharp from 'sharp';
 import { sha256Of } from '../../sealing/sha256';
 import { photoBytes, sampleJob, signatureBytes } from '../../testing/sampleJob';
 import { testServer } from '../../testing/testServer';
@@ -47,6 +48,19 @@ test.each([
     'The picture is damaged or cut short.',
   ],
   ['signature', () => signatureBytes(''), 'The signature is blank or solid.'],
+  [
+    'signature',
+    async () =>
+      sharp(await photoBytes('black'))
+        .png()
+        .toBuffer(),
+    'The signature is blank or solid.',
+  ],
+  [
+    'photo',
+    () => sharp(photo).webp().toBuffer(),
+    'The picture must be jpeg or png.',
+  ],
   [
     'drawing',
     async () => Buffer.from('<html></html>'),

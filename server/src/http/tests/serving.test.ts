@@ -72,6 +72,17 @@ test('replies carry security headers, and an old app is told to update', async (
   });
 });
 
+test('a large reply is gzipped', async () => {
+  server = await testServer();
+  const admin = await server.newCompany();
+  await admin.create('project', { name: 'Hall'.repeat(1000) });
+  const reply = await fetch(`${server.url}/sync/pull`, {
+    headers: { authorization: `Bearer ${admin.token}` },
+  });
+  expect(await reply.text()).toContain('HallHall');
+  expect(reply.headers.get('content-encoding')).toBe('gzip');
+});
+
 test('rate limits are counted in the database, so they outlive a process', async () => {
   server = await testServer();
   const remaining = async () => {
