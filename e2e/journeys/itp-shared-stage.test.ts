@@ -28,6 +28,18 @@ test('in a 500-item stage that someone else is working on, nothing is signed uns
       expect(y > 100 && y < 700).toBe(true);
     });
   await onScreen('item 1.251');
+
+  // Tab goes on to the next item, also once the list has begun to reuse its cells.
+  const control = label => phone.page.locator(`[aria-label="${label}"]`);
+  for (let item = 251; item < 271; item++) {
+    await control(`Add note to 1.${item}`).focus();
+    await control(`Pass 1.${item + 1}`).waitFor();
+    await phone.page.keyboard.press('Tab');
+    expect(await phone.page.evaluate('document.activeElement.ariaLabel')).toBe(
+      `Pass 1.${item + 1}`,
+    );
+  }
+
   await phone.tap('Pass the rest');
   await phone.sees('499 of 500 done · saved');
   await phone.tap('Sign stage');

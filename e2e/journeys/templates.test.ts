@@ -96,4 +96,10 @@ test('an admin imports their spreadsheets, corrects the preview, edits, and rest
   await phone.tap('Restore this version');
   await phone.tap('Restore');
   await phone.sees('4 stages · version 3');
+
+  await phone.tap(/^Slab on ground ITP/);
+  await phone.tap('Retire this template');
+  await phone.sees('Use this template again');
+  await phone.tap('Back');
+  await phone.sees('Retired · 4 stages · version 3');
 });

@@ -1,4 +1,5 @@
 import { clearOldArchives } from '../archive/archiveFolder.web';
+import { tabThroughRows } from './tabThroughRows.web';
 
 // The service worker lets the app reload with no connection. It exists only in a built app.
 if (!__DEV__ && window.isSecureContext) {
@@ -20,3 +21,5 @@ document.addEventListener('keydown', event => {
     }
   }
 });
+
+document.addEventListener('keydown', tabThroughRows, { capture: true });

@@ -34,7 +34,7 @@ export function RegisterHeading({ layout, paging }: HeadingProps) {
   const { columns, titled, cell } = layout;
   return (
     <>
-      <View className={`${SIDES} rounded-t-2xl border-t pt-2`}>
+      <View className={`${SIDES} mt-1 rounded-t-2xl border-t pt-2`}>
         {!titled && (
           <Words
             kind="caption"

@@ -47,7 +47,7 @@ export function StageStrip({ stages, openId, signedIds, onOpen }: Props) {
       role="tablist"
       showsHorizontalScrollIndicator={false}
       className="flex-1"
-      contentContainerClassName="grow gap-1.5"
+      contentContainerClassName="grow gap-2"
     >
       {stages.map(({ id, title }, index) => {
         const [signed, open] = [signedIds.has(id), id === openId];

@@ -49,7 +49,7 @@ export function ItpRegisterScreen() {
         }
         pinned={
           any && (
-            <View className="-mb-3 gap-1">
+            <View className="-mb-3">
               <Chips label="Show" {...register.filter} />
               {gridded && <RegisterHeading layout={layout} paging={paging} />}
             </View>
