@@ -2,6 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import {
   canonicalJson,
+  conflictType,
   defectType,
   deliveryType,
   itpStageResultType,
@@ -347,12 +348,23 @@ test('work done meanwhile meets the resent work, and nothing is overwritten', as
   await admin.sync();
   expect(await steps()).toHaveLength(1);
 
-  // The same backup again: the team must be confirmed afresh.
+  // The same backup again: the team must be confirmed afresh, and the conflict is made the other way round.
+  const [conflict] = await admin.device.records.list(conflictType);
+  await admin.device.writer.update(conflictType, conflict, {
+    status: 'settled',
+  });
+  await admin.sync();
   await loseServerAndRestore();
-  await admin.signIn();
-  await confirmTeam();
+  const office = await server.api('admin@example.com');
+  const [{ id }] = await office.all('restoration');
+  await office.update('restoration', id, { status: 'confirmed' });
   await supervisor.signIn();
+  await admin.signIn();
+  await supervisor.sync();
   expect(await admin.api.all('rfi')).toHaveLength(3);
+  expect(
+    await supervisor.device.records.list(conflictType, { statuses: ['open'] }),
+  ).toHaveLength(1);
   await expectNothingUnsent();
 });
 

@@ -1,21 +1,9 @@
-import {
-  conflictType,
-  fileType,
-  rfiType,
-  sealType,
-  type Bag,
-  type RecordType,
-  type SiteRecord,
-} from '@site-records/domain';
+import { conflictType, rfiType, type Bag } from '@site-records/domain';
 import { and, eq, inArray, like, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../database/localDatabase';
-import { outboxItems, ownFiles, recordRows } from '../database/schema';
-import { vaultName } from '../files/fileTransfers';
-import type { FileVault } from '../platform';
+import { outboxItems, recordRows } from '../database/schema';
 import { LocalRecords } from '../records/localRecords';
-import { saveServerRows } from '../records/saveRows';
-import { itemsOf, stepsIn, type HeldStep } from './heldSteps';
-import { AFRESH } from './outbox';
+import { itemsOf, settlementsOf, stepsIn, type HeldStep } from './heldSteps';
 
 const addToPayloads = (tx: Transaction, which: SQL | undefined, values: Bag) =>
   tx.sql
@@ -61,53 +49,11 @@ export async function noteWhatWasIssued(tx: Transaction): Promise<HeldStep[]> {
       await addToPayloads(tx, and(its, await signedWork(tx, held)), {
         firstReceivedAt: held.firstReceivedAt ?? held.receivedAt,
       });
+    } else if (one.table === conflictType.table) {
+      steps.push(...(await settlementsOf(tx, one)));
     } else if (held.history) {
       steps.push(...(await stepsIn(tx, one, held)));
     }
   }
   return steps;
-}
-
-async function lostByServer<R extends SiteRecord>(
-  tx: Transaction,
-  type: RecordType<R>,
-) {
-  const rows = await tx.sql
-    .select({ server: recordRows.server })
-    .from(recordRows)
-    .where(and(eq(recordRows.table, type.table), eq(recordRows.seq, 0)));
-  return rows.flatMap(({ server }) =>
-    server ? [JSON.parse(server) as R] : [],
-  );
-}
-
-/**
- * Marks the files that the server has lost, so that nothing waits to download them, and
- * queues the sealed PDFs among them that are held here. Being untried, these go before resent photos.
- */
-export async function settleLostFiles(
-  tx: Transaction,
-  vault: FileVault,
-): Promise<void> {
-  const files = await lostByServer(tx, fileType);
-  await saveServerRows(
-    tx,
-    files.map(file => ({
-      table: fileType.table,
-      id: file.id,
-      seq: 0,
-      data: { ...file, uploaded: false },
-    })),
-  );
-  const seals = await lostByServer(tx, sealType);
-  const sealedIds = new Set(seals.map(seal => seal.pdfId));
-  for (const file of files) {
-    const { id, projectId, kind, size, sha256, createdAt } = file;
-    if (sealedIds.has(id) && (await vault.uriOf(vaultName(file)))) {
-      await tx.sql
-        .insert(ownFiles)
-        .values({ id, projectId, kind, size, sha256, createdAt, ...AFRESH })
-        .onConflictDoUpdate({ target: ownFiles.id, set: { attempts: 0 } });
-    }
-  }
 }

@@ -1,4 +1,5 @@
 import {
+  conflictType,
   linksOf,
   recordTypeOf,
   sameValue,
@@ -78,6 +79,18 @@ export async function stepsIn(
   });
 }
 
+/** The resent work may or may not make the same conflict again, so its settling waits to see. */
+export async function settlementsOf(
+  tx: Transaction,
+  conflict: Changed,
+): Promise<HeldStep[]> {
+  const items = await tx.sql
+    .select({ id: outboxItems.id })
+    .from(outboxItems)
+    .where(itemsOf(conflict));
+  return items.map(({ id }) => ({ ...conflict, id, fileIds: [] }));
+}
+
 /** Its photos wait with it, since a subcontractor may send none until the defect is theirs again. */
 async function setHeld(
   tx: Transaction,
@@ -116,10 +129,8 @@ async function isItsTurn(
         gt(recordRows.seq, 0),
       ),
     );
-  const history: HistoryEntry[] | undefined = JSON.parse(
-    row?.server ?? '{}',
-  ).history;
-  return history && (!after || history.some(entry => entry.at === after));
+  const history: HistoryEntry[] = JSON.parse(row?.server ?? '{}').history ?? [];
+  return after ? history.some(entry => entry.at === after) : !!row;
 }
 
 /** Queues each held step once the restored server shows this device its record, with the step before it. */
@@ -128,9 +139,13 @@ export async function releaseSteps(tx: Transaction, serverNow: number) {
   const still: HeldStep[] = [];
   for (const step of steps) {
     const { until = serverNow + PATIENCE_MS } = step;
-    if (until < serverNow || (await isItsTurn(tx, step))) {
+    const overdue = until < serverNow;
+    if (
+      (overdue && step.table !== conflictType.table) ||
+      (await isItsTurn(tx, step))
+    ) {
       await setHeld(tx, step, false);
-    } else {
+    } else if (!overdue) {
       still.push({ ...step, until });
     }
   }

@@ -5,8 +5,9 @@ import type { Transaction } from '../database/localDatabase';
 import { outboxItems, ownFiles, recordRows } from '../database/schema';
 import { vaultName } from '../files/fileTransfers';
 import type { FileVault } from '../platform';
-import { noteWhatWasIssued, settleLostFiles } from './afterRestore';
+import { noteWhatWasIssued } from './afterRestore';
 import { holdSteps, releaseSteps } from './heldSteps';
+import { settleLostConflicts, settleLostFiles } from './lostByServer';
 import { AFRESH } from './outbox';
 
 export const EPOCH_FACT = 'epoch';
@@ -59,6 +60,7 @@ export async function finishRestore(
 ) {
   if (await readFact<boolean>(tx.sql, RESTORING_FACT)) {
     await settleLostFiles(tx, vault);
+    await settleLostConflicts(tx);
     await writeFact(tx, RESTORING_FACT, null);
     tx.changed.add('files');
   }
