@@ -11,7 +11,7 @@ import type { Printer } from '../pdf/printer';
 import { nextInChain } from './chain';
 import { sealBlocks, signatureBlocks, signersOf } from './documents/closing';
 import { sealedFiles, type Evidence } from './evidence';
-import type { Identity } from './identity';
+import type { Identity } from './signature/sealingKey';
 import { restoreSince, restoresOf } from './restores';
 import { sceneOf } from './scene';
 import type { Sealable } from './sealable';

@@ -1,6 +1,6 @@
 import { inflateSync } from 'node:zlib';
 import { canonicalJson, MEGABYTE } from '@site-records/domain';
-import { fingerprintOf } from './identity';
+import { fingerprintOf } from './signature/sealingKey';
 import { RECORD_FILE, RECORD_FORMAT, type SealedRecord } from './sealedRecord';
 import { sealFacts, type SealFact } from './sealFacts';
 import { sha256Of } from './sha256';

@@ -1,25 +1,14 @@
-import { createPrivateKey, X509Certificate, type KeyObject } from 'node:crypto';
+import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { ServerContext } from '../context';
 import { installationFact } from '../database/installation';
 import type { Printer } from '../pdf/printer';
 import { usingSetting } from '../settings';
-import type { Chain } from './signature/container';
-
-/** The key that seals, with its certificates. */
-export interface Identity {
-  key: KeyObject;
-  chain: Chain;
-  fingerprint: string;
-}
+import { fingerprintOf, type Identity } from './signature/sealingKey';
 
 const CERTIFICATE =
   /-----BEGIN CERTIFICATE-----[^-]+-----END CERTIFICATE-----/g;
 const FACT = 'sealingIdentity';
-
-/** The SHA-256 of the certificate, in lower-case hex. */
-export const fingerprintOf = (certificate: X509Certificate) =>
-  certificate.fingerprint256.replaceAll(':', '').toLowerCase();
 
 function readIdentity(pem: string): Identity {
   if (!/-----BEGIN (RSA |EC )?PRIVATE KEY-----/.test(pem)) {

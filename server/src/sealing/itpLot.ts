@@ -54,7 +54,9 @@ export async function readLot(reader: RecordReader, itpId: string) {
   const inspections = [first];
   for (const earlier of inspections) {
     const later = await readReinspections(reader, earlier.line);
-    for (const line of oldestFirst(later)) {
+    for (const line of oldestFirst(
+      later.filter(one => one.status !== 'withdrawn'),
+    )) {
       inspections.push(await readInspection(reader, line.itpId));
     }
   }

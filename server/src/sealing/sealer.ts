@@ -4,12 +4,7 @@ import { logFault } from '../logFault';
 import { dropExpiredHandouts } from '../pdf/handouts';
 import { Printer } from '../pdf/printer';
 import { DamagedFiles } from './buildSeal';
-import {
-  ownIdentity,
-  rememberCertificate,
-  suppliedIdentity,
-  type Identity,
-} from './identity';
+import { ownIdentity, rememberCertificate, suppliedIdentity } from './identity';
 import {
   claimJob,
   LEASE_MS,
@@ -20,6 +15,7 @@ import {
 } from './jobs';
 import { queueJobs } from './queueJobs';
 import { sealRecord } from './sealRecord';
+import type { Identity } from './signature/sealingKey';
 import { takeBack } from './takeBack';
 
 /** How soon it finds a retry that has fallen due, or a job that another process dropped. */

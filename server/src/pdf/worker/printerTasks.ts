@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { workerData } from 'node:worker_threads';
 import { zipSync } from 'fflate';
-import type { Identity } from '../../sealing/identity';
+import type { Identity } from '../../sealing/signature/sealingKey';
 import type { PdfDocument, Pictures } from '../document';
 
 interface Printable {

@@ -1,6 +1,7 @@
 import {
   DEFECT_STATUSES,
   dotted,
+  itemKey,
   itpTitle,
   itpType,
   memberName,
@@ -18,6 +19,7 @@ import {
   type MaybeBlock,
   type Paragraph,
   type PdfDocument,
+  type Pill,
 } from '../../pdf/document';
 import { timeWithOffset } from '../../pdf/wording';
 import type { Inspection, Lot } from '../itpLot';
@@ -170,13 +172,26 @@ function inspectionBlocks(one: Inspection, telling: Telling): MaybeBlock[] {
   ];
 }
 
+/** An item that a re-inspection failed counts too, and each counts once. */
+export function lotBadge({ first: { line }, failures }: Lot): Pill {
+  const all = outstanding([...failures.values()].flat());
+  const left = [...new Map(all.map(one => [itemKey(one), one])).values()];
+  const pill = standingText(line, left);
+  if (line.status === 'complete') {
+    return { pill, tone: left.length > 0 ? 'fail' : 'pass' };
+  }
+  return line.status === 'withdrawn'
+    ? { pill, tone: 'quiet' }
+    : { pill: 'Not complete', tone: 'hold' };
+}
+
 /** The cover of a shared ITP. It tells how things stand today, so it is not sealed. */
 export async function itpSummary(
   lot: Lot,
   enclosures: Enclosures,
   { reader, company, project }: Scene,
 ): Promise<PdfDocument> {
-  const { itp, line } = lot.first;
+  const { itp } = lot.first;
   const members = await reader.list(memberType);
   const names = new Map(members.map(one => [one.id, memberName(one)]));
   const telling: Telling = {
@@ -190,18 +205,13 @@ export async function itpSummary(
         : [warning(otherwise)];
     },
   };
-  const failures = lot.failures.get(itp.id) ?? [];
-  const settled = outstanding(failures).length > 0 ? 'fail' : 'pass';
   const earlier =
     itp.previousItpId && (await reader.get(itpType, itp.previousItpId));
   return {
     eyebrow: dotted(company.name, 'Inspection and test plan', itp.reference),
     title: itpTitle(itp),
     subtitle: 'Summary',
-    badge:
-      itp.status === 'complete'
-        ? { pill: standingText(line, failures), tone: settled }
-        : { pill: 'Not complete', tone: 'hold' },
+    badge: lotBadge(lot),
     footer: dotted(project.name, itpTitle(itp), 'Summary'),
     blocks: [
       {

@@ -1,7 +1,7 @@
 /* eslint-disable no-new-wrappers -- pdfkit writes a String object as a PDF string, and a plain one as a name. */
 import { sign } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
-import type { Identity } from '../identity';
+import type { Identity } from './sealingKey';
 import { RECORD_FILE } from '../sealedRecord';
 import { bytesToSign, container } from './container';
 import { digestAround, findSlot, slotText, wholeRange } from './slot';

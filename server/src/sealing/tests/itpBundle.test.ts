@@ -1,8 +1,11 @@
+import { stageResultId } from '@site-records/domain';
 import { unzipSync } from 'fflate';
 import { eventually } from '../../../../e2e/support/eventually';
 import { photoBytes } from '../../testing/sampleJob';
 import { plainStages, sealingJob, sealOf } from '../../testing/sealing';
 import { testServer } from '../../testing/testServer';
+import { lotBadge } from '../documents/itpSummary';
+import { readLot } from '../itpLot';
 import { sha256Of } from '../sha256';
 
 let server, admin, job;
@@ -40,6 +43,37 @@ test('a shared ITP holds a summary, the sealed PDFs byte for byte, and attachmen
     ['Stage 1 Pour 1.pdf', sha256Of(pdf)],
     ['Attachments/1 .. Docket 12 3.jpg', sha256Of(docket)],
   ]);
+});
+
+test('the summary is not green while a re-inspection has a failed item', async () => {
+  const { projectId, templateId, itpId, sign, signItem } = await sealingJob(
+    admin,
+    plainStages(1),
+  );
+  const badge = async () =>
+    lotBadge(
+      await readLot(server.context.ledger.read(admin.member.companyId), itpId),
+    );
+  await sign('a');
+  expect(await badge()).toEqual({ pill: 'Complete', tone: 'pass' });
+  const again = await admin.create('itp', {
+    projectId,
+    templateId,
+    location: 'Lot 4',
+    previousItpId: itpId,
+    reinspectionReason: 'Rain',
+  });
+  await admin.push({
+    ...signItem('a', {
+      itpId: again,
+      results: [{ itemId: '1', outcome: 'fail' }],
+    }),
+    recordId: stageResultId(again, 'a'),
+  });
+  expect(await badge()).toEqual({
+    pill: 'Complete, 1 failed item outstanding',
+    tone: 'fail',
+  });
 });
 
 test('neither a subcontractor nor another company can have it', async () => {
