@@ -23,7 +23,7 @@ interface Props<R extends SiteRecord> extends Pick<
   /** Its name is the subtitle. */
   projectId?: string;
   read: Loading & { data?: readonly R[] | null };
-  /** The rows, where they are not the read's records newest first. */
+  /** The rows, where they are not the read's records. */
   rows?: readonly R[];
   /** Usually a RowCard. `open` goes to the screen that the record's feature `opens`. */
   renderRow(record: R, open: () => void): ReactElement;
@@ -53,12 +53,7 @@ export function RecordListScreen<R extends SiteRecord>(props: Props<R>) {
       {...list}
       subtitle={useRecord(projectType, projectId).data?.name}
       onBack={root ? undefined : go.back}
-      rows={
-        rows ??
-        ('showMore' in list.read
-          ? list.read.data
-          : list.read.data?.slice().reverse())
-      }
+      rows={rows ?? list.read.data}
       keyOf={record => record.id}
       renderRow={record =>
         renderRow(record, () => go.toRecord(type.table, record))

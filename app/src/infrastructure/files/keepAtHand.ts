@@ -1,7 +1,9 @@
 import { projectType, type RecordType } from '@site-records/domain';
+import { factTopic } from '../database/facts';
 import type { Device } from '../di/device';
 import type { LocalRecords } from '../records/localRecords';
 import { Lane } from '../sync/lane';
+import { CAUGHT_UP_FACT, hasHistoryToCome } from '../sync/pullChanges';
 
 /** Downloads some of each active project's files in the background, and again when `type` changes, until it is stopped. */
 export function keepAtHand(
@@ -12,6 +14,10 @@ export function keepAtHand(
   let stopped = false;
 
   const downloads = new Lane(async () => {
+    // Records go first, and every page of a first sync would start this again.
+    if (await hasHistoryToCome(records)) {
+      return;
+    }
     const failures: unknown[] = [];
     const active = await records.list(projectType, { statuses: ['active'] });
     for (const project of active) {
@@ -32,8 +38,9 @@ export function keepAtHand(
   const cleanUps = [
     db.onChange(
       changed =>
-        [type, projectType].some(({ table }) => changed.has(table)) &&
-        download(),
+        [type.table, projectType.table, factTopic(CAUGHT_UP_FACT)].some(topic =>
+          changed.has(topic),
+        ) && download(),
     ),
     platform.watchConnection(download),
   ];
