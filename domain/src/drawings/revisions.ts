@@ -21,7 +21,18 @@ export const revisionFields = {
 
 export type Revision = ValuesOf<typeof revisionFields>;
 
-/** In the order that the server received them. They only append. */
+/** After a restore, devices resend in any order, so a revision can arrive after the one that superseded it. */
+function supersededFirst(arrived: readonly Revision[]): Revision[] {
+  const waiting = new Map(arrived.map(one => [one.id, one]));
+  const take = (id: string): Revision[] => {
+    const revision = waiting.get(id);
+    waiting.delete(id);
+    return revision ? [...revision.supersedes.flatMap(take), revision] : [];
+  };
+  return arrived.flatMap(({ id }) => take(id));
+}
+
+/** Each follows those that it supersedes, and otherwise those that the server received first. None is ever taken away. */
 export const revisionsField = field
   .list(field.group('Revisions', revisionFields), {
     min: 1,
@@ -37,7 +48,7 @@ export const revisionsField = field
           uploadedAt: revision.uploadedAt || origin.at,
           uploadedBy: origin.stamp.by,
         }));
-      return [...current, ...(added as Revision[])];
+      return supersededFirst([...current, ...(added as Revision[])]);
     },
   );
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { drawingStanding, settleCurrentRevision } from '..';
+import { drawingStanding, drawingType, settleCurrentRevision } from '..';
 
 const uploads = fc.array(
   fc.record({
@@ -39,3 +39,37 @@ test('in whatever order files arrive, the current revision only moves forward an
     }),
     { seed: 1, numRuns: 100 },
   ));
+
+test('in whatever order revisions are resent, none that was superseded ends as current', () => {
+  const labels = ['A', 'B', 'C', 'D', 'E'];
+  const chain = labels.map((id, i) => ({
+    id,
+    rev: id,
+    fileId: id,
+    supersedes: labels.slice(Math.max(i - 1, 0), i),
+  }));
+  const { merge } = drawingType.fields.revisions.is;
+  const origin = { at: '2027-01-06T00:00:00.000Z', stamp: { by: 'admin' } };
+  const reader = { get: async () => ({ uploaded: true }) };
+  return fc.assert(
+    fc.asyncProperty(
+      fc.shuffledSubarray(chain.slice(1), { minLength: 4 }),
+      async resent => {
+        let drawing = { revisions: [] };
+        for (const revision of [chain[0], ...resent]) {
+          const revisions = merge(drawing.revisions, [revision], { origin });
+          drawing = await settleCurrentRevision(
+            { ...drawing, revisions },
+            reader,
+          );
+        }
+        expect(drawing.revisions.map(({ rev }) => rev)).toEqual(labels);
+        expect(drawingStanding(drawing)).toMatchObject({
+          current: { rev: 'E' },
+          rivals: [],
+        });
+      },
+    ),
+    { seed: 2, numRuns: 50 },
+  );
+});

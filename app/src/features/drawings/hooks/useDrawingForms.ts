@@ -3,6 +3,7 @@ import {
   revisionFields,
   type Drawing,
 } from '@site-records/domain';
+import { useState } from 'react';
 import { useDevice } from '../../../hooks/useDevice';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import type { Seen } from '../../../infrastructure/records/localRecords';
@@ -29,10 +30,12 @@ export function useNewDrawing() {
 export function useNewRevision(drawing: Seen<Drawing>) {
   const device = useDevice();
   const { back } = useGo();
+  // A revision that arrives while the form is open was not seen, so it is a rival.
+  const [seen] = useState(drawing);
   const form = useDraftForm(`drawing ${drawing.id} revision`, {
     fields,
     initial: NO_UPLOAD,
-    onSubmit: upload => addRevision(device, drawing, upload).then(back),
+    onSubmit: upload => addRevision(device, seen, upload).then(back),
   });
   return { form, projectId: drawing.projectId, asked: Object.keys(NO_UPLOAD) };
 }
