@@ -12,22 +12,6 @@ export type ProjectBasics = Pick<
   'name' | 'siteAddress' | 'startDate' | 'timeZone'
 >;
 
-/** Sends only what differs, so that another admin's change to the rest stands. */
-export const editProject = (
-  { writer }: Device,
-  seen: Seen<Project>,
-  details: ProjectBasics,
-) =>
-  writer.update(
-    projectType,
-    seen,
-    Object.fromEntries(
-      Object.entries(details).filter(
-        ([name, value]) => value !== seen[name as keyof ProjectBasics],
-      ),
-    ),
-  );
-
 /** Making a deleted project active restores it. */
 export const setProjectStatus = (
   { writer }: Device,

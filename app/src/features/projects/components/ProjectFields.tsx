@@ -3,7 +3,11 @@ import type { FieldsForm } from '../../../hooks/useFieldsForm';
 import type { ProjectBasics } from '../application/manageProject';
 import { TimeZoneField } from './TimeZoneField';
 
-export function ProjectFields({ form }: { form: FieldsForm<ProjectBasics> }) {
+export function ProjectFields<Values extends ProjectBasics>({
+  form,
+}: {
+  form: FieldsForm<Values>;
+}) {
   return (
     <>
       <FormField form={form} name="name" />

@@ -1,17 +1,17 @@
 import { projectType, type Project } from '@site-records/domain';
-import { useState } from 'react';
+import { useChangesForm } from '../../../hooks/useChangesForm';
 import { useDevice } from '../../../hooks/useDevice';
-import { useDraftForm } from '../../../hooks/useDraftForm';
 import type { Seen } from '../../../infrastructure/records/localRecords';
-import { editProject, type ProjectBasics } from '../application/manageProject';
+import type { ProjectBasics } from '../application/manageProject';
 
 export function useEditProject(project: Seen<Project>, onSaved: () => void) {
-  const device = useDevice();
-  const [seen] = useState(project);
-  const { id, name, siteAddress, startDate, timeZone } = seen;
-  return useDraftForm<ProjectBasics>(`project ${id}`, {
+  const { writer } = useDevice();
+  const { id, name, siteAddress, startDate, timeZone } = project;
+  return useChangesForm<ProjectBasics>(`project ${id}`, {
     fields: projectType.fields,
-    initial: { name, siteAddress, startDate, timeZone },
-    onSubmit: details => editProject(device, seen, details).then(onSaved),
+    seen: { name, siteAddress, startDate, timeZone },
+    seq: project.seq,
+    onSave: ({ changed, seq }) =>
+      writer.update(projectType, { id, seq }, changed).then(onSaved),
   });
 }
