@@ -3,6 +3,7 @@ import {
   blankInductionForm,
   incidentType,
   projectType,
+  restorationType,
   safetyWalkType,
   starterWalk,
   swmsType,
@@ -19,6 +20,7 @@ import {
 import { saveInduction } from '../../app/src/features/inductions/application/writeInduction';
 import {
   acknowledgeSwms,
+  addSwms,
   keepSwmsAtHand,
 } from '../../app/src/features/swms/application/swms';
 import {
@@ -122,6 +124,40 @@ describe('a SWMS', () => {
       { version: 5, status: 'current', acknowledgements: [] },
       { version: 1, status: 'current' },
     ]);
+  });
+
+  test('that is resent after a restore does not supersede the version that followed it', async () => {
+    const { companyId } = admin.member;
+    const madeOn = (day, version) =>
+      swms('Hot work', { version, createdAt: `2026-01-0${day}T00:00:00Z` });
+    const first = await admin.create('swms', madeOn(1, 1));
+    await site.server.context.ledger.write(companyId, async entry =>
+      entry.put(restorationType, {
+        id: randomUUID(),
+        companyId,
+        createdAt: '2026-01-04T00:00:00.000Z',
+        status: 'confirmed',
+      }),
+    );
+    const third = await admin.create('swms', madeOn(3, 3));
+    const second = await member.create('swms', madeOn(2, 2));
+    expect(
+      await Promise.all(
+        [first, second, third].map(id => admin.one('swms', id)),
+      ),
+    ).toMatchObject([
+      { version: 1, status: 'superseded' },
+      { version: 2, status: 'superseded' },
+      { version: 3, status: 'current' },
+    ]);
+
+    const device = await deviceOf(member);
+    const fourth = await addSwms(device, swms('Hot work', { version: 1 }));
+    await device.sync.syncNow();
+    expect(await admin.one('swms', fourth)).toMatchObject({
+      version: 4,
+      status: 'current',
+    });
   });
 
   test('is read by a subcontractor on its project, who can only add their own acknowledgement', async () => {

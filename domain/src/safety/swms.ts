@@ -7,6 +7,7 @@ import {
   type RecordOf,
   type RecordReader,
 } from '../records';
+import { restorationsIn } from '../restores';
 import { looseName } from './looseName';
 
 export const SWMS_STATUSES = { current: 'Current', superseded: 'Superseded' };
@@ -48,7 +49,19 @@ export async function swmsVersions(
 ): Promise<Swms[]> {
   const parentKey = activityKey(activity);
   const versions = await reader.list(swmsType, { parentKey });
-  return versions.sort((a, b) => b.version - a.version);
+  const rank = ({ status }: Swms) => Number(status === 'superseded');
+  return versions.sort((a, b) => rank(a) - rank(b) || b.version - a.version);
+}
+
+/** After a restore, devices resend in any order, so a version can arrive after the one that superseded it. */
+async function isOvertaken(swms: Swms, current: Swms, reader: RecordReader) {
+  return (
+    swms.version <= current.version &&
+    swms.createdAt < current.createdAt &&
+    (await restorationsIn(reader)).some(
+      restore => swms.createdAt < restore.createdAt,
+    )
+  );
 }
 
 export const swmsType = defineRecord(fields, {
@@ -96,6 +109,9 @@ export const swmsType = defineRecord(fields, {
     const version = Math.max(swms.version, (last?.version ?? 0) + 1);
     if (!last) {
       return { ...swms, version };
+    }
+    if (await isOvertaken(swms, last, reader)) {
+      return { ...swms, status: 'superseded' };
     }
     put(swmsType, { ...last, status: 'superseded' });
     return { ...swms, version, acknowledgements: [] };

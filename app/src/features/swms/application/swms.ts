@@ -1,4 +1,4 @@
-import { newId, swmsType, type Swms } from '@site-records/domain';
+import { newId, swmsType, swmsVersions, type Swms } from '@site-records/domain';
 import type { Device } from '../../../infrastructure/di/device';
 import { keepAtHand } from '../../../infrastructure/files/keepAtHand';
 import type {
@@ -22,6 +22,16 @@ export const keepSwmsAtHand = (device: Device) =>
   keepAtHand(device, swmsType, async (records, projectId) =>
     (await readCurrentSwms(records, projectId)).map(swms => swms.fileId),
   );
+
+/** Returns its id. It is sent with the number that it gets here, so that it keeps its place if it is resent after a restore. */
+export async function addSwms(
+  { records, writer }: Device,
+  swms: Pick<Swms, 'projectId' | 'activity' | 'version'> & { fileId?: string },
+): Promise<string> {
+  const [replaced] = await swmsVersions(records, swms);
+  const version = replaced ? replaced.version + 1 : swms.version;
+  return writer.create(swmsType, { ...swms, version });
+}
 
 /** `memberId` is null for a named worker who has no account. */
 export const acknowledgeSwms = (

@@ -18,7 +18,7 @@ import {
 } from '../../../hooks/useRecords';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useGo, useParams } from '../../../navigation/useGo';
-import { acknowledgeSwms, readCurrentSwms } from '../application/swms';
+import { acknowledgeSwms, addSwms, readCurrentSwms } from '../application/swms';
 
 export function useSwmsList() {
   const { projectId } = useParams<'SwmsList'>();
@@ -42,7 +42,7 @@ export function useSwms(swms: Seen<Swms>) {
     timeZone: useSiteZone(projectId),
     nameOf,
     current: versions[0],
-    earlier: versions.filter(one => one.version < swms.version),
+    earlier: versions.slice(versions.findIndex(one => one.id === swms.id) + 1),
     acknowledged: swms.acknowledgements.some(one => one.memberId === memberId),
     acknowledge: useAction(() =>
       acknowledgeSwms(device, swms, {
@@ -74,14 +74,14 @@ export function useWorkerAcknowledgement(
 
 export function useNewSwms() {
   const { projectId, activity = '' } = useParams<'NewSwms'>();
-  const { writer } = useDevice();
+  const device = useDevice();
   const go = useGo();
   const form = useDraftForm(`SWMS ${projectId} ${activity}`, {
     fields: swmsType.fields,
     initial: { activity, version: 1, fileId: null as string | null },
     async onSubmit({ fileId, ...values }) {
       const swms = { projectId, fileId: fileId ?? undefined, ...values };
-      go.instead('Swms', { swmsId: await writer.create(swmsType, swms) });
+      go.instead('Swms', { swmsId: await addSwms(device, swms) });
     },
   });
   const replaced = useRead(readCurrentSwms, projectId).data?.find(
