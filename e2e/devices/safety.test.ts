@@ -28,7 +28,7 @@ import {
   signWalk,
   startWalk,
 } from '../../app/src/features/walks/application/walks';
-import { drawSheet } from '../../demo/drawSheet';
+import { drawSheet } from '../support/sheets';
 import {
   sampleInduction,
   webVisitor,
