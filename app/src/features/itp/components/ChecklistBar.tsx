@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Words } from '../../../components/Words';
 import type { Checklist } from '../hooks/useChecklist';
+import { BarButtons } from './BarButtons';
 
 interface Props {
   checklist: Checklist;
@@ -31,32 +32,23 @@ export function ChecklistBar({ checklist, signLabel, blocked, onSign }: Props) {
           />
         )}
       </View>
-      <View className="flex-row gap-2">
-        {passTheRest && (
-          <Button
-            kind="plain"
-            label="Pass the rest"
-            onPress={passTheRest}
-            className="flex-1"
-          />
-        )}
-        {!passTheRest && undoPassTheRest && (
-          <Button
-            kind="plain"
-            label="Undo"
-            spoken="Undo Pass the rest"
-            onPress={undoPassTheRest}
-            className="flex-1"
-          />
-        )}
-        <Button
-          kind={missingCount > 0 || blocked ? 'blocked' : 'main'}
-          icon={PenLine}
-          label={signLabel}
-          onPress={onSign}
-          className="flex-1"
-        />
-      </View>
+      <BarButtons
+        lesser={
+          passTheRest
+            ? { label: 'Pass the rest', onPress: passTheRest }
+            : undoPassTheRest && {
+                label: 'Undo',
+                spoken: 'Undo Pass the rest',
+                onPress: undoPassTheRest,
+              }
+        }
+        main={{
+          kind: missingCount > 0 || blocked ? 'blocked' : 'main',
+          icon: PenLine,
+          label: signLabel,
+          onPress: onSign,
+        }}
+      />
     </>
   );
 }

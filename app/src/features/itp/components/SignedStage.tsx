@@ -4,11 +4,10 @@ import {
   resultsByItem,
   type ItpStageResult,
 } from '@site-records/domain';
-import { View } from 'react-native';
-import { Button } from '../../../components/Button';
 import { SealCard } from '../../../components/media/SealCard';
 import { ShareItpButton } from '../../seals';
 import type { StageView } from '../hooks/useStage';
+import { BarButtons } from './BarButtons';
 import { CountersignatureCard } from './Countersignatures';
 import { itemFailure } from './itemFailure';
 import { LockedItem } from './LockedItem';
@@ -46,19 +45,14 @@ export function SignedStage({
         );
       }}
       bar={
-        <View className="flex-row gap-2">
-          <Button
-            kind="plain"
-            label="Re-inspect"
-            onPress={view.reinspect}
-            className="flex-1"
-          />
-          <Button
-            label={next ? 'Next stage' : 'Done'}
-            onPress={next ? () => view.openStage(next.id) : view.back}
-            className="flex-1"
-          />
-        </View>
+        <BarButtons
+          lesser={{ label: 'Re-inspect', onPress: view.reinspect }}
+          main={
+            next
+              ? { label: 'Next stage', onPress: () => view.openStage(next.id) }
+              : { label: 'Done', onPress: view.back }
+          }
+        />
       }
     >
       <StageNotices view={view} />

@@ -2,7 +2,6 @@ import { dotted } from '@site-records/domain';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { SubmitBar } from '../../../components/FormScreen';
 import { ListScreen } from '../../../components/ListScreen';
@@ -12,6 +11,7 @@ import { Screen } from '../../../components/Screen';
 import { Sheet } from '../../../components/Sheet';
 import { WaitingScreen } from '../../../components/Waiting';
 import { Words } from '../../../components/Words';
+import { BarButtons } from '../components/BarButtons';
 import { CountersignerFields } from '../components/CountersignerFields';
 import { LockedItem } from '../components/LockedItem';
 import { Tally } from '../components/Tally';
@@ -58,20 +58,14 @@ export function CountersignScreen() {
           />
         )}
         bar={
-          <View className="flex-row gap-2">
-            <Button
-              kind="plain"
-              label="Don’t sign"
-              onPress={view.decline}
-              className="flex-1"
-            />
-            <Button
-              icon={PenLine}
-              label="Countersign"
-              onPress={view.startSigning}
-              className="flex-1"
-            />
-          </View>
+          <BarButtons
+            lesser={{ label: 'Don’t sign', onPress: view.decline }}
+            main={{
+              icon: PenLine,
+              label: 'Countersign',
+              onPress: view.startSigning,
+            }}
+          />
         }
       >
         <Words kind="small" ink="quiet">

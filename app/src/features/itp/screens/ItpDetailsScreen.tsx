@@ -12,6 +12,7 @@ import { Screen } from '../../../components/Screen';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Words } from '../../../components/Words';
 import { ShareItpButton } from '../../seals';
+import { BarButtons } from '../components/BarButtons';
 import { ItpRow } from '../components/ItpRow';
 import { WithItp } from '../components/WithItp';
 import type { ItpInHand } from '../hooks/useItp';
@@ -33,20 +34,10 @@ function ItpDetails({ run }: { run: ItpInHand }) {
         />
       }
       bar={
-        <View className="flex-row gap-2">
-          <Button
-            kind="plain"
-            label="Re-inspect"
-            onPress={view.reinspect}
-            className="flex-1"
-          />
-          <Button
-            icon={Paperclip}
-            label="Attach"
-            onPress={view.attach}
-            className="flex-1"
-          />
-        </View>
+        <BarButtons
+          lesser={{ label: 'Re-inspect', onPress: view.reinspect }}
+          main={{ icon: Paperclip, label: 'Attach', onPress: view.attach }}
+        />
       }
     >
       <Card>

@@ -2,12 +2,11 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import { View } from 'react-native';
-import { Button } from '../../../components/Button';
 import { Chips } from '../../../components/Chips';
 import { TextField } from '../../../components/fields/TextField';
 import { ListScreen } from '../../../components/ListScreen';
 import { NothingYet } from '../../../components/NothingYet';
+import { BarButtons } from '../components/BarButtons';
 import { ItpRow } from '../components/ItpRow';
 import { useItpList } from '../hooks/useItpList';
 
@@ -50,23 +49,16 @@ export function ItpListScreen() {
         )
       }
       bar={
-        <View className="flex-row gap-2">
-          {list.any && (
-            <Button
-              kind="plain"
-              icon={Grid3x3}
-              label="Register"
-              onPress={list.openRegister}
-              className="flex-1"
-            />
-          )}
-          <Button
-            icon={Plus}
-            label="Start ITP"
-            onPress={list.start}
-            className="flex-1"
-          />
-        </View>
+        <BarButtons
+          lesser={
+            list.any && {
+              icon: Grid3x3,
+              label: 'Register',
+              onPress: list.openRegister,
+            }
+          }
+          main={{ icon: Plus, label: 'Start ITP', onPress: list.start }}
+        />
       }
     >
       {list.any && <Chips label="Show" {...list.filter} />}
