@@ -35,6 +35,7 @@ import {
 } from '../../server/src/testing/sampleInduction';
 import { setDevices, signatureOf } from '../support/devices';
 import { eventually } from '../support/eventually';
+import { drawSheet } from '../support/sheets';
 
 const site = setDevices();
 let admin, member, job;
