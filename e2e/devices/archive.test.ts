@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { readdirSync, writeFileSync } from 'node:fs';
+import { readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { deliveryType, diaryDayId } from '@site-records/domain';
 import { countNotUploaded } from '../../app/src/features/export/application/readForArchive';
@@ -94,6 +94,14 @@ test("one project's archive holds nothing of another, nor people who had no part
   const otherId = await admin.create('project', { name: 'Rival Tower' });
   await deliver('Rival Steel', '2027-01-06T00:00:00Z', otherId);
   await site.server.newMember(admin, 'member', { displayName: 'Rival Lead' });
+  const { member } = await site.server.newMember(admin, 'subcontractor', {
+    projectIds: [otherId, job.projectId],
+  });
+  await admin.create('defect', {
+    projectId: job.projectId,
+    title: 'Crack',
+    assigneeMemberId: member.id,
+  });
   await deliver('<script>Concrete', '2027-01-06T00:00:00Z');
   const device = await site.deviceOf(admin);
 
@@ -187,6 +195,21 @@ test('it syncs first, and refuses on a device that has never had every record', 
   await expect(disk.exportFrom(await offlineDevice())).rejects.toThrow(
     'has not fetched all your records',
   );
+});
+
+test('files that the server has lost do not cost the ones after them', async () => {
+  const folder = join(site.server.dataDir, 'files', admin.member.companyId);
+  for (let minute = 10; minute < 30; minute++) {
+    const id = await deliver('Steel', `2027-01-06T00:${minute}:00Z`);
+    if (minute < 26) {
+      rmSync(join(folder, id));
+    }
+  }
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const archive = await disk.exportFrom(await site.deviceOf(admin));
+  logged.mockRestore();
+  expect(archive.omissions).toHaveLength(16);
+  expect(photosIn(archive)).toHaveLength(4);
 });
 
 test('a damaged copy on the device is fetched afresh', async () => {

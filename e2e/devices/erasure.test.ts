@@ -2,7 +2,9 @@ import {
   defectType,
   deliveryType,
   itpType,
+  newId,
   projectType,
+  restorationType,
 } from '@site-records/domain';
 import { recordResults } from '../../app/src/features/itp/application/runItp';
 import {
@@ -175,4 +177,28 @@ test("one member's refused work never blocks another's", async () => {
   ).toMatchObject({ code: 'project_erased' });
   await admin.create('defect', { projectId: liveId, title: 'Kept crack' });
   expect(await admin.all('defect')).toMatchObject([{ title: 'Kept crack' }]);
+});
+
+test('nothing is erased for 30 days after the server is restored from a backup', async () => {
+  await remove();
+  const { companyId, id: createdBy } = admin.member;
+  const createdAt = new Date(Date.now() + 40 * 24 * 3_600_000).toISOString();
+  const restore = {
+    id: newId(),
+    companyId,
+    createdBy,
+    createdAt,
+    backupAt: createdAt,
+  };
+  await site.server.context.ledger.write(companyId, async entry =>
+    entry.put(restorationType, {
+      ...restore,
+      sealsKept: {},
+      status: 'confirmed',
+    }),
+  );
+  await daysPass(69);
+  expect((await admin.one('project', projectId)).status).toBe('deleted');
+  await daysPass(71);
+  expect((await admin.one('project', projectId)).status).toBe('erased');
 });

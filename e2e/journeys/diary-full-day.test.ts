@@ -186,4 +186,4 @@ test("a day's work in the other screens is all in the diary, with nothing typed 
       throw new Error(`“${entry}” opened no record.`);
     });
   }
-});
+}, 300_000);

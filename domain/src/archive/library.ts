@@ -10,7 +10,7 @@ import {
 import { fileType } from '../files';
 import { findRecordType, RECORD_TYPES } from '../registry';
 import { memberType } from '../team';
-import { Catalogue } from './catalogue';
+import { Catalogue, projectIdOf } from './catalogue';
 import type { ArchiveSource } from './sources';
 import { leavesOf } from './values';
 
@@ -57,20 +57,26 @@ export function parentRefs(one: RecordWrite): Ref[] {
   return key && isId(key) ? mentionsIn(one).filter(([, id]) => id === key) : [];
 }
 
-/** Fetches records in batches, as they stood at the time of the export. */
+/** Fetches records in batches, as they stood at the time of the export. Given a project, it finds nothing of another. */
 export class Library {
   /** `homeZone` is the time zone of records that belong to no project. */
   constructor(
     private readonly source: ArchiveSource,
+    private readonly projectId: string | null,
     private readonly at: string,
     readonly homeZone: string,
   ) {}
 
   private asOf(type: RecordType, records: SiteRecord[]): RecordWrite[] {
-    return records.map(record => ({
-      type,
-      record: type.asOf?.(record, this.at) ?? record,
-    }));
+    return records
+      .map(record => ({
+        type,
+        record: type.asOf?.(record, this.at) ?? record,
+      }))
+      .filter(
+        one =>
+          !this.projectId || [null, this.projectId].includes(projectIdOf(one)),
+      );
   }
 
   async *pages(type: RecordType) {

@@ -111,7 +111,7 @@ export async function planArchive(
   request: ArchiveRequest,
 ): Promise<ArchivePlan> {
   const { from, to, exportedAt, exportedBy, synced, timeZone } = request;
-  const library = new Library(source, exportedAt, timeZone);
+  const library = new Library(source, request.projectId, exportedAt, timeZone);
   const company = titleOf((await readAll(library, companyType))[0]);
   const projects = (await readAll(library, projectType))
     .map(one => one.record as Project)

@@ -4,6 +4,8 @@ import {
   dotted,
   formatDay,
   signoffTitle,
+  siteInstant,
+  siteOffset,
   bySigning,
   type DiarySignoff,
 } from '@site-records/domain';
@@ -26,9 +28,19 @@ export const sealableDay: Sealable<DiarySignoff> = {
       .filter(({ id }) => follows.includes(id))
       .sort(bySigning);
     const addenda = addendaSignedBy(signoff, earlier);
+    const offsets = [
+      ...new Set(
+        ['00:00', '23:59'].map(time =>
+          siteOffset(siteInstant(date, time, page.timeZone), page.timeZone),
+        ),
+      ),
+    ];
     const where = {
       label: 'Site',
-      lines: [project.siteAddress, quiet(`${page.timeZone} time`)],
+      lines: [
+        project.siteAddress,
+        quiet(`Times are UTC${offsets.join(', then ')}`),
+      ],
     };
     const isAddendum = follows.length > 0;
     const blocks: MaybeBlock[] = isAddendum

@@ -4,6 +4,7 @@ import {
   erasureTime,
   fileType,
   projectType,
+  restorationsIn,
   type Project,
 } from '@site-records/domain';
 import type { ServerContext } from '../context';
@@ -112,7 +113,13 @@ export async function eraseDueProjects(
     await context.ledger.write(companyId, async entry => {
       // It may have been restored since it was read.
       const project = await entry.get(projectType, id);
-      if (project && isDue(project, now)) {
+      // A backup may predate an undeleting, or be restored to get the project back, so its days start again.
+      const restoredAt = (await restorationsIn(entry)).at(-1)?.createdAt;
+      if (
+        project &&
+        isDue(project, now) &&
+        (!restoredAt || isDue({ ...project, deletedAt: restoredAt }, now))
+      ) {
         await eraseRecords(entry, project);
       }
     });

@@ -7,7 +7,7 @@ import type { DownloadLinks } from './downloadLinks';
 /** The pause before each try at a download. */
 const PAUSES_MS = [0, 500, 2000];
 
-/** After this many files in a row, the server is taken to be out of reach, and the rest are not waited for. */
+/** After this many files in a row get no link, the server is taken to be out of reach, and the rest are not waited for. */
 const PATIENCE = 6;
 
 type Outcome = 'added' | OmissionReason;
@@ -47,6 +47,7 @@ export class FileGatherer {
     sha256: string,
   ): Promise<Outcome> {
     let outcome: Outcome = 'unreachable';
+    let uri: string | null = null;
     for (const pause of PAUSES_MS) {
       if (this.signal.aborted || this.failedInARow >= PATIENCE) {
         break;
@@ -54,19 +55,15 @@ export class FileGatherer {
       if (pause) {
         await new Promise<void>(resolve => setTimeout(resolve, pause));
       }
-      outcome = await this.fetchOnce(id, path, sha256);
+      uri = await this.links.take(id);
+      outcome = uri
+        ? await this.writer.addFile(path, { uri, held: false }, sha256)
+        : 'unreachable';
       if (outcome === 'added') {
         break;
       }
     }
-    this.failedInARow = outcome === 'unreachable' ? this.failedInARow + 1 : 0;
+    this.failedInARow = uri ? 0 : this.failedInARow + 1;
     return outcome;
-  }
-
-  private async fetchOnce(id: string, path: string, sha256: string) {
-    const uri = await this.links.take(id);
-    return uri
-      ? this.writer.addFile(path, { uri, held: false }, sha256)
-      : 'unreachable';
   }
 }
