@@ -229,6 +229,20 @@ test('a signature made offline reopens an ITP that someone withdrew meanwhile', 
   ]);
 });
 
+test('a withdrawal made offline hides nothing that someone recorded meanwhile', async () => {
+  const { job, a, b } = await twoPeople();
+  await a.device.writer.update(
+    itpType,
+    { id: job.itpId, seq: 0 },
+    { withdrawn: true },
+  );
+  await b.mark(PASSED);
+  await syncInTurn(b, a, b);
+
+  expect(await a.standing()).toBe('Stage 1 of 1: Pre-pour');
+  expect(await b.standing()).toBe('Stage 1 of 1: Pre-pour');
+});
+
 test('a note still being typed on a walk when another device signs it is kept', async () => {
   const { admin, job, a, b } = await twoPeople();
   const [{ items }] = stagesWith({});

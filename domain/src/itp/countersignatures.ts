@@ -1,7 +1,7 @@
 import { refuse } from '../errors';
 import { canonicalJson, derivedId, field, type ValuesOf } from '../records';
 import type { Stage } from './checklist';
-import type { ItemResult } from './results';
+import { isRecorded, type ItemResult } from './results';
 
 export const countersignatureFields = {
   id: field.key(),
@@ -46,10 +46,7 @@ export const resultsFingerprint = (results: readonly ItemResult[]): string =>
     FINGERPRINTS,
     canonicalJson(
       results
-        .filter(
-          one =>
-            one.outcome || one.note || one.photoIds[0] || one.reading !== null,
-        )
+        .filter(isRecorded)
         .map(({ itemId, outcome, reading, note, photoIds }) =>
           JSON.stringify([
             itemId,

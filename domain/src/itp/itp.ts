@@ -142,7 +142,7 @@ async function withdrawOrReopen(
   const line = await reader.get(itpSummaryType, itpSummaryId(itp.id));
   if (!line || !mayWithdraw(line)) {
     throw refuse.invalid(
-      'An ITP with a signed stage or a failed item cannot be withdrawn.',
+      'Work has been recorded on this ITP, so it cannot be withdrawn.',
     );
   }
   put(itpSummaryType, {

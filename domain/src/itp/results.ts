@@ -43,6 +43,9 @@ export const blankResult = (itemId: string): ItemResult => ({
   recordedAt: null,
 });
 
+export const isRecorded = (one: ItemResult): boolean =>
+  !!(one.outcome || one.note || one.photoIds[0]) || one.reading !== null;
+
 export const resultsByItem = (results: readonly ItemResult[] = []) =>
   new Map(results.map(result => [result.itemId, result]));
 

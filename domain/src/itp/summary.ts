@@ -11,7 +11,8 @@ import {
 } from '../records';
 import type { Stage } from './checklist';
 import { lotKey } from './lots';
-import type { ItemResult } from './results';
+import { isRecorded, type ItemResult } from './results';
+import type { Witness } from './witness';
 
 const outcomes = (label: string) =>
   field.list(
@@ -107,12 +108,9 @@ type Progress = Pick<ItpSummary, 'stages'>;
 export const currentStage = ({ stages }: Progress) =>
   stages.find(stage => stage.progress !== 'signed');
 
-const anyFailed = ({ stages }: Progress) =>
-  stages.some(stage => stage.failed.length > 0);
-
-/** Withdrawing must never hide a signature or a failed item. */
-export const mayWithdraw = (line: Progress) =>
-  !anyFailed(line) && line.stages.every(stage => stage.progress !== 'signed');
+/** Withdrawing must never hide work, whoever recorded it. */
+export const mayWithdraw = ({ stages }: Progress) =>
+  stages.every(stage => stage.progress === 'blank');
 
 /** The stages, with the status that follows from them. */
 export function withStatus(
@@ -123,13 +121,17 @@ export function withStatus(
   const status = current ? unfinished : 'complete';
   return {
     stages,
-    status: anyFailed({ stages }) ? `${status}_failed` : status,
+    status: stages.some(stage => stage.failed[0]) ? `${status}_failed` : status,
   };
 }
 
 export function summariseStage(
   { id, title, holdPoint, witnessPoint }: Stage,
-  recorded?: { locked: boolean; results: readonly ItemResult[] },
+  recorded?: {
+    locked: boolean;
+    results: readonly ItemResult[];
+    witness: Witness | null;
+  },
   reinspecting = false,
 ): StageSummary {
   const { locked = false, results = [] } = recorded ?? {};
@@ -137,7 +139,8 @@ export function summariseStage(
     results
       .filter(one => one.outcome === outcome)
       .map(({ itemId, recordedAt: at }) => ({ itemId, at }));
-  const unsigned = results.some(one => one.outcome) ? 'started' : 'blank';
+  const unsigned =
+    results.some(isRecorded) || recorded?.witness ? 'started' : 'blank';
   return {
     id,
     title,

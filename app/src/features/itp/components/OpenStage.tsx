@@ -76,6 +76,7 @@ export function OpenStage({
           <WitnessCard
             view={view}
             witness={open.witness}
+            seq={saved?.seq}
             onSave={open.saveWitness}
           />
         )}

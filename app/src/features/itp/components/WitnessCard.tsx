@@ -26,28 +26,33 @@ const LOOKS: Record<Witness['attendance'], PillLook> = {
 interface Props {
   view: StageView;
   witness: Witness | null;
+  /** The stage's. The form keeps the one that it opened with, so that what others record meanwhile is not overwritten unseen. */
+  seq?: number;
   /** Absent once the stage is signed. */
-  onSave?(witness: Witness): Promise<unknown>;
+  onSave?(witness: Witness, seenSeq: number): Promise<unknown>;
 }
 
 function WitnessSheet({
   view,
   witness,
+  seq = 0,
   onSave,
   onClose,
 }: Props & { onClose(): void }) {
   const now = useNow();
-  const form = useDraftForm<Witness>(
+  const form = useDraftForm<Witness & { seq: number }>(
     `witness ${view.itp.id} ${view.stage.id}`,
     {
       fields: witnessFields,
-      initial: witness ?? {
+      initial: {
         notified: '',
         notifiedAt: now,
         attendance: 'awaited',
+        ...witness,
+        seq,
       },
-      async onSubmit(values) {
-        await onSave?.(values);
+      async onSubmit({ seq: seenSeq, ...values }) {
+        await onSave?.(values, seenSeq);
         onClose();
       },
     },

@@ -77,7 +77,8 @@ export function useOpenStage(
     /** Countersigned results are read-only until the user asks, so that a stray tap cannot clear a signature. */
     guarded: countersigned !== '' && countersigned !== changingAfter,
     allowChanges: () => setChangingAfter(countersigned),
-    saveWitness: (next: Witness) => recordWitness(device, inHand(saved), next),
+    saveWitness: (next: Witness, seq: number) =>
+      recordWitness(device, inHand(saved && { ...saved, seq }), next),
     countersign: (party?: string) =>
       onceFinished.run(() => go.to('Countersign', { ...place, party })),
     attachCertificate: (party: string) =>
