@@ -28,7 +28,6 @@ import {
   signWalk,
   startWalk,
 } from '../../app/src/features/walks/application/walks';
-import { drawSheet } from '../support/sheets';
 import {
   sampleInduction,
   webVisitor,
