@@ -57,6 +57,8 @@ export function connectSqlite(
     database.pragma('synchronous = FULL');
     // An erased project's text must not linger in free pages.
     database.pragma('secure_delete = ON');
+    // Otherwise each large statement writes its own undo log to a file.
+    database.pragma('temp_store = MEMORY');
   }
   return new Kysely<Tables>({
     dialect: new Dialect({ database: keepingStatements(database) }),
