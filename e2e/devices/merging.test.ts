@@ -156,3 +156,12 @@ test('two offline saves of a template are both kept, and each ITP gets the versi
   ]);
   expect(await admin.all('itpTemplateVersion')).toHaveLength(3);
 });
+
+test('an edit resent after a restore does not silently replace the one that undid it', async () => {
+  const other = await site.server.newMember(admin, 'member');
+  await other.update('defect', defectId, { title: 'Cracked tile' }, 0);
+  await admin.update('defect', defectId, { title: 'Chipped tile' }, 0);
+  expect(await admin.all('conflict')).toMatchObject([
+    { standing: 'Chipped tile', other: 'Cracked tile' },
+  ]);
+});

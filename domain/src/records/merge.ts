@@ -25,7 +25,8 @@ export interface Clash {
 
 export interface MergeOrigin {
   stamp: Stamp;
-  baseSeq: number;
+  /** Null where the sender did not say. */
+  baseSeq: number | null;
   /** The device's time of the change. */
   at: string;
   creating: boolean;
@@ -61,7 +62,7 @@ export class Merge {
     const stamp = this.stamps[path];
     const { stamp: own, baseSeq } = this.origin;
     const foreign = stamp?.device !== own.device || stamp.by !== own.by;
-    return stamp && foreign && stamp.seq > baseSeq ? stamp : undefined;
+    return stamp && foreign && stamp.seq > (baseSeq ?? 0) ? stamp : undefined;
   }
 
   touch(path: string): void {

@@ -146,7 +146,7 @@ export async function applyChange(
         by: actor.memberId,
         device: server?.deviceId ?? '',
       },
-      baseSeq: change.baseSeq ?? 0,
+      baseSeq: change.baseSeq ?? null,
       at,
       creating: change.op === 'create',
     },
@@ -155,7 +155,13 @@ export async function applyChange(
   const merged = { ...head, ...result.merged };
   const same = sameValue(before, merged);
   if (same && !result.lost) {
-    return unchanged;
+    return !server || locked || sameValue(stamps, result.stamps)
+      ? unchanged
+      : {
+          ...unchanged,
+          writes: [{ type, record: merged }],
+          stamps: result.stamps,
+        };
   }
   if (type.derivedId && type.derivedId(merged) !== change.recordId) {
     throw refuse.invalid(

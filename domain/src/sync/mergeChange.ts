@@ -35,6 +35,15 @@ export function mergeChange(
           current,
           incoming,
         );
+    // After a restore, edits come again in any order. One that finds its value in place must still be met by the edit that it undid.
+    if (
+      origin.baseSeq === 0 &&
+      !origin.creating &&
+      !declared.merge &&
+      !settled
+    ) {
+      merge.touch(name);
+    }
   }
   const { clashes, lost } = merge;
   return { merged, stamps: merge.stamps, clashes, lost };
