@@ -41,7 +41,11 @@ export function useItpList() {
     projectName: useRecord(projectType, projectId).data?.name,
     start: () => go.to('StartItp', { projectId }),
     open: useCallback((itpId: string) => go.to('ItpRun', { itpId }), [go]),
-    openRegister: () => go.to('ItpRegister', { projectId }),
+    openRegister: () =>
+      go.to('ItpRegister', {
+        projectId,
+        templateId: read.data?.[0]?.line.templateId,
+      }),
     back: go.back,
   };
 }
