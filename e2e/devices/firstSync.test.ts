@@ -159,6 +159,29 @@ test("a screen's read of many steps finishes between two pages", async () => {
   expect(await Promise.all(counts)).toEqual([1, 1, 1]);
 });
 
+test('a subcontractor who becomes a member is not caught up until the history has come', async () => {
+  const trade = await site.server.newMember(admin, 'subcontractor');
+  let pagesLeft = Infinity;
+  const { records, sync } = await site.deviceOf(trade, {
+    fetch: (url, init) =>
+      url.includes('/sync/pull') && pagesLeft-- <= 0
+        ? noSignal()
+        : fetch(url, init),
+  });
+  expect(await records.fact(CAUGHT_UP_FACT)).toBe(true);
+  const { seq } = await admin.one('member', trade.member.id);
+  await admin.update('member', trade.member.id, { role: 'member' }, seq);
+
+  pagesLeft = 1;
+  await sync.syncNow();
+  expect(await records.fact(CAUGHT_UP_FACT)).toBeNull();
+
+  pagesLeft = Infinity;
+  await sync.syncNow();
+  expect(await records.count(fileType)).toBe(FILES);
+  expect(await records.fact(CAUGHT_UP_FACT)).toBe(true);
+});
+
 test('a client that asks for no order gets each record once, oldest first', async () => {
   const seqs = (await admin.pull()).records.map(record => record.seq);
 

@@ -59,6 +59,8 @@ export interface PullReply {
   removed: { table: string; id: string }[];
   /** The member's access has narrowed: drop every record held, then take these. */
   removeAll: boolean;
+  /** The member's access has widened: older records follow, until `more` is false. */
+  widened: boolean;
   cursor: string;
   more: boolean;
   /** Changes when the server is restored from a backup. */

@@ -71,6 +71,7 @@ export async function pullPage(
   const rest: Omit<PullReply, 'records'> = {
     removed,
     removeAll: limited && since.includes('.all.'),
+    widened: !limited && since !== '' && !since.includes('.all.'),
     cursor: `${scope}${position}${historyBelow ? `.${historyBelow}` : ''}`,
     more,
     epoch,

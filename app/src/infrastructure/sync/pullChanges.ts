@@ -62,6 +62,9 @@ async function savePage(
     await writeFact(tx, CURSOR_FACT, page.cursor);
     await pruneAcknowledged(tx, serverNow, vault);
   }
+  if (page.more && page.widened) {
+    await writeFact(tx, CAUGHT_UP_FACT, null);
+  }
   if (!page.more && !caughtUp) {
     await writeFact(tx, CAUGHT_UP_FACT, true);
   }
