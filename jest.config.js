@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const screens = require('./app/jest.config');
 
 const SLOWER = '\\.(full|release)\\.test\\.ts$';
@@ -41,7 +42,9 @@ const onPhone = platform => ({
 });
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 180_000,
+  // Many tests spend their time waiting for a server or a browser.
+  maxWorkers: Math.min(6, availableParallelism() + 1),
   projects: [
     onNode('node', [
       '{domain,server,app}/**/*.test.ts',
