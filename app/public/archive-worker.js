@@ -9,10 +9,11 @@ const steps = {
     const folder = await root.getDirectoryHandle(folderName);
     handle = await (await folder.getFileHandle(name)).createSyncAccessHandle();
   },
-  write(bytes, at) {
-    if (handle.write(bytes, { at }) !== bytes.length) {
+  write(buffer, length, at) {
+    if (handle.write(new Uint8Array(buffer, 0, length), { at }) !== length) {
       throw new DOMException('Part was not written.', 'QuotaExceededError');
     }
+    return buffer;
   },
   close(length) {
     handle.truncate(length);
@@ -22,8 +23,9 @@ const steps = {
 
 self.onmessage = async ({ data: [step, ...args], ports: [reply] }) => {
   try {
-    reply.postMessage(await steps[step](...args));
+    const buffer = await steps[step](...args);
+    reply.postMessage({ buffer }, buffer ? [buffer] : []);
   } catch (error) {
-    reply.postMessage({ name: error.name, message: error.message });
+    reply.postMessage({ fault: { name: error.name, message: error.message } });
   }
 };

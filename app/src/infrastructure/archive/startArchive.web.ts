@@ -16,29 +16,39 @@ async function openFile(): Promise<DiskFile> {
     .getFileHandle(name, { create: true })
     .catch(explained);
   const worker = new Worker('/archive-worker.js');
-  const ask = (...step: unknown[]) =>
-    new Promise<void>((resolve, reject) => {
+  const ask = (step: unknown[], ...lent: ArrayBuffer[]) =>
+    new Promise<ArrayBuffer>((resolve, reject) => {
       const { port1, port2 } = new MessageChannel();
-      port1.onmessage = ({ data: fault }) => {
+      port1.onmessage = ({ data: { fault, buffer } }) => {
         port1.close();
-        return fault ? reject(fault) : resolve();
+        return fault ? reject(fault) : resolve(buffer);
       };
       worker.onerror = () =>
         reject(new Error('Reload the page, and export again.'));
-      worker.postMessage(step, [port2]);
+      worker.postMessage(step, [port2, ...lent]);
     }).catch(explained);
-  await ask('open', folder.name, name);
+  await ask(['open', folder.name, name]);
 
-  let closing: Promise<void> | undefined;
+  let closing: Promise<unknown> | undefined;
+  // One buffer goes to the worker and back, since a copy for each write piles up as garbage.
+  let ferry = new ArrayBuffer(0);
   const close = (length: number) =>
-    (closing ??= ask('close', length).finally(() => worker.terminate()));
+    (closing ??= ask(['close', length]).finally(() => worker.terminate()));
   return {
-    write: (bytes, position) => ask('write', bytes, position),
+    async write(bytes, position) {
+      if (ferry.byteLength < bytes.length) {
+        ferry = new ArrayBuffer(bytes.length);
+      }
+      new Uint8Array(ferry).set(bytes);
+      ferry = await ask(['write', ferry, bytes.length, position], ferry);
+    },
     async close(length) {
       await close(length);
       return URL.createObjectURL(await file.getFile());
     },
-    discard: () => close(0).finally(() => folder.removeEntry(name)),
+    async discard() {
+      await close(0).finally(() => folder.removeEntry(name));
+    },
   };
 }
 

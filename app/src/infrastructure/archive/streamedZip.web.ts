@@ -1,3 +1,4 @@
+import { concatBytes } from '@noble/hashes/utils';
 import { Mutex } from 'async-mutex';
 import { sha256Of } from '../files/sha256.web';
 import { inLargePieces, LARGE_FILE, type ArchiveWriter } from './archiveWriter';
@@ -13,6 +14,15 @@ async function* bodyOf({ body }: Response) {
   for (let next; (next = await reader?.read()) && !next.done;) {
     yield next.value;
   }
+}
+
+/** With `arrayBuffer()`, Chromium's memory grows by each reply's size until a full garbage collection. */
+async function wholeBody(reply: Response) {
+  const chunks: Uint8Array[] = [];
+  for await (const chunk of bodyOf(reply)) {
+    chunks.push(chunk);
+  }
+  return concatBytes(...chunks).buffer as ArrayBuffer;
 }
 
 /**
@@ -92,7 +102,7 @@ export async function streamedZip(
         return addLarge(path, reply, sha256);
       }
       // The browser's own hash is several times faster, but takes only a whole file.
-      const bytes = await reply.arrayBuffer().catch(() => null);
+      const bytes = await wholeBody(reply).catch(() => null);
       if (!bytes || (await sha256Of(bytes)) !== sha256) {
         return bytes ? 'damaged' : 'unreachable';
       }
