@@ -19,10 +19,11 @@ import {
   furnishedJob,
 } from '../../server/src/testing/furnishedJob';
 import { photoBytes } from '../../server/src/testing/sampleJob';
-import { signAndSeal, zipOnDisk } from '../support/archives';
+import { signAndSeal } from '../support/archives';
 import { dataUri, signatureOf } from '../support/devices';
 import { eventually } from '../support/eventually';
 import { serve } from '../support/serve';
+import { zipOnDisk } from '../support/zipOnDisk';
 import { KEEPER, sentTo, shownBy } from './holdings';
 
 /** A defect with a photo, and a signed stage, that have not been sent. */
