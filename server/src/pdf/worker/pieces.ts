@@ -17,14 +17,15 @@ export interface Piece {
 const bidi = bidiFactory();
 const segmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
 
-const ASCII = /^[ -~]*$/;
+/** Each is a whole grapheme that Inter and JetBrains Mono both have. */
+const PLAIN = /^[ -~À-ÿ·°±²³–—‘’“”…]*$/;
 const CHINESE = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/u;
 const BREAKS_AFTER = /[ ，。、；：！？\p{sc=Han}]/u;
 const NEVER_FIRST = /[\p{Pe}\p{Pf}\p{Po}]/u;
 
 /** Longer runs are shaped in parts, so that one endless word costs no more than many short ones. */
 const LONGEST_PIECE = 64;
-const ASCII_PIECE = new RegExp(` |[^ ]{1,${LONGEST_PIECE}}`, 'g');
+const PLAIN_PIECE = new RegExp(` |[^ ]{1,${LONGEST_PIECE}}`, 'g');
 
 /** One character with the grapheme's direction, since bidi-js reads UTF-16 units. */
 function directionOf(grapheme: string): string {
@@ -44,10 +45,10 @@ function mayBreakBetween(before: string, after: string): boolean {
 }
 
 /** The same pieces, sooner, for text that needs no fallback font or reordering. */
-function asciiPieces(text: string, style: TextStyle): Piece[] {
+function plainPieces(text: string, style: TextStyle): Piece[] {
   const { font } = style;
   // Hashes never repeat, but their characters do, and a fixed-width font has no kerning.
-  const parts = font === 'mono' ? [...text] : (text.match(ASCII_PIECE) ?? []);
+  const parts = font === 'mono' ? [...text] : (text.match(PLAIN_PIECE) ?? []);
   return parts.map((part, index) => ({
     graphemes: part.split(''),
     font,
@@ -60,8 +61,8 @@ function asciiPieces(text: string, style: TextStyle): Piece[] {
 
 /** Divides one line of text by font, direction and break, in reading order. */
 export function piecesOf(text: string, style: TextStyle, fonts: Fonts) {
-  if (ASCII.test(text)) {
-    return { pieces: asciiPieces(text, style), rightToLeft: false };
+  if (PLAIN.test(text)) {
+    return { pieces: plainPieces(text, style), rightToLeft: false };
   }
   const graphemes = Array.from(segmenter.segment(text), one => one.segment);
   const order = bidi.getEmbeddingLevels(graphemes.map(directionOf).join(''));

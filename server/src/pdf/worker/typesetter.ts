@@ -1,7 +1,6 @@
 import type { Paragraph, Pill, Span } from '../document';
 import type { Fonts } from './fonts';
 import { TONES, TYPE, type TextStyle } from './look';
-import { Pen } from './pen';
 import { leftToRight, piecesOf, type Piece } from './pieces';
 import { totalWidth, wrap, type Measured } from './wrap';
 
@@ -20,16 +19,33 @@ const PILL = { padding: 7, mark: 11 };
 const isPill = (paragraph: Paragraph): paragraph is Pill =>
   typeof paragraph === 'object' && paragraph !== null && 'pill' in paragraph;
 
+/** Joins neighbours that can be drawn as one string. Right-to-left words are placed singly. */
+function joined(line: readonly Measured[]): Measured[] {
+  const runs: Measured[] = [];
+  for (const piece of leftToRight(line)) {
+    const last = runs.at(-1);
+    const alike =
+      last?.font === piece.font &&
+      last.style === piece.style &&
+      last.level + piece.level === 0 &&
+      piece.font !== 'arabic' &&
+      piece.font !== 'emoji';
+    if (alike) {
+      last.text += piece.text;
+      last.width += piece.width;
+    } else {
+      runs.push({ ...piece });
+    }
+  }
+  return runs;
+}
+
 /** Turns paragraphs into strips of a given width. */
 export class Typesetter {
-  private readonly pen: Pen;
-
   constructor(
     private readonly pdf: PDFKit.PDFDocument,
     private readonly fonts: Fonts,
-  ) {
-    this.pen = new Pen(pdf, fonts);
-  }
+  ) {}
 
   set(paragraphs: Paragraph[], width: number, base = TYPE.body): Strip[] {
     return paragraphs.flatMap(paragraph => {
@@ -99,7 +115,7 @@ export class Typesetter {
       return [];
     }
     return typed.flatMap(parts => {
-      const pieces = ([] as Piece[]).concat(...parts.map(part => part.pieces));
+      const pieces = parts.flatMap(part => part.pieces);
       const lines = wrap(pieces, width, this.fonts);
       const flushRight =
         lines.length > 1 && parts.every(part => part.rightToLeft);
@@ -110,8 +126,20 @@ export class Typesetter {
   }
 
   private strip(line: Measured[], base: TextStyle, indent: number): Strip {
-    const draw = (left: number, top: number) =>
-      this.pen.write(leftToRight(line), left + indent, top + base.size * 1.03);
+    const draw = (left: number, top: number) => {
+      let x = left + indent;
+      for (const { text, font, style, width } of joined(line)) {
+        this.pdf
+          .font(this.fonts.get(font) as unknown as PDFKit.Mixins.PDFFontSource)
+          .fontSize(style.size)
+          .fillColor(style.colour)
+          .text(text, x, top + base.size * 1.03, {
+            lineBreak: false,
+            baseline: 'alphabetic',
+          });
+        x += width;
+      }
+    };
     return { height: base.size * LEADING, draw };
   }
 }
