@@ -34,8 +34,8 @@ export async function noteLeftWork({ platform, account, records }: Device) {
 export async function withLeftAccount(
   platform: Platform,
   account: SignedIn,
-  use: (device: Device) => Promise<void>,
+  work: (device: Device) => Promise<void>,
 ): Promise<void> {
   const device = await openDevice(platform, account);
-  await use(device).finally(() => device.close());
+  await work(device).finally(() => device.close());
 }
