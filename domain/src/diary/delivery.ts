@@ -1,4 +1,4 @@
-import { defineRecord, field, STAFF, type RecordOf } from '../records';
+import { defineRecord, field, STAFF } from '../records';
 import { correctableFields, loggedEvents, noteCorrection } from './correctable';
 
 const fields = {
@@ -9,8 +9,6 @@ const fields = {
   receivedAt: field.instant('Time received'),
   ...correctableFields,
 };
-
-export type Delivery = RecordOf<typeof fields>;
 
 export const deliveryType = defineRecord(fields, {
   table: 'delivery',

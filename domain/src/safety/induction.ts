@@ -27,8 +27,6 @@ const fields = {
 
 export type Induction = RecordOf<typeof fields>;
 
-export type InductionWording = RecordOf<typeof fields>;
-
 /** Every wording that a project's induction has had, kept as evidence of what each worker signed. */
 export const inductionWordingType = defineRecord(fields, {
   table: 'inductionWording',

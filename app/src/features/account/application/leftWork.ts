@@ -30,7 +30,7 @@ export async function noteLeftWork({ platform, account, records }: Device) {
   await platform.secrets.write(secretOf(account), left);
 }
 
-/** Opens a left account's records, without syncing, for as long as `use` takes. */
+/** Opens a left account's records, without syncing, for as long as `work` takes. */
 export async function withLeftAccount(
   platform: Platform,
   account: SignedIn,
