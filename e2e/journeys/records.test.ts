@@ -198,7 +198,7 @@ test('a form of all five kinds is made and filled in, and keeps its labels', asy
   await phone.tap('Use this signature');
   await phone.sees('Clear signature');
   await phone.tap('Save form');
-  await phone.sees(/^Recorded/);
+  await phone.sees(/^By Sample/);
   await phone.sees('Machine');
 
   const { values, fileIds } = await synced('formEntry', {

@@ -1,5 +1,6 @@
 /* eslint-env browser */
 import { source } from 'axe-core';
+import { settled } from './everyScreen';
 
 /** Runs in the page. */
 async function inspect(onlyColours) {
@@ -36,9 +37,7 @@ export async function faultsOn(page) {
   }
   const light = await page.evaluate(inspect, false);
   await page.emulateMedia({ colorScheme: 'dark' });
-  await page.evaluate(
-    'new Promise(done => requestAnimationFrame(() => setTimeout(done)))',
-  );
+  await settled(page);
   const dark = await page.evaluate(inspect, true);
   await page.emulateMedia({ colorScheme: 'light' });
   return [...new Set([...light, ...dark])];
