@@ -1,5 +1,4 @@
 import { createContext, useContext } from 'react';
-import { useColorScheme } from 'react-native';
 import { LOOKS } from '../pages/theme';
 
 export const LOOK_CHOICES = {
@@ -11,12 +10,9 @@ export const LOOK_CHOICES = {
 export type LookChoice = keyof typeof LOOK_CHOICES;
 
 export const LookContext = createContext({
+  look: LOOKS.light,
   choice: 'system' as LookChoice,
   choose: (_choice: LookChoice) => {},
 });
 
-export function useLook() {
-  const { choice } = useContext(LookContext);
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return LOOKS[choice === 'system' ? system : choice];
-}
+export const useLook = () => useContext(LookContext).look;

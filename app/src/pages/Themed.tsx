@@ -1,11 +1,12 @@
 import { colorScheme } from 'nativewind';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { StatusBar, View } from 'react-native';
+import { StatusBar, useColorScheme, View } from 'react-native';
 import { Viewfinder } from '../components/media/Viewfinder';
 import { Messages } from '../components/Messages';
 import { tellError } from '../hooks/useAction';
 import { LookContext, useLook, type LookChoice } from '../hooks/useLook';
 import type { SecretStore } from '../infrastructure/platform';
+import { LOOKS } from './theme';
 
 function Surface({ children }: { children: ReactNode }) {
   const { tokens, scheme } = useLook();
@@ -37,15 +38,17 @@ export function Themed({
   }, [secrets]);
   // The keyboard, pickers and share sheet follow the choice too.
   useEffect(() => colorScheme.set(choice), [choice]);
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const value = useMemo(
     () => ({
+      look: LOOKS[choice === 'system' ? system : choice],
       choice,
       choose(next: LookChoice) {
         setChoice(next);
         secrets.write('look', next).catch(tellError);
       },
     }),
-    [choice, secrets],
+    [choice, system, secrets],
   );
   return (
     <LookContext value={value}>

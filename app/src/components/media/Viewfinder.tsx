@@ -8,6 +8,7 @@ import { useCameraDevice, usePhotoOutput } from 'react-native-vision-camera';
 import { useAction } from '../../hooks/useAction';
 import { useCameraAccess } from '../../hooks/useCameraAccess';
 import { LookContext } from '../../hooks/useLook';
+import { LOOKS } from '../../pages/theme';
 import { lendViewfinder } from '../../infrastructure/camera/viewfinders';
 import { uriOfPath } from '../../infrastructure/files/paths';
 import { Button } from '../Button';
@@ -18,7 +19,7 @@ import { CameraPicture } from './CameraPicture';
 
 type Finish = (uris: string[]) => void;
 
-const ALWAYS_DARK = { choice: 'dark', choose() {} } as const;
+const ALWAYS_DARK = { look: LOOKS.dark, choice: 'dark', choose() {} } as const;
 
 function LiveCamera({ onFinish }: { onFinish: Finish }) {
   const device = useCameraDevice('back');
