@@ -1,4 +1,5 @@
 import {
+  currentStage,
   DEFECT_STATUSES,
   dotted,
   itemKey,
@@ -177,12 +178,12 @@ export function lotBadge({ first: { line }, failures }: Lot): Pill {
   const all = outstanding([...failures.values()].flat());
   const left = [...new Map(all.map(one => [itemKey(one), one])).values()];
   const pill = standingText(line, left);
-  if (line.status === 'complete') {
-    return { pill, tone: left.length > 0 ? 'fail' : 'pass' };
+  if (line.status === 'withdrawn') {
+    return { pill, tone: 'quiet' };
   }
-  return line.status === 'withdrawn'
-    ? { pill, tone: 'quiet' }
-    : { pill: 'Not complete', tone: 'hold' };
+  return currentStage(line)
+    ? { pill: 'Not complete', tone: 'hold' }
+    : { pill, tone: left.length > 0 ? 'fail' : 'pass' };
 }
 
 /** The cover of a shared ITP. It tells how things stand today, so it is not sealed. */
