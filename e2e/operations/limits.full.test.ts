@@ -1,5 +1,8 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
+import { request } from 'node:http';
+import { json as readJson } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
 import { MEGABYTE } from '@site-records/domain';
 import sharp from 'sharp';
@@ -52,14 +55,15 @@ const photos = (...counts) =>
     })),
   });
 
+const pushHeaders = () => ({
+  authorization: `Bearer ${admin.token}`,
+  'content-type': 'application/json',
+});
+
 async function pushBytes(body, headers) {
   const reply = await fetch(`${server.url}/sync/push`, {
     method: 'POST',
-    headers: {
-      authorization: `Bearer ${admin.token}`,
-      'content-type': 'application/json',
-      ...headers,
-    },
+    headers: { ...pushHeaders(), ...headers },
     body,
   });
   return { status: reply.status, ...(await reply.json()) };
@@ -135,7 +139,18 @@ test('a push over 16 MB is refused, however far it would unzip', async () => {
   expect(await pushBytes(twoGigabytes, { 'content-encoding': 'gzip' })).toEqual(
     refusal,
   );
-  expect(await pushBytes(spaces)).toEqual(refusal);
+
+  // It answers on the stated length alone and hangs up, which would break off a body on its way.
+  const asking = request(`${server.url}/sync/push`, {
+    method: 'POST',
+    headers: { ...pushHeaders(), 'content-length': spaces.length },
+  });
+  asking.flushHeaders();
+  const [reply] = await once(asking, 'response');
+  expect({ status: reply.statusCode, ...(await readJson(reply)) }).toEqual(
+    refusal,
+  );
+  asking.destroy();
 });
 
 test.each(['{}', '[]', '0'])(
