@@ -12,6 +12,7 @@ import { siteDate } from '../time';
 import { projectIdOf, titleOf } from './catalogue';
 import { csvLines } from './csv';
 import { filesShownBy, looseFile } from './describeFiles';
+import { LINKS_AT_ONCE } from './downloadLinks';
 import { indexPage, type IndexSection } from './indexPage';
 import { Layout, type PlacedFile } from './layout';
 import { Library, refOf, type Ref } from './library';
@@ -206,7 +207,7 @@ export async function planArchive(
     ),
     async *files() {
       for (const { path } of shelves) {
-        yield* scratch.pages<PlacedFile>(path);
+        yield* scratch.pages<PlacedFile>(path, LINKS_AT_ONCE);
       }
     },
     unsealed,

@@ -41,7 +41,7 @@ export class NotEnoughSpace extends Error {
   }
 }
 
-const PIECE_LENGTH = 256 * 1024;
+const PIECE_LENGTH = 32 * 1024;
 
 /** Joins lines into pieces that are worth a write each. */
 export async function* inLargePieces(pieces: Pieces) {

@@ -1,6 +1,6 @@
 import { MEGABYTE } from '@site-records/domain';
 
-const BUFFER = 4 * MEGABYTE;
+const BUFFER = MEGABYTE;
 
 /** A new file on disk. */
 export interface DiskFile {

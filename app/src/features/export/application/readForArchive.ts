@@ -12,7 +12,7 @@ import { and, eq, gt, inArray, like, ne, notInArray, sql } from 'drizzle-orm';
 import { ownFiles, recordRows } from '../../../infrastructure/database/schema';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
 
-const PAGE = 500;
+const PAGE = 100;
 
 const ownIn = (projectId: string | null) =>
   projectId ? eq(ownFiles.projectId, projectId) : undefined;

@@ -2,7 +2,8 @@ import type { Scratch } from '@site-records/domain';
 import { NotEnoughSpace } from '../../../infrastructure/archive/archiveWriter';
 import type { Platform, SqliteDriver } from '../../../infrastructure/platform';
 
-const PAGE = 200;
+/** What is made from a larger page outlives the quick garbage collections, and piles up. */
+const PAGE = 50;
 
 function scratchOver(query: SqliteDriver['query']): Scratch {
   return {
@@ -59,6 +60,7 @@ export async function withScratch<T>(
   };
   try {
     await query('PRAGMA journal_mode = DELETE', []);
+    await query('PRAGMA cache_size = -4000', []);
     await query('BEGIN', []);
     await query(
       'CREATE TABLE notes (list, key, json, PRIMARY KEY (list, key))',
