@@ -12,8 +12,8 @@ import type {
 } from '../infrastructure/records/localRecords';
 import { useReadWith, type Read } from './useRead';
 
-/** More than fill a screen. */
-const FIRST_ROWS = 30;
+/** More than fill a phone. In a taller window the list asks for more at once. */
+const FIRST_ROWS = 16;
 
 /**
  * Reads the start of a long list. Given to a ListScreen as its `read`, it reads on as the user scrolls.
