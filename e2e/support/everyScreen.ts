@@ -62,7 +62,10 @@ export async function everyScreen(demo) {
     return value;
   }
 
-  return declaredPaths().map(path => ({
+  // That screen lets nobody past it, so it comes last.
+  const isLast = path => Number(path.endsWith('/countersign'));
+  const paths = declaredPaths().sort((a, b) => isLast(a) - isLast(b));
+  return paths.map(path => ({
     path,
     url: `/${path.replace(/:(\w+)/g, (_, name) => valueOf(name, path))}?${new URLSearchParams(queries[path])}`,
   }));
