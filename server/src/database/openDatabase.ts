@@ -1,8 +1,10 @@
 import Sqlite from 'better-sqlite3';
 import {
+  HandleEmptyInListsPlugin,
   Kysely,
   Migrator,
   PostgresDialect,
+  replaceWithNoncontingentExpression,
   SqliteAdapter,
   SqliteDialect,
   type SqliteDatabase,
@@ -76,7 +78,15 @@ export function connectPostgres(connectionString: string): Database {
   });
   // An idle connection that breaks is replaced when next needed.
   pool.on('error', () => {});
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    // SQLite takes `in ()`, and PostgreSQL does not.
+    plugins: [
+      new HandleEmptyInListsPlugin({
+        strategy: replaceWithNoncontingentExpression,
+      }),
+    ],
+  });
 }
 
 const MIGRATION_TABLE = 'kysely_migration';

@@ -92,7 +92,10 @@ test('someone inducted goes straight to sign-out and sign-in, in the same browse
   const { page } = await otherPhone.open({ do: 'usePass', code: typed });
   expect(page).toContain('Worker One');
   expect(page).not.toContain('hard hat');
-  await Promise.all([1, 2].map(() => otherPhone.open({ do: 'signIn' })));
+  const taps = await Promise.all(
+    [1, 2].map(() => otherPhone.open({ do: 'signIn' })),
+  );
+  taps.forEach(tap => expect(tap.page).toContain('Signed in at'));
 
   const visits = await admin.all('siteAttendance');
   expect(visits.map(visit => visit.signOutAt)).toEqual([
