@@ -15,6 +15,7 @@ const SHIPPED_UNCOMPILED = [
 module.exports = {
   displayName: 'screens',
   preset: '@react-native/jest-preset',
+  testEnvironment: `${__dirname}/src/testing/environment.js`,
   testMatch: ['<rootDir>/**/*.test.tsx'],
   transform: {
     '\\.(m?js|tsx?)$': [
