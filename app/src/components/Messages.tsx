@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import FlashMessage, {
-  FlashMessageManager,
   type MessageComponentProps,
 } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { hostMessages } from '../hooks/messageHosts';
 import { Words } from './Words';
 
 function Message({ message }: MessageComponentProps) {
@@ -22,36 +22,11 @@ function Message({ message }: MessageComponentProps) {
   );
 }
 
-// The library exports an instance, but declares it as a class.
-const manager = FlashMessageManager as unknown as FlashMessageManager;
-
-const hosts: FlashMessage[] = [];
-
-function handToNewest() {
-  const [current, newest] = [manager.getCurrent(), hosts.at(-1)];
-  if (current) {
-    manager.unregister(current);
-  }
-  if (newest) {
-    manager.register(newest);
-  }
-}
-
-// Sheets can close in any order, which the library's own hold and unhold do not allow for.
-function takeMessages(host: FlashMessage) {
-  hosts.push(host);
-  handToNewest();
-  return () => {
-    hosts.splice(hosts.indexOf(host), 1);
-    handToNewest();
-  };
-}
-
-/** Where `tell` and `tellError` appear. The one mounted last shows them, so a sheet's covers the screen's. */
+/** Where `tell` and `tellError` appear. */
 export function Messages() {
   return (
     <FlashMessage
-      ref={takeMessages}
+      ref={hostMessages}
       position="top"
       canRegisterAsDefault={false}
       MessageComponent={Message}

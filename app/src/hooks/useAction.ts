@@ -1,16 +1,15 @@
 import { useCallback, useRef, useState } from 'react';
-import { showMessage } from 'react-native-flash-message';
 import { messageOf } from '../infrastructure/api/serverApi';
+import { showOnTop } from './messageHosts';
 
-export const tell = (message: string) =>
-  showMessage({ message, duration: 2500 });
+export const tell = (message: string) => showOnTop({ message, duration: 2500 });
 
 /** For what the user did not bring about, and so needs longer to notice. */
 export const tellNews = (message: string) =>
-  showMessage({ message, duration: 7000 });
+  showOnTop({ message, duration: 7000 });
 
 export const tellError = (error: unknown) =>
-  showMessage({ message: messageOf(error), type: 'danger', duration: 7000 });
+  showOnTop({ message: messageOf(error), type: 'danger', duration: 7000 });
 
 /** Runs what a tap starts. It ignores a second tap while busy, and shows any error. */
 export function useAction<Args extends unknown[]>(

@@ -1,5 +1,5 @@
 import { opensSite, type Project } from '@site-records/domain';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { tell, useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
@@ -14,13 +14,6 @@ export function usePassReader(project: Project, onSiteCode?: () => void) {
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
   const [passId, setPassId] = useState<string | null>(null);
-  const [news, setNews] = useState<{ text: string }>();
-  // Told once the sheet has gone, or the message would go with it.
-  useEffect(() => {
-    if (news) {
-      tell(news.text);
-    }
-  }, [news]);
 
   async function read(text: string) {
     try {
@@ -46,7 +39,7 @@ export function usePassReader(project: Project, onSiteCode?: () => void) {
       onClose: () => setPassId(null),
       onMoved(text: string) {
         setPassId(null);
-        setNews({ text });
+        tell(text);
       },
     },
   };

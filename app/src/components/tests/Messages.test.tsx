@@ -1,0 +1,32 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { tell } from '../../hooks/useAction';
+import { Messages } from '../Messages';
+
+const screenWith = sheet => (
+  <>
+    <Messages />
+    {sheet && <Messages />}
+  </>
+);
+
+const wait = ms => act(() => jest.advanceTimersByTimeAsync(ms));
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  render(screenWith(true));
+  act(() => tell('Signed in'));
+});
+
+test('a message outlasts the sheet that it was told on', async () => {
+  screen.rerender(screenWith(false));
+  expect(screen.getAllByText('Signed in')).toHaveLength(1);
+  await wait(5000);
+  expect(screen.queryByText('Signed in')).toBeNull();
+});
+
+test('a message that has gone does not come back when its sheet closes', async () => {
+  expect(screen.getAllByText('Signed in')).toHaveLength(1);
+  await wait(5000);
+  screen.rerender(screenWith(false));
+  expect(screen.queryByText('Signed in')).toBeNull();
+});
