@@ -65,6 +65,11 @@ export class Merge {
     return stamp && foreign && stamp.seq > (baseSeq ?? 0) ? stamp : undefined;
   }
 
+  /** Whether this edit may have overtaken one that came before it. After a restore, devices resend in any order. */
+  get outOfTurn(): boolean {
+    return this.origin.baseSeq === 0 && !this.origin.creating;
+  }
+
   touch(path: string): void {
     this.stamps[path] = this.origin.stamp;
   }
@@ -74,6 +79,10 @@ export class Merge {
     // A blank in a create is a default, not somebody clearing the value.
     const unsaid = this.origin.creating && isBlank(incoming);
     if (current !== undefined && (unsaid || sameValue(current, incoming))) {
+      // The edit that this one undid may be still to come, and must meet it.
+      if (this.outOfTurn) {
+        this.touch(slot.path);
+      }
       return current;
     }
     const rival = this.unseen(slot.path);

@@ -39,6 +39,9 @@ function mergeStatus(
   if (behind && (incoming === current || merge.unseen('status'))) {
     return current;
   }
+  if (merge.outOfTurn && current === 'reported' && incoming === 'closed') {
+    throw refuse.waitingFor('the investigation to begin');
+  }
   merge.touch('status');
   return incoming;
 }

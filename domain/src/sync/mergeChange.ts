@@ -24,9 +24,11 @@ export function mergeChange(
       continue;
     }
     const { label, setBy } = declared;
-    const settled = setBy === 'creator' && current !== undefined;
-    if (settled && !sameValue(current, incoming)) {
-      throw refuse.invalid(`${label} cannot be changed (${name}).`);
+    if (setBy === 'creator' && current !== undefined) {
+      if (!sameValue(current, incoming)) {
+        throw refuse.invalid(`${label} cannot be changed (${name}).`);
+      }
+      continue;
     }
     merged[name] = declared.merge
       ? declared.merge(current, incoming, merge)
@@ -35,15 +37,6 @@ export function mergeChange(
           current,
           incoming,
         );
-    // After a restore, edits come again in any order. One that finds its value in place must still be met by the edit that it undid.
-    if (
-      origin.baseSeq === 0 &&
-      !origin.creating &&
-      !declared.merge &&
-      !settled
-    ) {
-      merge.touch(name);
-    }
   }
   const { clashes, lost } = merge;
   return { merged, stamps: merge.stamps, clashes, lost };
