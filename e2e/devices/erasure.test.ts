@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import {
   defectType,
   deliveryType,
@@ -117,6 +119,10 @@ test('after 30 days its records, their log and its files are gone, from devices 
   await daysPass(30.1);
 
   expect(await wholeDatabase()).not.toMatch(/Doomed|Harbour|Lot 4|Example St/);
+  for (const name of ['records.sqlite', 'records.sqlite-wal']) {
+    const bytes = readFileSync(join(site.server.dataDir, name));
+    expect(bytes.includes('Doomed')).toBe(false);
+  }
   const { companyId } = admin.member;
   const { blobs } = site.server.context;
   expect(await blobs.has({ companyId, id: fileIds[0] })).toBe(false);

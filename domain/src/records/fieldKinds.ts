@@ -37,7 +37,7 @@ const filledText = stringThat(
   text => /\S/.test(text),
   'is required',
   textSchema,
-).messages({ 'string.empty': '{#label} is required' });
+);
 
 interface Size {
   min?: number;
@@ -50,11 +50,11 @@ function list<Value, Input>(
   { min = 0, max }: Size,
 ): Field<Value[], Input[]> {
   const { label, shape, schema } = item.is;
-  const items = Joi.array().min(min).max(max).messages({
-    'array.min': '{#label}: add at least {#limit}',
-    'array.max': '{#label}: the limit is {#limit}',
-    'array.unique': '{#label} holds the same one twice',
-  });
+  const items = Joi.array()
+    .min(min)
+    .message('{#label}: add at least {#limit}')
+    .max(max)
+    .message('{#label}: the limit is {#limit}');
   const keyed = shape.kind === 'group' && 'id' in shape.fields;
   // Joi compares rows by path pair by pair; a set keeps long lists linear.
   const distinct = items.items(schema).custom((rows: unknown[], helpers) => {

@@ -1,8 +1,11 @@
 import { strToU8 } from 'fflate';
-import { NIL, v4, v5, validate } from 'uuid';
+import { NIL, v4, v5, v7, validate } from 'uuid';
 import { canonicalJson } from './json';
 
 export const newId = (): string => v4();
+
+/** An id that sorts after earlier ones, so that new rows lie side by side in an index. It can be half guessed: never use it as a secret. */
+export const nextId = (): string => v7();
 
 /** The id that every device gives to "the same" record: UUID v5 of `name` in `namespace`. */
 export const derivedId = (namespace: string, name: string): string =>

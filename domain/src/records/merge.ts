@@ -54,7 +54,7 @@ export class Merge {
     readonly origin: MergeOrigin,
     stamps: Stamps,
   ) {
-    this.stamps = { ...stamps };
+    this.stamps = Object.assign({}, stamps);
   }
 
   /** The stamp of a change that another device made and this one had not seen. */

@@ -137,19 +137,21 @@ export interface RecordType<
 
 export const notInDiary = (): DiaryEvent[] => [];
 
-const ignored = Joi.any().strip();
+const HEAD = ['id', 'companyId', 'createdBy', 'createdAt'];
 
 export function defineRecord<F extends Fields>(
   fields: F,
   behaviour: Behaviour<RecordOf<F>, InputsOf<F>>,
 ): RecordType<RecordOf<F>, InputsOf<F>> {
-  const create = objectSchema(fields).keys({
-    id: ignored,
-    companyId: ignored,
-    createdBy: ignored,
-    createdAt: ignored,
-  });
-  const update = create.fork(Object.keys(fields), key => key.optional());
+  const given = Object.fromEntries(
+    Object.entries(fields).filter(([, { is }]) => is.setBy !== 'server'),
+  );
+  // What the server sets is ignored. As a pattern, that costs nothing where a payload leaves it out.
+  const create = objectSchema(given).pattern(
+    Joi.valid(...HEAD, ...Object.keys(fields)),
+    Joi.any().strip(),
+  );
+  const update = create.fork(Object.keys(given), key => key.optional());
   return { ...behaviour, fields, schemas: { create, update } };
 }
 

@@ -47,14 +47,21 @@ export const dateSchema = stringThat(
 const INSTANT =
   /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 
-/** Stored in UTC with milliseconds, so that instants sort as text. */
+const AS_STORED = /T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+
+export const isInstant = (text: string): boolean =>
+  INSTANT.test(text) &&
+  isCalendarDate(text.slice(0, 10)) &&
+  !Number.isNaN(Date.parse(text));
+
+/** In UTC with milliseconds, so that instants sort as text. */
+export const storedInstant = (text: string): string =>
+  AS_STORED.test(text) ? text : new Date(text).toISOString();
+
 export const instantSchema = stringThat(
-  text =>
-    INSTANT.test(text) &&
-    isCalendarDate(text.slice(0, 10)) &&
-    !Number.isNaN(Date.parse(text)),
+  isInstant,
   'must be an ISO 8601 time with its offset',
-).custom((text: string) => new Date(text).toISOString());
+).custom(storedInstant);
 
 export const emailSchema = Joi.string()
   .max(254)
@@ -65,7 +72,11 @@ export const emailSchema = Joi.string()
 export const PLAIN_WORDS: Joi.ValidationOptions = {
   convert: false,
   errors: { wrap: { label: false } },
+  messages: { 'string.empty': '{#label} is required' },
 };
+
+/** Joi reads options that are passed with a value every time, and a schema's own only once. */
+const inPlainWords = new WeakMap<Joi.Schema, Joi.Schema>();
 
 /** Returns the value with its defaults, or throws a refusal that names the field. */
 export function checked<T>(
@@ -73,7 +84,9 @@ export function checked<T>(
   value: unknown,
   refusal: (message: string) => Refusal = refuse.invalid,
 ): T {
-  const result = schema.validate(value, PLAIN_WORDS);
+  const worded = inPlainWords.get(schema) ?? schema.prefs(PLAIN_WORDS);
+  inPlainWords.set(schema, worded);
+  const result = worded.validate(value);
   if (!result.error) {
     return result.value;
   }

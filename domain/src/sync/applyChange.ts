@@ -72,17 +72,21 @@ function spelledOut(type: RecordType, change: Change, before?: SiteRecord) {
 function readPatch(type: RecordType, change: Change, before?: SiteRecord): Bag {
   const payload = spelledOut(type, change, before);
   const valid = checked(type.schemas[before ? 'update' : 'create'], payload);
-  return Object.fromEntries(
-    Object.entries(valid).filter(([name]) => payload[name] !== undefined),
-  );
+  const patch: Bag = {};
+  for (const name in valid) {
+    if (payload[name] !== undefined && valid[name] !== undefined) {
+      patch[name] = valid[name];
+    }
+  }
+  return patch;
 }
 
 /** A new record before its patch is merged in. */
 function blankRecord(type: RecordType, patch: Bag, head: SiteRecord): Bag {
-  const record: Bag = { ...head };
-  for (const [name, { is }] of Object.entries(type.fields)) {
+  const record: Bag = Object.assign({}, asBag(head));
+  for (const name in type.fields) {
     if (patch[name] === undefined) {
-      record[name] = is.initial?.();
+      record[name] = type.fields[name]?.is.initial?.();
     }
   }
   return record;
@@ -152,7 +156,7 @@ export async function applyChange(
     },
     stamps,
   );
-  const merged = { ...head, ...result.merged };
+  const merged = Object.assign({}, head, result.merged);
   const same = sameValue(before, merged);
   if (same && !result.lost) {
     return !server || locked || sameValue(stamps, result.stamps)

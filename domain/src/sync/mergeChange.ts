@@ -17,7 +17,7 @@ export function mergeChange(
   stamps: Stamps,
 ) {
   const merge = new Merge(record, patch, origin, stamps);
-  const merged = { ...record };
+  const merged = Object.assign({}, record);
   for (const [name, { is: declared }] of Object.entries(fields)) {
     const [current, incoming] = [record[name], patch[name]];
     if (incoming === undefined) {

@@ -48,10 +48,10 @@ export function isTimeZone(name: string): boolean {
 }
 
 export function isCalendarDate(date: string): boolean {
-  const [, year = NaN, month = NaN, day = NaN] =
-    /^(\d{4})-(\d\d)-(\d\d)$/.exec(date)?.map(Number) ?? [];
+  const parts = /^(\d{4})-(\d\d)-(\d\d)$/.exec(date);
+  const [year, month] = [Number(parts?.[1]), Number(parts?.[2])];
   // A day or month that does not exist rolls over into another month or year.
-  const found = new Date(Date.UTC(year, month - 1, day));
+  const found = new Date(Date.UTC(year, month - 1, Number(parts?.[3])));
   return found.getUTCFullYear() === year && found.getUTCMonth() === month - 1;
 }
 

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import type { SiteFile } from '@site-records/domain';
 import { sql } from 'kysely';
 import { loadInstallation } from '../database/installation';
-import { connectSqlite, migrated } from '../database/openDatabase';
+import { connectSqlite, isPostgres, migrated } from '../database/openDatabase';
 import type { Settings } from '../settings';
 import { openStorage, sqlitePath, type Storage } from '../storage/openStorage';
 import {
@@ -13,7 +13,7 @@ import {
   markNotUploaded,
   uploadedFiles,
 } from './copyFiles';
-import { copyTables, isPostgres } from './copyTables';
+import { copyTables } from './copyTables';
 import {
   filesOfBackup,
   manifestPath,

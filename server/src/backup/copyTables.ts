@@ -1,5 +1,7 @@
-import { chunked, type Bag } from '@site-records/domain';
-import { PostgresAdapter, sql, type Kysely } from 'kysely';
+import type { Bag } from '@site-records/domain';
+import { sql, type Kysely } from 'kysely';
+import { insertMany } from '../database/insertMany';
+import { isPostgres } from '../database/openDatabase';
 import type { Database } from '../database/schema';
 
 type AnyDatabase = Kysely<Record<string, Bag>>;
@@ -8,9 +10,6 @@ type AnyDatabase = Kysely<Record<string, Bag>>;
 const NOT_COPIED = ['sessions', 'signInCodes', 'rateLimits'];
 
 const BATCH = 200;
-
-export const isPostgres = (db: Database) =>
-  db.getExecutor().adapter instanceof PostgresAdapter;
 
 async function* batchesOf(
   from: Database,
@@ -35,7 +34,7 @@ async function* batchesOf(
       yield rows.splice(0);
     }
   }
-  yield* chunked(rows);
+  yield rows;
 }
 
 /** Replaces the rows of `to` with those of `from`, which must be a transaction on the same schema. */
@@ -45,7 +44,9 @@ export async function copyTables(from: Database, to: Database): Promise<void> {
     await target.deleteFrom(name).execute();
     if (!NOT_COPIED.includes(name)) {
       for await (const rows of batchesOf(from, name)) {
-        await target.insertInto(name).values(rows).execute();
+        await insertMany(to, rows, some =>
+          target.insertInto(name).values(some),
+        );
       }
     }
   }

@@ -3,8 +3,10 @@ import {
   HandleEmptyInListsPlugin,
   Kysely,
   Migrator,
+  PostgresAdapter,
   PostgresDialect,
   replaceWithNoncontingentExpression,
+  sql,
   SqliteAdapter,
   SqliteDialect,
   type SqliteDatabase,
@@ -37,12 +39,12 @@ function keepingStatements(database: Sqlite.Database): SqliteDatabase {
     get inTransaction() {
       return database.inTransaction;
     },
-    prepare(sql) {
-      const statement = kept.get(sql) ?? database.prepare(sql);
+    prepare(text) {
+      const statement = kept.get(text) ?? database.prepare(text);
       if (kept.size > MOST_STATEMENTS) {
         kept.clear();
       }
-      kept.set(sql, statement);
+      kept.set(text, statement);
       return statement;
     },
   };
@@ -57,6 +59,8 @@ export function connectSqlite(
     database.pragma('journal_mode = WAL');
     // Under WAL, the default level leaves most commits unsynced.
     database.pragma('synchronous = FULL');
+    // 32 MB. By default, the log would be copied back after every large push.
+    database.pragma('wal_autocheckpoint = 8000');
     // An erased project's text must not linger in free pages.
     database.pragma('secure_delete = ON');
     // Otherwise each large statement writes its own undo log to a file.
@@ -87,6 +91,16 @@ export function connectPostgres(connectionString: string): Database {
       }),
     ],
   });
+}
+
+export const isPostgres = (db: Database) =>
+  db.getExecutor().adapter instanceof PostgresAdapter;
+
+/** SQLite's log holds earlier copies of rows, deleted ones too, until it is emptied. */
+export async function emptyLog(db: Database): Promise<void> {
+  if (!isPostgres(db)) {
+    await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  }
 }
 
 const MIGRATION_TABLE = 'kysely_migration';

@@ -1,11 +1,11 @@
 import {
-  chunked,
   indexKeys,
   recordKey,
   RecordOverlay,
   type RecordWrite,
   type Stamps,
 } from '@site-records/domain';
+import { insertMany } from '../database/insertMany';
 import type { Database, Tables } from '../database/schema';
 import { StoredRecords } from './storedRecords';
 
@@ -99,8 +99,8 @@ async function save(entry: LedgerEntry): Promise<void> {
       stamps: JSON.stringify(await entry.stamps(type.table, record.id)),
     });
   }
-  for (const some of chunked(rows)) {
-    await trx
+  await insertMany(trx, rows, some =>
+    trx
       .insertInto('records')
       .values(some)
       .onConflict(row =>
@@ -112,9 +112,8 @@ async function save(entry: LedgerEntry): Promise<void> {
           data: eb.ref('excluded.data'),
           stamps: eb.ref('excluded.stamps'),
         })),
-      )
-      .execute();
-  }
+      ),
+  );
   await trx
     .updateTable('companies')
     .set({ counter: firstSeq - 1 + rows.length })

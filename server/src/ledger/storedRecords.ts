@@ -43,8 +43,11 @@ export class StoredRecords implements RecordReader {
   }
 
   private async row(table: string, id: string) {
-    await this.prefetch(table, [id]);
-    return this.rows.get(recordKey(table, id));
+    const key = recordKey(table, id);
+    if (!this.rows.has(key)) {
+      await this.prefetch(table, [id]);
+    }
+    return this.rows.get(key);
   }
 
   async get<R extends SiteRecord>(type: RecordType<R>, id: string) {
@@ -53,7 +56,8 @@ export class StoredRecords implements RecordReader {
   }
 
   async stamps(table: string, id: string): Promise<Stamps> {
-    return JSON.parse((await this.row(table, id))?.stamps ?? '{}');
+    const row = await this.row(table, id);
+    return row ? JSON.parse(row.stamps) : {};
   }
 
   async list<R extends SiteRecord>(

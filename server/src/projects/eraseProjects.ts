@@ -8,6 +8,7 @@ import {
   type Project,
 } from '@site-records/domain';
 import type { ServerContext } from '../context';
+import { emptyLog } from '../database/openDatabase';
 import type { LedgerEntry } from '../ledger/ledger';
 
 const isDue = (project: Project, now: string) =>
@@ -123,6 +124,7 @@ export async function eraseDueProjects(
         await eraseRecords(entry, project);
       }
     });
+    await emptyLog(context.db);
   }
   await eraseBytes(context);
 }

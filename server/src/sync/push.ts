@@ -1,17 +1,12 @@
 import {
-  checked,
-  chunked,
   grouped,
-  idSchema,
-  instantSchema,
   refuse,
   Refusal,
-  textSchema,
   type Actor,
   type Change,
   type ChangeResult,
 } from '@site-records/domain';
-import Joi from 'joi';
+import { insertMany } from '../database/insertMany';
 import type { Tables } from '../database/schema';
 import { followTeamChanges } from '../auth/teamChanges';
 import type { ServerContext } from '../context';
@@ -19,6 +14,7 @@ import { isFullDisk } from '../http/errors';
 import type { LedgerEntry } from '../ledger/ledger';
 import { logFault } from '../logFault';
 import { applyItem } from './applyItem';
+import { deviceTimeOf, readChange } from './readChange';
 import { reachOf } from './subcontractorReach';
 
 /** An item as it came. Only its id has been checked, so that a bad item fails alone. */
@@ -30,18 +26,6 @@ export interface Sender {
   /** How far its clock is ahead now, if it said. */
   clockSkewMs: number | null;
 }
-
-const changeSchema = Joi.object<Change>({
-  id: Joi.any(),
-  op: Joi.string().valid('create', 'update').required(),
-  table: textSchema.max(64).required(),
-  recordId: idSchema.required(),
-  payload: Joi.object({ createdAt: instantSchema }).unknown().required(),
-  baseSeq: Joi.number().integer().min(0).allow(null),
-  at: instantSchema,
-  clockSkewMs: Joi.number(),
-  afterSigning: Joi.boolean(),
-});
 
 const WAITING = 424;
 
@@ -55,16 +39,12 @@ const resultOf = (id: string, refusal?: Refusal): ChangeResult =>
       }
     : { id, status: 200 };
 
-/** Returns a refusal as a value. Any other error still ends the transaction. */
-async function orRefusal<T>(work: () => T | Promise<T>): Promise<T | Refusal> {
-  try {
-    return await work();
-  } catch (error) {
-    if (error instanceof Refusal) {
-      return error;
-    }
-    throw error;
+/** Gives a refusal as a value. Any other error still ends the transaction. */
+function onlyRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) {
+    return error;
   }
+  throw error;
 }
 
 /** The clock may have been changed since the device last measured it, so the worse figure counts. */
@@ -107,10 +87,7 @@ export async function applyInOrder(
   const reach =
     actor.role === 'subcontractor' ? await reachOf(entry, memberId) : undefined;
   const answers = await earlierAnswers(entry, memberId, items);
-  const changes = new Map<RawItem, Change | Refusal>();
-  for (const item of items) {
-    changes.set(item, await orRefusal(() => checked(changeSchema, item)));
-  }
+  const changes = new Map(items.map(item => [item, readChange(item)]));
   const valid = [...changes.values()].filter(
     (change): change is Change => !(change instanceof Refusal),
   );
@@ -132,15 +109,14 @@ export async function applyInOrder(
         refuse.waitingFor('an earlier change to this record'),
       );
     }
-    const at =
-      change.at ?? (payload.createdAt as string | undefined) ?? receivedAt;
+    const at = deviceTimeOf(change) ?? receivedAt;
     const clockSkewMs = worseSkew(change.clockSkewMs, sender.clockSkewMs);
     const device = sender.device.label;
     const receipt = { at: receivedAt, device, clockSkewMs };
     const origin = { actor, reach, deviceId: sender.device.id, at, receipt };
     const result = resultOf(
       id,
-      await orRefusal(() => applyItem(entry, change, origin)),
+      await applyItem(entry, change, origin).catch(onlyRefusal),
     );
     if (result.status === WAITING) {
       held.add(recordId);
@@ -174,9 +150,8 @@ export async function applyInOrder(
           : await answer(change)),
     );
   }
-  for (const rows of chunked(log)) {
-    await entry.trx.insertInto('changes').values(rows).execute();
-  }
+  const { trx } = entry;
+  await insertMany(trx, log, rows => trx.insertInto('changes').values(rows));
   return results;
 }
 

@@ -1,5 +1,4 @@
 import {
-  idSchema,
   instantSchema,
   keySchema,
   LIMITS,
@@ -15,11 +14,16 @@ import { actorIn } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import { pullPage } from './pull';
 import { pushItems, type RawItem } from './push';
+import { hasId } from './readChange';
 
 const pushBody = Joi.object({
   items: Joi.array()
     .max(LIMITS.pushItems)
-    .items(Joi.object({ id: idSchema.required() }).unknown())
+    .custom((items: unknown[], helpers) => {
+      const place = items.findIndex(item => !hasId(item));
+      const custom = `items.${place}.id must be a lower-case UUID`;
+      return place < 0 ? items : helpers.message({ custom });
+    })
     .required(),
   device: Joi.object({
     id: keySchema.required(),

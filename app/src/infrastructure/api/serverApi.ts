@@ -42,7 +42,7 @@ export class ServerApi {
           expected,
           'POST',
           { ...headers, 'content-encoding': 'gzip' },
-          gzipSync(strToU8(json), { level: 1 }),
+          gzipSync(strToU8(json), { level: 1, mem: 4 }),
         );
   }
 

@@ -2,7 +2,7 @@ import {
   applyChange,
   chunked,
   LIMITS,
-  newId,
+  nextId,
   RecordOverlay,
   refuse,
   type Actor,
@@ -39,7 +39,7 @@ export interface Edit {
 export const creating = <R extends SiteRecord, Patch extends object>(
   type: RecordType<R, Patch>,
   payload: NoInfer<Patch>,
-  recordId = newId(),
+  recordId = nextId(),
 ): Edit => ({ op: 'create', type, recordId, payload, seenSeq: 0 });
 
 /** `seen` is the record as the user saw it. For a derived id that may not exist yet, pass `{id, seq: 0}`. */
@@ -103,7 +103,7 @@ export class RecordWriter {
   async create<R extends SiteRecord, Patch extends object>(
     type: RecordType<R, Patch>,
     payload: NoInfer<Patch>,
-    recordId = newId(),
+    recordId = nextId(),
   ): Promise<string> {
     await this.commit([creating(type, payload, recordId)]);
     return recordId;
@@ -136,7 +136,7 @@ export class RecordWriter {
             `One ${type.noun} is limited to 16 MB of text.`,
           );
         }
-        const head = { id: newId(), op, table: type.table, recordId };
+        const head = { id: nextId(), op, table: type.table, recordId };
         const applied = await applyChange(
           { ...head, payload: JSON.parse(payload) },
           { actor, reader, at },

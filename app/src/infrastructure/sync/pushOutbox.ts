@@ -21,7 +21,7 @@ import type { SyncParts } from './syncParts';
 /** Well under the server's limit, so that a push gets through a weak signal. */
 const BATCH_LENGTH = 2 * MEGABYTE;
 
-const these = (rows: readonly OutboxRow[]) =>
+const these = (rows: readonly Pick<OutboxRow, 'position'>[]) =>
   among(
     outboxItems.position,
     rows.map(row => row.position),
@@ -65,8 +65,11 @@ async function pushBatch(
   const answers = new Map(results.map(result => [result.id, result]));
   const now = platform.now();
   const answered = batch.flatMap(row => {
-    const answer = answers.get(row.id);
-    return answer ? [{ ...row, next: afterAnswer(row, answer, now) }] : [];
+    const { id, position } = row;
+    const answer = answers.get(id);
+    return answer
+      ? [{ id, position, next: afterAnswer(row, answer, now) }]
+      : [];
   });
   const refused = answered.find(row => row.next.state === 'failed');
   await db.write(async tx => {

@@ -62,6 +62,52 @@ test('five copies of an item at once make one record', async () => {
   expect(await admin.all('delivery')).toHaveLength(1);
 });
 
+test.each([
+  [{ op: 'delete' }, 'op'],
+  [{ op: undefined }, 'op'],
+  [{ table: 'deli\0very' }, 'table'],
+  [{ recordId: randomUUID().toUpperCase() }, 'recordId'],
+  [{ payload: [] }, 'payload'],
+  [{ payload: { createdAt: 'today' } }, 'createdAt'],
+  [{ baseSeq: -1 }, 'baseSeq'],
+  [{ at: '2027-02-30T00:00:00.000Z' }, '/at'],
+  [{ clockSkewMs: 1e300 }, 'clockSkewMs'],
+  [{ afterSigning: 'yes' }, 'afterSigning'],
+  [{ colour: 'red' }, 'colour'],
+])('an item with %j is refused alone, by that name', async (wrong, name) => {
+  expect(
+    await admin.push({ ...delivery(), ...wrong }, delivery()),
+  ).toMatchObject([
+    { status: 422, message: expect.stringContaining(name) },
+    { status: 200 },
+  ]);
+});
+
+test('an item without an id refuses the push, since it could not be answered', async () => {
+  const items = [{ id: randomUUID(), ...delivery() }, null];
+  expect(await admin.post('/sync/push', { items })).toMatchObject({
+    status: 422,
+    body: { message: 'items[1].id must be a lower-case UUID' },
+  });
+  expect(await admin.all('delivery')).toEqual([]);
+});
+
+test('a long push keeps each item’s own values, with its times in UTC', async () => {
+  const items = Array.from({ length: 123 }, (_, i) => ({
+    ...delivery({ supplier: `Supplier ${i}` }),
+    at: '2027-01-06T24:00:00.000Z',
+  }));
+  await admin.push(...items);
+  expect(await admin.all('delivery')).toMatchObject(
+    items.map(({ recordId, payload }) => ({
+      id: recordId,
+      supplier: payload.supplier,
+      receivedAt: '2027-01-05T22:05:00.000Z',
+      createdAt: '2027-01-07T00:00:00.000Z',
+    })),
+  );
+});
+
 test('a bad item fails alone, and names its field', async () => {
   const results = await supervisor.push(
     delivery({ supplier: 7 }),
