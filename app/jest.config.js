@@ -7,6 +7,7 @@ const SHIPPED_UNCOMPILED = [
   'expo[^/]*',
   'lucide-react-native',
   'nativewind',
+  'qr',
   'standard-navigation',
   'uuid',
 ];

@@ -15,3 +15,22 @@ export function grouped<T, Key>(rows: Iterable<T>, keyOf: (row: T) => Key) {
   }
   return groups;
 }
+
+/** Calls `work` on each item, `lanes` at a time. It stops at the first error, once what is under way has ended. */
+export async function inLanes<T>(
+  items: readonly T[],
+  lanes: number,
+  work: (item: T) => Promise<void>,
+) {
+  let next = 0;
+  const errors: unknown[] = [];
+  const lane = async () => {
+    while (next < items.length && errors.length === 0) {
+      await work(items[next++] as T).catch(error => errors.push(error));
+    }
+  };
+  await Promise.all(Array.from({ length: lanes }, lane));
+  if (errors.length > 0) {
+    throw errors[0];
+  }
+}

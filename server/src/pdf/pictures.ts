@@ -1,13 +1,14 @@
 import { createHash } from 'node:crypto';
-import { chunked, type SiteFile } from '@site-records/domain';
+import { availableParallelism } from 'node:os';
+import { inLanes, type SiteFile } from '@site-records/domain';
 import sharp from 'sharp';
 import type { BlobStore } from '../files/blobStore';
 import type { Pictures } from './document';
 
 const THUMBNAIL_EDGE = 640;
 
-/** Node's four pool threads also serve every upload and download. */
-const AT_ONCE = 2;
+/** No more than Node's four pool threads, so that an upload or download waits for one photo at most. */
+const AT_ONCE = Math.min(4, availableParallelism());
 
 /** A file's bytes; null if the store has lost them or they no longer match their hash. */
 export async function intactBytes(
@@ -51,17 +52,13 @@ export async function loadPictures(
 ) {
   const pictures: Pictures = new Map();
   const damagedIds: string[] = [];
-  for (const some of chunked(files, AT_ONCE)) {
-    await Promise.all(
-      some.map(async file => {
-        const bytes = await intactBytes(blobs, file);
-        if (!bytes) {
-          damagedIds.push(file.id);
-        } else if (shown.has(file.id)) {
-          pictures.set(file.id, await thumbnail(file, bytes));
-        }
-      }),
-    );
-  }
+  await inLanes(files, AT_ONCE, async file => {
+    const bytes = await intactBytes(blobs, file);
+    if (!bytes) {
+      damagedIds.push(file.id);
+    } else if (shown.has(file.id)) {
+      pictures.set(file.id, await thumbnail(file, bytes));
+    }
+  });
   return { pictures, damagedIds };
 }

@@ -5,6 +5,9 @@ import type { PrinterTasks } from './worker/printerTasks';
 
 const TASK_LIMIT_MS = 5 * 60_000;
 
+/** Room for a whole PDF's garbage, so that its layout is not copied by a collection midway. */
+const resourceLimits = { maxYoungGenerationSizeMb: 128 };
+
 /**
  * Runs PDF work on a thread of its own, one task at a time. The thread starts
  * when first needed, and again after any failure, so one task cannot spoil the next.
@@ -35,7 +38,7 @@ export class Printer {
     this.stopping.signal.throwIfAborted();
     const worker = (this.worker ??= new Worker(
       join(this.assetsDir, 'pdfWorker.mjs'),
-      { workerData: join(this.assetsDir, 'fonts') },
+      { workerData: join(this.assetsDir, 'fonts'), resourceLimits },
     ));
     const waiting = new AbortController();
     const giveUp = () => waiting.abort();

@@ -4,6 +4,7 @@ import type { TextStyle } from './look';
 
 /** Text in one font and one direction, which no line break divides. */
 export interface Piece {
+  /** Plain text, which is never reversed, is left in one part. */
   graphemes: string[];
   font: FontName;
   style: TextStyle;
@@ -50,7 +51,7 @@ function plainPieces(text: string, style: TextStyle): Piece[] {
   // Hashes never repeat, but their characters do, and a fixed-width font has no kerning.
   const parts = font === 'mono' ? [...text] : (text.match(PLAIN_PIECE) ?? []);
   return parts.map((part, index) => ({
-    graphemes: part.split(''),
+    graphemes: [part],
     font,
     style,
     level: 0,

@@ -58,14 +58,19 @@ export function prepareFont(font: Font, ligatures: boolean) {
     return run;
   }
   font.layout = text => {
-    const { glyphs, advanceWidth, positions } = runOf(text);
-    // pdfkit scales the positions in place.
-    const copies = positions.map(({ xAdvance, xOffset, yOffset }) => ({
-      xAdvance,
-      xOffset,
-      yOffset,
-    }));
-    return { glyphs, advanceWidth, positions: copies } as GlyphRun;
+    // pdfkit asks for a word with the space after it. They were measured apart.
+    const runs = (text.match(/ |[^ ]+/g) ?? []).map(runOf);
+    const [glyphs, positions]: [object[], object[]] = [[], []];
+    let advanceWidth = 0;
+    for (const run of runs) {
+      glyphs.push(...run.glyphs);
+      // pdfkit scales the positions in place.
+      for (const { xAdvance, xOffset, yOffset } of run.positions) {
+        positions.push({ xAdvance, xOffset, yOffset });
+      }
+      advanceWidth += run.advanceWidth;
+    }
+    return { glyphs, positions, advanceWidth } as GlyphRun;
   };
   acceptAliases(font);
   const { unitsPerEm } = font;

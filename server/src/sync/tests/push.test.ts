@@ -87,7 +87,7 @@ test('an item without an id refuses the push, since it could not be answered', a
   const items = [{ id: randomUUID(), ...delivery() }, null];
   expect(await admin.post('/sync/push', { items })).toMatchObject({
     status: 422,
-    body: { message: 'items[1].id must be a lower-case UUID' },
+    body: { message: 'items.1.id must be a lower-case UUID' },
   });
   expect(await admin.all('delivery')).toEqual([]);
 });

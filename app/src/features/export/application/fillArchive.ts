@@ -1,4 +1,5 @@
 import {
+  inLanes,
   ROOT_FILES,
   sumLine,
   type ArchivePlan,
@@ -32,25 +33,6 @@ export function stopIfCancelled({ signal }: Watch): void {
 }
 
 const isLarge = ({ file }: PlacedFile) => (file?.size ?? 0) > LARGE_FILE;
-
-/** Calls `work` on each item, `lanes` at a time. It stops at the first error, once what is under way has ended. */
-async function inLanes<T>(
-  items: readonly T[],
-  lanes: number,
-  work: (item: T) => Promise<void>,
-) {
-  let next = 0;
-  const errors: unknown[] = [];
-  const lane = async () => {
-    while (next < items.length && errors.length === 0) {
-      await work(items[next++] as T).catch(error => errors.push(error));
-    }
-  };
-  await Promise.all(Array.from({ length: lanes }, lane));
-  if (errors.length > 0) {
-    throw errors[0];
-  }
-}
 
 /** Writes the plan's files, then its documents, then the hashes of both, and closes the ZIP. */
 export async function fillArchive(
