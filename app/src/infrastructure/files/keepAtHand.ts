@@ -4,10 +4,11 @@ import type { Device } from '../di/device';
 import type { LocalRecords } from '../records/localRecords';
 import { Lane } from '../sync/lane';
 import { CAUGHT_UP_FACT, hasHistoryToCome } from '../sync/pullChanges';
+import { vaultName } from './fileTransfers';
 
-/** Downloads some of each active project's files in the background, and again when `type` changes, until it is stopped. */
+/** Downloads some of each active project's PDFs in the background, and again when `type` changes, until it is stopped. */
 export function keepAtHand(
-  { db, records, files, platform }: Device,
+  { db, records, files, vault, platform }: Device,
   type: RecordType,
   wanted: (records: LocalRecords, projectId: string) => Promise<string[]>,
 ): () => void {
@@ -21,9 +22,10 @@ export function keepAtHand(
     const failures: unknown[] = [];
     const active = await records.list(projectType, { statuses: ['active'] });
     for (const project of active) {
-      for (const fileId of await wanted(records, project.id)) {
-        if (!stopped) {
-          await files.open(fileId).catch(error => failures.push(error));
+      for (const id of await wanted(records, project.id)) {
+        // Asking the database about each held file would hold up the screen's reads.
+        if (!stopped && !(await vault.uriOf(vaultName({ id, kind: 'pdf' })))) {
+          await files.open(id).catch(error => failures.push(error));
         }
       }
     }
