@@ -65,3 +65,9 @@ export const isNumbering = (cell: string) =>
   /^[#(]?([a-z]{0,3}[-. ]?\d{1,5}([.,-]\d{1,3})*[a-z]?|[a-z]|[ivx]{1,4})[.):]?$/i.test(
     cell,
   );
+
+/** Says only how a thing is checked, such as "Visual / measure". */
+export const isMethod = (cell: string) =>
+  /^(visual(ly)?|measure(ment|d)?|survey|test|review|tape|level|document|check|inspect(ion)?|and|[ ,/&])+$/i.test(
+    cell,
+  );

@@ -1,5 +1,12 @@
 import type { GridRow } from '../files/grid';
-import { isCodes, isNo, isNumbering, isYes, pointOfCodes } from './codes';
+import {
+  isCodes,
+  isMethod,
+  isNo,
+  isNumbering,
+  isYes,
+  pointOfCodes,
+} from './codes';
 import { hintOf, TEXT_HINTS, type Hint } from './headings';
 
 /** What a column can be read as, in the words of the preview. */
@@ -32,9 +39,6 @@ interface Column {
 
 /** Enough rows to tell what a column holds. */
 const SAMPLE_ROWS = 2000;
-
-const METHOD =
-  /^(visual(ly)?|measure(ment|d)?|survey|test|review|tape|level|document|check|inspect(ion)?|and|[ ,/&])+$/i;
 
 function mostly({ values }: Column, test: (cell: string) => boolean) {
   const filled = values.filter(cell => !/^[-–—]?$/.test(cell));
@@ -114,7 +118,7 @@ function settleText(columns: Column[], sectioned: boolean): void {
     one =>
       one.role === 'ignore' &&
       rank(one) >= 0 &&
-      !mostly(one, cell => isTick(cell) || METHOD.test(cell)),
+      !mostly(one, cell => isTick(cell) || isMethod(cell)),
   );
   const ranked = [...unsettled].sort(
     (a, b) => Number(isEmpty(a)) - Number(isEmpty(b)) || rank(a) - rank(b),

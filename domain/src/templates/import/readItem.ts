@@ -5,6 +5,7 @@ import { oneLine } from '../files/grid';
 import {
   asksForPhoto,
   isCodes,
+  isMethod,
   isNo,
   isYes,
   pointInText,
@@ -125,6 +126,11 @@ export function itemsOfRow(row: RoleRow, onDoubt: OnDoubt): ChecklistItem[] {
     lines.length > 1 && lines.every(line => BULLET.test(line))
       ? lines.map(line => line.replace(BULLET, ''))
       : [(row.number ? '' : row.item.replace(LISTED, '')) || row.item];
+  if (isMethod(row.item)) {
+    onDoubt(
+      `${quoted(row.item)} may say how to check, and not what. Check which column holds the items.`,
+    );
+  }
   const details = {
     criteria: said(row.all('criteria')).join('\n'),
     reference: oneLine(said(row.all('reference')).join('; ')),

@@ -612,6 +612,19 @@ test('a sentence that runs on to the next row stays one item', () => {
   ).toEqual(['Inspection [H]: Proof roll with a loaded water cart | Levels']);
 });
 
+test('an item that only names a method is doubted', () => {
+  const { doubts } = read(
+    csv(
+      'Activity,Inspection / test,Criteria',
+      'Formwork,Visual,Clean',
+      'Slump,Cone on the first load,80 mm',
+    ),
+  );
+  expect(doubts).toMatchObject([
+    { where: 'Row 2', reason: expect.stringMatching(/^“Visual” may say how/) },
+  ]);
+});
+
 test('a limit may carry its unit, but never a second unit', () => {
   const { stages, doubts } = read(
     csv(
