@@ -8,7 +8,6 @@ import {
   stageResultId,
 } from '@site-records/domain';
 import { nodePlatform, signInHeadless } from '../../app/headless';
-import { buildArchive } from '../../app/src/features/export/application/buildArchive';
 import {
   recordResults,
   signStage,
@@ -19,6 +18,7 @@ import {
   furnishedJob,
 } from '../../server/src/testing/furnishedJob';
 import { photoBytes } from '../../server/src/testing/sampleJob';
+import { exportAll } from '../support/exportAll';
 import { signAndSeal } from '../support/archives';
 import { dataUri, signatureOf } from '../support/devices';
 import { eventually } from '../support/eventually';
@@ -77,17 +77,7 @@ async function freeze(version) {
       readCode: () => server.codeFor(KEEPER),
     },
   );
-  const { uri } = await buildArchive(
-    device,
-    {
-      projectId: null,
-      from: null,
-      to: null,
-      localCopies: true,
-      timeZone: 'UTC',
-    },
-    { signal: new AbortController().signal, onProgress() {} },
-  );
+  const { uri } = await exportAll(device);
   renameSync(fileURLToPath(uri), join(folder, 'archive.zip'));
   await workOffline(device, job);
 

@@ -6,10 +6,10 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
-import { buildArchive } from '../../app/src/features/export/application/buildArchive';
 import { signatureBytes } from '../../server/src/testing/sampleJob';
 import { DIST } from '../../server/src/testing/testServer';
 import { eventually } from './eventually';
+import { exportAll } from './exportAll';
 import { zipOnDisk } from './zipOnDisk';
 
 /** Signs a stage of a sample job, and returns the id of its PDF once that is sealed. */
@@ -65,17 +65,10 @@ export function setArchives() {
     startArchive: (_size, signal) =>
       zipOnDisk(disk, uri => fetch(uri, { signal })),
     async exportFrom(device, choices = {}, watch = {}) {
-      const built = await buildArchive(
+      const built = await exportAll(
         { ...device, platform: { ...device.platform, ...disk } },
-        {
-          projectId: null,
-          from: null,
-          to: null,
-          localCopies: true,
-          timeZone: 'UTC',
-          ...choices,
-        },
-        { signal: new AbortController().signal, onProgress() {}, ...watch },
+        choices,
+        watch,
       );
       return built && { ...built, ...readArchive(fileURLToPath(built.uri)) };
     },
