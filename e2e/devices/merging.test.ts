@@ -158,6 +158,44 @@ test('two offline saves of a template are both kept, and each ITP gets the versi
   expect(await admin.all('itpTemplateVersion')).toHaveLength(3);
 });
 
+describe.each([
+  ['a stage that is new to them', false],
+  ['a stage that they have pulled', true],
+])('two people each fail an item of %s', (_stage, begun) => {
+  test.each([0, 1])(
+    'and when person %i passes it, the other’s Fail stands',
+    async passer => {
+      const people = [admin, await site.server.newMember(admin, 'member')];
+      const id = stageResultId(job.itpId, 'set-out');
+      const record = (person, itemId, outcome, baseSeq) =>
+        person.update(
+          'itpStageResult',
+          id,
+          {
+            itpId: job.itpId,
+            stageId: 'set-out',
+            results: [{ itemId, outcome }],
+          },
+          baseSeq,
+        );
+      await (begun && record(admin, 'levels', 'pass', 0));
+      await first.sync.syncNow();
+      const { seq = 0 } =
+        (await first.records.get(itpStageResultType, id)) ?? {};
+      await record(people[0], 'grid', 'fail', seq);
+      await record(people[1], 'grid', 'fail', seq);
+      await record(people[passer], 'grid', 'pass', seq);
+
+      expect((await admin.one('itpStageResult', id)).results).toContainEqual(
+        expect.objectContaining({ itemId: 'grid', outcome: 'fail' }),
+      );
+      expect(await admin.all('conflict')).toMatchObject([
+        { other: 'pass', standingBy: people[1 - passer].member.id },
+      ]);
+    },
+  );
+});
+
 describe('after a restore', () => {
   const crew = people => ({ crews: [{ id: 'a', company: 'Tilers', people }] });
   const reading = value => ({ results: [{ itemId: 'grid', reading: value }] });

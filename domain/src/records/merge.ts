@@ -5,6 +5,8 @@ export interface Stamp {
   seq: number;
   by: string;
   device: string;
+  /** Another device that gave the same value, which this one had not seen. */
+  also?: Omit<Stamp, 'also'>;
 }
 
 /** A record's stamps by path, such as `weather` or `results/ITEM/outcome`. Only the server keeps them. */
@@ -59,10 +61,14 @@ export class Merge {
 
   /** The stamp of a change that another device made and this one had not seen. */
   unseen(path: string): Stamp | undefined {
-    const stamp = this.stamps[path];
+    const last = this.stamps[path];
     const { stamp: own, baseSeq } = this.origin;
-    const foreign = stamp?.device !== own.device || stamp.by !== own.by;
-    return stamp && foreign && stamp.seq > (baseSeq ?? 0) ? stamp : undefined;
+    return [last, last?.also].find(
+      stamp =>
+        stamp &&
+        stamp.seq > (baseSeq ?? 0) &&
+        (stamp.device !== own.device || stamp.by !== own.by),
+    );
   }
 
   /** Whether this edit may have overtaken one that came before it. After a restore, devices resend in any order. */
@@ -77,15 +83,22 @@ export class Merge {
   /** The later arrival wins, and an unseen value that it replaces is kept as a clash. */
   value<V>(slot: Slot<V>, current: V | undefined, incoming: V): V {
     // A blank in a create is a default, not somebody clearing the value.
-    const unsaid = this.origin.creating && isBlank(incoming);
-    if (current !== undefined && (unsaid || sameValue(current, incoming))) {
-      // The edit that this one undid may be still to come, and must meet it.
-      if (this.outOfTurn) {
+    if (current !== undefined && this.origin.creating && isBlank(incoming)) {
+      return current;
+    }
+    const rival = this.unseen(slot.path);
+    if (current !== undefined && sameValue(current, incoming)) {
+      if (rival) {
+        // Both gave this value, so neither may replace it without meeting the other.
+        const { seq, by, device } = rival;
+        const also = { seq, by, device };
+        this.stamps[slot.path] = { ...this.origin.stamp, also };
+      } else if (this.outOfTurn) {
+        // The edit that this one undid may be still to come, and must meet it.
         this.touch(slot.path);
       }
       return current;
     }
-    const rival = this.unseen(slot.path);
     if (rival && current !== undefined && !isBlank(current)) {
       const mine = { value: incoming, by: this.origin.stamp.by };
       const theirs = { value: current, by: rival.by };

@@ -48,8 +48,11 @@ async function signAgain(
   const { id: recordId, companyId, clockSkewMs } = record;
   const memberId = record.signedBy ?? record.createdBy;
   // The signer saw their own earlier values. Anyone else's that differ are kept as conflicts.
-  const stamps = Object.entries(await entry.stamps(table, recordId)).filter(
-    ([, stamp]) => stamp.by !== memberId,
+  const stamps = Object.entries(await entry.stamps(table, recordId)).flatMap(
+    ([path, last]) => {
+      const other = [last, last.also].find(one => one && one.by !== memberId);
+      return other ? [[path, other] as const] : [];
+    },
   );
   const { writes } = await applyChange(
     { id: seal.id, op, table, recordId, payload: asBag(record) },
