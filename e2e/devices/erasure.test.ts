@@ -8,6 +8,7 @@ import {
   projectType,
   restorationType,
 } from '@site-records/domain';
+import Sqlite from 'better-sqlite3';
 import { recordResults } from '../../app/src/features/itp/application/runItp';
 import {
   deleteProject,
@@ -88,6 +89,22 @@ test('a restored project has the work that synced while it was deleted, and is n
   expect(await admin.all('project')).toMatchObject([
     { status: 'active', deletedAt: null },
   ]);
+});
+
+test('text that a running backup keeps in the log is gone after the next sweep', async () => {
+  const file = join(site.server.dataDir, 'records.sqlite');
+  await admin.create('defect', { projectId, title: 'Doomed crack' });
+  await remove();
+  const backup = new Sqlite(file, { readonly: true });
+  backup.exec('begin; select count(*) from records');
+  await daysPass(30.1);
+  backup.close();
+  expect(readFileSync(`${file}-wal`).includes('Doomed')).toBe(true);
+
+  await daysPass(30.2);
+  for (const name of [file, `${file}-wal`]) {
+    expect(readFileSync(name).includes('Doomed')).toBe(false);
+  }
 });
 
 test('after 30 days its records, their log and its files are gone, from devices too, and nothing else is', async () => {

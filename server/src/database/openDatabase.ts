@@ -50,11 +50,13 @@ function keepingStatements(database: Sqlite.Database): SqliteDatabase {
   };
 }
 
+const LOCK_WAIT_MS = 5000;
+
 export function connectSqlite(
   file: string,
   options?: Sqlite.Options,
 ): Database {
-  const database = new Sqlite(file, options);
+  const database = new Sqlite(file, { ...options, timeout: LOCK_WAIT_MS });
   if (!database.readonly) {
     database.pragma('journal_mode = WAL');
     // Under WAL, the default level leaves most commits unsynced.
@@ -96,11 +98,20 @@ export function connectPostgres(connectionString: string): Database {
 export const isPostgres = (db: Database) =>
   db.getExecutor().adapter instanceof PostgresAdapter;
 
-/** SQLite's log holds earlier copies of rows, deleted ones too, until it is emptied. */
+/** SQLite's log holds earlier copies of rows, deleted ones too, until it is emptied. It stays as it is while a backup reads it. */
 export async function emptyLog(db: Database): Promise<void> {
-  if (!isPostgres(db)) {
-    await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  if (isPostgres(db)) {
+    return;
   }
+  await db.connection().execute(async alone => {
+    // Waiting for the backup would stall every request.
+    await sql`pragma busy_timeout = 0`.execute(alone);
+    try {
+      await sql`pragma wal_checkpoint(truncate)`.execute(alone);
+    } finally {
+      await sql`pragma busy_timeout = ${sql.lit(LOCK_WAIT_MS)}`.execute(alone);
+    }
+  });
 }
 
 const MIGRATION_TABLE = 'kysely_migration';

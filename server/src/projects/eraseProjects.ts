@@ -124,7 +124,7 @@ export async function eraseDueProjects(
         await eraseRecords(entry, project);
       }
     });
-    await emptyLog(context.db);
   }
+  await emptyLog(context.db);
   await eraseBytes(context);
 }
