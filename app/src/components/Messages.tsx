@@ -28,6 +28,8 @@ export function Messages() {
     <FlashMessage
       ref={hostMessages}
       position="top"
+      // The end of one message's fade would wipe the next.
+      animated={false}
       canRegisterAsDefault={false}
       MessageComponent={Message}
     />

@@ -24,6 +24,16 @@ test('a message outlasts the sheet that it was told on', async () => {
   expect(screen.queryByText('Signed in')).toBeNull();
 });
 
+test('a message that is told as the last one goes is still shown', async () => {
+  for (let after = 2400; after < 3100; after += 10) {
+    act(() => tell('Saved'));
+    await wait(after);
+    act(() => tell('Sent'));
+    await wait(500);
+    expect(screen.getAllByText('Sent')).toHaveLength(1);
+  }
+});
+
 test('a message that has gone does not come back when its sheet closes', async () => {
   expect(screen.getAllByText('Signed in')).toHaveLength(1);
   await wait(5000);
