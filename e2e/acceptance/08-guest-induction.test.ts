@@ -1,6 +1,7 @@
 import { readQr } from '../../server/src/testing/readQr';
 import { cameraShowing } from '../support/fakeCamera';
 import { ADMIN, setScene } from '../support/scene';
+import { zoneAtMidday } from '../support/zoneAtMidday';
 
 const scene = setScene();
 
@@ -8,7 +9,7 @@ test("a guest is inducted from the site's QR code, appears in today's register, 
   const api = await scene.server.api(ADMIN);
   const projectId = await api.create('project', {
     name: 'Harbour Townhouses',
-    timeZone: 'Australia/Sydney',
+    timeZone: zoneAtMidday(),
   });
   const admin = await scene.phone(ADMIN);
   await admin.tap(/Harbour Townhouses/);

@@ -3,13 +3,16 @@ import { sampleJob } from '../../server/src/testing/sampleJob';
 import { eventually } from '../support/eventually';
 import { passItems, signOpenStage } from '../support/itpSteps';
 import { ADMIN, setScene } from '../support/scene';
+import { zoneAtMidday } from '../support/zoneAtMidday';
 
 const scene = setScene();
 
 test("today's diary lists a delivery and a signed stage, with their times", async () => {
   const api = await scene.server.api(ADMIN);
-  const { itpId } = await sampleJob(api);
-  const phone = await scene.phone(ADMIN, { timezoneId: 'America/Los_Angeles' });
+  const { itpId, projectId } = await sampleJob(api);
+  const timeZone = zoneAtMidday();
+  await api.update('project', projectId, { timeZone });
+  const phone = await scene.phone(ADMIN, { timezoneId: 'Asia/Kolkata' });
 
   await phone.tap('Diary', 'tab');
   await phone.tap('Add');
@@ -30,7 +33,7 @@ test("today's diary lists a delivery and a signed stage, with their times", asyn
     const [{ signedAt }] = await api.all('itpStageResult');
     const startsAt = (instant, title) =>
       expect.stringMatching(
-        `^${formatAtSite(instant, 'Australia/Sydney', 'H:mm')}${title}`,
+        `^${formatAtSite(instant, timeZone, 'H:mm')}${title}`,
       );
     expect(await phone.testId('diary entry').allTextContents()).toEqual([
       startsAt(receivedAt, 'Delivery: Sample Concrete'),

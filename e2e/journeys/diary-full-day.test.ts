@@ -5,14 +5,9 @@ import { passItems, shownPdfText, signOpenStage } from '../support/itpSteps';
 import { samplePhoto } from '../support/phone';
 import { pdfFile, standsAt } from '../support/recordSteps';
 import { ADMIN, setScene } from '../support/scene';
+import { zoneAtMidday } from '../support/zoneAtMidday';
 
 const scene = setScene();
-
-/** A zone in which it is about midday, so that the test never runs past the site's midnight. */
-function zoneAtMidday() {
-  const behind = new Date().getUTCHours() - 12;
-  return `Etc/GMT${behind < 0 ? '' : '+'}${behind}`;
-}
 
 test("a day's work in the other screens is all in the diary, with nothing typed there", async () => {
   const api = await scene.server.api(ADMIN);

@@ -11,6 +11,7 @@ import {
   sampleJob,
   signatureBytes,
 } from '../../server/src/testing/sampleJob';
+import { zoneAtMidday } from '../support/zoneAtMidday';
 import { hardware, newCachePath } from './fakes/hardware';
 import { setNativePhone } from './nativePhone';
 
@@ -201,7 +202,9 @@ test('8: a guest is inducted on the phone, and is signed in', async () => {
 });
 
 test("9: today's diary lists a delivery and a signed stage", async () => {
-  await phone.signIn(email, `itps/${(await newJob()).itpId}`);
+  const { itpId, projectId } = await newJob();
+  await api.update('project', projectId, { timeZone: zoneAtMidday() });
+  await phone.signIn(email, `itps/${itpId}`);
   await signSetOut();
   await phone.tap('Back');
   await phone.press(await phone.field('Diary'));

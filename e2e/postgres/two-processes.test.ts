@@ -47,7 +47,7 @@ async function killWhileSealing(over) {
       return true;
     }
     seen = held;
-    await sleep(100);
+    await sleep(40);
   }
   return false;
 }
