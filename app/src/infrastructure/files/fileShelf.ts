@@ -4,7 +4,7 @@ import {
   fileType,
   legalFileName,
   MEGABYTE,
-  newId,
+  nextId,
   type FileKind,
   type Handout,
 } from '@site-records/domain';
@@ -55,7 +55,7 @@ export class FileShelf {
     kind: FileKind,
     sourceUri: string,
   ): Promise<string> {
-    const id = newId();
+    const id = nextId();
     const name = vaultName({ id, kind });
     const digest = await this.vault.keep(name, sourceUri);
     try {
