@@ -2,7 +2,7 @@ import { refuse } from '../errors';
 import type { Project } from '../projects';
 import {
   checked,
-  newId,
+  nextId,
   objectSchema,
   type RecordReader,
   type RecordType,
@@ -81,7 +81,7 @@ type PassFacts = Omit<InductionPass, 'companyId' | 'createdBy' | 'createdAt'>;
 const visitOf = (pass: PassFacts, signInAt: string): GateStep => ({
   op: 'create',
   type: siteAttendanceType,
-  recordId: newId(),
+  recordId: nextId(),
   payload: {
     projectId: pass.projectId,
     personName: pass.personName,
