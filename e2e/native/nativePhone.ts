@@ -1,11 +1,12 @@
 import { execFileSync } from 'node:child_process';
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 import { StyleSheet } from 'react-native-css-interop';
 // Under Jest, NativeWind styles nothing unless this is loaded.
 import 'react-native-css-interop/dist/runtime/components';
+import { pressFound, typeInFound } from '../../app/src/testing/gestures';
 import { renderApp } from '../../app/src/testing/renderApp';
 import { signatureBytes } from '../../server/src/testing/sampleJob';
 import { serve } from '../support/serve';
@@ -31,15 +32,13 @@ export function setNativePhone() {
     role: (role, name) => last(screen.findAllByRole(role, { name })),
     sees: text => last(screen.findAllByText(text)),
     field: label => last(screen.findAllByLabelText(label)),
-    async tap(name, role = 'button') {
-      const control = await waitFor(() =>
+    tap: (name, role = 'button') =>
+      pressFound(() =>
         screen.getAllByRole(role, { name, disabled: false }).at(-1),
-      );
-      fireEvent.press(control);
-    },
+      ),
     press: control => fireEvent.press(control),
-    fill: async (label, text) =>
-      fireEvent.changeText(await phone.field(label), text),
+    fill: (label, text) =>
+      typeInFound(() => screen.getAllByLabelText(label).at(-1), text),
     drawSignature: async () =>
       fireEvent.press(await phone.field('Signature pad')),
 

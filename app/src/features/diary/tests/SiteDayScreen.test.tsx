@@ -1,13 +1,10 @@
 import { deliveryType, diaryDayType } from '@site-records/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { outboxItems } from '../../../infrastructure/database/schema';
+import { press, type } from '../../../testing/gestures';
 import { renderApp } from '../../../testing/renderApp';
 import { diaryDevice, sydney } from './diaryDevice';
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 const sees = async text =>
   expect(await screen.findByText(text)).toBeOnTheScreen();
 

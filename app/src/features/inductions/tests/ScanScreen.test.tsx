@@ -7,12 +7,9 @@ import {
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openSettings, request } from 'react-native-permissions';
 import { offlineDevice } from '../../../testing/offlineDevice';
+import { press, type } from '../../../testing/gestures';
 import { renderApp } from '../../../testing/renderApp';
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 const sees = async text =>
   expect(await screen.findByText(text)).toBeOnTheScreen();
 

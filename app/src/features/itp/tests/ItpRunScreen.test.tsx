@@ -5,14 +5,9 @@ import {
 } from '@site-records/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { offlineDevice } from '../../../testing/offlineDevice';
+import { press, type } from '../../../testing/gestures';
 import { renderApp } from '../../../testing/renderApp';
 import { startItp } from '../application/runItp';
-
-const press = async (name, role = 'button') =>
-  void fireEvent.press(await screen.findByRole(role, { name }));
-
-const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 const chosen = () =>
   screen

@@ -6,13 +6,8 @@ import {
   within,
 } from '@testing-library/react-native';
 import { offlineDevice } from '../../../testing/offlineDevice';
+import { press, type } from '../../../testing/gestures';
 import { renderApp } from '../../../testing/renderApp';
-
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-
-const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 const savedWithVersion = (device, version) =>
   waitFor(async () => {

@@ -1,0 +1,14 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+// Each finds its control and acts in the same tick: an event on an element that has since been replaced is silently dropped.
+
+export const pressFound = find => waitFor(() => void fireEvent.press(find()));
+
+export const typeInFound = (find, text) =>
+  waitFor(() => void fireEvent.changeText(find(), text));
+
+export const press = (name, role = 'button') =>
+  pressFound(() => screen.getByRole(role, { name }));
+
+export const type = (label, text) =>
+  typeInFound(() => screen.getByLabelText(label), text);
