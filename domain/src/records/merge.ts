@@ -89,12 +89,16 @@ export class Merge {
     const rival = this.unseen(slot.path);
     if (current !== undefined && sameValue(current, incoming)) {
       if (rival) {
-        // Both gave this value, so neither may replace it without meeting the other.
+        // Ann and Bob, both offline, each give Fail.
+        // Bob then changes his to Pass, still not having seen hers.
+        // `also` remembers Ann's stamp, so that his Pass meets her Fail as a conflict.
         const { seq, by, device } = rival;
         const also = { seq, by, device };
         this.stamps[slot.path] = { ...this.origin.stamp, also };
       } else if (this.outOfTurn) {
-        // The edit that this one undid may be still to come, and must meet it.
+        // Ann sets Fine to Rain, Bob sets it back to Fine, and the server is restored to Fine.
+        // Bob resends first, and his Fine changes nothing.
+        // The stamp makes Ann's Rain meet it as a conflict, and not replace it unseen.
         this.touch(slot.path);
       }
       return current;

@@ -1,9 +1,10 @@
 export * from './applyChange';
-export * from './checkLinks';
+export type { ChangeContext } from './changeContext';
 export * from './conflict';
 export * from './describeConflict';
 export * from './describeValues';
-export * from './mergeChange';
 export * from './protocol';
 export * from './retypes';
 export * from './skewWarning';
+export * from './steps/checkLinks';
+export { mergeChange } from './steps/mergeChange';

@@ -1,12 +1,14 @@
-import { refuse } from '../errors';
+import { refuse } from '../../errors';
 import {
+  asBag,
   Merge,
   sameValue,
   type Bag,
   type Fields,
   type MergeOrigin,
   type Stamps,
-} from '../records';
+} from '../../records';
+import { headOf, type Edit } from '../changeContext';
 
 /** Merges a validated patch into a record. Pure: the device and the server both run it. */
 export function mergeChange(
@@ -40,4 +42,38 @@ export function mergeChange(
   }
   const { clashes, lost } = merge;
   return { merged, stamps: merge.stamps, clashes, lost };
+}
+
+/** A new record before its patch is merged in. */
+function blankRecord(edit: Edit): Bag {
+  const { type, patch } = edit;
+  const record = asBag(headOf(edit));
+  for (const name in type.fields) {
+    if (patch[name] === undefined) {
+      record[name] = type.fields[name]?.is.initial?.();
+    }
+  }
+  return record;
+}
+
+/** The record with the patch merged in, its new stamps, and the values that clashed. */
+export function mergeEdit(edit: Edit) {
+  const { type, change, before, patch, actor, at, server } = edit;
+  const result = mergeChange(
+    type.fields,
+    before ? asBag(before) : blankRecord(edit),
+    patch,
+    {
+      stamp: {
+        seq: server?.seq ?? 0,
+        by: actor.memberId,
+        device: server?.deviceId ?? '',
+      },
+      baseSeq: change.baseSeq ?? null,
+      at,
+      creating: change.op === 'create',
+    },
+    server?.stamps ?? {},
+  );
+  return { ...result, merged: Object.assign(headOf(edit), result.merged) };
 }

@@ -1,13 +1,15 @@
-import { refuse } from '../errors';
-import { fileType, type SiteFile } from '../files';
+import { refuse } from '../../errors';
+import { fileType, type SiteFile } from '../../files';
 import {
   indexKeys,
+  linksOf,
   type Actor,
   type FileLink,
   type RecordLink,
   type RecordReader,
-} from '../records';
-import { recordTypeOf } from '../registry';
+} from '../../records';
+import { recordTypeOf } from '../../registry';
+import type { Edit } from '../changeContext';
 
 /** Checks that each linked record has arrived, and returns the projects that they belong to. */
 export async function linkedProjects(
@@ -27,6 +29,16 @@ export async function linkedProjects(
     }
   }
   return projectIds;
+}
+
+export function checkSameProject(
+  { type }: Edit,
+  projectId: string | null,
+  linked: ReadonlySet<string>,
+): void {
+  if (projectId && [...linked].some(other => other !== projectId)) {
+    throw refuse.invalid(`This ${type.noun} refers to another project.`);
+  }
 }
 
 /** A record's use of a file, which may arrive before the file does. */
@@ -68,4 +80,21 @@ export async function checkClaims(
       );
     }
   }
+}
+
+/** The record's claims on the files that the change adds, checked against those that have arrived. */
+export async function claimFiles(
+  { type, before, actor, reader }: Edit,
+  files: readonly FileLink[],
+  projectId: string | null,
+): Promise<FileClaim[]> {
+  const had = new Set(
+    before && files.length > 0
+      ? linksOf(type.fields, before).files.map(file => file.id)
+      : [],
+  );
+  const added = files.filter(file => !had.has(file.id));
+  const claims = claimsOf(added, projectId, actor);
+  await checkClaims(claims, reader);
+  return claims;
 }

@@ -1,0 +1,24 @@
+import { derivedId, type Clash, type RecordWrite } from '../../records';
+import { headOf, type Edit } from '../changeContext';
+import { conflictType, type Conflict } from '../conflict';
+
+/** One open conflict for each clash. */
+export const conflictWrites = (
+  edit: Edit,
+  projectId: string | null,
+  clashes: readonly Clash[],
+): RecordWrite[] =>
+  clashes.map((clash, index) => {
+    const record: Conflict = {
+      ...headOf(edit),
+      ...clash,
+      id: derivedId(edit.change.id, `conflict ${index}`),
+      projectId,
+      table: edit.type.table,
+      recordId: edit.change.recordId,
+      status: 'open',
+      settledBy: null,
+      settledAt: null,
+    };
+    return { type: conflictType, record };
+  });
