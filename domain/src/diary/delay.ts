@@ -34,7 +34,7 @@ const LONGEST_MINUTES = 24 * 60;
 
 const fields = {
   cause: field.choice('Cause', DELAY_CAUSES),
-  from: field.instant('From'),
+  from: field.instant('From', { happened: true }),
   to: field.instant('To'),
   workAffected: field.note('Work affected'),
   photoIds: field.files('Photos', 'photo'),

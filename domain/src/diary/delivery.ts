@@ -6,7 +6,7 @@ const fields = {
   items: field.note('Items'),
   docketPhotoId: field.file('Docket photo', 'photo').optional(),
   /** When the goods arrived on site. */
-  receivedAt: field.instant('Time received'),
+  receivedAt: field.instant('Time received', { happened: true }),
   ...correctableFields,
 };
 

@@ -4,7 +4,7 @@ import { correctableFields, loggedEvents, noteCorrection } from './correctable';
 const fields = {
   givenBy: field.text('Given by'),
   text: field.text('Instruction', { long: true }),
-  givenAt: field.instant('Time given'),
+  givenAt: field.instant('Time given', { happened: true }),
   photoIds: field.files('Photos', 'photo'),
   ...correctableFields,
 };

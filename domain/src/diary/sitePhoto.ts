@@ -6,7 +6,7 @@ const fields = {
     .list(field.file('Photos', 'photo'), { min: 1, max: LIMITS.itemPhotos })
     .fixed(),
   caption: field.note('Caption'),
-  takenAt: field.instant('Time taken'),
+  takenAt: field.instant('Time taken', { happened: true }),
   ...correctableFields,
 };
 

@@ -6,7 +6,8 @@ export type FileKind = 'photo' | 'pdf' | 'signature' | 'drawing';
 /** What a field holds. Forms, reference checks, conflicts and CSV columns all work from this. */
 export type FieldShape =
   | { kind: 'text'; long: boolean }
-  | { kind: 'email' | 'flag' | 'date' | 'instant' | 'data' }
+  | { kind: 'email' | 'flag' | 'data' }
+  | { kind: 'date' | 'instant'; happened?: boolean }
   | { kind: 'number'; whole: boolean }
   | { kind: 'choice'; choices: Readonly<Record<string, string>> }
   | { kind: 'ref'; table: string }

@@ -87,8 +87,9 @@ const file = (label: string, ...fileKinds: FileKind[]) =>
 const ref = (label: string, table: string) =>
   of<string>(label, { kind: 'ref', table }, idSchema);
 
-const instant = (label: string) =>
-  of<string>(label, { kind: 'instant' }, instantSchema);
+/** With `happened`, it cannot be dated ahead. */
+const instant = (label: string, { happened = false } = {}) =>
+  of<string>(label, { kind: 'instant', happened }, instantSchema);
 
 const key = (label = 'Id') => of<string>(label, { kind: 'data' }, keySchema);
 
@@ -132,7 +133,8 @@ export const field = {
       () => '',
     ),
   email: (label: string) => of<string>(label, { kind: 'email' }, emailSchema),
-  date: (label: string) => of<string>(label, { kind: 'date' }, dateSchema),
+  date: (label: string, { happened = false } = {}) =>
+    of<string>(label, { kind: 'date', happened }, dateSchema),
   /** False unless given. */
   flag: (label: string) =>
     of<boolean>(label, { kind: 'flag' }, Joi.boolean()).orElse(() => false),

@@ -1,3 +1,4 @@
+export * from './datedAhead';
 export * from './field';
 export * from './fieldKinds';
 export * from './ids';

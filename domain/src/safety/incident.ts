@@ -48,7 +48,7 @@ function mergeStatus(
 
 const fields = {
   projectId: field.project(),
-  occurredAt: field.instant('Date and time'),
+  occurredAt: field.instant('Date and time', { happened: true }),
   type: field.choice('Type', INCIDENT_TYPES),
   description: field.text('Description', { long: true }),
   people: field.note('People involved'),

@@ -1,6 +1,14 @@
-import type { Bag } from '@site-records/domain';
+import {
+  datedAhead,
+  latestNow,
+  type Bag,
+  type Field,
+} from '@site-records/domain';
 import { getIn } from 'formik';
 import type { FieldsForm } from '../../hooks/useFieldsForm';
+import { useFact } from '../../hooks/useFact';
+import { useNow } from '../../hooks/useNow';
+import { CLOCK_SKEW_FACT } from '../../infrastructure/records/recordWriter';
 import { useSiteZone } from '../../hooks/useRecords';
 import { CheckField } from './CheckField';
 import { ChipsField } from './ChipsField';
@@ -33,10 +41,15 @@ export function bound<Value, Values extends Bag = Bag>(
 
 function SiteInstantField({
   projectId,
+  declared,
   ...field
-}: FieldProps<string | null> & { projectId?: string }) {
+}: FieldProps<string | null> & { projectId?: string; declared: Field }) {
   const timeZone = useSiteZone(projectId);
-  return timeZone ? <InstantField {...field} timeZone={timeZone} /> : null;
+  const [skewMs] = useFact<number>(CLOCK_SKEW_FACT);
+  const ahead = datedAhead(declared, field.value, latestNow(useNow(), skewMs));
+  return timeZone ? (
+    <InstantField {...field} error={field.error ?? ahead} timeZone={timeZone} />
+  ) : null;
 }
 
 interface Props<Values extends Bag> {
@@ -57,11 +70,11 @@ export function FormField<Values extends Bag>({
   hint,
   input,
 }: Props<Values>) {
-  const declared = form.fields[name]?.is;
+  const declared = form.fields[name];
   if (!declared) {
     throw new Error(`The form has no field ${name}.`);
   }
-  const { shape, label, many, initial } = declared;
+  const { shape, label, many, initial } = declared.is;
   const props = <Value,>() => ({ label, hint, ...bound<Value>(form, name) });
   const clearable = initial?.() === null;
 
@@ -103,7 +116,11 @@ export function FormField<Values extends Bag>({
       return <DateField clearable={clearable} {...props<string | null>()} />;
     case 'instant':
       return (
-        <SiteInstantField projectId={projectId} {...props<string | null>()} />
+        <SiteInstantField
+          projectId={projectId}
+          declared={declared}
+          {...props<string | null>()}
+        />
       );
     case 'ref':
       return (
