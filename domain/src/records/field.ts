@@ -23,9 +23,12 @@ interface FieldParts<Value, Input> {
   required: boolean;
   setBy: 'anyone' | 'creator' | 'server';
   secret?: boolean;
+  addedLater?: boolean;
   initial?(): Value;
   merge?(current: Value | undefined, incoming: Input, merge: Merge): Value;
 }
+
+const BLANK = Joi.alternatives(Joi.valid('', null), Joi.array().length(0));
 
 /** One field of a record. `Value` is what is stored, and `Input` what a change may carry. */
 export class Field<Value = unknown, Input = Value> {
@@ -48,6 +51,24 @@ export class Field<Value = unknown, Input = Value> {
 
   orElse(initial: () => NoInfer<Value>): Field<Value, Input> {
     return new Field({ ...this.is, required: false, initial });
+  }
+
+  /** Missing from records that an earlier release stored, which are read with its default. Call it last. */
+  addedLater(): Field<Value, Input> {
+    return new Field({ ...this.is, addedLater: true });
+  }
+
+  /** Not stored while it is blank: for the rows of long lists, most of which have no use for it. Call it last. */
+  sparse(): Field<Value | undefined, Input | undefined> {
+    const { label, shape, many, setBy, schema } = this.is;
+    return new Field({
+      label,
+      shape,
+      many,
+      setBy,
+      schema: schema.empty(BLANK),
+      required: false,
+    });
   }
 
   /** Set when the record is made, and never changed. */
@@ -95,6 +116,11 @@ export type Fields = Record<string, Field>;
 
 export type ValuesOf<F> = {
   [K in keyof F]: F[K] extends Field<infer Value, infer _> ? Value : never;
+};
+
+/** A group's values, in which the keys of sparse fields may be missing. */
+export type Sparse<V> = Partial<V> & {
+  [K in keyof V as undefined extends V[K] ? never : K]: V[K];
 };
 
 export type InputsOf<F> = {

@@ -10,6 +10,7 @@ export * from './merge';
 export * from './overlay';
 export * from './recordType';
 export * from './schemas';
+export * from './storedRecord';
 export * from './typedNumber';
 export * from './statusLog';
 export * from './wording';
