@@ -3,6 +3,31 @@ const never = (name, from, to) => ({ name, severity: 'error', from, to });
 const FEATURE = '^app/src/features/([^/]+)/';
 const INSIDE_A_FEATURE = '^app/src/features/[^/]+/(?!index\\.ts$)';
 
+/** The server's folders, lowest first. Each may use only those before it. */
+const SERVER_LAYERS = [
+  'storage',
+  'http',
+  'publicPages',
+  'mail',
+  'access',
+  'pdf',
+  'files',
+  'sync',
+  'sealing',
+  'backup',
+  'features',
+  'demo',
+  'cli',
+];
+
+const serverLayers = SERVER_LAYERS.slice(0, -1).map((layer, index) =>
+  never(
+    `server-${layer}-knows-nothing-above`,
+    { path: `^server/src/${layer}/` },
+    { path: `^server/src/(${SERVER_LAYERS.slice(index + 1).join('|')})/` },
+  ),
+);
+
 module.exports = {
   forbidden: [
     never('no-cycles', {}, { circular: true }),
@@ -18,6 +43,17 @@ module.exports = {
     ),
     never('app-not-server', { path: '^app/' }, { path: '^server/' }),
     never('server-not-app', { path: '^server/' }, { path: '^app/' }),
+    ...serverLayers,
+    never(
+      'server-features-stand-apart',
+      { path: '^server/src/features/([^/]+)/' },
+      { path: '^server/src/features/', pathNot: '^server/src/features/$1/' },
+    ),
+    never(
+      'server-features-are-registered-once',
+      { path: '^server/src/[^/]+$', pathNot: '/features\\.ts$' },
+      { path: '^server/src/features/' },
+    ),
     never(
       'features-meet-at-their-index',
       { path: FEATURE },

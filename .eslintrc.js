@@ -1,7 +1,13 @@
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['dist/', 'app/android/', 'app/ios/', 'app/drizzle/'],
+  ignorePatterns: [
+    '!.*.js',
+    'dist/',
+    'app/android/',
+    'app/ios/',
+    'app/drizzle/',
+  ],
   env: { node: true, es2022: true },
   rules: {
     // `void` marks a promise that is deliberately not awaited.

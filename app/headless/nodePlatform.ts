@@ -6,7 +6,7 @@ import { pathToFileURL } from 'node:url';
 import Sqlite from 'better-sqlite3';
 import { keptStatements } from '../src/infrastructure/database/keptStatements';
 import type {
-  FileVault,
+  FileStorage,
   Platform,
   SqliteDriver,
 } from '../src/infrastructure/platform';
@@ -33,10 +33,10 @@ function sqliteAt(path: string): SqliteDriver {
 const sha256Of = (bytes: Uint8Array) =>
   createHash('sha256').update(bytes).digest('hex');
 
-async function vaultAt(
+async function fileStorageAt(
   folder: string,
   send: Platform['fetch'],
-): Promise<FileVault> {
+): Promise<FileStorage> {
   await mkdir(folder, { recursive: true });
   const pathOf = (name: string) => join(folder, name);
   return {
@@ -83,8 +83,10 @@ export function nodePlatform(
   const secrets = new Map<string, string>();
   const platform: Platform = {
     openSqlite: async name => sqliteAt(join(folder, `${name}.db`)),
-    openVault: name =>
-      vaultAt(join(folder, name), (url, init) => platform.fetch(url, init)),
+    openFileStorage: name =>
+      fileStorageAt(join(folder, name), (url, init) =>
+        platform.fetch(url, init),
+      ),
     secrets: {
       read: async name => secrets.get(name) ?? null,
       write: async (name, value) => void secrets.set(name, value),

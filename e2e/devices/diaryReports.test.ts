@@ -4,10 +4,10 @@ import {
   signOffDay,
   writeOnDay,
 } from '../../app/src/features/diary/application/writeDiary';
-import { describeRange } from '../../server/src/diary/describeRange';
-import { sealableDay } from '../../server/src/diary/sealableDay';
+import { describeRange } from '../../server/src/features/diary/describeRange';
+import { sealableDay } from '../../server/src/features/diary/sealableDay';
 import { pictureIds } from '../../server/src/pdf/document';
-import { sceneOf } from '../../server/src/sealing/scene';
+import { documentSourceOf } from '../../server/src/sealing/documentSource';
 import { photoBytes, sampleJob } from '../../server/src/testing/sampleJob';
 import { dataUri, setDevices, signatureOf } from '../support/devices';
 import { eventually } from '../support/eventually';
@@ -91,10 +91,13 @@ test('a sealed day never changes, and reports show it with its addenda and the h
   expect((await admin.download(first.pdfId)).equals(sealedBytes)).toBe(true);
 
   const { companyId } = admin.member;
-  const scene = await sceneOf(site.server.context.ledger.read(companyId), {
-    companyId,
-    projectId,
-  });
+  const scene = await documentSourceOf(
+    site.server.context.ledger.read(companyId),
+    {
+      companyId,
+      projectId,
+    },
+  );
   const addendum = wordsOf(
     (await sealableDay.describe(second, scene)).document,
   );
@@ -178,7 +181,7 @@ test('a report finds a morning that is last month in UTC, and counts the hour th
   const { ledger, db } = site.server.context;
   const report = await describeRange(
     { report: 'delays', first: '2026-04-01', last: '2026-04-30' },
-    await sceneOf(ledger.read(companyId), { companyId, projectId }),
+    await documentSourceOf(ledger.read(companyId), { companyId, projectId }),
     db,
   );
   expect(wordsOf(report)).toContain('Rain|6 h|2|Wind|1 h|1|All causes|7 h|3');

@@ -115,7 +115,7 @@ test('current revisions download unasked, for a subcontractor too', async () => 
   await admin.update('drawing', id, { revisions: [revision] });
   await phone.sync.syncNow();
   await eventually(async () =>
-    expect(await phone.vault.uriOf(`${revision.fileId}.pdf`)).not.toBeNull(),
+    expect(await phone.storage.uriOf(`${revision.fileId}.pdf`)).not.toBeNull(),
   );
   stop();
 });

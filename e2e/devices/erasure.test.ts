@@ -16,7 +16,7 @@ import {
 } from '../../app/src/features/projects/application/manageProject';
 import { outboxItems } from '../../app/src/infrastructure/database/schema';
 import { countUnsent } from '../../app/src/infrastructure/sync/outbox';
-import { eraseDueProjects } from '../../server/src/projects/eraseProjects';
+import { eraseDueProjects } from '../../server/src/features/projects/eraseProjects';
 import { photoBytes, sampleJob } from '../../server/src/testing/sampleJob';
 import { signAndSeal } from '../support/archives';
 import { dataUri, setDevices } from '../support/devices';
@@ -151,7 +151,7 @@ test('after 30 days its records, their log and its files are gone, from devices 
     expect(await device.records.list(defectType)).toMatchObject([
       { title: 'Kept crack' },
     ]);
-    expect(await device.vault.uriOf(`${fileIds[0]}.jpg`)).toBeNull();
+    expect(await device.storage.uriOf(`${fileIds[0]}.jpg`)).toBeNull();
   }
 });
 

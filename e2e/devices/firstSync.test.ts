@@ -10,7 +10,7 @@ import {
   stageResultId,
 } from '@site-records/domain';
 import fc from 'fast-check';
-import { CAUGHT_UP_FACT } from '../../app/src/infrastructure/sync/pullChanges';
+import { CAUGHT_UP_SETTING } from '../../app/src/infrastructure/sync/pullChanges';
 import { sampleJob } from '../../server/src/testing/sampleJob';
 import { setDevices } from '../support/devices';
 import { eventually } from '../support/eventually';
@@ -79,12 +79,12 @@ test("the first page brings the projects, templates and today's work, and the re
   }
   expect(await records.get(fileType, files.at(-1).id)).toBeDefined();
   expect(await records.get(fileType, files[0].id)).toBeUndefined();
-  expect(await records.fact(CAUGHT_UP_FACT)).toBeNull();
+  expect(await records.setting(CAUGHT_UP_SETTING)).toBeNull();
 
   online = true;
   await sync.syncNow();
   expect(await records.count(fileType)).toBe(FILES);
-  expect(await records.fact(CAUGHT_UP_FACT)).toBe(true);
+  expect(await records.setting(CAUGHT_UP_SETTING)).toBe(true);
 });
 
 test('one sync ends with every record as the server has it, whichever are changed between its pages', async () => {
@@ -129,7 +129,7 @@ test('work that is saved meanwhile stays on screen, and is sent before the histo
   };
   device.sync.start();
   await eventually(async () =>
-    expect(await records.fact(CAUGHT_UP_FACT)).toBe(true),
+    expect(await records.setting(CAUGHT_UP_SETTING)).toBe(true),
   );
 
   expect(seen).toContainEqual({ name: 'Renamed', sent: 1, whole: false });
@@ -168,18 +168,18 @@ test('a subcontractor who becomes a member is not caught up until the history ha
         ? noSignal()
         : fetch(url, init),
   });
-  expect(await records.fact(CAUGHT_UP_FACT)).toBe(true);
+  expect(await records.setting(CAUGHT_UP_SETTING)).toBe(true);
   const { seq } = await admin.one('member', trade.member.id);
   await admin.update('member', trade.member.id, { role: 'member' }, seq);
 
   pagesLeft = 1;
   await sync.syncNow();
-  expect(await records.fact(CAUGHT_UP_FACT)).toBeNull();
+  expect(await records.setting(CAUGHT_UP_SETTING)).toBeNull();
 
   pagesLeft = Infinity;
   await sync.syncNow();
   expect(await records.count(fileType)).toBe(FILES);
-  expect(await records.fact(CAUGHT_UP_FACT)).toBe(true);
+  expect(await records.setting(CAUGHT_UP_SETTING)).toBe(true);
 });
 
 test('a client that asks for no order gets each record once, oldest first', async () => {

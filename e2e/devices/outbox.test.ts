@@ -8,9 +8,9 @@ import {
   discardEntry,
   retryEntry,
 } from '../../app/src/features/sync/application/settleQueueEntry';
-import { readFact } from '../../app/src/infrastructure/database/facts';
+import { readSetting } from '../../app/src/infrastructure/database/settings';
 import {
-  CLOCK_SKEW_FACT,
+  CLOCK_SKEW_SETTING,
   creating,
 } from '../../app/src/infrastructure/records/recordWriter';
 import { backOffMs } from '../../app/src/infrastructure/sync/lane';
@@ -158,7 +158,7 @@ test('queued work outlives the token', async () => {
 
 test('a wrong clock is measured, warned of, and kept with the change even if it is put right first', async () => {
   const warning = async () =>
-    skewWarning(await readFact(device.db.sql, CLOCK_SKEW_FACT));
+    skewWarning(await readSetting(device.db.sql, CLOCK_SKEW_SETTING));
   clockAhead = 4 * 60_000;
   await device.sync.syncNow();
   expect(await warning()).toBeNull();

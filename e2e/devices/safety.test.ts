@@ -76,7 +76,7 @@ describe('a SWMS', () => {
     await admin.create('swms', swms('Excavation', { fileId }));
     await phone.sync.syncNow();
     await eventually(async () =>
-      expect(await phone.vault.uriOf(`${fileId}.pdf`)).not.toBeNull(),
+      expect(await phone.storage.uriOf(`${fileId}.pdf`)).not.toBeNull(),
     );
     stop();
   });

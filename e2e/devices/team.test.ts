@@ -67,7 +67,7 @@ test('a subcontractor who is added to a project gets its older records, and lose
 
   await changeMember(device, { projectIds: [] });
   expect(await tablesOn(device)).toEqual(NO_PROJECT);
-  expect(await device.vault.uriOf(`${job.pdfId}.pdf`)).toBeNull();
+  expect(await device.storage.uriOf(`${job.pdfId}.pdf`)).toBeNull();
 });
 
 test('a defect opens its project to its assignee, and their unsent note outlasts a reassignment', async () => {
@@ -105,7 +105,7 @@ test("a member's device loses what a subcontractor may not read, and gets it bac
   });
   expect(await tablesOn(device)).toEqual(ON_PROJECT);
   expect(await project()).not.toHaveProperty('inductionCode');
-  expect(await device.vault.uriOf(`${job.photoId}.jpg`)).toBeNull();
+  expect(await device.storage.uriOf(`${job.photoId}.jpg`)).toBeNull();
 
   await changeMember(device, { role: 'member' });
   expect(await tablesOn(device)).toEqual(all);
@@ -134,7 +134,7 @@ test("a removed member's device keeps only their unsent work, which is sent if t
     'member',
     'project',
   ]);
-  expect(await device.vault.uriOf(`${job.pdfId}.pdf`)).toBeNull();
+  expect(await device.storage.uriOf(`${job.pdfId}.pdf`)).toBeNull();
 
   await changeMember(device, { status: 'invited' });
   expect(await tablesOn(await site.signInAgain(device))).toEqual(

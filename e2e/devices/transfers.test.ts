@@ -128,9 +128,9 @@ test('a large download carries on after a restart', async () => {
   device = await site.restart(device);
   device.sync.start();
   await eventually(async () =>
-    expect(bytesAt(await device.vault.uriOf(`${id}.pdf`)).equals(drawing)).toBe(
-      true,
-    ),
+    expect(
+      bytesAt(await device.storage.uriOf(`${id}.pdf`)).equals(drawing),
+    ).toBe(true),
   );
 });
 

@@ -12,17 +12,17 @@ import { spacedHash, stageResultId } from '@site-records/domain';
 import { unzipSync } from 'fflate';
 import sharp from 'sharp';
 import { suppliedIdentity } from '../../server/src/sealing/identity';
-import { sha256Of } from '../../server/src/sealing/sha256';
+import { sha256Of } from '../../server/src/storage/sha256';
 import {
   bytesToSign,
   container,
   openContainer,
-} from '../../server/src/sealing/signature/container';
+} from '../../server/src/pdf/signature/container';
 import {
   digestAround,
   findSlot,
   slotText,
-} from '../../server/src/sealing/signature/slot';
+} from '../../server/src/pdf/signature/slot';
 import { readQr } from '../../server/src/testing/readQr';
 import { photoBytes, signatureBytes } from '../../server/src/testing/sampleJob';
 import {

@@ -1,8 +1,9 @@
-import type { Installation } from './database/installation';
-import type { Database } from './database/schema';
-import type { BlobStore } from './files/blobStore';
-import type { Ledger } from './ledger/ledger';
+import type { Installation } from './storage/database/installation';
+import type { Database } from './storage/database/schema';
+import type { BlobStore } from './storage/blobStore';
+import type { Ledger } from './storage/ledger';
 import type { Printer } from './pdf/printer';
+import type { Sealable } from './sealing/sealable';
 import type { Settings } from './settings';
 
 /** How people are let in. `serve` and `demo` differ here. */
@@ -31,4 +32,6 @@ export interface ServerContext {
   printer: Printer;
   installation: Installation;
   admission: Admission;
+  /** Everything that is sealed once it is locked. */
+  sealables: readonly Sealable[];
 }

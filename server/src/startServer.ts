@@ -1,10 +1,10 @@
-import { admitByCode } from './auth/admission';
+import { admitByCode } from './access/admission';
 import type { Admission, ServerContext } from './context';
-import { loadInstallation } from './database/installation';
-import { confirmRevisions } from './drawings/confirmRevisions';
-import { buildHttp, type Routes } from './http/buildHttp';
-import { Ledger } from './ledger/ledger';
-import { startErasing } from './projects/startErasing';
+import { loadInstallation } from './storage/database/installation';
+import { buildHttp } from './buildHttp';
+import type { Routes } from './feature';
+import { FEATURES } from './features';
+import { Ledger } from './storage/ledger';
 import { Printer } from './pdf/printer';
 import { Sealer } from './sealing/sealer';
 import { usingSetting, type Settings } from './settings';
@@ -40,14 +40,17 @@ export async function startServer(
     blobs,
     printer: new Printer(assetsDir),
     installation: await loadInstallation(db),
+    sealables: FEATURES.flatMap(feature => feature.sealables ?? []),
   };
-  context.ledger.watch(confirmRevisions);
+  for (const watcher of FEATURES.flatMap(one => one.watchers ?? [])) {
+    context.ledger.watch(watcher);
+  }
   const http = await buildHttp(context, options.extend);
-  const stopErasing = startErasing(context);
+  const stoppers = FEATURES.map(feature => feature.start?.(context));
   const sealer = new Sealer(context);
   const stop = async () => {
     await http.close();
-    await stopErasing();
+    await Promise.all(stoppers.map(stopFeature => stopFeature?.()));
     await Promise.all([sealer.stop(), context.printer.stop()]);
     await db.destroy();
   };

@@ -2,13 +2,13 @@ import { createContext, useContext, type Context } from 'react';
 import type { Device, SignedIn } from '../infrastructure/di/device';
 import type { Platform } from '../infrastructure/platform';
 
-export interface Door {
+export interface Session {
   platform: Platform;
   /** Remembers the account and opens its records; null goes back to Sign in. */
   enter(account: SignedIn | null): Promise<void>;
 }
 
-export const DoorContext = createContext<Door | null>(null);
+export const SessionContext = createContext<Session | null>(null);
 export const DeviceContext = createContext<Device | null>(null);
 
 function useProvided<T>(context: Context<T | null>): T {
@@ -19,6 +19,6 @@ function useProvided<T>(context: Context<T | null>): T {
   return value;
 }
 
-export const useDoor = () => useProvided(DoorContext);
+export const useSession = () => useProvided(SessionContext);
 
 export const useDevice = () => useProvided(DeviceContext);

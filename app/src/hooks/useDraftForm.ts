@@ -1,6 +1,6 @@
 import { sameValue, type Bag } from '@site-records/domain';
 import { useEffect, useRef, useState } from 'react';
-import { readFact, writeFact } from '../infrastructure/database/facts';
+import { readSetting, writeSetting } from '../infrastructure/database/settings';
 import { tellError } from './useAction';
 import { useDevice } from './useDevice';
 import { useFieldsForm, type FormOptions } from './useFieldsForm';
@@ -14,7 +14,7 @@ export function useDraftForm<Values extends Bag>(
   options: FormOptions<Values>,
 ) {
   const { db } = useDevice();
-  const fact = `draft ${draftKey}`;
+  const setting = `draft ${draftKey}`;
   const [initial] = useState(options.initial);
   const [restored, setRestored] = useState(false);
   const kept = useRef(initial);
@@ -24,28 +24,28 @@ export function useDraftForm<Values extends Bag>(
     initial,
     async onSubmit(values) {
       await options.onSubmit(values);
-      await db.write(tx => writeFact(tx, fact, null));
+      await db.write(tx => writeSetting(tx, setting, null));
     },
   });
   const latest = useRef(form);
   latest.current = form;
 
   useEffect(() => {
-    readFact<Values>(db.sql, fact).then(draft => {
+    readSetting<Values>(db.sql, setting).then(draft => {
       if (draft && sameValue(latest.current.values, initial)) {
         latest.current.setAll({ ...initial, ...draft });
         setRestored(true);
       }
     }, tellError);
-  }, [db, fact, initial]);
+  }, [db, setting, initial]);
 
   useEffect(() => {
     if (!sameValue(form.values, kept.current)) {
       kept.current = form.values;
       const draft = sameValue(form.values, initial) ? null : form.values;
-      db.write(tx => writeFact(tx, fact, draft)).catch(tellError);
+      db.write(tx => writeSetting(tx, setting, draft)).catch(tellError);
     }
-  }, [db, fact, form.values, initial]);
+  }, [db, setting, form.values, initial]);
 
   return {
     ...form,

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { describeFile } from '../infrastructure/files/fileShelf';
+import { describeFile } from '../infrastructure/files/fileService';
 import type { LocalRecords } from '../infrastructure/records/localRecords';
 import { keyFor } from './queryKeys';
 import { useDevice } from './useDevice';

@@ -9,7 +9,7 @@ import {
   type SignOff,
 } from '@site-records/domain';
 import { useQuery } from '@tanstack/react-query';
-import { describeFile } from '../infrastructure/files/fileShelf';
+import { describeFile } from '../infrastructure/files/fileService';
 import type { LocalRecords } from '../infrastructure/records/localRecords';
 import { keyFor } from './queryKeys';
 import { useDevice } from './useDevice';

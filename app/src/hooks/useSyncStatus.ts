@@ -1,15 +1,15 @@
 import { skewWarning } from '@site-records/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import { CLOCK_SKEW_FACT } from '../infrastructure/records/recordWriter';
+import { CLOCK_SKEW_SETTING } from '../infrastructure/records/recordWriter';
 import { countUnsent } from '../infrastructure/sync/outbox';
 import {
-  CAUGHT_UP_FACT,
+  CAUGHT_UP_SETTING,
   hasHistoryToCome,
 } from '../infrastructure/sync/pullChanges';
 import { keyFor } from './queryKeys';
 import { useDevice } from './useDevice';
-import { useFact } from './useFact';
+import { useSetting } from './useSetting';
 import { useRead } from './useRead';
 
 export function useServerContact() {
@@ -32,11 +32,11 @@ export function useSyncStatus() {
 
 /** What else the user should know: a wrong clock, or storage that the browser may clear while work is unsent. */
 export function useSyncWarnings(workAtRisk: boolean): string[] {
-  const { vault } = useDevice();
-  const [skewMs] = useFact<number>(CLOCK_SKEW_FACT);
+  const { storage } = useDevice();
+  const [skewMs] = useSetting<number>(CLOCK_SKEW_SETTING);
   const persists = useQuery({
     queryKey: keyFor.storagePersists,
-    queryFn: () => vault.persist(),
+    queryFn: () => storage.persist(),
     enabled: workAtRisk,
   }).data;
   return [
@@ -48,6 +48,7 @@ export function useSyncWarnings(workAtRisk: boolean): string[] {
 }
 
 /** Whether this device has ever had all the company's records. */
-export const useCaughtUp = () => useFact<boolean>(CAUGHT_UP_FACT)[0] === true;
+export const useCaughtUp = () =>
+  useSetting<boolean>(CAUGHT_UP_SETTING)[0] === true;
 
 export const useHistoryToCome = () => useRead(hasHistoryToCome).data === true;

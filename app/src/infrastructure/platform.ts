@@ -20,7 +20,7 @@ export interface TransferWatch {
 }
 
 /** Durable storage for files, by name. Names are relative, because an update can move the app's folder. */
-export interface FileVault {
+export interface FileStorage {
   /** Takes in the file at a `file:`, `blob:` or `data:` URI. A phone moves it, so it must be a temporary one. */
   keep(name: string, sourceUri: string): Promise<FileDigest>;
   /** A URI that this platform can show or share; null if the file is not held. */
@@ -56,7 +56,7 @@ export interface PhotoPicker {
 }
 
 export interface PickedDocument {
-  /** One that the vault can keep. */
+  /** One that the storage can keep. */
   uri: string;
   name: string;
   size: number;
@@ -78,7 +78,7 @@ export interface SharedFile {
 /** Everything that differs between a phone, a browser and plain Node. */
 export interface Platform {
   openSqlite(name: string): Promise<SqliteDriver>;
-  openVault(name: string): Promise<FileVault>;
+  openFileStorage(name: string): Promise<FileStorage>;
   secrets: SecretStore;
   photos: PhotoPicker;
   documents: DocumentPicker;

@@ -4,7 +4,7 @@ import { Waiting } from '../components/Waiting';
 import { noteLeftWork, SignInScreen, UnlessRemoved } from '../features/account';
 import { UnlessGuest } from '../features/inductions';
 import { tellNews } from '../hooks/useAction';
-import { DeviceContext, DoorContext } from '../hooks/useDevice';
+import { DeviceContext, SessionContext } from '../hooks/useDevice';
 import { queryClientFor } from '../hooks/useRead';
 import {
   openDevice,
@@ -57,7 +57,7 @@ export function Entrance({ platform }: { platform: Platform }) {
     return () => void close();
   }, [reopen, close]);
 
-  const door = useMemo(
+  const session = useMemo(
     () => ({
       platform,
       async enter(account: SignedIn | null) {
@@ -77,7 +77,7 @@ export function Entrance({ platform }: { platform: Platform }) {
   );
 
   return (
-    <DoorContext value={door}>
+    <SessionContext value={session}>
       {stage.at === 'opening' && (
         <Waiting read={{ error: stage.error, refetch: reopen }} />
       )}
@@ -93,6 +93,6 @@ export function Entrance({ platform }: { platform: Platform }) {
           </QueryClientProvider>
         </DeviceContext>
       )}
-    </DoorContext>
+    </SessionContext>
   );
 }

@@ -15,7 +15,7 @@ import { filesShownBy, looseFile } from './describeFiles';
 import { LINKS_AT_ONCE } from './downloadLinks';
 import { indexPage, type IndexSection } from './indexPage';
 import { Layout, type PlacedFile } from './layout';
-import { Library, refOf, type Ref } from './library';
+import { RecordCache, refOf, type Ref } from './recordCache';
 import {
   OMISSION_REASONS,
   ROOT_FILES,
@@ -65,9 +65,9 @@ const isUnsealed = ({ type, record }: RecordWrite) =>
   !!type.isLocked?.(record) && asBag(record).pdfId === null;
 
 /** For the few types that have few records. Oldest first. */
-async function readAll(library: Library, type: RecordType) {
+async function readAll(cache: RecordCache, type: RecordType) {
   const all: RecordWrite[] = [];
-  for await (const page of library.pages(type)) {
+  for await (const page of cache.pages(type)) {
     all.push(...page);
   }
   return all.sort((a, b) => (ageKey(a) < ageKey(b) ? -1 : 1));
@@ -112,16 +112,21 @@ export async function planArchive(
   request: ArchiveRequest,
 ): Promise<ArchivePlan> {
   const { from, to, exportedAt, exportedBy, synced, timeZone } = request;
-  const library = new Library(source, request.projectId, exportedAt, timeZone);
-  const company = titleOf((await readAll(library, companyType))[0]);
-  const projects = (await readAll(library, projectType))
+  const cache = new RecordCache(
+    source,
+    request.projectId,
+    exportedAt,
+    timeZone,
+  );
+  const company = titleOf((await readAll(cache, companyType))[0]);
+  const projects = (await readAll(cache, projectType))
     .map(one => one.record as Project)
     .filter(
       ({ id, status }) =>
         status !== 'erased' && (request.projectId ?? id) === id,
     );
   const { lists, recordCount } = await listChosen(
-    selectRecords(library, projects, request),
+    selectRecords(cache, projects, request),
     scratch,
   );
 
@@ -132,7 +137,7 @@ export async function planArchive(
       const placed = await layout.pathsOf(
         refs.flatMap(([table, id]) => (table === fileType.table ? id : [])),
       );
-      const { records, catalogue } = await library.open(
+      const { records, catalogue } = await cache.open(
         refs.filter(([, id]) => !placed.has(id)),
       );
       await layout.place(
@@ -153,7 +158,7 @@ export async function planArchive(
 
   async function* documents(omissions: Omission[]) {
     const omitted = new Set(omissions.map(one => one.id));
-    const parts = { library, scratch, layout, omitted, range: request };
+    const parts = { cache, scratch, layout, omitted, range: request };
     const sections: IndexSection[] = [];
     const manifest: ArchiveManifest = {
       format: 1,

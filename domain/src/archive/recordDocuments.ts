@@ -6,7 +6,7 @@ import { RECORD_TYPES } from '../registry';
 import type { RowContext } from './columns';
 import { csvHeading, csvRows } from './csv';
 import type { Layout } from './layout';
-import { isOfProject, type Library, type Ref } from './library';
+import { isOfProject, type RecordCache, type Ref } from './recordCache';
 import type { DateRange } from './selection';
 import { DIARY_COLUMNS, sheetsOf } from './sheets';
 import type { Scratch, ScratchRow } from './sources';
@@ -25,7 +25,7 @@ export const recordsList = (projectId: string | null, { table }: RecordType) =>
   `${table} ${projectId}`;
 
 interface Parts {
-  library: Library;
+  cache: RecordCache;
   scratch: Scratch;
   layout: Layout;
   range: DateRange;
@@ -80,8 +80,8 @@ export class RecordDocuments {
   }
 
   private async open(refs: readonly Ref[]): Promise<Page> {
-    const { library, layout, omitted } = this.parts;
-    const { records, catalogue } = await library.open(refs);
+    const { cache, layout, omitted } = this.parts;
+    const { records, catalogue } = await cache.open(refs);
     const paths = await layout.pathsOf(
       records.flatMap(({ type, record }) =>
         type === fileType

@@ -10,9 +10,9 @@ import {
   creatorOf,
   isOfProject,
   parentRefs,
-  type Library,
+  type RecordCache,
   type Ref,
-} from './library';
+} from './recordCache';
 import { leavesOf } from './values';
 
 /** The first and last of the site's days. Null leaves that end open. */
@@ -61,12 +61,12 @@ function neededBy(one: RecordWrite): Ref[] {
 
 /** The records in scope, with every record and file that they refer to, in batches. One may come more than once. */
 export async function* selectRecords(
-  library: Library,
+  cache: RecordCache,
   projects: readonly Project[],
   scope: ArchiveScope,
 ) {
   const zones = new Map<string | null, string>([
-    [null, library.homeZone],
+    [null, cache.homeZone],
     ...projects.map(({ id, timeZone }) => [id, timeZone] as const),
   ]);
   const allDates = scope.from === null && scope.to === null;
@@ -85,7 +85,7 @@ export async function* selectRecords(
     allDates ? RECORD_TYPES.filter(isOfProject).map(type => type.table) : [],
   );
   for (const type of RECORD_TYPES) {
-    for await (const page of library.pages(type)) {
+    for await (const page of cache.pages(type)) {
       const asked = new Set<string>();
       let chosen = page.filter(isAskedFor);
       while (chosen.length > 0) {
@@ -93,7 +93,7 @@ export async function* selectRecords(
         const needed = chosen
           .flatMap(neededBy)
           .filter(([table]) => !takenWhole.has(table));
-        chosen = (await library.find(needed, asked)).filter(one =>
+        chosen = (await cache.find(needed, asked)).filter(one =>
           zones.has(projectIdOf(one)),
         );
       }

@@ -3,8 +3,12 @@ import { chmod, mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { SiteFile } from '@site-records/domain';
 import { sql } from 'kysely';
-import { loadInstallation } from '../database/installation';
-import { connectSqlite, isPostgres, migrated } from '../database/openDatabase';
+import { loadInstallation } from '../storage/database/installation';
+import {
+  connectSqlite,
+  isPostgres,
+  migrated,
+} from '../storage/database/openDatabase';
 import type { Settings } from '../settings';
 import { openStorage, sqlitePath, type Storage } from '../storage/openStorage';
 import {

@@ -1,6 +1,6 @@
 import { fileType, Refusal, type SiteFile } from '@site-records/domain';
-import type { Database } from '../database/schema';
-import type { BlobStore } from '../files/blobStore';
+import type { Database } from '../storage/database/schema';
+import type { BlobStore } from '../storage/blobStore';
 
 /** As it is named in a store, and in a backup's `files` folder. */
 export const fileKey = ({ companyId, id }: SiteFile) => `${companyId}/${id}`;

@@ -1,8 +1,8 @@
 import type { Bag } from '@site-records/domain';
 import { sql, type Kysely } from 'kysely';
-import { insertMany } from '../database/insertMany';
-import { isPostgres } from '../database/openDatabase';
-import type { Database } from '../database/schema';
+import { insertMany } from '../storage/database/insertMany';
+import { isPostgres } from '../storage/database/openDatabase';
+import type { Database } from '../storage/database/schema';
 
 type AnyDatabase = Kysely<Record<string, Bag>>;
 

@@ -3,7 +3,7 @@ import { createReadStream, existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { folderStore } from '../files/folderStore';
+import { folderStore } from '../storage/folderStore';
 
 /** `backup.json`. It is written last, so it always names a whole backup. */
 export interface BackupManifest {

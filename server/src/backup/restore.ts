@@ -7,9 +7,9 @@ import {
   type Restoration,
   type SiteFile,
 } from '@site-records/domain';
-import { connectSqlite, migrated } from '../database/openDatabase';
-import type { Database } from '../database/schema';
-import { Ledger } from '../ledger/ledger';
+import { connectSqlite, migrated } from '../storage/database/openDatabase';
+import type { Database } from '../storage/database/schema';
+import { Ledger } from '../storage/ledger';
 import type { Settings } from '../settings';
 import { openStorage, type Storage } from '../storage/openStorage';
 import {

@@ -1,7 +1,11 @@
 import { readFile, stat } from 'node:fs/promises';
 import { MEGABYTE, spacedHash } from '@site-records/domain';
 import { Command, InvalidArgumentError } from 'commander';
-import { isZip, judgeArchive, type Trust } from '../archive/judgeArchive';
+import {
+  isZip,
+  judgeArchive,
+  type Trust,
+} from '../features/archive/judgeArchive';
 import { knownFingerprints } from '../sealing/knownFingerprints';
 import { readSettings, usingSetting } from '../settings';
 
@@ -44,7 +48,7 @@ const say = (line: string) =>
   console.log(line.replace(/[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}]+/gu, ' '));
 
 async function verifyPdf(path: string, trust: Trust): Promise<number> {
-  const { checkSealedPdf } = await import('../sealing/checkSealedPdf');
+  const { checkSealedPdf } = await import('../pdf/signature/checkSealedPdf');
   if ((await stat(path)).size > LARGEST_PDF_MB * MEGABYTE) {
     throw new Error(`A PDF to verify is limited to ${LARGEST_PDF_MB} MB.`);
   }

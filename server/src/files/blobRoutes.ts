@@ -10,7 +10,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import Joi from 'joi';
 import type { ServerContext } from '../context';
 import { originOf } from '../http/origin';
-import type { BlobKey } from './blobStore';
+import type { BlobKey } from '../storage/blobStore';
 
 const LINK_LIFETIME_MS = 10 * 60_000;
 

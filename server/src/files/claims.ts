@@ -7,7 +7,7 @@ import {
   type FileClaim,
   type SiteFile,
 } from '@site-records/domain';
-import type { LedgerEntry } from '../ledger/ledger';
+import type { LedgerTransaction } from '../storage/ledger';
 
 /** A claim on a file that has not arrived, with the company's count when it was made. */
 type NotedClaim = FileClaim & { seq: number };
@@ -24,7 +24,7 @@ const misfit = () =>
 
 /** Otherwise, naming a file that someone else has yet to send would get their upload refused. */
 async function checkUnclaimed(
-  { trx, companyId }: LedgerEntry,
+  { trx, companyId }: LedgerTransaction,
   { id, claimedBy }: FileClaim,
 ): Promise<void> {
   const rows = await trx
@@ -40,20 +40,20 @@ async function checkUnclaimed(
 }
 
 /** After a restore, devices replay in any order, so the first to name a file may not be the one that holds it. */
-const wasRestored = async (entry: LedgerEntry) =>
-  (await entry.list(restorationType)).length > 0;
+const wasRestored = async (tx: LedgerTransaction) =>
+  (await tx.list(restorationType)).length > 0;
 
 /** Remembers how records use files that have not arrived yet. */
 export async function noteFileClaims(
-  entry: LedgerEntry,
+  tx: LedgerTransaction,
   claims: readonly FileClaim[],
 ): Promise<void> {
-  const { trx, companyId, firstSeq: seq } = entry;
+  const { trx, companyId, firstSeq: seq } = tx;
   const awaited: NotedClaim[] = [];
   for (const claim of claims) {
-    if (!(await entry.get(fileType, claim.id))) {
-      if (claim.ownOnly && !(await wasRestored(entry))) {
-        await checkUnclaimed(entry, claim);
+    if (!(await tx.get(fileType, claim.id))) {
+      if (claim.ownOnly && !(await wasRestored(tx))) {
+        await checkUnclaimed(tx, claim);
       }
       awaited.push({ ...claim, seq });
     }
@@ -73,13 +73,13 @@ export async function noteFileClaims(
  * Only whoever named it first may send it, so nobody can put their own picture into another's record.
  */
 export async function settleFileClaims(
-  entry: LedgerEntry,
+  tx: LedgerTransaction,
   file: SiteFile,
 ): Promise<void> {
   const claims = inOrder(
-    await entry.trx
+    await tx.trx
       .deleteFrom('fileClaims')
-      .where('companyId', '=', entry.companyId)
+      .where('companyId', '=', tx.companyId)
       .where('fileId', '=', file.id)
       .returning('claim')
       .execute(),
@@ -91,7 +91,7 @@ export async function settleFileClaims(
   if (claims.length === 0 || place === 0) {
     return;
   }
-  if (!(await wasRestored(entry))) {
+  if (!(await wasRestored(tx))) {
     throw misfit();
   }
   if (place < 0) {

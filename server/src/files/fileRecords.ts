@@ -9,8 +9,8 @@ import {
   type SiteFile,
 } from '@site-records/domain';
 import type { ServerContext } from '../context';
-import { reachOf } from '../sync/subcontractorReach';
-import { viewHolds } from '../sync/subcontractorView';
+import { reachOf } from '../access/subcontractorReach';
+import { viewHolds } from '../access/subcontractorView';
 import { checkContent } from './checkContent';
 import { settleFileClaims } from './claims';
 
@@ -25,7 +25,7 @@ export function announceFile(
   if (limited && announced.kind !== 'photo') {
     throw refuse.notAllowed('A subcontractor uploads only photos.');
   }
-  return ledger.write(companyId, async entry => {
+  return ledger.write(companyId, async tx => {
     const file: SiteFile = {
       createdAt: new Date().toISOString(),
       ...announced,
@@ -34,12 +34,11 @@ export function announceFile(
       uploaded: false,
     };
     const outOfReach =
-      limited &&
-      !(await reachOf(entry, memberId)).projectIds.has(file.projectId);
+      limited && !(await reachOf(tx, memberId)).projectIds.has(file.projectId);
     if (outOfReach) {
       throw refuse.notAllowed('You do not have access to this project.');
     }
-    const known = await entry.get(fileType, file.id);
+    const known = await tx.get(fileType, file.id);
     if (known) {
       const identity = ['projectId', 'kind', 'size', 'sha256'] as const;
       if (
@@ -50,11 +49,11 @@ export function announceFile(
       }
       return known;
     }
-    if (!(await entry.get(projectType, file.projectId))) {
+    if (!(await tx.get(projectType, file.projectId))) {
       throw refuse.waitingFor('the project that this file belongs to');
     }
-    await settleFileClaims(entry, file);
-    entry.put(fileType, file);
+    await settleFileClaims(tx, file);
+    tx.put(fileType, file);
     return file;
   });
 }
@@ -70,8 +69,8 @@ export async function completeFile(
     throw refuse.noBytes();
   }
   await checkContent(file.kind, await blobs.read(file));
-  await ledger.write(file.companyId, async entry =>
-    entry.put(fileType, { ...file, uploaded: true }),
+  await ledger.write(file.companyId, async tx =>
+    tx.put(fileType, { ...file, uploaded: true }),
   );
 }
 

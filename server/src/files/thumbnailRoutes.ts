@@ -1,9 +1,9 @@
 import { idSchema, refuse } from '@site-records/domain';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
-import { actorIn } from '../auth/sessions';
+import { actorIn } from '../access/sessions';
 import type { ServerContext } from '../context';
-import { intactBytes, thumbnail } from '../pdf/pictures';
+import { intactBytes, thumbnail } from './pictures';
 import { visibleFile } from './fileRecords';
 
 /** Its short edge fills a 72-point square on the sharpest screens. */

@@ -6,23 +6,23 @@ import {
 } from '@site-records/domain';
 import type { ServerContext } from '../context';
 import { pictureIds } from '../pdf/document';
-import { loadPictures } from '../pdf/pictures';
+import { loadPictures } from '../files/pictures';
 import type { Printer } from '../pdf/printer';
 import { nextInChain } from './chain';
 import { sealBlocks, signatureBlocks, signersOf } from './documents/closing';
 import { sealedFiles, type Evidence } from './evidence';
-import type { Identity } from './signature/sealingKey';
-import { restoreSince, restoresOf } from './restores';
-import { sceneOf } from './scene';
+import type { Identity } from '../pdf/signature/sealingKey';
+import { restoreSince, restoresOf } from '../pdf/signature/restores';
+import { documentSourceOf } from './documentSource';
 import type { Sealable } from './sealable';
 import {
   RECORD_FORMAT,
   type SealedRecord,
   type SignedRecord,
-} from './sealedRecord';
-import { sha256Of } from './sha256';
+} from '../pdf/signature/sealedRecord';
+import { sha256Of } from '../storage/sha256';
 
-export interface Workshop {
+export interface SealingTools {
   context: ServerContext;
   printer: Printer;
   identity: Identity;
@@ -42,14 +42,14 @@ export class DamagedFiles extends Error {
 
 /** The signed PDF that would be the next in its project. Nothing is stored. */
 export async function buildSeal(
-  { context, printer, identity }: Workshop,
+  { context, printer, identity }: SealingTools,
   { sealable, record, evidence }: Subject,
   pdfId: string,
 ) {
   const { ledger, blobs, db, installation, settings } = context;
-  const scene = await sceneOf(ledger.read(record.companyId), record);
-  const { company, project } = scene;
-  const described = await sealable.describe(record, scene);
+  const source = await documentSourceOf(ledger.read(record.companyId), record);
+  const { company, project } = source;
+  const described = await sealable.describe(record, source);
   const signers = signersOf(record, company, described.signers);
   const blocks = [
     ...described.document.blocks,
@@ -70,7 +70,7 @@ export async function buildSeal(
 
   const { epoch } = installation;
   const series = { companyId: company.id, projectId: project.id, epoch };
-  const restores = await restoresOf(scene.reader, project.id);
+  const restores = await restoresOf(source.reader, project.id);
   const seal = {
     id: newId(),
     pdfId,

@@ -1,4 +1,4 @@
-import type { Database } from '../database/schema';
+import type { Database } from '../storage/database/schema';
 
 interface Series {
   companyId: string;

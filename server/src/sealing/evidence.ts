@@ -8,8 +8,8 @@ import {
   type RecordType,
   type SiteFile,
 } from '@site-records/domain';
-import type { StoredRecords } from '../ledger/storedRecords';
-import type { SealedFile, SignedRecord } from './sealedRecord';
+import type { StoredRecords } from '../storage/storedRecords';
+import type { SealedFile, SignedRecord } from '../pdf/signature/sealedRecord';
 
 /** A file that a signed record names. */
 export interface Evidence {

@@ -1,14 +1,14 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import type { ServerContext } from '../context';
-import { installationFact } from '../database/installation';
+import { installationSetting } from '../storage/database/installation';
 import type { Printer } from '../pdf/printer';
 import { usingSetting } from '../settings';
-import { fingerprintOf, type Identity } from './signature/sealingKey';
+import { fingerprintOf, type Identity } from '../pdf/signature/sealingKey';
 
 const CERTIFICATE =
   /-----BEGIN CERTIFICATE-----[^-]+-----END CERTIFICATE-----/g;
-const FACT = 'sealingIdentity';
+const SETTING = 'sealingIdentity';
 
 function readIdentity(pem: string): Identity {
   if (!/-----BEGIN (RSA |EC )?PRIVATE KEY-----/.test(pem)) {
@@ -46,10 +46,10 @@ export async function ownIdentity(
   const kept = await db
     .selectFrom('installation')
     .select('value')
-    .where('name', '=', FACT)
+    .where('name', '=', SETTING)
     .executeTakeFirst();
   const pem = kept?.value ?? (await printer.run('selfIssue', installation.id));
-  return readIdentity(await installationFact(db, FACT, pem));
+  return readIdentity(await installationSetting(db, SETTING, pem));
 }
 
 /** Keeps the certificate for good, so that its PDFs are known as ours after the key has changed. */

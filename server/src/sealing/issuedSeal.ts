@@ -1,7 +1,7 @@
 import { fileType, sealType } from '@site-records/domain';
-import type { LedgerEntry } from '../ledger/ledger';
-import type { SealedRecord } from './sealedRecord';
-import { sealFacts } from './sealFacts';
+import type { LedgerTransaction } from '../storage/ledger';
+import type { SealedRecord } from '../pdf/signature/sealedRecord';
+import { sealFacts } from '../pdf/signature/sealFacts';
 
 /** All that the server keeps of a sealed PDF, besides its bytes. It can all be read from them. */
 export interface IssuedSeal {
@@ -14,14 +14,14 @@ export interface IssuedSeal {
 
 /** Gives a PDF that is in the store its records, its public page and its place in the chain. */
 export async function enterSeal(
-  entry: LedgerEntry,
+  tx: LedgerTransaction,
   { sealed, size, sha256, recordSha256, fingerprint }: IssuedSeal,
 ): Promise<void> {
   const { seal, record, table, title } = sealed;
   const { companyId, projectId } = record;
   const { id, epoch, number } = seal;
   const facts = JSON.stringify(sealFacts(sealed));
-  await entry.trx
+  await tx.trx
     .insertInto('sealChain')
     .values({ id, companyId, projectId, epoch, number, sha256, facts })
     .execute();
@@ -33,14 +33,14 @@ export async function enterSeal(
     createdAt: seal.sealedAt,
   };
   // In this order, a device never learns of the PDF before its file.
-  entry.put(fileType, {
+  tx.put(fileType, {
     ...head,
     id: seal.pdfId,
     size,
     kind: 'pdf',
     uploaded: true,
   });
-  entry.put(sealType, {
+  tx.put(sealType, {
     ...head,
     ...seal,
     recordSha256,

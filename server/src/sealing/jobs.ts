@@ -1,5 +1,5 @@
 import { newId } from '@site-records/domain';
-import type { Database, Tables } from '../database/schema';
+import type { Database, Tables } from '../storage/database/schema';
 
 /** A job that this process has taken up. */
 export type Job = Tables['sealJobs'] & { draftId: string };

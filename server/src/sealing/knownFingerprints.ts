@@ -1,5 +1,8 @@
 import { existsSync } from 'node:fs';
-import { connectPostgres, connectSqlite } from '../database/openDatabase';
+import {
+  connectPostgres,
+  connectSqlite,
+} from '../storage/database/openDatabase';
 import type { Settings } from '../settings';
 import { sqlitePath } from '../storage/openStorage';
 

@@ -7,15 +7,15 @@ import {
   type MissingPhotos,
   type SiteFile,
 } from '@site-records/domain';
-import type { LedgerWatcher } from '../ledger/ledger';
-import { sealableFor } from './sealables';
-import type { SignedRecord } from './sealedRecord';
+import type { LedgerWatcher } from '../storage/ledger';
+import { sealableFor, type Sealable } from './sealable';
+import type { SignedRecord } from '../pdf/signature/sealedRecord';
 
 /** Queues a job in the transaction that locks its record, and wakes it in the one that brings what it waits for. */
 export const queueJobs =
-  (onQueued: () => void): LedgerWatcher =>
-  async (writes, entry) => {
-    const { trx, companyId, afterCommit } = entry;
+  (sealables: readonly Sealable[], onQueued: () => void): LedgerWatcher =>
+  async (writes, tx) => {
+    const { trx, companyId, afterCommit } = tx;
     const of = <R>(wanted: (table: string) => unknown) =>
       writes.flatMap(({ type, record }) =>
         wanted(type.table) ? [record as R] : [],
@@ -23,7 +23,7 @@ export const queueJobs =
     const dueAt = new Date().toISOString();
     const jobs = writes.flatMap(({ type, record }) => {
       const { id, locked, pdfId, projectId } = record as SignedRecord;
-      return locked && !pdfId && sealableFor(type.table)
+      return locked && !pdfId && sealableFor(sealables, type.table)
         ? [{ recordId: id, tableName: type.table, projectId }]
         : [];
     });
@@ -37,7 +37,7 @@ export const queueJobs =
     // After a restore, a PDF that a device uploads may be one that this server sealed.
     const fromDevice = of(table => table === sealType.table).length === 0;
     for (const { id, kind, projectId } of fromDevice ? uploaded : []) {
-      if (kind === 'pdf' && (await restorationsIn(entry)).length > 0) {
+      if (kind === 'pdf' && (await restorationsIn(tx)).length > 0) {
         jobs.push({ recordId: id, tableName: fileType.table, projectId });
       }
     }

@@ -1,33 +1,16 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import {
-  idSchema,
   isId,
-  refuse,
   sealPagePath,
   sealType,
-  STAFF,
   type SealTrouble,
 } from '@site-records/domain';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
-import Joi from 'joi';
-import { actorIn } from '../auth/sessions';
+import type { FastifyInstance } from 'fastify';
+import { byId, type ById } from '../http/byId';
+import { staffCompany } from '../access/sessions';
 import type { ServerContext } from '../context';
-import { handOut } from '../pdf/handouts';
-import { itpBundle } from './itpBundle';
 import { CHECK_SCRIPT, sealPage, unknownSealPage } from './sealPage';
-
-type ById = { Params: { id: string } };
-
-const byId = { schema: { params: Joi.object({ id: idSchema }) } };
-
-export function staffCompany(request: FastifyRequest): string {
-  const { role, companyId } = actorIn(request);
-  if (!STAFF.includes(role)) {
-    throw refuse.notAllowed('Only admins and members read signed records.');
-  }
-  return companyId;
-}
 
 export function sealRoutes(guarded: FastifyInstance, context: ServerContext) {
   guarded.get<ById>('/sealing/:id', byId, async request => {
@@ -41,12 +24,6 @@ export function sealRoutes(guarded: FastifyInstance, context: ServerContext) {
       failures: job?.failures ?? 0,
       damagedIds: JSON.parse(job?.damagedIds ?? '[]'),
     } satisfies SealTrouble;
-  });
-
-  guarded.post<ById>('/itps/:id/bundle', byId, async request => {
-    const companyId = staffCompany(request);
-    const bundle = await itpBundle(context, companyId, request.params.id);
-    return handOut(context, request, { ...bundle, format: 'zip' });
   });
 }
 

@@ -1,7 +1,7 @@
 import { spacedHash, type Seal } from '@site-records/domain';
-import { html } from '../inductions/html';
-import { notice, pageFrame } from '../inductions/pageFrame';
-import type { SealFact } from './sealFacts';
+import { html } from '../publicPages/html';
+import { notice, pageFrame } from '../publicPages/pageFrame';
+import type { SealFact } from '../pdf/signature/sealFacts';
 
 export const CHECK_SCRIPT = '/public/seal.js';
 

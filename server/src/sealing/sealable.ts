@@ -5,10 +5,10 @@ import type {
   RecordType,
 } from '@site-records/domain';
 import type { Paragraph, PdfDocument } from '../pdf/document';
-import type { SignedRecord } from './sealedRecord';
+import type { SignedRecord } from '../pdf/signature/sealedRecord';
 
 /** What a document's description can draw on. */
-export interface Scene {
+export interface DocumentSource {
   reader: RecordReader;
   company: Company;
   project: Project;
@@ -37,5 +37,8 @@ export interface Description {
 /** A type with `signOffFields`, and what its PDF says. */
 export interface Sealable<R extends SignedRecord = SignedRecord> {
   type: RecordType<R>;
-  describe(record: R, scene: Scene): Promise<Description>;
+  describe(record: R, source: DocumentSource): Promise<Description>;
 }
+
+export const sealableFor = (sealables: readonly Sealable[], table: string) =>
+  sealables.find(({ type }) => type.table === table);

@@ -1,7 +1,7 @@
 import { fileType } from '@site-records/domain';
 import type { ServerContext } from '../context';
 import { logFault } from '../logFault';
-import { dropExpiredHandouts } from '../pdf/handouts';
+import { dropExpiredHandouts } from '../files/handouts';
 import { Printer } from '../pdf/printer';
 import { DamagedFiles } from './buildSeal';
 import { ownIdentity, rememberCertificate, suppliedIdentity } from './identity';
@@ -15,8 +15,8 @@ import {
 } from './jobs';
 import { queueJobs } from './queueJobs';
 import { sealRecord } from './sealRecord';
-import type { Identity } from './signature/sealingKey';
-import { takeBack } from './takeBack';
+import type { Identity } from '../pdf/signature/sealingKey';
+import { recoverSeal } from './recoverSeal';
 
 /** How soon it finds a retry that has fallen due, or a job that another process dropped. */
 const POLL_MS = 1000;
@@ -42,7 +42,7 @@ export class Sealer {
     if (sealPem) {
       await this.adopt(await suppliedIdentity(sealPem));
     }
-    context.ledger.watch(queueJobs(this.nudge));
+    context.ledger.watch(queueJobs(context.sealables, this.nudge));
     this.timer = setInterval(this.nudge, POLL_MS);
     this.nudge();
   }
@@ -97,7 +97,7 @@ export class Sealer {
         await this.dropUnlessIssued(job.companyId, abandonedId);
       }
       await (job.tableName === fileType.table
-        ? takeBack(context, printer, job)
+        ? recoverSeal(context, printer, job)
         : sealRecord({ context, printer, identity }, job));
     } catch (error) {
       if (this.stopped) {

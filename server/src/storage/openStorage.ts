@@ -5,10 +5,10 @@ import {
   connectPostgres,
   connectSqlite,
   migrated,
-} from '../database/openDatabase';
-import type { Database } from '../database/schema';
-import type { BlobStore } from '../files/blobStore';
-import { folderStore } from '../files/folderStore';
+} from './database/openDatabase';
+import type { Database } from './database/schema';
+import type { BlobStore } from './blobStore';
+import { folderStore } from './folderStore';
 import { usingSetting, type Settings } from '../settings';
 import { s3Store } from './s3Store';
 

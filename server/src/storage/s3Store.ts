@@ -5,8 +5,8 @@ import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { AwsClient } from 'aws4fetch';
-import type { BlobKey, BlobStore } from '../files/blobStore';
-import { verifiedBytes } from '../files/verifiedBytes';
+import type { BlobKey, BlobStore } from './blobStore';
+import { verifiedBytes } from './verifiedBytes';
 import type { S3Settings } from '../settings';
 
 /** Files in a bucket, as `COMPANY/ID`. Devices never reach the bucket: the server passes the bytes on. */

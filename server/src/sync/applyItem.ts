@@ -10,8 +10,8 @@ import {
   type SubcontractorReach,
 } from '@site-records/domain';
 import { noteFileClaims } from '../files/claims';
-import type { LedgerEntry } from '../ledger/ledger';
-import { refuseErasedWork } from '../projects/erasedWork';
+import type { LedgerTransaction } from '../storage/ledger';
+import { refuseErasedWork } from './erasedWork';
 
 export interface ItemOrigin {
   actor: Actor;
@@ -36,24 +36,24 @@ function checkInReach(
 
 /** Applies one item, and returns the refusal if it lost and was kept as a conflict. */
 export async function applyItem(
-  entry: LedgerEntry,
+  tx: LedgerTransaction,
   change: Change,
   { actor, reach, deviceId, at, receipt }: ItemOrigin,
 ): Promise<Refusal | undefined> {
-  await refuseErasedWork(entry, change, actor);
+  await refuseErasedWork(tx, change, actor);
   const { table, recordId } = change;
   const type = findRecordType(table);
   if (reach && type) {
-    checkInReach(change, await entry.get(type, recordId), reach);
+    checkInReach(change, await tx.get(type, recordId), reach);
   }
   const applied = await applyChange(change, {
     actor,
-    reader: entry,
+    reader: tx,
     at,
     server: {
       receipt,
-      stamps: await entry.stamps(table, recordId),
-      seq: entry.firstSeq,
+      stamps: await tx.stamps(table, recordId),
+      seq: tx.firstSeq,
       deviceId,
     },
   });
@@ -61,8 +61,8 @@ export async function applyItem(
     write => write.type === type && write.record.id === recordId,
   );
   checkInReach(change, own?.record, reach);
-  await noteFileClaims(entry, applied.fileClaims);
-  applied.writes.forEach(write => entry.put(write.type, write.record));
-  entry.putStamps(table, recordId, applied.stamps);
+  await noteFileClaims(tx, applied.fileClaims);
+  applied.writes.forEach(write => tx.put(write.type, write.record));
+  tx.putStamps(table, recordId, applied.stamps);
   return applied.lost;
 }

@@ -18,7 +18,7 @@ import {
   rowsOf,
   type CompanyScope,
   type RecordRow,
-} from './subcontractorReach';
+} from '../access/subcontractorReach';
 
 const RECENT_RECORDS = 500;
 

@@ -3,7 +3,7 @@ import {
   rowsOf,
   type CompanyScope,
   type RecordRow,
-} from './subcontractorReach';
+} from '../access/subcontractorReach';
 
 export const PAGE_RECORDS = 2000;
 const PAGE_BYTES = 2 * MEGABYTE;

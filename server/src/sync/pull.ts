@@ -2,7 +2,7 @@ import type { Actor, PullQuery, PullReply } from '@site-records/domain';
 import type { ServerContext } from '../context';
 import { headStart, historyPage } from './newestFirst';
 import { changesAfter, fitting, type Page } from './pages';
-import { viewChanges } from './subcontractorView';
+import { viewChanges } from '../access/subcontractorView';
 
 async function viewPage(
   context: ServerContext,

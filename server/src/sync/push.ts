@@ -6,16 +6,16 @@ import {
   type Change,
   type ChangeResult,
 } from '@site-records/domain';
-import { insertMany } from '../database/insertMany';
-import type { Tables } from '../database/schema';
-import { followTeamChanges } from '../auth/teamChanges';
+import { insertMany } from '../storage/database/insertMany';
+import type { Tables } from '../storage/database/schema';
+import { followTeamChanges } from '../access/teamChanges';
 import type { ServerContext } from '../context';
 import { isFullDisk } from '../http/errors';
-import type { LedgerEntry } from '../ledger/ledger';
+import type { LedgerTransaction } from '../storage/ledger';
 import { logFault } from '../logFault';
 import { applyItem } from './applyItem';
 import { deviceTimeOf, readChange } from './readChange';
-import { reachOf } from './subcontractorReach';
+import { reachOf } from '../access/subcontractorReach';
 
 /** An item as it came. Only its id has been checked, so that a bad item fails alone. */
 export type RawItem = { id: string; recordId?: unknown };
@@ -55,7 +55,7 @@ function worseSkew(then: number | undefined, now: number | null) {
 }
 
 async function earlierAnswers(
-  { trx, companyId }: LedgerEntry,
+  { trx, companyId }: LedgerTransaction,
   memberId: string,
   items: readonly RawItem[],
 ) {
@@ -77,7 +77,7 @@ async function earlierAnswers(
 
 /** Applies items in order. A repeat gets its first final answer; a 424 is not final. */
 export async function applyInOrder(
-  entry: LedgerEntry,
+  tx: LedgerTransaction,
   items: readonly RawItem[],
   sender: Sender,
   held = new Set<unknown>(),
@@ -85,14 +85,14 @@ export async function applyInOrder(
   const { actor } = sender;
   const { companyId, memberId } = actor;
   const reach =
-    actor.role === 'subcontractor' ? await reachOf(entry, memberId) : undefined;
-  const answers = await earlierAnswers(entry, memberId, items);
+    actor.role === 'subcontractor' ? await reachOf(tx, memberId) : undefined;
+  const answers = await earlierAnswers(tx, memberId, items);
   const changes = new Map(items.map(item => [item, readChange(item)]));
   const valid = [...changes.values()].filter(
     (change): change is Change => !(change instanceof Refusal),
   );
   for (const [table, some] of grouped(valid, change => change.table)) {
-    await entry.stored.prefetch(
+    await tx.stored.prefetch(
       table,
       some.map(change => change.recordId),
     );
@@ -116,7 +116,7 @@ export async function applyInOrder(
     const origin = { actor, reach, deviceId: sender.device.id, at, receipt };
     const result = resultOf(
       id,
-      await applyItem(entry, change, origin).catch(onlyRefusal),
+      await applyItem(tx, change, origin).catch(onlyRefusal),
     );
     if (result.status === WAITING) {
       held.add(recordId);
@@ -150,7 +150,7 @@ export async function applyInOrder(
           : await answer(change)),
     );
   }
-  const { trx } = entry;
+  const { trx } = tx;
   await insertMany(trx, log, rows => trx.insertInto('changes').values(rows));
   return results;
 }
@@ -173,9 +173,9 @@ export async function pushItems(
     const holding = new Set(held);
     const results = await context.ledger.write(
       sender.actor.companyId,
-      async entry => {
-        const answers = await applyInOrder(entry, items, sender, holding);
-        await followTeamChanges(context, entry, sender.actor);
+      async tx => {
+        const answers = await applyInOrder(tx, items, sender, holding);
+        await followTeamChanges(context, tx, sender.actor);
         return answers;
       },
     );

@@ -10,7 +10,7 @@ import {
 } from '@site-records/domain';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
-import { actorIn } from '../auth/sessions';
+import { actorIn } from '../access/sessions';
 import type { ServerContext } from '../context';
 import { pullPage } from './pull';
 import { pushItems, type RawItem } from './push';

@@ -43,8 +43,8 @@ export async function everyRole(server) {
   const { id: createdBy, companyId, createdAt } = admin.member;
   /** Gives the company the record that a restore leaves. */
   const markRestored = () =>
-    server.context.ledger.write(companyId, async entry =>
-      entry.put(restorationType, {
+    server.context.ledger.write(companyId, async tx =>
+      tx.put(restorationType, {
         id: randomUUID(),
         companyId,
         createdBy,

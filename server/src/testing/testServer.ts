@@ -1,7 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { admitByCode } from '../auth/admission';
+import { admitByCode } from '../access/admission';
 import { readSettings } from '../settings';
 import { startServer } from '../startServer';
 import { apiClient } from './apiClient';

@@ -2,7 +2,7 @@ import type { FileKind } from '@site-records/domain';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { useRead } from '../../hooks/useRead';
-import { describeFile } from '../../infrastructure/files/fileShelf';
+import { describeFile } from '../../infrastructure/files/fileService';
 import type { LocalRecords } from '../../infrastructure/records/localRecords';
 import { IconButton } from '../Button';
 import { PdfRow } from './PdfRow';

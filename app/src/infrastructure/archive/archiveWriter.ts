@@ -5,7 +5,7 @@ export const LARGE_FILE = 4 * MEGABYTE;
 
 type Pieces = Iterable<string> | AsyncIterable<string>;
 
-/** Where a file's bytes are: at a URI that the vault gave, or at the server's link. */
+/** Where a file's bytes are: at a URI that the storage gave, or at the server's link. */
 export interface FileSource {
   uri: string;
   held: boolean;

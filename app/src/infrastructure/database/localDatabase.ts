@@ -5,7 +5,7 @@ import type { SqliteDriver } from '../platform';
 
 export type Sql = SqliteRemoteDatabase;
 
-/** A record type's table; `outbox`, `files`, `diaryMarks` or `fact NAME`; `saved`, for new work to send; or `typing`, where more of it is likely to follow. */
+/** A record type's table; `outbox`, `files`, `diaryMarks` or `setting NAME`; `saved`, for new work to send; or `typing`, where more of it is likely to follow. */
 export type Topic = string;
 
 /** A write transaction. `changed` collects what it touched, to tell listeners after the commit. */

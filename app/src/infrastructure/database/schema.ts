@@ -108,7 +108,7 @@ export const ownFiles = sqliteTable(
 );
 
 /** Small values that stay on the device: the cursor, drafts, the project last opened. */
-export const factRows = sqliteTable('facts', {
+export const settingRows = sqliteTable('facts', {
   name: text().primaryKey(),
   value: text().notNull(),
 });

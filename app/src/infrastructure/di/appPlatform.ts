@@ -6,14 +6,14 @@ import { watchConnection } from '../device/connection';
 import { deviceLabel, fixedServerUrl } from '../device/identity';
 import { secretStore } from '../device/secretStore';
 import { documentPicker } from '../files/documentPicker';
-import { openVault } from '../files/vault';
+import { openFileStorage } from '../files/fileStorage';
 import type { Platform } from '../platform';
 import { shareFile } from '../sharing/shareFile';
 
 /** The phone's adapters, or in the browser their `.web` twins. */
 export const appPlatform: Platform = {
   openSqlite,
-  openVault,
+  openFileStorage,
   secrets: secretStore,
   photos: photoPicker,
   documents: documentPicker,

@@ -6,12 +6,12 @@ import {
   type InjectionToken,
 } from 'tsyringe';
 import { ServerApi } from '../api/serverApi';
-import { readFact, writeFact } from '../database/facts';
+import { readSetting, writeSetting } from '../database/settings';
 import { LocalDatabase } from '../database/localDatabase';
 import { migrateDevice } from '../database/migrate';
-import { FileShelf } from '../files/fileShelf';
+import { FileService } from '../files/fileService';
 import { FileTransfers } from '../files/fileTransfers';
-import type { FileVault, Platform } from '../platform';
+import type { FileStorage, Platform } from '../platform';
 import { LocalRecords } from '../records/localRecords';
 import { RecordWriter } from '../records/recordWriter';
 import { InAppNotifier, type Notifier } from '../sync/notifier';
@@ -29,12 +29,12 @@ interface Services {
   platform: Platform;
   account: SignedIn;
   db: LocalDatabase;
-  vault: FileVault;
+  storage: FileStorage;
   api: ServerApi;
   records: LocalRecords;
   writer: RecordWriter;
   transfers: FileTransfers;
-  files: FileShelf;
+  files: FileService;
   notifier: Notifier;
   sync: SyncEngine;
 }
@@ -49,10 +49,10 @@ const tokenOf = <Name extends keyof Services>(name: Name) =>
 
 function deviceIdOf(db: LocalDatabase): Promise<string> {
   return db.write(async tx => {
-    const known = await readFact<string>(tx.sql, 'deviceId');
+    const known = await readSetting<string>(tx.sql, 'deviceId');
     const id = known ?? newId();
     if (!known) {
-      await writeFact(tx, 'deviceId', id);
+      await writeSetting(tx, 'deviceId', id);
     }
     return id;
   });
@@ -67,7 +67,7 @@ export async function openDevice(
   const db = new LocalDatabase(await platform.openSqlite(storageName));
   await migrateDevice(db);
   const deviceId = await deviceIdOf(db);
-  const vault = await platform.openVault(storageName);
+  const storage = await platform.openFileStorage(storageName);
 
   const container = root.createChildContainer();
   const get = <Name extends keyof Services>(name: Name) =>
@@ -76,18 +76,18 @@ export async function openDevice(
     platform: () => platform,
     account: () => account,
     db: () => db,
-    vault: () => vault,
+    storage: () => storage,
     api: () => new ServerApi(platform, account.serverUrl, account.token),
     records: () => new LocalRecords(db.sql),
     writer: () => new RecordWriter(db, account, platform.now),
-    transfers: () => new FileTransfers(vault, get('api')),
+    transfers: () => new FileTransfers(storage, get('api')),
     files: () =>
-      new FileShelf(db, vault, get('api'), platform, get('transfers')),
+      new FileService(db, storage, get('api'), platform, get('transfers')),
     notifier: () => new InAppNotifier(account.memberId),
     sync: () =>
       new SyncEngine({
         db,
-        vault,
+        storage,
         platform,
         deviceId,
         actor: account,

@@ -1,26 +1,26 @@
 import { FILE_FORMATS, type SiteFile } from '@site-records/domain';
 import type { ServerApi } from '../api/serverApi';
-import type { FileVault, TransferWatch } from '../platform';
+import type { FileStorage, TransferWatch } from '../platform';
 
 type Moving = Pick<SiteFile, 'id' | 'kind' | 'size' | 'sha256'>;
 
-export const vaultName = ({ id, kind }: Pick<SiteFile, 'id' | 'kind'>) =>
+export const storageName = ({ id, kind }: Pick<SiteFile, 'id' | 'kind'>) =>
   `${id}.${FILE_FORMATS[kind].extension}`;
 
-/** Moves files' bytes between the vault and the server's links, and says how far each has got. */
+/** Moves files' bytes between the storage and the server's links, and says how far each has got. */
 export class FileTransfers {
   private readonly percents = new Map<string, number>();
   private readonly listeners = new Set<() => void>();
 
   constructor(
-    private readonly vault: FileVault,
+    private readonly storage: FileStorage,
     private readonly api: ServerApi,
   ) {}
 
   /** Returns the reply's status. */
   upload(file: Moving, link: string): Promise<number> {
     return this.follow(file, watch =>
-      this.vault.upload(vaultName(file), this.api.onOwnServer(link), watch),
+      this.storage.upload(storageName(file), this.api.onOwnServer(link), watch),
     );
   }
 
@@ -28,7 +28,7 @@ export class FileTransfers {
   download(file: Moving, link: string): Promise<boolean> {
     const url = this.api.onOwnServer(link);
     return this.follow(file, watch =>
-      this.vault.download(vaultName(file), url, file.sha256, watch),
+      this.storage.download(storageName(file), url, file.sha256, watch),
     );
   }
 

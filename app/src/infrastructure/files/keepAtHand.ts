@@ -1,14 +1,14 @@
 import { projectType, type RecordType } from '@site-records/domain';
-import { factTopic } from '../database/facts';
+import { settingTopic } from '../database/settings';
 import type { Device } from '../di/device';
 import type { LocalRecords } from '../records/localRecords';
 import { Lane } from '../sync/lane';
-import { CAUGHT_UP_FACT, hasHistoryToCome } from '../sync/pullChanges';
-import { vaultName } from './fileTransfers';
+import { CAUGHT_UP_SETTING, hasHistoryToCome } from '../sync/pullChanges';
+import { storageName } from './fileTransfers';
 
 /** Downloads some of each active project's PDFs in the background, and again when `type` changes, until it is stopped. */
 export function keepAtHand(
-  { db, records, files, vault, platform }: Device,
+  { db, records, files, storage, platform }: Device,
   type: RecordType,
   wanted: (records: LocalRecords, projectId: string) => Promise<string[]>,
 ): () => void {
@@ -24,7 +24,10 @@ export function keepAtHand(
     for (const project of active) {
       for (const id of await wanted(records, project.id)) {
         // Asking the database about each held file would hold up the screen's reads.
-        if (!stopped && !(await vault.uriOf(vaultName({ id, kind: 'pdf' })))) {
+        if (
+          !stopped &&
+          !(await storage.uriOf(storageName({ id, kind: 'pdf' })))
+        ) {
           await files.open(id).catch(error => failures.push(error));
         }
       }
@@ -40,8 +43,8 @@ export function keepAtHand(
   const cleanUps = [
     db.onChange(
       changed =>
-        [type.table, projectType.table, factTopic(CAUGHT_UP_FACT)].some(topic =>
-          changed.has(topic),
+        [type.table, projectType.table, settingTopic(CAUGHT_UP_SETTING)].some(
+          topic => changed.has(topic),
         ) && download(),
     ),
     platform.watchConnection(download),

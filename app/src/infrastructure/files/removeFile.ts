@@ -1,15 +1,15 @@
 import type { FileKind } from '@site-records/domain';
-import type { FileVault } from '../platform';
-import { vaultName } from './fileTransfers';
+import type { FileStorage } from '../platform';
+import { storageName } from './fileTransfers';
 
-/** Where the vault keeps the small picture of a photo, or of a drawing's first page. */
+/** Where the storage keeps the small picture of a photo, or of a drawing's first page. */
 export const thumbnailName = (fileId: string) => `${fileId}.thumbnail.jpg`;
 
 /** Takes a file off this device, with any picture that was made of it. */
 export async function removeFile(
-  vault: FileVault,
+  storage: FileStorage,
   file: { id: string; kind: FileKind },
 ) {
-  await vault.remove(vaultName(file));
-  await vault.remove(thumbnailName(file.id));
+  await storage.remove(storageName(file));
+  await storage.remove(thumbnailName(file.id));
 }

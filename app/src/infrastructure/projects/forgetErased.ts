@@ -10,7 +10,7 @@ import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { Transaction } from '../database/localDatabase';
 import { outboxItems, ownFiles, recordRows } from '../database/schema';
 import { removeFile } from '../files/removeFile';
-import type { FileVault } from '../platform';
+import type { FileStorage } from '../platform';
 import { LocalRecords } from '../records/localRecords';
 import { removeRows } from '../records/saveRows';
 
@@ -28,7 +28,7 @@ async function idsInUnsentWork({ sql }: Transaction) {
 async function forgetFiles(
   tx: Transaction,
   projectId: string,
-  vault: FileVault,
+  storage: FileStorage,
 ) {
   const own = await tx.sql
     .select()
@@ -44,7 +44,7 @@ async function forgetFiles(
   ];
   const gone = known.filter(({ id }) => !kept.has(id));
   for (const file of gone) {
-    await removeFile(vault, file);
+    await removeFile(storage, file);
   }
   for (const ids of chunked(gone.map(file => file.id))) {
     await tx.sql.delete(ownFiles).where(inArray(ownFiles.id, ids));
@@ -79,11 +79,11 @@ async function forgetRecords(tx: Transaction, projectId: string) {
 export async function forgetErasedProjects(
   tx: Transaction,
   pulled: readonly PulledRecord[],
-  vault: FileVault,
+  storage: FileStorage,
 ): Promise<void> {
   for (const { table, id, data } of pulled) {
     if (table === projectType.table && asBag(data).status === 'erased') {
-      await forgetFiles(tx, id, vault);
+      await forgetFiles(tx, id, storage);
       await forgetRecords(tx, id);
     }
   }

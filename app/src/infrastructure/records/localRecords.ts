@@ -9,7 +9,7 @@ import {
 } from '@site-records/domain';
 import { and, count, desc, eq, gte, inArray, lt, sql } from 'drizzle-orm';
 import { among } from '../database/among';
-import { factTopic, readFact } from '../database/facts';
+import { settingTopic, readSetting } from '../database/settings';
 import type { Sql, Topic } from '../database/localDatabase';
 import { diaryMarks, ownFiles, recordRows } from '../database/schema';
 
@@ -149,7 +149,7 @@ export class LocalRecords implements RecordReader {
     return row;
   }
 
-  fact<T>(name: string): Promise<T | null> {
-    return readFact<T>(this.reading(factTopic(name)), name);
+  setting<T>(name: string): Promise<T | null> {
+    return readSetting<T>(this.reading(settingTopic(name)), name);
   }
 }

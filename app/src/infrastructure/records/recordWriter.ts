@@ -12,7 +12,7 @@ import {
 } from '@site-records/domain';
 import { and, eq, inArray, min } from 'drizzle-orm';
 import { strToU8 } from 'fflate';
-import { readFact } from '../database/facts';
+import { readSetting } from '../database/settings';
 import type { LocalDatabase, Transaction } from '../database/localDatabase';
 import { outboxItems, ownFiles } from '../database/schema';
 import { localActor } from './localActor';
@@ -20,7 +20,7 @@ import { LocalRecords } from './localRecords';
 import { retypedItem } from './retyped';
 import { saveLocalRows } from './saveRows';
 
-export const CLOCK_SKEW_FACT = 'clockSkewMs';
+export const CLOCK_SKEW_SETTING = 'clockSkewMs';
 
 /** Room for the rest of a push around one payload. */
 const PAYLOAD_BYTES = LIMITS.pushBytes - 4096;
@@ -123,7 +123,7 @@ export class RecordWriter {
     return this.db.write(async tx => {
       const reader = new RecordOverlay(new LocalRecords(tx.sql));
       const actor = await localActor(reader, this.signedIn);
-      const clockSkewMs = await readFact<number>(tx.sql, CLOCK_SKEW_FACT);
+      const clockSkewMs = await readSetting<number>(tx.sql, CLOCK_SKEW_SETTING);
       const items: (typeof outboxItems.$inferInsert)[] = [];
       for (const edit of edits) {
         const { op, type, recordId } = edit;

@@ -1,13 +1,13 @@
 import { findRecordType, linksOf, memberType } from '@site-records/domain';
 import { inArray } from 'drizzle-orm';
-import { readFact, writeFact } from '../database/facts';
+import { readSetting, writeSetting } from '../database/settings';
 import type { Transaction } from '../database/localDatabase';
 import { outboxItems, recordRows } from '../database/schema';
 import { LocalRecords } from '../records/localRecords';
 import { saveServerRows } from '../records/saveRows';
 import { forgetRemoved } from './forgetRemoved';
 import { UNSENT } from './outbox';
-import { CAUGHT_UP_FACT, CURSOR_FACT } from './pullChanges';
+import { CAUGHT_UP_SETTING, CURSOR_SETTING } from './pullChanges';
 import type { SyncParts } from './syncParts';
 
 /** The records that unsent work changes or refers to, without which it could not be put into words. */
@@ -24,10 +24,14 @@ async function idsBehindUnsentWork({ sql }: Transaction): Promise<string[]> {
 }
 
 /** Takes the company's records off a removed member's device. Their unsent work stays, and if they are brought back all is fetched afresh. */
-export const forgetCompany = ({ db, vault, actor }: SyncParts): Promise<void> =>
+export const forgetCompany = ({
+  db,
+  storage,
+  actor,
+}: SyncParts): Promise<void> =>
   db.write(async tx => {
     const { memberId, companyId } = actor;
-    if ((await readFact(tx.sql, CURSOR_FACT)) === null) {
+    if ((await readSetting(tx.sql, CURSOR_SETTING)) === null) {
       return;
     }
     const kept = new Set([
@@ -39,9 +43,9 @@ export const forgetCompany = ({ db, vault, actor }: SyncParts): Promise<void> =>
       .select({ table: recordRows.table, id: recordRows.id })
       .from(recordRows);
     const removed = held.filter(({ id }) => !kept.has(id));
-    await forgetRemoved(tx, { removed, removeAll: false }, vault);
-    await writeFact(tx, CURSOR_FACT, null);
-    await writeFact(tx, CAUGHT_UP_FACT, null);
+    await forgetRemoved(tx, { removed, removeAll: false }, storage);
+    await writeSetting(tx, CURSOR_SETTING, null);
+    await writeSetting(tx, CAUGHT_UP_SETTING, null);
 
     const member = await new LocalRecords(tx.sql).get(memberType, memberId);
     if (member) {

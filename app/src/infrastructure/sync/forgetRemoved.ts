@@ -2,7 +2,7 @@ import { fileType, type PullReply } from '@site-records/domain';
 import type { Transaction } from '../database/localDatabase';
 import { recordRows } from '../database/schema';
 import { removeFile } from '../files/removeFile';
-import type { FileVault } from '../platform';
+import type { FileStorage } from '../platform';
 import { LocalRecords } from '../records/localRecords';
 import { removeRows } from '../records/saveRows';
 
@@ -10,7 +10,7 @@ import { removeRows } from '../records/saveRows';
 export async function forgetRemoved(
   tx: Transaction,
   { removed, removeAll }: Pick<PullReply, 'removed' | 'removeAll'>,
-  vault: FileVault,
+  storage: FileStorage,
 ): Promise<void> {
   const gone = removeAll
     ? await tx.sql
@@ -21,7 +21,7 @@ export async function forgetRemoved(
   for (const { table, id } of gone) {
     const file = table === fileType.table && (await held.get(fileType, id));
     if (file && !(await held.ownFile(id))) {
-      await removeFile(vault, file);
+      await removeFile(storage, file);
     }
   }
   await removeRows(tx, gone);

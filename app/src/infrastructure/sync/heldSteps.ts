@@ -6,15 +6,15 @@ import {
   type Bag,
 } from '@site-records/domain';
 import { and, eq, gt, inArray } from 'drizzle-orm';
-import { readFact, writeFact } from '../database/facts';
+import { readSetting, writeSetting } from '../database/settings';
 import type { Transaction } from '../database/localDatabase';
 import { outboxItems, ownFiles, recordRows } from '../database/schema';
-import { AFRESH } from './outbox';
+import { NOT_YET_TRIED } from './outbox';
 
 // After a restore, devices come back in any order. A defect's closing that was resent before the
 // subcontractor's "ready for check" would move nothing, so each step waits for the one before it.
 
-const HELD_FACT = 'heldSteps';
+const HELD_SETTING = 'heldSteps';
 
 /** The device with the earlier step may be gone for good. */
 const PATIENCE_MS = 7 * 24 * 60 * 60_000;
@@ -99,11 +99,11 @@ async function setHeld(
 ) {
   await tx.sql
     .update(outboxItems)
-    .set(held ? { state: 'done' } : AFRESH)
+    .set(held ? { state: 'done' } : NOT_YET_TRIED)
     .where(eq(outboxItems.id, id));
   await tx.sql
     .update(ownFiles)
-    .set(held ? { state: 'uploaded' } : AFRESH)
+    .set(held ? { state: 'uploaded' } : NOT_YET_TRIED)
     .where(inArray(ownFiles.id, fileIds));
   tx.changed.add('outbox').add('files');
 }
@@ -112,7 +112,7 @@ export async function holdSteps(tx: Transaction, steps: readonly HeldStep[]) {
   for (const step of steps) {
     await setHeld(tx, step, true);
   }
-  await writeFact(tx, HELD_FACT, steps);
+  await writeSetting(tx, HELD_SETTING, steps);
 }
 
 async function isItsTurn(
@@ -135,7 +135,7 @@ async function isItsTurn(
 
 /** Queues each held step once the restored server shows this device its record, with the step before it. */
 export async function releaseSteps(tx: Transaction, serverNow: number) {
-  const steps = (await readFact<HeldStep[]>(tx.sql, HELD_FACT)) ?? [];
+  const steps = (await readSetting<HeldStep[]>(tx.sql, HELD_SETTING)) ?? [];
   const still: HeldStep[] = [];
   for (const step of steps) {
     const { until = serverNow + PATIENCE_MS } = step;
@@ -150,6 +150,6 @@ export async function releaseSteps(tx: Transaction, serverNow: number) {
     }
   }
   if (!sameValue(still, steps)) {
-    await writeFact(tx, HELD_FACT, still);
+    await writeSetting(tx, HELD_SETTING, still);
   }
 }

@@ -8,10 +8,10 @@ import {
 import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../database/localDatabase';
 import { ownFiles, recordRows } from '../database/schema';
-import { vaultName } from '../files/fileTransfers';
-import type { FileVault } from '../platform';
+import { storageName } from '../files/fileTransfers';
+import type { FileStorage } from '../platform';
 import { saveServerRows } from '../records/saveRows';
-import { AFRESH } from './outbox';
+import { NOT_YET_TRIED } from './outbox';
 
 async function lostByServer<R extends SiteRecord>(
   tx: Transaction,
@@ -50,17 +50,25 @@ export const settleLostConflicts = (tx: Transaction) =>
  */
 export async function settleLostFiles(
   tx: Transaction,
-  vault: FileVault,
+  storage: FileStorage,
 ): Promise<void> {
   const files = await markLost(tx, fileType, { uploaded: false });
   const seals = await lostByServer(tx, sealType);
   const sealedIds = new Set(seals.map(seal => seal.pdfId));
   for (const file of files) {
     const { id, projectId, kind, size, sha256, createdAt } = file;
-    if (sealedIds.has(id) && (await vault.uriOf(vaultName(file)))) {
+    if (sealedIds.has(id) && (await storage.uriOf(storageName(file)))) {
       await tx.sql
         .insert(ownFiles)
-        .values({ id, projectId, kind, size, sha256, createdAt, ...AFRESH })
+        .values({
+          id,
+          projectId,
+          kind,
+          size,
+          sha256,
+          createdAt,
+          ...NOT_YET_TRIED,
+        })
         .onConflictDoUpdate({ target: ownFiles.id, set: { attempts: 0 } });
     }
   }

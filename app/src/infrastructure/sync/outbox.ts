@@ -32,7 +32,7 @@ export function putOff(row: { waitingSince: number | null }, now: Date) {
 }
 
 /** The columns of a change or file that is to be sent as if for the first time. */
-export const AFRESH = {
+export const NOT_YET_TRIED = {
   state: 'pending',
   lastError: null,
   waitingSince: null,

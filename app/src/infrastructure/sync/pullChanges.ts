@@ -1,9 +1,9 @@
 import type { PullReply } from '@site-records/domain';
-import { readFact, writeFact } from '../database/facts';
+import { readSetting, writeSetting } from '../database/settings';
 import type { Transaction } from '../database/localDatabase';
 import { forgetErasedProjects } from '../projects/forgetErased';
 import type { LocalRecords } from '../records/localRecords';
-import { CLOCK_SKEW_FACT } from '../records/recordWriter';
+import { CLOCK_SKEW_SETTING } from '../records/recordWriter';
 import { saveServerRows } from '../records/saveRows';
 import { forgetRemoved } from './forgetRemoved';
 import { newAssignments } from './newAssignments';
@@ -16,14 +16,15 @@ import {
 } from './replay';
 import type { SyncParts } from './syncParts';
 
-export const CURSOR_FACT = 'cursor';
+export const CURSOR_SETTING = 'cursor';
 
 /** Set once a pull has reached the end, so that "no projects" can be told from "not here yet". */
-export const CAUGHT_UP_FACT = 'caughtUp';
+export const CAUGHT_UP_SETTING = 'caughtUp';
 
 /** Whether the first sync has brought some of the records, and not yet all. */
 export const hasHistoryToCome = async (records: LocalRecords) =>
-  !(await records.fact(CAUGHT_UP_FACT)) && !!(await records.fact(CURSOR_FACT));
+  !(await records.setting(CAUGHT_UP_SETTING)) &&
+  !!(await records.setting(CURSOR_SETTING));
 
 /** Smaller drifts than this are not worth a write. */
 const SKEW_STEP_MS = 10_000;
@@ -33,9 +34,9 @@ const skewOf = (asked: number, answered: number, serverNow: number) =>
   Math.min(Math.max(serverNow, asked), answered) - serverNow;
 
 async function noteSkew(tx: Transaction, skewMs: number) {
-  const known = await readFact<number>(tx.sql, CLOCK_SKEW_FACT);
+  const known = await readSetting<number>(tx.sql, CLOCK_SKEW_SETTING);
   if (known === null || Math.abs(known - skewMs) > SKEW_STEP_MS) {
-    await writeFact(tx, CLOCK_SKEW_FACT, skewMs);
+    await writeSetting(tx, CLOCK_SKEW_SETTING, skewMs);
   }
 }
 
@@ -43,30 +44,30 @@ async function savePage(
   tx: Transaction,
   page: PullReply,
   moved: boolean,
-  { actor, vault }: SyncParts,
+  { actor, storage }: SyncParts,
 ) {
   const serverNow = Date.parse(page.serverTime);
-  const caughtUp = await readFact<boolean>(tx.sql, CAUGHT_UP_FACT);
+  const caughtUp = await readSetting<boolean>(tx.sql, CAUGHT_UP_SETTING);
   const news =
     caughtUp && (await newAssignments(tx, page.records, actor.memberId));
   const changedHere = await countChangedHere(tx);
   const restored = await noteEpoch(tx, page.epoch);
-  await forgetRemoved(tx, page, vault);
+  await forgetRemoved(tx, page, storage);
   await saveServerRows(tx, page.records);
-  await forgetErasedProjects(tx, page.records, vault);
+  await forgetErasedProjects(tx, page.records, storage);
   if (!page.more) {
-    await finishRestore(tx, serverNow, vault);
+    await finishRestore(tx, serverNow, storage);
   }
   const finished = !page.more && (await finishSentItems(tx, serverNow));
   if (moved) {
-    await writeFact(tx, CURSOR_FACT, page.cursor);
-    await pruneAcknowledged(tx, serverNow, vault);
+    await writeSetting(tx, CURSOR_SETTING, page.cursor);
+    await pruneAcknowledged(tx, serverNow, storage);
   }
   if (page.more && page.widened) {
-    await writeFact(tx, CAUGHT_UP_FACT, null);
+    await writeSetting(tx, CAUGHT_UP_SETTING, null);
   }
   if (!page.more && !caughtUp) {
-    await writeFact(tx, CAUGHT_UP_FACT, true);
+    await writeSetting(tx, CAUGHT_UP_SETTING, true);
   }
   // Until the last page, the outbox is applied again only if this one replaced some of its work.
   const stale = page.more
@@ -92,7 +93,7 @@ async function fetchPage({ api, platform }: SyncParts, since: string) {
  */
 export async function pullChanges(parts: SyncParts, givesWay = () => false) {
   const { db, actor, notifier } = parts;
-  const first = (await readFact<string>(db.sql, CURSOR_FACT)) ?? '';
+  const first = (await readSetting<string>(db.sql, CURSOR_SETTING)) ?? '';
   let [since, restored, more] = [first, false, true];
   let coming = fetchPage(parts, first);
   while (more) {

@@ -9,13 +9,13 @@ import {
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { messageOf } from '../api/serverApi';
 import { among } from '../database/among';
-import { readFact } from '../database/facts';
+import { readSetting } from '../database/settings';
 import type { Transaction } from '../database/localDatabase';
 import { outboxItems } from '../database/schema';
 import { refusalNews } from './notifier';
 import { changeOf, putOff, type OutboxRow } from './outbox';
 import { reapplyOutbox } from './reapplyOutbox';
-import { EPOCH_FACT } from './replay';
+import { EPOCH_SETTING } from './replay';
 import type { SyncParts } from './syncParts';
 
 /** Well under the server's limit, so that a push gets through a weak signal. */
@@ -49,7 +49,7 @@ async function pushBatch(
     items: batch.map(changeOf),
     device: { id: deviceId, label: platform.deviceLabel() },
     sentAt: platform.now().toISOString(),
-    epoch: (await readFact<string>(db.sql, EPOCH_FACT)) ?? undefined,
+    epoch: (await readSetting<string>(db.sql, EPOCH_SETTING)) ?? undefined,
   };
   const { results } = await api
     .post<PushReply>('/sync/push', request, 'results')

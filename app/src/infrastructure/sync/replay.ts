@@ -1,19 +1,19 @@
 import { restorationType } from '@site-records/domain';
 import { and, eq, inArray, isNull, lt } from 'drizzle-orm';
-import { readFact, writeFact } from '../database/facts';
+import { readSetting, writeSetting } from '../database/settings';
 import type { Transaction } from '../database/localDatabase';
 import { outboxItems, ownFiles, recordRows } from '../database/schema';
-import { vaultName } from '../files/fileTransfers';
-import type { FileVault } from '../platform';
+import { storageName } from '../files/fileTransfers';
+import type { FileStorage } from '../platform';
 import { noteWhatWasIssued } from './afterRestore';
 import { holdSteps, releaseSteps } from './heldSteps';
 import { settleLostConflicts, settleLostFiles } from './lostByServer';
-import { AFRESH } from './outbox';
+import { NOT_YET_TRIED } from './outbox';
 
-export const EPOCH_FACT = 'epoch';
+export const EPOCH_SETTING = 'epoch';
 
 /** Set from when a restore is noticed until all of the restored server's records are here. */
-const RESTORING_FACT = 'restoring';
+const RESTORING_SETTING = 'restoring';
 
 const KEPT_MS = 30 * 24 * 60 * 60_000;
 
@@ -22,15 +22,15 @@ export async function noteEpoch(
   tx: Transaction,
   epoch: string,
 ): Promise<boolean> {
-  const known = await readFact<string>(tx.sql, EPOCH_FACT);
+  const known = await readSetting<string>(tx.sql, EPOCH_SETTING);
   if (known === epoch) {
     return false;
   }
-  await writeFact(tx, EPOCH_FACT, epoch);
+  await writeSetting(tx, EPOCH_SETTING, epoch);
   if (known === null) {
     return false;
   }
-  await writeFact(tx, RESTORING_FACT, true);
+  await writeSetting(tx, RESTORING_SETTING, true);
   const steps = await noteWhatWasIssued(tx);
   // Confirming the team after an earlier restore says nothing of this one.
   await tx.sql
@@ -41,12 +41,12 @@ export async function noteEpoch(
   await tx.sql.update(outboxItems).set({ baseSeq: 0 });
   await tx.sql
     .update(outboxItems)
-    .set(AFRESH)
+    .set(NOT_YET_TRIED)
     .where(inArray(outboxItems.state, ['sent', 'done']));
   await holdSteps(tx, steps);
   await tx.sql
     .update(ownFiles)
-    .set(AFRESH)
+    .set(NOT_YET_TRIED)
     .where(eq(ownFiles.state, 'uploaded'));
   tx.changed.add('outbox').add('files');
   return true;
@@ -56,12 +56,12 @@ export async function noteEpoch(
 export async function finishRestore(
   tx: Transaction,
   serverNow: number,
-  vault: FileVault,
+  storage: FileStorage,
 ) {
-  if (await readFact<boolean>(tx.sql, RESTORING_FACT)) {
-    await settleLostFiles(tx, vault);
+  if (await readSetting<boolean>(tx.sql, RESTORING_SETTING)) {
+    await settleLostFiles(tx, storage);
     await settleLostConflicts(tx);
-    await writeFact(tx, RESTORING_FACT, null);
+    await writeSetting(tx, RESTORING_SETTING, null);
     tx.changed.add('files');
   }
   await releaseSteps(tx, serverNow);
@@ -87,7 +87,7 @@ export async function finishSentItems(
 export async function pruneAcknowledged(
   tx: Transaction,
   serverNow: number,
-  vault: FileVault,
+  storage: FileStorage,
 ): Promise<void> {
   const before = serverNow - KEPT_MS;
   await tx.sql
@@ -100,6 +100,6 @@ export async function pruneAcknowledged(
     .where(and(eq(ownFiles.state, 'uploaded'), lt(ownFiles.doneAt, before)))
     .returning();
   for (const file of old.filter(({ kind }) => kind === 'photo')) {
-    await vault.remove(vaultName(file));
+    await storage.remove(storageName(file));
   }
 }

@@ -1,17 +1,17 @@
 import type { Actor } from '@site-records/domain';
 import type { ServerApi } from '../api/serverApi';
 import type { LocalDatabase } from '../database/localDatabase';
-import type { FileShelf } from '../files/fileShelf';
+import type { FileService } from '../files/fileService';
 import type { FileTransfers } from '../files/fileTransfers';
-import type { FileVault, Platform } from '../platform';
+import type { FileStorage, Platform } from '../platform';
 import type { Notifier } from './notifier';
 
 /** What syncing works with. */
 export interface SyncParts {
   db: LocalDatabase;
   api: ServerApi;
-  vault: FileVault;
-  files: FileShelf;
+  storage: FileStorage;
+  files: FileService;
   transfers: FileTransfers;
   platform: Platform;
   notifier: Notifier;

@@ -2,7 +2,7 @@ import { refuse, Refusal, type FileAnnouncement } from '@site-records/domain';
 import { and, eq } from 'drizzle-orm';
 import { messageOf, Unreachable } from '../api/serverApi';
 import { ownFiles } from '../database/schema';
-import { vaultName } from '../files/fileTransfers';
+import { storageName } from '../files/fileTransfers';
 import { refusalNews } from './notifier';
 import { putOff } from './outbox';
 import type { SyncParts } from './syncParts';
@@ -12,7 +12,7 @@ type OwnFile = typeof ownFiles.$inferSelect;
 const FINAL_STATUSES = [403, 409, 413, 422];
 
 async function upload(
-  { api, vault, transfers }: SyncParts,
+  { api, storage, transfers }: SyncParts,
   file: OwnFile,
 ): Promise<void> {
   const { id, projectId, kind, size, sha256, createdAt } = file;
@@ -31,7 +31,7 @@ async function upload(
   if (uploaded) {
     return;
   }
-  if (!(await vault.uriOf(vaultName(file)))) {
+  if (!(await storage.uriOf(storageName(file)))) {
     throw refuse.badFile('The file is no longer on this device.');
   }
   const status = await transfers.upload(file, uploadUrl);

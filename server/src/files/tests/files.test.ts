@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { sha256Of } from '../../sealing/sha256';
+import { sha256Of } from '../../storage/sha256';
 import { photoBytes, sampleJob, signatureBytes } from '../../testing/sampleJob';
 import { testServer } from '../../testing/testServer';
-import { folderStore } from '../folderStore';
+import { folderStore } from '../../storage/folderStore';
 
 let server, admin, projectId, photo;
 beforeAll(async () => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { eventually } from '../../../../e2e/support/eventually';
-import { isPostgres } from '../../database/openDatabase';
+import { isPostgres } from '../../storage/database/openDatabase';
 import { logFault } from '../../logFault';
 import { readSettings } from '../../settings';
 import { testServer } from '../../testing/testServer';

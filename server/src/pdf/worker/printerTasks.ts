@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { workerData } from 'node:worker_threads';
 import { zipSync } from 'fflate';
-import type { Identity } from '../../sealing/signature/sealingKey';
+import type { Identity } from '../signature/sealingKey';
 import type { PdfDocument, Pictures } from '../document';
 
 interface Printable {
@@ -32,7 +32,7 @@ export const printerTasks = {
 
   async seal(job: Sealable): Promise<Uint8Array> {
     const { drawDocument, newPdf } = await drawing();
-    const { sealPdf } = await import('../../sealing/signature/sealPdf');
+    const { sealPdf } = await import('../signature/sealPdf');
     const pdf = newPdf(job.document, new Date(job.sealedAt));
     return sealPdf(pdf, job, () =>
       drawDocument(pdf, job.document, job.pictures, workerData),
@@ -40,12 +40,12 @@ export const printerTasks = {
   },
 
   async check(bytes: Uint8Array) {
-    const { checkSealedPdf } = await import('../../sealing/checkSealedPdf');
+    const { checkSealedPdf } = await import('../signature/checkSealedPdf');
     return checkSealedPdf(bytes);
   },
 
   async selfIssue(installationId: string): Promise<string> {
-    const { selfIssue } = await import('../../sealing/signature/selfIssue');
+    const { selfIssue } = await import('../signature/selfIssue');
     return selfIssue(installationId);
   },
 

@@ -24,7 +24,7 @@ import {
   type Tone,
 } from '../../pdf/document';
 import { timeWithOffset } from '../../pdf/wording';
-import type { Scene } from '../sealable';
+import type { DocumentSource } from '../sealable';
 
 /** A defect raised on an item, as it stood at signing. */
 export interface LinkedDefect {
@@ -85,7 +85,7 @@ export function photoNumbers(first: number, count: number): Paragraph {
 /** The table of items and outcomes, then the photos, numbered to match. */
 export async function checklistBlocks(
   { items, results, prefix = '', defects = [] }: Checklist,
-  { reader, project }: Scene,
+  { reader, project }: DocumentSource,
 ): Promise<Block[]> {
   const byItem = resultsByItem(results);
   const photos: Photo[] = [];

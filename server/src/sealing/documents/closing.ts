@@ -8,10 +8,13 @@ import {
 } from '@site-records/domain';
 import { mono, quiet, strong, type MaybeBlock } from '../../pdf/document';
 import { timeWithOffset } from '../../pdf/wording';
-import { restoreInWords, restoreSince } from '../restores';
+import { restoreInWords, restoreSince } from '../../pdf/signature/restores';
 import type { Signer } from '../sealable';
-import type { SealedRecord, SignedRecord } from '../sealedRecord';
-import { RECORD_FILE } from '../sealedRecord';
+import type {
+  SealedRecord,
+  SignedRecord,
+} from '../../pdf/signature/sealedRecord';
+import { RECORD_FILE } from '../../pdf/signature/sealedRecord';
 
 export const signersOf = (
   record: SignedRecord,

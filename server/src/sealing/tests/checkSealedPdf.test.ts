@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { plainStages, sealingJob, sealOf } from '../../testing/sealing';
 import { testServer } from '../../testing/testServer';
-import { checkSealedPdf } from '../checkSealedPdf';
-import { findSlot } from '../signature/slot';
+import { checkSealedPdf } from '../../pdf/signature/checkSealedPdf';
+import { findSlot } from '../../pdf/signature/slot';
 
 /** What a careless reader of the file would take for its own parts. */
 const LOOKALIKE =

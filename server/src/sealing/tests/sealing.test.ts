@@ -9,8 +9,8 @@ import {
   sealOf,
 } from '../../testing/sealing';
 import { testServer } from '../../testing/testServer';
-import { checkSealedPdf } from '../checkSealedPdf';
-import { sha256Of } from '../sha256';
+import { checkSealedPdf } from '../../pdf/signature/checkSealedPdf';
+import { sha256Of } from '../../storage/sha256';
 
 let server, admin, job;
 

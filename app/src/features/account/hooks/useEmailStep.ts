@@ -1,7 +1,7 @@
 import { codeRequestFields, field } from '@site-records/domain';
 import { useEffect, useRef, useState } from 'react';
 import { tellError } from '../../../hooks/useAction';
-import { useDoor } from '../../../hooks/useDevice';
+import { useSession } from '../../../hooks/useDevice';
 import { useFieldsForm } from '../../../hooks/useFieldsForm';
 import { Unreachable } from '../../../infrastructure/api/serverApi';
 import {
@@ -27,7 +27,7 @@ const noServerAt = (url: string) =>
 
 /** Takes the email and, on a phone, the server's address, and asks for a code. */
 export function useEmailStep(onSent: (sent: CodeSent) => void) {
-  const { platform } = useDoor();
+  const { platform } = useSession();
   const asksForServer = platform.serverUrl === null;
   const [scanning, setScanning] = useState(false);
 

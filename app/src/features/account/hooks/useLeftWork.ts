@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { tellError, useAction } from '../../../hooks/useAction';
-import { useDoor } from '../../../hooks/useDevice';
+import { useSession } from '../../../hooks/useDevice';
 import type { SignedIn } from '../../../infrastructure/di/device';
 import { shareUnsentWork } from '../../sync';
 import { accountsWithWork, withLeftAccount } from '../application/leftWork';
@@ -18,7 +18,7 @@ export function useLeftWork({
   email,
   companyIds,
 }: LeftWorkOwner) {
-  const { platform } = useDoor();
+  const { platform } = useSession();
   const [accounts, setAccounts] = useState<SignedIn[]>([]);
   useEffect(() => {
     accountsWithWork(platform, { installationId, email }).then(

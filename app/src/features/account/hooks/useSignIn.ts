@@ -6,7 +6,7 @@ import {
 import { useState } from 'react';
 import { tell, useAction } from '../../../hooks/useAction';
 import { useBackButton } from '../../../hooks/useBackButton';
-import { useDoor } from '../../../hooks/useDevice';
+import { useSession } from '../../../hooks/useDevice';
 import { useFieldsForm } from '../../../hooks/useFieldsForm';
 import {
   accountOf,
@@ -18,7 +18,7 @@ import { useEmailStep, type CodeSent } from './useEmailStep';
 
 /** Email, then the code, then for someone new their company. */
 export function useSignIn() {
-  const { platform, enter } = useDoor();
+  const { platform, enter } = useSession();
   const [sent, setSent] = useState<CodeSent | null>(null);
   const [newcomer, setNewcomer] = useState<SignInReply | null>(null);
   const { serverUrl = '', email = '' } = sent ?? {};

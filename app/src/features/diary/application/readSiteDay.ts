@@ -9,7 +9,7 @@ import {
   siteDaysSpan,
 } from '@site-records/domain';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
-import { CAUGHT_UP_FACT } from '../../../infrastructure/sync/pullChanges';
+import { CAUGHT_UP_SETTING } from '../../../infrastructure/sync/pullChanges';
 
 /** The project asked for, or else the first that is active. */
 export async function readDiaryProject(
@@ -29,7 +29,7 @@ export async function readSiteDay(
   timeZone: string,
   date: string,
 ) {
-  const whole = !!(await records.fact(CAUGHT_UP_FACT));
+  const whole = !!(await records.setting(CAUGHT_UP_SETTING));
   const span = siteDaysSpan(date, date, timeZone);
   const sources = await records.inDiary(projectId, span);
   const project = { id: projectId, timeZone };

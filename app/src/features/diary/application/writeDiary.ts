@@ -9,7 +9,7 @@ import {
   type SiteDay,
 } from '@site-records/domain';
 import type { Device } from '../../../infrastructure/di/device';
-import { describeFile } from '../../../infrastructure/files/fileShelf';
+import { describeFile } from '../../../infrastructure/files/fileService';
 import {
   keepSignature,
   type Signature,

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { tellError } from '../../../hooks/useAction';
-import { useLastProjectId } from '../../../hooks/useFact';
+import { useLastProjectId } from '../../../hooks/useSetting';
 import { useRead } from '../../../hooks/useRead';
 import { useGo, useParams } from '../../../navigation/useGo';
 import { readDiaryProject } from '../application/readSiteDay';

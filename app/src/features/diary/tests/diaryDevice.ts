@@ -1,6 +1,6 @@
 import { deliveryType, projectType } from '@site-records/domain';
-import { writeFact } from '../../../infrastructure/database/facts';
-import { CAUGHT_UP_FACT } from '../../../infrastructure/sync/pullChanges';
+import { writeSetting } from '../../../infrastructure/database/settings';
+import { CAUGHT_UP_SETTING } from '../../../infrastructure/sync/pullChanges';
 import { offlineDevice } from '../../../testing/offlineDevice';
 import { readSiteDay } from '../application/readSiteDay';
 import { signOffDay, writeOnDay } from '../application/writeDiary';
@@ -19,7 +19,8 @@ export async function diaryDevice(
   let now = sydney('16:00');
   const device = await offlineDevice({ now: () => new Date(now), ...replaced });
   const { writer, records, db } = device;
-  const setCaughtUp = is => db.write(tx => writeFact(tx, CAUGHT_UP_FACT, is));
+  const setCaughtUp = is =>
+    db.write(tx => writeSetting(tx, CAUGHT_UP_SETTING, is));
   await setCaughtUp(true);
   const projectId = await writer.create(projectType, {
     name: 'Hall',

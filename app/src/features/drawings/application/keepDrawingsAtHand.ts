@@ -1,11 +1,11 @@
 import { drawingType } from '@site-records/domain';
-import { writeFact } from '../../../infrastructure/database/facts';
+import { writeSetting } from '../../../infrastructure/database/settings';
 import type { Device } from '../../../infrastructure/di/device';
 import { keepAtHand } from '../../../infrastructure/files/keepAtHand';
 import { readDrawings } from './drawings';
 
 /** When this device last heard from the server which revisions are current. */
-export const LAST_CHECKED_FACT = 'drawingsCheckedAt';
+export const LAST_CHECKED_SETTING = 'drawingsCheckedAt';
 
 const MINUTE_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 
@@ -17,7 +17,7 @@ function noteChecks({ db, sync, platform }: Device) {
     if (sync.contact === 'online' && minute !== noted) {
       noted = minute;
       // A missed write only makes the time shown older than the truth.
-      db.write(tx => writeFact(tx, LAST_CHECKED_FACT, now)).catch(
+      db.write(tx => writeSetting(tx, LAST_CHECKED_SETTING, now)).catch(
         () => (noted = ''),
       );
     }

@@ -2,7 +2,7 @@ import { siteDateTime, type Revision } from '@site-records/domain';
 import { useEffect, useState } from 'react';
 import { useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
-import { useFact } from '../../../hooks/useFact';
+import { useSetting } from '../../../hooks/useSetting';
 import { useRead } from '../../../hooks/useRead';
 import { useRole, useSiteZone } from '../../../hooks/useRecords';
 import { useServerContact } from '../../../hooks/useSyncStatus';
@@ -13,7 +13,7 @@ import {
   readDrawings,
   type DrawingInHand,
 } from '../application/drawings';
-import { LAST_CHECKED_FACT } from '../application/keepDrawingsAtHand';
+import { LAST_CHECKED_SETTING } from '../application/keepDrawingsAtHand';
 
 /** On a weak signal, the viewer waits no longer than this before it opens what it has. */
 const PATIENCE_MS = 4000;
@@ -56,7 +56,7 @@ export function useDrawing(drawing: DrawingInHand) {
   const device = useDevice();
   const go = useGo();
   const { revisionId } = useParams<'Drawing'>();
-  const [checkedAt] = useFact<string>(LAST_CHECKED_FACT);
+  const [checkedAt] = useSetting<string>(LAST_CHECKED_SETTING);
   const timeZone = useSiteZone(drawing.projectId);
   const [listing, setListing] = useState(false);
   const { id: drawingId, current, superseded } = drawing;

@@ -8,7 +8,7 @@ import {
 } from '@site-records/domain';
 import type { Device } from '../../../infrastructure/di/device';
 import type { SharedFile } from '../../../infrastructure/platform';
-import { CAUGHT_UP_FACT } from '../../../infrastructure/sync/pullChanges';
+import { CAUGHT_UP_SETTING } from '../../../infrastructure/sync/pullChanges';
 import { DownloadLinks } from './downloadLinks';
 import { FileGatherer } from './fileGatherer';
 import { fillArchive, stopIfCancelled, type Watch } from './fillArchive';
@@ -49,7 +49,7 @@ async function planAndFill(
   });
   const writer = await platform.startArchive(plan.bytes, signal);
   const gatherer = new FileGatherer(
-    device.vault,
+    device.storage,
     new DownloadLinks(device.api, signal),
     writer,
     choices.localCopies,
@@ -77,7 +77,7 @@ export async function buildArchive(
     watch.onProgress({ step: 'syncing', done: 0, total: 0 });
     await orNull(sync.syncRecordsNow(), watch.signal);
     goOn();
-    if (!(await records.fact(CAUGHT_UP_FACT))) {
+    if (!(await records.setting(CAUGHT_UP_SETTING))) {
       throw new Error(
         'This device has not fetched all your records yet. Export once it has a connection.',
       );

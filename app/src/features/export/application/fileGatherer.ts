@@ -1,7 +1,7 @@
 import type { OmissionReason, PlacedFile } from '@site-records/domain';
 import type { ArchiveWriter } from '../../../infrastructure/archive/archiveWriter';
-import { vaultName } from '../../../infrastructure/files/fileShelf';
-import type { FileVault } from '../../../infrastructure/platform';
+import { storageName } from '../../../infrastructure/files/fileService';
+import type { FileStorage } from '../../../infrastructure/platform';
 import type { DownloadLinks } from './downloadLinks';
 
 /** The pause before each try at a download. */
@@ -17,7 +17,7 @@ export class FileGatherer {
   private failedInARow = 0;
 
   constructor(
-    private readonly vault: FileVault,
+    private readonly storage: FileStorage,
     readonly links: DownloadLinks,
     private readonly writer: ArchiveWriter,
     private readonly localCopies: boolean,
@@ -28,7 +28,7 @@ export class FileGatherer {
     if (!file) {
       return 'elsewhere';
     }
-    const uri = await this.vault.uriOf(vaultName({ id, kind: file.kind }));
+    const uri = await this.storage.uriOf(storageName({ id, kind: file.kind }));
     if (!file.uploaded && !(uri && this.localCopies)) {
       return uri ? 'declined' : 'elsewhere';
     }

@@ -1,8 +1,11 @@
 import { derivedId, field, refuse, stringThat } from '@site-records/domain';
-import { readFact, writeFact } from '../../../infrastructure/database/facts';
+import {
+  readSetting,
+  writeSetting,
+} from '../../../infrastructure/database/settings';
 import type { Device, SignedIn } from '../../../infrastructure/di/device';
 
-export const GUEST_FACT = 'guestLock';
+export const GUEST_SETTING = 'guestLock';
 
 /** While a device holds this, it shows the guest screen and nothing else, even after a restart. */
 export interface GuestLock {
@@ -34,7 +37,7 @@ export const lockForGuests = (
   asked: Pick<GuestLock, 'projectId' | 'passId' | 'pin'>,
 ) =>
   db.write(tx =>
-    writeFact(tx, GUEST_FACT, {
+    writeSetting(tx, GUEST_SETTING, {
       ...asked,
       session: sessionOf(account),
       wrongTries: 0,
@@ -46,17 +49,17 @@ export const lockForGuests = (
 export async function unlockFromGuests({ db, platform }: Device, pin: string) {
   const now = platform.now().getTime();
   const opened = await db.write(async tx => {
-    const lock = await readFact<GuestLock>(tx.sql, GUEST_FACT);
+    const lock = await readSetting<GuestLock>(tx.sql, GUEST_SETTING);
     if (lock && now < lock.waitUntil) {
       throw refuse.tooManyRequests();
     }
     if (!lock || lock.pin === pin) {
-      await writeFact(tx, GUEST_FACT, null);
+      await writeSetting(tx, GUEST_SETTING, null);
       return true;
     }
     const wrongTries = lock.wrongTries + 1;
     const waitUntil = wrongTries % TRIES === 0 ? now + WAIT_MS : 0;
-    await writeFact(tx, GUEST_FACT, { ...lock, wrongTries, waitUntil });
+    await writeSetting(tx, GUEST_SETTING, { ...lock, wrongTries, waitUntil });
     return false;
   });
   if (!opened) {

@@ -9,15 +9,15 @@ import {
 import { useMemo, useState } from 'react';
 import { tellError } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
-import { useFact } from '../../../hooks/useFact';
+import { useSetting } from '../../../hooks/useSetting';
 import { useFieldsForm } from '../../../hooks/useFieldsForm';
 import { useRecord } from '../../../hooks/useRecords';
-import { GUEST_FACT, type GuestLock } from '../application/guestLock';
+import { GUEST_SETTING, type GuestLock } from '../application/guestLock';
 import { inductWorker } from '../application/workGate';
 
 /** Whose turn it is at the guest screen: a new worker's, or that of one who is renewing or has just been given a pass. */
 export function useGuestTurn(lock: GuestLock) {
-  const [, setLock] = useFact<GuestLock>(GUEST_FACT);
+  const [, setLock] = useSetting<GuestLock>(GUEST_SETTING);
   const [issuedId, setIssuedId] = useState<string | null>(null);
   const renew = (passId: string | null) =>
     setLock({ ...lock, passId }).catch(tellError);

@@ -1,10 +1,10 @@
 import { useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
-import { useFact } from '../../../hooks/useFact';
+import { useSetting } from '../../../hooks/useSetting';
 import { useFieldsForm } from '../../../hooks/useFieldsForm';
 import { useLeave } from '../../account';
 import {
-  GUEST_FACT,
+  GUEST_SETTING,
   lockForGuests,
   pinFields,
   sessionOf,
@@ -15,7 +15,7 @@ import {
 /** Undefined while it is being read, and null unless the device is in a guest's hands. */
 export function useGuestLock() {
   const { account } = useDevice();
-  const [lock] = useFact<GuestLock>(GUEST_FACT);
+  const [lock] = useSetting<GuestLock>(GUEST_SETTING);
   return lock && lock.session !== sessionOf(account) ? null : lock;
 }
 

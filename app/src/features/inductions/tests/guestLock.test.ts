@@ -1,7 +1,7 @@
-import { readFact } from '../../../infrastructure/database/facts';
+import { readSetting } from '../../../infrastructure/database/settings';
 import { offlineDevice } from '../../../testing/offlineDevice';
 import {
-  GUEST_FACT,
+  GUEST_SETTING,
   lockForGuests,
   unlockFromGuests,
 } from '../application/guestLock';
@@ -19,5 +19,5 @@ test('five wrong PINs stop even the right one for two minutes', async () => {
 
   ms += 2 * 60_000;
   await unlockFromGuests(device, '2468');
-  expect(await readFact(device.db.sql, GUEST_FACT)).toBeNull();
+  expect(await readSetting(device.db.sql, GUEST_SETTING)).toBeNull();
 });

@@ -21,7 +21,7 @@ const HEADINGS = [
 
 /** Shares the register as a spreadsheet: a row for each ITP, and a column for each stage. */
 export async function shareRegister(
-  { records, vault, platform }: Device,
+  { records, storage, platform }: Device,
   scope: ItpScope,
   filter: ItpFilter,
 ): Promise<void> {
@@ -44,12 +44,12 @@ export async function shareRegister(
   const text = [
     ...csvLines([...HEADINGS, ...stages.map(stage => stage.title)], rows),
   ].join('');
-  await vault.remove(KEPT_AS);
-  await vault.keep(
+  await storage.remove(KEPT_AS);
+  await storage.keep(
     KEPT_AS,
     `data:text/csv;base64,${btoa(strFromU8(strToU8(text), true))}`,
   );
-  const uri = await vault.uriOf(KEPT_AS);
+  const uri = await storage.uriOf(KEPT_AS);
   if (!uri) {
     throw new Error('The register could not be saved on this device.');
   }

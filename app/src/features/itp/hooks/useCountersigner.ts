@@ -4,7 +4,7 @@ import {
   type Fields,
 } from '@site-records/domain';
 import { useDraftForm } from '../../../hooks/useDraftForm';
-import { useFact } from '../../../hooks/useFact';
+import { useSetting } from '../../../hooks/useSetting';
 import type { Countersigner } from '../application/runItp';
 import { useItp } from './useItp';
 
@@ -22,7 +22,7 @@ export function useCountersignerForm<More extends Bag>(
   onSubmit: (who: Countersigner, more: More) => Promise<unknown>,
 ) {
   const projectId = useItp(itpId).run?.itp.projectId;
-  const [last, setLast] = useFact<Omit<Countersigner, 'party'>>(
+  const [last, setLast] = useSetting<Omit<Countersigner, 'party'>>(
     `countersigner ${projectId} ${party}`,
   );
   const form = useDraftForm(`${more.kind} ${itpId} ${stageId} ${party}`, {

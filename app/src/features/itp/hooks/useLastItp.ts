@@ -1,5 +1,5 @@
-import { useFact } from '../../../hooks/useFact';
+import { useSetting } from '../../../hooks/useSetting';
 
 /** The ITP last opened on this device, in one project. */
 export const useLastItpId = (projectId: string | undefined) =>
-  useFact<string>(`lastItpId ${projectId}`);
+  useSetting<string>(`lastItpId ${projectId}`);

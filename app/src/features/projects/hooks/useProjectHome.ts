@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { isListedProject, projectType } from '@site-records/domain';
 import { useCallback, useState } from 'react';
 import { tellError } from '../../../hooks/useAction';
-import { useLastProjectId } from '../../../hooks/useFact';
+import { useLastProjectId } from '../../../hooks/useSetting';
 import { useQuickActions } from '../../../hooks/useQuickActions';
 import { useRecord, useRole } from '../../../hooks/useRecords';
 import { useFeatures } from '../../../navigation/feature';

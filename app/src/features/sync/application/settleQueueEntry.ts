@@ -3,9 +3,9 @@ import { and, eq, inArray, like } from 'drizzle-orm';
 import type { Transaction } from '../../../infrastructure/database/localDatabase';
 import { outboxItems, ownFiles } from '../../../infrastructure/database/schema';
 import type { Device } from '../../../infrastructure/di/device';
-import { vaultName } from '../../../infrastructure/files/fileTransfers';
+import { storageName } from '../../../infrastructure/files/fileTransfers';
 import {
-  AFRESH,
+  NOT_YET_TRIED,
   UNSENT,
   type OutboxRow,
 } from '../../../infrastructure/sync/outbox';
@@ -25,13 +25,13 @@ export async function retryEntry({ db, account, sync }: Device, id: string) {
     // The server would answer the old id with its first refusal.
     const items = await tx.sql
       .update(outboxItems)
-      .set({ ...AFRESH, id: newId() })
+      .set({ ...NOT_YET_TRIED, id: newId() })
       .where(and(eq(outboxItems.id, id), eq(outboxItems.state, 'failed')))
       .returning();
     const fileIds = [id, ...items.flatMap(filesOf)];
     await tx.sql
       .update(ownFiles)
-      .set(AFRESH)
+      .set(NOT_YET_TRIED)
       .where(and(inArray(ownFiles.id, fileIds), eq(ownFiles.state, 'failed')));
     await reapplyOutbox(tx, account);
     tx.changed.add('outbox').add('files');
@@ -40,7 +40,10 @@ export async function retryEntry({ db, account, sync }: Device, id: string) {
 }
 
 /** Drops a file, or a change with the unsent files that only it used. */
-export async function discardEntry({ db, account, vault }: Device, id: string) {
+export async function discardEntry(
+  { db, account, storage }: Device,
+  id: string,
+) {
   const dropped = await db.write(async tx => {
     const items = await tx.sql
       .delete(outboxItems)
@@ -62,6 +65,6 @@ export async function discardEntry({ db, account, vault }: Device, id: string) {
       .returning();
   });
   for (const file of dropped) {
-    await vault.remove(vaultName(file));
+    await storage.remove(storageName(file));
   }
 }

@@ -1,6 +1,6 @@
 import { findRecordType, linksOf } from '@site-records/domain';
 import type { Device } from '../../../infrastructure/di/device';
-import { vaultName } from '../../../infrastructure/files/fileTransfers';
+import { storageName } from '../../../infrastructure/files/fileTransfers';
 import { changeOf } from '../../../infrastructure/sync/outbox';
 import {
   readContent,
@@ -15,7 +15,7 @@ async function inWords({ records, account }: Device): Promise<string[]> {
     if (kind === 'change') {
       const { lines, photoIds } = await readContent(records, id);
       const photos = photoIds.map(
-        photoId => `files/${vaultName({ id: photoId, kind: 'photo' })}`,
+        photoId => `files/${storageName({ id: photoId, kind: 'photo' })}`,
       );
       const why = lastError ? [`Not sent: ${lastError}`] : [];
       text.push(`\n${[title, at, ...lines, ...photos, ...why].join('\n')}\n`);
@@ -26,7 +26,7 @@ async function inWords({ records, account }: Device): Promise<string[]> {
 
 /** Shares a ZIP of all that the server does not have: the changes in words and as JSON, and their files. */
 export async function shareUnsentWork(device: Device): Promise<void> {
-  const { records, vault, platform } = device;
+  const { records, storage, platform } = device;
   const items = (await readUnsentChanges(records)).map(({ item }) =>
     changeOf(item),
   );
@@ -47,8 +47,8 @@ export async function shareUnsentWork(device: Device): Promise<void> {
   try {
     const missing: string[] = [];
     for (const file of files.values()) {
-      const path = `files/${vaultName(file)}`;
-      const uri = await vault.uriOf(vaultName(file));
+      const path = `files/${storageName(file)}`;
+      const uri = await storage.uriOf(storageName(file));
       const outcome =
         uri && (await zip.addFile(path, { uri, held: true }, file.sha256));
       if (outcome !== 'added') {

@@ -1,6 +1,6 @@
 import { useState, useSyncExternalStore } from 'react';
 import { useAction } from '../../../hooks/useAction';
-import { useDevice, useDoor } from '../../../hooks/useDevice';
+import { useDevice, useSession } from '../../../hooks/useDevice';
 import { useRead } from '../../../hooks/useRead';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { useGo } from '../../../navigation/useGo';
@@ -10,7 +10,7 @@ import { shareUnsentWork } from '../application/shareUnsentWork';
 export function useSyncQueue() {
   const device = useDevice();
   const { sync } = device;
-  const { enter } = useDoor();
+  const { enter } = useSession();
   const status = useSyncStatus();
   const { contact } = status;
   const problem = useSyncExternalStore(sync.onContact, () => sync.problem);

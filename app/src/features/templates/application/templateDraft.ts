@@ -1,5 +1,8 @@
 import type { Stage, TemplateWording } from '@site-records/domain';
-import { readFact, writeFact } from '../../../infrastructure/database/facts';
+import {
+  readSetting,
+  writeSetting,
+} from '../../../infrastructure/database/settings';
 import type { LocalDatabase } from '../../../infrastructure/database/localDatabase';
 
 export interface TemplateDraft extends TemplateWording {
@@ -19,17 +22,19 @@ export class DraftStore {
     private readonly key: string,
   ) {}
 
-  private fact(part = '') {
+  private setting(part = '') {
     return `draft template ${this.key} ${part}`.trim();
   }
 
   async read(): Promise<TemplateDraft | null> {
-    const head = await readFact<Head>(this.db.sql, this.fact());
+    const head = await readSetting<Head>(this.db.sql, this.setting());
     if (!head) {
       return null;
     }
     const kept = await Promise.all(
-      head.stageIds.map(id => readFact<Stage>(this.db.sql, this.fact(id))),
+      head.stageIds.map(id =>
+        readSetting<Stage>(this.db.sql, this.setting(id)),
+      ),
     );
     const stages = kept.filter(stage => stage !== null);
     this.written = new Set(stages);
@@ -46,19 +51,19 @@ export class DraftStore {
       }
       const stages = draft?.stages ?? [];
       const stageIds = stages.map(stage => stage.id);
-      const before = await readFact<Head>(tx.sql, this.fact());
+      const before = await readSetting<Head>(tx.sql, this.setting());
       for (const id of before?.stageIds ?? []) {
         if (!stageIds.includes(id)) {
-          await writeFact(tx, this.fact(id), null);
+          await writeSetting(tx, this.setting(id), null);
         }
       }
       for (const stage of stages.filter(
         one => !before || !this.written.has(one),
       )) {
-        await writeFact(tx, this.fact(stage.id), stage);
+        await writeSetting(tx, this.setting(stage.id), stage);
       }
       const head = draft && { name: draft.name, base: draft.base, stageIds };
-      await writeFact(tx, this.fact(), head);
+      await writeSetting(tx, this.setting(), head);
       this.written = new Set(stages);
     });
     await writing.catch(error => {

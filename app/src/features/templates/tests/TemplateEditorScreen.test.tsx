@@ -86,7 +86,7 @@ test('the largest template draws only what is in view, and warns when another sa
   expect(screen.getByText('The limit is 100 stages.')).toBeOnTheScreen();
 
   await waitFor(async () =>
-    expect(await device.records.fact(`draft template ${id}`)).not.toBeNull(),
+    expect(await device.records.setting(`draft template ${id}`)).not.toBeNull(),
   );
   await device.writer.update(
     itpTemplateType,

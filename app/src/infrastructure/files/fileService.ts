@@ -1,0 +1,186 @@
+import {
+  checkFileSize,
+  FILE_FORMATS,
+  fileType,
+  legalFileName,
+  MEGABYTE,
+  nextId,
+  type FileKind,
+  type Handout,
+} from '@site-records/domain';
+import { Unreachable, type ServerApi } from '../api/serverApi';
+import { readSetting, writeSetting } from '../database/settings';
+import type { LocalDatabase } from '../database/localDatabase';
+import { ownFiles } from '../database/schema';
+import type { FileStorage, Platform } from '../platform';
+import { LocalRecords } from '../records/localRecords';
+import { storageName, type FileTransfers } from './fileTransfers';
+import { thumbnailName } from './removeFile';
+
+export { storageName };
+
+/** Large files whose download has begun, to carry on with after a restart. */
+const WANTED_SETTING = 'wantedFiles';
+
+/** The one place in the storage for whatever the server last made on request. */
+const HANDOUT = { id: 'handout', kind: 'pdf' } as const;
+
+/** What is known of a file, whichever device made it. Null if it has not been heard of yet. */
+export async function describeFile(records: LocalRecords, id: string) {
+  const own = await records.ownFile(id);
+  const file = own ?? (await records.get(fileType, id));
+  if (!file) {
+    return null;
+  }
+  const { kind, size, sha256 } = file;
+  const uploaded = 'state' in file ? file.state === 'uploaded' : file.uploaded;
+  return { id, kind, size, sha256, uploaded };
+}
+
+/** Photos, signatures and PDFs: kept on the device, and fetched from the server when first wanted. */
+export class FileService {
+  private readonly opening = new Map<string, Promise<string>>();
+
+  constructor(
+    private readonly db: LocalDatabase,
+    private readonly storage: FileStorage,
+    private readonly api: ServerApi,
+    private readonly platform: Platform,
+    private readonly transfers: FileTransfers,
+  ) {}
+
+  /** Copies a file into durable storage, and returns its id. It uploads once a saved record refers to it. */
+  async keep(
+    projectId: string,
+    kind: FileKind,
+    sourceUri: string,
+  ): Promise<string> {
+    const id = nextId();
+    const name = storageName({ id, kind });
+    const digest = await this.storage.keep(name, sourceUri);
+    try {
+      checkFileSize(kind, digest.size);
+    } catch (error) {
+      await this.storage.remove(name);
+      throw error;
+    }
+    const createdAt = this.platform.now().toISOString();
+    await this.db.write(async tx => {
+      await tx.sql
+        .insert(ownFiles)
+        .values({ id, projectId, kind, ...digest, createdAt, state: 'draft' });
+      tx.changed.add('files');
+    });
+    return id;
+  }
+
+  /** A local URI for the file. One that is not held is downloaded, and checked against its hash. */
+  open(id: string): Promise<string> {
+    return this.once(id, () => this.find(id));
+  }
+
+  /** A local URI for a photo in a list: its thumbnail, fetched unless the photo itself is held. */
+  openSmall(id: string): Promise<string> {
+    return this.once(thumbnailName(id), () => this.findSmall(id));
+  }
+
+  async share(id: string, title: string): Promise<void> {
+    const uri = await this.open(id);
+    const { mediaType, extension } =
+      FILE_FORMATS[(await this.described(id)).kind];
+    const fileName = `${legalFileName(title)}.${extension}`;
+    await this.platform.share({ uri, fileName, mediaType });
+  }
+
+  /** Asks the server to make a PDF or ZIP, by a POST to `path`, and shares it. It needs a signal. */
+  async shareFromServer(path: string, body: object = {}): Promise<void> {
+    const { downloadUrl, size, sha256, fileName, mediaType } =
+      await this.api.post<Handout>(path, body, 'downloadUrl');
+    // The last one is kept until now, since the share sheet may have been reading it.
+    await this.storage.remove(storageName(HANDOUT));
+    const uri = await this.fetch({ ...HANDOUT, size, sha256 }, downloadUrl);
+    await this.platform.share({ uri, fileName, mediaType });
+  }
+
+  /** Fetches the large files whose download was cut short. */
+  async resume(): Promise<void> {
+    const wanted = await readSetting<string[]>(this.db.sql, WANTED_SETTING);
+    for (const id of wanted ?? []) {
+      await this.open(id).catch((error: unknown) => {
+        if (error instanceof Unreachable) {
+          throw error;
+        }
+      });
+      await this.markWanted(id, false);
+    }
+  }
+
+  private once(key: string, find: () => Promise<string>): Promise<string> {
+    const opening =
+      this.opening.get(key) ?? find().finally(() => this.opening.delete(key));
+    this.opening.set(key, opening);
+    return opening;
+  }
+
+  private markWanted(id: string, wanted: boolean): Promise<void> {
+    return this.db.write(async tx => {
+      const ids = (await readSetting<string[]>(tx.sql, WANTED_SETTING)) ?? [];
+      const others = ids.filter(other => other !== id);
+      await writeSetting(tx, WANTED_SETTING, wanted ? [...others, id] : others);
+    });
+  }
+
+  private async described(id: string) {
+    const file = await describeFile(new LocalRecords(this.db.sql), id);
+    if (!file) {
+      throw new Error('This file is still on the device that made it.');
+    }
+    return file;
+  }
+
+  private async find(id: string): Promise<string> {
+    const file = await this.described(id);
+    const name = storageName(file);
+    const held = await this.storage.uriOf(name);
+    if (held) {
+      return held;
+    }
+    const link = await this.api.get<{ downloadUrl: string }>(
+      `/files/${id}`,
+      'downloadUrl',
+    );
+    if (file.size > MEGABYTE) {
+      await this.markWanted(id, true);
+    }
+    return this.fetch(file, link.downloadUrl);
+  }
+
+  private async findSmall(id: string): Promise<string> {
+    const name = thumbnailName(id);
+    const held =
+      (await this.storage.uriOf(name)) ??
+      (await this.storage.uriOf(storageName({ id, kind: 'photo' })));
+    if (held) {
+      return held;
+    }
+    const { dataUrl } = await this.api.get<{ dataUrl: string }>(
+      `/files/${id}/thumbnail`,
+      'dataUrl',
+    );
+    // The storage would copy in any other kind of URI too.
+    if (!dataUrl.startsWith('data:')) {
+      throw new Unreachable();
+    }
+    await this.storage.keep(name, dataUrl);
+    return (await this.storage.uriOf(name)) ?? dataUrl;
+  }
+
+  private async fetch(...[file, link]: Parameters<FileTransfers['download']>) {
+    await this.transfers.download(file, link);
+    const fetched = await this.storage.uriOf(storageName(file));
+    if (!fetched) {
+      throw new Error('The download did not arrive intact. Try again.');
+    }
+    return fetched;
+  }
+}

@@ -1,0 +1,18 @@
+import type { FastifyInstance } from 'fastify';
+import type { ServerContext } from './context';
+import type { Sealable } from './sealing/sealable';
+import type { LedgerWatcher } from './storage/ledger';
+
+export type Routes = (scope: FastifyInstance, context: ServerContext) => void;
+
+/** What one folder of `features/` adds to the server. */
+export interface ServerFeature {
+  /** Routes that need a token. */
+  routes?: Routes[];
+  /** Routes that anyone may call. */
+  openRoutes?: Routes[];
+  sealables?: Sealable[];
+  watchers?: LedgerWatcher[];
+  /** Starts its background work, and returns a function that stops it. */
+  start?(context: ServerContext): () => Promise<void>;
+}

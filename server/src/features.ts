@@ -1,0 +1,23 @@
+import type { ServerFeature } from './feature';
+import { archiveRoutes } from './features/archive/routes';
+import { diaryRoutes } from './features/diary/routes';
+import { sealableDay } from './features/diary/sealableDay';
+import { confirmRevisions } from './features/drawings/confirmRevisions';
+import { posterRoutes } from './features/inductions/poster';
+import { inductionRoutes } from './features/inductions/routes';
+import { itpRoutes } from './features/itp/routes';
+import { sealableStage } from './features/itp/stageDocument';
+import { startErasing } from './features/projects/startErasing';
+import { sealableWalk } from './features/walks/walkDocument';
+
+const features: Record<string, ServerFeature> = {
+  archive: { routes: [archiveRoutes] },
+  diary: { routes: [diaryRoutes], sealables: [sealableDay] },
+  drawings: { watchers: [confirmRevisions] },
+  inductions: { routes: [posterRoutes], openRoutes: [inductionRoutes] },
+  itp: { routes: [itpRoutes], sealables: [sealableStage] },
+  projects: { start: startErasing },
+  walks: { sealables: [sealableWalk] },
+};
+
+export const FEATURES = Object.values(features);

@@ -1,0 +1,43 @@
+import {
+  fileType,
+  idSchema,
+  LINKS_AT_ONCE,
+  refuse,
+  STAFF,
+  type DownloadLinksReply,
+} from '@site-records/domain';
+import type { FastifyInstance } from 'fastify';
+import Joi from 'joi';
+import { actorIn } from '../../access/sessions';
+import type { ServerContext } from '../../context';
+import { blobLink } from '../../files/blobRoutes';
+
+const body = Joi.object({
+  ids: Joi.array().min(1).max(LINKS_AT_ONCE).items(idSchema).required(),
+});
+
+export function archiveRoutes(
+  guarded: FastifyInstance,
+  context: ServerContext,
+) {
+  guarded.post<{ Body: { ids: string[] } }>(
+    '/archive/links',
+    { schema: { body } },
+    async (request): Promise<DownloadLinksReply> => {
+      const { role, companyId } = actorIn(request);
+      if (!STAFF.includes(role)) {
+        throw refuse.notAllowed('Only admins and members export.');
+      }
+      const records = context.ledger.read(companyId);
+      await records.prefetch(fileType.table, request.body.ids);
+      const downloadUrls: Record<string, string> = {};
+      for (const id of request.body.ids) {
+        const file = await records.get(fileType, id);
+        if (file?.uploaded) {
+          downloadUrls[id] = blobLink(context, request, 'download', file);
+        }
+      }
+      return { downloadUrls };
+    },
+  );
+}

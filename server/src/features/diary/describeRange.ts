@@ -1,0 +1,51 @@
+import {
+  DIARY_REPORTS,
+  dotted,
+  formatDay,
+  type DiaryRange,
+} from '@site-records/domain';
+import type { Database } from '../../storage/database/schema';
+import { quiet, type PdfDocument } from '../../pdf/document';
+import { timeWithOffset } from '../../pdf/wording';
+import type { DocumentSource } from '../../sealing/sealable';
+import { delayBlocks } from './delayReport';
+import { diaryBlocks } from './diaryReport';
+import { readDays } from './readDays';
+import { longDay } from './sealableDay';
+
+const datesText = ({ first, last }: DiaryRange) =>
+  [...new Set([first, last])].map(date => formatDay(date)).join(' to ');
+
+/** "Delay report 4 Jan 2027 to 10 Jan 2027" */
+export const rangeTitle = (range: DiaryRange) =>
+  `${DIARY_REPORTS[range.report].title} ${datesText(range)}`;
+
+const BLOCKS = { diary: diaryBlocks, delays: delayBlocks };
+
+export async function describeRange(
+  range: DiaryRange,
+  source: DocumentSource,
+  db: Database,
+): Promise<PdfDocument> {
+  const { report, first, last } = range;
+  const { company, project } = source;
+  const name = DIARY_REPORTS[report].title;
+  const made = timeWithOffset(new Date().toISOString(), project.timeZone);
+  return {
+    eyebrow: dotted(company.name, name),
+    title: first === last ? longDay(first) : datesText(range),
+    subtitle: dotted(project.name, project.siteAddress),
+    footer: dotted(rangeTitle(range), project.name),
+    blocks: [
+      {
+        kind: 'text',
+        lines: [
+          quiet(
+            `Made ${made} from what had synced by then. Times are the site’s. This report is not sealed; each sign-off has a sealed PDF of its own.`,
+          ),
+        ],
+      },
+      ...(await BLOCKS[report](await readDays(range, source, db), source)),
+    ],
+  };
+}

@@ -1,0 +1,49 @@
+import {
+  diaryRangeFields,
+  idSchema,
+  objectSchema,
+  refuse,
+  type DiaryRange,
+} from '@site-records/domain';
+import type { FastifyInstance } from 'fastify';
+import Joi from 'joi';
+import type { ServerContext } from '../../context';
+import { pictureIds } from '../../pdf/document';
+import { handOut } from '../../files/handouts';
+import { printPdf } from '../../files/printPdf';
+import { staffCompany } from '../../access/sessions';
+import { documentSourceOf } from '../../sealing/documentSource';
+import { describeRange, rangeTitle } from './describeRange';
+
+const MOST_PICTURES = 1000;
+
+export function diaryRoutes(guarded: FastifyInstance, context: ServerContext) {
+  guarded.post<{ Params: { projectId: string }; Body: DiaryRange }>(
+    '/projects/:projectId/diary-report',
+    {
+      schema: {
+        params: Joi.object({ projectId: idSchema }),
+        body: objectSchema(diaryRangeFields),
+      },
+    },
+    async request => {
+      const companyId = staffCompany(request);
+      const source = await documentSourceOf(context.ledger.read(companyId), {
+        companyId,
+        ...request.params,
+      });
+      const document = await describeRange(request.body, source, context.db);
+      if (pictureIds(document).length > MOST_PICTURES) {
+        throw refuse.tooLarge(
+          'One PDF is limited to 1,000 pictures. Share these days in parts.',
+        );
+      }
+      const bytes = await printPdf(context, companyId, document);
+      return handOut(context, request, {
+        title: `${rangeTitle(request.body)}, ${source.project.name}`,
+        format: 'pdf',
+        bytes,
+      });
+    },
+  );
+}

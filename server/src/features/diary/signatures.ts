@@ -1,0 +1,39 @@
+import { sealType, spacedHash, type DiarySignoff } from '@site-records/domain';
+import { mono, quiet, strong, type Paragraph } from '../../pdf/document';
+import { timeWithOffset } from '../../pdf/wording';
+import type { DocumentSource } from '../../sealing/sealable';
+
+export const signedText = (
+  { signerName, signedAt, createdAt }: DiarySignoff,
+  timeZone: string,
+) => `${signerName}, ${timeWithOffset(signedAt ?? createdAt, timeZone)}`;
+
+/** When a sign-off reached the server, and which sealed PDF a report can be checked against. */
+export async function sealLines(
+  { id, pdfId, receivedAt }: DiarySignoff,
+  { reader, project }: DocumentSource,
+): Promise<Paragraph[]> {
+  const seals = await reader.list(sealType, { parentKey: id });
+  const seal = seals.find(one => one.pdfId === pdfId);
+  return [
+    receivedAt &&
+      quiet(
+        `Received by the server: ${timeWithOffset(receivedAt, project.timeZone)}`,
+      ),
+    quiet(
+      seal
+        ? `Seal ${seal.number}, series ${seal.epoch}. SHA-256 of its PDF:`
+        : 'Not sealed yet: its signature or photos are still to upload.',
+    ),
+    seal && mono(spacedHash(seal.sha256)),
+  ];
+}
+
+/** "Signed off by NAME, TIME" */
+export const signedLine = (
+  signoff: DiarySignoff,
+  timeZone: string,
+): Paragraph => [
+  strong(signoff.follows.length > 0 ? 'Addendum signed by ' : 'Signed off by '),
+  signedText(signoff, timeZone),
+];

@@ -1,0 +1,90 @@
+import {
+  dotted,
+  FILE_FORMATS,
+  fileType,
+  itpTitle,
+  legalFileName,
+  MEGABYTE,
+  refuse,
+  type RecordReader,
+  type SiteFile,
+} from '@site-records/domain';
+import type { ServerContext } from '../../context';
+import { intactBytes } from '../../files/pictures';
+import { printPdf } from '../../files/printPdf';
+import { itpSummary, type Enclosures } from './summaryDocument';
+import { readLot, type Lot } from './itpLot';
+import { documentSourceOf } from '../../sealing/documentSource';
+
+const LARGEST_MB = 200;
+
+/** The files that go with the summary, each under a name of its own. */
+async function enclosuresOf(lot: Lot, reader: RecordReader) {
+  const found: { file: SiteFile; path: string }[] = [];
+  const add = async (id: string | null, folder: string, name: string) => {
+    const file = id && (await reader.get(fileType, id));
+    if (file && file.uploaded) {
+      const { extension } = FILE_FORMATS[file.kind];
+      const path = `${folder}${legalFileName(name)}.${extension}`;
+      found.push({ file, path });
+    }
+  };
+  for (const inspection of lot.inspections) {
+    const { itp, stages, attachments } = inspection;
+    const folder =
+      inspection === lot.first ? '' : `Re-inspection ${itp.reference}/`;
+    for (const { stage, number, result } of stages) {
+      const signed = result?.locked ? result : undefined;
+      const name = `Stage ${number} ${stage.title}`;
+      await add(signed?.pdfId ?? null, folder, name);
+      for (const [at, one] of (signed?.countersignatures ?? []).entries()) {
+        const title = `Stage ${number}-${at + 1} ${one.party}`;
+        await add(one.certificateId, `${folder}Certificates/`, title);
+      }
+    }
+    for (const [at, { fileId, title }] of attachments.entries()) {
+      await add(fileId, `${folder}Attachments/`, `${at + 1} ${title}`);
+    }
+  }
+  return found;
+}
+
+/** The whole lot as a ZIP: a summary, the sealed PDFs byte for byte, and the attachments. */
+export async function itpBundle(
+  context: ServerContext,
+  companyId: string,
+  itpId: string,
+) {
+  const reader = context.ledger.read(companyId);
+  const lot = await readLot(reader, itpId);
+  const { itp } = lot.first;
+  const found = await enclosuresOf(lot, reader);
+  const size = found.reduce((sum, { file }) => sum + file.size, 0);
+  if (size > LARGEST_MB * MEGABYTE) {
+    throw refuse.tooLarge(
+      `Sharing one ITP is limited to ${LARGEST_MB} MB. Share its stages singly, or export the project.`,
+    );
+  }
+  const entries: Record<string, Uint8Array> = {};
+  const enclosures: Enclosures = new Map();
+  for (const { file, path } of found) {
+    const bytes = await intactBytes(context.blobs, file);
+    if (!bytes) {
+      throw refuse.badFile(
+        `The server’s copy of “${path}” is lost or damaged. Ask its operator to restore it from a backup.`,
+      );
+    }
+    entries[path] = bytes;
+    enclosures.set(file.id, { path, sha256: file.sha256 });
+  }
+  const source = await documentSourceOf(reader, itp);
+  const document = await itpSummary(lot, enclosures, source);
+  const summary = await printPdf(context, companyId, document);
+  return {
+    title: dotted(itp.reference, itpTitle(itp)),
+    bytes: await context.printer.run('zip', {
+      'Summary.pdf': summary,
+      ...entries,
+    }),
+  };
+}

@@ -1,0 +1,19 @@
+import {
+  companyType,
+  projectType,
+  refuse,
+  type RecordReader,
+} from '@site-records/domain';
+import type { DocumentSource } from './sealable';
+
+export async function documentSourceOf(
+  reader: RecordReader,
+  { companyId, projectId }: { companyId: string; projectId: string },
+): Promise<DocumentSource> {
+  const company = await reader.get(companyType, companyId);
+  const project = await reader.get(projectType, projectId);
+  if (!company || !project) {
+    throw refuse.notFound('That project');
+  }
+  return { reader, company, project };
+}

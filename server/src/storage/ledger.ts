@@ -1,0 +1,122 @@
+import {
+  indexKeys,
+  recordKey,
+  RecordOverlay,
+  type RecordWrite,
+  type Stamps,
+} from '@site-records/domain';
+import { insertMany } from './database/insertMany';
+import type { Database, Tables } from './database/schema';
+import { StoredRecords } from './storedRecords';
+
+/** One company's write transaction. Records that are `put` are saved, and numbered, when it ends. */
+export class LedgerTransaction extends RecordOverlay {
+  private readonly newStamps = new Map<string, Stamps>();
+  /** Run once the transaction is on disk. */
+  readonly afterCommit: (() => void)[] = [];
+
+  constructor(
+    readonly trx: Database,
+    readonly companyId: string,
+    /** Above every seq that a device has seen, and no higher than any that this transaction gives. */
+    readonly firstSeq: number,
+    readonly stored = new StoredRecords(trx, companyId),
+  ) {
+    super(stored);
+  }
+
+  async stamps(table: string, id: string): Promise<Stamps> {
+    return (
+      this.newStamps.get(recordKey(table, id)) ?? this.stored.stamps(table, id)
+    );
+  }
+
+  putStamps(table: string, id: string, stamps: Stamps): void {
+    this.newStamps.set(recordKey(table, id), stamps);
+  }
+}
+
+/** Runs inside every write transaction, before it is saved, with the records that it wrote. */
+export type LedgerWatcher = (
+  writes: readonly RecordWrite[],
+  tx: LedgerTransaction,
+) => Promise<void>;
+
+/** The only way that records are written. */
+export class Ledger {
+  private readonly watchers: LedgerWatcher[] = [];
+
+  constructor(private readonly db: Database) {}
+
+  watch(watcher: LedgerWatcher): void {
+    this.watchers.push(watcher);
+  }
+
+  read(companyId: string): StoredRecords {
+    return new StoredRecords(this.db, companyId);
+  }
+
+  /** SQLite has one connection: inside `work`, query only through `tx`. */
+  async write<T>(
+    companyId: string,
+    work: (tx: LedgerTransaction) => Promise<T>,
+  ): Promise<T> {
+    const done = await this.db.transaction().execute(async trx => {
+      // Writing the counter's row first makes a company's writers take turns, so seqs commit in order.
+      const { counter } = await trx
+        .insertInto('companies')
+        .values({ id: companyId, counter: 0 })
+        .onConflict(row => row.column('id').doUpdateSet({ id: companyId }))
+        .returning('counter')
+        .executeTakeFirstOrThrow();
+      const tx = new LedgerTransaction(trx, companyId, counter + 1);
+      const result = await work(tx);
+      for (const watcher of this.watchers) {
+        await watcher(tx.writes(), tx);
+      }
+      await save(tx);
+      return { result, tx };
+    });
+    done.tx.afterCommit.forEach(callback => callback());
+    return done.result;
+  }
+}
+
+async function save(tx: LedgerTransaction): Promise<void> {
+  const { trx, companyId, firstSeq } = tx;
+  const rows: Tables['records'][] = [];
+  for (const { type, record } of tx.writes()) {
+    const { projectId, parentKey } = indexKeys(type, record);
+    rows.push({
+      companyId,
+      tableName: type.table,
+      id: record.id,
+      seq: firstSeq + rows.length,
+      projectId,
+      parentKey,
+      assigneeId: type.assignee?.(record) ?? null,
+      data: JSON.stringify(record),
+      stamps: JSON.stringify(await tx.stamps(type.table, record.id)),
+    });
+  }
+  await insertMany(trx, rows, some =>
+    trx
+      .insertInto('records')
+      .values(some)
+      .onConflict(row =>
+        row.columns(['companyId', 'tableName', 'id']).doUpdateSet(eb => ({
+          seq: eb.ref('excluded.seq'),
+          projectId: eb.ref('excluded.projectId'),
+          parentKey: eb.ref('excluded.parentKey'),
+          assigneeId: eb.ref('excluded.assigneeId'),
+          data: eb.ref('excluded.data'),
+          stamps: eb.ref('excluded.stamps'),
+        })),
+      ),
+  );
+  await trx
+    .updateTable('companies')
+    .set({ counter: firstSeq - 1 + rows.length })
+    .where('id', '=', companyId)
+    .execute();
+}
