@@ -6,9 +6,9 @@ import {
 } from '@site-records/domain';
 import { getIn } from 'formik';
 import type { FieldsForm } from '../../hooks/useFieldsForm';
-import { useFact } from '../../hooks/useFact';
+import { useSetting } from '../../hooks/useSetting';
 import { useNow } from '../../hooks/useNow';
-import { CLOCK_SKEW_FACT } from '../../infrastructure/records/recordWriter';
+import { CLOCK_SKEW_SETTING } from '../../infrastructure/records/recordWriter';
 import { useSiteZone } from '../../hooks/useRecords';
 import { CheckField } from './CheckField';
 import { ChipsField } from './ChipsField';
@@ -45,7 +45,7 @@ function SiteInstantField({
   ...field
 }: FieldProps<string | null> & { projectId?: string; declared: Field }) {
   const timeZone = useSiteZone(projectId);
-  const [skewMs] = useFact<number>(CLOCK_SKEW_FACT);
+  const [skewMs] = useSetting<number>(CLOCK_SKEW_SETTING);
   const ahead = datedAhead(declared, field.value, latestNow(useNow(), skewMs));
   return timeZone ? (
     <InstantField {...field} error={field.error ?? ahead} timeZone={timeZone} />
