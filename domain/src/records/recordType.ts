@@ -57,6 +57,8 @@ export interface Receipt {
 
 export interface RuleContext<R> {
   before: R | undefined;
+  /** What the change said, validated. */
+  patch: Bag;
   actor: Actor;
   /** The device's time of the change. */
   at: string;

@@ -18,7 +18,11 @@ import {
 } from './steps/checkLinks';
 import { checkOrder, isRepeat } from './steps/checkOrder';
 import { conflictWrites } from './steps/keepConflicts';
-import { keepLateChange, meetsSignature } from './steps/keepLateChange';
+import {
+  followsOwnLateChange,
+  keepLateChange,
+  meetsSignature,
+} from './steps/keepLateChange';
 import { mergeEdit } from './steps/mergeChange';
 import { readPatch } from './steps/readPatch';
 import { checkDerivedId, runRules } from './steps/runRules';
@@ -57,7 +61,7 @@ export async function applyChange(
   const late = meetsSignature(edit);
   const { merged, clashes, lost, stamps: restamped } = mergeEdit(edit);
   const same = sameValue(before, merged);
-  if (same && !lost) {
+  if (same && !lost && !(late && (await followsOwnLateChange(edit)))) {
     // Giving the value that is already there can still move its stamp.
     return !server || late || sameValue(stamps, restamped)
       ? unchanged
@@ -74,7 +78,7 @@ export async function applyChange(
   const fileClaims = await claimFiles(edit, links.files, projectId);
 
   if (late) {
-    return { ...keepLateChange(edit, projectId), stamps, fileClaims };
+    return { ...(await keepLateChange(edit, projectId)), stamps, fileClaims };
   }
   return {
     writes: [

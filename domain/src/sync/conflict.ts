@@ -29,6 +29,12 @@ const fields = {
   other: kept<unknown>('Other value'),
   otherBy: field.member('Other value, by').serverSet(),
   restore: kept<Bag | null>('Update that restores the other value'),
+  /** Counts the changes that arrived after one record was signed, from 1. */
+  arrival: field
+    .count('Order of arrival')
+    .orElse(() => 0)
+    .serverSet()
+    .addedLater(),
   status: field
     .choice('Status', { open: 'Open', settled: 'Settled' })
     .orElse(() => 'open'),

@@ -7,6 +7,7 @@ export const conflictWrites = (
   edit: Edit,
   projectId: string | null,
   clashes: readonly Clash[],
+  arrival = 0,
 ): RecordWrite[] =>
   clashes.map((clash, index) => {
     const record: Conflict = {
@@ -16,6 +17,7 @@ export const conflictWrites = (
       projectId,
       table: edit.type.table,
       recordId: edit.change.recordId,
+      arrival,
       status: 'open',
       settledBy: null,
       settledAt: null,

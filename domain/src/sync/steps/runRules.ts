@@ -12,12 +12,13 @@ export function checkDerivedId({ type, change }: Edit, merged: SiteRecord) {
 
 /** The record as its own rules leave it, and what they wrote with it. */
 export async function runRules(
-  { type, before, actor, at, reader, server }: Edit,
+  { type, before, patch, actor, at, reader, server }: Edit,
   merged: SiteRecord,
 ) {
   const others: RecordWrite[] = [];
   const record = await type.rules?.(merged, {
     before,
+    patch,
     actor,
     at,
     receipt: server?.receipt ?? null,
