@@ -19,6 +19,11 @@ module.exports = {
         message: 'Import icons singly: lucide-react-native/icons/NAME.',
       },
       {
+        name: 'react-native',
+        importNames: ['Pressable', 'TouchableOpacity'],
+        message: 'Use Tappable, which ignores the second half of a double tap.',
+      },
+      {
         name: 'dayjs/plugin/timezone',
         message: 'It is wrong on Hermes. Use the site time helpers in domain.',
       },

@@ -1,6 +1,7 @@
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { useLook } from '../hooks/useLook';
 import { Icon, type Glyph } from './Icon';
+import { Tappable } from './Tappable';
 import { Words, type Ink } from './Words';
 
 const KINDS = {
@@ -36,12 +37,12 @@ export function Button({
   const { colours } = useLook();
   const size = kind === 'link' ? 'min-h-12 min-w-12' : 'min-h-[52px] px-3';
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={spoken ?? label}
       aria-busy={busy}
       disabled={busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`flex-row items-center justify-center gap-2 rounded-xl active:opacity-70 ${size} ${surface} ${className}`}
     >
       {busy ? (
@@ -56,7 +57,7 @@ export function Button({
       >
         {label}
       </Words>
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -68,6 +69,8 @@ interface IconButtonProps {
   busy?: boolean;
   disabled?: boolean;
   ink?: Ink;
+  /** Meant to be tapped over and over, so each quick tap counts. */
+  repeats?: boolean;
 }
 
 export function IconButton({
@@ -78,14 +81,16 @@ export function IconButton({
   busy,
   disabled,
   ink,
+  repeats,
 }: IconButtonProps) {
   const { colours } = useLook();
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       disabled={busy || disabled}
-      onPress={() => onPress()}
+      repeats={repeats}
+      onPress={onPress}
       className={`h-12 w-12 items-center justify-center rounded-xl active:bg-muted ${
         outlined ? 'border border-border bg-card' : ''
       } ${disabled ? 'opacity-30' : ''}`}
@@ -99,6 +104,6 @@ export function IconButton({
           size={outlined ? 20 : 22}
         />
       )}
-    </Pressable>
+    </Tappable>
   );
 }

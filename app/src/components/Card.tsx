@@ -1,8 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Tone } from '../pages/theme';
 import { Icon, IconTile, type Glyph } from './Icon';
+import { Tappable } from './Tappable';
 import { Words } from './Words';
 
 interface Props {
@@ -24,14 +25,14 @@ export function Card({
   const edge = flagged ? 'border-2 border-hold' : 'border border-border';
   const look = `rounded-2xl bg-card ${edge} ${className}`;
   return onPress ? (
-    <Pressable
+    <Tappable
       role="button"
       testID={testID}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`${look} active:opacity-70`}
     >
       {children}
-    </Pressable>
+    </Tappable>
   ) : (
     <View testID={testID} className={look}>
       {children}

@@ -1,4 +1,5 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Tappable } from './Tappable';
 import { Words } from './Words';
 
 interface Props<Value> {
@@ -23,7 +24,7 @@ export function Chips<Value extends string | null>({
       className="flex-row flex-wrap gap-x-2"
     >
       {choices.map(([one, words]) => (
-        <Pressable
+        <Tappable
           key={String(one)}
           role="radio"
           aria-checked={one === value}
@@ -41,7 +42,7 @@ export function Chips<Value extends string | null>({
               {words}
             </Words>
           </View>
-        </Pressable>
+        </Tappable>
       ))}
     </View>
   );

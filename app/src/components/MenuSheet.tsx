@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import Check from 'lucide-react-native/icons/check';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { afterClosing } from './afterClosing';
 import { TextField } from './fields/TextField';
 import { Icon, IconTile, type Glyph } from './Icon';
 import { Sheet } from './Sheet';
+import { Tappable } from './Tappable';
 import { Words } from './Words';
 
 export interface MenuOption {
@@ -50,7 +51,7 @@ export function MenuSheet({ title, options, onClose }: Props) {
       )}
       <View>
         {found.slice(0, MOST_SHOWN).map(option => (
-          <Pressable
+          <Tappable
             key={option.key ?? option.title}
             role="button"
             onPress={() => {
@@ -68,7 +69,7 @@ export function MenuSheet({ title, options, onClose }: Props) {
               {option.title}
             </Words>
             {option.chosen && <Icon of={Check} ink="primary" />}
-          </Pressable>
+          </Tappable>
         ))}
       </View>
       {found.length > MOST_SHOWN && (

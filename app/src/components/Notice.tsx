@@ -1,8 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Tone } from '../pages/theme';
 import { Icon, type Glyph } from './Icon';
+import { Tappable } from './Tappable';
 import { TINT } from './tones';
 import { Words } from './Words';
 
@@ -41,15 +42,15 @@ export function Notice({
     </>
   );
   return onPress ? (
-    <Pressable
+    <Tappable
       role="button"
       testID={testID}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`${look} active:opacity-70`}
     >
       {content}
       <Icon of={ChevronRight} ink={ink} size={18} />
-    </Pressable>
+    </Tappable>
   ) : (
     <View
       role={tone === 'fail' ? 'alert' : undefined}

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { Pressable } from 'react-native';
 import { Icon } from './Icon';
+import { Tappable } from './Tappable';
 
 export function RoundAddButton({
   label,
@@ -10,13 +10,13 @@ export function RoundAddButton({
   onPress(): void;
 }) {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="h-16 w-16 items-center justify-center rounded-full bg-primary shadow-lg active:opacity-80"
     >
       <Icon of={Plus} ink="on-solid" size={28} />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCrampedByKeyboard } from '../hooks/useCrampedByKeyboard';
 import { IconButton } from './Button';
@@ -8,6 +8,7 @@ import { Viewfinder } from './media/Viewfinder';
 import { Overlay } from './Overlay';
 import { READABLE } from './Screen';
 import { Scroller } from './Scroller';
+import { Tappable } from './Tappable';
 import { Words } from './Words';
 
 interface Props {
@@ -31,7 +32,7 @@ export function Sheet({ title, onClose, children, bar, still }: Props) {
         keyboardVerticalOffset={-bottom}
         className="flex-1"
       >
-        <Pressable
+        <Tappable
           aria-hidden
           tabIndex={-1}
           onPress={onClose}

@@ -3,6 +3,7 @@ import {
   StackActions,
   useNavigation,
   useRoute,
+  type NavigationAction,
 } from '@react-navigation/native';
 import type { SiteRecord } from '@site-records/domain';
 import { useMemo } from 'react';
@@ -12,17 +13,26 @@ import type { Destination, RouteName, Routes } from './routes';
 export const useParams = <Name extends RouteName>() =>
   (useRoute().params ?? {}) as NonNullable<Routes[Name]>;
 
-/** Moves between screens by name, wherever they are in the tabs and stacks. */
+/**
+ * Moves between screens by name, wherever they are in the tabs and stacks.
+ * A screen that the user has left moves nothing, so a save that ends after Back leaves them where they are.
+ */
 export function useGo() {
   const navigation = useNavigation();
   const features = useFeatures();
   return useMemo(() => {
     const screens = features.flatMap(feature => feature.screens);
 
+    const move = (action: NavigationAction) => {
+      if (navigation.isFocused()) {
+        navigation.dispatch(action);
+      }
+    };
+
     function to(...[name, params]: Destination): void {
       const tab = screens.find(screen => screen.name === name)?.tab;
       const inTab = { screen: name, params, initial: false, pop: true };
-      navigation.dispatch(
+      move(
         tab
           ? CommonActions.navigate(
               'Tabs',
@@ -41,10 +51,10 @@ export function useGo() {
         if (screens.find(screen => screen.name === name)?.tab) {
           to(...destination);
         } else {
-          navigation.dispatch(StackActions.replace(name, params));
+          move(StackActions.replace(name, params));
         }
       },
-      back: () => navigation.goBack(),
+      back: () => move(CommonActions.goBack()),
       /** Changes this screen's own parameters. */
       change: (params: object) =>
         navigation.dispatch(CommonActions.setParams(params)),

@@ -1,7 +1,7 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { Pressable } from 'react-native';
 import { Icon } from '../Icon';
+import { Tappable } from '../Tappable';
 import { Words } from '../Words';
 import type { FieldProps } from './Labelled';
 
@@ -12,7 +12,7 @@ export function CheckField({
   spoken,
 }: FieldProps<boolean> & { spoken?: string }) {
   return (
-    <Pressable
+    <Tappable
       role="checkbox"
       aria-label={spoken ?? label}
       aria-checked={value}
@@ -27,6 +27,6 @@ export function CheckField({
       <Words kind="label" className="shrink">
         {label}
       </Words>
-    </Pressable>
+    </Tappable>
   );
 }

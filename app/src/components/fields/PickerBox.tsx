@@ -1,5 +1,5 @@
-import { Pressable } from 'react-native';
 import { Icon, type Glyph } from '../Icon';
+import { Tappable } from '../Tappable';
 import { Words } from '../Words';
 import { boxOf } from './Labelled';
 
@@ -14,7 +14,7 @@ interface Props {
 /** A field's box that opens a picker. */
 export function PickerBox({ label, shown, icon, error, onPress }: Props) {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={`${label}: ${shown ?? 'Choose'}`}
       onPress={onPress}
@@ -28,6 +28,6 @@ export function PickerBox({ label, shown, icon, error, onPress }: Props) {
         {shown ?? 'Choose'}
       </Words>
       <Icon of={icon} ink="quiet" />
-    </Pressable>
+    </Tappable>
   );
 }

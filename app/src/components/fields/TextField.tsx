@@ -1,5 +1,6 @@
 import { TextInput, type TextInputProps } from 'react-native';
 import { useLook } from '../../hooks/useLook';
+import { forgetTap } from '../secondTap';
 import { MOST_TEXT_SCALE } from '../textScale';
 import { boxOf, Labelled, type FieldProps } from './Labelled';
 
@@ -26,7 +27,10 @@ export function TextField({
       <TextInput
         aria-label={label}
         value={value}
-        onChangeText={text => onChange(text.replaceAll('\0', ''))}
+        onChangeText={text => {
+          forgetTap();
+          onChange(text.replaceAll('\0', ''));
+        }}
         placeholderTextColor={useLook().colours.quiet}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         maxFontSizeMultiplier={MOST_TEXT_SCALE}

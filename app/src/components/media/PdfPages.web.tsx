@@ -76,6 +76,7 @@ export function PdfPages({ uri, onError }: PdfPagesProps) {
           outlined
           icon={ZoomOut}
           label="Zoom out"
+          repeats
           disabled={zoom === 1}
           onPress={() => zoomBy(1 / 2)}
         />
@@ -83,6 +84,7 @@ export function PdfPages({ uri, onError }: PdfPagesProps) {
           outlined
           icon={ZoomIn}
           label="Zoom in"
+          repeats
           disabled={zoom === MOST_ZOOM}
           onPress={() => zoomBy(2)}
         />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useFileFacts } from '../../hooks/useFile';
+import { Tappable } from '../Tappable';
 import { FIXED_TEXT_SCALE } from '../textScale';
 import { Words } from '../Words';
 import { PhotoViewer } from './PhotoViewer';
@@ -18,7 +19,7 @@ function Thumbnail({
   const facts = useFileFacts(id);
   const waiting = facts !== undefined && !facts?.uploaded;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={waiting ? `${label}, not uploaded` : label}
       onPress={onPress}
@@ -41,7 +42,7 @@ function Thumbnail({
           </Words>
         </View>
       )}
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -35,6 +35,7 @@ export function PhotoViewer({ ids, first, onRemove, onClose }: Props) {
             outlined
             icon={ChevronLeft}
             label="Previous photo"
+            repeats
             disabled={place === 0}
             onPress={() => setPlace(place - 1)}
           />
@@ -63,6 +64,7 @@ export function PhotoViewer({ ids, first, onRemove, onClose }: Props) {
             outlined
             icon={ChevronRight}
             label="Next photo"
+            repeats
             disabled={place >= ids.length - 1}
             onPress={() => setPlace(place + 1)}
           />

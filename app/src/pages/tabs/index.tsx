@@ -1,4 +1,7 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarButtonProps,
+} from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ADMINS, STAFF, type Role } from '@site-records/domain';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -9,6 +12,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Glyph } from '../../components/Icon';
 import { guarded } from '../../components/ScreenGuard';
+import { Tappable } from '../../components/Tappable';
 import { useLook } from '../../hooks/useLook';
 import { useRole } from '../../hooks/useRecords';
 import type { TabName } from '../../navigation/routes';
@@ -61,6 +65,21 @@ export const TABS = [
   tab('AccountTab', 'Account', CircleUser),
 ];
 
+/** The tabs come under the finger when a form that covered them is saved. */
+const tabBarButton = (props: BottomTabBarButtonProps) => (
+  <Tappable
+    role={props.role}
+    aria-label={props['aria-label']}
+    aria-selected={props['aria-selected']}
+    accessibilityLargeContentTitle={props.accessibilityLargeContentTitle}
+    accessibilityShowsLargeContentViewer
+    style={props.style}
+    onPress={props.onPress as () => void}
+  >
+    {props.children}
+  </Tappable>
+);
+
 export function MainTabs() {
   const role = useRole();
   const { colours } = useLook();
@@ -69,6 +88,7 @@ export function MainTabs() {
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
+        tabBarButton,
         tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colours.quiet,
         tabBarStyle: { height: BAR_HEIGHT + bottom },

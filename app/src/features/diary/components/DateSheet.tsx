@@ -29,6 +29,7 @@ function Month({
         <IconButton
           icon={ChevronLeft}
           label="Earlier month"
+          repeats
           onPress={month.earlier}
         />
         <Words kind="strong" className="flex-1 text-center">
@@ -37,6 +38,7 @@ function Month({
         <IconButton
           icon={ChevronRight}
           label="Later month"
+          repeats
           onPress={month.later}
         />
       </View>

@@ -6,8 +6,9 @@ import {
 } from '@site-records/domain';
 import Timer from 'lucide-react-native/icons/timer';
 import Users from 'lucide-react-native/icons/users';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type Glyph } from '../../../components/Icon';
+import { Tappable } from '../../../components/Tappable';
 import { Words } from '../../../components/Words';
 import { weatherIcon } from './weatherIcon';
 
@@ -24,14 +25,14 @@ interface FigureProps {
 function Figure({ icon, name, value, caption, prompt, onPress }: FigureProps) {
   const ink = value === null ? 'primary' : 'foreground';
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={
         value === null
           ? `${prompt} ${name.toLowerCase()}`
           : `${name}: ${value} ${caption}`
       }
-      onPress={() => onPress()}
+      onPress={onPress}
       className="flex-1 rounded-2xl border border-border bg-card p-2.5 active:opacity-70"
     >
       <View className="flex-row items-center gap-1.5">
@@ -43,7 +44,7 @@ function Figure({ icon, name, value, caption, prompt, onPress }: FigureProps) {
       <Words kind="caption" ink="quiet" numberOfLines={2}>
         {value === null ? name.toLowerCase() : caption}
       </Words>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -2,8 +2,9 @@ import { formatDay } from '@site-records/domain';
 import Lock from 'lucide-react-native/icons/lock';
 import Minus from 'lucide-react-native/icons/minus';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
+import { Tappable } from '../../../components/Tappable';
 import { Words } from '../../../components/Words';
 import type { DayState } from '../application/readCalendar';
 
@@ -55,7 +56,7 @@ export function WeekStrip(props: Props) {
         const ink = open ? 'on-solid' : closed;
         const name = formatDay(date, 'ddd D MMMM');
         return (
-          <Pressable
+          <Tappable
             key={date}
             role="tab"
             aria-selected={open}
@@ -72,7 +73,7 @@ export function WeekStrip(props: Props) {
               {formatDay(date, 'D')}
             </Words>
             <DayMark mark={mark} solid={open} />
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

@@ -1,6 +1,7 @@
 import { OUTCOMES, type ItemOutcome } from '@site-records/domain';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
+import { Tappable } from '../../../components/Tappable';
 import { SOLID } from '../../../components/tones';
 import { Words } from '../../../components/Words';
 import { OUTCOME_LOOKS } from './outcomeLooks';
@@ -33,7 +34,7 @@ export function OutcomeButtons({
           ? 'border-2 border-fail bg-fail/10'
           : 'border border-border bg-card';
         return (
-          <Pressable
+          <Tappable
             key={one}
             role="radio"
             aria-label={`${label} ${itemNumber}`}
@@ -47,7 +48,7 @@ export function OutcomeButtons({
             <Words kind="label" ink={chosen ? 'on-solid' : 'foreground'}>
               {label}
             </Words>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

@@ -2,10 +2,11 @@ import { dotted, outstanding } from '@site-records/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { Pill } from '../../../components/Pill';
+import { Tappable } from '../../../components/Tappable';
 import { FIXED_TEXT_SCALE } from '../../../components/textScale';
 import { TINT } from '../../../components/tones';
 import { Words } from '../../../components/Words';
@@ -50,11 +51,13 @@ export function RegisterHeading({ layout, paging }: HeadingProps) {
             <IconButton
               icon={ChevronLeft}
               label="Earlier stages"
+              repeats
               {...paging.earlier}
             />
             <IconButton
               icon={ChevronRight}
               label="Later stages"
+              repeats
               {...paging.later}
             />
           </>
@@ -101,7 +104,7 @@ export const RegisterRow = memo(({ itp, layout, onOpen }: RowProps) => {
     `${failed.length} failed`;
   return (
     <View className={`${SIDES} border-b`}>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={dotted(lot, outOfView)}
         onPress={() => onOpen(itpId)}
@@ -120,7 +123,7 @@ export const RegisterRow = memo(({ itp, layout, onOpen }: RowProps) => {
             {outOfView}
           </Words>
         )}
-      </Pressable>
+      </Tappable>
       {layout.columns.map(({ id, title }) => {
         const state = cellState(itp, id);
         if (!state) {
@@ -128,7 +131,7 @@ export const RegisterRow = memo(({ itp, layout, onOpen }: RowProps) => {
         }
         const { label, tone, icon } = CELL_LOOKS[state];
         return (
-          <Pressable
+          <Tappable
             key={id}
             role="button"
             aria-label={`${lot}, ${title}: ${label}`}
@@ -141,7 +144,7 @@ export const RegisterRow = memo(({ itp, layout, onOpen }: RowProps) => {
             >
               {icon && <Icon of={icon} ink={tone} size={18} />}
             </View>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

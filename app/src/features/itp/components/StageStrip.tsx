@@ -1,13 +1,9 @@
 import type { Stage } from '@site-records/domain';
 import Lock from 'lucide-react-native/icons/lock';
 import { useRef } from 'react';
-import {
-  Pressable,
-  ScrollView,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { Icon } from '../../../components/Icon';
+import { Tappable } from '../../../components/Tappable';
 import { SOLID } from '../../../components/tones';
 import { Words } from '../../../components/Words';
 import type { Tone } from '../../../pages/theme';
@@ -54,7 +50,7 @@ export function StageStrip({ stages, openId, signedIds, onOpen }: Props) {
         const unsignedTone = open ? 'primary' : 'quiet';
         const tone = signed ? 'pass' : unsignedTone;
         return (
-          <Pressable
+          <Tappable
             key={id}
             role="tab"
             aria-selected={open}
@@ -75,7 +71,7 @@ export function StageStrip({ stages, openId, signedIds, onOpen }: Props) {
                 {title}
               </Words>
             </View>
-          </Pressable>
+          </Tappable>
         );
       })}
     </ScrollView>

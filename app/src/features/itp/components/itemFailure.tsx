@@ -2,10 +2,10 @@ import type { ChecklistItem, ItemResult } from '@site-records/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Flag from 'lucide-react-native/icons/flag';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Pressable } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
+import { Tappable } from '../../../components/Tappable';
 import { Words } from '../../../components/Words';
 import { DefectStatusPill } from '../../defects';
 import type { StageView } from '../hooks/useStage';
@@ -37,7 +37,7 @@ export function itemFailure(
         />
       )}
       {defects.map(({ id, title, status }) => (
-        <Pressable
+        <Tappable
           key={id}
           role="button"
           onPress={() => view.openDefect(id)}
@@ -48,7 +48,7 @@ export function itemFailure(
             {`Defect: ${title}`}
           </Words>
           <DefectStatusPill status={status} />
-        </Pressable>
+        </Tappable>
       ))}
       {reinspected && (
         <Notice

@@ -9,10 +9,11 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Eye from 'lucide-react-native/icons/eye';
 import Hand from 'lucide-react-native/icons/hand';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Chips } from '../../../components/Chips';
 import { Icon } from '../../../components/Icon';
 import { Pill } from '../../../components/Pill';
+import { Tappable } from '../../../components/Tappable';
 import { Words } from '../../../components/Words';
 
 interface Props {
@@ -35,10 +36,10 @@ export function StageHeading({
   const point = withoutPoint ? 'none' : pointOfStage(stage);
   const parties = stage.countersigners.join(', ');
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-expanded={open}
-      onPress={() => onToggle()}
+      onPress={onToggle}
       className="min-h-12 flex-1 flex-row items-center gap-2 py-2 active:opacity-70"
     >
       <Icon of={open ? ChevronDown : ChevronRight} ink="quiet" />
@@ -60,7 +61,7 @@ export function StageHeading({
           <Pill tone="primary" icon={Eye} label="Witness point" />
         )}
       </View>
-    </Pressable>
+    </Tappable>
   );
 }
 
