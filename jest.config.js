@@ -4,7 +4,7 @@ const screens = require('./app/jest.config');
 const SLOWER = '\\.(full|release)\\.test\\.ts$';
 
 const SHIPPED_AS_ESM =
-  '(asn1js|pkijs|bytestreamjs|@peculiar/utils|@noble/hashes|ensure-string|@exodus/bytes|qr)';
+  '(asn1js|pkijs|bytestreamjs|@peculiar/utils|@noble/(hashes|ciphers)|fast-png|iobuffer|ensure-string|@exodus/bytes|qr)';
 
 const onNode = (displayName, testMatch, more) => ({
   displayName,

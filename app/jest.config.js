@@ -1,10 +1,13 @@
 const SHIPPED_UNCOMPILED = [
   '(jest-)?react-native[^/]*',
+  '@noble/ciphers',
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',
   'ensure-string',
   'expo[^/]*',
+  'fast-png',
+  'iobuffer',
   'lucide-react-native',
   'nativewind',
   'qr',
