@@ -1,4 +1,5 @@
 import {
+  parseRecord,
   recordKey,
   type RecordFilter,
   type RecordReader,
@@ -52,7 +53,7 @@ export class StoredRecords implements RecordReader {
 
   async get<R extends SiteRecord>(type: RecordType<R>, id: string) {
     const row = await this.row(type.table, id);
-    return row && (JSON.parse(row.data) as R);
+    return row && parseRecord(type, row.data);
   }
 
   async stamps(table: string, id: string): Promise<Stamps> {
@@ -68,6 +69,6 @@ export class StoredRecords implements RecordReader {
       .select('data')
       .where(eb => eb.and(filter))
       .execute();
-    return rows.map(row => JSON.parse(row.data) as R);
+    return rows.map(row => parseRecord(type, row.data));
   }
 }

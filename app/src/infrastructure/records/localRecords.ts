@@ -1,5 +1,6 @@
 import {
   findRecordType,
+  parseRecord,
   type RecordFilter,
   type RecordReader,
   type RecordType,
@@ -27,8 +28,10 @@ const shown = {
   json: sql<string>`coalesce(${recordRows.local}, ${recordRows.server})`,
 };
 
-const parse = <R>({ json, seq }: { json: string; seq: number }): Seen<R> =>
-  Object.assign(JSON.parse(json), { seq });
+const parse = <R extends SiteRecord>(
+  type: RecordType<R>,
+  { json, seq }: { json: string; seq: number },
+): Seen<R> => Object.assign(parseRecord(type, json), { seq });
 
 const markedIn = (projectId: string, { from, until }: Span) =>
   and(
@@ -67,7 +70,7 @@ export class LocalRecords implements RecordReader {
       .select(shown)
       .from(recordRows)
       .where(and(this.matching(type, {}), eq(recordRows.id, id)));
-    return row && parse<R>(row);
+    return row && parse(type, row);
   }
 
   /** Those that the device holds, in no order. */
@@ -79,7 +82,7 @@ export class LocalRecords implements RecordReader {
       .select(shown)
       .from(recordRows)
       .where(and(this.matching(type, {}), among(recordRows.id, ids)));
-    return rows.map(row => parse<R>(row));
+    return rows.map(row => parse(type, row));
   }
 
   /** Newest first. The index picks them, so the others are never read. */
@@ -100,7 +103,7 @@ export class LocalRecords implements RecordReader {
       .from(recordRows)
       .where(inArray(recordRows.row, picked))
       .orderBy(...order);
-    return rows.map(row => parse<R>(row));
+    return rows.map(row => parse(type, row));
   }
 
   /** Oldest first. */
@@ -113,7 +116,7 @@ export class LocalRecords implements RecordReader {
       .from(recordRows)
       .where(this.matching(type, filter));
     return rows
-      .map(row => parse<R>(row))
+      .map(row => parse(type, row))
       .sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1));
   }
 
@@ -136,7 +139,7 @@ export class LocalRecords implements RecordReader {
       );
     return rows.flatMap(row => {
       const type = findRecordType(row.table);
-      return type ? [{ type, record: parse<SiteRecord>(row) }] : [];
+      return type ? [{ type, record: parse(type, row) }] : [];
     });
   }
 
