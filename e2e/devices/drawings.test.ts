@@ -90,7 +90,7 @@ test('two uploads over one revision are both kept, and flagged until an admin ch
   }
   expect(await labelsOn(first)).toEqual({
     current: 'C',
-    superseded: ['B', 'P10'],
+    superseded: ['P10'],
     rivals: ['B', 'C'],
   });
 

@@ -55,7 +55,7 @@ export interface DrawingStanding {
   arriving: Revision | undefined;
   /** Newest first. */
   superseded: Revision[];
-  /** Revisions that each claim to be the latest, for an admin to choose between. */
+  /** Revisions that each claim to be the latest, for an admin to choose between. None is superseded. */
   rivals: Revision[];
 }
 
@@ -73,8 +73,8 @@ export function drawingStanding(
     throw new Error('This drawing has no current revision.');
   }
   // Choosing between rivals lists the chosen file a second time.
-  const listed = new Set([current.fileId]);
   const latest = latestRevisions(revisions);
+  const listed = new Set([current, ...latest].map(({ fileId }) => fileId));
   return {
     current,
     arriving: place > 0 ? newestFirst[0] : undefined,

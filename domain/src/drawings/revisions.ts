@@ -21,6 +21,10 @@ export const revisionFields = {
 
 export type Revision = ValuesOf<typeof revisionFields>;
 
+/** The "2" of "Rev 2", "Rev.2" or "Revision 2". */
+export const bareRevision = (typed: string) =>
+  typed.replace(/^rev(ision)?([\s.:#-]+(?=\w)|(?=\d|[a-z]\d*$))/i, '');
+
 /** After a restore, devices resend in any order, so a revision can arrive after the one that superseded it. */
 function supersededFirst(arrived: readonly Revision[]): Revision[] {
   const waiting = new Map(arrived.map(one => [one.id, one]));

@@ -12,7 +12,7 @@ import {
   statusLogField,
   type RecordOf,
 } from '../records';
-import { isCalendarDate, siteInstant } from '../time';
+import { formatAtSite, isCalendarDate, siteDate, siteInstant } from '../time';
 
 export const PERMIT_STATUSES = {
   requested: 'Requested',
@@ -23,10 +23,13 @@ export const PERMIT_STATUSES = {
 
 export type PermitStatus = keyof typeof PERMIT_STATUSES;
 
+const [DAY_STARTS, DAY_ENDS] = ['00:00', '23:59'];
+
 /** An instant. A bare date may be given for it, and stands for that whole day on site. */
-const validity = (label: string) =>
+const validity = (label: string, usualTime: string) =>
   new Field<string>({
     ...field.instant(label).is,
+    shape: { kind: 'instant', usualTime },
     schema: Joi.alternatives().conditional(
       Joi.string().custom((text: string, helpers) =>
         isCalendarDate(text) ? text : helpers.error('any.invalid'),
@@ -38,8 +41,8 @@ const validity = (label: string) =>
 const fields = {
   projectId: field.project(),
   kind: field.text('Kind'),
-  validFrom: validity('Valid from'),
-  validTo: validity('Valid to'),
+  validFrom: validity('Valid from', DAY_STARTS),
+  validTo: validity('Valid to', DAY_ENDS),
   status: field
     .choice('Status', PERMIT_STATUSES)
     .orElse(() => 'requested')
@@ -67,6 +70,20 @@ export const permitStatus = (
   { status, validTo }: Permit,
   now: string,
 ): PermitStatus => (status !== 'closed' && now > validTo ? 'expired' : status);
+
+/** "Starts 10 Feb" for a permit that is activated and not yet in force; null for any other. */
+export function permitStart(
+  { status, validFrom }: Permit,
+  now: string,
+  timeZone: string,
+): string | null {
+  if (status !== 'active' || validFrom <= now) {
+    return null;
+  }
+  const [day, today] = [siteDate(validFrom, timeZone), siteDate(now, timeZone)];
+  const date = day.slice(0, 4) === today.slice(0, 4) ? 'D MMM' : 'D MMM YYYY';
+  return `Starts ${formatAtSite(validFrom, timeZone, day === today ? 'h:mm a' : date)}`;
+}
 
 export const PERMIT_STEPS: Record<
   PermitStatus,
@@ -96,8 +113,8 @@ export const permitType = defineRecord(fields, {
       isCalendarDate(value)
         ? siteInstant(value, time, project?.timeZone ?? 'UTC')
         : value;
-    const validFrom = asInstant(permit.validFrom, '00:00');
-    const validTo = asInstant(permit.validTo, '23:59');
+    const validFrom = asInstant(permit.validFrom, DAY_STARTS);
+    const validTo = asInstant(permit.validTo, DAY_ENDS);
     if (validTo <= validFrom) {
       throw refuse.invalid('Valid to must be later than Valid from.');
     }

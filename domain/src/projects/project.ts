@@ -41,6 +41,14 @@ const fields = {
   /** The server's time, so that no device's clock can bring the erasure forward. */
   deletedAt: field.instant('Deleted').optional().serverSet(),
   deletedBy: field.member('Deleted by').optional().serverSet(),
+  /** So that restoring puts it back as it was. */
+  wasArchived: field.flag('Archived when deleted').serverSet().addedLater(),
+  /** Set once the zone has changed, for sign-offs that do not say which they were made in. */
+  firstTimeZone: field
+    .data<string>('First time zone', Joi.string())
+    .optional()
+    .serverSet()
+    .addedLater(),
 };
 
 export type Project = RecordOf<typeof fields>;
@@ -55,7 +63,11 @@ export const projectType = defineRecord(fields, {
     projectIds.has(id) || status === 'erased'
       ? { id, name, timeZone, status }
       : undefined,
-  rules(project, { before, actor, at, receipt }) {
+  rules(merged, { before, actor, at, receipt }) {
+    const project =
+      before && !before.firstTimeZone && before.timeZone !== merged.timeZone
+        ? { ...merged, firstTimeZone: before.timeZone }
+        : merged;
     if (before?.status === 'erased') {
       throw refuse.projectErased();
     }
@@ -65,11 +77,21 @@ export const projectType = defineRecord(fields, {
       );
     }
     if (project.status !== 'deleted') {
-      return { ...project, deletedAt: null, deletedBy: null };
+      return {
+        ...project,
+        deletedAt: null,
+        deletedBy: null,
+        wasArchived: false,
+      };
     }
     return before?.status === 'deleted'
       ? project
-      : { ...project, deletedAt: receipt?.at ?? at, deletedBy: actor.memberId };
+      : {
+          ...project,
+          deletedAt: receipt?.at ?? at,
+          deletedBy: actor.memberId,
+          wasArchived: before?.status === 'archived',
+        };
   },
   diary: notInDiary,
 });

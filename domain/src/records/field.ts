@@ -7,7 +7,12 @@ export type FileKind = 'photo' | 'pdf' | 'signature' | 'drawing';
 export type FieldShape =
   | { kind: 'text'; long: boolean }
   | { kind: 'email' | 'flag' | 'data' }
-  | { kind: 'date' | 'instant'; happened?: boolean }
+  | {
+      kind: 'date' | 'instant';
+      happened?: boolean;
+      /** The HH:mm that a date given alone stands for. */
+      usualTime?: string;
+    }
   | { kind: 'number'; whole: boolean }
   | { kind: 'choice'; choices: Readonly<Record<string, string>> }
   | { kind: 'ref'; table: string }

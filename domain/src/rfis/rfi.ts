@@ -30,6 +30,10 @@ const fields = {
   response: field.note('Response').optional(),
   status: field.choice('Status', RFI_STATUSES).orElse(() => 'open'),
   history: statusLogField(RFI_STATUSES),
+  reopenedAt: field
+    .list(field.instant('Reopened'), { max: 10_000 })
+    .serverSet()
+    .sparse(),
 };
 
 export type Rfi = RecordOf<typeof fields>;
@@ -38,14 +42,16 @@ export type Rfi = RecordOf<typeof fields>;
 export const isRfiOverdue = ({ status, requiredBy }: Rfi, today: string) =>
   status === 'open' && requiredBy < today;
 
-/** Until it is closed, an RFI's status follows from whether it has a response. */
+/** A new response makes an RFI answered. One that is reopened keeps its old response, and is open. */
 function statusOf({ status, response }: Rfi, before?: Rfi): RfiStatus {
   const answered = !!response?.trim();
   if (!answered && status === 'answered' && before?.status !== 'answered') {
     throw refuse.invalid('An RFI is answered by giving its response.');
   }
-  const unclosed = answered ? 'answered' : 'open';
-  return status === 'closed' ? status : unclosed;
+  if (status === 'closed' || (answered && response === before?.response)) {
+    return status;
+  }
+  return answered ? 'answered' : 'open';
 }
 
 /** The next number or, for an RFI resent after a restore, the one that it was issued with. */
@@ -81,9 +87,22 @@ export const rfiType = defineRecord(fields, {
   expand: (payload, _changeId, before) =>
     before ? { ...payload, number: undefined } : payload,
   async rules(merged, context): Promise<Rfi> {
-    const { before, receipt } = context;
+    const { before, receipt, at } = context;
     const rfi = receipt && !before ? await numbered(merged, context) : merged;
-    return logStatus({ ...rfi, status: statusOf(rfi, before) }, context);
+    const status = statusOf(rfi, before);
+    const reopened = before && before.status !== 'open' && status === 'open';
+    const noted = reopened
+      ? { reopenedAt: [...(rfi.reopenedAt ?? []), at] }
+      : {};
+    return logStatus({ ...rfi, status, ...noted }, context);
   },
-  diary: rfi => statusEvents(rfi, 'rfi', DIARY_TITLES, rfi.question),
+  diary: rfi =>
+    statusEvents(rfi, 'rfi', DIARY_TITLES, rfi.question).map(event =>
+      rfi.reopenedAt?.some(at => event.key === `open ${at}`)
+        ? {
+            ...event,
+            describe: () => ({ title: 'RFI reopened', detail: rfi.question }),
+          }
+        : event,
+    ),
 });

@@ -53,6 +53,8 @@ const fields = {
   description: field.text('Description', { long: true }),
   people: field.note('People involved'),
   actions: field.note('Immediate actions'),
+  /** What the investigation found, and what will stop it happening again. */
+  findings: field.note('Findings').addedLater(),
   photoIds: field.files('Photos', 'photo'),
   status: field
     .choice('Status', INCIDENT_STATUSES)

@@ -1,7 +1,9 @@
 import {
   applyChange,
   findRecordType,
+  latestNow,
   refuse,
+  refuseDatesAhead,
   type Actor,
   type Change,
   type Receipt,
@@ -12,6 +14,7 @@ import {
 import { noteFileClaims } from '../files/claims';
 import type { LedgerTransaction } from '../storage/ledger';
 import { refuseErasedWork } from './erasedWork';
+import { deviceTimeOf } from './readChange';
 
 export interface ItemOrigin {
   actor: Actor;
@@ -57,6 +60,10 @@ export async function applyItem(
       deviceId,
     },
   });
+  if (type && !deviceTimeOf(change)) {
+    const before = await tx.get(type, recordId);
+    refuseDatesAhead(type.fields, change.payload, latestNow(at), before);
+  }
   const own = applied.writes.find(
     write => write.type === type && write.record.id === recordId,
   );

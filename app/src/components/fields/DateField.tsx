@@ -32,12 +32,17 @@ export function DateField({
 
 /** An instant, entered as the date and time on the site's clocks. */
 export function InstantField(
-  props: FieldProps<string | null> & { timeZone: string },
+  props: FieldProps<string | null> & {
+    timeZone: string;
+    /** HH:mm, for a date that is chosen before any time. */
+    usualTime?: string;
+  },
 ) {
-  const { label, value, onChange, error, hint, timeZone } = props;
+  const { label, value, onChange, error, hint, timeZone, usualTime } = props;
   const now = useNow();
   const date = siteDate(value ?? now, timeZone);
-  const time = formatAtSite(value ?? now, timeZone, 'HH:mm');
+  const time =
+    (!value && usualTime) || formatAtSite(value ?? now, timeZone, 'HH:mm');
   return (
     <Labelled label={label} error={error} hint={hint}>
       <View className="flex-row gap-2">

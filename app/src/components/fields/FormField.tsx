@@ -43,7 +43,11 @@ function SiteInstantField({
   projectId,
   declared,
   ...field
-}: FieldProps<string | null> & { projectId?: string; declared: Field }) {
+}: FieldProps<string | null> & {
+  projectId?: string;
+  declared: Field;
+  usualTime?: string;
+}) {
   const timeZone = useSiteZone(projectId);
   const [skewMs] = useSetting<number>(CLOCK_SKEW_SETTING);
   const ahead = datedAhead(declared, field.value, latestNow(useNow(), skewMs));
@@ -119,6 +123,7 @@ export function FormField<Values extends Bag>({
         <SiteInstantField
           projectId={projectId}
           declared={declared}
+          usualTime={shape.usualTime}
           {...props<string | null>()}
         />
       );

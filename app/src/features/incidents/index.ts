@@ -5,6 +5,7 @@ import type { Feature } from '../../navigation/feature';
 import { summariseIncidents } from './application/incidents';
 import {
   EditIncidentScreen,
+  IncidentFindingsScreen,
   NewIncidentScreen,
 } from './screens/IncidentFormScreens';
 import { IncidentListScreen } from './screens/IncidentListScreen';
@@ -16,6 +17,7 @@ declare module '../../navigation/routes' {
     NewIncident: { projectId: string; date?: string };
     Incident: { incidentId: string };
     EditIncident: { incidentId: string };
+    IncidentFindings: { incidentId: string };
   }
 }
 
@@ -44,6 +46,12 @@ export const incidentsFeature: Feature = {
       component: EditIncidentScreen,
       path: 'incidents/:incidentId/edit',
       title: 'Edit incident',
+    },
+    {
+      name: 'IncidentFindings',
+      component: IncidentFindingsScreen,
+      path: 'incidents/:incidentId/findings',
+      title: 'Investigation',
     },
   ],
   sectionLinks: [

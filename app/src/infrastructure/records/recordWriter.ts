@@ -1,10 +1,13 @@
 import {
   applyChange,
+  asBag,
   chunked,
+  latestNow,
   LIMITS,
   nextId,
   RecordOverlay,
   refuse,
+  refuseDatesAhead,
   type Actor,
   type Change,
   type RecordType,
@@ -136,6 +139,12 @@ export class RecordWriter {
             `One ${type.noun} is limited to 16 MB of text.`,
           );
         }
+        refuseDatesAhead(
+          type.fields,
+          asBag(edit.payload),
+          latestNow(at, clockSkewMs),
+          await reader.get(type, recordId),
+        );
         const head = { id: nextId(), op, table: type.table, recordId };
         const applied = await applyChange(
           { ...head, payload: JSON.parse(payload) },

@@ -1,4 +1,5 @@
 import {
+  bareRevision,
   drawingStanding,
   drawingType,
   latestRevisions,
@@ -26,7 +27,9 @@ export const addDrawing = (
 ) =>
   writer.create(drawingType, {
     ...drawing,
-    revisions: [{ id: newId(), rev, fileId, supersedes: [] }],
+    revisions: [
+      { id: newId(), rev: bareRevision(rev), fileId, supersedes: [] },
+    ],
   });
 
 /** Supersedes every revision that this admin can see. That also settles which of two rivals is current. */
@@ -37,7 +40,7 @@ export function addRevision(
 ) {
   const supersedes = latestRevisions(drawing.revisions).map(({ id }) => id);
   return writer.update(drawingType, drawing, {
-    revisions: [{ id: newId(), rev, fileId, supersedes }],
+    revisions: [{ id: newId(), rev: bareRevision(rev), fileId, supersedes }],
   });
 }
 
@@ -55,7 +58,16 @@ async function withStanding(records: LocalRecords, drawings: Seen<Drawing>[]) {
   const ownIds = new Set(own.map(({ id }) => id));
   return drawings.map(drawing => ({
     ...drawing,
-    ...drawingStanding(drawing, ownIds),
+    ...drawingStanding(
+      {
+        ...drawing,
+        revisions: drawing.revisions.map(one => ({
+          ...one,
+          rev: bareRevision(one.rev),
+        })),
+      },
+      ownIds,
+    ),
   }));
 }
 

@@ -46,7 +46,12 @@ export function DrawingRow({
       picture={<Thumbnail fileId={current.fileId} />}
       onPress={onPress}
     >
-      {arriving ? (
+      {rivals.length > 0 ? (
+        <Pill
+          tone="hold"
+          label={`Rev ${rivals.map(({ rev }) => rev).join(' or ')}`}
+        />
+      ) : arriving ? (
         <Pill
           tone="hold"
           icon={CloudUpload}

@@ -18,6 +18,16 @@ function warningOf({
   shown,
 }: Props): ComponentProps<typeof Notice> | undefined {
   const { current, arriving, rivals } = drawing;
+  if (rivals.length > 0) {
+    const labels = rivals.map(({ rev }) => `rev ${rev}`).join(' and ');
+    const choice = `An admin must choose between ${labels}, under Revisions.`;
+    return rivals.includes(shown)
+      ? { tone: 'hold', text: `This is rev ${shown.rev}. ${choice}` }
+      : {
+          tone: 'fail',
+          text: `Superseded. Do not build from rev ${shown.rev}. ${choice}`,
+        };
+  }
   if (shown !== current) {
     return {
       tone: 'fail',
@@ -28,13 +38,6 @@ function warningOf({
     return {
       tone: 'hold',
       text: `Rev ${shown.rev} is being replaced. Rev ${arriving.rev} has not finished uploading.`,
-    };
-  }
-  if (rivals.length > 0) {
-    const labels = rivals.map(({ rev }) => `rev ${rev}`).join(' and ');
-    return {
-      tone: 'hold',
-      text: `This is rev ${shown.rev}. An admin must choose between ${labels}, under Revisions.`,
     };
   }
 }

@@ -1,6 +1,7 @@
 import type { Revision } from '@site-records/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Fragment } from 'react';
 import { Button } from '../../../components/Button';
 import { Card, RowCard } from '../../../components/Card';
@@ -47,12 +48,25 @@ export function RevisionsSheet({ drawing, onShow, onChoose, onClose }: Props) {
           ))}
         </Card>
       )}
-      <SectionLabel text={arriving ? 'Being replaced' : 'Current'} />
-      <RowCard
-        icon={CircleCheck}
-        tone={arriving ? 'hold' : 'pass'}
-        {...row(current)}
-      />
+      {rivals.length > 0 && <SectionLabel text="Awaiting a choice" />}
+      {rivals.map(rival => (
+        <RowCard
+          key={rival.id}
+          icon={TriangleAlert}
+          tone="hold"
+          {...row(rival)}
+        />
+      ))}
+      {!rivals.includes(current) && (
+        <>
+          <SectionLabel text={arriving ? 'Being replaced' : 'Current'} />
+          <RowCard
+            icon={CircleCheck}
+            tone={arriving ? 'hold' : 'pass'}
+            {...row(current)}
+          />
+        </>
+      )}
       {superseded.length > 0 && (
         <SectionLabel text="Superseded" count={superseded.length} />
       )}

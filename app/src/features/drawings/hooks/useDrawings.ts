@@ -59,8 +59,9 @@ export function useDrawing(drawing: DrawingInHand) {
   const [checkedAt] = useSetting<string>(LAST_CHECKED_SETTING);
   const timeZone = useSiteZone(drawing.projectId);
   const [listing, setListing] = useState(false);
-  const { id: drawingId, current, superseded } = drawing;
-  const shown = superseded.find(({ id }) => id === revisionId) ?? current;
+  const { id: drawingId, current, superseded, rivals } = drawing;
+  const shown =
+    [...superseded, ...rivals].find(({ id }) => id === revisionId) ?? current;
   return {
     shown,
     lastChecked:

@@ -1,4 +1,10 @@
-import { formatAtSite, incidentType, siteInstant } from '@site-records/domain';
+import {
+  formatAtSite,
+  incidentType,
+  siteInstant,
+  type Incident,
+} from '@site-records/domain';
+import { Detail } from '../../../components/Detail';
 import {
   EditRecordScreen,
   NewRecordScreen,
@@ -40,6 +46,22 @@ export function EditIncidentScreen() {
       type={incidentType}
       id={useParams<'EditIncident'>().incidentId}
       asked={INCIDENT_DETAILS}
+    />
+  );
+}
+
+const descriptionOf = (incident: Incident) => (
+  <Detail label="Description" value={incident.description} />
+);
+
+export function IncidentFindingsScreen() {
+  return (
+    <EditRecordScreen
+      type={incidentType}
+      id={useParams<'IncidentFindings'>().incidentId}
+      title="Investigation"
+      lead={descriptionOf}
+      asked={['findings']}
     />
   );
 }

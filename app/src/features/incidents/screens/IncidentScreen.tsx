@@ -6,7 +6,7 @@ import { RecordHistory } from '../../../components/records/RecordHistory';
 import { RecordScreen } from '../../../components/records/RecordScreen';
 import { WithRecord } from '../../../components/records/WithRecord';
 import type { Seen } from '../../../infrastructure/records/localRecords';
-import { useParams } from '../../../navigation/useGo';
+import { useGo, useParams } from '../../../navigation/useGo';
 import { INCIDENT_LOOKS } from '../components/incidentLooks';
 import { useIncident } from '../hooks/useIncident';
 
@@ -23,12 +23,20 @@ const historyOf = (incident: Incident) =>
 
 function IncidentDetails({ incident }: { incident: Seen<Incident> }) {
   const { step, closing, close, stopClosing } = useIncident(incident);
+  const go = useGo();
   return (
     <RecordScreen
       type={incidentType}
       record={incident}
       pills={<Pill {...INCIDENT_LOOKS[incident.status]} />}
-      shown={['occurredAt', 'description', 'people', 'actions', 'photoIds']}
+      shown={[
+        'occurredAt',
+        'description',
+        'people',
+        'actions',
+        'photoIds',
+        'findings',
+      ]}
       edit={
         incident.status !== 'closed' && [
           'EditIncident',
@@ -37,6 +45,13 @@ function IncidentDetails({ incident }: { incident: Seen<Incident> }) {
       }
       bar={step && <Button {...step} />}
     >
+      {incident.status === 'investigating' && (
+        <Button
+          kind="plain"
+          label={incident.findings ? 'Change findings' : 'Record findings'}
+          onPress={() => go.to('IncidentFindings', { incidentId: incident.id })}
+        />
+      )}
       <RecordHistory
         rows={historyOf(incident)}
         projectId={incident.projectId}

@@ -1,5 +1,12 @@
-import { PERMIT_STATUSES, type PermitStatus } from '@site-records/domain';
+import {
+  PERMIT_STATUSES,
+  permitStart,
+  permitStatus,
+  type Permit,
+  type PermitStatus,
+} from '@site-records/domain';
 import Archive from 'lucide-react-native/icons/archive';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -15,3 +22,15 @@ export const PERMIT_LOOKS: Record<PermitStatus, PillLook> = {
   expired: { label: PERMIT_STATUSES.expired, tone: 'fail', icon: ClockAlert },
   closed: { label: PERMIT_STATUSES.closed, tone: 'quiet', icon: Archive },
 };
+
+/** Green only while the permit is in force. */
+export function permitLook(
+  permit: Permit,
+  now: string,
+  timeZone = 'UTC',
+): PillLook {
+  const label = permitStart(permit, now, timeZone);
+  return label
+    ? { label, tone: 'hold', icon: CalendarClock }
+    : PERMIT_LOOKS[permitStatus(permit, now)];
+}

@@ -13,6 +13,7 @@ import { useRecordPages } from '../../../hooks/usePages';
 import { useSiteZone } from '../../../hooks/useRecords';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useParams } from '../../../navigation/useGo';
+import { permitLook } from '../components/permitLooks';
 
 export function usePermitList() {
   const { projectId } = useParams<'Permits'>();
@@ -21,7 +22,7 @@ export function usePermitList() {
   return {
     projectId,
     read: useRecordPages(permitType, { projectId }),
-    statusOf: (permit: Permit) => permitStatus(permit, now),
+    lookOf: (permit: Permit) => permitLook(permit, now, timeZone),
     periodOf: ({ validFrom, validTo }: Permit) =>
       timeZone &&
       `${siteDateTime(validFrom, timeZone)} to ${siteDateTime(validTo, timeZone)}`,
@@ -30,7 +31,9 @@ export function usePermitList() {
 
 export function usePermit(permit: Seen<Permit>) {
   const { writer } = useDevice();
-  const status = permitStatus(permit, useNow());
+  const now = useNow();
+  const timeZone = useSiteZone(permit.projectId);
+  const status = permitStatus(permit, now);
   const [closing, setClosing] = useState(false);
   const activate = useAction(() =>
     writer.update(permitType, permit, { status: 'active' }),
@@ -41,6 +44,7 @@ export function usePermit(permit: Seen<Permit>) {
   };
   return {
     status,
+    look: permitLook(permit, now, timeZone),
     steps: PERMIT_STEPS[status].map(next => steps[next]),
     closing,
     close: () => writer.update(permitType, permit, { status: 'closed' }),

@@ -3,11 +3,10 @@ import FileBadge from 'lucide-react-native/icons/file-badge';
 import { RowCard } from '../../../components/Card';
 import { Pill } from '../../../components/Pill';
 import { RecordListScreen } from '../../../components/records/RecordListScreen';
-import { PERMIT_LOOKS } from '../components/permitLooks';
 import { usePermitList } from '../hooks/usePermits';
 
 export function PermitListScreen() {
-  const { projectId, read, statusOf, periodOf } = usePermitList();
+  const { projectId, read, lookOf, periodOf } = usePermitList();
   return (
     <RecordListScreen
       type={permitType}
@@ -15,7 +14,7 @@ export function PermitListScreen() {
       {...{ projectId, read }}
       renderRow={(permit, open) => (
         <RowCard title={permit.kind} detail={periodOf(permit)} onPress={open}>
-          <Pill {...PERMIT_LOOKS[statusOf(permit)]} />
+          <Pill {...lookOf(permit)} />
         </RowCard>
       )}
       empty={{

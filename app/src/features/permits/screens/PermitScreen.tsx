@@ -11,12 +11,13 @@ import { PERMIT_LOOKS } from '../components/permitLooks';
 import { usePermit } from '../hooks/usePermits';
 
 function PermitDetails({ permit }: { permit: Seen<Permit> }) {
-  const { status, steps, closing, close, stopClosing } = usePermit(permit);
+  const { status, look, steps, closing, close, stopClosing } =
+    usePermit(permit);
   return (
     <RecordScreen
       type={permitType}
       record={permit}
-      pills={<Pill {...PERMIT_LOOKS[status]} />}
+      pills={<Pill {...look} />}
       shown={['validFrom', 'validTo', 'fileIds']}
       edit={status !== 'closed' && ['EditPermit', { permitId: permit.id }]}
       bar={steps.length > 0 && <StepButtons steps={steps} />}

@@ -27,7 +27,11 @@ export function useProjectSettings() {
     setSheet,
     archive: () => setStatus.run('archived', 'Project archived'),
     unarchive: () => setStatus.run('active', 'Project is active again'),
-    restore: () => setStatus.run('active', 'Project restored'),
+    restore: () =>
+      setStatus.run(
+        project.data?.wasArchived ? 'archived' : 'active',
+        'Project restored',
+      ),
     exportIt() {
       setSheet(null);
       go.to('Export', { projectId });
