@@ -24,6 +24,7 @@ test.each(siteDays)(
   'a delivery at $instant is on $siteDate in $timeZone, and on no other day',
   async ({ instant, timeZone, siteDate }) => {
     const site = await diaryDevice(timeZone);
+    site.setClock(instant);
     await site.deliver('Sample Steel', instant);
     const around = [-1, 0, 1].map(days => addDays(siteDate, days));
     const days = await Promise.all(around.map(date => site.read(date)));

@@ -29,6 +29,7 @@ test('a permit given only dates runs to the end of its last day, and is not Acti
   renderApp(device, `projects/${projectId}/new-permit`);
   async function pick(label, date) {
     await press(new RegExp(`^${label}, date`));
+    await screen.findByText('Done');
     const picker = screen.UNSAFE_getByType('DateTimePicker');
     fireEvent(picker, 'valueChange', {}, new Date(`${date}T12:00`));
     await press('Done');
