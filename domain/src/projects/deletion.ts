@@ -21,6 +21,7 @@ export const erasedProject = (project: Project): Project => ({
   timeZone: 'UTC',
   inductionCode: newInductionCode(),
   status: 'erased',
+  edits: undefined,
 });
 
 /** Keyboards curl quotes and change case, and nobody can see a doubled space. */

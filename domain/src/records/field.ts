@@ -29,6 +29,7 @@ interface FieldParts<Value, Input> {
   setBy: 'anyone' | 'creator' | 'server';
   secret?: boolean;
   addedLater?: boolean;
+  withdrawable?: boolean;
   initial?(): Value;
   merge?(current: Value | undefined, incoming: Input, merge: Merge): Value;
 }
@@ -79,6 +80,11 @@ export class Field<Value = unknown, Input = Value> {
   /** Set when the record is made, and never changed. */
   fixed(): Field<Value, Input> {
     return new Field({ ...this.is, setBy: 'creator' });
+  }
+
+  /** For a list of files, or of rows with ids: one that was added by mistake can be withdrawn, and put back. */
+  withdrawable(): Field<Value, Input> {
+    return new Field({ ...this.is, withdrawable: true });
   }
 
   /** A code that lets someone in. Archives leave it out. */

@@ -157,9 +157,11 @@ export const field = {
   member: (label: string) => ref(label, 'member'),
   /** Files that add up: two devices' additions both stay. */
   files: (label: string, ...fileKinds: FileKind[]) =>
-    list(file(label, ...fileKinds), { max: LIMITS.itemPhotos }).mergedBy<
-      string[]
-    >((current = [], incoming) => [...new Set([...current, ...incoming])]),
+    list(file(label, ...fileKinds), { max: LIMITS.itemPhotos })
+      .withdrawable()
+      .mergedBy<string[]>((current = [], incoming) => [
+        ...new Set([...current, ...incoming]),
+      ]),
   /** Anything that the other kinds don't describe. */
   data: <Value>(label: string, schema: Joi.Schema) =>
     of<Value>(label, { kind: 'data' }, schema),

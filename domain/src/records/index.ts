@@ -1,4 +1,6 @@
 export * from './datedAhead';
+export * from './differences';
+export * from './edits';
 export * from './field';
 export * from './fieldKinds';
 export * from './ids';
@@ -13,4 +15,5 @@ export * from './schemas';
 export * from './storedRecord';
 export * from './typedNumber';
 export * from './statusLog';
+export * from './withdrawal';
 export * from './wording';

@@ -12,9 +12,18 @@ export interface Stamp {
 /** A record's stamps by path, such as `weather` or `results/ITEM/outcome`. Only the server keeps them. */
 export type Stamps = Record<string, Stamp>;
 
+export const CLASH_REASONS = {
+  same_field: 'Changed on two devices',
+  unseen_by_signer: 'Not seen by the signer',
+  after_signing: 'Arrived after signing',
+  after_closing: 'Arrived after closing',
+  after_withdrawal: 'Arrived after withdrawal',
+  moved_on: 'The record had moved on',
+};
+
 /** Two values that met. One stands on the record; the other is kept as a conflict. */
 export interface Clash {
-  reason: 'same_field' | 'unseen_by_signer' | 'after_signing';
+  reason: keyof typeof CLASH_REASONS;
   path: string;
   label: string;
   standing: unknown;
@@ -83,8 +92,8 @@ export class Merge {
   /** The later arrival wins, and an unseen value that it replaces is kept as a clash. */
   value<V>(slot: Slot<V>, current: V | undefined, incoming: V): V {
     // A blank in a create is a default, not somebody clearing the value.
-    if (current !== undefined && this.origin.creating && isBlank(incoming)) {
-      return current;
+    if (this.origin.creating && isBlank(incoming)) {
+      return current === undefined ? incoming : current;
     }
     const rival = this.unseen(slot.path);
     if (current !== undefined && sameValue(current, incoming)) {
@@ -103,7 +112,7 @@ export class Merge {
       }
       return current;
     }
-    if (rival && current !== undefined && !isBlank(current)) {
+    if (rival && current !== undefined) {
       const mine = { value: incoming, by: this.origin.stamp.by };
       const theirs = { value: current, by: rival.by };
       const theyHold = slot.holds?.(current) ?? false;

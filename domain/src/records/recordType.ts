@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { editsField, type PastEdit } from './edits';
 import {
   objectSchema,
   type Fields,
@@ -6,6 +7,15 @@ import {
   type ValuesOf,
 } from './field';
 import type { Bag } from './json';
+import type { Clash } from './merge';
+import {
+  hasWithdrawableParts,
+  PART_KEYS,
+  withdrawnFields,
+  withdrawnPartsField,
+  type Withdrawals,
+  type WithdrawnPart,
+} from './withdrawal';
 
 export type Role = 'admin' | 'member' | 'subcontractor';
 
@@ -25,6 +35,12 @@ export interface SiteRecord {
   createdBy: string;
   /** The device's time when it was made. */
   createdAt: string;
+  /** Its history. Absent until it is first changed. */
+  edits?: PastEdit[];
+  /** Entered by mistake. It leaves lists, counts and the diary, and is kept. */
+  withdrawn?: boolean;
+  withdrawnReason?: string;
+  withdrawnParts?: WithdrawnPart[];
 }
 
 export type RecordOf<F> = SiteRecord & ValuesOf<F>;
@@ -67,6 +83,8 @@ export interface RuleContext<R> {
   reader: RecordReader;
   /** Writes another record along with this one. */
   put<Other extends SiteRecord>(type: RecordType<Other>, record: Other): void;
+  /** Keeps part of the change, which can no longer apply, as a conflict. */
+  lose(clash: Clash): void;
 }
 
 export interface DiaryText {
@@ -120,6 +138,12 @@ interface Behaviour<R, Patch> {
   expand?(payload: Bag, changeId: string, before: R | undefined): Bag;
   /** Whether it is signed, and so never changes again. */
   isLocked?(record: R): boolean;
+  /** Whether it refuses edits until it is reopened. */
+  isClosed?(record: R): boolean;
+  /** The update that reopens it, where that is not one of its ordinary steps, and only an admin may. */
+  adminReopens?(record: R): Patch;
+  /** Whether one that was entered by mistake can be withdrawn, until it is signed. */
+  withdrawable?: boolean;
   /** Checks the merged record, fills its server-set fields and writes what follows from it. Throws a Refusal. */
   rules?(record: R, context: RuleContext<R>): R | Promise<R>;
   /** The record as it stands at an instant, where time alone can change it. */
@@ -142,9 +166,17 @@ export const notInDiary = (): DiaryEvent[] => [];
 const HEAD = ['id', 'companyId', 'createdBy', 'createdAt'];
 
 export function defineRecord<F extends Fields>(
-  fields: F,
+  declared: F,
   behaviour: Behaviour<RecordOf<F>, InputsOf<F>>,
-): RecordType<RecordOf<F>, InputsOf<F>> {
+): RecordType<RecordOf<F>, InputsOf<F> & Withdrawals> {
+  const { writers, withdrawable, diary } = behaviour;
+  const hasParts = writers.length > 0 && hasWithdrawableParts(declared);
+  const fields: Fields = {
+    ...declared,
+    ...(withdrawable && withdrawnFields),
+    ...(hasParts && { withdrawnParts: withdrawnPartsField }),
+    ...(writers.length > 0 && { edits: editsField }),
+  };
   const given = Object.fromEntries(
     Object.entries(fields).filter(([, { is }]) => is.setBy !== 'server'),
   );
@@ -153,8 +185,18 @@ export function defineRecord<F extends Fields>(
     Joi.valid(...HEAD, ...Object.keys(fields)),
     Joi.any().strip(),
   );
-  const update = create.fork(Object.keys(given), key => key.optional());
-  return { ...behaviour, fields, schemas: { create, update } };
+  const update = create
+    .fork(Object.keys(given), key => key.optional())
+    .append(hasParts ? PART_KEYS : {});
+  return {
+    ...behaviour,
+    fields,
+    schemas: { create, update },
+    diary:
+      diary === notInDiary
+        ? diary
+        : record => (record.withdrawn ? [] : diary(record)),
+  };
 }
 
 /** A record's fields by name, for code that works from the declaration. */

@@ -24,8 +24,10 @@ import {
   meetsSignature,
 } from './steps/keepLateChange';
 import { mergeEdit } from './steps/mergeChange';
+import { moveParts } from './steps/moveParts';
 import { readPatch } from './steps/readPatch';
-import { checkDerivedId, runRules } from './steps/runRules';
+import { checkDerivedId } from './steps/runRules';
+import { leftAsItWas, settleRecord } from './steps/settleRecord';
 
 export interface AppliedChange {
   /** The record, what its rules wrote with it, and any conflicts. Empty if nothing changed. */
@@ -59,7 +61,13 @@ export async function applyChange(
     return unchanged;
   }
   const late = meetsSignature(edit);
-  const { merged, clashes, lost, stamps: restamped } = mergeEdit(edit);
+  const parts = moveParts(edit);
+  const {
+    merged,
+    clashes,
+    lost,
+    stamps: restamped,
+  } = mergeEdit(edit, parts.record);
   const same = sameValue(before, merged);
   if (same && !lost && !(late && (await followsOwnLateChange(edit)))) {
     // Giving the value that is already there can still move its stamp.
@@ -71,25 +79,32 @@ export async function applyChange(
 
   const links = linksOf(type.fields, patch);
   const linked = await linkedProjects(links.records, reader);
-  const ruled = late || same ? undefined : await runRules(edit, merged);
-  const record = ruled?.record ?? before ?? merged;
+  const settled =
+    same && !late
+      ? leftAsItWas(merged)
+      : await settleRecord(edit, merged, parts);
+  const { record } = settled;
   const { projectId } = indexKeys(type, record);
   checkSameProject(edit, projectId, linked);
   const fileClaims = await claimFiles(edit, links.files, projectId);
 
-  if (late) {
-    return { ...(await keepLateChange(edit, projectId)), stamps, fileClaims };
+  if (settled.late) {
+    const kept = await keepLateChange(edit, projectId, settled.late);
+    return { ...kept, stamps, fileClaims };
   }
   return {
     writes: [
-      ...(ruled ? [...ruled.others, { type, record }] : []),
-      ...conflictWrites(edit, projectId, clashes),
+      ...settled.writes,
+      ...conflictWrites(edit, projectId, [...clashes, ...settled.clashes]),
     ],
     // Only a record with a derived id can be written by a device that never saw it made.
     stamps: before || type.derivedId ? restamped : {},
     fileClaims,
-    lost: lost
-      ? refuse.conflict("Someone else's change stands. Yours is kept with it.")
-      : undefined,
+    lost:
+      lost || settled.lost
+        ? refuse.conflict(
+            "Someone else's change stands. Yours is kept with it.",
+          )
+        : undefined,
   };
 }

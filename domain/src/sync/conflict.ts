@@ -1,5 +1,6 @@
 import Joi from 'joi';
 import {
+  CLASH_REASONS,
   defineRecord,
   field,
   notInDiary,
@@ -15,13 +16,7 @@ const fields = {
   projectId: field.project().optional().serverSet(),
   table: kept<string>('Record type'),
   recordId: kept<string>('Record'),
-  reason: field
-    .choice('Reason', {
-      same_field: 'Changed on two devices',
-      unseen_by_signer: 'Not seen by the signer',
-      after_signing: 'Arrived after signing',
-    })
-    .serverSet(),
+  reason: field.choice('Reason', CLASH_REASONS).serverSet(),
   path: kept<string>('Path'),
   label: kept<string>('Field'),
   standing: kept<unknown>('Value that stands'),

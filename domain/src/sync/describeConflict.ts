@@ -2,6 +2,7 @@ import {
   asBag,
   dotted,
   isBag,
+  rowKey,
   sameValue,
   type Bag,
   type Field,
@@ -11,7 +12,7 @@ import {
 import { recordTypeOf } from '../registry';
 import { memberName, memberType } from '../team';
 import type { Conflict } from './conflict';
-import { rowKey, ValueWording, type DescribedValues } from './describeValues';
+import { ValueWording, type DescribedValues } from './describeValues';
 
 export interface ConflictSide extends DescribedValues {
   /** Whose value it is, and whether it stands. */
@@ -34,6 +35,12 @@ const EXPLANATIONS: Record<Conflict['reason'], string> = {
     'The signer had not seen this. The signature stands, and this is kept with it.',
   after_signing:
     'This arrived after the signature. The signature stands, and this is kept with it.',
+  after_closing:
+    'This arrived after the record was closed. It can be applied once the record is reopened.',
+  after_withdrawal:
+    'This arrived after the record was withdrawn. It can be applied once the record is put back.',
+  moved_on:
+    'Someone else had already moved this on, so the step was not taken. Its note and photos are kept.',
 };
 
 /** Follows a path such as `weather`, `crews/ID` or `results/ITEM/outcome` to its declaration and present value. */

@@ -3,14 +3,22 @@ import { projectType } from '../projects';
 import {
   asBag,
   counted,
+  declaredAt,
+  dotted,
+  findPart,
   isBag,
   isBlank,
   linksOf,
+  rowCaption,
   type Bag,
+  type Difference,
   type Field,
   type Fields,
   type RecordReader,
   type RecordType,
+  type SiteRecord,
+  type Withdrawals,
+  type WithdrawnPart,
 } from '../records';
 import { findRecordType } from '../registry';
 import { formatDay, siteDateTime } from '../time';
@@ -19,9 +27,6 @@ export interface DescribedValues {
   lines: string[];
   photoIds: string[];
 }
-
-/** The key that a row of a list is known by. */
-export const rowKey = (row: Bag) => row.itemId ?? row.id;
 
 /** The first row with this id, at any depth. */
 function rowWithId(within: unknown, id: unknown): Bag | undefined {
@@ -43,6 +48,8 @@ export class ValueWording {
   private constructor(
     private readonly reader: RecordReader,
     private readonly timeZone: string,
+    private readonly fields: Fields,
+    private readonly record: Bag,
     /** Where the checklist items that its results name are worded. */
     private readonly checklist: unknown,
   ) {}
@@ -63,12 +70,56 @@ export class ValueWording {
     return new ValueWording(
       reader,
       project?.timeZone ?? 'UTC',
+      type.fields,
+      record,
       stage || around,
     );
   }
 
   itemText(itemId: unknown): string {
     return String(rowWithId(this.checklist, itemId)?.text ?? itemId);
+  }
+
+  /** The row or checklist item that a changed value belongs to. */
+  ownerOf({ path, of = '' }: Pick<Difference, 'path' | 'of'>): string {
+    const [name = '', key, inner] = path.split('/');
+    const shape = this.fields[name]?.is.shape;
+    const isResult = shape?.kind === 'group' && 'itemId' in shape.fields;
+    return isResult && inner ? dotted(this.itemText(key), of) : of;
+  }
+
+  /** What a withdrawn file or row is called: "Photo", "Revisions · B". */
+  ofPart({ list, value }: Pick<WithdrawnPart, 'list' | 'value'>) {
+    const { shape, label = '' } = declaredAt(this.fields, list)?.is ?? {};
+    if (shape?.kind === 'group' && isBag(value)) {
+      return {
+        name: dotted(label, rowCaption(shape.fields, value)),
+        photoIds: [],
+      };
+    }
+    const isPhoto =
+      shape?.kind === 'file' && shape.fileKinds.every(kind => kind === 'photo');
+    return isPhoto
+      ? { name: 'Photo', photoIds: [String(value)] }
+      : { name: 'File', photoIds: [] };
+  }
+
+  /** What a change withdraws or puts back. */
+  private ofWithdrawals(patch: Withdrawals): DescribedValues {
+    const { withdrawPart, putBackPart, withdrawn } = patch;
+    const id = withdrawPart?.id ?? putBackPart;
+    if (!id) {
+      return { lines: withdrawn === false ? ['Put back'] : [], photoIds: [] };
+    }
+    const { withdrawnParts } = this.record as Partial<SiteRecord>;
+    const part =
+      findPart(this.fields, this.record, id) ??
+      withdrawnParts?.find(one => one.id === id);
+    const { name = 'one part', photoIds = [] } = part ? this.ofPart(part) : {};
+    const line = withdrawPart
+      ? dotted(`Withdraw: ${name}`, withdrawPart.reason)
+      : `Put back: ${name}`;
+    return { lines: [line], photoIds };
   }
 
   /** One field's value, without its label. */
@@ -96,7 +147,7 @@ export class ValueWording {
 
   /** Each value that a change gives, with its label. */
   async ofPatch(fields: Fields, patch: Bag): Promise<DescribedValues> {
-    const parts: DescribedValues[] = [];
+    const parts = [this.ofWithdrawals(patch)];
     for (const [name, declared] of Object.entries(fields)) {
       const { label, shape, setBy, secret } = declared.is;
       const value = patch[name];

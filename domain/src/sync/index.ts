@@ -2,6 +2,7 @@ export * from './applyChange';
 export type { ChangeContext } from './changeContext';
 export * from './conflict';
 export * from './describeConflict';
+export * from './describeEdits';
 export * from './describeValues';
 export * from './protocol';
 export * from './retypes';

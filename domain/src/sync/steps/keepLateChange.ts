@@ -17,30 +17,48 @@ export const followsOwnLateChange = async (edit: Edit) =>
     one => one.otherBy === edit.actor.memberId,
   );
 
-/** A change that met a signed record alters nothing, and is kept whole as a conflict. */
-export async function keepLateChange(edit: Edit, projectId: string | null) {
-  const { type, patch, actor } = edit;
-  const arrival = (await earlierLateChanges(edit)).length + 1;
-  return {
-    writes: conflictWrites(
-      edit,
-      projectId,
-      [
-        {
-          reason: 'after_signing',
-          path: '',
-          label: `Signed ${type.noun}`,
-          standing: null,
-          standingBy: null,
-          other: patch,
-          otherBy: actor.memberId,
-          restore: null,
-        },
-      ],
-      arrival,
-    ),
+const LATE = {
+  after_signing: (noun: string) => ({
+    label: `Signed ${noun}`,
     lost: refuse.alreadySigned(
-      `This ${type.noun} was already signed, so it cannot change.`,
+      `This ${noun} was already signed, so it cannot change.`,
     ),
+  }),
+  after_closing: (noun: string) => ({
+    label: `Closed ${noun}`,
+    lost: refuse.conflict(
+      `This ${noun} is closed, and cannot change until it is reopened.`,
+    ),
+  }),
+  after_withdrawal: (noun: string) => ({
+    label: `Withdrawn ${noun}`,
+    lost: refuse.conflict(
+      `This ${noun} is withdrawn, and cannot change until it is put back.`,
+    ),
+  }),
+};
+
+export type Lateness = keyof typeof LATE;
+
+/** A change that met a signed, closed or withdrawn record alters nothing, and is kept whole as a conflict. */
+export async function keepLateChange(
+  edit: Edit,
+  projectId: string | null,
+  reason: Lateness,
+) {
+  const { type, patch, actor } = edit;
+  const { label, lost } = LATE[reason](type.noun);
+  const signed = reason === 'after_signing';
+  const clash = {
+    reason,
+    path: '',
+    label,
+    standing: null,
+    standingBy: null,
+    other: patch,
+    otherBy: actor.memberId,
+    restore: signed ? null : patch,
   };
+  const arrival = signed ? (await earlierLateChanges(edit)).length + 1 : 0;
+  return { writes: conflictWrites(edit, projectId, [clash], arrival), lost };
 }

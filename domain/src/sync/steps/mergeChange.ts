@@ -6,6 +6,7 @@ import {
   type Bag,
   type Fields,
   type MergeOrigin,
+  type SiteRecord,
   type Stamps,
 } from '../../records';
 import { headOf, type Edit } from '../changeContext';
@@ -49,19 +50,20 @@ function blankRecord(edit: Edit): Bag {
   const { type, patch } = edit;
   const record = asBag(headOf(edit));
   for (const name in type.fields) {
-    if (patch[name] === undefined) {
-      record[name] = type.fields[name]?.is.initial?.();
+    const { initial } = type.fields[name]?.is ?? {};
+    if (initial && patch[name] === undefined) {
+      record[name] = initial();
     }
   }
   return record;
 }
 
 /** The record with the patch merged in, its new stamps, and the values that clashed. */
-export function mergeEdit(edit: Edit) {
-  const { type, change, before, patch, actor, at, server } = edit;
+export function mergeEdit(edit: Edit, onto: SiteRecord | undefined) {
+  const { type, change, patch, actor, at, server } = edit;
   const result = mergeChange(
     type.fields,
-    before ? asBag(before) : blankRecord(edit),
+    onto ? asBag(onto) : blankRecord(edit),
     patch,
     {
       stamp: {

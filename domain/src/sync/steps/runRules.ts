@@ -1,5 +1,5 @@
 import { refuse } from '../../errors';
-import type { RecordWrite, SiteRecord } from '../../records';
+import type { Clash, RecordWrite, SiteRecord } from '../../records';
 import type { Edit } from '../changeContext';
 
 export function checkDerivedId({ type, change }: Edit, merged: SiteRecord) {
@@ -16,6 +16,7 @@ export async function runRules(
   merged: SiteRecord,
 ) {
   const others: RecordWrite[] = [];
+  const lost: Clash[] = [];
   const record = await type.rules?.(merged, {
     before,
     patch,
@@ -24,6 +25,8 @@ export async function runRules(
     receipt: server?.receipt ?? null,
     reader,
     put: (other, written) => others.push({ type: other, record: written }),
+    // The device sends the change on, and hears of the conflict from the server.
+    lose: clash => server && lost.push(clash),
   });
-  return { record: record ?? merged, others };
+  return { record: record ?? merged, others, lost };
 }

@@ -49,6 +49,7 @@ test('an update changes only what it names', async () => {
   expect(await admin.one('project', job.projectId)).toEqual({
     ...before,
     name: 'Renamed',
+    edits: [expect.objectContaining({ path: 'name', now: 'Renamed' })],
     seq: expect.any(Number),
   });
 });
