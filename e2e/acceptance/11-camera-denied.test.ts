@@ -22,6 +22,7 @@ test('with the camera denied, the scan screen takes a typed code, here of a pass
 
   await phone.tap('No pass? Induct on this device');
   await phone.fill('PIN', '2468');
+  await phone.fill('PIN again', '2468');
   await phone.tap('Start guest screen');
   await phone.sees('Site induction');
   await phone.restart(`/projects/${projectId}/incidents`, { offline: true });

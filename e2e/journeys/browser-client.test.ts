@@ -37,7 +37,44 @@ test('a second tab waits for the first to close', async () => {
   expect(await phone.role('button', 'Create project').isEnabled()).toBe(true);
 });
 
-test('one browser holds the records of more people than SQLite has files for by default', async () => {
+/** Whether any of the browser's database files holds this text. */
+const holds = ({ page }, text) =>
+  page.evaluate(async sought => {
+    const root = await navigator.storage.getDirectory();
+    for await (const file of (
+      await root.getDirectoryHandle('expo-sqlite')
+    ).values()) {
+      if ((await (await file.getFile()).text()).includes(sought)) {
+        return true;
+      }
+    }
+    return false;
+  }, text);
+
+test('signing out with no signal warns first, and takes the records out of the browser', async () => {
+  const api = await scene.server.api(ADMIN);
+  await api.create('project', { name: 'Private Job' });
+  const phone = await scene.phone(ADMIN);
+  await phone.sees('Private Job');
+  expect(await holds(phone, 'Private Job')).toBe(true);
+
+  await phone.tap('Account', 'tab');
+  await phone.setOffline(true);
+  await phone.sees(/^Offline/);
+  await phone.tap('Sign out');
+  await phone.sees(/cannot sign in again.*leave this browser/);
+  await phone.tap('Sign out anyway');
+  await phone.sees('Send code');
+  expect(await holds(phone, 'Private Job')).toBe(false);
+
+  const revoked = phone.page.waitForResponse('**/auth/sign-out');
+  await phone.setOffline(false);
+  expect((await revoked).status()).toBe(200);
+  await phone.signIn(ADMIN);
+  await phone.sees('Private Job');
+});
+
+test('one browser serves more people than SQLite has files for by default', async () => {
   const phone = await scene.phone();
   for (let n = 1; n <= 7; n++) {
     const email = `person-${n}@example.com`;

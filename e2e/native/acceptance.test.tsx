@@ -183,6 +183,7 @@ test('8: a guest is inducted on the phone, and is signed in', async () => {
   await phone.signIn(email, `projects/${projectId}/scan`);
   await phone.tap('No pass? Induct on this device');
   await phone.fill('PIN', '2468');
+  await phone.fill('PIN again', '2468');
   await phone.tap('Start guest screen');
   await phone.sees('Site induction');
   await phone.tap('No', 'radio');

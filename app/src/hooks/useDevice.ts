@@ -4,8 +4,8 @@ import type { Platform } from '../infrastructure/platform';
 
 export interface Session {
   platform: Platform;
-  /** Remembers the account and opens its records; null goes back to Sign in. */
-  enter(account: SignedIn | null): Promise<void>;
+  /** Remembers the account and opens its records; null goes back to Sign in. `between` runs while no records are open. */
+  enter(account: SignedIn | null, between?: () => Promise<void>): Promise<void>;
 }
 
 export const SessionContext = createContext<Session | null>(null);

@@ -79,6 +79,8 @@ export interface SharedFile {
 export interface Platform {
   openSqlite(name: string): Promise<SqliteDriver>;
   openFileStorage(name: string): Promise<FileStorage>;
+  /** Erases the closed database and the files of this name. Only where strangers may use the device, as in a browser. */
+  eraseStorage?(name: string): Promise<void>;
   secrets: SecretStore;
   photos: PhotoPicker;
   documents: DocumentPicker;

@@ -1,7 +1,12 @@
 import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Waiting } from '../components/Waiting';
-import { noteLeftWork, SignInScreen, UnlessRemoved } from '../features/account';
+import {
+  noteLeftWork,
+  SignInScreen,
+  UnlessRemoved,
+  useEndedSessions,
+} from '../features/account';
 import { UnlessGuest } from '../features/inductions';
 import { tellNews } from '../hooks/useAction';
 import { DeviceContext, SessionContext } from '../hooks/useDevice';
@@ -27,30 +32,36 @@ export function Entrance({ platform }: { platform: Platform }) {
   const [stage, setStage] = useState<Stage>({ at: 'opening', error: null });
   const open = useRef<Device | null>(null);
 
+  useEndedSessions(platform);
+
   const close = useCallback(async () => {
     const device = open.current;
     open.current = null;
     await device?.close();
   }, []);
 
-  const reopen = useCallback(async () => {
-    setStage({ at: 'opening', error: null });
-    try {
-      await close();
-      const saved = await platform.secrets.read(ACCOUNT_SECRET);
-      if (saved) {
-        const device = await openDevice(platform, JSON.parse(saved));
-        open.current = device;
-        setStage({ at: 'inside', device, queries: queryClientFor(device) });
-        device.notifier.register(tellNews);
-        device.sync.start();
-      } else {
-        setStage({ at: 'signIn' });
+  const reopen = useCallback(
+    async (between?: () => Promise<void>) => {
+      setStage({ at: 'opening', error: null });
+      try {
+        await close();
+        await between?.();
+        const saved = await platform.secrets.read(ACCOUNT_SECRET);
+        if (saved) {
+          const device = await openDevice(platform, JSON.parse(saved));
+          open.current = device;
+          setStage({ at: 'inside', device, queries: queryClientFor(device) });
+          device.notifier.register(tellNews);
+          device.sync.start();
+        } else {
+          setStage({ at: 'signIn' });
+        }
+      } catch (error) {
+        setStage({ at: 'opening', error: error as Error });
       }
-    } catch (error) {
-      setStage({ at: 'opening', error: error as Error });
-    }
-  }, [platform, close]);
+    },
+    [platform, close],
+  );
 
   useEffect(() => {
     void reopen();
@@ -60,7 +71,7 @@ export function Entrance({ platform }: { platform: Platform }) {
   const session = useMemo(
     () => ({
       platform,
-      async enter(account: SignedIn | null) {
+      async enter(account: SignedIn | null, between?: () => Promise<void>) {
         if (open.current) {
           await noteLeftWork(open.current);
         }
@@ -70,7 +81,7 @@ export function Entrance({ platform }: { platform: Platform }) {
         await (account
           ? platform.secrets.write(ACCOUNT_SECRET, JSON.stringify(account))
           : platform.secrets.erase(ACCOUNT_SECRET));
-        await reopen();
+        await reopen(between);
       },
     }),
     [platform, reopen],
@@ -79,7 +90,7 @@ export function Entrance({ platform }: { platform: Platform }) {
   return (
     <SessionContext value={session}>
       {stage.at === 'opening' && (
-        <Waiting read={{ error: stage.error, refetch: reopen }} />
+        <Waiting read={{ error: stage.error, refetch: () => reopen() }} />
       )}
       {stage.at === 'signIn' && <SignInScreen />}
       {stage.at === 'inside' && (

@@ -7,7 +7,8 @@ import { CompaniesScreen } from './screens/CompaniesScreen';
 import { ConnectPhoneScreen } from './screens/ConnectPhoneScreen';
 
 export { noteLeftWork } from './application/leftWork';
-export { useLeave } from './hooks/useLeave';
+export { checkOwnerCode, sendOwnerCode } from './application/confirmOwner';
+export { useEndedSessions } from './hooks/useEndedSessions';
 export { UnlessRemoved } from './screens/RemovedScreen';
 export { SignInScreen } from './screens/SignInScreen';
 

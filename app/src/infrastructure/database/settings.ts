@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, like } from 'drizzle-orm';
 import type { Sql, Transaction } from './localDatabase';
 import { settingRows } from './schema';
 
@@ -30,3 +30,7 @@ export async function writeSetting(
         .onConflictDoUpdate({ target: settingRows.name, set: { value } }));
   tx.changed.add(settingTopic(name));
 }
+
+/** Above zero while any form has been left half filled in. */
+export const countDrafts = (sql: Sql): Promise<number> =>
+  sql.$count(settingRows, like(settingRows.name, 'draft %'));

@@ -3,6 +3,7 @@ import { startArchive } from '../archive/startArchive';
 import { photoPicker } from '../camera/photoPicker';
 import { openSqlite } from '../database/openSqlite';
 import { watchConnection } from '../device/connection';
+import { eraseStorage } from '../device/eraseStorage';
 import { deviceLabel, fixedServerUrl } from '../device/identity';
 import { secretStore } from '../device/secretStore';
 import { documentPicker } from '../files/documentPicker';
@@ -14,6 +15,7 @@ import { shareFile } from '../sharing/shareFile';
 export const appPlatform: Platform = {
   openSqlite,
   openFileStorage,
+  eraseStorage,
   secrets: secretStore,
   photos: photoPicker,
   documents: documentPicker,

@@ -58,12 +58,15 @@ function deviceIdOf(db: LocalDatabase): Promise<string> {
   });
 }
 
-/** Builds the device's own container. Its database and files belong to one installation and member, and outlive sign-out. */
+export const storageNameOf = ({ installationId, memberId }: SignedIn) =>
+  derivedId(installationId, memberId);
+
+/** Builds the device's own container. Its database and files belong to one installation and member. */
 export async function openDevice(
   platform: Platform,
   account: SignedIn,
 ): Promise<Device> {
-  const storageName = derivedId(account.installationId, account.memberId);
+  const storageName = storageNameOf(account);
   const db = new LocalDatabase(await platform.openSqlite(storageName));
   await migrateDevice(db);
   const deviceId = await deviceIdOf(db);

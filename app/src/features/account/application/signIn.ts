@@ -1,6 +1,6 @@
 import { actorOf, type SignInReply } from '@site-records/domain';
 import { ServerApi } from '../../../infrastructure/api/serverApi';
-import type { Device, SignedIn } from '../../../infrastructure/di/device';
+import type { SignedIn } from '../../../infrastructure/di/device';
 import type { Platform } from '../../../infrastructure/platform';
 
 export const askForCode = (
@@ -50,11 +50,3 @@ export const accountOf = (
     installationId,
     token,
   };
-
-/** Ends the token if the server can be reached. Unsent work stays on the device either way. */
-export function endSession({ platform, account }: Device): void {
-  // The device's own requests are given up as it closes.
-  new ServerApi(platform, account.serverUrl, account.token)
-    .post<{ signedOut: true }>('/auth/sign-out', {}, 'signedOut')
-    .catch(() => {});
-}

@@ -1,17 +1,15 @@
 import { companyType, counted, ROLES } from '@site-records/domain';
 import { useContext } from 'react';
-import { useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
 import { LookContext } from '../../../hooks/useLook';
 import { useMemberNames, useRecord, useRole } from '../../../hooks/useRecords';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { offeredTo, useFeatures } from '../../../navigation/feature';
 import { useGo } from '../../../navigation/useGo';
-import { useLeave } from './useLeave';
+import { useSignOut } from './useSignOut';
 
 export function useAccount() {
   const device = useDevice();
-  const leave = useLeave();
   const go = useGo();
   const role = useRole();
   const { memberId, companyId, email } = device.account;
@@ -30,6 +28,6 @@ export function useAccount() {
     unsentWarning:
       pending + failed > 0 &&
       `If you sign out, ${counted(pending + failed, 'unsent item')} will wait on this device until you sign in here again.`,
-    signOut: useAction(() => leave()),
+    signOut: useSignOut(),
   };
 }

@@ -1,13 +1,19 @@
 import type { SignInReply } from '@site-records/domain';
 import { useDevice, useSession } from '../../../hooks/useDevice';
-import { accountOf, endSession } from '../application/signIn';
+import { endSession } from '../application/endSession';
+import { eraseRecords, noteHeldRecords } from '../application/eraseRecords';
+import { accountOf } from '../application/signIn';
 
 /** Leaves this account, for the one that a reply opens or, with none, for Sign in. */
 export function useLeave() {
-  const device = useDevice();
+  const { platform, account } = useDevice();
   const { enter } = useSession();
   return async (next?: SignInReply) => {
-    endSession(device);
-    await enter(next ? accountOf(device.account.serverUrl, next) : null);
+    await endSession(platform, account);
+    await (next
+      ? enter(accountOf(account.serverUrl, next), () =>
+          noteHeldRecords(platform, account),
+        )
+      : enter(null, () => eraseRecords(platform, account)));
   };
 }

@@ -2,6 +2,7 @@ import CircleUser from 'lucide-react-native/icons/circle-user';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { ChoiceField } from '../../../components/fields/ChoiceField';
 import { Notice } from '../../../components/Notice';
 import { Pill } from '../../../components/Pill';
@@ -35,6 +36,15 @@ export function AccountScreen() {
         busy={view.signOut.busy}
         onPress={view.signOut.run}
       />
+      {!!view.signOut.warning && (
+        <ConfirmSheet
+          title="Sign out?"
+          consequence={view.signOut.warning}
+          confirmLabel="Sign out anyway"
+          onConfirm={view.signOut.confirm}
+          onClose={view.signOut.cancel}
+        />
+      )}
     </Screen>
   );
 }

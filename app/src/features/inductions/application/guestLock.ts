@@ -1,4 +1,5 @@
 import { derivedId, field, refuse, stringThat } from '@site-records/domain';
+import Joi from 'joi';
 import {
   readSetting,
   writeSetting,
@@ -13,7 +14,7 @@ export interface GuestLock {
   /** The pass of a worker who is taking the induction again. */
   passId: string | null;
   pin: string;
-  /** Signing in afresh ends the lock, for a member who forgot the PIN. */
+  /** Signing in afresh ends the lock. */
   session: string;
   wrongTries: number;
   waitUntil: number;
@@ -23,6 +24,15 @@ export const pinFields = {
   pin: field.data<string>(
     'PIN',
     stringThat(pin => /^\d{4,8}$/.test(pin), 'must be 4 to 8 digits'),
+  ),
+};
+
+/** Typed twice, since a slip that nobody sees would lock the member out. */
+export const newPinFields = {
+  ...pinFields,
+  again: field.data<string>(
+    'PIN again',
+    Joi.valid(Joi.ref('pin')).messages({ 'any.only': 'The two PINs differ' }),
   ),
 };
 
@@ -44,6 +54,10 @@ export const lockForGuests = (
       waitUntil: 0,
     } satisfies GuestLock),
   );
+
+/** For a member who has proved who they are in another way. */
+export const endGuestLock = ({ db }: Device) =>
+  db.write(tx => writeSetting(tx, GUEST_SETTING, null));
 
 /** Gives the app back for the right PIN. Every fifth wrong one starts a wait. */
 export async function unlockFromGuests({ db, platform }: Device, pin: string) {

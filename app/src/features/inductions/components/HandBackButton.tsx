@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { Button, IconButton } from '../../../components/Button';
+import { FormField } from '../../../components/fields/FormField';
 import { SubmitBar } from '../../../components/FormScreen';
 import { Sheet } from '../../../components/Sheet';
 import { Words } from '../../../components/Words';
@@ -8,26 +9,35 @@ import { useHandBack } from '../hooks/useGuestLock';
 import { PinField } from './PinField';
 
 function HandBackSheet({ onClose }: { onClose(): void }) {
-  const { form, signOut } = useHandBack();
+  const { form, codeSent, sendCode, codeForm } = useHandBack();
   const [forgot, setForgot] = useState(false);
   return (
     <Sheet
       title="Leave the guest screen"
       onClose={onClose}
-      bar={<SubmitBar form={form} label="Unlock" />}
+      bar={<SubmitBar form={codeSent ? codeForm : form} label="Unlock" />}
     >
-      <PinField form={form} />
+      {codeSent ? (
+        <FormField
+          form={codeForm}
+          name="code"
+          hint="It was emailed to the member who is signed in here."
+          input={{ autoComplete: 'one-time-code', keyboardType: 'number-pad' }}
+        />
+      ) : (
+        <PinField form={form} name="pin" />
+      )}
       {forgot ? (
         <>
           <Words kind="small" ink="quiet">
-            Sign out of the app, then sign in with a new emailed code. That
-            needs a connection. Nothing on this device is lost.
+            An emailed code unlocks the app too. That needs a signal, and the
+            PIN still works.
           </Words>
           <Button
-            kind="danger"
-            label="Sign out of the app"
-            busy={signOut.busy}
-            onPress={signOut.run}
+            kind="plain"
+            label={codeSent ? 'Email a new code' : 'Email me a code'}
+            busy={sendCode.busy}
+            onPress={sendCode.run}
           />
         </>
       ) : (

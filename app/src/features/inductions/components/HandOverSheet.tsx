@@ -23,7 +23,8 @@ export function HandOverSheet({ projectId, passId = null, onClose }: Props) {
         The app will show only the induction. Choose a PIN of 4 to 8 digits to
         get back in.
       </Words>
-      <PinField form={form} />
+      <PinField form={form} name="pin" />
+      <PinField form={form} name="again" />
     </Sheet>
   );
 }

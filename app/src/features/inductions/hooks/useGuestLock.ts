@@ -1,11 +1,15 @@
+import { codeCheckFields } from '@site-records/domain';
+import { useState } from 'react';
 import { useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
 import { useSetting } from '../../../hooks/useSetting';
 import { useFieldsForm } from '../../../hooks/useFieldsForm';
-import { useLeave } from '../../account';
+import { checkOwnerCode, sendOwnerCode } from '../../account';
 import {
   GUEST_SETTING,
+  endGuestLock,
   lockForGuests,
+  newPinFields,
   pinFields,
   sessionOf,
   unlockFromGuests,
@@ -19,22 +23,37 @@ export function useGuestLock() {
   return lock && lock.session !== sessionOf(account) ? null : lock;
 }
 
-const usePinForm = (onPin: (pin: string) => Promise<unknown>) =>
-  useFieldsForm({
-    fields: pinFields,
-    initial: { pin: '' },
-    onSubmit: ({ pin }) => onPin(pin),
-  });
-
 export function useHandOver(projectId: string, passId: string | null) {
   const device = useDevice();
-  return usePinForm(pin => lockForGuests(device, { projectId, passId, pin }));
+  return useFieldsForm({
+    fields: newPinFields,
+    initial: { pin: '', again: '' },
+    onSubmit: ({ pin }) => lockForGuests(device, { projectId, passId, pin }),
+  });
 }
 
+/** The PIN or, failing that, an emailed code. Nobody is signed out, so a guest can lock nobody out. */
 export function useHandBack() {
   const device = useDevice();
+  const [codeSent, setCodeSent] = useState(false);
   return {
-    form: usePinForm(pin => unlockFromGuests(device, pin)),
-    signOut: useAction(useLeave()),
+    form: useFieldsForm({
+      fields: pinFields,
+      initial: { pin: '' },
+      onSubmit: ({ pin }) => unlockFromGuests(device, pin),
+    }),
+    codeSent,
+    sendCode: useAction(async () => {
+      await sendOwnerCode(device);
+      setCodeSent(true);
+    }),
+    codeForm: useFieldsForm({
+      fields: codeCheckFields,
+      initial: { code: '' },
+      async onSubmit({ code }) {
+        await checkOwnerCode(device, code);
+        await endGuestLock(device);
+      },
+    }),
   };
 }

@@ -39,6 +39,10 @@ test('a guest is inducted with no way into the app, and the camera then reads th
   const { records } = await openScanScreen();
   await press('No pass? Induct on this device');
   await type('PIN', '2468');
+  await type('PIN again', '2486');
+  await press('Start guest screen');
+  await sees('The two PINs differ');
+  await type('PIN again', '2468');
   await press('Start guest screen');
 
   await press('No', 'radio');
@@ -57,6 +61,9 @@ test('a guest is inducted with no way into the app, and the camera then reads th
   expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('');
 
   await press('Staff only');
+  await press('Forgot the PIN?');
+  await press('Email me a code');
+  await sees(/could not be reached/);
   await type('PIN', '1111');
   await press('Unlock');
   await sees('That is not the PIN.');
