@@ -8,6 +8,7 @@ import { Screen, type ScreenProps } from './Screen';
 type Form = Pick<FieldsForm<Bag>, 'failure' | 'busy' | 'submit'> & {
   errors: object;
   discardDraft?(): void;
+  overtaken?: { labels: string[]; takeSaved(): void };
 };
 
 /** The button that submits a form, under whatever stopped it last time. */
@@ -27,7 +28,19 @@ export function SubmitBar({ form, label }: { form: Form; label: string }) {
   );
 }
 
+/** Says where the form differs from what is saved, other than by this visit's typing. */
 export function DraftNotice({ form }: { form: Form }) {
+  if (form.overtaken) {
+    const { labels, takeSaved } = form.overtaken;
+    return (
+      <Notice
+        tone="hold"
+        text={`Changed since you began: ${labels.join(', ')}. Saving replaces that change with yours.`}
+      >
+        <Button kind="link" label="Discard mine" onPress={takeSaved} />
+      </Notice>
+    );
+  }
   return form.discardDraft ? (
     <Notice text="This is the draft that you left unsaved.">
       <Button kind="link" label="Discard" onPress={form.discardDraft} />

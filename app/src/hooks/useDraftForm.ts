@@ -1,59 +1,52 @@
-import { sameValue, type Bag } from '@site-records/domain';
-import { useEffect, useRef, useState } from 'react';
-import { readSetting, writeSetting } from '../infrastructure/database/settings';
-import { tellError } from './useAction';
-import { useDevice } from './useDevice';
+import { sameValue, type Bag, type Fields } from '@site-records/domain';
+import { useState } from 'react';
+import { useDraft } from './useDraft';
 import { useFieldsForm, type FormOptions } from './useFieldsForm';
 
-/**
- * A form that keeps a draft on every change, so that neither leaving it nor
- * the system ending the app loses what was typed. `draftKey` names what is being edited.
- */
+/** Times that were left as offered stay out of a draft, so that it comes back with the time of its return. From and To go together. */
+function lessOfferedTimes<Values extends Bag>(
+  fields: Fields,
+  values: Values,
+  initial: Values,
+) {
+  const times = Object.keys(values).filter(name =>
+    ['instant', 'date'].includes(fields[name]?.is.shape.kind ?? ''),
+  );
+  const chosen = times.some(name => values[name] !== initial[name]);
+  return Object.fromEntries(
+    Object.entries(values).filter(([name]) => chosen || !times.includes(name)),
+  ) as Partial<Values>;
+}
+
+/** A form for something new, which keeps a draft. For values that are already saved, use `useChangesForm`. */
 export function useDraftForm<Values extends Bag>(
   draftKey: string,
   options: FormOptions<Values>,
 ) {
-  const { db } = useDevice();
-  const setting = `draft ${draftKey}`;
   const [initial] = useState(options.initial);
-  const [restored, setRestored] = useState(false);
-  const kept = useRef(initial);
-
   const form = useFieldsForm<Values>({
     ...options,
     initial,
     async onSubmit(values) {
       await options.onSubmit(values);
-      await db.write(tx => writeSetting(tx, setting, null));
+      await draft.erase();
     },
   });
-  const latest = useRef(form);
-  latest.current = form;
-
-  useEffect(() => {
-    readSetting<Values>(db.sql, setting).then(draft => {
-      if (draft && sameValue(latest.current.values, initial)) {
-        latest.current.setAll({ ...initial, ...draft });
-        setRestored(true);
-      }
-    }, tellError);
-  }, [db, setting, initial]);
-
-  useEffect(() => {
-    if (!sameValue(form.values, kept.current)) {
-      kept.current = form.values;
-      const draft = sameValue(form.values, initial) ? null : form.values;
-      db.write(tx => writeSetting(tx, setting, draft)).catch(tellError);
-    }
-  }, [db, setting, form.values, initial]);
+  const draft = useDraft<Partial<Values>>(
+    draftKey,
+    sameValue(form.values, initial)
+      ? null
+      : lessOfferedTimes(options.fields, form.values, initial),
+    left => form.setAll({ ...initial, ...left }),
+  );
 
   return {
     ...form,
     /** Set while the form shows a draft from an earlier visit. */
-    discardDraft: restored
+    discardDraft: draft.restored
       ? () => {
           form.setAll(initial);
-          setRestored(false);
+          draft.discarded();
         }
       : undefined,
   };

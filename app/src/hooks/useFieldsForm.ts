@@ -5,8 +5,9 @@ import {
   type Fields,
 } from '@site-records/domain';
 import { setIn, useFormik, type FormikErrors } from 'formik';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { messageOf } from '../infrastructure/api/serverApi';
+import { tellError } from './useAction';
 
 export interface FormOptions<Values> {
   /** Declared in the domain, such as a record type's. The form checks those that `initial` names. */
@@ -31,6 +32,8 @@ export function useFieldsForm<Values extends Bag>({
 }: FormOptions<Values>) {
   const schema = useMemo(() => objectSchema(fields), [fields]);
   const [failure, setFailure] = useState<string | null>(null);
+  const open = useRef(true);
+  useEffect(() => () => void (open.current = false), []);
 
   function validate(values: Values): FormikErrors<Values> {
     const { error } = schema.validate(trimmed(values), {
@@ -59,7 +62,7 @@ export function useFieldsForm<Values extends Bag>({
     async onSubmit(values) {
       setFailure(null);
       await onSubmit(trimmed(values)).catch(error =>
-        setFailure(messageOf(error)),
+        open.current ? setFailure(messageOf(error)) : tellError(error),
       );
     },
   });
@@ -70,11 +73,15 @@ export function useFieldsForm<Values extends Bag>({
     /** Empty until the first try to submit. */
     errors:
       formik.submitCount > 0 ? formik.errors : ({} as FormikErrors<Values>),
-    /** Why the last submit failed, though the fields were valid. */
+    tried: formik.submitCount > 0,
+    /** Why the last submit failed, though the fields were valid. It goes once the user changes something. */
     failure,
+    clearFailure: () => setFailure(null),
     busy: formik.isSubmitting,
-    set: (path: string, value: unknown) =>
-      void formik.setFieldValue(path, value),
+    set(path: string, value: unknown) {
+      setFailure(null);
+      void formik.setFieldValue(path, value);
+    },
     setAll: (values: Values) => void formik.setValues(values),
     submit: () => void (formik.isSubmitting || formik.submitForm()),
   };

@@ -14,7 +14,7 @@ import { useDevice } from './useDevice';
 
 const topicsRead = new WeakMap<object, Set<Topic>>();
 
-/** A query cache over the device's database. A write refreshes the reads that touched its tables. */
+/** A query cache over the device's database. A write refreshes the reads that touched its tables, and forgets those that no screen shows. */
 export function queryClientFor({ db }: Device): QueryClient {
   const client = new QueryClient({
     defaultOptions: {
@@ -26,12 +26,19 @@ export function queryClientFor({ db }: Device): QueryClient {
   db.onChange(async changed => {
     const touched = (query: Query) =>
       [...(topicsRead.get(query) ?? [])].some(topic => changed.has(topic));
-    const stale = new Set(
-      client.getQueryCache().findAll({ predicate: touched }),
-    );
-    // Invalidating does not restart a first load, which may have read the old rows.
+    const cache = client.getQueryCache();
+    const stale = new Set(cache.findAll({ predicate: touched }));
+    // Otherwise the next screen to ask for one would open on the old rows.
+    for (const query of stale) {
+      if (query.getObserversCount() === 0) {
+        cache.remove(query);
+      }
+    }
+    // Invalidating restarts neither a first load nor a covered screen's, which may have read the old rows.
     await client.cancelQueries({
-      predicate: query => stale.has(query) && query.state.data === undefined,
+      predicate: query =>
+        stale.has(query) &&
+        (query.state.data === undefined || !query.isActive()),
     });
     await client.invalidateQueries({ predicate: query => stale.has(query) });
   });

@@ -1,8 +1,9 @@
 import Signature from 'lucide-react-native/icons/signature';
 import { useState } from 'react';
-import { useAction } from '../../hooks/useAction';
 import { useDevice } from '../../hooks/useDevice';
+import { useFieldsForm } from '../../hooks/useFieldsForm';
 import { Button } from '../Button';
+import { SubmitBar } from '../FormScreen';
 import { SignatureBox } from '../media/SignatureBox';
 import { StoredFiles } from '../media/StoredFiles';
 import { Sheet } from '../Sheet';
@@ -12,6 +13,8 @@ interface Props extends FieldProps<string | null> {
   projectId: string;
 }
 
+const NO_FIELDS = {};
+
 function SignaturePadSheet({
   label,
   onChange,
@@ -19,29 +22,29 @@ function SignaturePadSheet({
   onClose,
 }: Props & { onClose(): void }) {
   const { files } = useDevice();
-  const [png, setPng] = useState<string | null>(null);
   const [drawing, setDrawing] = useState(false);
-  const keep = useAction(async () => {
-    if (!png) {
-      throw new Error('Draw your signature in the box first.');
-    }
-    onChange(await files.keep(projectId, 'signature', png));
-    onClose();
+  const form = useFieldsForm({
+    fields: NO_FIELDS,
+    initial: { png: null as string | null },
+    async onSubmit({ png }) {
+      if (!png) {
+        throw new Error('Draw your signature in the box first.');
+      }
+      onChange(await files.keep(projectId, 'signature', png));
+      onClose();
+    },
   });
   return (
     <Sheet
       title={label}
       onClose={onClose}
       still={drawing}
-      bar={
-        <Button
-          label="Use this signature"
-          busy={keep.busy}
-          onPress={keep.run}
-        />
-      }
+      bar={<SubmitBar form={form} label="Use this signature" />}
     >
-      <SignatureBox onChange={setPng} onDrawing={setDrawing} />
+      <SignatureBox
+        onChange={png => form.set('png', png)}
+        onDrawing={setDrawing}
+      />
     </Sheet>
   );
 }

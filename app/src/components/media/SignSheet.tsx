@@ -42,11 +42,10 @@ function SignForm({
 }: Props & { name: string }) {
   const now = useNow();
   const [drawing, setDrawing] = useState(false);
-  const [png, setPng] = useState<string | null>(null);
   const form = useFieldsForm({
     fields,
-    initial: { signerName: name },
-    async onSubmit({ signerName }) {
+    initial: { signerName: name, png: null as string | null },
+    async onSubmit({ signerName, png }) {
       if (!png) {
         throw new Error('Draw your signature in the box first.');
       }
@@ -74,7 +73,10 @@ function SignForm({
     >
       {children}
       <FormField form={form} name="signerName" />
-      <SignatureBox onChange={setPng} onDrawing={setDrawing} />
+      <SignatureBox
+        onChange={png => form.set('png', png)}
+        onDrawing={setDrawing}
+      />
       <Words kind="caption" ink="quiet">
         {`${time} (UTC${siteOffset(now, timeZone)}). ${consequence}`}
       </Words>

@@ -52,13 +52,13 @@ async function saveMarks(tx: Transaction, records: readonly PulledRecord[]) {
   );
   if (inDiary.length > 0) {
     await clearMarks(tx, inDiary);
+    tx.changed.add('diaryMarks');
   }
   if (marks.length > 0) {
     await tx.sql.run(
       sql`insert or ignore into diaryMarks (row, at, projectId)
         select row, value ->> 2, projectId from ${withRecords(marks)} and projectId is not null`,
     );
-    tx.changed.add('diaryMarks');
   }
 }
 

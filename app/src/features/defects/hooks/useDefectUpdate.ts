@@ -17,7 +17,7 @@ export interface UpdateInHand {
 
 export function useDefectUpdate({ defect, status, onClose }: UpdateInHand) {
   const device = useDevice();
-  const form = useDraftForm(`defect ${defect.id} update`, {
+  const form = useDraftForm(`defect ${defect.id} ${status ?? 'update'}`, {
     fields: defectUpdateFields,
     initial: { note: '', photoIds: [] as string[] },
     async onSubmit(values) {

@@ -14,6 +14,7 @@ import { bound, FormField } from '../../../components/fields/FormField';
 import { Labelled } from '../../../components/fields/Labelled';
 import { FormScreen } from '../../../components/FormScreen';
 import { SignatureBox } from '../../../components/media/SignatureBox';
+import { Notice } from '../../../components/Notice';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Words } from '../../../components/Words';
 import { useGuestForm } from '../hooks/useGuestForm';
@@ -33,7 +34,12 @@ const NO_SUGGESTIONS = { autoComplete: 'off', autoCorrect: false } as const;
 
 export function GuestForm(props: Props) {
   const { project, induction, held, onIssued, children } = props;
-  const form = useGuestForm(project, induction, held, onIssued);
+  const { form, wordingId, reworded } = useGuestForm(
+    project,
+    induction,
+    held,
+    onIssued,
+  );
   const [drawing, setDrawing] = useState(false);
   return (
     <FormScreen
@@ -41,6 +47,14 @@ export function GuestForm(props: Props) {
       subtitle={project.name}
       actions={<HandBackButton />}
       still={drawing}
+      pinned={
+        reworded && (
+          <Notice
+            tone="hold"
+            text="The induction has changed. Read it, and sign again."
+          />
+        )
+      }
       form={form}
       submitLabel="Finish and sign in"
     >
@@ -85,6 +99,7 @@ export function GuestForm(props: Props) {
       />
       <SectionLabel text="Signature" />
       <SignatureBox
+        key={wordingId}
         error={form.errors.signature}
         onDrawing={setDrawing}
         onChange={png => form.set('signature', png ?? '')}

@@ -1,6 +1,6 @@
 import { inductionType, MOST_INDUCTION_QUESTIONS } from '@site-records/domain';
+import { useChangesForm } from '../../../hooks/useChangesForm';
 import { useDevice } from '../../../hooks/useDevice';
-import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useGo } from '../../../navigation/useGo';
 import type { Site } from '../application/readInductions';
 import { saveInduction } from '../application/writeInduction';
@@ -8,15 +8,19 @@ import { saveInduction } from '../application/writeInduction';
 export function useInductionEditor({ project, induction }: Site) {
   const device = useDevice();
   const { back } = useGo();
-  const form = useDraftForm(`induction ${project.id}`, {
+  const form = useChangesForm(`induction ${project.id}`, {
     fields: inductionType.fields,
-    initial: {
+    seen: {
       contentText: induction?.contentText ?? '',
       questions: induction?.questions ?? [],
-      seen: induction && { id: induction.id, seq: induction.seq },
     },
-    async onSubmit({ seen, ...wording }) {
-      await saveInduction(device, { projectId: project.id, ...wording }, seen);
+    seq: induction?.seq ?? 0,
+    async onSave({ values, seq }) {
+      await saveInduction(
+        device,
+        { projectId: project.id, ...values },
+        induction && { id: induction.id, seq },
+      );
       back();
     },
   });

@@ -1,4 +1,4 @@
-import { NO_INDUCTION, wordingIdOf, type Project } from '@site-records/domain';
+import { NO_INDUCTION, type Project } from '@site-records/domain';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -66,7 +66,7 @@ function GuestScreen({ lock }: { lock: GuestLock }) {
   const held = renewing.data ?? undefined;
   return (
     <GuestForm
-      key={`${wordingIdOf(induction)} ${held?.id}`}
+      key={held?.id}
       onIssued={issued}
       {...{ project, induction, held }}
     >

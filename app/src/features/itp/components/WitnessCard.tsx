@@ -13,7 +13,7 @@ import { Labelled } from '../../../components/fields/Labelled';
 import { DraftNotice, SubmitBar } from '../../../components/FormScreen';
 import { Pill, type PillLook } from '../../../components/Pill';
 import { Sheet } from '../../../components/Sheet';
-import { useDraftForm } from '../../../hooks/useDraftForm';
+import { useChangesForm } from '../../../hooks/useChangesForm';
 import { useNow } from '../../../hooks/useNow';
 import type { StageView } from '../hooks/useStage';
 
@@ -26,7 +26,7 @@ const LOOKS: Record<Witness['attendance'], PillLook> = {
 interface Props {
   view: StageView;
   witness: Witness | null;
-  /** The stage's. The form keeps the one that it opened with, so that what others record meanwhile is not overwritten unseen. */
+  /** The stage's. */
   seq?: number;
   /** Absent once the stage is signed. */
   onSave?(witness: Witness, seenSeq: number): Promise<unknown>;
@@ -39,20 +39,20 @@ function WitnessSheet({
   onSave,
   onClose,
 }: Props & { onClose(): void }) {
-  const now = useNow();
-  const form = useDraftForm<Witness & { seq: number }>(
+  const [now] = useState(useNow());
+  const form = useChangesForm<Witness>(
     `witness ${view.itp.id} ${view.stage.id}`,
     {
       fields: witnessFields,
-      initial: {
+      seen: {
         notified: '',
         notifiedAt: now,
         attendance: 'awaited',
         ...witness,
-        seq,
       },
-      async onSubmit({ seq: seenSeq, ...values }) {
-        await onSave?.(values, seenSeq);
+      seq,
+      async onSave(saved) {
+        await onSave?.(saved.values, saved.seq);
         onClose();
       },
     },

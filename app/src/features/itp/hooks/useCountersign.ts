@@ -56,7 +56,10 @@ export function useCountersign() {
     byItem: resultsByItem(results),
     results,
     form,
-    setPng,
+    setPng(drawn: string | null) {
+      setPng(drawn);
+      form.clearFailure();
+    },
     drawing,
     setDrawing,
     signing: shown !== null,

@@ -11,6 +11,9 @@ import { tellError } from '../../../hooks/useAction';
 
 const PAUSE_MS = 500;
 
+/** Typing that never pauses is saved this often. */
+const MOST_UNSAVED_MS = 1000;
+
 const VALUES = ['outcome', 'reading', 'note'] as const;
 
 /** What was entered on an item, by item id. */
@@ -97,18 +100,22 @@ export function useLiveResults(
   }, []);
 
   const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const limit = useRef<ReturnType<typeof setTimeout>>(undefined);
   const flush = useCallback(() => {
     clearTimeout(pause.current);
+    clearTimeout(limit.current);
+    limit.current = undefined;
     return record();
   }, [record]);
 
-  /** Shows the patch now, and saves it after a pause in typing. */
+  /** Shows the patch now, and saves it soon. */
   const type = useCallback(
     (patch: ItemResultPatch) => {
       state.current.typed = withPatches(state.current.typed, [patch]);
       setEntered(now => withPatches(now, [patch]));
       clearTimeout(pause.current);
       pause.current = setTimeout(flush, PAUSE_MS);
+      limit.current ??= setTimeout(flush, MOST_UNSAVED_MS);
     },
     [flush],
   );

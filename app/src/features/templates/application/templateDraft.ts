@@ -8,13 +8,21 @@ import type { LocalDatabase } from '../../../infrastructure/database/localDataba
 export interface TemplateDraft extends TemplateWording {
   /** What it was begun from, so that saving it days later still notices what others saved meanwhile. */
   base: { seq: number; version: number };
+  /** The wording of that base. A draft left by release 0.1.0 has none. */
+  from?: TemplateWording;
 }
 
-type Head = Omit<TemplateDraft, 'stages'> & { stageIds: string[] };
+export const wordingOf = ({
+  base: _base,
+  from: _from,
+  ...wording
+}: TemplateDraft): TemplateWording => wording;
+
+type Head = Omit<TemplateDraft, 'stages' | 'from'> & { stageIds: string[] };
 
 /** One unsaved template on this device. Each stage is kept apart, so that a keystroke writes one stage and not a hundred. */
 export class DraftStore {
-  private written = new Set<Stage>();
+  private written = new Set<object | undefined>();
   private latest: TemplateDraft | null = null;
 
   constructor(
@@ -37,8 +45,11 @@ export class DraftStore {
       ),
     );
     const stages = kept.filter(stage => stage !== null);
-    this.written = new Set(stages);
-    return { name: head.name, base: head.base, stages };
+    const from =
+      (await readSetting<TemplateWording>(this.db.sql, this.setting('from'))) ??
+      undefined;
+    this.written = new Set([...stages, from]);
+    return { name: head.name, base: head.base, stages, from };
   }
 
   /** Null erases it. */
@@ -64,7 +75,10 @@ export class DraftStore {
       }
       const head = draft && { name: draft.name, base: draft.base, stageIds };
       await writeSetting(tx, this.setting(), head);
-      this.written = new Set(stages);
+      if (!before || !draft || !this.written.has(draft.from)) {
+        await writeSetting(tx, this.setting('from'), draft?.from ?? null);
+      }
+      this.written = new Set([...stages, draft?.from]);
     });
     await writing.catch(error => {
       this.written = new Set();

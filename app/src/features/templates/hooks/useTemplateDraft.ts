@@ -1,11 +1,21 @@
 import { sameValue } from '@site-records/domain';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { tellError } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
-import { DraftStore, type TemplateDraft } from '../application/templateDraft';
+import { CLASH, mergeEdits } from '../../../hooks/mergeEdits';
+import {
+  DraftStore,
+  wordingOf,
+  type TemplateDraft,
+} from '../application/templateDraft';
 
-/** A template being edited, kept on the device at every change. `fresh` gives it as it is before any edit. */
-export function useTemplateDraft(key: string, fresh: () => TemplateDraft) {
+/** A template being edited, kept on the device at every change. `fresh` gives it as it is before any edit.
+ * Where it is `saved` already, the edits move onto each newer save that they do not clash with. */
+export function useTemplateDraft(
+  key: string,
+  fresh: () => TemplateDraft,
+  saved?: TemplateDraft,
+) {
   const { db } = useDevice();
   const [store] = useState(() => new DraftStore(db, key));
   const [start, setStart] = useState(fresh);
@@ -22,6 +32,24 @@ export function useTemplateDraft(key: string, fresh: () => TemplateDraft) {
       }
     }, tellError);
   }, [store]);
+
+  useLayoutEffect(() => {
+    const mine = latest.current.draft;
+    const { from } = mine;
+    if (
+      !saved ||
+      !from ||
+      sameValue([from, mine.base], [saved.from, saved.base])
+    ) {
+      return;
+    }
+    const merged = mergeEdits(from, wordingOf(mine), wordingOf(saved));
+    if (merged !== CLASH) {
+      latest.current.draft = { ...saved, ...merged };
+      setStart(saved);
+      setDraft(latest.current.draft);
+    }
+  }, [saved, draft]);
 
   function change(edit: (now: TemplateDraft) => Partial<TemplateDraft>) {
     const next = { ...latest.current.draft, ...edit(latest.current.draft) };

@@ -13,7 +13,7 @@ import {
   type ItpTemplate,
   type Stage,
 } from '@site-records/domain';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { tell, tellError, useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
 import { messageOf } from '../../../infrastructure/api/serverApi';
@@ -27,6 +27,16 @@ import { useTemplateDraft } from './useTemplateDraft';
 
 const UNSAVED = { seq: 0, version: 0 };
 
+function asDraft({
+  name,
+  stages,
+  seq,
+  version,
+}: Seen<ItpTemplate>): TemplateDraft {
+  const from = { name, stages };
+  return { ...from, from, base: { seq, version } };
+}
+
 /** `source` is the template being edited or copied. */
 export function useTemplateEditor(source?: Seen<ItpTemplate>) {
   const device = useDevice();
@@ -35,23 +45,24 @@ export function useTemplateEditor(source?: Seen<ItpTemplate>) {
   const starter = STARTER_TEMPLATES.find(one => one.key === params.starter);
   const edited = params.templateId ? source : undefined;
 
+  const saved = useMemo(() => edited && asDraft(edited), [edited]);
+
   function fresh(): TemplateDraft {
-    if (edited) {
-      const { name, stages, seq, version } = edited;
-      return { name, stages, base: { seq, version } };
-    }
-    return {
-      name: source ? `${source.name} (copy)` : (starter?.name ?? ''),
-      stages: source?.stages.map(copyOfStage) ??
-        starter?.stages() ?? [blankStage()],
-      base: UNSAVED,
-    };
+    return (
+      saved ?? {
+        name: source ? `${source.name} (copy)` : (starter?.name ?? ''),
+        stages: source?.stages.map(copyOfStage) ??
+          starter?.stages() ?? [blankStage()],
+        base: UNSAVED,
+      }
+    );
   }
 
   const key = edited?.id ?? `new ${source?.id ?? starter?.key ?? 'blank'}`;
   const { start, draft, restored, change, reset, erase } = useTemplateDraft(
     key,
     fresh,
+    saved,
   );
   const { name, stages, base } = draft;
   const outline = useOutline(
@@ -101,14 +112,21 @@ export function useTemplateEditor(source?: Seen<ItpTemplate>) {
     tell(`Moved to the end of “${to.title}”.`);
   }
 
-  /** Shows the first thing to mend, if there is one. Stages as they were last saved need no check. */
-  function showProblem(tidied: Stage[]): boolean {
+  /** What there is to mend. Stages as they were last saved need no check. */
+  function problems() {
     const sound = new Set(
       source &&
         start.stages.filter(one => stages.includes(one)).map(one => one.id),
     );
-    const nameless = templateNameProblem(name);
-    const found = firstProblem(tidied.filter(stage => !sound.has(stage.id)));
+    return {
+      nameless: templateNameProblem(name),
+      found: firstProblem(tidyStages(stages).filter(one => !sound.has(one.id))),
+    };
+  }
+
+  /** Shows the first thing to mend, if there is one. */
+  function showProblem(): boolean {
+    const { nameless, found } = problems();
     if (nameless) {
       outline.list.listRef.current?.scrollToOffset({ offset: 0 });
     } else if (found) {
@@ -120,8 +138,9 @@ export function useTemplateEditor(source?: Seen<ItpTemplate>) {
   const save = useAction(async () => {
     const wording = { name: name.trim(), stages: tidyStages(stages) };
     setTried(true);
-    if (showProblem(wording.stages)) {
-      return setFailure('Check the marked fields.');
+    setFailure(null);
+    if (showProblem()) {
+      return;
     }
     try {
       if (
@@ -192,7 +211,10 @@ export function useTemplateEditor(source?: Seen<ItpTemplate>) {
     reload,
     form: {
       errors: {},
-      failure,
+      failure:
+        tried && Object.values(problems()).some(Boolean)
+          ? 'Check the marked fields.'
+          : failure,
       busy: save.busy,
       submit: () => void save.run(),
       discardDraft: restored ? reload : undefined,

@@ -65,7 +65,7 @@ test('a save says what is missing, and drops rows that were never filled in', as
   ]);
 });
 
-test('the largest template draws only what is in view, and warns when another save overtakes the draft', async () => {
+test('the largest template draws only what is in view, and its draft takes in other saves or warns of a clash', async () => {
   const device = await offlineDevice();
   const stages = Array.from({ length: 100 }, (_, s) => ({
     id: `s${s}`,
@@ -96,11 +96,20 @@ test('the largest template draws only what is in view, and warns when another sa
   // That write was on a connection of the test's own, so the app sees it only when it next starts.
   screen.unmount();
   renderApp(device, `template?templateId=${id}`);
+  await screen.findByText('This is the draft that you left unsaved.');
+  expect(await screen.findByDisplayValue('Tower B')).toBeOnTheScreen();
+  await press(/^1\. Level 0/);
+  expect(await screen.findByDisplayValue('First bay')).toBeOnTheScreen();
+
+  stages[0].items[0].text = 'Their bay';
+  await device.writer.update(itpTemplateType, { id, seq: 0 }, { stages });
+  screen.unmount();
+  renderApp(device, `template?templateId=${id}`);
   expect(
-    await screen.findByText(/^Version 2 was saved after you began/),
+    await screen.findByText(/^Version 3 was saved after you began/),
   ).toBeOnTheScreen();
   await press('Discard mine');
   expect(await screen.findByDisplayValue('Tower B')).toBeOnTheScreen();
   await press(/^1\. Level 0/);
-  expect(await screen.findByDisplayValue('Bay 0')).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue('Their bay')).toBeOnTheScreen();
 });

@@ -6,9 +6,8 @@ import {
   walkTemplateType,
   type WalkTemplate,
 } from '@site-records/domain';
-import { useState } from 'react';
+import { useChangesForm } from '../../../hooks/useChangesForm';
 import { useDevice } from '../../../hooks/useDevice';
-import { useDraftForm } from '../../../hooks/useDraftForm';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useGo } from '../../../navigation/useGo';
 
@@ -19,15 +18,14 @@ const { items: _items, ...fields } = walkTemplateType.fields;
 export function useWalkTemplate(template?: Seen<WalkTemplate>) {
   const { writer } = useDevice();
   const { back } = useGo();
-  const [initial] = useState(() => ({
-    name: template?.name ?? '',
-    items: (template ?? starterWalk()).items,
-    seq: template?.seq ?? 0,
-  }));
-  const form = useDraftForm(`walk template ${template?.id ?? 'new'}`, {
+  const form = useChangesForm(`walk template ${template?.id ?? 'new'}`, {
     fields,
-    initial,
-    async onSubmit({ seq, name, items }) {
+    seen: {
+      name: template?.name ?? '',
+      items: (template ?? starterWalk()).items,
+    },
+    seq: template?.seq ?? 0,
+    async onSave({ values: { name, items }, seq }) {
       if (items.some(item => stopsSave(item, items))) {
         throw refuse.invalid('Check the marked items.');
       }

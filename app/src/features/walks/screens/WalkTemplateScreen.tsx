@@ -22,7 +22,7 @@ function Editor({ template }: { template?: Seen<WalkTemplate> }) {
       <ItemListEditor
         value={form.values.items}
         onChange={items => form.set('items', items)}
-        showErrors={!!form.failure}
+        showErrors={form.tried}
       />
     </FormScreen>
   );
