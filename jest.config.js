@@ -3,8 +3,7 @@ const screens = require('./app/jest.config');
 
 const SLOWER = '\\.(full|release)\\.test\\.ts$';
 
-const SHIPPED_AS_ESM =
-  '(asn1js|pkijs|bytestreamjs|@peculiar/utils|@noble/(hashes|ciphers)|fast-png|iobuffer|ensure-string|@exodus/bytes|qr)';
+const SHIPPED_AS_ESM = `(${['@exodus/bytes', '@noble/ciphers', '@noble/hashes', '@peculiar/utils', 'asn1js', 'brotli', 'bytestreamjs', 'dfa', 'ensure-string', 'fast-png', 'fontkit', 'iobuffer', 'linebreak', 'pkijs', 'png-js', 'qr', 'restructure', 'unicode-properties', 'unicode-trie'].join('|')})`;
 
 const onNode = (displayName, testMatch, more) => ({
   displayName,

@@ -1,3 +1,4 @@
+const { pathToFileURL } = require('node:url');
 const { transformSync } = require('esbuild');
 
 /** Compiles TypeScript, and SQL as text, for the tests that run on plain Node. */
@@ -8,6 +9,7 @@ module.exports = {
       format: 'cjs',
       target: 'node20',
       supported: { 'dynamic-import': false },
+      define: { 'import.meta.url': JSON.stringify(pathToFileURL(path)) },
       sourcefile: path,
       sourcemap: 'inline',
     }),

@@ -23,6 +23,7 @@ import {
   findSlot,
   slotText,
 } from '../../server/src/pdf/signature/slot';
+import { SCRIPT_SAMPLES } from '../../server/src/testing/scriptSamples';
 import { readQr } from '../../server/src/testing/readQr';
 import { photoBytes, signatureBytes } from '../../server/src/testing/sampleJob';
 import {
@@ -218,7 +219,7 @@ test('many scripts and 4,000-character notes pass every checker, and can be read
     '👍',
     'a->b',
   ];
-  const odd = 'e\u0301 👷🏽‍♀️ 🇦🇺 ह \u0007 \u202e \uffff <&> (\\';
+  const odd = 'e\u0301 👷🏽‍♀️ 🇦🇺 Ꭰ \u0007 \u202e \uffff <&> (\\';
   const full = unit => unit.repeat(4000).slice(0, 4000).toWellFormed();
   const mixed = full(`${words.join(' ')} ${odd}\n`);
   const notes = [mixed, full('W'), full('检查'), full('تم الفحص (12 مم) ')];
@@ -239,9 +240,26 @@ test('many scripts and 4,000-character notes pass every checker, and can be read
     }),
   );
   const read = await output('pdftotext', [path, '-']);
-  expectAll(read, [...words, 'é', '[U+0939]', '[U+0007]', '<&>']);
+  expectAll(read, [...words, 'é', '[U+13A0]', '[U+0007]', '<&>']);
   expect(text.match(/W{5,}/g).join('').length).toBeGreaterThan(11_950);
   expect(text.match(/检/g)).toHaveLength(6000);
+  await expectPdfA3b(path);
+});
+
+test('each script that crews write in prints as typed, and passes every checker', async () => {
+  const notes = Object.values(SCRIPT_SAMPLES).map(one => one.normalize());
+  const items = notes.map((text, i) => ({ id: `${i}`, text }));
+  const job = await sealingJob(admin, [{ id: 'a', title: notes[17], items }]);
+  const { path } = await soundPdf(
+    await job.sign('a', { signerName: '김민준 श्रेष्ठ' }),
+  );
+  const read = await output('pdftotext', [path, '-']);
+  const letters = text => text.replace(/[\s\p{Bidi_Control}]/gu, '');
+  expect(read).not.toContain('[U+');
+  expectAll(
+    letters(read),
+    notes.flatMap(note => note.split(' ')),
+  );
   await expectPdfA3b(path);
 });
 

@@ -15,10 +15,24 @@ export const SCREEN_FONTS = [
   ...family('jetbrains-mono', 'JetBrainsMono', ['400Regular']),
 ];
 
+/** As `server/src/pdf/worker/fontList.ts` names them. */
+const NOTO_SANS = [
+  ...['JP', 'KR', 'SC', 'HK', 'Armenian', 'Georgian', 'Ethiopic'],
+  ...['Arabic', 'Hebrew', 'Syriac', 'Thai', 'Lao', 'Khmer', 'Myanmar'],
+  ...['Devanagari', 'Bengali', 'Gurmukhi', 'Gujarati', 'Oriya', 'Tamil'],
+  ...['Telugu', 'Kannada', 'Malayalam', 'Sinhala'],
+  ...['Symbols', 'Symbols 2', 'Math'],
+];
+
 const PDF_FONTS = [
   ...SCREEN_FONTS,
-  ...family('noto-sans-arabic', 'NotoSansArabic', ['400Regular']),
-  ...family('noto-sans-sc', 'NotoSansSC', ['400Regular']),
+  ...NOTO_SANS.flatMap(name =>
+    family(
+      `noto-sans-${name.toLowerCase().replace(' ', '-')}`,
+      `NotoSans${name.replace(' ', '')}`,
+      ['400Regular'],
+    ),
+  ),
   ...family('noto-emoji', 'NotoEmoji', ['400Regular']),
 ];
 

@@ -70,15 +70,18 @@ function drawFooters({ pdf, type }: Canvas, footer: string, mark?: string) {
   }
 }
 
+export const fontsFor = (document: PdfDocument, folder: string) =>
+  Fonts.for(JSON.stringify(document), folder);
+
 export function drawDocument(
   pdf: PDFKit.PDFDocument,
   document: PdfDocument,
   pictures: Pictures,
-  fontFolder: string,
+  fonts: Fonts,
 ): void {
   const canvas: Canvas = {
     pdf,
-    type: new Typesetter(pdf, new Fonts(fontFolder)),
+    type: new Typesetter(pdf, fonts),
     picture(fileId) {
       const bytes = pictures.get(fileId);
       return bytes && Buffer.from(bytes);

@@ -1,67 +1,88 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { create, type Font } from 'fontkit';
-import { prepareFont } from './shaping';
-
-const FILES = {
-  regular: 'Inter_400Regular',
-  semibold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
-  mono: 'JetBrainsMono_400Regular',
-  arabic: 'NotoSansArabic_400Regular',
-  chinese: 'NotoSansSC_400Regular',
-  emoji: 'NotoEmoji_400Regular',
-};
-
-export type FontName = keyof typeof FILES;
-
-const FALLBACKS: FontName[] = ['regular', 'arabic', 'chinese', 'emoji'];
-const LIGATURES_NEEDED: FontName[] = ['arabic', 'emoji'];
+import type * as HarfBuzz from 'harfbuzzjs';
+import { shapedBy } from '../unpublished';
+import {
+  COMPLEX_SCRIPTS,
+  fontFile,
+  LAST_RESORTS,
+  type FontName,
+} from './fontList';
+import { fontkitShaper, harfBuzzShaper, remembering } from './shaping';
 
 const EMOJI = /\p{Emoji_Presentation}|\ufe0f|\u20e3/u;
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/u;
 
-const opened = new Map<string, ReturnType<typeof prepareFont>>();
+let harfBuzz: typeof HarfBuzz;
 
-/** The bundled fonts, each parsed once and only when needed. */
+function open(folder: string, name: FontName) {
+  const { file, shaping } = fontFile(name);
+  const bytes = readFileSync(join(folder, `${file}.ttf`));
+  const font = create(bytes) as Font;
+  const shape = remembering(
+    shaping === 'complex'
+      ? harfBuzzShaper(harfBuzz, bytes)
+      : fontkitShaper(font, !!shaping),
+  );
+  return { font, shape, source: shapedBy(font, shape) };
+}
+
+const opened = new Map<FontName, ReturnType<typeof open>>();
+
+/** The bundled fonts, each read once and only when needed. */
 export class Fonts {
-  constructor(private readonly folder: string) {}
+  private constructor(private readonly folder: string) {}
 
-  private prepared(name: FontName) {
-    let font = opened.get(name);
-    if (!font) {
-      const path = join(this.folder, `${FILES[name]}.ttf`);
-      font = prepareFont(
-        create(readFileSync(path)) as Font,
-        LIGATURES_NEEDED.includes(name),
-      );
-      opened.set(name, font);
+  /** Ready to set any part of `text`. */
+  static async for(text: string, folder: string): Promise<Fonts> {
+    if (COMPLEX_SCRIPTS.test(text)) {
+      harfBuzz ??= await import('harfbuzzjs');
     }
+    return new Fonts(folder);
+  }
+
+  private opened(name: FontName) {
+    const font = opened.get(name) ?? open(this.folder, name);
+    opened.set(name, font);
     return font;
   }
 
-  get(name: FontName): Font {
-    return this.prepared(name).font;
+  /** What to give pdfkit. */
+  source(name: FontName) {
+    return this.opened(name).source;
   }
 
   /** In ems. */
   widthOf(name: FontName, text: string): number {
-    return this.prepared(name).widthOf(text);
+    const { font, shape } = this.opened(name);
+    return shape(text).advanceWidth / font.unitsPerEm;
   }
 
-  /** The font for one grapheme, and what to print in it. What no font has is spelt out, as "[U+0915]". */
-  cover(grapheme: string, wanted: FontName): { font: FontName; text: string } {
+  /**
+   * The font for one grapheme, and what to print in it. `ofLine` are the fonts of the scripts
+   * around it. What no font has is spelt out, as "[U+13A0]".
+   */
+  cover(
+    grapheme: string,
+    wanted: FontName,
+    ofLine: readonly FontName[],
+  ): { font: FontName; text: string } {
     const all = [...grapheme];
     const visible = all.filter(one => !INVISIBLE.test(one));
     const has = (name: FontName) => (one: string) =>
       !/\p{Cc}/u.test(one) &&
-      this.get(name).hasGlyphForCodePoint(one.codePointAt(0) ?? 0);
+      this.opened(name).font.hasGlyphForCodePoint(one.codePointAt(0) ?? 0);
     const first: FontName = EMOJI.test(grapheme) ? 'emoji' : wanted;
-    const font = [first, wanted, ...FALLBACKS].find(name =>
-      visible.every(has(name)),
-    );
+    const font = [
+      first,
+      wanted,
+      'regular' as const,
+      ...ofLine,
+      ...LAST_RESORTS,
+    ].find(name => visible.every(has(name)));
     if (font) {
-      const joining = LIGATURES_NEEDED.includes(font) && visible.length > 0;
+      const joining = !!fontFile(font).shaping && visible.length > 0;
       const kept = joining ? all.filter(has(font)) : visible;
       return { font, text: kept.join('').replaceAll('\ufe0f', '') };
     }

@@ -1,5 +1,5 @@
 import type { Tone } from '../document';
-import type { FontName } from './fonts';
+import type { FontName } from './fontList';
 
 export const COLOURS = {
   ink: '#0F172A',

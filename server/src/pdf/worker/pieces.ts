@@ -1,5 +1,6 @@
 import bidiFactory from 'bidi-js';
-import type { FontName, Fonts } from './fonts';
+import { fontsOfScripts, type FontName } from './fontList';
+import type { Fonts } from './fonts';
 import type { TextStyle } from './look';
 
 /** Text in one font and one direction, which no line break divides. */
@@ -17,11 +18,14 @@ export interface Piece {
 
 const bidi = bidiFactory();
 const segmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
+const wordSegmenter = new Intl.Segmenter('en', { granularity: 'word' });
 
 /** Each is a whole grapheme that Inter and JetBrains Mono both have. */
 const PLAIN = /^[ -~À-ÿ·°±²³–—‘’“”…]*$/;
 const CHINESE = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/u;
 const BREAKS_AFTER = /[ ，。、；：！？\p{sc=Han}]/u;
+const UNSPACED = /[\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]+/gu;
+const RIGHT_TO_LEFT = /[\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Syriac}]/u;
 const NEVER_FIRST = /[\p{Pe}\p{Pf}\p{Po}]/u;
 
 /** Longer runs are shaped in parts, so that one endless word costs no more than many short ones. */
@@ -44,6 +48,17 @@ function mayBreakBetween(before: string, after: string): boolean {
       (BREAKS_AFTER.test(before) || CHINESE.test(after)))
   );
 }
+
+/** Where words begin, within runs of the scripts that put no spaces between them. */
+const wordStarts = (text: string) =>
+  new Set(
+    [...text.matchAll(UNSPACED)].flatMap(run =>
+      Array.from(
+        wordSegmenter.segment(run[0]),
+        word => run.index + word.index,
+      ).slice(1),
+    ),
+  );
 
 /** The same pieces, sooner, for text that needs no fallback font or reordering. */
 function plainPieces(text: string, style: TextStyle): Piece[] {
@@ -68,13 +83,19 @@ export function piecesOf(text: string, style: TextStyle, fonts: Fonts) {
   const graphemes = Array.from(segmenter.segment(text), one => one.segment);
   const order = bidi.getEmbeddingLevels(graphemes.map(directionOf).join(''));
   const pieces: Piece[] = [];
+  const ofLine = fontsOfScripts(text);
+  const starts = wordStarts(text);
+  let offset = 0;
   graphemes.forEach((grapheme, index) => {
     const level = order.levels[index] ?? 0;
     const facing =
       (level % 2 === 1 && bidi.getMirroredCharacter(grapheme)) || grapheme;
-    const { font, text: printed } = fonts.cover(facing, style.font);
+    const { font, text: printed } = fonts.cover(facing, style.font, ofLine);
     const space = grapheme === ' ';
-    const breakable = mayBreakBetween(graphemes[index - 1] ?? '', grapheme);
+    const breakable =
+      starts.has(offset) ||
+      mayBreakBetween(graphemes[index - 1] ?? '', grapheme);
+    offset += grapheme.length;
     const last = pieces.at(-1);
     const continues =
       last?.font === font &&
@@ -91,10 +112,10 @@ export function piecesOf(text: string, style: TextStyle, fonts: Fonts) {
   return { pieces, rightToLeft: order.paragraphs[0]?.level === 1 };
 }
 
-/** What to hand to the shaper, which reverses Arabic script itself, its digits included. */
+/** What to hand to the shaper, which reverses right-to-left scripts itself, their digits included. */
 export function shapingText({ graphemes, level }: Piece): string {
   const text = graphemes.join('');
-  const reversedByShaper = /\p{sc=Arabic}/u.test(text);
+  const reversedByShaper = RIGHT_TO_LEFT.test(text);
   return reversedByShaper === (level % 2 === 1)
     ? text
     : graphemes.toReversed().join('');

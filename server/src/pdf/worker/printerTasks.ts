@@ -23,19 +23,20 @@ const drawing = () => import('./drawDocument');
 /** What the Printer's thread can do. Each task loads its libraries when first run. */
 export const printerTasks = {
   async print({ document, pictures }: Printable): Promise<Uint8Array> {
-    const { drawDocument, newPdf } = await drawing();
+    const { drawDocument, fontsFor, newPdf } = await drawing();
     const pdf = newPdf(document, new Date());
-    drawDocument(pdf, document, pictures, workerData);
+    drawDocument(pdf, document, pictures, await fontsFor(document, workerData));
     pdf.end();
     return buffer(pdf);
   },
 
   async seal(job: Sealable): Promise<Uint8Array> {
-    const { drawDocument, newPdf } = await drawing();
+    const { drawDocument, fontsFor, newPdf } = await drawing();
     const { sealPdf } = await import('../signature/sealPdf');
     const pdf = newPdf(job.document, new Date(job.sealedAt));
+    const fonts = await fontsFor(job.document, workerData);
     return sealPdf(pdf, job, () =>
-      drawDocument(pdf, job.document, job.pictures, workerData),
+      drawDocument(pdf, job.document, job.pictures, fonts),
     );
   },
 

@@ -1,4 +1,6 @@
 import type { Paragraph, Pill, Span } from '../document';
+import { withActualText } from '../unpublished';
+import { fontFile } from './fontList';
 import type { Fonts } from './fonts';
 import { TONES, TYPE, type TextStyle } from './look';
 import { leftToRight, piecesOf, type Piece } from './pieces';
@@ -14,6 +16,7 @@ export const gap = (height: number): Strip => ({ height, draw() {} });
 
 const LEADING = 4 / 3;
 const NEW_LINE = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+const MARK = /\p{M}/u;
 const PILL = { padding: 7, mark: 11 };
 
 const isPill = (paragraph: Paragraph): paragraph is Pill =>
@@ -28,8 +31,7 @@ function joined(line: readonly Measured[]): Measured[] {
       last?.font === piece.font &&
       last.style === piece.style &&
       last.level + piece.level === 0 &&
-      piece.font !== 'arabic' &&
-      piece.font !== 'emoji';
+      !fontFile(piece.font).shaping;
     if (alike) {
       last.text += piece.text;
       last.width += piece.width;
@@ -128,15 +130,24 @@ export class Typesetter {
   private strip(line: Measured[], base: TextStyle, indent: number): Strip {
     const draw = (left: number, top: number) => {
       let x = left + indent;
-      for (const { text, font, style, width } of joined(line)) {
-        this.pdf
-          .font(this.fonts.get(font) as unknown as PDFKit.Mixins.PDFFontSource)
-          .fontSize(style.size)
-          .fillColor(style.colour)
-          .text(text, x, top + base.size * 1.03, {
-            lineBreak: false,
-            baseline: 'alphabetic',
-          });
+      for (const { text, font, style, width, level } of joined(line)) {
+        const write = () =>
+          this.pdf
+            .font(this.fonts.source(font))
+            .fontSize(style.size)
+            .fillColor(style.colour)
+            .text(text, x, top + base.size * 1.03, {
+              lineBreak: false,
+              baseline: 'alphabetic',
+            });
+        // Readers go by position, but a mark is drawn above, below or before the letter that it follows.
+        const scattered =
+          fontFile(font).shaping === 'complex' || MARK.test(text);
+        if (scattered && level % 2 === 0) {
+          withActualText(this.pdf, text, write);
+        } else {
+          write();
+        }
         x += width;
       }
     };
