@@ -45,9 +45,7 @@ test('pdfkit draws our shaping, and embeds a glyph once for each text that it st
   expect(text).toContain('[<000100020001> 0] TJ');
   expect(text).toContain('[<0000> <0061> <0062>]');
 
-  const program = create(
-    bytes.subarray(text.indexOf('stream\n\0\x01\0\0') + 7),
-  );
+  const program = create(bytes.subarray(text.indexOf('stream\ntrue') + 7));
   const inter = create(readFileSync(INTER));
   const outline = inter.glyphForCodePoint(0xe9).path.toSVG();
   expect([1, 2].map(id => program.getGlyph(id).path.toSVG())).toEqual([
