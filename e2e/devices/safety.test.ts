@@ -228,11 +228,18 @@ describe('an incident', () => {
     await offline.sync.syncNow();
     expect(await admin.one('incident', id)).toMatchObject({
       status: 'closed',
-      actions: 'Area taped off.',
+      actions: '',
       reportedBy: member.member.id,
       investigatedBy: admin.member.id,
       closedBy: admin.member.id,
     });
+    expect(await admin.all('conflict')).toContainEqual(
+      expect.objectContaining({
+        recordId: id,
+        reason: 'after_closing',
+        other: { status: 'investigating', actions: 'Area taped off.' },
+      }),
+    );
   });
 
   test('is hidden from subcontractors, as are walks, passes, visits and the site code', async () => {

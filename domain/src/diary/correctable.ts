@@ -1,37 +1,27 @@
 import {
   field,
   type DiaryEvent,
-  type RuleContext,
   type SiteRecord,
   type ValuesOf,
 } from '../records';
 
-/** The fields of anything that people log in the diary, and may later correct or withdraw. */
+/** The fields of anything that people log in the diary, and may later correct. */
 export const correctableFields = {
   projectId: field.project(),
-  /** Logged by mistake. It leaves the diary, and stays in the archive. */
-  withdrawn: field.flag('Withdrawn'),
-  changedAt: field.instant('Last changed').optional().serverSet(),
-  changedBy: field.member('Last changed by').optional().serverSet(),
+  /** All that stored format 1 kept of a correction. Later ones are in the record's history. */
+  changedAt: field.instant('Earlier change').serverSet().sparse(),
+  changedBy: field.member('Earlier change by').serverSet().sparse(),
 };
 
 export type Correctable = SiteRecord & ValuesOf<typeof correctableFields>;
 
-export const noteCorrection = <R extends Correctable>(
-  record: R,
-  { before, at, actor }: RuleContext<R>,
-): R =>
-  before ? { ...record, changedAt: at, changedBy: actor.memberId } : record;
-
-/** The record's events, as its author's; none once it is withdrawn. */
+/** The record's events, as its author's. */
 export const loggedEvents = (
   record: Correctable,
   ...events: Omit<DiaryEvent, 'by' | 'enteredAt'>[]
 ): DiaryEvent[] =>
-  record.withdrawn
-    ? []
-    : events.map(event => ({
-        ...event,
-        by: record.createdBy,
-        enteredAt: record.createdAt,
-      }));
+  events.map(event => ({
+    ...event,
+    by: record.createdBy,
+    enteredAt: record.createdAt,
+  }));

@@ -9,7 +9,7 @@ import {
   type RecordReader,
 } from '../records';
 import { addDays, siteClock, siteDate, siteInstant } from '../time';
-import { correctableFields, loggedEvents, noteCorrection } from './correctable';
+import { correctableFields, loggedEvents } from './correctable';
 import { hoursText, minutesCovered } from './hours';
 
 export const DELAY_CAUSES = {
@@ -61,6 +61,7 @@ export const delayType = defineRecord(fields, {
   noun: 'delay',
   title: delay => `Delay: ${titleOf(delay)}`,
   writers: STAFF,
+  withdrawable: true,
   async rules(delay, context) {
     if (delay.to <= delay.from) {
       throw refuse.invalid('A delay must end after it starts.');
@@ -75,7 +76,7 @@ export const delayType = defineRecord(fields, {
       .map(days => addDays(siteDate(delay.from, zone), days))
       .map(date => siteInstant(date, '00:00', zone))
       .filter(midnight => midnight < delay.to);
-    return noteCorrection({ ...delay, midnights }, context);
+    return { ...delay, midnights };
   },
   diary: delay =>
     loggedEvents(

@@ -1,5 +1,5 @@
 import { defineRecord, field, STAFF } from '../records';
-import { correctableFields, loggedEvents, noteCorrection } from './correctable';
+import { correctableFields, loggedEvents } from './correctable';
 
 const fields = {
   supplier: field.text('Supplier'),
@@ -15,7 +15,7 @@ export const deliveryType = defineRecord(fields, {
   noun: 'delivery',
   title: delivery => delivery.supplier,
   writers: STAFF,
-  rules: noteCorrection,
+  withdrawable: true,
   diary: delivery =>
     loggedEvents(delivery, {
       key: 'received',

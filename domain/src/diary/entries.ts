@@ -1,7 +1,8 @@
-import type { RecordReader, RecordWrite, SiteRecord } from '../records';
+import type { DiaryEvent, RecordReader, RecordWrite } from '../records';
 import { memberName, memberType } from '../team';
 import { siteDate, siteDaysSpan, type Span } from '../time';
 import type { Correctable } from './correctable';
+import { lastEditTo } from './corrections';
 import { diaryDayType, writtenFacts, type DiaryDay } from './diaryDay';
 import { byTime, type DiaryLine } from './line';
 
@@ -16,12 +17,26 @@ export async function nameOfMember(
   return member ? memberName(member) : '';
 }
 
-/** When, and by whom, a record was last corrected, where its type keeps that. */
+const entryKey = ({ type, record }: RecordWrite, event: DiaryEvent) =>
+  `${type.table}/${record.id}/${event.key}`;
+
+/** When, and by whom, a record's entry was last changed or taken away. */
 export async function correctionOf(
-  { changedAt = null, changedBy }: SiteRecord & Partial<Correctable>,
+  source: RecordWrite,
+  key: string,
   reader: RecordReader,
 ) {
-  return { changedAt, changedByName: await nameOfMember(reader, changedBy) };
+  const edit = await lastEditTo(source, async version => {
+    const event = source.type
+      .diary(version)
+      .find(one => entryKey(source, one) === key);
+    return event && [event.at, event.photoIds, await event.describe(reader)];
+  });
+  const { changedAt, changedBy }: Partial<Correctable> = source.record;
+  return {
+    changedAt: edit?.at ?? changedAt ?? null,
+    changedByName: await nameOfMember(reader, edit?.by ?? changedBy),
+  };
 }
 
 /** What the records say happened within `span`, in time order. Entries are derived, never stored. */
@@ -31,11 +46,13 @@ export async function diaryEntries(
   reader: RecordReader,
 ) {
   const entries: DiaryEntry[] = [];
-  for (const { type, record } of records) {
+  for (const source of records) {
+    const { type, record } = source;
     for (const event of type.diary(record)) {
       if (event.at >= span.from && event.at < span.until) {
+        const key = entryKey(source, event);
         entries.push({
-          key: `${type.table}/${record.id}/${event.key}`,
+          key,
           kind: event.kind,
           table: type.table,
           recordId: record.id,
@@ -43,7 +60,7 @@ export async function diaryEntries(
           ...(await event.describe(reader)),
           byName: event.byName ?? (await nameOfMember(reader, event.by)),
           enteredAt: event.enteredAt ?? null,
-          ...(await correctionOf(record, reader)),
+          ...(await correctionOf(source, key, reader)),
           photoIds: [...new Set(event.photoIds)],
         });
       }

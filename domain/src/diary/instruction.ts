@@ -1,5 +1,5 @@
 import { defineRecord, field, STAFF } from '../records';
-import { correctableFields, loggedEvents, noteCorrection } from './correctable';
+import { correctableFields, loggedEvents } from './correctable';
 
 const fields = {
   givenBy: field.text('Given by'),
@@ -15,7 +15,7 @@ export const siteInstructionType = defineRecord(fields, {
   noun: 'instruction',
   title: instruction => `Instruction from ${instruction.givenBy}`,
   writers: STAFF,
-  rules: noteCorrection,
+  withdrawable: true,
   diary: instruction =>
     loggedEvents(instruction, {
       key: 'given',

@@ -47,14 +47,17 @@ async function dateRemoval(
   reader: RecordReader,
 ): Promise<Addendum> {
   const { key, table, recordId } = addendum.line;
-  const change = written?.changes.find(({ id }) => id === key);
+  const change =
+    written?.changes.find(({ id }) => id === key) ??
+    written?.withdrawnParts?.find(({ id }) => key === `note/${id}`);
   if (change) {
     const byName = await nameOfMember(reader, change.by);
     return { ...addendum, at: change.at, byName };
   }
   const type = LOGGED_TYPES.find(one => one.table === table);
   const record = type && (await reader.get(type, recordId));
-  const correction = record && (await correctionOf(record, reader));
+  const correction =
+    record && (await correctionOf({ type, record }, key, reader));
   return correction
     ? {
         ...addendum,

@@ -1,9 +1,10 @@
 import { counted, defineRecord, field, LIMITS, STAFF } from '../records';
-import { correctableFields, loggedEvents, noteCorrection } from './correctable';
+import { correctableFields, loggedEvents } from './correctable';
 
 const fields = {
   photoIds: field
     .list(field.file('Photos', 'photo'), { min: 1, max: LIMITS.itemPhotos })
+    .withdrawable()
     .fixed(),
   caption: field.note('Caption'),
   takenAt: field.instant('Time taken', { happened: true }),
@@ -17,7 +18,7 @@ export const sitePhotoType = defineRecord(fields, {
   title: ({ caption, photoIds }) =>
     caption || counted(photoIds.length, 'photo'),
   writers: STAFF,
-  rules: noteCorrection,
+  withdrawable: true,
   diary: photos =>
     loggedEvents(photos, {
       key: 'taken',

@@ -93,6 +93,7 @@ export const formEntryType = defineRecord(fields, {
   noun: 'form',
   title: entry => entry.name,
   writers: STAFF,
+  withdrawable: true,
   expand: (payload, _id, before) =>
     !before && isBag(payload.values)
       ? { ...payload, fileIds: idsAmong(Object.values(payload.values)) }

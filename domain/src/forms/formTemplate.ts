@@ -20,6 +20,7 @@ export const formTemplateType = defineRecord(fields, {
   noun: 'form template',
   title: template => template.name,
   writers: ADMINS,
+  withdrawable: true,
   rules(template) {
     checkLabels(template.fields);
     return template;

@@ -24,6 +24,7 @@ export const observationType = defineRecord(fields, {
   noun: 'observation',
   title,
   writers: STAFF,
+  withdrawable: true,
   diary: observation => [
     {
       key: 'recorded',

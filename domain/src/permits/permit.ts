@@ -107,6 +107,13 @@ export const permitType = defineRecord(fields, {
   noun: 'permit',
   title: permit => permit.kind,
   writers: STAFF,
+  withdrawable: true,
+  isClosed: permit => permit.status === 'closed',
+  adminReopens: ({ history }) => ({
+    status: history.some(({ status }) => status === 'active')
+      ? ('active' as const)
+      : ('requested' as const),
+  }),
   async rules(permit, context) {
     const project = await context.reader.get(projectType, permit.projectId);
     const asInstant = (value: string, time: string) =>

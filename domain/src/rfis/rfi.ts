@@ -84,6 +84,8 @@ export const rfiType = defineRecord(fields, {
   noun: 'RFI',
   title: ({ number }) => (number ? `RFI ${number}` : 'Number pending'),
   writers: STAFF,
+  withdrawable: true,
+  isClosed: rfi => rfi.status === 'closed',
   expand: (payload, _changeId, before) =>
     before ? { ...payload, number: undefined } : payload,
   async rules(merged, context): Promise<Rfi> {

@@ -3,9 +3,12 @@ import {
   defineRecord,
   field,
   STAFF,
+  statusLogField,
   type DiaryEvent,
   type Merge,
   type RecordOf,
+  type Slot,
+  type StatusChange,
 } from '../records';
 
 export const INCIDENT_TYPES = {
@@ -29,6 +32,17 @@ export const nextIncidentStatus = (
   status: IncidentStatus,
 ): IncidentStatus | undefined => ORDER[ORDER.indexOf(status) + 1];
 
+interface Logged {
+  history: StatusChange<IncidentStatus>[];
+}
+
+const STATUS_SLOT: Slot<IncidentStatus> = {
+  path: 'status',
+  label: 'Status',
+  asUpdate: status => ({ status }),
+  holds: () => true,
+};
+
 /** A step that another device has already taken moves nothing. */
 function mergeStatus(
   current: IncidentStatus | undefined,
@@ -37,7 +51,11 @@ function mergeStatus(
 ): IncidentStatus {
   const behind = current && ORDER.indexOf(incoming) <= ORDER.indexOf(current);
   if (behind && (incoming === current || merge.unseen('status'))) {
-    return current;
+    // Once it has been reopened, this may be a reopening that has met a later closing.
+    const { history = [] } = merge.record as Partial<Logged>;
+    return history.filter(({ status }) => status === 'closed').length > 1
+      ? merge.value(STATUS_SLOT, current, incoming)
+      : current;
   }
   if (merge.outOfTurn && current === 'reported' && incoming === 'closed') {
     throw refuse.waitingFor('the investigation to begin');
@@ -65,12 +83,24 @@ const fields = {
   investigatedAt: field.instant('Investigation began').optional().serverSet(),
   closedBy: field.member('Closed by').optional().serverSet(),
   closedAt: field.instant('Closed').optional().serverSet(),
+  history: statusLogField(INCIDENT_STATUSES).sparse(),
 };
 
 export type Incident = RecordOf<typeof fields>;
 
+/** Each status that it has had. One that stored format 1 holds has no log, and was never reopened. */
+export const incidentSteps = (incident: Incident): Logged['history'] =>
+  incident.history ??
+  (
+    [
+      ['reported', incident.createdAt, incident.reportedBy],
+      ['investigating', incident.investigatedAt, incident.investigatedBy],
+      ['closed', incident.closedAt, incident.closedBy],
+    ] as const
+  ).flatMap(([status, at, by]) => (at && by ? [{ status, at, by }] : []));
+
 function incidentEvents(incident: Incident): DiaryEvent[] {
-  const { closedAt, closedBy, description: detail } = incident;
+  const { description: detail } = incident;
   const saying = (words: string) => () => ({
     title: `${words}: ${INCIDENT_TYPES[incident.type]}`,
     detail,
@@ -84,18 +114,40 @@ function incidentEvents(incident: Incident): DiaryEvent[] {
     photoIds: incident.photoIds,
     describe: saying('Incident'),
   };
-  return closedAt
-    ? [
-        occurred,
-        {
-          key: 'closed',
-          kind: 'incidentClosed',
-          at: closedAt,
-          by: closedBy,
-          describe: saying('Incident closed'),
-        },
-      ]
-    : [occurred];
+  const steps = incidentSteps(incident);
+  const firstClosed = steps.findIndex(({ status }) => status === 'closed');
+  const sinceThen = firstClosed < 0 ? [] : steps.slice(firstClosed);
+  return [
+    occurred,
+    ...sinceThen.map(({ status, at, by }, index) => ({
+      key: index === 0 ? 'closed' : `${status} ${index}`,
+      at,
+      by,
+      ...(status === 'closed'
+        ? { kind: 'incidentClosed', describe: saying('Incident closed') }
+        : { kind: 'incidentReopened', describe: saying('Incident reopened') }),
+    })),
+  ];
+}
+
+/** What taking the step from one status to another records. */
+function stepped(
+  from: IncidentStatus,
+  to: IncidentStatus,
+  by: string,
+  at: string,
+) {
+  if (from === 'closed' && to === 'investigating') {
+    return { closedBy: null, closedAt: null };
+  }
+  if (to !== nextIncidentStatus(from)) {
+    throw refuse.invalid(
+      `An incident cannot go from ${INCIDENT_STATUSES[from]} to ${INCIDENT_STATUSES[to]}.`,
+    );
+  }
+  return to === 'closed'
+    ? { closedBy: by, closedAt: at }
+    : { investigatedBy: by, investigatedAt: at };
 }
 
 export const incidentType = defineRecord(fields, {
@@ -103,20 +155,21 @@ export const incidentType = defineRecord(fields, {
   noun: 'incident',
   title: incident => INCIDENT_TYPES[incident.type],
   writers: STAFF,
+  withdrawable: true,
+  isClosed: incident => incident.status === 'closed',
+  adminReopens: () => ({ status: 'investigating' as const }),
   rules(merged, { before, actor, at }) {
     const incident = { ...merged, reportedBy: merged.createdBy };
     const [from, to] = [before?.status ?? 'reported', incident.status];
     if (from === to) {
       return incident;
     }
-    if (to !== nextIncidentStatus(from)) {
-      throw refuse.invalid(
-        `An incident cannot go from ${INCIDENT_STATUSES[from]} to ${INCIDENT_STATUSES[to]}.`,
-      );
-    }
-    return to === 'closed'
-      ? { ...incident, closedBy: actor.memberId, closedAt: at }
-      : { ...incident, investigatedBy: actor.memberId, investigatedAt: at };
+    const step = { status: to, at, by: actor.memberId };
+    return {
+      ...incident,
+      ...stepped(from, to, step.by, at),
+      history: [...incidentSteps(before ?? incident), step],
+    };
   },
   diary: incidentEvents,
 });

@@ -27,6 +27,7 @@ export const walkTemplateType = defineRecord(templateFields, {
   noun: 'walk template',
   title: template => template.name,
   writers: ADMINS,
+  withdrawable: true,
   diary: notInDiary,
 });
 
@@ -48,6 +49,7 @@ export const safetyWalkType = defineRecord(fields, {
   noun: 'safety walk',
   title: walk => walk.name,
   writers: STAFF,
+  withdrawable: true,
   isLocked: walk => walk.locked,
   async rules(walk, context) {
     let { name, items } = walk;

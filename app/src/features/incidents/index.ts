@@ -74,6 +74,7 @@ export const incidentsFeature: Feature = {
   ],
   diaryLooks: {
     incident: { icon: Siren, tone: 'fail' },
+    incidentReopened: { icon: Siren, tone: 'hold' },
     incidentClosed: {
       icon: CircleCheck,
       tone: 'pass',
