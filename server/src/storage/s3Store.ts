@@ -1,62 +1,95 @@
-import { createWriteStream, openAsBlob } from 'node:fs';
+import { createReadStream, createWriteStream } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { AwsClient } from 'aws4fetch';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { AwsV4Signer } from 'aws4fetch';
+import { request, type Dispatcher } from 'undici';
+import type { S3Settings } from '../settings';
 import type { BlobKey, BlobStore } from './blobStore';
 import { verifiedBytes } from './verifiedBytes';
-import type { S3Settings } from '../settings';
+
+/** How long the store may be silent. Three tries end well before the app gives up, at 60 s. */
+const STALL_MS = 12_000;
+const PAUSES_MS = [200, 1000];
+
+type Call = [
+  method: Dispatcher.HttpMethod,
+  path: string,
+  upload?: { file: string; size: number },
+];
+
+const isBusy = ({ statusCode }: Dispatcher.ResponseData) =>
+  statusCode >= 500 || statusCode === 429;
 
 /** Files in a bucket, as `COMPANY/ID`. Devices never reach the bucket: the server passes the bytes on. */
-export async function s3Store({
-  endpoint,
-  bucket,
-  ...keys
-}: S3Settings): Promise<BlobStore & { remove(key: BlobKey): Promise<void> }> {
-  const client = new AwsClient({ ...keys, service: 's3', retries: 3 });
-
-  async function call(
-    method: string,
-    path: string,
-    body?: Blob,
-    mayLack = false,
-  ) {
-    const reply = await client.fetch(`${endpoint}/${bucket}${path}`, {
+export async function s3Store(
+  { endpoint, bucket, ...keys }: S3Settings,
+  stallMs = STALL_MS,
+): Promise<BlobStore> {
+  async function tryOnce(...[method, path, upload]: Call) {
+    const { url, headers } = await new AwsV4Signer({
+      ...keys,
+      service: 's3',
       method,
-      body,
+      url: `${endpoint}/${bucket}${path}`,
+      headers: upload && { 'content-length': String(upload.size) },
+    }).sign();
+    const reply = await request(url, {
+      method,
+      headers: Object.fromEntries(headers),
+      body: upload && createReadStream(upload.file),
+      headersTimeout: stallMs,
+      bodyTimeout: stallMs,
     });
-    if (!reply.ok && !(mayLack && reply.status === 404)) {
-      await reply.body?.cancel();
-      throw new Error(`The file store answered ${reply.status} to ${method}.`);
+    if (method !== 'GET' || reply.statusCode !== 200) {
+      await reply.body.dump();
+    }
+    return reply;
+  }
+
+  /** Tries again after a stall, a broken connection or a busy store. */
+  async function persist(...call: Call) {
+    for (const pause of PAUSES_MS) {
+      const reply = await tryOnce(...call).catch(() => null);
+      if (reply && !isBusy(reply)) {
+        return reply;
+      }
+      await sleep(pause);
+    }
+    return tryOnce(...call);
+  }
+
+  async function ask(statuses: number[], ...call: Call) {
+    const reply = await persist(...call);
+    if (!statuses.includes(reply.statusCode)) {
+      throw new Error(
+        `The file store answered ${reply.statusCode} to ${call[0]}.`,
+      );
     }
     return reply;
   }
   const pathOf = ({ companyId, id }: BlobKey) => `/${companyId}/${id}`;
 
-  await call('HEAD', '');
+  await ask([200], 'HEAD', '');
   return {
     // Some stores accept bytes that do not match their stated hash, so they are checked here first.
     async put(spec, bytes) {
       const folder = await mkdtemp(join(tmpdir(), 'site-records-upload-'));
-      const spool = join(folder, spec.id);
+      const file = join(folder, spec.id);
       try {
-        await pipeline(verifiedBytes(bytes, spec), createWriteStream(spool));
-        await (await call('PUT', pathOf(spec), await openAsBlob(spool))).text();
+        await pipeline(verifiedBytes(bytes, spec), createWriteStream(file));
+        await ask([200], 'PUT', pathOf(spec), { file, size: spec.size });
       } finally {
         await rm(folder, { recursive: true });
       }
     },
-    has: async key => (await call('HEAD', pathOf(key), undefined, true)).ok,
-    read: async key =>
-      Readable.fromWeb(
-        (await call('GET', pathOf(key))).body as Parameters<
-          typeof Readable.fromWeb
-        >[0],
-      ),
+    has: async key =>
+      (await ask([200, 404], 'HEAD', pathOf(key))).statusCode === 200,
+    read: async key => (await ask([200], 'GET', pathOf(key))).body,
     async remove(key) {
-      await (await call('DELETE', pathOf(key), undefined, true)).text();
+      await ask([200, 204, 404], 'DELETE', pathOf(key));
     },
   };
 }

@@ -84,6 +84,8 @@ export function connectPostgres(connectionString: string): Database {
   });
   // An idle connection that breaks is replaced when next needed.
   pool.on('error', () => {});
+  // One that breaks in use fails its query. Unheard, its error would end the process.
+  pool.on('connect', client => client.on('error', () => {}));
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     // SQLite takes `in ()`, and PostgreSQL does not.
