@@ -6,6 +6,7 @@ export * from './errors';
 export * from './files';
 export * from './forms';
 export * from './itp';
+export * from './mail';
 export * from './observations';
 export * from './permits';
 export * from './projects';

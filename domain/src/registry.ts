@@ -19,6 +19,7 @@ import {
   itpTemplateVersionType,
   itpType,
 } from './itp';
+import { mailType } from './mail';
 import { observationType } from './observations';
 import { permitType } from './permits';
 import { projectType } from './projects';
@@ -61,6 +62,7 @@ export const RECORD_TYPES: readonly RecordType[] = [
   itpTemplateType,
   itpTemplateVersionType,
   itpType,
+  mailType,
   memberType,
   missingPhotosType,
   observationType,

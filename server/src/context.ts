@@ -2,6 +2,7 @@ import type { Installation } from './storage/database/installation';
 import type { Database } from './storage/database/schema';
 import type { BlobStore } from './storage/blobStore';
 import type { Ledger } from './storage/ledger';
+import type { MailQueue } from './mail/mailQueue';
 import type { Printer } from './pdf/printer';
 import type { Sealable } from './sealing/sealable';
 import type { Settings } from './settings';
@@ -10,12 +11,6 @@ import type { Settings } from './settings';
 export interface Admission {
   newCode(): string;
   deliverCode(email: string, code: string): Promise<void>;
-  /** Absent where there is no mail to send it by. */
-  deliverInvitation?(
-    email: string,
-    inviter: string,
-    company: string,
-  ): Promise<void>;
   /** The account that an email signs in to. */
   accountFor(email: string): string;
 }
@@ -32,6 +27,7 @@ export interface ServerContext {
   printer: Printer;
   installation: Installation;
   admission: Admission;
+  mail: MailQueue;
   /** Everything that is sealed once it is locked. */
   sealables: readonly Sealable[];
 }

@@ -12,7 +12,7 @@ export interface ServerFeature {
   /** Routes that anyone may call. */
   openRoutes?: Routes[];
   sealables?: Sealable[];
-  watchers?: LedgerWatcher[];
+  watchers?: ((context: ServerContext) => LedgerWatcher)[];
   /** Starts its background work, and returns a function that stops it. */
   start?(context: ServerContext): () => Promise<void>;
 }

@@ -7,16 +7,21 @@ import { posterRoutes } from './features/inductions/poster';
 import { inductionRoutes } from './features/inductions/routes';
 import { itpRoutes } from './features/itp/routes';
 import { sealableStage } from './features/itp/stageDocument';
+import { startMailingUnseen } from './features/notifications/mailUnseen';
+import { seePulledMessages } from './features/notifications/unseenMessages';
 import { startErasing } from './features/projects/startErasing';
+import { mailInvitations } from './features/team/mailInvitations';
 import { sealableWalk } from './features/walks/walkDocument';
 
 const features: Record<string, ServerFeature> = {
   archive: { routes: [archiveRoutes] },
   diary: { routes: [diaryRoutes], sealables: [sealableDay] },
-  drawings: { watchers: [confirmRevisions] },
+  drawings: { watchers: [() => confirmRevisions] },
   inductions: { routes: [posterRoutes], openRoutes: [inductionRoutes] },
   itp: { routes: [itpRoutes], sealables: [sealableStage] },
+  notifications: { routes: [seePulledMessages], start: startMailingUnseen },
   projects: { start: startErasing },
+  team: { watchers: [mailInvitations] },
   walks: { sealables: [sealableWalk] },
 };
 

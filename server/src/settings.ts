@@ -29,11 +29,17 @@ const SETTINGS = {
     .note('the database and files; default ~/.site-records'),
   PUBLIC_URL: webAddress.note('the address that people use; PDFs link to it'),
   SMTP_URL: address('smtp', 'smtps').note(
-    'mails sign-in codes; without it they are printed here',
+    'sends mail; without it, sign-in codes are printed here',
   ),
   MAIL_FROM: text
     .email({ tlds: false })
-    .note("their sender; default no-reply at PUBLIC_URL's host"),
+    .note("its sender; default no-reply at PUBLIC_URL's host"),
+  MAIL_DAILY_LIMIT: Joi.number()
+    .empty('')
+    .integer()
+    .min(0)
+    .default(500)
+    .note('mails to outsiders, for each company in a day; default 500'),
   OPEN_SIGNUP: Joi.boolean()
     .empty('')
     .truthy('1')
@@ -67,9 +73,16 @@ const SETTINGS = {
 
 type Environment = Record<'HOST' | 'DATA_DIR' | 'S3_REGION', string> &
   Partial<
-    Record<Exclude<keyof typeof SETTINGS, 'PORT' | 'OPEN_SIGNUP'>, string>
+    Record<
+      Exclude<
+        keyof typeof SETTINGS,
+        'PORT' | 'MAIL_DAILY_LIMIT' | 'OPEN_SIGNUP'
+      >,
+      string
+    >
   > & {
     PORT: number;
+    MAIL_DAILY_LIMIT: number;
     OPEN_SIGNUP: boolean;
   };
 
@@ -120,6 +133,7 @@ export function readSettings(variables: NodeJS.ProcessEnv) {
     publicUrl: env.PUBLIC_URL,
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
+    mailDailyLimit: env.MAIL_DAILY_LIMIT,
     openSignup: env.OPEN_SIGNUP,
     /** Paths of PEM files. */
     tls: cert && key ? { cert, key } : undefined,

@@ -1,10 +1,13 @@
 import { admitByCode } from './access/admission';
+import { endSessionsOfRemoved } from './access/endSessions';
 import type { Admission, ServerContext } from './context';
 import { loadInstallation } from './storage/database/installation';
 import { buildHttp } from './buildHttp';
 import type { Routes } from './feature';
 import { FEATURES } from './features';
 import { Ledger } from './storage/ledger';
+import { MailQueue } from './mail/mailQueue';
+import { smtpSender } from './mail/smtp';
 import { Printer } from './pdf/printer';
 import { Sealer } from './sealing/sealer';
 import { usingSetting, type Settings } from './settings';
@@ -31,19 +34,28 @@ export async function startServer(
   const { settings, assetsDir, admission = admitByCode(settings) } = options;
   const { port, host } = settings;
   const { db, blobs } = await openStorage(settings, options.inMemory);
+  const ledger = new Ledger(db);
+  const mail = new MailQueue(
+    db,
+    ledger,
+    settings.mailDailyLimit,
+    smtpSender(settings),
+  );
   const context: ServerContext = {
     settings,
     assetsDir,
     admission,
     db,
-    ledger: new Ledger(db),
+    ledger,
+    mail,
     blobs,
     printer: new Printer(assetsDir),
     installation: await loadInstallation(db),
     sealables: FEATURES.flatMap(feature => feature.sealables ?? []),
   };
+  ledger.watch(endSessionsOfRemoved);
   for (const watcher of FEATURES.flatMap(one => one.watchers ?? [])) {
-    context.ledger.watch(watcher);
+    ledger.watch(watcher(context));
   }
   const http = await buildHttp(context, options.extend);
   const stoppers = FEATURES.map(feature => feature.start?.(context));
@@ -51,11 +63,12 @@ export async function startServer(
   const stop = async () => {
     await http.close();
     await Promise.all(stoppers.map(stopFeature => stopFeature?.()));
-    await Promise.all([sealer.stop(), context.printer.stop()]);
+    await Promise.all([sealer.stop(), mail.stop(), context.printer.stop()]);
     await db.destroy();
   };
   try {
     await sealer.start();
+    mail.start();
     const url = await usingSetting('PORT and HOST', () =>
       http.listen({ port, host }),
     );

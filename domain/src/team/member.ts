@@ -22,11 +22,17 @@ export const MEMBER_STATUSES = {
 };
 
 const fields = {
-  email: field.email('Email').fixed(),
+  email: field.email('Email'),
   displayName: field.note('Name', { long: false }),
   role: field.choice('Role', ROLES).orElse(() => 'member'),
   status: field.choice('Status', MEMBER_STATUSES).orElse(() => 'invited'),
   projectIds: field.list(field.ref('Projects', 'project'), { max: 1000 }),
+  /** A new value mails the invitation again. */
+  invitedAt: field
+    .instant('Invited again')
+    .optional()
+    .mergedBy<string | null>((_earlier, at) => at)
+    .addedLater(),
   userId: field.key('User').optional().serverSet(),
 };
 
@@ -57,7 +63,13 @@ export const memberType = defineRecord(fields, {
       (await reader.list(memberType, { parentKey })).filter(
         other => other.id !== member.id,
       );
-    if (!before && (await others(member.email)).length > 0) {
+    const newEmail = member.email !== before?.email;
+    if (newEmail && member.userId) {
+      throw refuse.invalid(
+        `${before?.email} has signed in, so their email cannot change.`,
+      );
+    }
+    if (newEmail && (await others(member.email)).length > 0) {
       throw refuse.invalid(
         `${member.email} is in the team already, or was removed and can be brought back.`,
       );

@@ -1,4 +1,4 @@
-import { field } from '../records';
+import { field, type ValuesOf } from '../records';
 
 const email = field.email('Email');
 
@@ -10,4 +10,9 @@ export const codeCheckFields = { email, code: field.text('Code') };
 export const newCompanyFields = {
   name: field.text('Company name'),
   displayName: field.text('Your name'),
+};
+
+export type NewCompany = ValuesOf<typeof newCompanyFields> & {
+  /** The same at every try, so that a lost reply makes no second company. */
+  requestId?: string;
 };

@@ -17,7 +17,7 @@ export async function issueCode(
   { db, installation, admission }: ServerContext,
   email: string,
 ): Promise<void> {
-  const code = admission.newCode();
+  const [id, code] = [newId(), admission.newCode()];
   await db.transaction().execute(async trx => {
     await trx
       .deleteFrom('signInCodes')
@@ -39,7 +39,7 @@ export async function issueCode(
     await trx
       .insertInto('signInCodes')
       .values({
-        id: newId(),
+        id,
         email,
         codeHash: installation.mac('code', email, code),
         tries: 0,
@@ -47,8 +47,13 @@ export async function issueCode(
       })
       .execute();
   });
-  await admission.deliverCode(email, code).catch((error: unknown) => {
+  await admission.deliverCode(email, code).catch(async (error: unknown) => {
     logFault('Mailing a sign-in code', error);
+    // It does not count against the person, unless someone has been guessing it.
+    await db
+      .deleteFrom('signInCodes')
+      .where(eb => eb.and({ id, tries: 0 }))
+      .execute();
     throw refuse.unavailable(
       'The code could not be mailed. Try again, or tell whoever runs this server.',
     );

@@ -2,12 +2,13 @@ import {
   companyType,
   derivedId,
   memberType,
-  newId,
   refuse,
   type Member,
   type Membership,
+  type NewCompany,
 } from '@site-records/domain';
 import type { ServerContext } from '../context';
+import type { Session } from './sessions';
 
 /** An email's places in companies: active ones before invitations, then oldest first. */
 export async function membershipsOf(
@@ -61,18 +62,24 @@ export function joinCompany(
   });
 }
 
+/** A request that is sent again, because its reply was lost, gets the same company. */
 export function foundCompany(
   { ledger, installation, settings }: ServerContext,
-  founder: { email: string; name: string; displayName: string },
+  { email, tokenHash }: Session,
+  { name, displayName, requestId = name }: NewCompany,
 ): Promise<Member> {
-  const { email, name, displayName } = founder;
-  const [companyId, memberId] = [newId(), newId()];
+  const companyId = derivedId(installation.id, `${tokenHash} ${requestId}`);
+  const memberId = derivedId(companyId, 'founder');
   const head = {
     companyId,
     createdBy: memberId,
     createdAt: new Date().toISOString(),
   };
   return ledger.write(companyId, async tx => {
+    const founder = await tx.get(memberType, memberId);
+    if (founder) {
+      return founder;
+    }
     // Once codes go by mail, strangers can get them.
     if (settings.smtpUrl && !settings.openSignup) {
       const other = await tx.trx
@@ -93,6 +100,7 @@ export function foundCompany(
       role: 'admin',
       status: 'active',
       projectIds: [],
+      invitedAt: null,
     };
     tx.put(companyType, { ...head, id: companyId, name });
     tx.put(memberType, member);

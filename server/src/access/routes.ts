@@ -5,6 +5,7 @@ import {
   newCompanyFields,
   objectSchema,
   refuse,
+  type NewCompany,
   type ValuesOf,
 } from '@site-records/domain';
 import type { FastifyInstance } from 'fastify';
@@ -51,14 +52,19 @@ export function accountRoutes(
   guarded: FastifyInstance,
   context: ServerContext,
 ) {
-  guarded.post<{ Body: ValuesOf<typeof newCompanyFields> }>(
+  guarded.post<{ Body: NewCompany }>(
     '/companies',
-    { config, schema: { body: objectSchema(newCompanyFields) } },
-    async ({ body, session: { email } }) =>
+    {
+      config,
+      schema: {
+        body: objectSchema(newCompanyFields).keys({ requestId: idSchema }),
+      },
+    },
+    async ({ body, session }) =>
       openSession(
         context,
-        email,
-        await foundCompany(context, { ...body, email }),
+        session.email,
+        await foundCompany(context, session, body),
       ),
   );
 

@@ -8,7 +8,6 @@ import {
 } from '@site-records/domain';
 import { insertMany } from '../storage/database/insertMany';
 import type { Tables } from '../storage/database/schema';
-import { followTeamChanges } from '../access/teamChanges';
 import type { ServerContext } from '../context';
 import { isFullDisk } from '../http/errors';
 import type { LedgerTransaction } from '../storage/ledger';
@@ -171,13 +170,8 @@ export async function pushItems(
   }
   try {
     const holding = new Set(held);
-    const results = await context.ledger.write(
-      sender.actor.companyId,
-      async tx => {
-        const answers = await applyInOrder(tx, items, sender, holding);
-        await followTeamChanges(context, tx, sender.actor);
-        return answers;
-      },
+    const results = await context.ledger.write(sender.actor.companyId, tx =>
+      applyInOrder(tx, items, sender, holding),
     );
     holding.forEach(recordId => held.add(recordId));
     return results;

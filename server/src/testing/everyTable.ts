@@ -184,6 +184,7 @@ export const EVERY_TABLE = {
     change: { name: 'Strip footings' },
   },
   itpTemplateVersion: { writers: 'server' },
+  mail: { writers: 'server' },
   member: {
     writers: 'admins',
     shared: true,

@@ -45,6 +45,26 @@ export interface Tables extends SealingTables {
     version: number;
     contents: string;
   };
+  /** `dueAt` is null, and `message` empty, once it is accepted or refused. */
+  mailQueue: {
+    id: string;
+    companyId: string;
+    message: string;
+    toOutsider: number;
+    queuedAt: string;
+    dueAt: string | null;
+    tries: number;
+  };
+  /** What a member's app would tell them, until it has pulled it. */
+  unseenMessages: {
+    id: string;
+    companyId: string;
+    memberId: string;
+    tableName: string;
+    recordId: string;
+    text: string;
+    raisedAt: string;
+  };
   signInCodes: {
     id: string;
     email: string;

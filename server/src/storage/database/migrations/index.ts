@@ -2,10 +2,12 @@ import type { Migration } from 'kysely';
 import { records } from './001-records';
 import { access } from './002-access';
 import { sealing } from './003-sealing';
+import { mail } from './007-mail';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
   '001-records': records,
   '002-access': access,
   '003-sealing': sealing,
+  '007-mail': mail,
 };
