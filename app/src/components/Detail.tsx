@@ -11,7 +11,7 @@ export function Detail({
 }) {
   return value ? (
     <View className="gap-0.5">
-      <Words kind="section" ink="quiet">
+      <Words kind="tag" ink="quiet">
         {label}
       </Words>
       <Words selectable>{value}</Words>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { useLook } from '../hooks/useLook';
-import { Messages } from './Messages';
 import { MOST_TEXT_SCALE, MostTextScale } from './textScale';
 import { useTurnToOpen } from './useTurnToOpen';
 
@@ -14,9 +13,9 @@ interface Props {
   children: ReactNode;
 }
 
-/** Covers the whole window. Render it only while it is open. */
+/** Covers the whole window. Render it only while it is open, with `Messages` inside it. */
 export function Overlay({ label, onClose, className, children }: Props) {
-  // A modal is outside the root view, so it needs the tokens, and a place for messages, of its own.
+  // A modal is outside the root view, so it needs tokens of its own.
   const { tokens } = useLook();
   return (
     useTurnToOpen() && (
@@ -34,7 +33,6 @@ export function Overlay({ label, onClose, className, children }: Props) {
       >
         <View style={tokens} className={`flex-1 ${className}`}>
           <MostTextScale value={MOST_TEXT_SCALE}>{children}</MostTextScale>
-          <Messages />
         </View>
       </Modal>
     )

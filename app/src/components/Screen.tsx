@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCrampedByKeyboard } from '../hooks/useCrampedByKeyboard';
 import { IconButton } from './Button';
+import { ScreenMessages } from './Messages';
 import { Scroller } from './Scroller';
 import { FIXED_TEXT_SCALE, MostTextScale } from './textScale';
 import { Words } from './Words';
@@ -108,6 +109,7 @@ export function ScreenFrame(props: ScreenProps) {
           {!!floating && (
             <View className="absolute bottom-5 right-6">{floating}</View>
           )}
+          <ScreenMessages />
         </View>
         <View
           className={bar ? 'border-t border-border bg-card' : ''}

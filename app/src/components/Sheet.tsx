@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCrampedByKeyboard } from '../hooks/useCrampedByKeyboard';
 import { IconButton } from './Button';
 import { Viewfinder } from './media/Viewfinder';
+import { Messages } from './Messages';
 import { Overlay } from './Overlay';
 import { READABLE } from './Screen';
 import { Scroller } from './Scroller';
@@ -61,9 +62,12 @@ export function Sheet({ title, onClose, children, bar, still }: Props) {
               <IconButton icon={X} label="Close" onPress={onClose} />
             </View>
           )}
-          <Scroller scrollEnabled={!still} alwaysBounceVertical={false}>
-            <View className="gap-3 px-6 pb-4">{children}</View>
-          </Scroller>
+          <View className="shrink">
+            <Scroller scrollEnabled={!still} alwaysBounceVertical={false}>
+              <View className="gap-3 px-6 pb-4">{children}</View>
+            </Scroller>
+            <Messages layer="sheet" />
+          </View>
           {!!bar && <View className="gap-2 px-6 pb-4">{bar}</View>}
         </View>
       </KeyboardAvoidingView>

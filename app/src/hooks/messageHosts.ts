@@ -1,27 +1,85 @@
+import { useLayoutEffect } from 'react';
 import type FlashMessage from 'react-native-flash-message';
-import type { MessageOptions } from 'react-native-flash-message';
 
-const hosts: FlashMessage[] = [];
-const showing = new Map<FlashMessage, MessageOptions>();
+/** News is what the user did not bring about. */
+const SHOWN_MS = { done: 2500, news: 7000, error: 7000 };
 
-/** Shows it on the host that was mounted last, so that no sheet covers it. */
-export function showOnTop(message: MessageOptions): void {
-  const host = hosts.at(-1);
-  if (host) {
-    showing.set(host, message);
-    host.showMessage({ ...message, onHide: () => showing.delete(host) });
+export type MessageKind = keyof typeof SHOWN_MS;
+
+/** The places that show messages, each in the order that they appeared. Sheets cover screens. */
+const hosts = { screen: [] as FlashMessage[], sheet: [] as FlashMessage[] };
+
+export type Layer = keyof typeof hosts;
+
+let current: { text: string; kind: MessageKind; until: number } | null = null;
+let shownOn: FlashMessage | undefined;
+
+let outsiders = 0;
+const waitingNews = new Set<string>();
+
+const unread = () => (current && current.until > Date.now() ? current : null);
+
+function draw() {
+  const message = unread();
+  const top = message ? (hosts.sheet.at(-1) ?? hosts.screen.at(-1)) : undefined;
+  if (shownOn !== top) {
+    shownOn?.hideMessage();
+  }
+  shownOn = top;
+  if (message) {
+    top?.showMessage({
+      message: message.text,
+      type: message.kind === 'error' ? 'danger' : 'default',
+      duration: Math.max(1, message.until - Date.now()),
+    });
   }
 }
 
-/** A ref for a place that shows messages. One that is showing as its sheet closes moves to what lies under it. */
-export function hostMessages(host: FlashMessage) {
-  hosts.push(host);
+export function showMessage(text: string, kind: MessageKind): void {
+  if (kind === 'news' && outsiders > 0) {
+    waitingNews.add(text);
+  } else {
+    current = { text, kind, until: Date.now() + SHOWN_MS[kind] };
+    draw();
+  }
+}
+
+export function dismissMessage(): void {
+  current = null;
+  draw();
+}
+
+/** An error is about the screen that it arose on. */
+export function dismissError(): void {
+  if (current?.kind === 'error') {
+    dismissMessage();
+  }
+}
+
+/** Adds a place that shows messages, and returns what takes it away. A message moves to whichever is on top. */
+export function hostMessages(host: FlashMessage, layer: Layer) {
+  hosts[layer].push(host);
+  draw();
   return () => {
-    hosts.splice(hosts.indexOf(host), 1);
-    const unread = showing.get(host);
-    showing.delete(host);
-    if (unread) {
-      showOnTop(unread);
-    }
+    hosts[layer].splice(hosts[layer].indexOf(host), 1);
+    draw();
   };
+}
+
+/** For a screen that is handed to someone else. The member's news waits until they have the phone back. */
+export function useNewsWaits(): void {
+  useLayoutEffect(() => {
+    const showing = unread();
+    outsiders++;
+    dismissMessage();
+    if (showing?.kind === 'news') {
+      waitingNews.add(showing.text);
+    }
+    return () => {
+      if (--outsiders === 0 && waitingNews.size > 0) {
+        showMessage([...waitingNews].join('\n'), 'news');
+        waitingNews.clear();
+      }
+    };
+  }, []);
 }

@@ -15,6 +15,7 @@ export const keyFor = {
     idOf(read),
     ...args,
   ],
+  everyRead: ['read'],
   fileUri: (id: string | null, size: string, available: boolean) => [
     'fileUri',
     id,

@@ -1,15 +1,14 @@
 import { useCallback, useRef, useState } from 'react';
 import { messageOf } from '../infrastructure/api/serverApi';
-import { showOnTop } from './messageHosts';
+import { showMessage } from './messageHosts';
 
-export const tell = (message: string) => showOnTop({ message, duration: 2500 });
+export const tell = (message: string) => showMessage(message, 'done');
 
 /** For what the user did not bring about, and so needs longer to notice. */
-export const tellNews = (message: string) =>
-  showOnTop({ message, duration: 7000 });
+export const tellNews = (message: string) => showMessage(message, 'news');
 
 export const tellError = (error: unknown) =>
-  showOnTop({ message: messageOf(error), type: 'danger', duration: 7000 });
+  showMessage(messageOf(error), 'error');
 
 /** Runs what a tap starts. It ignores a second tap while busy, and shows any error. */
 export function useAction<Args extends unknown[]>(

@@ -1,6 +1,6 @@
 import { skewWarning } from '@site-records/domain';
-import { useQuery } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useIsFetching, useQuery } from '@tanstack/react-query';
+import { useState, useSyncExternalStore } from 'react';
 import { CLOCK_SKEW_SETTING } from '../infrastructure/records/recordWriter';
 import { countUnsent } from '../infrastructure/sync/outbox';
 import {
@@ -47,8 +47,15 @@ export function useSyncWarnings(workAtRisk: boolean): string[] {
   ].filter(warning => typeof warning === 'string');
 }
 
-/** Whether this device has ever had all the company's records. */
-export const useCaughtUp = () =>
-  useSetting<boolean>(CAUGHT_UP_SETTING)[0] === true;
+/** Whether this device has ever had all the company's records, and the screens' reads have taken them in. Undefined while that is not known. */
+export function useCaughtUp(): boolean | undefined {
+  const [setting] = useSetting<boolean>(CAUGHT_UP_SETTING);
+  const reading = useIsFetching({ queryKey: keyFor.everyRead }) > 0;
+  const [taken, setTaken] = useState(false);
+  if (setting && !reading && !taken) {
+    setTaken(true);
+  }
+  return setting === null ? false : taken || undefined;
+}
 
 export const useHistoryToCome = () => useRead(hasHistoryToCome).data === true;

@@ -1,12 +1,14 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
   type LinkingOptions,
   type ParamListBase,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { guarded } from '../components/ScreenGuard';
+import { dismissError } from '../hooks/messageHosts';
 import { useDevice } from '../hooks/useDevice';
 import { useLook } from '../hooks/useLook';
 import { FeaturesContext } from '../navigation/feature';
@@ -43,6 +45,20 @@ const screenOptions = {
   fullScreenGestureEnabled: false,
 };
 
+/** Props for the container, so that an error does not follow the user to another screen. */
+function useErrorsStayBehind() {
+  const ref = useNavigationContainerRef<ParamListBase>();
+  const shown = useRef<string>(undefined);
+  function onChange() {
+    const key = ref.getCurrentRoute()?.key;
+    if (key !== shown.current) {
+      shown.current = key;
+      dismissError();
+    }
+  }
+  return { ref, onReady: onChange, onStateChange: onChange };
+}
+
 export function Navigation() {
   const device = useDevice();
   useEffect(() => {
@@ -59,6 +75,7 @@ export function Navigation() {
   return (
     <FeaturesContext value={FEATURES}>
       <NavigationContainer
+        {...useErrorsStayBehind()}
         linking={linking}
         theme={theme}
         documentTitle={documentTitle}

@@ -2,7 +2,6 @@ import { colorScheme } from 'nativewind';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StatusBar, useColorScheme, View } from 'react-native';
 import { Viewfinder } from '../components/media/Viewfinder';
-import { Messages } from '../components/Messages';
 import { tellError } from '../hooks/useAction';
 import { LookContext, useLook, type LookChoice } from '../hooks/useLook';
 import type { SecretStore } from '../infrastructure/platform';
@@ -16,7 +15,6 @@ function Surface({ children }: { children: ReactNode }) {
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />
       {children}
-      <Messages />
       <Viewfinder />
     </View>
   );

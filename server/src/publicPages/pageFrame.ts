@@ -174,6 +174,18 @@ const STYLE = html`<style>
     background: var(--card);
     color: inherit;
   }
+  /* Covers a page for its first moments, so that a double tap on Sign in does not reach Sign out. */
+  .second-tap {
+    position: fixed;
+    inset: 0;
+    visibility: hidden;
+    animation: second-tap 0.7s;
+  }
+  @keyframes second-tap {
+    from {
+      visibility: visible;
+    }
+  }
   .pad {
     position: relative;
     height: 176px;

@@ -14,6 +14,7 @@ import { uriOfPath } from '../../infrastructure/files/paths';
 import { Button } from '../Button';
 import { NothingYet } from '../NothingYet';
 import { Notice } from '../Notice';
+import { Messages } from '../Messages';
 import { Overlay } from '../Overlay';
 import { CameraPicture } from './CameraPicture';
 
@@ -86,6 +87,7 @@ function CameraPage({ onFinish }: { onFinish: Finish }) {
           </NothingYet>
         )}
         <Button kind="plain" label="Cancel" onPress={cancel} />
+        <Messages layer="sheet" />{' '}
       </View>
     </Overlay>
   );

@@ -79,7 +79,7 @@ export function FieldValue({ field, value, projectId, blank }: Props) {
   }
   return shape.kind === 'file' ? (
     <View className="gap-1.5">
-      <Words kind="section" ink="quiet">
+      <Words kind="tag" ink="quiet">
         {label}
       </Words>
       <StoredFiles

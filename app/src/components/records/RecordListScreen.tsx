@@ -12,6 +12,7 @@ import { useGo } from '../../navigation/useGo';
 import { Button } from '../Button';
 import { ListScreen } from '../ListScreen';
 import { NothingYet } from '../NothingYet';
+import { OnceFetched } from '../OnceFetched';
 import type { ScreenProps } from '../Screen';
 import type { Loading } from '../Waiting';
 
@@ -48,6 +49,7 @@ export function RecordListScreen<R extends SiteRecord>(props: Props<R>) {
   const { type, projectId, rows, renderRow, empty, add, root, ...list } = props;
   const go = useGo();
   const hidden = useRole() === 'subcontractor' && !type.forSubcontractor;
+  const nothing = <NothingYet {...(hidden ? STAFF_ONLY : empty)} />;
   return (
     <ListScreen
       {...list}
@@ -58,7 +60,9 @@ export function RecordListScreen<R extends SiteRecord>(props: Props<R>) {
       renderRow={record =>
         renderRow(record, () => go.toRecord(type.table, record))
       }
-      empty={<NothingYet {...(hidden ? STAFF_ONLY : empty)} />}
+      empty={
+        root ? <OnceFetched what="records">{nothing}</OnceFetched> : nothing
+      }
       bar={
         add &&
         !hidden && (

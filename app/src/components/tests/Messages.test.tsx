@@ -4,8 +4,8 @@ import { Messages } from '../Messages';
 
 const screenWith = sheet => (
   <>
-    <Messages />
-    {sheet && <Messages />}
+    {sheet && <Messages layer="sheet" />}
+    <Messages layer="screen" />
   </>
 );
 

@@ -42,6 +42,7 @@ export function passPage(project: Project, standing: PassStanding): Html {
         <p class="code">${code}</p>
         <p class="quiet">${PASS_ADVICE}</p>
       </div>
-      ${someoneElse(standing)}`,
+      ${someoneElse(standing)}
+      <div class="second-tap"></div>`,
   );
 }

@@ -38,7 +38,7 @@ function grid<T>(
 }
 
 const labelled = ({ type }: Canvas, { label }: Fact, width: number) => [
-  ...type.set([label.toUpperCase()], width, TYPE.label),
+  ...type.set([label], width, TYPE.label),
   gap(1),
 ];
 
@@ -86,7 +86,7 @@ function table({ pdf, type }: Canvas, { columns, rows }: Of<'table'>): Layout {
       },
     };
   };
-  const labels = columns.map(column => [column.label.toUpperCase()]);
+  const labels = columns.map(column => [column.label]);
   return {
     heading: row(labels, TYPE.label, COLOURS.fill),
     rows: rows.map(cells => row(cells)),

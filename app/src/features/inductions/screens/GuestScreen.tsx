@@ -5,6 +5,7 @@ import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { Waiting } from '../../../components/Waiting';
+import { useNewsWaits } from '../../../hooks/messageHosts';
 import type { GuestLock } from '../application/guestLock';
 import { GuestForm } from '../components/GuestForm';
 import { HandBackButton } from '../components/HandBackButton';
@@ -37,6 +38,7 @@ function AlreadyInducted(props: {
 }
 
 function GuestScreen({ lock }: { lock: GuestLock }) {
+  useNewsWaits();
   const site = useSite(lock.projectId);
   const { renewing, renew, issuedId, issued, next } = useGuestTurn(lock);
   const { project, induction } = site.data ?? {};

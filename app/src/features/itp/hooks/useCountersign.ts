@@ -5,6 +5,7 @@ import {
   type ItemResult,
 } from '@site-records/domain';
 import { useState } from 'react';
+import { useNewsWaits } from '../../../hooks/messageHosts';
 import { useDevice } from '../../../hooks/useDevice';
 import { useMemberNames } from '../../../hooks/useRecords';
 import { useGo, useParams } from '../../../navigation/useGo';
@@ -17,6 +18,7 @@ const NO_RESULTS: ItemResult[] = [];
 
 /** The phone in an outside party's hands. The only way on from their stage is the screen that asks for it back. */
 export function useCountersign() {
+  useNewsWaits();
   const place = useParams<'Countersign'>();
   const { itpId, stageId } = place;
   const device = useDevice();

@@ -2,7 +2,7 @@ import { companyType } from '@site-records/domain';
 import { useDevice } from '../../../hooks/useDevice';
 import { useRead } from '../../../hooks/useRead';
 import { useRecord, useRole } from '../../../hooks/useRecords';
-import { useCaughtUp } from '../../../hooks/useSyncStatus';
+import { useServerContact } from '../../../hooks/useSyncStatus';
 import { useGo } from '../../../navigation/useGo';
 import { readProjects, type ProjectCounts } from '../application/readProjects';
 
@@ -26,13 +26,15 @@ const inGroups = (all: ProjectCounts[], isAdmin: boolean) =>
 export function useProjectList() {
   const go = useGo();
   const role = useRole();
+  const contact = useServerContact();
   const projects = useRead(readProjects);
   return {
     projects,
     company: useRecord(companyType, useDevice().account.companyId).data?.name,
     rows: projects.data && inGroups(projects.data, role === 'admin'),
     showsItps: role !== 'subcontractor',
-    caughtUp: useCaughtUp(),
+    /** Nothing more arrives until the user does something about it. */
+    cutOff: ['signedOut', 'removed', 'outdated'].includes(contact),
     create: role === 'admin' ? () => go.to('NewProject') : undefined,
     open: (projectId: string) => go.to('ProjectHome', { projectId }),
     openSettings: (projectId: string) =>

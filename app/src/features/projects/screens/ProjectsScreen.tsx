@@ -1,19 +1,20 @@
 import Building from 'lucide-react-native/icons/building-2';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { Button, IconButton } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
 import { ListScreen } from '../../../components/ListScreen';
 import { NothingYet } from '../../../components/NothingYet';
+import { OnceFetched } from '../../../components/OnceFetched';
 import { SectionLabel } from '../../../components/SectionLabel';
+import { SyncBanner } from '../../../components/SyncBanner';
 import { TeamCheck } from '../../restores';
 import { ProjectCountsCard } from '../components/ProjectCountsCard';
 import { erasureWarning } from '../components/ProjectStanding';
 import { useProjectList } from '../hooks/useProjectList';
 
 export function ProjectsScreen() {
-  const { projects, company, caughtUp, create, ...view } = useProjectList();
+  const { projects, company, create, ...view } = useProjectList();
   return (
     <ListScreen
       title="Projects"
@@ -48,7 +49,7 @@ export function ProjectsScreen() {
         );
       }}
       empty={
-        caughtUp ? (
+        <OnceFetched what="projects">
           <NothingYet
             icon={Building}
             title="No projects yet"
@@ -62,15 +63,10 @@ export function ProjectsScreen() {
               <Button icon={Plus} label="Create project" onPress={create} />
             )}
           </NothingYet>
-        ) : (
-          <NothingYet
-            icon={CloudDownload}
-            title="Fetching your projects"
-            advice="This first time needs a connection. After it, everything works without one."
-          />
-        )
+        </OnceFetched>
       }
     >
+      {view.cutOff && <SyncBanner />}
       <TeamCheck />
     </ListScreen>
   );

@@ -5,7 +5,7 @@ import { CheckField } from '../../../components/fields/CheckField';
 import { ChoiceField } from '../../../components/fields/ChoiceField';
 import { ListScreen } from '../../../components/ListScreen';
 import type { ScreenProps } from '../../../components/Screen';
-import { SectionLabel } from '../../../components/SectionLabel';
+import { Words } from '../../../components/Words';
 import type { ImportPreviewing } from '../hooks/useTemplateImport';
 
 export interface TabProps {
@@ -37,7 +37,9 @@ export function ImportColumns({ preview, frame }: TabProps) {
       renderRow={({ heading, example, role, layout, at, where }) => (
         <View className="gap-3">
           {at === 0 && layouts.length > 1 && !!where && (
-            <SectionLabel text={where} />
+            <Words role="heading" aria-level={2} kind="label" ink="quiet">
+              {where}
+            </Words>
           )}
           <ChoiceField
             label={heading}

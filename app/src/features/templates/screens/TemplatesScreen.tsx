@@ -8,6 +8,7 @@ import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
 import { ListScreen } from '../../../components/ListScreen';
 import { NothingYet } from '../../../components/NothingYet';
+import { OnceFetched } from '../../../components/OnceFetched';
 import { useTemplateList } from '../hooks/useTemplateList';
 
 export function TemplatesScreen() {
@@ -33,11 +34,13 @@ export function TemplatesScreen() {
         />
       )}
       empty={
-        <NothingYet
-          icon={ListChecks}
-          title="No templates yet"
-          advice="Import the ITP that you already use, adapt a starter, or write your own. Then run it on every lot."
-        />
+        <OnceFetched what="templates">
+          <NothingYet
+            icon={ListChecks}
+            title="No templates yet"
+            advice="Import the ITP that you already use, adapt a starter, or write your own. Then run it on every lot."
+          />
+        </OnceFetched>
       }
       bar={<Button icon={Plus} label="New template" onPress={create} />}
     >
