@@ -12,6 +12,7 @@ const SERVER_LAYERS = [
   'access',
   'pdf',
   'files',
+  'restores',
   'sync',
   'sealing',
   'backup',

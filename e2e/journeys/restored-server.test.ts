@@ -23,12 +23,17 @@ test('after a restore an admin signs in again and confirms the team, and their b
   await shownPdfText(phone);
   const [{ id, sha256 }] = await api.all('seal');
 
-  await loseServerAndRestore();
+  const code = await loseServerAndRestore();
   await phone.visit(`/projects/${projectId}`);
   await phone.tap(/^Sign in again to sync/);
   await phone.tap('Sign in again');
   await phone.signIn(ADMIN);
   await phone.tap(/^The server was restored/);
+  await phone.fill('Restore code', '1111 2222 3333');
+  await phone.tap('Continue');
+  await phone.sees(/^Restore code not recognised/);
+  await phone.fill('Restore code', code);
+  await phone.tap('Continue');
   await phone.sees('supervisor@example.com');
   await phone.tap('Confirm team');
   await phone.stopsSeeing(/^The server was restored/);

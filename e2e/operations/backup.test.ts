@@ -6,9 +6,12 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { join } from 'node:path';
+import { eraseDueProjects } from '../../server/src/features/projects/eraseProjects';
 import { photoBytes, sampleJob } from '../../server/src/testing/sampleJob';
 import { testServer } from '../../server/src/testing/testServer';
+import { restoreCodeIn } from '../support/backups';
 import { scratchFolders, siteRecords } from '../support/cli';
+import { serve } from '../support/serve';
 
 const scratch = scratchFolders();
 let server, admin, projectId, photoId, folder;
@@ -44,9 +47,8 @@ test('a restore brings everything back, revokes tokens, and holds the team until
   const before = await admin.pull();
 
   const DATA_DIR = scratch();
-  expect((await restoreInto(DATA_DIR)).printed).toMatch(
-    /^Restored the backup of 20\S+Z, with 2 files/,
-  );
+  const { printed } = await restoreInto(DATA_DIR);
+  expect(printed).toMatch(/^Restored the backup of 20\S+Z, with 2 files/);
   const restored = await testServer({ DATA_DIR });
   try {
     const oldToken = { headers: { authorization: `Bearer ${admin.token}` } };
@@ -55,6 +57,7 @@ test('a restore brings everything back, revokes tokens, and holds the team until
     );
 
     const adminAgain = await restored.signIn(admin.member.email);
+    await adminAgain.post('/restore/code', { code: restoreCodeIn(printed) });
     const { records } = await adminAgain.pull(before.cursor);
     expect(records.filter(record => record.table !== 'restoration')).toEqual(
       before.records,
@@ -77,6 +80,67 @@ test('a restore brings everything back, revokes tokens, and holds the team until
   }
 });
 
+test('only the admin who enters the code gets in, and a restart prints one that hands over', async () => {
+  const emails = [admin.member.email];
+  for (const role of ['admin', 'admin', 'member']) {
+    emails.push((await server.newMember(admin, role)).member.email);
+  }
+  await backUp();
+  const DATA_DIR = scratch();
+  const code = restoreCodeIn((await restoreInto(DATA_DIR)).printed);
+  const restored = await serve('serve', { DATA_DIR });
+  try {
+    const people = [];
+    for (const email of emails) {
+      people.push(await restored.api(email));
+    }
+    const [first, second, ousted, supervisor] = people;
+    const enter = async (person, typed) =>
+      (await person.post('/restore/code', { code: typed })).status;
+    const pulls = () =>
+      Promise.all(
+        people.map(async one => (await one.get('/sync/pull')).status),
+      );
+    expect(await enter(ousted, '1234 5678 9012')).toBe(403);
+    expect(await enter(supervisor, code)).toBe(403);
+    expect(await pulls()).toEqual([503, 503, 503, 503]);
+
+    expect(await enter(first, ` ${code.replaceAll(' ', '-')}`)).toBe(200);
+    expect(await enter(first, code)).toBe(200);
+    expect(await enter(ousted, code)).toBe(403);
+    const [{ id }] = await first.all('restoration');
+    const confirming = { id, op: 'update', table: 'restoration', recordId: id };
+    const items = [{ ...confirming, payload: { status: 'confirmed' } }];
+    expect((await ousted.post('/sync/push', { items })).status).toBe(503);
+    expect(await pulls()).toEqual([200, 503, 503, 503]);
+
+    await restored.halt();
+    await restored.resume();
+    const next = await restored.nextPrinted(/Restore code for .*: (.+)\n/);
+    expect(await enter(second, next)).toBe(200);
+    await second.update('member', ousted.member.id, { status: 'removed' });
+    await second.post('/sync/push', { items });
+    expect(await pulls()).toEqual([200, 200, 401, 200]);
+    expect(
+      await second.update('restoration', id, { status: 'waiting' }),
+    ).toMatchObject({ status: 403 });
+  } finally {
+    await restored.stop();
+  }
+});
+
+test('a backup drops the files of an erased project, and no others', async () => {
+  const other = await admin.create('project', { name: 'Town hall' });
+  const kept = await admin.upload(other, 'photo', await photoBytes('red'));
+  const held = () => readdirSync(join(folder, 'files', admin.member.companyId));
+  await admin.update('project', projectId, { status: 'deleted' });
+  await backUp();
+  expect(held()).toHaveLength(2);
+  await eraseDueProjects(server.context, '2999-01-01T00:00:00.000Z');
+  expect((await backUp()).printed).toContain('1 file, 0 new');
+  expect(held()).toEqual([kept.id]);
+});
+
 test('neither command overwrites what it should not', async () => {
   expect(await restoreInto(server.dataDir)).toEqual(
     failing('already holds records'),
@@ -89,12 +153,13 @@ test('neither command overwrites what it should not', async () => {
 
 async function expectRestoredWithoutPhoto(...flags) {
   const DATA_DIR = scratch();
-  expect(
-    await siteRecords(['restore', folder, ...flags], { DATA_DIR }),
-  ).toMatchObject({ code: 0 });
+  const { printed } = await siteRecords(['restore', folder, ...flags], {
+    DATA_DIR,
+  });
   const restored = await testServer({ DATA_DIR });
   try {
     const again = await restored.signIn(admin.member.email);
+    await again.post('/restore/code', { code: restoreCodeIn(printed) });
     expect((await again.one('file', photoId)).uploaded).toBe(false);
     await again.upload(projectId, 'photo', await photoBytes(), photoId);
     expect(await again.download(photoId)).toEqual(await photoBytes());

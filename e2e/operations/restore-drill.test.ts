@@ -46,7 +46,7 @@ import { serve } from '../support/serve';
 
 const ZONE = 'Australia/Sydney';
 
-let server, phones, admin, supervisor, job, loseServerAndRestore;
+let server, phones, admin, supervisor, job, loseServerAndRestore, restoreCode;
 
 afterEach(async () => {
   await Promise.all(phones.map(phone => phone.device.close()));
@@ -105,7 +105,14 @@ beforeEach(async () => {
 const command = (...args) => siteRecords(args, { DATA_DIR: server.dataDir });
 
 async function backUp() {
-  loseServerAndRestore = await backUpAgainstLoss(server, scratch());
+  const restore = await backUpAgainstLoss(server, scratch());
+  loseServerAndRestore = async () => (restoreCode = await restore());
+}
+
+async function enterCode() {
+  await admin.signIn();
+  await admin.api.post('/restore/code', { code: restoreCode });
+  await admin.sync();
 }
 
 async function confirmTeam() {
@@ -247,7 +254,7 @@ test('a restored server ends with every record, photo and PDF, exactly as they w
   expect(supervisor.device.sync.contact).toBe('signedOut');
   await supervisor.signIn();
   expect(supervisor.device.sync.problem).toMatch(/an admin has confirmed/);
-  await admin.signIn();
+  await enterCode();
   await confirmTeam();
   // The admin's copy of the PDF is enough, before its signer is back.
   await eventually(async () =>
@@ -274,7 +281,7 @@ test('a PDF that no device returns is reissued, and verify reports a restore, no
   const { receivedAt } = await stageOf(unheld);
 
   await loseServerAndRestore();
-  await admin.signIn();
+  await enterCode();
   expect((await sealOf(admin.api, held.seal.recordId)).pdf).toEqual(held.pdf);
   await sealOf(admin.api, heldElsewhere.seal.recordId);
   const reissue = await sealOf(admin.api, unheld.seal.recordId);
@@ -319,7 +326,7 @@ test('work done meanwhile meets the resent work, and nothing is overwritten', as
 
   await loseServerAndRestore();
   const signedOffline = await inspect(supervisor, 'a');
-  await admin.signIn();
+  await enterCode();
   await writeOnDay(admin.device, day, { weather: 'Fine' });
   await raiseRfi(admin, 'Which sealant?');
   await confirmTeam();
@@ -356,6 +363,7 @@ test('work done meanwhile meets the resent work, and nothing is overwritten', as
   await admin.sync();
   await loseServerAndRestore();
   const office = await server.api('admin@example.com');
+  await office.post('/restore/code', { code: restoreCode });
   const [{ id }] = await office.all('restoration');
   await office.update('restoration', id, { status: 'confirmed' });
   await supervisor.signIn();
@@ -373,7 +381,7 @@ test('a returned PDF counts only if it is intact and our key sealed it', async (
   const ours = await sealOf(admin.api, await inspect(supervisor, 'a'));
   const forgotten = await sealOf(admin.api, await inspect(supervisor, 'b'));
   await loseServerAndRestore();
-  await admin.signIn();
+  await enterCode();
   const offer = async ({ pdfId }, bytes) => {
     const reply = await admin.api.upload(job.projectId, 'pdf', bytes, pdfId);
     expect(reply.status).toBe(200);

@@ -1,5 +1,6 @@
 import { photoBytes, sampleJob } from '../../server/src/testing/sampleJob';
 import { sharedStorage } from '../../server/src/testing/sharedStorage';
+import { restoreCodeIn } from '../support/backups';
 import { scratchFolders, siteRecords } from '../support/cli';
 import { serve } from '../support/serve';
 
@@ -21,12 +22,11 @@ test('backup and restore move an installation to PostgreSQL and S3, and back', a
     });
     await server.stop();
     settings = { DATA_DIR: scratch(), ...storage };
-    expect(await siteRecords(['restore', folder], settings)).toMatchObject({
-      code: 0,
-    });
+    const { printed } = await siteRecords(['restore', folder], settings);
 
     server = await serve('serve', settings);
     admin = await server.api('admin@example.com');
+    await admin.post('/restore/code', { code: restoreCodeIn(printed) });
     expect(
       (await admin.pull()).records.filter(one => one.table !== 'restoration'),
     ).toEqual(records);

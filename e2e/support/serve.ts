@@ -52,6 +52,7 @@ export async function serve(command = 'serve', env = {}, cli = CLI) {
     url,
     dataDir,
     codeFor,
+    nextPrinted,
     halt,
     pid: () => child.pid,
     resume: () => start(new URL(url).port),

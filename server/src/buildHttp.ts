@@ -7,7 +7,6 @@ import type { FastifyInstance } from 'fastify';
 import type Joi from 'joi';
 import { accountRoutes, signInRoutes } from './access/routes';
 import { requireSession } from './access/sessions';
-import { holdUntilTeamConfirmed } from './backup/teamCheck';
 import type { ServerContext } from './context';
 import type { Routes } from './feature';
 import { FEATURES } from './features';
@@ -15,6 +14,10 @@ import { blobRoutes } from './files/blobRoutes';
 import { fileRoutes } from './files/routes';
 import { thumbnailRoutes } from './files/thumbnailRoutes';
 import { handoutRoutes } from './files/handouts';
+import {
+  holdUntilTeamConfirmed,
+  restoreCodeRoutes,
+} from './restores/teamCheck';
 import { sealPageRoutes, sealRoutes } from './sealing/routes';
 import { syncRoutes } from './sync/routes';
 import { serveBrowserApp } from './http/browserApp';
@@ -37,6 +40,7 @@ const OPEN_ROUTES: Routes[] = [
 const GUARDED_ROUTES: Routes[] = [
   sealRoutes,
   accountRoutes,
+  restoreCodeRoutes,
   syncRoutes,
   fileRoutes,
   thumbnailRoutes,

@@ -14,6 +14,8 @@ const OUT_OF_TOUCH = {
   failing: 'Server cannot sync now',
   signedOut: 'Sign in again to sync',
   removed: 'You are no longer in this company',
+  broughtBack: 'Sign in again to sync',
+  teamUnconfirmed: 'Server restored: waiting for an admin',
   outdated: 'Update the app to sync',
 };
 

@@ -22,12 +22,27 @@ export const refuse = {
   codeNotRecognised: fixed(401, 'code_not_recognised', 'Code not recognised'),
   signedOut: fixed(401, 'signed_out', 'Your session has ended. Sign in again.'),
   removed: fixed(401, 'removed', 'You are no longer in this company.'),
+  broughtBack: fixed(
+    401,
+    'brought_back',
+    'You are back in this company. Sign in again.',
+  ),
   notAllowed: explained(403, 'not_allowed'),
   noCompany: fixed(403, 'no_company', 'Create or join a company first.'),
   signUpClosed: fixed(
     403,
     'sign_up_closed',
     'This server takes no new companies. Ask your site manager to invite you.',
+  ),
+  wrongSetupCode: fixed(
+    403,
+    'wrong_console_code',
+    'Setup code not recognised. The server prints it when it starts.',
+  ),
+  wrongRestoreCode: fixed(
+    403,
+    'wrong_console_code',
+    'Restore code not recognised, or already used. The server prints a fresh one when it starts.',
   ),
   projectErased: fixed(
     403,
@@ -43,6 +58,11 @@ export const refuse = {
     409,
     'restored',
     'The server was restored from a backup. Pull before you push.',
+  ),
+  deviceCopied: fixed(
+    409,
+    'device_copied',
+    'This device does not know all that was sent under its id. Push again under a new one.',
   ),
   tooLarge: explained(413, 'too_large'),
   invalid: explained(422, 'invalid'),

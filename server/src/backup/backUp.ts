@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { chmod, mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { SiteFile } from '@site-records/domain';
+import { inLanes, type SiteFile } from '@site-records/domain';
 import { sql } from 'kysely';
 import { loadInstallation } from '../storage/database/installation';
 import {
@@ -13,6 +13,7 @@ import type { Settings } from '../settings';
 import { openStorage, sqlitePath, type Storage } from '../storage/openStorage';
 import {
   copyIntact,
+  erasedFiles,
   fileKey,
   markNotUploaded,
   uploadedFiles,
@@ -51,8 +52,9 @@ async function copyInto(folder: string, path: string, { db, blobs }: Storage) {
       }
     }
     await markNotUploaded(snapshot, damaged);
+    const erased = await erasedFiles(snapshot);
     await sql`pragma journal_mode = DELETE`.execute(snapshot);
-    return { ...counts, damaged: damaged.map(fileKey) };
+    return { ...counts, erased, damaged: damaged.map(fileKey) };
   } finally {
     await snapshot.destroy();
   }
@@ -78,7 +80,11 @@ export async function backUp(settings: Settings, folder: string) {
     await mkdir(folder, { recursive: true, mode: 0o700 });
     const takenAt = new Date().toISOString();
     const database = `records-${takenAt.replace(/\D/g, '')}.sqlite`;
-    const counts = await copyInto(folder, join(folder, database), storage);
+    const { erased, ...counts } = await copyInto(
+      folder,
+      join(folder, database),
+      storage,
+    );
     await chmod(join(folder, database), 0o400);
 
     const sha256 = await sha256OfFile(join(folder, database));
@@ -88,6 +94,7 @@ export async function backUp(settings: Settings, folder: string) {
       takenAt,
       database,
       sha256,
+      signedReceipts: true,
     };
     const next = `${manifestPath(folder)}.next`;
     await writeFile(next, JSON.stringify(manifest, null, 2), { flush: true });
@@ -97,6 +104,8 @@ export async function backUp(settings: Settings, folder: string) {
         await rm(join(folder, name), { force: true });
       }
     }
+    const kept = filesOfBackup(folder);
+    await inLanes(erased, 8, file => kept.remove(file));
     return { takenAt, ...counts };
   } finally {
     await storage.db.destroy();

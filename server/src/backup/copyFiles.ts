@@ -21,6 +21,19 @@ export async function* uploadedFiles(
   }
 }
 
+/** The ids that erased projects held. Ids are unique only within a table, so any that a file now has are left out. */
+export const erasedFiles = (snapshot: Database) =>
+  snapshot
+    .selectFrom('erasedRecords')
+    .select(['companyId', 'id'])
+    .except(
+      snapshot
+        .selectFrom('records')
+        .select(['companyId', 'id'])
+        .where('tableName', '=', fileType.table),
+    )
+    .execute();
+
 /** False if `from` has lost the file or it fails its hash. Any other fault, such as a full disk, is thrown. */
 export async function copyIntact(
   file: SiteFile,

@@ -13,6 +13,8 @@ export interface BackupManifest {
   /** A SQLite file in the same folder, whatever database the server uses. */
   database: string;
   sha256: string;
+  /** Absent from release 0.1.0's backups, whose server gave devices no receipts. */
+  signedReceipts?: true;
 }
 
 export const manifestPath = (folder: string) => join(folder, 'backup.json');

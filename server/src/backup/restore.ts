@@ -1,12 +1,8 @@
-import { randomBytes } from 'node:crypto';
 import { chmod, copyFile, mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import {
-  newId,
-  restorationType,
-  type Restoration,
-  type SiteFile,
-} from '@site-records/domain';
+import type { SiteFile } from '@site-records/domain';
+import { restoreCodes } from '../restores/teamCheck';
+import { loadInstallation } from '../storage/database/installation';
 import { connectSqlite, migrated } from '../storage/database/openDatabase';
 import type { Database } from '../storage/database/schema';
 import { Ledger } from '../storage/ledger';
@@ -20,50 +16,7 @@ import {
 } from './copyFiles';
 import { copyTables } from './copyTables';
 import { filesOfBackup, readManifest, sha256OfFile } from './manifest';
-
-/** More than a company writes between backups, so that no seq which a device remembers is given out again. */
-const COUNTER_LEAP = 1_000_000;
-
-async function sealsKept(db: Database, companyId: string) {
-  const ends = await db
-    .selectFrom('sealChain')
-    .select(eb => ['projectId', 'epoch', eb.fn.max('number').as('last')])
-    .where('companyId', '=', companyId)
-    .groupBy(['projectId', 'epoch'])
-    .execute();
-  const kept: Restoration['sealsKept'] = {};
-  for (const { projectId, epoch, last } of ends) {
-    kept[projectId] = { ...kept[projectId], [epoch]: last };
-  }
-  return kept;
-}
-
-/** Makes devices fetch afresh and resend, and holds each company until an admin has checked its team. */
-async function startNewEpoch(db: Database, backupAt: string): Promise<void> {
-  await db
-    .updateTable('installation')
-    .set({ value: randomBytes(8).toString('hex') })
-    .where('name', '=', 'epoch')
-    .execute();
-  const companies = await db
-    .updateTable('companies')
-    .set(eb => ({ counter: eb('counter', '+', COUNTER_LEAP) }))
-    .returning('id')
-    .execute();
-  for (const { id: companyId } of companies) {
-    await new Ledger(db).write(companyId, async entry =>
-      entry.put(restorationType, {
-        id: newId(),
-        companyId,
-        createdBy: '',
-        createdAt: new Date().toISOString(),
-        backupAt,
-        sealsKept: await sealsKept(entry.trx, companyId),
-        status: 'waiting',
-      }),
-    );
-  }
-}
+import { startNewEpoch } from './startNewEpoch';
 
 async function restoreFiles(
   folder: string,
@@ -126,7 +79,7 @@ export async function restore(
     await copyFile(join(folder, manifest.database), copy);
     await chmod(copy, 0o600);
     const from = (snapshot = await migrated(connectSqlite(copy)));
-    await startNewEpoch(from, manifest.takenAt);
+    await startNewEpoch(from, manifest);
     const { files, damaged } = await restoreFiles(folder, from, storage);
     if (damaged.length > 0 && !skipDamaged) {
       throw new Error(
@@ -134,7 +87,12 @@ export async function restore(
       );
     }
     await storage.db.transaction().execute(to => copyTables(from, to));
-    return { takenAt: manifest.takenAt, files, damaged };
+    const codes = await restoreCodes({
+      db: from,
+      ledger: new Ledger(from),
+      installation: await loadInstallation(from),
+    });
+    return { takenAt: manifest.takenAt, files, damaged, codes };
   } finally {
     await snapshot?.destroy();
     await storage.db.destroy();

@@ -4,6 +4,7 @@ import { Command } from 'commander';
 import { backUp } from '../backup/backUp';
 import { restore } from '../backup/restore';
 import { readSettings } from '../settings';
+import { printRestoreCodes } from './restoreCodes';
 
 const SAME_SETTINGS = '\nIt finds the data by the same settings as serve.';
 
@@ -36,13 +37,15 @@ export const restoreCommand = () =>
     .option('--skip-damaged', 'go on without files that fail their hashes')
     .addHelpText('after', SAME_SETTINGS)
     .action(async (dir: string, options: { skipDamaged?: boolean }) => {
-      const { takenAt, files, damaged } = await restore(
+      const { takenAt, files, damaged, codes } = await restore(
         readSettings(process.env),
         resolve(dir),
         options,
       );
       damaged.forEach(key => console.log(`Skipped ${key}.`));
       console.log(`Restored the backup of ${takenAt}, with ${counted(files, 'file')}.
-Start the server. Everyone must sign in again, and an admin must confirm the
-team before others can sync. Devices then resend what the backup missed.`);
+Start the server, and give each company's code to an admin who still belongs
+to it. They sign in, enter it and confirm the team. Everyone else then signs in
+again, and their devices resend what the backup missed.`);
+      printRestoreCodes(codes);
     });

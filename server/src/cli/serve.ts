@@ -1,7 +1,9 @@
 import { Command } from 'commander';
+import { restoreCodes } from '../restores/teamCheck';
 import { readSettings, settingsHelp } from '../settings';
 import { startServer } from '../startServer';
 import type { PackageParts } from './package';
+import { printRestoreCodes } from './restoreCodes';
 import { stopOnSignal } from './stopOnSignal';
 
 export const serveCommand = ({ assetsDir }: PackageParts) =>
@@ -23,4 +25,5 @@ export const serveCommand = ({ assetsDir }: PackageParts) =>
           'Sign-in codes will appear here, since SMTP_URL is not set.',
         );
       }
+      printRestoreCodes(await restoreCodes(server.context));
     });

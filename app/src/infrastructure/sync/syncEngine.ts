@@ -22,19 +22,28 @@ export type ServerContact =
   | 'failing'
   | 'signedOut'
   | 'removed'
+  | 'broughtBack'
+  | 'teamUnconfirmed'
   | 'outdated';
+
+const CONTACT_BY_CODE: Partial<Record<string, ServerContact>> = {
+  signed_out: 'signedOut',
+  removed: 'removed',
+  brought_back: 'broughtBack',
+  team_unconfirmed: 'teamUnconfirmed',
+  app_too_old: 'outdated',
+};
 
 function contactAfter(error: unknown): ServerContact {
   if (error instanceof Unreachable) {
     return 'offline';
   }
-  if (error instanceof Refusal && error.status === 401) {
-    return error.code === 'removed' ? 'removed' : 'signedOut';
-  }
-  return error instanceof Refusal && error.status === 426
-    ? 'outdated'
-    : 'failing';
+  const code = error instanceof Refusal ? error.code : '';
+  return CONTACT_BY_CODE[code] ?? 'failing';
 }
+
+export const needsSignIn = (contact: ServerContact) =>
+  contact === 'signedOut' || contact === 'broughtBack';
 
 /** Keeps the device and the server in step. Records and files have separate queues, and records go first. */
 export class SyncEngine {

@@ -119,6 +119,10 @@ const ROUTES = {
     ],
   ],
 
+  'POST /restore/code': [
+    [403, 403, 403, 401, 403, 403, 401],
+    path => [path, { code: '0000 0000 0000' }],
+  ],
   'GET /companies': [ANY_TOKEN],
   'POST /auth/switch': [
     [200, 200, 200, 401, 404, 404, 401],

@@ -2,6 +2,8 @@ import { dotted, memberName, ROLES } from '@site-records/domain';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { FormField } from '../../../components/fields/FormField';
+import { SubmitBar } from '../../../components/FormScreen';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { Words } from '../../../components/Words';
@@ -9,8 +11,9 @@ import { useTeamCheck } from '../hooks/useTeamCheck';
 
 /** After a restore, asks an admin whether everyone in the backup still belongs. */
 export function TeamCheck() {
-  const { check, shown, setShown, confirm, changeTeam } = useTeamCheck();
-  if (!check) {
+  const { step, check, codeForm, shown, setShown, confirm, changeTeam } =
+    useTeamCheck();
+  if (!step) {
     return null;
   }
   return (
@@ -21,7 +24,25 @@ export function TeamCheck() {
         text="The server was restored. Check the team so that others can sync."
         onPress={() => setShown(true)}
       />
-      {shown && (
+      {shown && step === 'code' && (
+        <Sheet
+          title="Enter the restore code"
+          onClose={() => setShown(false)}
+          bar={<SubmitBar form={codeForm} label="Continue" />}
+        >
+          <FormField
+            form={codeForm}
+            name="code"
+            hint="Twelve digits. Ask the person who restored the server."
+            input={{
+              autoFocus: true,
+              inputMode: 'numeric',
+              onSubmitEditing: codeForm.submit,
+            }}
+          />
+        </Sheet>
+      )}
+      {shown && step === 'team' && check && (
         <Sheet
           title="Is this still your team?"
           onClose={() => setShown(false)}

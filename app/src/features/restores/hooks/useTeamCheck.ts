@@ -1,14 +1,17 @@
 import {
   memberType,
   restorationType,
+  restoreCodeFields,
   siteDateTime,
   unconfirmedRestore,
 } from '@site-records/domain';
 import { useState } from 'react';
 import { useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
+import { useFieldsForm } from '../../../hooks/useFieldsForm';
 import { useRead } from '../../../hooks/useRead';
 import { useRole } from '../../../hooks/useRecords';
+import { useServerContact } from '../../../hooks/useSyncStatus';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
 import { useGo } from '../../../navigation/useGo';
 
@@ -25,17 +28,30 @@ async function readTeamCheck(records: LocalRecords) {
   );
 }
 
-/** `check` is set for an admin while a restored server waits for the team to be confirmed. */
+/** While a restored server waits for the team to be confirmed, an admin is at the `code` step, and then at `team`. */
 export function useTeamCheck() {
-  const { writer } = useDevice();
+  const { api, sync, writer } = useDevice();
   const go = useGo();
   const check = useRead(readTeamCheck).data;
   const [shown, setShown] = useState(false);
   const confirm = useAction((id: string) =>
     writer.update(restorationType, { id, seq: 0 }, { status: 'confirmed' }),
   );
+  const codeForm = useFieldsForm({
+    fields: restoreCodeFields,
+    initial: { code: '' },
+    async onSubmit(typed) {
+      await api.post<{ accepted: true }>('/restore/code', typed, 'accepted');
+      // Any removals that this device made since the backup are resent before the team is shown.
+      await sync.syncRecordsNow();
+    },
+  });
+  const step =
+    useServerContact() === 'teamUnconfirmed' ? 'code' : check && 'team';
   return {
-    check: useRole() === 'admin' && check,
+    step: useRole() === 'admin' && step,
+    check,
+    codeForm,
     shown,
     setShown,
     confirm,

@@ -3,6 +3,7 @@ import { useAction } from '../../../hooks/useAction';
 import { useDevice, useSession } from '../../../hooks/useDevice';
 import { useRead } from '../../../hooks/useRead';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
+import { needsSignIn } from '../../../infrastructure/sync/syncEngine';
 import { useGo } from '../../../navigation/useGo';
 import { readQueue, type QueueEntry } from '../application/readQueue';
 import { shareUnsentWork } from '../application/shareUnsentWork';
@@ -21,11 +22,11 @@ export function useSyncQueue() {
     queue,
     status,
     unsent,
-    advice:
-      contact === 'signedOut'
-        ? unsent &&
-          'Your session has ended. Sign in again, and this work is sent.'
-        : contact === 'failing' && problem,
+    needsSignIn: needsSignIn(contact),
+    advice: needsSignIn(contact)
+      ? unsent &&
+        'Your session has ended. Sign in again, and this work is sent.'
+      : ['failing', 'teamUnconfirmed'].includes(contact) && problem,
     /** What is wrong with the connection is said once, and not on each row. */
     detailOf: ({ lastError, needsAttention }: QueueEntry) =>
       ((needsAttention || contact === 'online') && lastError) ||

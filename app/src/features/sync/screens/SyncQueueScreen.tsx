@@ -16,7 +16,7 @@ import { QueueEntrySheet } from '../components/QueueEntrySheet';
 import { useSyncQueue } from '../hooks/useSyncQueue';
 
 function QueueBar({ view }: { view: ReturnType<typeof useSyncQueue> }) {
-  const { status, unsent, share, syncNow, signInAgain } = view;
+  const { needsSignIn, unsent, share, syncNow, signInAgain } = view;
   return (
     <>
       {unsent && (
@@ -28,7 +28,7 @@ function QueueBar({ view }: { view: ReturnType<typeof useSyncQueue> }) {
           onPress={share.run}
         />
       )}
-      {status.contact === 'signedOut' ? (
+      {needsSignIn ? (
         <Button icon={LogIn} label="Sign in again" onPress={signInAgain.run} />
       ) : (
         <Button
