@@ -116,7 +116,7 @@ export function ScreenFrame(props: ScreenProps) {
           style={{ paddingBottom: bottom }}
         >
           {!!bar && (
-            <View className={`${READABLE} gap-2 px-6 py-3`}>
+            <View testID="bar" className={`${READABLE} gap-2 px-6 py-3`}>
               <MostTextScale value={FIXED_TEXT_SCALE}>{bar}</MostTextScale>
             </View>
           )}

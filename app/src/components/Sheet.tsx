@@ -68,7 +68,11 @@ export function Sheet({ title, onClose, children, bar, still }: Props) {
             </Scroller>
             <Messages layer="sheet" />
           </View>
-          {!!bar && <View className="gap-2 px-6 pb-4">{bar}</View>}
+          {!!bar && (
+            <View testID="bar" className="gap-2 px-6 pb-4">
+              {bar}
+            </View>
+          )}
         </View>
       </KeyboardAvoidingView>
       <Viewfinder />

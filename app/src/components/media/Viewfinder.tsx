@@ -87,7 +87,7 @@ function CameraPage({ onFinish }: { onFinish: Finish }) {
           </NothingYet>
         )}
         <Button kind="plain" label="Cancel" onPress={cancel} />
-        <Messages layer="sheet" />{' '}
+        <Messages layer="sheet" />
       </View>
     </Overlay>
   );
