@@ -1,9 +1,9 @@
 import {
   conflictType,
   defectType,
+  failedItems,
   itpStageResultType,
   itpType,
-  outstanding,
   resultsFingerprint,
   safetyWalkType,
   stageResultId,
@@ -82,19 +82,19 @@ function workOn(device, itpId) {
       );
     },
     async reinspect() {
-      const { failures } = await readStanding(device.records, itpId);
+      const { outstanding } = await readStanding(device.records, itpId);
       return workOn(
         device,
         await reinspect(
           device,
           (await inHand()).itp,
           'Fixed',
-          outstanding(failures),
+          failedItems(outstanding),
         ),
       );
     },
     async standing() {
-      const { line, failures } = await readStanding(device.records, itpId);
+      const { line, outstanding } = await readStanding(device.records, itpId);
       const { projectId } = line;
       const failed = await findItps(
         device.records,
@@ -103,9 +103,9 @@ function workOn(device, itpId) {
         'failed',
       );
       expect(failed.some(one => one.line.itpId === itpId)).toBe(
-        outstanding(failures).length > 0,
+        failedItems(outstanding).length > 0,
       );
-      return standingText(line, failures);
+      return standingText(line, outstanding);
     },
   };
 }
@@ -169,6 +169,12 @@ test.each([
     );
     expect(await a.standing()).toBe('Complete, 1 failed item outstanding');
     await writer.update(defectType, { id, seq: 0 }, { status: 'closed' });
+    expect(await a.standing()).toBe('Complete, 1 failed item outstanding');
+    await writer.update(
+      defectType,
+      { id, seq: 0 },
+      { history: [{ status: 'closed', note: 'Chairs added' }] },
+    );
     expect(await a.standing()).toBe('Complete');
   },
 );

@@ -1,10 +1,17 @@
 import { refuse } from '../errors';
 import {
+  failsKnownSchema,
+  readFailsKnown,
+  readFamily,
+  type FailsKnown,
+} from '../itp';
+import {
   defineRecord,
   dotted,
   field,
   type DiaryEvent,
   type RecordOf,
+  type RecordReader,
   type Role,
 } from '../records';
 import { spellOutHistory } from './shorthand';
@@ -25,12 +32,26 @@ const fields = {
   projectId: field.project(),
   title: field.text('Title'),
   location: field.note('Location', { long: false }),
+  note: field.note('Note').addedLater(),
   photoIds: field.files('Photos', 'photo'),
   assigneeMemberId: field.member('Assignee').optional(),
   dueDate: field.date('Due date').optional(),
   sourceItpId: field.ref('ITP', 'itp').optional().fixed(),
   sourceStageId: field.key('ITP stage').optional().fixed(),
+  sourceWalkId: field
+    .ref('Safety walk', 'safetyWalk')
+    .optional()
+    .fixed()
+    .addedLater(),
+  /** Of the ITP's stage, or of the walk. */
   sourceItemId: field.key('ITP item').optional().fixed(),
+  /** Sent with a closing, and kept from the last one. */
+  failsKnown: field
+    .data<FailsKnown>('Fails known at closing', failsKnownSchema)
+    .optional()
+    .mergedBy<FailsKnown | null>((current = null) => current)
+    .secret()
+    .addedLater(),
   /** An entry whose `from` and `status` are the same adds a note or photos. */
   history: field.log('History', {
     from: field.choice('From', DEFECT_STATUSES),
@@ -81,6 +102,19 @@ function step(defect: Defect, entry: DefectEntry, role: Role): Defect {
     closedBy: closed ? entry.by : null,
     closedAt: closed ? entry.at : null,
   };
+}
+
+/** The Fails that closing this defect now would answer; null unless it was raised on an ITP's item. */
+export async function failsKnownAtClosing(
+  reader: RecordReader,
+  { sourceItpId, sourceStageId: stageId, sourceItemId: itemId }: Defect,
+  claimed?: FailsKnown,
+): Promise<FailsKnown | null> {
+  if (!sourceItpId || !stageId || !itemId) {
+    return null;
+  }
+  const family = await readFamily(reader, sourceItpId);
+  return (await readFailsKnown(reader, family))({ stageId, itemId }, claimed);
 }
 
 const DIARY_STEPS: Partial<
@@ -138,17 +172,27 @@ export const defectType = defineRecord(fields, {
   forSubcontractor: (defect, { memberId }) =>
     defect.assigneeMemberId === memberId ? defect : undefined,
   assignee: defect => defect.assigneeMemberId,
-  parentKey: defect => defect.sourceItpId,
+  parentKey: defect => defect.sourceItpId ?? defect.sourceWalkId,
   expand: (payload, id, before) =>
     spellOutHistory(payload, id, before?.status ?? 'open'),
-  rules(defect, { before, actor }) {
+  async rules(defect, { before, patch, actor, reader }) {
     const settled = before?.history ?? [];
-    return defect.history
+    const moved = defect.history
       .slice(settled.length)
       .reduce<Defect>((next, entry) => step(next, entry, actor.role), {
         ...defect,
         history: settled,
       });
+    const closed = moved.history
+      .slice(settled.length)
+      .some(({ from, status }) => status === 'closed' && from !== status);
+    const claimed = (patch.failsKnown ?? undefined) as FailsKnown | undefined;
+    return closed
+      ? {
+          ...moved,
+          failsKnown: await failsKnownAtClosing(reader, moved, claimed),
+        }
+      : moved;
   },
   diary: defectEvents,
 });

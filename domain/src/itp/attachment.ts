@@ -1,5 +1,6 @@
 import { defineRecord, dotted, field, STAFF, type RecordOf } from '../records';
 import { itpTitle, itpType } from './itp';
+import { itpSummaryId, itpSummaryType, withStatus } from './summary';
 
 const fields = {
   projectId: field.project(),
@@ -18,6 +19,24 @@ export const itpAttachmentType = defineRecord(fields, {
   title: attachment => attachment.title,
   writers: STAFF,
   parentKey: attachment => attachment.itpId,
+  async rules(attachment, { reader, put }) {
+    const itp = await reader.get(itpType, attachment.itpId);
+    const line = await reader.get(
+      itpSummaryType,
+      itpSummaryId(attachment.itpId),
+    );
+    if (itp?.withdrawn) {
+      put(itpType, { ...itp, withdrawn: false, status: 'open' });
+    }
+    if (line && (!line.attached || itp?.withdrawn)) {
+      put(itpSummaryType, {
+        ...line,
+        ...withStatus(line.stages),
+        attached: true,
+      });
+    }
+    return attachment;
+  },
   diary: ({ itpId, title, kind, fileId, createdAt, createdBy }) => [
     {
       key: 'attached',

@@ -11,13 +11,13 @@ import {
   type RuleContext,
 } from '../records';
 import { stagesField } from './checklist';
+import { readFamily } from './readLot';
 import { isPartOf, REINSPECTION_SCOPES } from './reinspection';
 import {
+  unstartedStage,
   itpSummaryId,
   itpSummaryType,
-  mayWithdraw,
   registerPlace,
-  summariseStage,
   withStatus,
 } from './summary';
 import {
@@ -34,7 +34,7 @@ const fields = {
     .count('Template version')
     .orElse(() => 0)
     .fixed(),
-  /** Such as "ITP-7K3Q9M". */
+  /** Such as "ITP-7K3Q9M2XB". */
   reference: field.text('Reference').serverSet(),
   /** The template's name and wording when the ITP was started. */
   name: field.text('Name').serverSet(),
@@ -126,13 +126,26 @@ async function wordingFor(
 /** None that look alike, and no vowels, so that a reference spells nothing. */
 const REFERENCE_LETTERS = '23456789BCDFGHJKMNPQRSTVWXYZ';
 
-/** It follows from the id, so it needs no signal and never changes. */
+/** It follows from the id, so it needs no signal and never changes. About one job of 2,000 ITPs in five million has two alike. */
 function referenceOf(itpId: string): string {
   const bits = parseInt(derivedId(itpId, 'reference').slice(-12), 16);
   const base = REFERENCE_LETTERS.length;
   const letter = (_: unknown, place: number) =>
     REFERENCE_LETTERS.charAt(Math.floor(bits / base ** place) % base);
-  return `ITP-${Array.from({ length: 6 }, letter).join('')}`;
+  return `ITP-${Array.from({ length: 9 }, letter).join('')}`;
+}
+
+/** Withdrawing must never hide work, whoever recorded it: a result, an attachment or a re-inspection. */
+export async function mayWithdraw(
+  reader: RecordReader,
+  itpId: string,
+): Promise<boolean> {
+  const family = await readFamily(reader, itpId);
+  return family.every(line =>
+    line.itpId === itpId
+      ? !line.attached && line.stages.every(one => one.progress === 'blank')
+      : line.previousItpId !== itpId || line.status === 'withdrawn',
+  );
 }
 
 async function withdrawOrReopen(
@@ -140,7 +153,7 @@ async function withdrawOrReopen(
   { reader, put }: RuleContext<Itp>,
 ): Promise<Itp> {
   const line = await reader.get(itpSummaryType, itpSummaryId(itp.id));
-  if (!line || !mayWithdraw(line)) {
+  if (!line || (itp.withdrawn && !(await mayWithdraw(reader, itp.id)))) {
     throw refuse.invalid(
       'Work has been recorded on this ITP, so it cannot be withdrawn.',
     );
@@ -184,8 +197,9 @@ export const itpType = defineRecord(fields, {
       reference: started.reference,
       name: started.name,
       location: itp.location,
+      attached: false,
       place: previous ? previous.place : registerPlace(itp),
-      ...withStatus(started.stages.map(stage => summariseStage(stage))),
+      ...withStatus(started.stages.map(unstartedStage)),
     });
     return started;
   },

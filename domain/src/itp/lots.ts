@@ -16,31 +16,46 @@ const RANGE =
   /\b([a-z]*)(\d+)(?: ?[-‐‑‒–—−] ?| to )([a-z][a-z .]{0,40}|\d+\.)?(\d+)(?!\.?\d)/gi;
 
 const PLURAL =
-  /\b(lot|unit|level|room|bathroom|house|townhouse|apartment|bay)s(?= [a-z]?\d)/i;
+  /\b(lot|unit|level|room|bathroom|house|townhouse|apartment|bay|block|floor)s(?= [a-z]?\d)/gi;
 
-function expand(entry: string): string[] {
+const BETWEEN_LOTS =
+  /[,;] *(?:and|&) |[,;\t]|(?<=\d[a-z]?) +(?:and|&) +(?=(?:[a-z]+ ?)?\d)/i;
+
+/** Each range multiplies those before it, where one that runs backwards is part of a name. */
+function expand(entry: string, last = true): string[] {
   for (const match of [...entry.matchAll(RANGE)].reverse()) {
     const [whole, letters = '', from = '', repeated = '', to = ''] = match;
     const before = entry.slice(0, match.index) + letters;
     const after = entry.slice(match.index + whole.length);
     // "1-01" and "4-4" are names.
     const name = from === to || (to.startsWith('0') && to.length > from.length);
-    if (name || !before.toLowerCase().endsWith(repeated.toLowerCase())) {
+    const count = Number(to) - Number(from) + 1;
+    if (
+      name ||
+      (count < 1 && !last) ||
+      !before.toLowerCase().endsWith(repeated.toLowerCase())
+    ) {
       continue;
     }
-    const count = Number(to) - Number(from) + 1;
     if (count < 1) {
       throw refuse.invalid(
         `“${entry}” runs backwards. Put the lower number first, or start it as one lot.`,
       );
     }
-    if (count > MOST_LOTS || !Number.isSafeInteger(Number(to))) {
+    // In "1-2-3" and "1-2.1-3", what comes before is part of the number.
+    const starts = /\d[-.]$/.test(before) ? [before] : expand(before, false);
+    if (
+      count * starts.length > MOST_LOTS ||
+      !Number.isSafeInteger(Number(to))
+    ) {
       throw tooMany();
     }
-    return Array.from(
-      { length: count },
-      (_, i) =>
-        before + String(Number(from) + i).padStart(from.length, '0') + after,
+    return starts.flatMap(start =>
+      Array.from(
+        { length: count },
+        (_, i) =>
+          start + String(Number(from) + i).padStart(from.length, '0') + after,
+      ),
     );
   }
   return [entry];
@@ -48,20 +63,21 @@ function expand(entry: string): string[] {
 
 /**
  * The lots in a list such as "Unit 101-104, 107", without repeats. Entries end
- * at a comma, semicolon, tab or new line. A bare number takes the words of the entry before it.
+ * at a comma, semicolon, tab, new line or "and". A bare number takes the words of the entry before it.
  */
 export function readLots(text: string): string[] {
   checked(textSchema.allow('').label('The list of lots'), text);
   const lots = new Map<string, string>();
   for (const line of text.split(/[\r\n]+/)) {
-    let words = '';
-    for (const entry of line
-      .split(/[,;\t]|(?<=\d) (?:and|&) (?=\d)/)
-      .map(tidy)
-      .filter(Boolean)) {
+    let words = [''];
+    for (const entry of line.split(BETWEEN_LOTS).map(tidy).filter(Boolean)) {
       const bare = /^\d+[a-z]?(( ?[-‐‑‒–—−] ?| to )\d+)?$/i.test(entry);
-      const named = expand(bare ? words + entry : entry.replace(PLURAL, '$1'));
-      words = /^(.*?)\d+[a-z]?$/i.exec(named[0] ?? '')?.[1] ?? '';
+      const named = bare
+        ? words.flatMap(start => expand(start + entry))
+        : expand(entry.replace(PLURAL, '$1'));
+      words = [
+        ...new Set(named.map(lot => /^(.*?)\d+[a-z]?$/i.exec(lot)?.[1] ?? '')),
+      ];
       named.forEach(lot => lots.set(lotKey(lot), lots.get(lotKey(lot)) ?? lot));
       if (lots.size > MOST_LOTS) {
         throw tooMany();

@@ -8,6 +8,7 @@ import {
   type Merge,
   type ValuesOf,
 } from '../records';
+import { failsKnownSchema, type FailsKnown } from './failsKnown';
 
 export const OUTCOMES = { pass: 'Pass', fail: 'Fail', na: 'N/A' };
 
@@ -31,6 +32,8 @@ const VALUES = ['outcome', 'reading', 'note'] as const;
 export type ItemResultPatch = Pick<ItemResult, 'itemId'> &
   Partial<Pick<ItemResult, (typeof VALUES)[number] | 'photoIds'>> & {
     removedPhotoIds?: string[];
+    /** With a pass. It is kept on the ITP's register line. */
+    failsKnown?: FailsKnown;
   };
 
 export const blankResult = (itemId: string): ItemResult => ({
@@ -156,6 +159,7 @@ const patchSchema = Joi.array()
         }),
       ),
       removedPhotoIds: Joi.array().max(LIMITS.itemPhotos).items(idSchema),
+      failsKnown: failsKnownSchema,
       recordedBy: fields.recordedBy.keySchema(),
       recordedAt: fields.recordedAt.keySchema(),
     }),

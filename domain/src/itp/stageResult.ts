@@ -2,7 +2,6 @@ import { refuse } from '../errors';
 import {
   counted,
   defineRecord,
-  derivedId,
   dotted,
   Field,
   field,
@@ -19,10 +18,13 @@ import {
   missingCountersigners,
   settleCountersignatures,
 } from './countersignatures';
+import { readEarlierHolds } from './holdPoints';
 import { itpTitle, itpType, type Itp } from './itp';
-import { resultsField } from './results';
+import { readFailsKnown, readFamily } from './readLot';
+import { resultsByItem, resultsField } from './results';
 import { checkResults, stageInTheWay, tallyResults } from './signing';
 import { signOffFields, witnessSignOff } from './signOff';
+import { stageResultId } from './stageResultId';
 import {
   itpSummaryId,
   itpSummaryType,
@@ -51,9 +53,6 @@ export type ItpStageResult = RecordOf<typeof fields>;
 
 export type ItpStagePatch = InputsOf<typeof fields>;
 
-export const stageResultId = (itpId: string, stageId: string) =>
-  derivedId(itpId, stageId);
-
 export const signedStageIds = (stageResults: readonly ItpStageResult[]) =>
   new Set(stageResults.filter(one => one.locked).map(one => one.stageId));
 
@@ -79,6 +78,12 @@ async function admitSignature(
   if (blocker) {
     throw refuse.waitingFor(`the stage “${blocker.title}” to be signed first`);
   }
+  const earlier = (await readEarlierHolds(reader, itp))[stage.id];
+  if (earlier) {
+    throw refuse.waitingFor(
+      `the stage “${earlier.stage.title}” of ${earlier.reference} to be signed first`,
+    );
+  }
   if (itp.stages.every(({ id }) => done.has(id))) {
     // Signatures can arrive out of order: the latest made completes the ITP.
     const last = all.reduce((a, b) =>
@@ -94,19 +99,41 @@ async function admitSignature(
   }
 }
 
+/** For each item that the change turns to Pass, the Fails in the lot's other ITPs that it knew of. */
+async function newPassesOf(
+  { itpId, stageId, results }: ItpStageResult,
+  { before, patch, reader }: RuleContext<ItpStageResult>,
+) {
+  const was = resultsByItem(before?.results);
+  const turned = results.filter(
+    one => one.outcome === 'pass' && was.get(one.itemId)?.outcome !== 'pass',
+  );
+  const family = turned.length > 0 ? await readFamily(reader, itpId) : [];
+  const known = await readFailsKnown(reader, family.length > 1 ? family : []);
+  const claims = new Map(
+    (patch as ItpStagePatch).results?.map(one => [one.itemId, one.failsKnown]),
+  );
+  return new Map(
+    turned.map(({ itemId }) => [
+      itemId,
+      known({ stageId, itemId }, claims.get(itemId)),
+    ]),
+  );
+}
+
 async function updateSummary(
   stage: Stage,
   recorded: ItpStageResult,
-  { reader, put }: RuleContext<ItpStageResult>,
+  context: RuleContext<ItpStageResult>,
 ): Promise<void> {
+  const { reader, put } = context;
   const line = await reader.get(itpSummaryType, itpSummaryId(recorded.itpId));
   if (!line) {
     return;
   }
+  const newPasses = await newPassesOf(recorded, context);
   const stages = line.stages.map(one =>
-    one.id === stage.id
-      ? summariseStage(stage, recorded, line.previousItpId !== null)
-      : one,
+    one.id === stage.id ? summariseStage(stage, recorded, one, newPasses) : one,
   );
   const next = { ...line, ...withStatus(stages) };
   if (!sameValue(next, line)) {

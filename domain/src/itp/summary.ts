@@ -1,3 +1,4 @@
+import Joi from 'joi';
 import {
   defineRecord,
   derivedId,
@@ -5,23 +6,24 @@ import {
   field,
   LIMITS,
   notInDiary,
+  objectSchema,
   type RecordOf,
-  type RecordReader,
+  type Sparse,
   type ValuesOf,
 } from '../records';
 import type { Stage } from './checklist';
+import { failsKnownSchema, type FailsKnown } from './failsKnown';
 import { lotKey } from './lots';
 import { isRecorded, type ItemResult } from './results';
 import type { Witness } from './witness';
 
-const outcomes = (label: string) =>
-  field.list(
-    field.group(label, {
-      itemId: field.key('Item'),
-      at: field.instant('Recorded').optional(),
-    }),
-    { max: LIMITS.stageItems },
-  );
+const ITEMS = { max: LIMITS.stageItems };
+
+const outcomeFields = {
+  itemId: field.key('Item'),
+  /** Only where 0.1.0 recorded it. */
+  at: field.instant('Recorded').optional(),
+};
 
 const stageFields = {
   id: field.key(),
@@ -33,12 +35,26 @@ const stageFields = {
     started: 'Started',
     signed: 'Signed',
   }),
-  failed: outcomes('Failed items'),
-  /** Only in a re-inspection, and only once the stage is signed. */
-  passed: outcomes('Passed on re-inspection'),
+  failed: field.list(field.group('Failed items', outcomeFields), ITEMS),
+  /** Only the passes that knew of a Fail in another ITP of the lot. */
+  passed: field.list(
+    field.group('Passed after a Fail', {
+      ...outcomeFields,
+      failsKnown: field
+        .data<FailsKnown>('Fails known', failsKnownSchema)
+        .optional(),
+    }),
+    ITEMS,
+  ),
+  /** How often each item has been turned to Fail. Absent until this release records something on the stage. */
+  timesFailed: field
+    .data<Record<string, number>>('Times failed', Joi.object())
+    .sparse(),
+  /** Once it is signed: an item's id for each of its values that comes later. */
+  awaited: field.data<string[]>('Results awaited', Joi.array()).sparse(),
 };
 
-export type StageSummary = ValuesOf<typeof stageFields>;
+export type StageSummary = Sparse<ValuesOf<typeof stageFields>>;
 
 const fields = {
   projectId: field.project(),
@@ -50,6 +66,7 @@ const fields = {
   location: field.text('Location or lot'),
   /** Its `registerPlace`. A re-inspection takes that of the ITP that it repeats. */
   place: field.text('Place in the register'),
+  attached: field.flag('Has attachments').addedLater(),
   /** All that a list filters by, since the status is indexed. A failed item may have been put right since. */
   status: field.choice('Status', {
     open: 'Open',
@@ -60,9 +77,12 @@ const fields = {
     complete_failed: 'Complete, and an item failed',
     withdrawn: 'Withdrawn',
   }),
-  stages: field.list(field.group('Stages', stageFields), {
-    max: LIMITS.stages,
-  }),
+  stages: field.list(
+    field.data<StageSummary>('Stages', objectSchema(stageFields)),
+    {
+      max: LIMITS.stages,
+    },
+  ),
 };
 
 export type ItpSummary = RecordOf<typeof fields>;
@@ -93,61 +113,86 @@ export function registerPlace({
   return `${projectId} ${templateId} ${lot.replace(/\d+/g, digits => digits.padStart(8, '0'))}`;
 }
 
-/** The ITPs that re-inspect this one. */
-export const readReinspections = async (
-  reader: RecordReader,
-  { itpId, place }: ItpSummary,
-) =>
-  (await reader.list(itpSummaryType, { parentKey: place })).filter(
-    line => line.previousItpId === itpId,
-  );
-
 type Progress = Pick<ItpSummary, 'stages'>;
 
 /** The first stage that is not signed. */
 export const currentStage = ({ stages }: Progress) =>
   stages.find(stage => stage.progress !== 'signed');
 
-/** Withdrawing must never hide work, whoever recorded it. */
-export const mayWithdraw = ({ stages }: Progress) =>
-  stages.every(stage => stage.progress === 'blank');
+/** A hold point holds its lot from when its inspection begins until it is signed, whatever else is unsigned. */
+export const isHolding = ({ holdPoint, progress }: StageSummary): boolean =>
+  holdPoint && progress === 'started';
 
 /** The stages, with the status that follows from them. */
 export function withStatus(
   stages: StageSummary[],
 ): Pick<ItpSummary, 'stages' | 'status'> {
-  const current = currentStage({ stages });
-  const unfinished = current?.holdPoint ? 'held' : 'open';
-  const status = current ? unfinished : 'complete';
+  const unfinished = stages.some(isHolding) ? 'held' : 'open';
+  const status = currentStage({ stages }) ? unfinished : 'complete';
   return {
     stages,
     status: stages.some(stage => stage.failed[0]) ? `${status}_failed` : status,
   };
 }
 
+export const unstartedStage = ({
+  id,
+  title,
+  holdPoint,
+  witnessPoint,
+}: Stage): StageSummary => ({
+  id,
+  title,
+  holdPoint,
+  witnessPoint,
+  progress: 'blank',
+  failed: [],
+  passed: [],
+});
+
+interface Recorded {
+  locked: boolean;
+  results: readonly ItemResult[];
+  witness: Witness | null;
+}
+
+/** A stage's summary after a change. `newPasses` holds what was known of each item that the change turned to Pass. */
 export function summariseStage(
-  { id, title, holdPoint, witnessPoint }: Stage,
-  recorded?: {
-    locked: boolean;
-    results: readonly ItemResult[];
-    witness: Witness | null;
-  },
-  reinspecting = false,
+  stage: Stage,
+  { locked, results, witness }: Recorded,
+  before: StageSummary | undefined,
+  newPasses: ReadonlyMap<string, FailsKnown>,
 ): StageSummary {
-  const { locked = false, results = [] } = recorded ?? {};
   const having = (outcome: ItemResult['outcome']) =>
-    results
-      .filter(one => one.outcome === outcome)
-      .map(({ itemId, recordedAt: at }) => ({ itemId, at }));
-  const unsigned =
-    results.some(isRecorded) || recorded?.witness ? 'started' : 'blank';
+    results.filter(one => one.outcome === outcome);
+  const wasFailed = new Map(before?.failed.map(one => [one.itemId, one]));
+  const wasPassed = new Map(before?.passed.map(one => [one.itemId, one]));
+  const timesFailed = new Map([
+    ...[...wasFailed.keys()].map(itemId => [itemId, 1] as const),
+    ...Object.entries(before?.timesFailed ?? {}),
+  ]);
+  const failed = having('fail').map(({ itemId }) => {
+    if (!wasFailed.has(itemId)) {
+      timesFailed.set(itemId, (timesFailed.get(itemId) ?? 0) + 1);
+    }
+    return wasFailed.get(itemId) ?? { itemId, at: null };
+  });
+  const passed = having('pass').flatMap(({ itemId, recordedAt }) => {
+    const failsKnown = newPasses.get(itemId);
+    if (failsKnown) {
+      const any = Object.keys(failsKnown).length > 0;
+      return any ? [{ itemId, at: null, failsKnown }] : [];
+    }
+    // 0.1.0 listed no pass until its stage was signed.
+    const unlisted = { itemId, at: recordedAt, failsKnown: null };
+    return wasPassed.get(itemId) ?? (before?.timesFailed ? [] : unlisted);
+  });
+  const unsigned = results.some(isRecorded) || witness ? 'started' : 'blank';
   return {
-    id,
-    title,
-    holdPoint,
-    witnessPoint,
+    ...unstartedStage(stage),
     progress: locked ? 'signed' : unsigned,
-    failed: having('fail'),
-    passed: reinspecting && locked ? having('pass') : [],
+    failed,
+    passed,
+    timesFailed: Object.fromEntries(timesFailed),
   };
 }

@@ -8,7 +8,7 @@ export const ATTENDANCE = {
 
 export const witnessFields = {
   notified: field.text('Who was notified'),
-  notifiedAt: field.instant('When notified'),
+  notifiedAt: field.instant('When notified', { happened: true }),
   attendance: field.choice('Attendance', ATTENDANCE).orElse(() => 'awaited'),
 };
 

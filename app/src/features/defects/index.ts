@@ -20,10 +20,12 @@ declare module '../../navigation/routes' {
       projectId: string;
       title?: string;
       location?: string;
+      note?: string;
       /** Joined by commas. */
       photoIds?: string;
       sourceItpId?: string;
       sourceStageId?: string;
+      sourceWalkId?: string;
       sourceItemId?: string;
     };
     Defect: { defectId: string };

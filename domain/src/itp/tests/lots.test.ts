@@ -6,6 +6,25 @@ test.each([
   ['Units 9 – 10', ['Unit 9', 'Unit 10']],
   ['Lot 1 to Lot 2', ['Lot 1', 'Lot 2']],
   ['Lots 1, 3 and 7-8', ['Lot 1', 'Lot 3', 'Lot 7', 'Lot 8']],
+  ['Lots 1, 2, and 3', ['Lot 1', 'Lot 2', 'Lot 3']],
+  ['Lots 4A & 4B; and Lot 5 AND Lot 6', ['Lot 4A', 'Lot 4B', 'Lot 5', 'Lot 6']],
+  ['Lot 1 kerb and channel', ['Lot 1 kerb and channel']],
+  [
+    'Level 1-2 Unit 1-3',
+    [
+      '1 Unit 1',
+      '1 Unit 2',
+      '1 Unit 3',
+      '2 Unit 1',
+      '2 Unit 2',
+      '2 Unit 3',
+    ].map(end => `Level ${end}`),
+  ],
+  [
+    'Levels 1-2 Units 1, 4',
+    ['Level 1 Unit 1', 'Level 2 Unit 1', 'Level 1 Unit 4', 'Level 2 Unit 4'],
+  ],
+  ['2027-01 Bay 1-2', ['2027-01 Bay 1', '2027-01 Bay 2']],
   ['A09-A10; B1', ['A09', 'A10', 'B1']],
   ['Unit 1.09-1.10', ['Unit 1.09', 'Unit 1.10']],
   [
@@ -23,6 +42,7 @@ test.each([
 test.each([
   ['Unit 124-101', /“Unit 124-101” runs backwards/],
   ['Unit 1-99999999999999999999', /limit is 500 lots/],
+  ['Level 1-30 Unit 1-30', /limit is 500 lots/],
   ['A1-300, B1-300', /limit is 500 lots/],
   ['1'.repeat(4001), /limited to 4,000 characters/],
 ])('refuses %#', (text, message) =>

@@ -1,15 +1,14 @@
 import {
-  conflictType,
   defectType,
-  failuresByItp,
   itpAttachmentType,
   itpStageResultType,
-  itpSummaryId,
-  itpSummaryType,
   itpType,
-  readReinspections,
+  lotStandings,
+  NOTHING_OUTSTANDING,
+  readFamily,
+  readUnseenFails,
   refuse,
-  unseenFailedItemIds,
+  type ItpSummary,
   type RecordReader,
   type SiteRecord,
 } from '@site-records/domain';
@@ -17,25 +16,16 @@ import {
 const oldestFirst = <R extends SiteRecord>(records: R[]) =>
   records.sort((a, b) => a.createdAt.localeCompare(b.createdAt));
 
-async function readInspection(reader: RecordReader, itpId: string) {
-  const itp = await reader.get(itpType, itpId);
-  const line = await reader.get(itpSummaryType, itpSummaryId(itpId));
-  if (!itp || !line) {
+async function readInspection(reader: RecordReader, line: ItpSummary) {
+  const itp = await reader.get(itpType, line.itpId);
+  if (!itp) {
     throw refuse.notFound('That ITP');
   }
-  const under = { parentKey: itpId };
+  const under = { parentKey: itp.id };
   const results = await reader.list(itpStageResultType, under);
-  const unseenFails = [];
-  for (const { id, stageId } of results) {
-    const conflicts = await reader.list(conflictType, { parentKey: id });
-    for (const itemId of unseenFailedItemIds(oldestFirst(conflicts))) {
-      unseenFails.push({ itpId, stageId, itemId });
-    }
-  }
   return {
     itp,
     line,
-    unseenFails,
     stages: itp.stages.map((stage, index) => ({
       stage,
       number: index + 1,
@@ -48,31 +38,36 @@ async function readInspection(reader: RecordReader, itpId: string) {
 
 export type Inspection = Awaited<ReturnType<typeof readInspection>>;
 
-/** An ITP as it stands now, with every re-inspection that follows from it. */
+/** An ITP as it stands now. Its `inspections` are itself and all that follow from it; its `family` has the lot's others too. */
 export async function readLot(reader: RecordReader, itpId: string) {
-  const first = await readInspection(reader, itpId);
-  const inspections = [first];
-  for (const earlier of inspections) {
-    const later = await readReinspections(reader, earlier.line);
-    for (const line of oldestFirst(
-      later.filter(one => one.status !== 'withdrawn'),
-    )) {
-      inspections.push(await readInspection(reader, line.itpId));
-    }
+  const lines = await readFamily(reader, itpId);
+  const family: Inspection[] = [];
+  for (const line of lines) {
+    family.push(await readInspection(reader, line));
   }
-  const failures = failuresByItp({
-    lines: inspections.map(one => one.line),
-    unseenFails: inspections.flatMap(one => one.unseenFails),
-    defects: inspections.flatMap(({ itp, defects }) =>
-      defects.map(defect => ({
-        itpId: itp.id,
-        stageId: defect.sourceStageId ?? '',
-        itemId: defect.sourceItemId ?? '',
-        closed: defect.status === 'closed',
-      })),
-    ),
+  const first = family.find(one => one.itp.id === itpId);
+  if (!first) {
+    throw refuse.notFound('That ITP');
+  }
+  const inspections = [first];
+  for (const { itp: earlier } of inspections) {
+    inspections.push(
+      ...family.filter(
+        ({ itp }) => itp.previousItpId === earlier.id && !itp.withdrawn,
+      ),
+    );
+  }
+  const standings = lotStandings({
+    lines,
+    defects: family.flatMap(one => one.defects),
+    unseenFails: await readUnseenFails(reader, lines),
   });
-  return { first, inspections, failures };
+  return {
+    first,
+    inspections,
+    family,
+    ...(standings.get(itpId) ?? NOTHING_OUTSTANDING),
+  };
 }
 
 export type Lot = Awaited<ReturnType<typeof readLot>>;

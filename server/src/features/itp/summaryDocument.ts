@@ -2,15 +2,16 @@ import {
   currentStage,
   DEFECT_STATUSES,
   dotted,
-  itemKey,
   itpTitle,
   itpType,
   memberName,
   memberType,
-  outstanding,
+  OUTCOMES,
+  outstandingTone,
   spacedHash,
   standingText,
   type Failure,
+  type ItemAddress,
 } from '@site-records/domain';
 import {
   mono,
@@ -72,72 +73,74 @@ const stagesTable = ({ stages }: Inspection, { time, enclosed }: Telling) =>
     }),
   );
 
-/** Each later, signed look at the item. */
-function reinspectionLines(
-  itpId: string,
-  failure: Failure,
-  telling: Telling,
-): Paragraph[] {
-  return telling.lot.inspections
-    .filter(({ itp }) => itp.previousItpId === itpId)
-    .flatMap(({ itp, stages }) => {
-      const signed = stages.find(
-        one => one.stage.id === failure.stageId,
-      )?.result;
-      const { outcome } =
-        signed?.results.find(one => one.itemId === failure.itemId) ?? {};
-      const verdict = outcome === 'pass' ? 'Passed' : 'Not passed';
-      return [
-        outcome &&
-          signed?.signedAt && [
-            `${verdict} on re-inspection ${itp.reference}, signed by `,
-            signed.signerName ?? '',
-            `, ${telling.time(signed.signedAt)}`,
-          ],
-        ...reinspectionLines(itp.id, failure, telling),
-      ] as Paragraph[];
-    });
-}
-
-function failureRow(
+/** What one ITP of the lot found of a failed item, and the defects raised on it there. */
+function findings(
   { itp, stages, defects }: Inspection,
-  failure: Failure,
-  telling: Telling,
-): Paragraph[][] {
-  const { stageId, itemId } = failure;
-  const { stage, number, result } =
-    stages.find(one => one.stage.id === stageId) ?? {};
-  const index = stage?.items.findIndex(item => item.id === itemId) ?? -1;
-  const defectLines = defects
-    .filter(one => one.sourceStageId === stageId && one.sourceItemId === itemId)
-    .flatMap(({ title, status, closedAt, closedBy, history }): Paragraph[] => [
-      [`Defect ${DEFECT_STATUSES[status].toLowerCase()}: `, title],
-      !!closedAt && [
-        'Closed by ',
-        telling.nameOf(closedBy),
-        `, ${telling.time(closedAt)}`,
-      ],
-      quiet(history.findLast(entry => entry.note)?.note ?? ''),
-    ]);
-  const done = [...defectLines, ...reinspectionLines(itp.id, failure, telling)];
+  { stageId, itemId, fails }: Failure,
+  { time, nameOf }: Telling,
+): Paragraph[] {
+  const signed = stages.find(one => one.stage.id === stageId)?.result;
+  const result = signed?.results.find(one => one.itemId === itemId);
+  const unseen = fails.find(one => one.itpId === itp.id)?.unseen;
+  const raised = defects.filter(
+    one => one.sourceStageId === stageId && one.sourceItemId === itemId,
+  );
   return [
-    [`${number}.${index + 1}`],
-    [
-      strong(stage?.items[index]?.text ?? itemId),
-      failure.unseen
-        ? warning('Failed on another device. The signer did not see this.')
-        : result?.results.find(one => one.itemId === itemId)?.note,
+    result?.outcome && [
+      strong(`${OUTCOMES[result.outcome]} in ${itp.reference}`),
+      ...(signed?.signedAt
+        ? [
+            ', signed by ',
+            signed.signerName ?? '',
+            `, ${time(signed.signedAt)}`,
+          ]
+        : [', not signed']),
     ],
-    [
-      failure.clearedBy
-        ? { pill: 'Closed', tone: 'pass' }
-        : { pill: 'Outstanding', tone: 'fail' },
+    result?.outcome === 'fail' && quiet(result.note),
+    unseen && [
+      warning('Failed on another device by '),
+      warning(nameOf(unseen.by)),
+      warning('. The signer did not see this.'),
     ],
-    done.some(Boolean)
-      ? done
-      : [quiet('No defect or signed re-inspection yet')],
+    unseen && quiet(unseen.note),
+    ...raised.flatMap(
+      ({ title, status, closedAt, closedBy, history }): Paragraph[] => [
+        [`Defect ${DEFECT_STATUSES[status].toLowerCase()}: `, title],
+        !!closedAt && ['Closed by ', nameOf(closedBy), `, ${time(closedAt)}`],
+        quiet(history.findLast(entry => entry.note)?.note ?? ''),
+      ],
+    ),
   ];
 }
+
+/** An item's number and words, from the first ITP that has it. */
+function itemIn({ inspections }: Lot, { stageId, itemId }: ItemAddress) {
+  for (const { stage, number } of inspections.flatMap(one => one.stages)) {
+    const index = stage.items.findIndex(item => item.id === itemId);
+    if (stage.id === stageId && index >= 0) {
+      return [
+        [`${number}.${index + 1}`],
+        [strong(stage.items[index]?.text ?? '')],
+      ];
+    }
+  }
+  return [[], [itemId]];
+}
+
+/** Each item once, however often it failed. */
+const failuresTable = (telling: Telling) =>
+  table(
+    { 'No.': 44, Item: 150, Now: 94, 'What was found and done': 235 },
+    telling.lot.failures.map(failure => [
+      ...itemIn(telling.lot, failure),
+      [
+        failure.clearedBy
+          ? { pill: 'Closed', tone: 'pass' }
+          : { pill: 'Outstanding', tone: 'fail' },
+      ],
+      telling.lot.family.flatMap(one => findings(one, failure, telling)),
+    ]),
+  );
 
 function inspectionBlocks(one: Inspection, telling: Telling): MaybeBlock[] {
   const { lot, time, nameOf, enclosed } = telling;
@@ -154,13 +157,7 @@ function inspectionBlocks(one: Inspection, telling: Telling): MaybeBlock[] {
         lines: [['Reason: ', one.itp.reinspectionReason]],
       },
     stagesTable(one, telling),
-    heading('Failed items'),
-    table(
-      { 'No.': 44, Item: 170, Now: 94, 'What was done': 215 },
-      (lot.failures.get(one.itp.id) ?? []).map(failure =>
-        failureRow(one, failure, telling),
-      ),
-    ),
+    ...(again ? [] : [heading('Failed items'), failuresTable(telling)]),
     heading('Attachments'),
     table(
       { Title: 135, 'Added by': 180, 'File and its SHA-256': 208 },
@@ -173,17 +170,14 @@ function inspectionBlocks(one: Inspection, telling: Telling): MaybeBlock[] {
   ];
 }
 
-/** An item that a re-inspection failed counts too, and each counts once. */
-export function lotBadge({ first: { line }, failures }: Lot): Pill {
-  const all = outstanding([...failures.values()].flat());
-  const left = [...new Map(all.map(one => [itemKey(one), one])).values()];
-  const pill = standingText(line, left);
+export function lotBadge({ first: { line }, outstanding }: Lot): Pill {
+  const pill = standingText(line, outstanding);
   if (line.status === 'withdrawn') {
     return { pill, tone: 'quiet' };
   }
   return currentStage(line)
     ? { pill: 'Not complete', tone: 'hold' }
-    : { pill, tone: left.length > 0 ? 'fail' : 'pass' };
+    : { pill, tone: outstandingTone(outstanding) };
 }
 
 /** The cover of a shared ITP. It tells how things stand today, so it is not sealed. */

@@ -1,6 +1,7 @@
 import {
   counted,
   defectType,
+  failsKnownAtClosing,
   newId,
   UNCLOSED_DEFECTS,
   type Defect,
@@ -19,12 +20,15 @@ export interface DefectUpdate {
   photoIds?: string[];
 }
 
-export const updateDefect = (
-  { writer }: Device,
+export async function updateDefect(
+  { writer, records }: Device,
   defect: Seen<Defect>,
   update: DefectUpdate,
-) =>
-  writer.update(defectType, defect, {
+) {
+  const failsKnown =
+    update.status === 'closed' && (await failsKnownAtClosing(records, defect));
+  await writer.update(defectType, defect, {
+    ...(failsKnown && { failsKnown }),
     history: [
       {
         ...update,
@@ -34,6 +38,7 @@ export const updateDefect = (
       },
     ],
   });
+}
 
 export const summariseDefects = async (
   records: LocalRecords,

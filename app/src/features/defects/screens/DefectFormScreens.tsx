@@ -5,25 +5,33 @@ import {
 } from '../../../components/records/RecordForms';
 import { useParams } from '../../../navigation/useGo';
 
-const DETAILS = ['title', 'location', 'assigneeMemberId', 'dueDate'] as const;
+const DETAILS = [
+  'title',
+  'location',
+  'assigneeMemberId',
+  'dueDate',
+  'note',
+] as const;
+
+const SOURCES = [
+  'sourceItpId',
+  'sourceStageId',
+  'sourceWalkId',
+  'sourceItemId',
+] as const;
 
 export function NewDefectScreen() {
   const {
     projectId,
     title = '',
     location = '',
+    note = '',
     photoIds,
-    sourceItpId,
-    sourceStageId,
-    sourceItemId,
+    ...from
   } = useParams<'NewDefect'>();
-  const source = sourceItpId
-    ? {
-        sourceItpId,
-        sourceStageId: sourceStageId ?? null,
-        sourceItemId: sourceItemId ?? null,
-      }
-    : {};
+  const source = Object.fromEntries(
+    SOURCES.flatMap(name => (from[name] ? [[name, from[name]]] : [])),
+  );
   return (
     <NewRecordScreen
       type={defectType}
@@ -32,6 +40,7 @@ export function NewDefectScreen() {
       prefill={() => ({
         title,
         location,
+        note,
         photoIds: photoIds ? photoIds.split(',') : [],
         ...source,
       })}

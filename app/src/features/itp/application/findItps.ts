@@ -1,8 +1,8 @@
 import {
+  failedItems,
   itpSummaryId,
   itpSummaryType,
   lotKey,
-  outstanding,
   registerPlace,
   type ItpSummary,
 } from '@site-records/domain';
@@ -115,22 +115,33 @@ function readInOrder(
   );
 }
 
-/** Only an ITP on which an item failed, or that had a conflict, can have a failure outstanding. */
+/** Only on a lot where an item failed, or that had a conflict, can a failure be outstanding. */
 async function findFailed(records: LocalRecords, scope: ItpScope) {
   const unseen = (await readConflictedStages(records, scope.projectId))
-    .filter(stage => stage.failedIds.length > 0)
+    .filter(stage => stage.unseenFails.length > 0)
     .map(stage => itpSummaryId(stage.itpId));
   const unseenRows = records
     .reading()
     .select({ row })
     .from(recordRows)
     .where(and(isLine, among(recordRows.id, unseen)));
-  const suspect = or(passes('failed'), inArray(row, unseenRows));
+  const places = records
+    .reading()
+    .select({ place })
+    .from(recordRows)
+    .where(
+      and(
+        isLine,
+        within({ ...scope, search: '' }),
+        or(passes('failed'), inArray(row, unseenRows)),
+      ),
+    );
+  const suspect = and(passes('all'), inArray(place, places));
   const itps = await standingsOf(
     records,
     await readInOrder(records, scope, suspect, EVERY_ITP),
   );
-  return itps.filter(itp => outstanding(itp.failures).length > 0);
+  return itps.filter(itp => failedItems(itp.outstanding).length > 0);
 }
 
 /** As a limit. */

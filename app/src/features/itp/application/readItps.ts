@@ -2,18 +2,19 @@ import {
   conflictType,
   counted,
   defectType,
-  failuresByItp,
   grouped,
   itpStageResultType,
-  itpSummaryId,
   itpSummaryType,
   itpType,
+  lotStandings,
+  NOTHING_OUTSTANDING,
+  parseRecord,
   projectType,
-  readReinspections,
-  unseenFailedItemIds,
-  type Conflict,
-  type Failure,
+  readEarlierHolds,
+  readFamily,
+  unseenFails,
   type ItpSummary,
+  type LotStanding,
 } from '@site-records/domain';
 import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { alias, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
@@ -28,9 +29,8 @@ export const summariseItps = async (records: LocalRecords, projectId: string) =>
   );
 
 /** How one ITP stands. */
-export interface ItpStanding {
+export interface ItpStanding extends LotStanding {
   line: ItpSummary;
-  failures: Failure[];
   /** Stages with a conflict that nobody has settled. */
   conflictedStageIds: string[];
 }
@@ -59,23 +59,17 @@ export async function readLines(
     .where(and(isLine, where))
     .orderBy(...order)
     .limit(limit);
-  return rows.map(row => JSON.parse(row.json));
+  return rows.map(row => parseRecord(itpSummaryType, row.json));
 }
 
-/** The items that defects were raised on, without reading the defects whole. */
-async function defectLinks(records: LocalRecords, itpIds: string[]) {
-  const { table, parentKey, status } = recordRows;
+async function readDefectsOn(records: LocalRecords, itpIds: string[]) {
+  const { table, parentKey } = recordRows;
   const rows = await records
     .reading(defectType.table)
-    .select({
-      itpId: sql<string>`${parentKey}`,
-      stageId: valueOf('sourceStageId'),
-      itemId: valueOf('sourceItemId'),
-      status,
-    })
+    .select({ json: jsonOf(recordRows) })
     .from(recordRows)
     .where(and(eq(table, defectType.table), among(parentKey, itpIds)));
-  return rows.map(row => ({ ...row, closed: row.status === 'closed' }));
+  return rows.map(row => parseRecord(defectType, row.json));
 }
 
 /** The stages that have had a conflict, in all of a project's ITPs or in some. */
@@ -90,7 +84,7 @@ export async function readConflictedStages(
     .select({
       itpId: sql<string>`${stage.parentKey}`,
       stageId: valueOf('stageId', stage),
-      json: sql<string>`json_group_array(json(${jsonOf(recordRows)}))`,
+      json: sql<string>`json_group_array(${jsonOf(recordRows)})`,
     })
     .from(recordRows)
     .crossJoin(stage)
@@ -105,12 +99,13 @@ export async function readConflictedStages(
     )
     .groupBy(stage.row);
   return rows.map(({ json, ...address }) => {
-    const conflicts: Conflict[] = JSON.parse(json);
-    conflicts.sort((a, b) => (a.createdAt < b.createdAt ? -1 : 1));
+    const conflicts = (JSON.parse(json) as string[]).map(one =>
+      parseRecord(conflictType, one),
+    );
     return {
       ...address,
       open: conflicts.some(conflict => conflict.status === 'open'),
-      failedIds: unseenFailedItemIds(conflicts),
+      unseenFails: unseenFails(conflicts),
     };
   });
 }
@@ -120,28 +115,28 @@ export async function standingsOf(
   records: LocalRecords,
   lines: ItpSummary[],
 ): Promise<ItpStanding[]> {
-  const later = await readLines(
+  const placed = (some: ItpSummary[]) =>
+    among(
+      recordRows.parentKey,
+      some.map(line => line.place),
+    );
+  const reinspections = await readLines(
     records,
-    and(
-      among(
-        recordRows.parentKey,
-        lines.map(line => line.place),
-      ),
-      isNotNull(valueOf('previousItpId')),
-    ),
+    and(placed(lines), isNotNull(valueOf('previousItpId'))),
   );
-  const all = new Map([...lines, ...later].map(line => [line.itpId, line]));
+  const kin = await readLines(records, placed(reinspections));
+  const all = new Map([...lines, ...kin].map(line => [line.itpId, line]));
   const itpIds = [...all.keys()];
   const conflicted = await readConflictedStages(
     records,
     lines[0]?.projectId ?? '',
     itpIds,
   );
-  const failures = failuresByItp({
+  const standings = lotStandings({
     lines: [...all.values()],
-    defects: await defectLinks(records, itpIds),
-    unseenFails: conflicted.flatMap(({ itpId, stageId, failedIds }) =>
-      failedIds.map(itemId => ({ itpId, stageId, itemId })),
+    defects: await readDefectsOn(records, itpIds),
+    unseenFails: conflicted.flatMap(({ itpId, stageId, unseenFails: fails }) =>
+      fails.map(fail => ({ ...fail, itpId, stageId })),
     ),
   });
   const unsettled = grouped(
@@ -150,7 +145,7 @@ export async function standingsOf(
   );
   return lines.map(line => ({
     line,
-    failures: failures.get(line.itpId) ?? [],
+    ...(standings.get(line.itpId) ?? NOTHING_OUTSTANDING),
     conflictedStageIds: (unsettled.get(line.itpId) ?? []).map(
       stage => stage.stageId,
     ),
@@ -159,23 +154,30 @@ export async function standingsOf(
 
 /** How one ITP stands, with the ITP that it re-inspects and those that re-inspect it. */
 export async function readStanding(records: LocalRecords, itpId: string) {
-  const line = await records.get(itpSummaryType, itpSummaryId(itpId));
-  if (!line) {
-    return null;
-  }
-  const [own, ...reinspections] = await standingsOf(records, [
-    line,
-    ...(await readReinspections(records, line)),
-  ]);
-  const previous =
-    line.previousItpId &&
-    (await records.get(itpSummaryType, itpSummaryId(line.previousItpId)));
-  return own && { ...own, previous: previous || null, reinspections };
+  const family = await standingsOf(records, await readFamily(records, itpId));
+  const own = family.find(({ line }) => line.itpId === itpId);
+  const lines = family.map(({ line }) => line);
+  return own
+    ? {
+        ...own,
+        family: lines,
+        previous:
+          lines.find(line => line.itpId === own.line.previousItpId) ?? null,
+        reinspections: family.filter(one => one.line.previousItpId === itpId),
+      }
+    : null;
 }
 
-/** The ITP with its wording, which changes only when it is completed. */
+/** The ITP with its wording, and for a re-inspection the earlier hold points that bind its stages. */
 export async function readItp(records: LocalRecords, itpId: string) {
   const itp = await records.get(itpType, itpId);
   const project = itp && (await records.get(projectType, itp.projectId));
-  return itp && project && { itp, timeZone: project.timeZone };
+  return (
+    itp &&
+    project && {
+      itp,
+      timeZone: project.timeZone,
+      earlierHolds: await readEarlierHolds(records, itp),
+    }
+  );
 }

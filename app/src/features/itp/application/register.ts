@@ -1,9 +1,9 @@
 import {
-  currentStage,
+  failedItems,
+  isHolding,
   itpSummaryType,
   itpTemplateType,
   itpType,
-  outstanding,
   type StageSummary,
 } from '@site-records/domain';
 import { and, eq, exists } from 'drizzle-orm';
@@ -83,6 +83,7 @@ export async function readRegister(
   return {
     templateId,
     name: template?.name,
+    retired: template?.status === 'removed',
     itps,
     columns: registerColumns(
       template ? [template, ...itps.map(itp => itp.line)] : [],
@@ -93,6 +94,7 @@ export async function readRegister(
 export const CELL_STATES = {
   signed: 'Signed',
   failed: 'Failed item',
+  awaited: 'Result awaited',
   hold: 'Hold',
   started: 'Started',
   blank: 'Not started',
@@ -102,14 +104,15 @@ export type CellState = keyof typeof CELL_STATES;
 
 /** What the register shows for a stage; undefined where this ITP has no such stage. A failed item hides everything else. */
 export function cellState(
-  { line, failures }: ItpStanding,
+  { line, outstanding }: ItpStanding,
   stageId: string,
 ): CellState | undefined {
   const stage = line.stages.find(({ id }) => id === stageId);
-  if (outstanding(failures).some(failure => failure.stageId === stageId)) {
+  if (failedItems(outstanding).some(failure => failure.stageId === stageId)) {
     return 'failed';
   }
-  return stage?.holdPoint && stage === currentStage(line)
-    ? 'hold'
-    : stage?.progress;
+  if (outstanding.some(one => one.stageId === stageId)) {
+    return 'awaited';
+  }
+  return stage && isHolding(stage) ? 'hold' : stage?.progress;
 }

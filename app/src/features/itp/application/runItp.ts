@@ -1,9 +1,11 @@
 import {
+  failsKnownOf,
   itpAttachmentType,
   itpStageResultType,
   newId,
   stageResultId,
   type Countersignature,
+  type Failure,
   type ItemResultPatch,
   type Itp,
   type ItpStagePatch,
@@ -40,7 +42,26 @@ export interface StageInHand {
   itp: Pick<Itp, 'id' | 'projectId'>;
   stageId: string;
   seen?: StageAsSeen | null;
+  /** As the device shows them. A pass answers only these. */
+  lotFailures?: readonly Failure[];
 }
+
+const knowing = (
+  { stageId, lotFailures }: StageInHand,
+  results: readonly ItemResultPatch[],
+): ItemResultPatch[] =>
+  results.map(result =>
+    lotFailures && result.outcome === 'pass'
+      ? {
+          ...result,
+          failsKnown: failsKnownOf(
+            lotFailures.find(
+              one => one.stageId === stageId && one.itemId === result.itemId,
+            ),
+          ),
+        }
+      : result,
+  );
 
 const editOf = ({ itp, stageId, seen }: StageInHand, patch: ItpStagePatch) =>
   updating(
@@ -54,7 +75,13 @@ export const recordResults = (
   { writer }: Device,
   stage: StageInHand,
   results: ItemResultPatch[],
-) => writer.commit([{ ...editOf(stage, { results }), evenIfSigned: true }]);
+) =>
+  writer.commit([
+    {
+      ...editOf(stage, { results: knowing(stage, results) }),
+      evenIfSigned: true,
+    },
+  ]);
 
 export const recordWitness = (
   { writer }: Device,
@@ -102,7 +129,12 @@ export async function signStage(
   } = stage.seen ?? {};
   const signed = await keepSignature(device, stage.itp.projectId, signature);
   await device.writer.commit([
-    editOf(stage, { results, witness, countersignatures, ...signed }),
+    editOf(stage, {
+      results: knowing(stage, results),
+      witness,
+      countersignatures,
+      ...signed,
+    }),
   ]);
 }
 

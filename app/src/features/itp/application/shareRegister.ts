@@ -1,7 +1,7 @@
 import {
   csvLines,
+  failedItems,
   legalFileName,
-  outstanding,
   standingText,
 } from '@site-records/domain';
 import { strFromU8, strToU8 } from 'fflate';
@@ -34,8 +34,8 @@ export async function shareRegister(
     itp.line.location,
     itp.line.reference,
     itp.line.previousItpId && 'Re-inspection',
-    standingText(itp.line, itp.failures),
-    outstanding(itp.failures).length,
+    standingText(itp.line, itp.outstanding),
+    failedItems(itp.outstanding).length,
     ...stages.map(({ id }) => {
       const state = cellState(itp, id);
       return state ? CELL_STATES[state] : null;

@@ -21,6 +21,12 @@ export async function startItps(
   if (!template) {
     throw refuse.notFound('That template');
   }
+  // The server accepts such an ITP, since it may have been started offline before the template was retired.
+  if (template.status === 'removed') {
+    throw refuse.invalid(
+      `“${template.name}” is retired. Choose another template.`,
+    );
+  }
   const { version: templateVersion, stages } = template;
   const edits = locations.map(location =>
     creating(itpType, { ...start, location, templateVersion, stages }),

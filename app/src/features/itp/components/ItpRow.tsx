@@ -1,7 +1,8 @@
 import {
   currentStage,
-  outstanding,
+  isHolding,
   outstandingText,
+  outstandingTone,
   standingText,
 } from '@site-records/domain';
 import Hand from 'lucide-react-native/icons/hand';
@@ -26,9 +27,9 @@ interface Props {
 
 /** An ITP in a list. The lot leads, since it is what tells one from the next. */
 export const ItpRow = memo(({ itp, lead, onOpen }: Props) => {
-  const { line, failures, conflictedStageIds } = itp;
+  const { line, outstanding, conflictedStageIds } = itp;
   const stage = line.status !== 'withdrawn' && currentStage(line);
-  const failed = outstanding(failures).length;
+  const tone = outstandingTone(outstanding);
   return (
     <Card
       testID="ITP row"
@@ -60,20 +61,20 @@ export const ItpRow = memo(({ itp, lead, onOpen }: Props) => {
       <View className="flex-row flex-wrap items-center gap-2">
         <Words
           kind="small"
-          ink={!stage && failed > 0 ? 'fail-ink' : 'foreground'}
+          ink={stage || tone === 'pass' ? 'foreground' : `${tone}-ink`}
           numberOfLines={2}
           className="max-w-full grow"
         >
-          {standingText(line, failures)}
+          {standingText(line, outstanding)}
         </Words>
-        {stage && stage.holdPoint && (
+        {line.stages.some(isHolding) && (
           <Pill tone="hold" icon={Hand} label="Hold point" />
         )}
-        {stage && failed > 0 && (
+        {stage && tone !== 'pass' && (
           <Pill
-            tone="fail"
-            icon={TriangleAlert}
-            label={outstandingText(failed)}
+            tone={tone}
+            icon={CELL_LOOKS[tone === 'fail' ? 'failed' : 'awaited'].icon}
+            label={outstandingText(outstanding)}
           />
         )}
         {!!line.previousItpId && (

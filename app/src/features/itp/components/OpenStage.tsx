@@ -67,8 +67,8 @@ export function OpenStage({
           <Notice
             tone="hold"
             icon={Hand}
-            text={`“${blocker.title}” must be signed before this stage can be.`}
-            onPress={() => view.openStage(blocker.id)}
+            text={`${blocker.name} must be signed before this stage can be.`}
+            onPress={blocker.open}
           />
         )}
         <StageNotices view={view} />

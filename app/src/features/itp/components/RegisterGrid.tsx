@@ -1,4 +1,4 @@
-import { dotted, outstanding } from '@site-records/domain';
+import { dotted, failedItems } from '@site-records/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
@@ -98,7 +98,7 @@ interface RowProps {
 export const RegisterRow = memo(({ itp, layout, onOpen }: RowProps) => {
   const { itpId, location, previousItpId } = itp.line;
   const lot = previousItpId ? `${location} re-inspection` : location;
-  const failed = outstanding(itp.failures);
+  const failed = failedItems(itp.outstanding);
   const outOfView =
     failed.some(one => !layout.columns.some(({ id }) => id === one.stageId)) &&
     `${failed.length} failed`;

@@ -61,7 +61,7 @@ export function SignStageSheet({ view, open, shown }: Props) {
       {failedElsewhere.length > 0 && (
         <Notice
           tone="hold"
-          text={`${outstandingText(failedElsewhere.length)} in other stages.`}
+          text={`${outstandingText(failedElsewhere)} in other stages.`}
         />
       )}
       {conflictedStageIds.includes(stage.id) && (

@@ -1,8 +1,8 @@
 import {
   currentStage,
   dotted,
-  outstanding,
   outstandingText,
+  outstandingTone,
   stageResultId,
   standingText,
 } from '@site-records/domain';
@@ -20,13 +20,14 @@ export const StageNotices = memo(({ view }: { view: StageView }) => {
     itp,
     line,
     stage,
-    failures,
+    outstanding,
     failedElsewhere,
     conflictElsewhere,
     previous,
   } = view;
   const complete = !currentStage(line);
-  const [failed] = complete ? outstanding(failures) : failedElsewhere;
+  const left = complete ? outstanding : failedElsewhere;
+  const [first] = left;
   const failedIn = itp.stages.filter(({ id }) =>
     failedElsewhere.some(one => one.stageId === id),
   );
@@ -38,23 +39,23 @@ export const StageNotices = memo(({ view }: { view: StageView }) => {
           text="This ITP was withdrawn. Recording anything on it reopens it."
         />
       )}
-      {complete && !failed && (
+      {complete && !first && (
         <Notice
           tone="pass"
           icon={CircleCheck}
           text="Complete: every stage is signed."
         />
       )}
-      {failed && (
+      {first && (
         <Notice
-          tone="fail"
+          tone={outstandingTone(left)}
           icon={TriangleAlert}
           text={
             complete
-              ? standingText(line, failures)
-              : `${outstandingText(failedElsewhere.length)} in ${failedIn.map(one => one.title).join(', ')}`
+              ? standingText(line, outstanding)
+              : `${outstandingText(failedElsewhere)} in ${failedIn.map(one => one.title).join(', ')}`
           }
-          onPress={() => view.openStage(failed.stageId, failed.itemId)}
+          onPress={() => view.openItem(first)}
         />
       )}
       {previous && (
@@ -73,7 +74,7 @@ export const StageNotices = memo(({ view }: { view: StageView }) => {
           icon={RotateCcw}
           text={dotted(
             `Re-inspected in ${again.line.reference}`,
-            standingText(again.line, again.failures),
+            standingText(again.line, again.outstanding),
           )}
           onPress={() => view.openItp(again.line.itpId)}
         />

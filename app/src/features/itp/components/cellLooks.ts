@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleDotDashed from 'lucide-react-native/icons/circle-dot-dashed';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Hand from 'lucide-react-native/icons/hand';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PillLook } from '../../../components/Pill';
@@ -9,6 +10,7 @@ import { CELL_STATES, type CellState } from '../application/register';
 export const CELL_LOOKS: Record<CellState, PillLook & { tone: Tone }> = {
   signed: { label: CELL_STATES.signed, tone: 'pass', icon: Check },
   failed: { label: CELL_STATES.failed, tone: 'fail', icon: TriangleAlert },
+  awaited: { label: CELL_STATES.awaited, tone: 'hold', icon: FlaskConical },
   hold: { label: CELL_STATES.hold, tone: 'hold', icon: Hand },
   started: {
     label: CELL_STATES.started,

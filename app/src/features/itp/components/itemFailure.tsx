@@ -1,16 +1,33 @@
-import type { ChecklistItem, ItemResult } from '@site-records/domain';
+import {
+  blankResult,
+  passAnswers,
+  showsRepair,
+  type ChecklistItem,
+  type Fail,
+  type ItemResult,
+} from '@site-records/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Flag from 'lucide-react-native/icons/flag';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Button } from '../../../components/Button';
-import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
-import { Tappable } from '../../../components/Tappable';
-import { Words } from '../../../components/Words';
-import { DefectStatusPill } from '../../defects';
 import type { StageView } from '../hooks/useStage';
+import { FailedItem } from './FailedItem';
 
-/** An item's defects with their live status, and the offer to raise one. It is null for most items, which keeps their rows from drawing again. */
+function elsewhereText(
+  { family, line, stage }: StageView,
+  { itemId, outcome }: ItemResult,
+  fail: Fail,
+): string {
+  const where = family.find(one => one.itpId === fail.itpId)?.reference;
+  const here = line.stages.find(({ id }) => id === stage.id);
+  if (outcome !== 'pass' || passAnswers(here, itemId, fail)) {
+    return `Failed in ${where}`;
+  }
+  return here?.progress === 'signed'
+    ? `Failed since, in ${where}`
+    : `Failed since, in ${where}. Check it again, then clear and tap Pass.`;
+}
+
+/** How a failed item stands across the lot. It is null for most items, which keeps their rows from drawing again. */
 export function itemFailure(
   view: StageView,
   item: ChecklistItem,
@@ -19,53 +36,46 @@ export function itemFailure(
 ) {
   const defects = view.defectsOn(item);
   const failure = view.failureOn(item);
-  const failed = result?.outcome === 'fail' || failure?.unseen;
-  if (!failed && defects.length === 0) {
+  const own = failure?.fails.find(fail => fail.itpId === view.itp.id);
+  const other = failure?.fails.find(fail => fail !== own && !fail.clearedBy);
+  const failed = result?.outcome === 'fail' || !!own?.unseen;
+  if (!failed && !other && defects.length === 0) {
     return null;
   }
-  const reinspected = failure?.clearedBy === 'reinspection';
-  // Until the stage is signed, an item can fail again after its defect was closed.
-  const signed = view.signedIds.has(view.stage.id);
-  const raised = defects.some(one => signed || one.status !== 'closed');
+  const unanswered =
+    failed && !own?.clearedBy && defects.every(one => one.status === 'closed');
+  const last = defects.at(-1);
   return (
-    <>
-      {failure?.unseen && (
+    <FailedItem
+      number={number}
+      unseen={own?.unseen}
+      cleared={!!own?.clearedBy}
+      defects={defects}
+      onRaise={
+        unanswered && (() => view.raiseDefect(item, own?.unseen ?? result))
+      }
+    >
+      {unanswered && last && !showsRepair(last.history) && (
         <Notice
-          tone={failure.clearedBy ? 'quiet' : 'fail'}
-          icon={TriangleAlert}
-          text="Marked Fail on another device. The signer did not see that."
+          tone="hold"
+          text="Its defect was closed with no note or photo of the repair. Add one to the defect to clear this item."
         />
       )}
-      {defects.map(({ id, title, status }) => (
-        <Tappable
-          key={id}
-          role="button"
-          onPress={() => view.openDefect(id)}
-          className="min-h-12 flex-row items-center gap-2 rounded-xl border border-border px-3 py-2 active:opacity-70"
-        >
-          <Icon of={Flag} size={16} />
-          <Words kind="small" numberOfLines={2} className="flex-1">
-            {`Defect: ${title}`}
-          </Words>
-          <DefectStatusPill status={status} />
-        </Tappable>
-      ))}
-      {reinspected && (
+      {own && failure?.clearedBy === 'reinspection' && (
         <Notice
           tone="pass"
           icon={CircleCheck}
           text="Cleared by re-inspection"
         />
       )}
-      {failed && !reinspected && !raised && (
-        <Button
-          kind="danger"
-          icon={Flag}
-          label="Raise defect"
-          spoken={`Raise defect on ${number}`}
-          onPress={() => view.raiseDefect(item, result)}
+      {other && (
+        <Notice
+          tone="hold"
+          icon={TriangleAlert}
+          text={elsewhereText(view, result ?? blankResult(item.id), other)}
+          onPress={() => view.openItp(other.itpId, view.stage.id, item.id)}
         />
       )}
-    </>
+    </FailedItem>
   );
 }

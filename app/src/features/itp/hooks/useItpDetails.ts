@@ -7,11 +7,12 @@ import {
 import { useAction } from '../../../hooks/useAction';
 import { useByline } from '../../../hooks/useByline';
 import { useDevice } from '../../../hooks/useDevice';
+import { useRead } from '../../../hooks/useRead';
 import { useRecordList } from '../../../hooks/useRecords';
 import { useGo } from '../../../navigation/useGo';
 import type { ItpInHand } from './useItp';
 
-export function useItpDetails({ itp, line }: ItpInHand) {
+export function useItpDetails({ itp }: ItpInHand) {
   const go = useGo();
   const { writer } = useDevice();
   const { id: itpId, projectId, templateId, withdrawn } = itp;
@@ -23,7 +24,7 @@ export function useItpDetails({ itp, line }: ItpInHand) {
     attachments:
       useRecordList(itpAttachmentType, { parentKey: itpId }).data ?? [],
     whoAndWhen: (made: SiteRecord) => byline(made.createdBy, made.createdAt),
-    withdrawal: mayWithdraw(line) && {
+    withdrawal: (useRead(mayWithdraw, itpId).data || withdrawn) && {
       label: withdrawn ? 'Reopen this ITP' : 'Started by mistake? Withdraw it',
       busy: withdrawal.busy,
       onPress: withdrawal.run,

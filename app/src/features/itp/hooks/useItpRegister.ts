@@ -21,7 +21,7 @@ export function useItpRegister() {
   const [filter, setFilter] = useState<ItpFilter>('all');
   const [choosing, setChoosing] = useState(false);
   const read = usePages(readRegister, asked, filter);
-  const { templateId, name, itps, columns } = read.data ?? {};
+  const { templateId, name, retired, itps, columns } = read.data ?? {};
   const scope = { projectId, templateId };
   const { counts, chipsFor } = useItpCounts(scope, !!templateId);
   const { toFirstStage, ...grid } = useRegisterLayout(
@@ -38,6 +38,7 @@ export function useItpRegister() {
       name &&
       dotted(
         'Register',
+        retired && 'Retired template',
         counts &&
           `${counts.lots - counts.openLots} of ${counted(counts.lots, 'lot')} complete`,
       ),
@@ -63,7 +64,7 @@ export function useItpRegister() {
       (itpId: string, stageId?: string) => go.to('ItpRun', { itpId, stageId }),
       [go],
     ),
-    start: () => go.to('StartItp', { ...scope, many: 'yes' }),
+    start: !retired && (() => go.to('StartItp', { ...scope, many: 'yes' })),
     back: go.back,
   };
 }

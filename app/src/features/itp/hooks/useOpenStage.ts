@@ -27,7 +27,7 @@ export function useOpenStage(
   view: StageView,
   saved: Seen<ItpStageResult> | null,
 ) {
-  const { itp, stage, index, signedIds } = view;
+  const { itp, stage, index, signedIds, lotFailures } = view;
   const device = useDevice();
   const go = useGo();
   const { witness = null, countersignatures = [] } = saved ?? {};
@@ -35,6 +35,7 @@ export function useOpenStage(
     itp,
     stageId: stage.id,
     seen,
+    lotFailures,
   });
 
   const checklist = useChecklist({
@@ -48,7 +49,14 @@ export function useOpenStage(
   );
   const [changingAfter, setChangingAfter] = useState<string | null>(null);
   const [showAwaited, setShowAwaited] = useState(false);
-  const blocker = stageInTheWay(itp.stages, index, signedIds);
+  const unsigned = stageInTheWay(itp.stages, index, signedIds);
+  const earlier = view.earlierHolds[stage.id];
+  const blocker = unsigned
+    ? { name: `“${unsigned.title}”`, open: () => view.openStage(unsigned.id) }
+    : earlier && {
+        name: `“${earlier.stage.title}” in ${earlier.reference}`,
+        open: () => view.openItp(earlier.itpId, earlier.stage.id),
+      };
   const awaited = missingCountersigners(stage, countersignatures);
   const countersigned = countersignatures.map(one => one.id).join();
 
@@ -95,7 +103,7 @@ export function useOpenStage(
       }
       if (blocker) {
         checklist.list.current?.scrollToOffset({ offset: 0, animated: true });
-        tellError(`Sign “${blocker.title}” first.`);
+        tellError(`Sign ${blocker.name} first.`);
       } else if (awaited.length > 0) {
         setShowAwaited(true);
         checklist.list.current?.scrollToEnd({ animated: true });

@@ -1,7 +1,7 @@
 import {
+  failedItems,
   field,
   itpType,
-  outstanding,
   REINSPECTION_SCOPES,
   type ReinspectionScope,
 } from '@site-records/domain';
@@ -16,11 +16,11 @@ const fields = {
   reason: field.text('Reason', { long: true }),
 };
 
-export function useReinspect({ itp, failures }: ItpInHand) {
+export function useReinspect({ itp, failures, outstanding }: ItpInHand) {
   const device = useDevice();
   const go = useGo();
   // An item whose defect is closed may still be checked again.
-  const left = outstanding(failures);
+  const left = failedItems(outstanding);
   const failed = left.length > 0 ? left : failures;
   const counts = {
     failed: failed.length,

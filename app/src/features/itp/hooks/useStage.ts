@@ -1,22 +1,20 @@
 import {
   currentStage,
   defectType,
-  dotted,
+  failedItems,
   grouped,
-  LIMITS,
-  outstanding,
-  readingText,
   type ChecklistItem,
-  type ItemResult,
+  type Outstanding,
   type Stage,
 } from '@site-records/domain';
 import { useRecordList } from '../../../hooks/useRecords';
 import { useGo, useParams } from '../../../navigation/useGo';
+import { defectFor } from '../application/defectFor';
 import type { ItpInHand } from './useItp';
 
 /** What a stage shows whether it is open or signed: its place in the ITP, its failures and its defects. */
 export function useStage(run: ItpInHand, stage: Stage) {
-  const { itp, line, failures, conflictedStageIds } = run;
+  const { itp, line, outstanding, lotFailures, conflictedStageIds } = run;
   const { itemId: linkedItemId } = useParams<'ItpRun'>();
   const go = useGo();
   const index = itp.stages.indexOf(stage);
@@ -28,7 +26,9 @@ export function useStage(run: ItpInHand, stage: Stage) {
   );
   const openStage = (stageId: string, itemId?: string) =>
     go.change({ stageId, itemId });
-  const failedElsewhere = outstanding(failures).filter(
+  const openItp = (itpId: string, stageId?: string, itemId?: string) =>
+    go.to('ItpRun', { itpId, stageId, itemId });
+  const failedElsewhere = failedItems(outstanding).filter(
     one => one.stageId !== stage.id,
   );
   const linkedRow = stage.items.findIndex(item => item.id === linkedItemId);
@@ -51,26 +51,29 @@ export function useStage(run: ItpInHand, stage: Stage) {
     numberOf: (row: number) => `${index + 1}.${row + 1}`,
     defectsOn: (item: ChecklistItem) => defects.get(item.id) ?? [],
     failureOn: (item: ChecklistItem) =>
-      failures.find(one => one.stageId === stage.id && one.itemId === item.id),
-    raiseDefect(item: ChecklistItem, result: ItemResult | undefined) {
-      const { reading = null, photoIds = [] } = result ?? {};
-      const measured =
-        reading !== null && readingText(reading, item.measurement?.unit ?? '');
+      lotFailures.find(
+        one => one.stageId === stage.id && one.itemId === item.id,
+      ),
+    raiseDefect: (...failed: Parameters<typeof defectFor>) =>
       go.to('NewDefect', {
+        ...defectFor(...failed),
         projectId: itp.projectId,
-        title: [...dotted(item.text, measured)]
-          .slice(0, LIMITS.textCharacters)
-          .join(''),
         location: itp.location,
-        photoIds: photoIds.join(','),
         sourceItpId: itp.id,
         sourceStageId: stage.id,
-        sourceItemId: item.id,
-      });
-    },
+      }),
     openStage,
-    openItp: (itpId: string) => go.to('ItpRun', { itpId }),
-    openDefect: (defectId: string) => go.to('Defect', { defectId }),
+    openItp,
+    /** Opens it in the ITP where it is outstanding. */
+    openItem(one: Outstanding) {
+      const where =
+        one.kind === 'failure' ? one.fails.find(fail => !fail.clearedBy) : one;
+      if (where && where.itpId !== itp.id) {
+        openItp(where.itpId, one.stageId, one.itemId);
+      } else {
+        openStage(one.stageId, one.itemId);
+      }
+    },
     openDetails: () => go.to('ItpDetails', { itpId: itp.id }),
     reinspect: () => go.to('Reinspect', { itpId: itp.id }),
     back: go.back,

@@ -19,7 +19,7 @@ import type { ItpInHand } from '../hooks/useItp';
 import { useItpDetails } from '../hooks/useItpDetails';
 
 function ItpDetails({ run }: { run: ItpInHand }) {
-  const { itp, line, failures, previous, reinspections } = run;
+  const { itp, line, outstanding, previous, reinspections } = run;
   const view = useItpDetails(run);
   return (
     <Screen
@@ -41,7 +41,7 @@ function ItpDetails({ run }: { run: ItpInHand }) {
       }
     >
       <Card>
-        <Detail label="Status" value={standingText(line, failures)} />
+        <Detail label="Status" value={standingText(line, outstanding)} />
         <Detail label="Started" value={view.whoAndWhen(itp)} />
         <Detail
           label="Template"

@@ -73,7 +73,11 @@ export function ItpRegisterScreen() {
             }
           />
         }
-        bar={<Button icon={Plus} label="Start ITPs" onPress={register.start} />}
+        bar={
+          register.start && (
+            <Button icon={Plus} label="Start ITPs" onPress={register.start} />
+          )
+        }
       />
       {choosing && (
         <MenuSheet

@@ -1,0 +1,223 @@
+import { grouped } from '../records';
+import type { FailsKnown } from './failsKnown';
+import { itemKey, type ItemAddress } from './reinspection';
+import type { ItpSummary, StageSummary } from './summary';
+import type { UnseenFail } from './unseenFails';
+
+interface StandingFail {
+  itpId: string;
+  /** Which of the item's Fails in that ITP this is, from 1. */
+  times: number;
+  /** Only to compare with a pass or a closing that 0.1.0 stored, which kept no `failsKnown`. */
+  at: string | null;
+  unseen: UnseenFail | null;
+}
+
+type ClearedBy = 'defect' | 'reinspection' | null;
+
+/** An item's Fail in one ITP. */
+export interface Fail extends StandingFail {
+  clearedBy: ClearedBy;
+}
+
+/** An item that failed on a lot, however often and in whichever of its ITPs. */
+export interface Failure extends ItemAddress {
+  kind: 'failure';
+  fails: Fail[];
+  /** Null while it is outstanding. */
+  clearedBy: ClearedBy;
+}
+
+/** One value that a signed stage went without, because it comes later. */
+export interface AwaitedResult extends ItemAddress {
+  kind: 'result';
+  itpId: string;
+}
+
+/** Something that keeps a lot from conforming. */
+export type Outstanding = Failure | AwaitedResult;
+
+interface DefectStep {
+  from: string;
+  status: string;
+  note: string;
+  photoIds: readonly string[];
+}
+
+interface ItemDefect {
+  sourceItpId: string | null;
+  sourceStageId: string | null;
+  sourceItemId: string | null;
+  status: string;
+  history: readonly DefectStep[];
+  failsKnown: FailsKnown | null;
+}
+
+/** What is held on some lots. Each ITP comes with all that it follows from and all that follow from those. */
+export interface LotFacts {
+  lines: readonly ItpSummary[];
+  defects: readonly ItemDefect[];
+  unseenFails: readonly (UnseenFail & ItemAddress & { itpId: string })[];
+}
+
+export interface LotStanding {
+  /** Over the ITP and all that follow from it. */
+  outstanding: Outstanding[];
+  /** The same span, with the items that were put right. */
+  failures: Failure[];
+  /** With those of the ITPs that it follows from, and their other re-inspections. */
+  lotFailures: Failure[];
+}
+
+/** Whether a defect has a photo of its repair or a note of it, since it was last reopened. */
+export function showsRepair(history: readonly DefectStep[]): boolean {
+  const reopened = history
+    .map(({ from, status }) => status === 'open' && from !== 'open')
+    .lastIndexOf(true);
+  return history
+    .slice(reopened + 1)
+    .some(
+      ({ status, note, photoIds }) =>
+        photoIds.length > 0 ||
+        (['ready_for_check', 'closed'].includes(status) && /\S/.test(note)),
+    );
+}
+
+/** What someone who is shown this failure knows. */
+export const failsKnownOf = (failure: Failure | undefined): FailsKnown =>
+  Object.fromEntries(failure?.fails.map(one => [one.itpId, one.times]) ?? []);
+
+const knew = (known: FailsKnown, { itpId, times }: StandingFail) =>
+  (known[itpId] ?? 0) >= times;
+
+/** Whether the stage's pass of this item, signed or not, was given knowing of the Fail. */
+export const passAnswers = (
+  stage: StageSummary | undefined,
+  itemId: string,
+  fail: StandingFail,
+): boolean =>
+  !!stage?.passed.some(
+    pass =>
+      pass.itemId === itemId &&
+      (pass.failsKnown
+        ? knew(pass.failsKnown, fail)
+        : !!pass.at && !!fail.at && pass.at >= fail.at),
+  );
+
+const closingAnswers = (defect: ItemDefect, fail: StandingFail) =>
+  defect.failsKnown
+    ? knew(defect.failsKnown, fail) && showsRepair(defect.history)
+    : defect.sourceItpId === fail.itpId && fail.at !== null;
+
+/** The item and the Fail, for each that stands in one ITP. */
+const failsIn = (
+  { itpId, stages }: ItpSummary,
+  unseen: LotFacts['unseenFails'],
+) =>
+  stages.flatMap(({ id: stageId, failed, timesFailed }) => {
+    const fail = (itemId: string, at: string | null, late?: UnseenFail) => {
+      const times = (timesFailed?.[itemId] ?? 0) + (late?.timesSince ?? 0);
+      return {
+        item: { stageId, itemId },
+        fail: { itpId, times: Math.max(1, times), at, unseen: late ?? null },
+      };
+    };
+    return [
+      ...failed.map(({ itemId, at }) => fail(itemId, at)),
+      ...unseen
+        .filter(one => one.stageId === stageId)
+        .filter(one => !failed.some(seen => seen.itemId === one.itemId))
+        .map(one => fail(one.itemId, one.at, one)),
+    ];
+  });
+
+/** One lot's failed items, in the order of its stages. */
+function failuresOn({ lines, defects, unseenFails }: LotFacts): Failure[] {
+  const unseenIn = grouped(unseenFails, one => one.itpId);
+  const defectsOn = grouped(
+    defects,
+    one => `${one.sourceStageId}/${one.sourceItemId}`,
+  );
+  const found = lines.flatMap(line =>
+    failsIn(line, unseenIn.get(line.itpId) ?? []),
+  );
+  return [...grouped(found, one => itemKey(one.item)).values()].flatMap(all =>
+    all.slice(0, 1).map(({ item }): Failure => {
+      const passed = (fail: StandingFail) =>
+        lines.some(({ itpId, stages }) => {
+          const stage = stages.find(({ id }) => id === item.stageId);
+          return (
+            itpId !== fail.itpId &&
+            stage?.progress === 'signed' &&
+            passAnswers(stage, item.itemId, fail)
+          );
+        });
+      const raised = defectsOn.get(itemKey(item)) ?? [];
+      const repaired = (fail: StandingFail) =>
+        raised.every(defect => defect.status === 'closed') &&
+        raised.some(defect => closingAnswers(defect, fail));
+      const fails = all.map(({ fail }): Fail => {
+        const byDefect = repaired(fail) ? 'defect' : null;
+        return { ...fail, clearedBy: passed(fail) ? 'reinspection' : byDefect };
+      });
+      const ways = fails.map(fail => fail.clearedBy);
+      const way = ways.includes('defect') ? 'defect' : 'reinspection';
+      const clearedBy = ways.includes(null) ? null : way;
+      return { kind: 'failure', ...item, fails, clearedBy };
+    }),
+  );
+}
+
+const awaitedIn = ({ itpId, stages }: ItpSummary): AwaitedResult[] =>
+  stages.flatMap(({ id: stageId, awaited = [] }) =>
+    awaited.map(itemId => ({ kind: 'result', itpId, stageId, itemId })),
+  );
+
+/**
+ * What is outstanding on each ITP in `facts`, by its id. Every screen, count, CSV and PDF asks this.
+ * A Fail is cleared only by something that knew of it: a signed pass in any ITP of the lot, or
+ * the item's defects all being closed, with a note or photo.
+ */
+export function lotStandings(facts: LotFacts): Map<string, LotStanding> {
+  const ids = new Set(facts.lines.map(line => line.itpId));
+  const after = grouped(facts.lines, line => line.previousItpId);
+  const defectsOf = grouped(facts.defects, one => one.sourceItpId);
+  const unseenOf = grouped(facts.unseenFails, one => one.itpId);
+  const withLater = (line: ItpSummary): ItpSummary[] => [
+    line,
+    ...(after.get(line.itpId) ?? []).flatMap(withLater),
+  ];
+  const standings = new Map<string, LotStanding>();
+  for (const first of facts.lines) {
+    if (ids.has(first.previousItpId ?? '')) {
+      continue;
+    }
+    const lines = withLater(first);
+    const lotFailures = failuresOn({
+      lines,
+      defects: lines.flatMap(line => defectsOf.get(line.itpId) ?? []),
+      unseenFails: lines.flatMap(line => unseenOf.get(line.itpId) ?? []),
+    });
+    for (const line of lines) {
+      const span = withLater(line);
+      const failures = lotFailures.filter(({ fails }) =>
+        fails.some(fail => span.some(one => one.itpId === fail.itpId)),
+      );
+      const outstanding = [
+        ...failures.filter(failure => failure.clearedBy === null),
+        ...span.flatMap(awaitedIn),
+      ];
+      standings.set(line.itpId, { outstanding, failures, lotFailures });
+    }
+  }
+  return standings;
+}
+
+export const NOTHING_OUTSTANDING: LotStanding = {
+  outstanding: [],
+  failures: [],
+  lotFailures: [],
+};
+
+export const failedItems = (outstanding: readonly Outstanding[]): Failure[] =>
+  outstanding.filter(one => one.kind === 'failure');
