@@ -13,9 +13,9 @@ const tries = fc.array(
   },
 );
 
-test('whatever is tried, history is an unbroken chain in which only staff close or reopen', () => {
-  fc.assert(
-    fc.property(tries, entries => {
+test('whatever is tried, history is an unbroken chain in which only staff close or reopen', async () => {
+  await fc.assert(
+    fc.asyncProperty(tries, async entries => {
       let defect = { status: 'open', history: [], closedBy: null };
       for (const { role: by, ...entry } of entries) {
         const merged = {
@@ -23,8 +23,9 @@ test('whatever is tried, history is an unbroken chain in which only staff close 
           history: [...defect.history, { ...entry, by }],
         };
         try {
-          defect = defectType.rules(merged, {
+          defect = await defectType.rules(merged, {
             before: defect,
+            patch: {},
             actor: { role: by },
           });
         } catch (error) {
