@@ -25,7 +25,7 @@ export function TimelineRow({
       <Words
         kind="tag"
         maxFontSizeMultiplier={FIXED_TEXT_SCALE}
-        className="w-12 pt-3.5"
+        className="w-[58px] pt-3.5"
       >
         {when}
       </Words>

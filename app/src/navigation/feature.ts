@@ -50,6 +50,8 @@ export interface DiaryLook {
   tone: Tone;
   /** What follows the count where a run folds into one row, such as "stages signed". Without it, the kind never folds. */
   many?: string;
+  /** Whether `many` counts people, so that one who came twice is one. */
+  ofPeople?: boolean;
   /** Another kind whose runs this one joins: "14 signed in, 2 inducted". */
   foldsWith?: string;
 }

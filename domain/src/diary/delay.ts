@@ -8,7 +8,7 @@ import {
   type RecordOf,
   type RecordReader,
 } from '../records';
-import { addDays, siteClock, siteDate, siteInstant } from '../time';
+import { addDays, siteClock, siteDate, siteInstant, type Span } from '../time';
 import { correctableFields, loggedEvents } from './correctable';
 import { hoursText, minutesCovered } from './hours';
 
@@ -49,6 +49,12 @@ export const delaySpan = ({ from, to }: Pick<Delay, 'from' | 'to'>) => ({
   from,
   until: to,
 });
+
+/** A delay with the one midnight that matters to the day that starts at `from`, whichever zone it was logged in. */
+export function delayOnDay(delay: Delay, { from }: Span): Delay {
+  const midnights = delay.from < from && from < delay.to ? [from] : [];
+  return delay.midnights.includes(from) ? delay : { ...delay, midnights };
+}
 
 const zoneOf = async ({ projectId }: Delay, reader: RecordReader) =>
   (await reader.get(projectType, projectId))?.timeZone ?? 'UTC';

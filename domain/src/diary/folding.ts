@@ -1,10 +1,11 @@
 import { dotted, grouped } from '../records';
+import { looseName } from '../safety';
 import type { DiaryLine } from './line';
 
 /** How a kind of entry folds: see the app's `DiaryLook`. */
 export type FoldingOf = (
   kind: string,
-) => { many?: string; foldsWith?: string } | undefined;
+) => { many?: string; foldsWith?: string; ofPeople?: boolean } | undefined;
 
 const SHORTEST_RUN = 3;
 
@@ -27,7 +28,11 @@ function summarise(
   entries: DiaryLine[],
   foldingOf: FoldingOf,
 ): Run {
-  const kinds = largestFirst(grouped(entries, entry => entry.kind));
+  const counted = grouped(entries, ({ key, kind, title, detail }) =>
+    foldingOf(kind)?.ofPeople ? looseName(`${title}\n${detail}`) : key,
+  );
+  const once = [...counted.values()].flatMap(same => same.slice(0, 1));
+  const kinds = largestFirst(grouped(once, entry => entry.kind));
   const [kind, most] = kinds[0] ?? [first.kind, entries];
   const details = largestFirst(grouped(most, entry => entry.detail));
   return {
@@ -48,15 +53,16 @@ function summarise(
   };
 }
 
-/** Folds each run of three or more entries of one kind. The order is kept. */
+/** Folds each run of three or more entries of one kind, but for those whose keys are in `apart`. The order is kept. */
 export function foldRuns(
   entries: readonly DiaryLine[],
   foldingOf: FoldingOf,
+  apart?: { has(key: string): boolean },
 ): (DiaryLine | Run)[] {
   const runs: { family: string; first: DiaryLine; all: DiaryLine[] }[] = [];
   for (const entry of entries) {
     const { many, foldsWith = entry.kind } = foldingOf(entry.kind) ?? {};
-    const family = many ? foldsWith : entry.key;
+    const family = many && !apart?.has(entry.key) ? foldsWith : entry.key;
     const last = runs[runs.length - 1];
     if (last?.family === family) {
       last.all.push(entry);

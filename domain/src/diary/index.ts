@@ -1,5 +1,7 @@
 export * from './addenda';
 export * from './correctable';
+export * from './copying';
+export * from './dayFrame';
 export * from './delay';
 export * from './delivery';
 export * from './diaryDay';
@@ -12,6 +14,8 @@ export * from './logged';
 export * from './range';
 export * from './resources';
 export * from './search';
+export * from './noWork';
+export * from './signedEntries';
 export * from './signoff';
 export * from './siteDay';
 export * from './sitePhoto';

@@ -8,7 +8,9 @@ import {
   LIMITS,
   notInDiary,
   STAFF,
+  timeZoneSchema,
   type RecordOf,
+  type RecordReader,
   type RuleContext,
 } from '../records';
 import { formatDay, siteDate } from '../time';
@@ -19,6 +21,8 @@ const MANY = { max: 100_000 };
 const fields = {
   projectId: field.project(),
   date: field.date('Date').fixed(),
+  /** The zone that the signer saw the day in. */
+  timeZone: field.data<string>('Time zone', timeZoneSchema).sparse(),
   /** The day's sign-offs that the signer had seen. With any, this one signs an addendum. */
   follows: field.list(field.ref('Follows', 'diarySignoff'), MANY),
   /** Weather, the register, crews and plant. */
@@ -90,3 +94,9 @@ export const diarySignoffType = defineRecord(fields, {
   },
   diary: notInDiary,
 });
+
+export const signoffsOn = (
+  reader: RecordReader,
+  projectId: string,
+  date: string,
+) => reader.list(diarySignoffType, { projectId, parentKey: date });

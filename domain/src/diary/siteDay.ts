@@ -1,15 +1,15 @@
-import type { Project } from '../projects';
-import { grouped, type RecordReader, type RecordWrite } from '../records';
-import { readDayOnSite, type DayOnSite } from '../safety';
-import { siteDate, siteDaysSpan, type Span } from '../time';
+import { projectType, type Project } from '../projects';
 import {
-  addendaOf,
-  bySigning,
-  saysTheSame,
-  type Addendum,
-  type DayLines,
-} from './addenda';
-import { delaySpan, delayType, type Delay } from './delay';
+  grouped,
+  RecordOverlay,
+  type RecordReader,
+  type RecordWrite,
+} from '../records';
+import { readDayOnSite, type DayOnSite } from '../safety';
+import { siteDate, type Span } from '../time';
+import { addendaOf, bySigning, type Addendum, type DayLines } from './addenda';
+import { dayFrame } from './dayFrame';
+import { delayOnDay, delaySpan, delayType, type Delay } from './delay';
 import { diaryDayId, diaryDayType, type DiaryDay } from './diaryDay';
 import {
   correctionOf,
@@ -18,16 +18,18 @@ import {
   nameOfMember,
   writtenLines,
 } from './entries';
-import { byTime, type DiaryLine } from './line';
+import { byTime } from './line';
 import { minutesCovered } from './hours';
 import { LOGGED_TYPES } from './logged';
-import { diarySignoffType, type DiarySignoff } from './signoff';
+import { signoffsOn, type DiarySignoff } from './signoff';
 import { registerFact, workforceOf, type Workforce } from './workforce';
 
 /** A day as it stands, with what has been signed of it. */
 export interface SiteDay extends DayLines {
   projectId: string;
   date: string;
+  /** The zone that its times are told in. */
+  timeZone: string;
   span: Span;
   written: DiaryDay | undefined;
   register: DayOnSite;
@@ -67,18 +69,38 @@ async function dateRemoval(
     : addendum;
 }
 
-/** Puts a day together. `sources` must hold every record that has an entry on it. */
+/** A reader for which the project is in this zone, so that entries describe their times in it. */
+async function inZone(
+  reader: RecordReader,
+  projectId: string,
+  timeZone: string,
+) {
+  const project = await reader.get(projectType, projectId);
+  if (!project || project.timeZone === timeZone) {
+    return reader;
+  }
+  const overlay = new RecordOverlay(reader);
+  overlay.put(projectType, { ...project, timeZone });
+  return overlay;
+}
+
+/** Puts a day together. `sources` must hold every record that has an entry within its frame's `reach`. */
 export async function composeDay(
   project: Pick<Project, 'id' | 'timeZone'>,
   date: string,
   sources: readonly RecordWrite[],
-  reader: RecordReader,
+  stored: RecordReader,
 ): Promise<SiteDay> {
-  const { id: projectId, timeZone } = project;
-  const span = siteDaysSpan(date, date, timeZone);
+  const projectId = project.id;
+  const { timeZone, span } = await dayFrame(stored, project, date);
+  const reader = await inZone(stored, projectId, timeZone);
+  const onDay = sources.map(({ type, record }) => ({
+    type,
+    record: type === delayType ? delayOnDay(record as Delay, span) : record,
+  }));
   const dayId = diaryDayId(projectId, date);
   const written = await reader.get(diaryDayType, dayId);
-  const register = await readDayOnSite(reader, project, date, span.until);
+  const register = await readDayOnSite(reader, project, date, span.until, span);
   const { notes, facts } = await writtenLines(written, timeZone, reader);
   if (register.people.length > 0) {
     facts.splice(
@@ -87,17 +109,16 @@ export async function composeDay(
       lineOfDay(dayId, registerFact(register)),
     );
   }
-  const entries = [
-    ...(await diaryEntries(sources, span, reader)),
-    ...notes,
-  ].sort(byTime);
+  const entries = [...(await diaryEntries(onDay, span, reader)), ...notes].sort(
+    byTime,
+  );
   const delays = sources
     .filter(({ type }) => type === delayType)
     .map(({ record }) => record as Delay)
+    .filter(({ id }) => entries.some(({ recordId }) => recordId === id))
     .sort((a, b) => (a.from < b.from ? -1 : 1));
-  const signoffs = (
-    await reader.list(diarySignoffType, { projectId, parentKey: date })
-  ).sort(bySigning);
+  const signoffs = await signoffsOn(reader, projectId, date);
+  signoffs.sort(bySigning);
   const addenda: Addendum[] = [];
   for (const addendum of addendaOf({ facts, entries }, signoffs)) {
     addenda.push(
@@ -109,6 +130,7 @@ export async function composeDay(
   return {
     projectId,
     date,
+    timeZone,
     span,
     written,
     facts,
@@ -120,25 +142,6 @@ export async function composeDay(
     signoffs,
     addenda,
   };
-}
-
-/** The entries as first signed, or as they stand while the day is open. Sign-offs made apart are laid together. */
-export function frozenEntries({ entries, signoffs }: SiteDay): DiaryLine[] {
-  const firsts = signoffs.filter(({ follows }) => follows.length === 0);
-  if (firsts.length === 0) {
-    return entries;
-  }
-  const standing = new Map(entries.map(entry => [entry.key, entry]));
-  const versions = grouped(
-    firsts.flatMap(signoff => signoff.entries),
-    entry => entry.key,
-  );
-  return [...versions]
-    .flatMap(([key, all]) => {
-      const now = standing.get(key);
-      return all.find(one => now && saysTheSame(one, now)) ?? all.slice(0, 1);
-    })
-    .sort(byTime);
 }
 
 /** Sorts records by the site dates on which they have entries. */

@@ -6,10 +6,9 @@ import {
   field,
   notInDiary,
   randomCode,
-  stringThat,
+  timeZoneSchema,
   type RecordOf,
 } from '../records';
-import { isTimeZone } from '../time';
 
 export const newInductionCode = () => randomCode(12);
 
@@ -20,12 +19,7 @@ const fields = {
   name: field.text('Project name'),
   siteAddress: field.note('Site address', { long: false }),
   startDate: field.date('Start date').optional(),
-  timeZone: field
-    .data<string>(
-      'Time zone',
-      stringThat(isTimeZone, 'must be a zone such as Australia/Sydney'),
-    )
-    .orElse(() => 'UTC'),
+  timeZone: field.data<string>('Time zone', timeZoneSchema).orElse(() => 'UTC'),
   status: field
     .choice('Status', {
       active: 'Active',
@@ -45,7 +39,7 @@ const fields = {
   wasArchived: field.flag('Archived when deleted').serverSet().addedLater(),
   /** Set once the zone has changed, for sign-offs that do not say which they were made in. */
   firstTimeZone: field
-    .data<string>('First time zone', Joi.string())
+    .data<string>('First time zone', timeZoneSchema)
     .optional()
     .serverSet()
     .addedLater(),

@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import { refuse, type Refusal } from '../errors/refusal';
-import { isCalendarDate } from '../time';
+import { isCalendarDate, isTimeZone } from '../time';
 import { isId } from './ids';
 import { LIMITS } from './limits';
 
@@ -42,6 +42,11 @@ export const keySchema = stringThat(
 export const dateSchema = stringThat(
   isCalendarDate,
   'must be a date, such as 2027-01-31',
+);
+
+export const timeZoneSchema = stringThat(
+  isTimeZone,
+  'must be a zone such as Australia/Sydney',
 );
 
 const INSTANT =

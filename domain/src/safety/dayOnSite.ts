@@ -120,8 +120,8 @@ export async function readDayOnSite(
   project: Pick<Project, 'id' | 'timeZone'>,
   date: string,
   now: string,
+  day = siteDaysSpan(date, date, project.timeZone),
 ): Promise<DayOnSite> {
-  const day = siteDaysSpan(date, date, project.timeZone);
   const visits: SiteAttendance[][] = [];
   for (
     let parentKey = day.from.slice(0, 10);

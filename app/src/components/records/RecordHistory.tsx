@@ -45,8 +45,8 @@ export function RecordHistory({
               at,
               timeZone,
               siteDate(at, timeZone).startsWith(thisYear)
-                ? 'D MMM\nH:mm'
-                : 'D MMM\nYYYY\nH:mm',
+                ? 'D MMM\nh:mm a'
+                : 'D MMM\nYYYY\nh:mm a',
             )}
             tone={look?.tone ?? 'quiet'}
           >

@@ -30,7 +30,8 @@ declare module '../../navigation/routes' {
   interface Routes {
     /** Today, for the project last opened, unless told otherwise. */
     Diary: { projectId?: string; date?: string } | undefined;
-    DiaryDay: { projectId: string; date?: string };
+    /** `entry` is the key of a line to bring into view. */
+    DiaryDay: { projectId: string; date?: string; entry?: string };
     DiarySearch: { projectId: string };
     UnsignedDays: { projectId: string };
     LogOnSite: { projectId: string; table: string; date?: string };

@@ -79,11 +79,12 @@ export const inductionsFeature: Feature = {
     },
   ],
   diaryLooks: {
-    signedIn: { icon: LogIn, tone: 'quiet', many: 'signed in' },
+    signedIn: { icon: LogIn, tone: 'quiet', many: 'signed in', ofPeople: true },
     inducted: {
       icon: HardHat,
       tone: 'primary',
       many: 'inducted',
+      ofPeople: true,
       foldsWith: 'signedIn',
     },
   },

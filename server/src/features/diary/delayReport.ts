@@ -54,7 +54,7 @@ async function delayedDay(
   day: SiteDay,
   source: DocumentSource,
 ): Promise<MaybeBlock[]> {
-  const { timeZone } = source.project;
+  const { timeZone } = day;
   const page = { date: day.date, timeZone };
   const rows = day.entries
     .filter(({ kind }) => kind === 'delay' || kind === 'photos')

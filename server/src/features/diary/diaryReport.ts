@@ -29,10 +29,9 @@ export const NOT_SIGNED: MaybeBlock = {
 
 async function signoffBlocks(
   signoff: DiarySignoff,
-  { date, signoffs }: SiteDay,
+  { date, timeZone, signoffs }: SiteDay,
   source: DocumentSource,
 ): Promise<MaybeBlock[]> {
-  const { timeZone } = source.project;
   const page = { date, timeZone };
   const isAddendum = signoff.follows.length > 0;
   return [
@@ -49,7 +48,7 @@ async function wholeDay(
   day: SiteDay,
   source: DocumentSource,
 ): Promise<MaybeBlock[]> {
-  const page = { date: day.date, timeZone: source.project.timeZone };
+  const page = { date: day.date, timeZone: day.timeZone };
   if (day.signoffs.length === 0) {
     return [NOT_SIGNED, ...dayBlocks(standing(day), page)];
   }

@@ -61,7 +61,13 @@ export async function readDays(
   const dates = datesOfRange(range);
   const reader = new RecordOverlay(stored);
   const { timeZone } = project;
-  const span = siteDaysSpan(range.first, range.last, timeZone);
+  // Once the zone has changed, a day's records may fall on these dates around it.
+  const near = project.firstTimeZone ? [-2, -1, 0, 1] : [0];
+  const span = siteDaysSpan(
+    addDays(range.first, Math.min(...near)),
+    addDays(range.last, Math.max(...near)),
+    timeZone,
+  );
   const byDate = sourcesByDate(
     await readAround(db, project, span),
     span,
@@ -69,7 +75,9 @@ export async function readDays(
   );
   const days: SiteDay[] = [];
   for (const date of dates) {
-    const sources = byDate.get(date) ?? [];
+    const sources = [
+      ...new Set(near.flatMap(by => byDate.get(addDays(date, by)) ?? [])),
+    ];
     if (
       range.report === 'diary' ||
       sources.some(one => one.type === delayType)
@@ -77,5 +85,5 @@ export async function readDays(
       days.push(await composeDay(project, date, sources, reader));
     }
   }
-  return days;
+  return days.filter(day => range.report === 'diary' || day.delays.length > 0);
 }

@@ -21,7 +21,7 @@ export const sealableDay: Sealable<DiarySignoff> = {
   type: diarySignoffType,
   async describe(signoff, { reader, company, project }) {
     const { projectId, date, follows } = signoff;
-    const page = { date, timeZone: project.timeZone };
+    const page = { date, timeZone: signoff.timeZone ?? project.timeZone };
     const earlier = (
       await reader.list(diarySignoffType, { projectId, parentKey: date })
     )

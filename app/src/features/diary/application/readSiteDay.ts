@@ -2,11 +2,11 @@ import {
   asBag,
   composeDay,
   counted,
+  dayFrame,
   isListedProject,
   projectType,
   RecordOverlay,
   siteDate,
-  siteDaysSpan,
 } from '@site-records/domain';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
 import { CAUGHT_UP_SETTING } from '../../../infrastructure/sync/pullChanges';
@@ -30,15 +30,11 @@ export async function readSiteDay(
   date: string,
 ) {
   const whole = !!(await records.setting(CAUGHT_UP_SETTING));
-  const span = siteDaysSpan(date, date, timeZone);
-  const sources = await records.inDiary(projectId, span);
   const project = { id: projectId, timeZone };
-  const day = await composeDay(
-    project,
-    date,
-    sources,
-    new RecordOverlay(records),
-  );
+  const reader = new RecordOverlay(records);
+  const { reach } = await dayFrame(reader, project, date);
+  const sources = await records.inDiary(projectId, reach);
+  const day = await composeDay(project, date, sources, reader);
   return {
     ...day,
     /** Until the first sync ends, a line that has yet to arrive would pass for one that was removed. */

@@ -65,7 +65,7 @@ export async function signOffDay(
   shown: SiteDay,
   signature: Signature,
 ): Promise<string> {
-  const { projectId, date, facts, entries, delayMinutes } = shown;
+  const { projectId, date, timeZone, facts, entries, delayMinutes } = shown;
   const photos = [];
   for (const id of new Set(entries.flatMap(entry => entry.photoIds))) {
     const file = await describeFile(device.records, id);
@@ -76,6 +76,7 @@ export async function signOffDay(
   return device.writer.create(diarySignoffType, {
     projectId,
     date,
+    timeZone,
     follows: shown.signoffs.map(({ id }) => id),
     facts,
     entries,

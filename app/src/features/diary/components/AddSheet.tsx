@@ -36,7 +36,7 @@ export function AddSheet({ view, onClose }: Props) {
           kind="plain"
           icon={view.lookOf('noWork').icon}
           label="No work on site"
-          onPress={closeAnd(() => view.mark('no_work'))}
+          onPress={closeAnd(view.markNoWork)}
         />
       )}
     </Sheet>

@@ -1,7 +1,6 @@
 import {
   addendumDate,
   dotted,
-  formatAtSite,
   provenance,
   signoffTitle,
   siteClock,
@@ -24,7 +23,7 @@ function AddendumCard({
   view: SiteDayView;
 }) {
   const { line, change } = addendum;
-  const { timeZone } = view.project;
+  const { timeZone } = view;
   return (
     <EntryCard
       testID="addendum"
@@ -43,10 +42,8 @@ function AddendumCard({
 }
 
 export function DayRowView({ row, view }: { row: DayRow; view: SiteDayView }) {
-  const { project, date, lookOf } = view;
-  const { timeZone } = project;
-  const timeOf = (at: string | null) =>
-    at ? formatAtSite(at, timeZone, 'H:mm') : '–';
+  const { project, date, timeZone, lookOf } = view;
+  const timeOf = (at: string | null) => (at ? siteClock(at, timeZone) : '–');
 
   switch (row.is) {
     case 'label':
@@ -56,20 +53,28 @@ export function DayRowView({ row, view }: { row: DayRow; view: SiteDayView }) {
         </View>
       );
     case 'entry': {
-      const { entry, inRun } = row;
+      const { entry, inRun, correction } = row;
+      const gone = correction?.change === 'removed';
       const look = lookOf(entry.kind);
       return (
         <TimelineRow
           testID="diary entry"
           when={timeOf(entry.at)}
-          tone={inRun ? 'quiet' : look.tone}
+          tone={inRun || gone ? 'quiet' : look.tone}
         >
           <EntryCard
             look={look}
-            title={entry.title}
+            title={gone ? `Removed: ${entry.title}` : entry.title}
             detail={entry.detail}
             byline={entry.byName}
-            warning={provenance(entry, date, timeZone)}
+            warning={
+              correction
+                ? dotted(
+                    addendumDate(correction, timeZone),
+                    wasText(correction, timeZone),
+                  )
+                : provenance(entry, date, timeZone)
+            }
             photoIds={entry.photoIds}
             onPdf={view.pdfOpener(entry)}
             onPress={view.opener(entry)}

@@ -4,13 +4,16 @@ import {
   formatDay,
   hoursText,
   peopleText,
+  signsOfWork,
   type SiteDay,
 } from '@site-records/domain';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { SignSheet } from '../../../components/media/SignSheet';
 import { Notice } from '../../../components/Notice';
 import type { SiteDayView } from '../hooks/useSiteDay';
 import { AddSheet } from './AddSheet';
 import { DateSheet } from './DateSheet';
+import { DelaysSheet } from './DelaysSheet';
 import { CopySheet, CrewSheet, PlantSheet } from './ResourceSheets';
 import { ShareSheet } from './ShareSheet';
 import { NoteSheet, WeatherSheet, WorkforceSheet } from './WritingSheets';
@@ -67,6 +70,18 @@ export function DaySheets({ view }: { view: SiteDayView }) {
       return <PlantSheet {...props} item={day.written?.plant.find(isEdited)} />;
     case 'copy':
       return <CopySheet {...props} />;
+    case 'delays':
+      return <DelaysSheet view={view} {...props} />;
+    case 'noWork':
+      return (
+        <ConfirmSheet
+          title="No work on site?"
+          consequence={`This day already shows ${signsOfWork(day)}. All of it stays in the diary.`}
+          confirmLabel="Mark as no work"
+          onConfirm={() => view.mark('no_work')}
+          onClose={onClose}
+        />
+      );
     case 'share':
       return <ShareSheet {...props} today={view.today} />;
     case 'sign': {

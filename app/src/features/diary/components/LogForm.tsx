@@ -13,6 +13,7 @@ import { FormScreen } from '../../../components/FormScreen';
 import type { FieldsForm } from '../../../hooks/useFieldsForm';
 import { useRecord } from '../../../hooks/useRecords';
 import { useGo } from '../../../navigation/useGo';
+import { useFollowingEnd } from '../hooks/useFollowingEnd';
 import { useSupplierSuggestions } from '../hooks/useLogOnSite';
 
 type Input = Omit<FieldProps<string>, 'label'>;
@@ -52,15 +53,22 @@ interface Props<Values extends Bag> {
   form: FieldsForm<Values>;
   names: readonly string[];
   projectId: string;
+  /** Whether it corrects what was saved before. */
+  correcting?: boolean;
 }
 
 export function LogForm<Values extends Bag>({
   names,
   projectId,
+  correcting = false,
   ...screen
 }: Props<Values>) {
-  const { form } = screen;
   const project = useRecord(projectType, projectId).data;
+  const form = useFollowingEnd(
+    screen.form,
+    project?.timeZone ?? 'UTC',
+    correcting,
+  );
   function inputFor(name: string) {
     const input = bound<string>(form, name);
     switch (name) {

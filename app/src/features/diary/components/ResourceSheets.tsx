@@ -60,7 +60,7 @@ export function PlantSheet({
 }
 
 export function CopySheet(props: DaySheetProps) {
-  const { read, crews, plant, copy } = useCopyResources(props);
+  const { read, crews, plant, already, copy } = useCopyResources(props);
   const from = read.data && formatDay(read.data.date, 'ddd D MMMM');
   const any = crews.length + plant.length > 0;
   return (
@@ -87,6 +87,12 @@ export function CopySheet(props: DaySheetProps) {
       {plant.map(({ id, name, state }) => (
         <Detail key={id} label="Plant" value={`${name}, ${state}`} />
       ))}
+      {any && already.length > 0 && (
+        <Words
+          kind="small"
+          ink="quiet"
+        >{`Already on this day: ${already.join(', ')}.`}</Words>
+      )}
       {from === undefined && <Waiting read={read} />}
       {from !== undefined && !any && (
         <Words ink="quiet">

@@ -1,8 +1,9 @@
-import { DIARY_REPORTS } from '@site-records/domain';
+import { counted, DIARY_REPORTS } from '@site-records/domain';
 import { Chips } from '../../../components/Chips';
 import { bound, FormField } from '../../../components/fields/FormField';
 import { Labelled } from '../../../components/fields/Labelled';
 import { SubmitBar } from '../../../components/FormScreen';
+import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { Words } from '../../../components/Words';
 import type { DaySheetProps } from '../hooks/useDayForms';
@@ -17,12 +18,28 @@ export function ShareSheet({
   today,
   ...props
 }: DaySheetProps & { today: string }) {
-  const { form, presets, preset, choosePreset } = useShareDiary(props, today);
+  const { form, unsent, presets, preset, choosePreset } = useShareDiary(
+    props,
+    today,
+  );
   return (
     <Sheet
       title="Share a PDF"
       onClose={props.onClose}
-      bar={<SubmitBar form={form} label="Share PDF" />}
+      bar={
+        <>
+          {!!unsent && (
+            <Notice
+              tone="hold"
+              text={`${counted(unsent, 'picture')} not yet uploaded, from this device or another, would print as missing.`}
+            />
+          )}
+          <SubmitBar
+            form={form}
+            label={unsent ? 'Share anyway' : 'Share PDF'}
+          />
+        </>
+      }
     >
       <Labelled hint={HOLDS[form.values.report]}>
         <Chips

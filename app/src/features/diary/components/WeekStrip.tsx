@@ -1,4 +1,5 @@
 import { formatDay } from '@site-records/domain';
+import FilePlus from 'lucide-react-native/icons/file-plus';
 import Lock from 'lucide-react-native/icons/lock';
 import Minus from 'lucide-react-native/icons/minus';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -6,10 +7,11 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
 import { Words } from '../../../components/Words';
-import type { DayState } from '../application/readCalendar';
+import type { DayStates } from '../hooks/useDays';
 
 export const DAY_MARKS = {
   signed: { icon: Lock, ink: 'pass', words: 'signed' },
+  amended: { icon: FilePlus, ink: 'hold', words: 'addendum to sign' },
   unsigned: { icon: PenLine, ink: 'hold', words: 'not signed off' },
   no_work: { icon: Minus, ink: 'quiet', words: 'no work on site' },
   entries: { icon: null, ink: 'primary', words: 'has entries' },
@@ -37,7 +39,7 @@ interface Props {
   week: readonly string[];
   chosen: string;
   today: string;
-  states: Record<string, DayState>;
+  states: DayStates;
   onPick(date: string): void;
   /** In a month's grid, which names the weekdays once: whether a day is in that month. */
   inMonth?(date: string): boolean;

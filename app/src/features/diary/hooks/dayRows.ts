@@ -1,6 +1,7 @@
 import {
   addendaSignedBy,
   foldRuns,
+  correctedEntries,
   frozenEntries,
   type Addendum,
   type DiaryLine,
@@ -12,7 +13,7 @@ import {
 
 export type DayRow = { key: string } & (
   | { is: 'label'; text: string; count?: number }
-  | { is: 'entry'; entry: DiaryLine; inRun: boolean }
+  | { is: 'entry'; entry: DiaryLine; inRun: boolean; correction?: Addendum }
   | { is: 'run'; run: Run; open: boolean }
   | { is: 'resource'; fact: DiaryLine }
   | { is: 'addendum'; addendum: Addendum }
@@ -26,13 +27,6 @@ const section = (
 ): DayRow[] =>
   rows.length > 0 ? [{ is: 'label', key: text, text, count }, ...rows] : [];
 
-const entryRow = (entry: DiaryLine, inRun: boolean): DayRow => ({
-  is: 'entry',
-  key: entry.key,
-  entry,
-  inRun,
-});
-
 const addendumRows = (addenda: Addendum[], signedIn: string): DayRow[] =>
   addenda.map(addendum => ({
     is: 'addendum',
@@ -43,38 +37,50 @@ const addendumRows = (addenda: Addendum[], signedIn: string): DayRow[] =>
 interface View {
   isToday: boolean;
   foldingOf: FoldingOf;
-  /** The keys of the runs that are unfolded. */
-  opened: readonly string[];
+  /** The keys of the runs that have been tapped open or, for the one that holds `sought`, shut. */
+  toggled: readonly string[];
+  /** The key of a line that was searched for. */
+  sought?: string;
 }
 
 /** The day from top to bottom: what is still to sign, the timeline, crews and plant, then each sign-off. */
 export function dayRows(
-  day: SiteDay,
-  { isToday, foldingOf, opened }: View,
+  day: SiteDay & { whole: boolean },
+  { isToday, foldingOf, toggled, sought }: View,
 ): DayRow[] {
   const { signoffs } = day;
-  const entries = frozenEntries(day);
-  const timeline = foldRuns(entries, foldingOf).flatMap((one): DayRow[] => {
-    if (!('entries' in one)) {
-      return [entryRow(one, false)];
-    }
-    const open = opened.includes(one.key);
-    return [
-      { is: 'run', key: `run ${one.key}`, run: one, open },
-      ...(open ? one.entries.map(entry => entryRow(entry, true)) : []),
-    ];
+  const { entries, corrections } = day.whole
+    ? correctedEntries(day)
+    : { entries: frozenEntries(day), corrections: new Map<string, Addendum>() };
+  const entryRow = (entry: DiaryLine, inRun: boolean): DayRow => ({
+    is: 'entry',
+    key: entry.key,
+    entry,
+    inRun,
+    correction: corrections.get(entry.key),
   });
+  const timeline = foldRuns(entries, foldingOf, corrections).flatMap(
+    (one): DayRow[] => {
+      if (!('entries' in one)) {
+        return [entryRow(one, false)];
+      }
+      const open =
+        toggled.includes(one.key) !==
+        one.entries.some(({ key }) => key === sought);
+      return [
+        { is: 'run', key: `run ${one.key}`, run: one, open },
+        ...(open ? one.entries.map(entry => entryRow(entry, true)) : []),
+      ];
+    },
+  );
   const resources = day.facts
     .filter(({ kind }) => kind === 'crew' || kind === 'plant')
     .map((fact): DayRow => ({ is: 'resource', key: fact.key, fact }));
   const open = isToday ? 'Today on site' : 'On site';
+  const signed = corrections.size > 0 ? 'As signed, with changes' : 'As signed';
   return [
     ...section('Addenda to sign', addendumRows(day.addenda, 'unsigned')),
-    ...section(
-      signoffs.length > 0 ? 'As signed' : open,
-      timeline,
-      entries.length,
-    ),
+    ...section(signoffs.length > 0 ? signed : open, timeline, entries.length),
     ...section('Crews and plant', resources),
     ...signoffs.flatMap((signoff): DayRow[] => [
       {

@@ -4,7 +4,7 @@ import {
   newId,
   noteFields,
   plantFields,
-  stillThere,
+  resourcesToCopy,
   type Crew,
   type Plant,
   type SiteDay,
@@ -120,16 +120,12 @@ export function usePlantForm(props: DaySheetProps, item?: Plant) {
   return { form, remove: item && (() => remove.run(item)) };
 }
 
-const notAmong = <Row extends Crew | Plant>(rows: Row[] = [], today?: Row[]) =>
-  rows.filter(row => !stillThere(today).some(({ id }) => id === row.id));
-
 export function useCopyResources({ day, onClose }: DaySheetProps) {
   const device = useDevice();
   const read = useRead(readLastResources, day.projectId, day.date);
-  const crews = notAmong(read.data?.crews, day.written?.crews);
-  const plant = notAmong(read.data?.plant, day.written?.plant);
+  const { crews, plant, already } = resourcesToCopy(read.data ?? {}, day);
   const copy = useAction(() =>
     copyResources(device, day, { crews, plant }).then(onClose),
   );
-  return { read, crews, plant, copy };
+  return { read, crews, plant, already, copy };
 }

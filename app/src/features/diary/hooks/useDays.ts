@@ -1,8 +1,9 @@
 import { isCalendarDate, siteDate, type Project } from '@site-records/domain';
 import { useNow } from '../../../hooks/useNow';
-import { useRead } from '../../../hooks/useRead';
+import { useRead, useReadWhileShown } from '../../../hooks/useRead';
 import { useParams } from '../../../navigation/useGo';
-import { readDayStates } from '../application/readCalendar';
+import { readAmendedDays } from '../application/readAmendedDays';
+import { readDayStates, type DayState } from '../application/readCalendar';
 
 export const useToday = (timeZone: string) => siteDate(useNow(), timeZone);
 
@@ -12,7 +13,17 @@ export function useAskedDate(today: string): string {
   return asked && isCalendarDate(asked) ? asked : today;
 }
 
-/** The states of the days that `dates` runs over. */
-export const useDayStates = ({ id, timeZone }: Project, dates: string[]) =>
-  useRead(readDayStates, id, timeZone, dates[0] ?? '', dates.at(-1) ?? '')
-    .data ?? {};
+export type DayStates = Record<string, DayState | 'amended'>;
+
+/** The states of the days that `dates` runs over. Addenda take longer to find, and are marked as they are. */
+export function useDayStates(
+  { id, timeZone }: Project,
+  dates: string[],
+): DayStates {
+  const range = [id, timeZone, dates[0] ?? '', dates.at(-1) ?? ''] as const;
+  const amended = useReadWhileShown(readAmendedDays, ...range).data ?? [];
+  return {
+    ...useRead(readDayStates, ...range).data,
+    ...Object.fromEntries(amended.map(date => [date, 'amended'] as const)),
+  };
+}

@@ -2,7 +2,8 @@ import { addDays, type Project } from '@site-records/domain';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useReadWhileShown } from '../../../hooks/useRead';
 import { useGo } from '../../../navigation/useGo';
-import { EARLIEST_DAY, readUnsignedDays } from '../application/readCalendar';
+import { readDaysToSign } from '../application/readAmendedDays';
+import { EARLIEST_DAY } from '../application/readCalendar';
 import { readDiarySearch } from '../application/searchDiary';
 import { useDiaryLooks } from './useDiaryLooks';
 import { useToday } from './useDays';
@@ -12,18 +13,25 @@ const PAGE = 100;
 
 function useOpenDay(projectId: string) {
   const go = useGo();
-  return (date: string) => go.to('DiaryDay', { projectId, date });
+  return (date: string, entry?: string) =>
+    go.to('DiaryDay', { projectId, date, entry });
 }
 
+/** Recent days show at once, while the rest of a long job is read. */
 export function useUnsignedDays({ id, timeZone }: Project) {
+  const today = useToday(timeZone);
+  const since = addDays(today, -RECENT_DAYS);
+  const recent = useReadWhileShown(readDaysToSign, id, timeZone, today, since);
+  const read = useReadWhileShown(
+    readDaysToSign,
+    id,
+    timeZone,
+    today,
+    recent.data ? EARLIEST_DAY : since,
+  );
   return {
-    read: useReadWhileShown(
-      readUnsignedDays,
-      id,
-      timeZone,
-      useToday(timeZone),
-      EARLIEST_DAY,
-    ),
+    read,
+    days: read.data ?? (recent.data?.length ? recent.data : undefined),
     openDay: useOpenDay(id),
   };
 }

@@ -1,17 +1,21 @@
 import {
   datesOfRange,
   diaryRangeFields,
+  sameValue,
   weekOf,
   type DiaryRange,
 } from '@site-records/domain';
+import { useState } from 'react';
 import { useDevice } from '../../../hooks/useDevice';
 import { useFieldsForm } from '../../../hooks/useFieldsForm';
+import { countUnsentFiles } from '../application/unsentFiles';
 import type { DaySheetProps } from './useDayForms';
 import { firstOfMonth, lastOfMonth } from './useMonth';
 
 export function useShareDiary({ day, onClose }: DaySheetProps, today: string) {
   const { projectId, date } = day;
-  const { files, sync } = useDevice();
+  const { files, records, sync } = useDevice();
+  const [warned, setWarned] = useState<{ range: DiaryRange; count: number }>();
   const form = useFieldsForm<DiaryRange>({
     fields: diaryRangeFields,
     initial: { report: 'diary', first: date, last: date },
@@ -19,6 +23,10 @@ export function useShareDiary({ day, onClose }: DaySheetProps, today: string) {
       // Refuses a bad range before any wait for the network.
       datesOfRange(range);
       await sync.syncNow();
+      const count = await countUnsentFiles(records, projectId, range);
+      if (count > 0 && !sameValue(warned?.range, range)) {
+        return setWarned({ range, count });
+      }
       await files.shareFromServer(`/projects/${projectId}/diary-report`, range);
       onClose();
     },
@@ -34,6 +42,8 @@ export function useShareDiary({ day, onClose }: DaySheetProps, today: string) {
   const { first, last } = form.values;
   return {
     form,
+    /** How many pictures the server lacks, once Share has been tapped for these days. */
+    unsent: sameValue(warned?.range, form.values) ? warned?.count : undefined,
     presets: presets.map(([name]) => [name, name] as const),
     preset:
       presets.find(

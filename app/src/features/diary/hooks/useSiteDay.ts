@@ -3,6 +3,7 @@ import {
   diaryDayType,
   dotted,
   findRecordType,
+  signsOfWork,
   signoffTitle,
   weekOf,
   type DiaryDay,
@@ -13,11 +14,11 @@ import {
 import { useMemo, useState } from 'react';
 import { tell, useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
-import { useRead } from '../../../hooks/useRead';
+import { useRead, useReadWhileShown } from '../../../hooks/useRead';
 import type { Signature } from '../../../infrastructure/files/keepSignature';
 import type { Seen } from '../../../infrastructure/records/localRecords';
-import { useGo } from '../../../navigation/useGo';
-import { readUnsignedDays } from '../application/readCalendar';
+import { useGo, useParams } from '../../../navigation/useGo';
+import { readDaysToSign } from '../application/readAmendedDays';
 import { readSiteDay } from '../application/readSiteDay';
 import { signOffDay, writeOnDay } from '../application/writeDiary';
 import { dayRows } from './dayRows';
@@ -25,7 +26,18 @@ import { useAskedDate, useDayStates, useToday } from './useDays';
 import { useDiaryLooks } from './useDiaryLooks';
 
 export type DaySheet =
-  | { is: 'add' | 'date' | 'share' | 'weather' | 'workforce' | 'note' | 'copy' }
+  | {
+      is:
+        | 'add'
+        | 'date'
+        | 'share'
+        | 'weather'
+        | 'workforce'
+        | 'note'
+        | 'copy'
+        | 'delays'
+        | 'noWork';
+    }
   /** `key` is that of the fact to change; without it, a row is added. */
   | { is: 'crew' | 'plant'; key?: string }
   /** `shown` stays as it was when the sheet opened, so nothing that syncs meanwhile is signed unseen. */
@@ -33,6 +45,9 @@ export type DaySheet =
 
 export const STILL_ARRIVING =
   'This device is still fetching records, so the day may not be whole. Sign once it has synced.';
+
+/** These say what happened on a day, so they wait for it to come. */
+const OF_WHAT_HAPPENED = ['weather', 'workforce', 'crew', 'plant', 'copy'];
 
 const REMINDED_DAYS = 14;
 
@@ -46,12 +61,11 @@ export function useSiteDay(project: Project) {
   // Midnight does not turn the page under someone who is writing or signing.
   const byTheClock = useToday(timeZone);
   const today = sheet?.today ?? byTheClock;
-  const showSheet = (next: DaySheet | null) =>
-    setSheet(next && { ...next, today });
   const date = useAskedDate(today);
   const read = useRead(readSiteDay, projectId, timeZone, date);
   const lookOf = useDiaryLooks();
-  const [opened, setOpened] = useState<string[]>([]);
+  const [toggled, setToggled] = useState<string[]>([]);
+  const sought = useParams<'DiaryDay'>().entry;
   const week = weekOf(date);
 
   const day = useMemo(() => {
@@ -61,9 +75,25 @@ export function useSiteDay(project: Project) {
   const rows = useMemo(
     () =>
       day &&
-      dayRows(day, { isToday: day.date === today, foldingOf: lookOf, opened }),
-    [day, today, lookOf, opened],
+      dayRows(day, {
+        isToday: day.date === today,
+        foldingOf: lookOf,
+        toggled,
+        sought,
+      }),
+    [day, today, lookOf, toggled, sought],
   );
+
+  function showSheet(next: DaySheet | null) {
+    // What is already written there can still be cleared.
+    const tooSoon =
+      date > today && !day?.facts.some(({ kind }) => kind !== 'noWork');
+    if (next && tooSoon && OF_WHAT_HAPPENED.includes(next.is)) {
+      tell('This day has not come yet. It can take only a note.');
+    } else {
+      setSheet(next && { ...next, today });
+    }
+  }
 
   const open = useAction(async ({ table, recordId }: DiaryLine) => {
     const type = findRecordType(table);
@@ -89,8 +119,8 @@ export function useSiteDay(project: Project) {
     }
   });
   const since = addDays(today, -REMINDED_DAYS);
-  const unsigned = useRead(
-    readUnsignedDays,
+  const unsigned = useReadWhileShown(
+    readDaysToSign,
     projectId,
     timeZone,
     today,
@@ -98,12 +128,17 @@ export function useSiteDay(project: Project) {
   ).data;
   const pdfOpener = (fileId: string | null | undefined, title: string) =>
     fileId ? () => go.to('Pdf', { fileId, title }) : undefined;
+  const logDelay = () =>
+    go.to('LogOnSite', { projectId, table: 'delay', date });
   const [signoff] = day?.signoffs ?? [];
 
   return {
     project,
     date,
     today,
+    /** A signed day keeps the zone that it was signed in. */
+    timeZone: day?.timeZone ?? timeZone,
+    soughtRow: rows?.findIndex(row => row.key === sought) ?? -1,
     read,
     day,
     rows,
@@ -115,23 +150,36 @@ export function useSiteDay(project: Project) {
     signoff,
     openSealedDay: signoff && pdfOpener(signoff.pdfId, signoffTitle(signoff)),
     /** Only today carries the reminder. */
-    recentUnsigned: (date === today && day?.whole && unsigned?.length) || 0,
+    recentUnsigned:
+      (date === today &&
+        day?.whole &&
+        unsigned?.filter(one => one.date < today).length) ||
+      0,
     mark: mark.run,
+    markNoWork: () =>
+      day && signsOfWork(day)
+        ? showSheet({ is: 'noWork' })
+        : mark.run('no_work'),
     pick: (picked: string) =>
-      go.change({ date: picked === today ? undefined : picked }),
+      go.change({
+        date: picked === today ? undefined : picked,
+        entry: undefined,
+      }),
     /** What a tap on an entry does; nothing for a line that has no record but the day. */
     opener: (entry: DiaryLine) =>
       entry.table === diaryDayType.table ? undefined : () => open.run(entry),
     pdfOpener: ({ recordId, title, detail }: DiaryLine) =>
       pdfOpener(day?.pdfIds[recordId], dotted(detail, title)),
     toggleRun: (key: string) =>
-      setOpened(keys =>
+      setToggled(keys =>
         keys.includes(key) ? keys.filter(one => one !== key) : [...keys, key],
       ),
     startSigning: startSigning.run,
     sign: (shown: SiteDay, signature: Signature) =>
       signOffDay(device, shown, signature),
-    logDelay: () => go.to('LogOnSite', { projectId, table: 'delay', date }),
+    logDelay,
+    showDelays: () =>
+      day?.delays.length ? showSheet({ is: 'delays' }) : logDelay(),
     openRegister: () => go.to('SiteRegister', { projectId, date }),
     search: () => go.to('DiarySearch', { projectId }),
     listUnsigned: () => go.to('UnsignedDays', { projectId }),

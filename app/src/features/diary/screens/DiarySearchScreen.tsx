@@ -50,7 +50,7 @@ function DiarySearch({ project, onBack }: ProjectProps) {
             line.at && siteClock(line.at, project.timeZone),
             line.byName,
           )}
-          onPress={() => search.openDay(line.date)}
+          onPress={() => search.openDay(line.date, line.key)}
         />
       )}
       empty={

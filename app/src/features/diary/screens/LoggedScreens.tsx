@@ -60,6 +60,7 @@ export const CorrectScreen = forLogged(function Correct(props) {
   return (
     <LogForm
       title={`Edit ${props.loggable.name.toLowerCase()}`}
+      correcting
       submitLabel="Save changes"
       projectId={props.record.projectId}
       {...useCorrection(props)}

@@ -70,8 +70,13 @@ function DayNotices({ view }: { view: SiteDayView }) {
         <Notice
           tone="pass"
           icon={Lock}
-          text={`Signed off by ${signoff.signerName}, ${timeFrom(date, signoff.signedAt, project.timeZone).replace(/ (?=.m$)/, '\u00a0')}`}
+          text={`Signed off by ${signoff.signerName}, ${timeFrom(date, signoff.signedAt, view.timeZone).replace(/ (?=.m$)/, '\u00a0')}`}
           onPress={view.openSealedDay}
+        />
+      )}
+      {view.timeZone !== project.timeZone && (
+        <Notice
+          text={`This day keeps the times of ${view.timeZone}, in which it was signed.`}
         />
       )}
       {day?.written?.status === 'no_work' && (
@@ -96,6 +101,16 @@ function SiteDay({ project, onBack }: { project: Project; onBack?(): void }) {
     () => list.current?.scrollToOffset({ offset: 0, animated: false }),
     [date],
   );
+  const { soughtRow } = view;
+  useEffect(() => {
+    if (soughtRow >= 0) {
+      void list.current?.scrollToIndex({
+        index: soughtRow,
+        viewPosition: 0.3,
+        animated: false,
+      });
+    }
+  }, [soughtRow]);
   const thisYear = date.slice(0, 4) === today.slice(0, 4);
   const pattern = thisYear ? 'ddd D MMM' : 'D MMM YYYY';
   return (
@@ -162,7 +177,7 @@ function SiteDay({ project, onBack }: { project: Project; onBack?(): void }) {
           day={view.day}
           onWeather={() => setSheet({ is: 'weather' })}
           onWorkforce={() => setSheet({ is: 'workforce' })}
-          onDelay={view.logDelay}
+          onDelay={view.showDelays}
         />
         <DayNotices view={view} />
       </ListScreen>
@@ -187,7 +202,7 @@ export function DiaryTabScreen() {
     );
   }
   return read.data ? (
-    <SiteDay project={read.data} />
+    <SiteDay key={read.data.id} project={read.data} />
   ) : (
     <WaitingScreen title="Diary" read={read} />
   );

@@ -1,42 +1,43 @@
 import { formatDay } from '@site-records/domain';
 import Lock from 'lucide-react-native/icons/lock';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import { RowCard } from '../../../components/Card';
 import { ListScreen } from '../../../components/ListScreen';
 import { NothingYet } from '../../../components/NothingYet';
 import { SectionLabel } from '../../../components/SectionLabel';
+import { Waiting } from '../../../components/Waiting';
+import { DAY_MARKS } from '../components/WeekStrip';
 import { forProject, type ProjectProps } from '../components/screenMakers';
 import { useUnsignedDays } from '../hooks/useFindDays';
 
 function UnsignedDays({ project, onBack }: ProjectProps) {
-  const { read, openDay } = useUnsignedDays(project);
+  const { read, days, openDay } = useUnsignedDays(project);
   return (
     <ListScreen
       title="Unsigned days"
       subtitle={project.name}
       onBack={onBack}
       read={read}
-      rows={read.data}
-      keyOf={date => date}
-      renderRow={date => (
+      rows={days}
+      keyOf={day => day.date}
+      renderRow={({ date, amended }) => (
         <RowCard
-          icon={PenLine}
+          icon={DAY_MARKS[amended ? 'amended' : 'unsigned'].icon}
+          detail={amended ? 'Addendum to sign' : undefined}
           tone="hold"
           title={formatDay(date, 'ddd D MMMM YYYY')}
           onPress={() => openDay(date)}
         />
       )}
+      footer={!!days && !read.data && <Waiting read={read} />}
       empty={
         <NothingYet
           icon={Lock}
           title="Nothing left to sign"
-          advice="Past days that have work and no sign-off are listed here."
+          advice="Past days that have work and no sign-off, and signed days that have changed since, are listed here."
         />
       }
     >
-      {!!read.data?.length && (
-        <SectionLabel text="Work but no sign-off" count={read.data.length} />
-      )}
+      {!!days?.length && <SectionLabel text="To sign" count={days.length} />}
     </ListScreen>
   );
 }

@@ -1,4 +1,9 @@
-import { deliveryType, diaryDayType } from '@site-records/domain';
+import {
+  delayType,
+  deliveryType,
+  diaryDayType,
+  projectType,
+} from '@site-records/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { outboxItems } from '../../../infrastructure/database/schema';
 import { press, type } from '../../../testing/gestures';
@@ -139,4 +144,93 @@ test('a note that is begun before midnight stays on its day', async () => {
   expect((await site.read()).entries).toMatchObject([
     { detail: 'Pour finished late.' },
   ]);
+});
+
+const inTimeline = () => screen.getAllByTestId('diary entry');
+
+test('a signed day that changes is marked, and shows each change in its place', async () => {
+  const site = await diaryDevice();
+  const wrong = await site.deliver('Sample Steal', sydney('13:00'));
+  const never = await site.deliver('Never came', sydney('14:00'));
+  await site.sign();
+  site.setClock(sydney('17:00'));
+  await site.change(deliveryType, wrong, { supplier: 'Sample Steel' });
+  await site.change(deliveryType, never, { withdrawn: true });
+  renderApp(site.device, 'diary');
+
+  await screen.findByRole('tab', { name: 'Wed 6 January, addendum to sign' });
+  const [corrected, removed] = inTimeline();
+  expect(corrected).toHaveTextContent(
+    /^1:00 pmDelivery: Sample Steel.*Changed 6 Jan 2027, 5:00 pm.*Was: Delivery: Sample Steal/,
+  );
+  expect(removed).toHaveTextContent(/^2:00 pmRemoved: Delivery: Never came/);
+});
+
+test('a day with work asks before it is marked as having none, and tomorrow takes no weather', async () => {
+  const site = await diaryDevice();
+  await site.deliver('Sample Steel', sydney('09:00'));
+  renderApp(site.device, 'diary');
+
+  await sees('Delivery: Sample Steel');
+  await press('Add');
+  await press('No work on site');
+  await sees(/^This day already shows 1 entry/);
+  expect((await site.read()).written).toBeUndefined();
+  await press('Mark as no work');
+  await screen.findByRole('button', { name: 'Undo' });
+
+  await press('Thu 7 January', 'tab');
+  await sees('Nothing recorded');
+  await press('Enter weather');
+  await sees(/^This day has not come yet/);
+});
+
+test("the delay tile opens the day's delays, and a new one's To follows its From", async () => {
+  const site = await diaryDevice();
+  await site.create(delayType, {
+    cause: 'wind',
+    from: sydney('07:00'),
+    to: sydney('09:00'),
+  });
+  renderApp(site.device, 'diary');
+
+  await press(/^Delay: 2 h/);
+  await sees('2 h of delay');
+  await press('Log another delay');
+  await press(/^From, time/);
+  await screen.findByText('Done');
+  fireEvent(
+    screen.UNSAFE_getByType('DateTimePicker'),
+    'valueChange',
+    {},
+    new Date('2027-01-06T11:30'),
+  );
+  await press('Done');
+  await screen.findByRole('button', { name: /^To, time.*12:30 pm/ });
+});
+
+test('a search result is unfolded on its day', async () => {
+  const site = await diaryDevice();
+  for (const hour of ['07', '08', '09']) {
+    await site.deliver(`Supplier ${hour}`, sydney(`${hour}:00`));
+  }
+  renderApp(site.device, `projects/${site.projectId}/diary/search`);
+  await type('Search', 'supplier 08');
+  await press(/^Delivery: Supplier 08/);
+  await sees('Delivery: Supplier 09');
+});
+
+test("the Diary tab opens another project's diary at today", async () => {
+  const site = await diaryDevice();
+  await site.device.writer.create(projectType, {
+    name: 'Clinic',
+    timeZone: site.timeZone,
+  });
+  renderApp(site.device, `diary?projectId=${site.projectId}&date=2027-01-04`);
+  await sees('Mon 4 Jan');
+  await press(/^Projects/);
+  await press(/^Clinic/);
+  await screen.findByText('Quality');
+  await press(/^Diary, tab/);
+  await sees('Wed 6 Jan');
 });
