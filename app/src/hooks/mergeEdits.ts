@@ -1,8 +1,5 @@
 import { canonicalJson, isBag, sameValue } from '@site-records/domain';
 
-/** Both sides changed the same thing, in different ways. */
-export const CLASH = Symbol('clash');
-
 /** A list's rows by their ids. A row without one is known by its value, and by its turn among its equals. */
 function byKey(rows: readonly unknown[]): Map<string, unknown> {
   const keyed = new Map<string, unknown>();
@@ -17,7 +14,7 @@ function byKey(rows: readonly unknown[]): Map<string, unknown> {
 }
 
 /** The order of whichever side moved rows, with each of the other side's rows after the one that it followed. */
-function mergeOrder(base: string[], mine: string[], theirs: string[]) {
+function mergeOrder([base = [], mine = [], theirs = []]: string[][]) {
   const moved = !sameValue(
     mine.filter(key => base.includes(key)),
     base.filter(key => mine.includes(key)),
@@ -33,46 +30,40 @@ function mergeOrder(base: string[], mine: string[], theirs: string[]) {
   return order;
 }
 
-function mergeParts(
-  keys: readonly string[],
-  ...[base, mine, theirs]: Map<string, unknown>[]
-) {
-  const parts = keys.map(
-    key =>
-      [
-        key,
-        mergeEdits(base?.get(key), mine?.get(key), theirs?.get(key)),
-      ] as const,
-  );
-  return parts.some(([, part]) => part === CLASH)
-    ? CLASH
-    : parts.filter(([, part]) => part !== undefined);
-}
+/**
+ * A value with both my edits of `base` and theirs, through lists and their rows.
+ * Where both changed the same part in different ways, mine stands, and it has `clashed`.
+ */
+export function mergeEdits<T>(base: T, mine: T, theirs: T) {
+  let clashed = false;
 
-/** A value with both my edits of `base` and theirs, through lists and their rows; or CLASH. */
-export function mergeEdits<T>(base: T, mine: T, theirs: T): T | typeof CLASH {
-  if (sameValue(base, theirs) || sameValue(mine, theirs)) {
-    return mine;
+  const mergeParts = (keys: string[], sides: Map<string, unknown>[]) =>
+    keys
+      .map(key => [key, merge(sides.map(side => side.get(key)))] as const)
+      .filter(([, part]) => part !== undefined);
+
+  function merge(sides: unknown[]): unknown {
+    const [was, my, their] = sides;
+    if (sameValue(was, their) || sameValue(my, their)) {
+      return my;
+    }
+    if (sameValue(was, my)) {
+      return their;
+    }
+    if (sides.every(Array.isArray)) {
+      const rows = sides.map(byKey);
+      const order = mergeOrder(rows.map(side => [...side.keys()]));
+      return mergeParts(order, rows).map(([, row]) => row);
+    }
+    if (sides.every(isBag)) {
+      const keys = Object.keys(Object.assign({}, ...sides));
+      const parts = sides.map(side => new Map(Object.entries(side)));
+      return Object.fromEntries(mergeParts(keys, parts));
+    }
+    clashed = true;
+    return my;
   }
-  if (sameValue(base, mine)) {
-    return theirs;
-  }
-  if (Array.isArray(base) && Array.isArray(mine) && Array.isArray(theirs)) {
-    const [was, my, their] = [byKey(base), byKey(mine), byKey(theirs)];
-    const order = mergeOrder(
-      [...was.keys()],
-      [...my.keys()],
-      [...their.keys()],
-    );
-    const rows = mergeParts(order, was, my, their);
-    return rows === CLASH ? CLASH : (rows.map(([, row]) => row) as T);
-  }
-  if (isBag(base) && isBag(mine) && isBag(theirs)) {
-    const parts = mergeParts(
-      Object.keys({ ...mine, ...theirs }),
-      ...[base, mine, theirs].map(bag => new Map(Object.entries(bag))),
-    );
-    return parts === CLASH ? CLASH : (Object.fromEntries(parts) as T);
-  }
-  return CLASH;
+
+  const merged = merge([base, mine, theirs]) as T;
+  return { merged, clashed };
 }

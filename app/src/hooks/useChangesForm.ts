@@ -1,6 +1,6 @@
 import { sameValue, type Bag, type Fields } from '@site-records/domain';
 import { useLayoutEffect } from 'react';
-import { CLASH, mergeEdits } from './mergeEdits';
+import { mergeEdits } from './mergeEdits';
 import { useDraft } from './useDraft';
 import { useFieldsForm } from './useFieldsForm';
 
@@ -41,9 +41,9 @@ function movedOnto<Values extends Bag>(
   const clashing: string[] = [];
   for (const name of Object.keys(seen)) {
     const base: unknown = editing.start.values[name];
-    const merged = mergeEdits(base, editing[name], seen[name]);
-    values[name] = merged === CLASH ? editing[name] : merged;
-    if (merged === CLASH) {
+    const { merged, clashed } = mergeEdits(base, editing[name], seen[name]);
+    values[name] = merged;
+    if (clashed) {
       from[name] = base;
       clashing.push(name);
     }

@@ -2,7 +2,7 @@ import { sameValue } from '@site-records/domain';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { tellError } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
-import { CLASH, mergeEdits } from '../../../hooks/mergeEdits';
+import { mergeEdits } from '../../../hooks/mergeEdits';
 import {
   DraftStore,
   wordingOf,
@@ -10,7 +10,7 @@ import {
 } from '../application/templateDraft';
 
 /** A template being edited, kept on the device at every change. `fresh` gives it as it is before any edit.
- * Where it is `saved` already, the edits move onto each newer save that they do not clash with. */
+ * Where it is `saved` already, the edits move onto each newer save. */
 export function useTemplateDraft(
   key: string,
   fresh: () => TemplateDraft,
@@ -43,11 +43,17 @@ export function useTemplateDraft(
     ) {
       return;
     }
-    const merged = mergeEdits(from, wordingOf(mine), wordingOf(saved));
-    if (merged !== CLASH) {
-      latest.current.draft = { ...saved, ...merged };
+    const { merged, clashed } = mergeEdits(
+      from,
+      wordingOf(mine),
+      wordingOf(saved),
+    );
+    // While an edit clashes the old base stays, so that the server keeps both.
+    const next = { ...(clashed ? mine : saved), ...merged };
+    if (!sameValue(next, mine)) {
+      latest.current.draft = next;
       setStart(saved);
-      setDraft(latest.current.draft);
+      setDraft(next);
     }
   }, [saved, draft]);
 
