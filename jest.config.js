@@ -54,6 +54,13 @@ module.exports = {
     onPhone('android'),
     onNode('browser', ['e2e/{acceptance,journeys}/*.test.ts']),
     slower('full'),
+    // Every screen that a feature declares, on the native component tree.
+    {
+      ...screens,
+      displayName: 'sweeps',
+      testMatch: ['<rootDir>/e2e/sweeps/*.test.tsx'],
+      modulePathIgnorePatterns: ['<rootDir>/dist/'],
+    },
     // The API tests again, and those that need it, on PostgreSQL and an S3 store.
     onNode('postgres', ['server/**/*.test.ts', 'e2e/postgres/*.test.ts'], {
       ...services,

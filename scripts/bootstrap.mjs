@@ -38,7 +38,7 @@ const TASKS = {
   simulate: script('e2e/simulation/main.ts'),
   screenshots: script('e2e/screenshots/main.ts'),
   test: jest('node', 'screens', 'ios', 'android', 'browser'),
-  'test:full': jest('full', 'postgres'),
+  'test:full': jest('full', 'sweeps', 'postgres'),
   'test:release': jest('release'),
 };
 
