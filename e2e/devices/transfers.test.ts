@@ -118,6 +118,7 @@ test('a large download carries on after a restart', async () => {
   const drawing = Buffer.concat([
     Buffer.from('%PDF-1.7\n'),
     randomBytes(MEGABYTE),
+    Buffer.from('%%EOF'),
   ]);
   const { id } = await admin.upload(projectId, 'drawing', drawing);
   await device.sync.syncNow();
@@ -138,15 +139,17 @@ test('a download is kept only if it has its hash, and then opens with no signal'
   const { id } = await admin.upload(
     projectId,
     'pdf',
-    Buffer.from('%PDF-1.7 rev C'),
+    Buffer.from('%PDF-1.7 rev C %%EOF'),
   );
   await device.sync.syncNow();
   signal.instead = url =>
-    url.includes('/blobs/') && new Response('%PDF-1.7 rev B');
+    url.includes('/blobs/') && new Response('%PDF-1.7 rev B %%EOF');
   await expect(device.files.open(id)).rejects.toThrow('did not arrive intact');
 
   signal.instead = () => {};
   await device.files.open(id);
   signal.on = false;
-  expect(String(bytesAt(await device.files.open(id)))).toBe('%PDF-1.7 rev C');
+  expect(String(bytesAt(await device.files.open(id)))).toBe(
+    '%PDF-1.7 rev C %%EOF',
+  );
 });

@@ -152,7 +152,7 @@ test('7: after rev C is uploaded, the drawing opens at C and B is superseded', a
   const revB = await api.upload(
     projectId,
     'drawing',
-    Buffer.from('%PDF-1.7 rev B'),
+    Buffer.from('%PDF-1.7 rev B %%EOF'),
   );
   await api.create('drawing', {
     projectId,
@@ -160,7 +160,7 @@ test('7: after rev C is uploaded, the drawing opens at C and B is superseded', a
     revisions: [{ rev: 'B', fileId: revB.id }],
   });
   hardware.document = newCachePath('plan.pdf');
-  writeFileSync(hardware.document, '%PDF-1.7 rev C');
+  writeFileSync(hardware.document, '%PDF-1.7 rev C %%EOF');
 
   await phone.signIn(email, `projects/${projectId}/drawings`);
   await phone.tap(/A-101/);
@@ -171,7 +171,7 @@ test('7: after rev C is uploaded, the drawing opens at C and B is superseded', a
   await phone.tap('Save revision');
   await phone.sees('Rev C is current');
   await waitFor(async () =>
-    expect(String(await shownPdf())).toBe('%PDF-1.7 rev C'),
+    expect(String(await shownPdf())).toBe('%PDF-1.7 rev C %%EOF'),
   );
   await phone.tap('Revisions');
   await phone.sees('Superseded (1)');

@@ -54,6 +54,7 @@ test(`over ${KILLS} kills under writes, nothing acknowledged is lost or doubled`
     const bytes = Buffer.concat([
       Buffer.from('%PDF-1.7\n'),
       randomBytes(200_000),
+      Buffer.from('%%EOF'),
     ]);
     const { status } = await untilAnswered(() =>
       admin.upload(job.projectId, 'pdf', bytes, id),

@@ -200,7 +200,7 @@ test.each([
 );
 
 test('four 100 MB drawings stream up and down at once', async () => {
-  const drawing = Buffer.alloc(100 * MEGABYTE, '%PDF-1.7\n');
+  const drawing = Buffer.alloc(100 * MEGABYTE, '%PDF-1.7\n%%EOF\n');
   const sha256 = createHash('sha256').update(drawing).digest('hex');
   const hashes = times(4, async () => {
     const { id } = await admin.upload(job.projectId, 'drawing', drawing);

@@ -10,7 +10,11 @@ const SCRIPTS = {
 export const publicPages = {
   name: 'public',
   title: "the public pages' scripts",
-  inputs: [...Object.values(SCRIPTS), 'app/src/components/media'],
+  inputs: [
+    ...Object.values(SCRIPTS),
+    'app/src/components/media',
+    'domain/src/files',
+  ],
   build: dist =>
     build({
       absWorkingDir: ROOT,

@@ -1,12 +1,8 @@
-import {
-  checkFileSize,
-  checkPdfStart,
-  PDF_HEADER_WITHIN,
-} from '@site-records/domain';
+import { checkFileSize, checkPdf } from '@site-records/domain';
 import { useAction } from './useAction';
 import { useDevice } from './useDevice';
 
-/** Picks a PDF, refuses one that is too large or no PDF before anything uploads, and stores it. */
+/** Picks a PDF, refuses one that is too large or will not open before anything uploads, and stores it. */
 export function useAddPdf(
   projectId: string,
   kind: 'pdf' | 'drawing',
@@ -17,7 +13,10 @@ export function useAddPdf(
     const picked = await platform.documents.pick('pdf');
     if (picked) {
       checkFileSize(kind, picked.size);
-      checkPdfStart(await platform.documents.read(picked, PDF_HEADER_WITHIN));
+      await checkPdf({
+        size: picked.size,
+        read: (start, length) => platform.documents.read(picked, length, start),
+      });
       await onAdded(await files.keep(projectId, kind, picked.uri), picked.name);
     }
   });

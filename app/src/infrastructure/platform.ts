@@ -65,8 +65,12 @@ export interface PickedDocument {
 export interface DocumentPicker {
   /** Null if the user cancelled. */
   pick(kind: 'pdf' | 'any'): Promise<PickedDocument | null>;
-  /** The document's first `most` bytes. */
-  read(document: PickedDocument, most: number): Promise<Uint8Array>;
+  /** Up to `most` of the document's bytes. */
+  read(
+    document: PickedDocument,
+    most: number,
+    start?: number,
+  ): Promise<Uint8Array>;
 }
 
 export interface SharedFile {

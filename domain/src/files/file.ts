@@ -7,6 +7,8 @@ import {
   notInDiary,
   type FileKind,
   type RecordOf,
+  type RecordType,
+  type Sparse,
 } from '../records';
 
 interface FileFormat {
@@ -53,12 +55,14 @@ const fields = {
   size: field.count('Size'),
   sha256: field.data<string>('SHA-256', Joi.string().pattern(/^[0-9a-f]{64}$/)),
   uploaded: field.flag('Uploaded').serverSet(),
+  /** Why the server would not take its bytes. They have a fixed hash, so it never will. */
+  refused: field.text('Refused').serverSet().sparse(),
 };
 
 /** The spec's File. Its bytes are stored apart, under its id. */
-export type SiteFile = RecordOf<typeof fields>;
+export type SiteFile = Sparse<RecordOf<typeof fields>>;
 
-export const fileType = defineRecord(fields, {
+export const fileType: RecordType<SiteFile> = defineRecord(fields, {
   table: 'file',
   noun: 'file',
   title: file => FILE_FORMATS[file.kind].noun,

@@ -1,3 +1,4 @@
+export * from './checkPdf';
 export * from './file';
 export * from './fileName';
-export * from './pdfHeader';
+export * from './ink';

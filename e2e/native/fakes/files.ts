@@ -20,8 +20,8 @@ const encodingOf = (given: unknown) => (given === 'base64' ? 'base64' : 'utf8');
 const copy = (from: string, into: string) =>
   fs.copyFileSync(from, into, fs.constants.COPYFILE_EXCL);
 
-async function handOver(path: string, length?: number) {
-  const text = fs.readFileSync(path).toString('latin1', 0, length);
+async function handOver(path: string, length = Infinity, start = 0) {
+  const text = fs.readFileSync(path).toString('latin1', start, start + length);
   hardware.largestRead = Math.max(hardware.largestRead, text.length);
   return text;
 }

@@ -1,11 +1,10 @@
 import type { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { createElement, useImperativeHandle, type Ref } from 'react';
+// eslint-disable-next-line no-restricted-imports -- this stands in for a web page, which takes every touch.
 import { Pressable } from 'react-native';
 import type WebView from 'react-native-webview';
 import type { WebViewMessageEvent, WebViewProps } from 'react-native-webview';
 import { hardware } from './hardware';
-
-const STROKES = [{ points: [0, 200].map(x => ({ x, y: 40 })) }];
 
 type Handle = Pick<WebView, 'injectJavaScript'>;
 
@@ -17,12 +16,7 @@ export function SignaturePage({
   const post = (data: string) =>
     onMessage?.({ nativeEvent: { data } } as WebViewMessageEvent);
   useImperativeHandle(ref, () => ({
-    injectJavaScript: script =>
-      post(
-        script.startsWith('getData(')
-          ? JSON.stringify(STROKES)
-          : hardware.signature,
-      ),
+    injectJavaScript: () => post(hardware.signature),
   }));
   return createElement(Pressable, {
     'aria-label': 'Signature pad',

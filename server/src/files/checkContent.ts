@@ -1,14 +1,13 @@
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import {
-  checkPdfStart,
+  checkInk,
+  checkPdf,
   LIMITS,
   refuse,
-  type FileKind,
+  type SiteFile,
 } from '@site-records/domain';
 import sharp from 'sharp';
-
-const INK_SHARE = { least: 0.001, most: 0.6 };
 
 /** Decodes the whole picture, which is the only way to find that it was cut short. */
 async function greyPixels(bytes: Readable, formats: readonly string[]) {
@@ -35,27 +34,34 @@ async function greyPixels(bytes: Readable, formats: readonly string[]) {
     .catch(damaged);
 }
 
-async function checkSignature(bytes: Readable) {
-  const pixels = await greyPixels(bytes, ['png']);
-  const ink = pixels.filter(grey => grey < 200).length / pixels.length;
-  if (ink < INK_SHARE.least || ink > INK_SHARE.most) {
-    throw refuse.badFile('The signature is blank or solid.');
+async function partOf(bytes: Readable, start: number, length: number) {
+  const parts: Buffer[] = [];
+  let at = 0;
+  for await (const chunk of bytes as AsyncIterable<Buffer>) {
+    if (at + chunk.length > start) {
+      parts.push(chunk.subarray(Math.max(0, start - at)));
+    }
+    at += chunk.length;
+    if (at >= start + length) {
+      break;
+    }
   }
+  return Buffer.concat(parts).subarray(0, length);
 }
-
-async function checkPdf(bytes: Readable) {
-  const [start] = (await bytes.take(1).toArray()) as Buffer[];
-  bytes.destroy();
-  checkPdfStart(start);
-}
-
-const CHECKS: Record<FileKind, (bytes: Readable) => Promise<unknown>> = {
-  photo: bytes => greyPixels(bytes, ['jpeg', 'png']),
-  signature: checkSignature,
-  pdf: checkPdf,
-  drawing: checkPdf,
-};
 
 /** Refuses bytes that are not what their kind says. */
-export const checkContent = (kind: FileKind, bytes: Readable) =>
-  CHECKS[kind](bytes);
+export async function checkContent(
+  { kind, size }: Pick<SiteFile, 'kind' | 'size'>,
+  open: () => Promise<Readable>,
+): Promise<void> {
+  if (kind === 'photo') {
+    await greyPixels(await open(), ['jpeg', 'png']);
+  } else if (kind === 'signature') {
+    checkInk({ data: await greyPixels(await open(), ['png']), channels: 1 });
+  } else {
+    await checkPdf({
+      size,
+      read: async (start, length) => partOf(await open(), start, length),
+    });
+  }
+}

@@ -4,6 +4,7 @@ import {
   projectType,
   recordKey,
   refuse,
+  Refusal,
   type Actor,
   type FileAnnouncement,
   type SiteFile,
@@ -68,10 +69,19 @@ export async function completeFile(
   if (!(await blobs.has(file))) {
     throw refuse.noBytes();
   }
-  await checkContent(file.kind, await blobs.read(file));
-  await ledger.write(file.companyId, async tx =>
-    tx.put(fileType, { ...file, uploaded: true }),
-  );
+  const save = (outcome: Partial<SiteFile>) =>
+    ledger.write(file.companyId, async tx =>
+      tx.put(fileType, { ...file, ...outcome }),
+    );
+  try {
+    await checkContent(file, () => blobs.read(file));
+  } catch (error) {
+    if (error instanceof Refusal && !file.refused) {
+      await save({ refused: error.message });
+    }
+    throw error;
+  }
+  await save({ uploaded: true, refused: undefined });
 }
 
 /** The file, if this member may know of it. */

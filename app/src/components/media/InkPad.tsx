@@ -3,7 +3,7 @@ import SignatureView, {
   type SignatureViewRef,
 } from 'react-native-signature-canvas';
 import { PAPER } from '../../pages/theme';
-import { isSignature, type InkPadProps } from './mediaProps';
+import type { InkPadProps } from './mediaProps';
 
 const BARE_CANVAS = `
   body, html { width: 100%; height: 100%; }
@@ -24,12 +24,7 @@ export function InkPad({ onBegin, onEnd }: InkPadProps) {
       // Android then keeps a stroke from the scroll view at once, before `onBegin` has arrived.
       nestedScrollEnabled
       onBegin={onBegin}
-      onEnd={() => pad.current?.getData()}
-      onGetData={json =>
-        isSignature(JSON.parse(json))
-          ? pad.current?.readSignature()
-          : onEnd(null)
-      }
+      onEnd={() => pad.current?.readSignature()}
       onOK={onEnd}
       onEmpty={() => onEnd(null)}
     />

@@ -1,5 +1,6 @@
+import { isSignature } from '@site-records/domain';
 import SignaturePad from 'signature_pad';
-import { isSignature, type InkPadProps } from './mediaProps';
+import type { InkPadProps } from './mediaProps';
 
 const SHARPNESS = 2;
 
@@ -23,9 +24,12 @@ export function mountInkPad(
   });
   fit.observe(canvas);
   pad.addEventListener('beginStroke', () => onBegin());
-  pad.addEventListener('endStroke', () =>
-    onEnd(isSignature(pad.toData()) ? pad.toDataURL() : null),
-  );
+  pad.addEventListener('endStroke', () => {
+    const { width, height } = canvas;
+    const drawn = canvas.getContext('2d')?.getImageData(0, 0, width, height);
+    const signed = drawn && isSignature({ data: drawn.data, channels: 4 });
+    onEnd(signed ? pad.toDataURL() : null);
+  });
   return {
     clear: () => pad.clear(),
     unmount() {

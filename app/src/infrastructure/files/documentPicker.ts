@@ -45,6 +45,9 @@ export const documentPicker: DocumentPicker = {
   },
 
   // "ascii" here means one character for each byte.
-  read: async ({ uri, size }, most) =>
-    strToU8(await read(pathOfUri(uri), Math.min(size, most), 0, 'ascii'), true),
+  read: async ({ uri, size }, most, start = 0) =>
+    strToU8(
+      await read(pathOfUri(uri), Math.min(size - start, most), start, 'ascii'),
+      true,
+    ),
 };

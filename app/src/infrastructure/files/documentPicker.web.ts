@@ -10,8 +10,8 @@ export const documentPicker: DocumentPicker = {
       : null;
   },
 
-  async read({ uri }, most) {
+  async read({ uri }, most, start = 0) {
     const blob = await (await fetch(uri)).blob();
-    return new Uint8Array(await blob.slice(0, most).arrayBuffer());
+    return new Uint8Array(await blob.slice(start, start + most).arrayBuffer());
   },
 };

@@ -14,6 +14,7 @@ import type { LocalDatabase } from '../database/localDatabase';
 import { ownFiles } from '../database/schema';
 import type { FileStorage, Platform } from '../platform';
 import { LocalRecords } from '../records/localRecords';
+import { checkSignature } from './checkSignature';
 import { storageName, type FileTransfers } from './fileTransfers';
 import { thumbnailName } from './removeFile';
 
@@ -55,6 +56,9 @@ export class FileService {
     kind: FileKind,
     sourceUri: string,
   ): Promise<string> {
+    if (kind === 'signature') {
+      checkSignature(sourceUri);
+    }
     const id = nextId();
     const name = storageName({ id, kind });
     const digest = await this.storage.keep(name, sourceUri);

@@ -85,7 +85,6 @@ async function storeSignature(
   ) {
     throw refuse.badFile('The signature could not be read. Sign again.');
   }
-  await checkContent('signature', Readable.from(bytes));
   const file: SiteFile = {
     id: newId(),
     companyId: project.companyId,
@@ -97,6 +96,7 @@ async function storeSignature(
     sha256: createHash('sha256').update(bytes).digest('hex'),
     uploaded: true,
   };
+  await checkContent(file, async () => Readable.from(bytes));
   await blobs.put(file, Readable.from(bytes));
   return file;
 }

@@ -98,7 +98,9 @@ test('another company cannot get a file, and an upload link does not download it
 });
 
 test('a file that holds a page is served so that it cannot run, and only for ten minutes', async () => {
-  const page = Buffer.from('%PDF-1.7\n<html><script>alert(1)</script></html>');
+  const page = Buffer.from(
+    '%PDF-1.7\n<html><script>alert(1)</script></html>%%EOF',
+  );
   const { id } = await admin.upload(projectId, 'pdf', page);
   const { downloadUrl } = (await admin.get(`/files/${id}`)).body;
   const reply = await fetch(downloadUrl, { headers: { accept: 'text/html' } });

@@ -38,7 +38,7 @@ function titleRow({ pdf, type }: Canvas, document: PdfDocument): Row {
   const badge = document.badge && type.pill(document.badge, PAGE.width / 2.5);
   const width = PAGE.width - (badge ? badge.width + BETWEEN_BLOCKS : 0);
   const words = [
-    ...type.set([document.eyebrow.toUpperCase()], width, TYPE.eyebrow),
+    ...type.set([document.eyebrow], width, TYPE.eyebrow),
     ...type.set([document.title], width, TYPE.title),
     ...type.set([document.subtitle], width, TYPE.subtitle),
     gap(11),

@@ -2,6 +2,7 @@ import { deliveryType, projectType } from '@site-records/domain';
 import { writeSetting } from '../../../infrastructure/database/settings';
 import { CAUGHT_UP_SETTING } from '../../../infrastructure/sync/pullChanges';
 import { offlineDevice } from '../../../testing/offlineDevice';
+import { SAMPLE_SIGNATURE } from '../../../testing/sampleSignature';
 import { readSiteDay } from '../application/readSiteDay';
 import { signOffDay, writeOnDay } from '../application/writeDiary';
 
@@ -43,7 +44,7 @@ export async function diaryDevice(
     sign: async (date = DATE, shown) =>
       signOffDay(device, shown ?? (await read(date)), {
         signerName: 'Sample Admin',
-        png: 'data:image/png;base64,aW5r',
+        png: SAMPLE_SIGNATURE,
       }),
   };
 }

@@ -1,0 +1,3 @@
+/** A black stroke on white, as a pad gives it. */
+export const SAMPLE_SIGNATURE =
+  'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAwAAAAGCAYAAAD37n+BAAAACXBIWXMAAAsTAAALEwEAmpwYAAAAGUlEQVQY02P4TyJgIFsDAwMDXky5DTTTAAC0kgcIY2GAoAAAAABJRU5ErkJggg==';
