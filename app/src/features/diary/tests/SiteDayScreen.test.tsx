@@ -231,6 +231,6 @@ test("the Diary tab opens another project's diary at today", async () => {
   await press(/^Projects/);
   await press(/^Clinic/);
   await screen.findByText('Quality');
-  await press(/^Diary, tab/);
+  await press('Diary');
   await sees('Wed 6 Jan');
 });
