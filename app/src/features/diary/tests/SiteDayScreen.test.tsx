@@ -6,7 +6,7 @@ import {
 } from '@site-records/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { outboxItems } from '../../../infrastructure/database/schema';
-import { press, type } from '../../../testing/gestures';
+import { press, pressFound, type } from '../../../testing/gestures';
 import { renderApp } from '../../../testing/renderApp';
 import { diaryDevice, sydney } from './diaryDevice';
 
@@ -231,6 +231,6 @@ test("the Diary tab opens another project's diary at today", async () => {
   await press(/^Projects/);
   await press(/^Clinic/);
   await screen.findByText('Quality');
-  await press('Diary');
+  await pressFound(() => screen.getAllByLabelText('Diary').at(-1));
   await sees('Wed 6 Jan');
 });
