@@ -95,6 +95,7 @@ export function nodePlatform(
     photos: { pick: needsAPerson, prepare: async uri => uri },
     documents: { pick: needsAPerson, read: needsAPerson },
     share: needsAPerson,
+    shareText: needsAPerson,
     startArchive: needsAPerson,
     watchConnection: () => () => {},
     isInFront: () => true,

@@ -89,6 +89,8 @@ export interface Platform {
   photos: PhotoPicker;
   documents: DocumentPicker;
   share(file: SharedFile): Promise<void>;
+  /** Opens the share sheet or, where there is none, copies the text. */
+  shareText(text: string): Promise<'offered' | 'copied'>;
   startArchive: StartArchive;
   /** Calls back whenever a sync is newly worth trying. Returns a function that stops it. */
   watchConnection(onChange: () => void): () => void;

@@ -154,8 +154,8 @@ export const zipArchive = {
 } satisfies Partial<typeof Zip>;
 
 export const share = {
-  async open({ url = '' }) {
-    hardware.shared.push(fileURLToPath(url));
+  async open({ url, message = '' }) {
+    hardware.shared.push(url ? fileURLToPath(url) : message);
     return { success: true, message: '' };
   },
 } satisfies Partial<typeof Share>;

@@ -2,6 +2,7 @@ import { STAFF } from '@site-records/domain';
 import Building from 'lucide-react-native/icons/building';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { Feature } from '../../navigation/feature';
+import { watchInvitations } from './application/invitations';
 import { AccountScreen } from './screens/AccountScreen';
 import { CompaniesScreen } from './screens/CompaniesScreen';
 import { ConnectPhoneScreen } from './screens/ConnectPhoneScreen';
@@ -9,6 +10,7 @@ import { ConnectPhoneScreen } from './screens/ConnectPhoneScreen';
 export { noteLeftWork } from './application/leftWork';
 export { checkOwnerCode, sendOwnerCode } from './application/confirmOwner';
 export { useEndedSessions } from './hooks/useEndedSessions';
+export { Invitations } from './components/Invitations';
 export { UnlessRemoved } from './screens/RemovedScreen';
 export { SignInScreen } from './screens/SignInScreen';
 
@@ -42,6 +44,7 @@ export const accountFeature: Feature = {
       title: 'Connect a phone',
     },
   ],
+  watch: watchInvitations,
   accountLinks: [
     {
       title: 'Connect a phone',

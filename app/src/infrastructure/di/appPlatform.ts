@@ -10,6 +10,7 @@ import { documentPicker } from '../files/documentPicker';
 import { openFileStorage } from '../files/fileStorage';
 import type { Platform } from '../platform';
 import { shareFile } from '../sharing/shareFile';
+import { shareText } from '../sharing/shareText';
 
 /** The phone's adapters, or in the browser their `.web` twins. */
 export const appPlatform: Platform = {
@@ -20,6 +21,7 @@ export const appPlatform: Platform = {
   photos: photoPicker,
   documents: documentPicker,
   share: shareFile,
+  shareText,
   startArchive,
   watchConnection,
   isInFront: () => AppState.currentState !== 'background',

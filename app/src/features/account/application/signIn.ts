@@ -1,4 +1,8 @@
-import { actorOf, type SignInReply } from '@site-records/domain';
+import {
+  actorOf,
+  type NewCompany,
+  type SignInReply,
+} from '@site-records/domain';
 import { ServerApi } from '../../../infrastructure/api/serverApi';
 import type { SignedIn } from '../../../infrastructure/di/device';
 import type { Platform } from '../../../infrastructure/platform';
@@ -30,7 +34,7 @@ export const createCompany = (
   platform: Platform,
   serverUrl: string,
   token: string,
-  company: { name: string; displayName: string },
+  company: NewCompany,
 ) =>
   new ServerApi(platform, serverUrl, token).post<SignInReply>(
     '/companies',

@@ -1,18 +1,16 @@
-import { newCompanyFields } from '@site-records/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { keyFor } from '../../../hooks/queryKeys';
 import { useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
-import { useFieldsForm } from '../../../hooks/useFieldsForm';
 import { useGo } from '../../../navigation/useGo';
 import { listCompanies, switchCompany } from '../application/companies';
-import { createCompany } from '../application/signIn';
+import { useCompanyForm } from './useCompanyForm';
 import { useLeave } from './useLeave';
 
 export function useCompanies() {
   const device = useDevice();
-  const { platform, account } = device;
+  const { account } = device;
   const { serverUrl, token, installationId, email } = account;
   const go = useGo();
   const leave = useLeave();
@@ -40,12 +38,7 @@ export function useCompanies() {
     ),
     creating,
     setCreating,
-    form: useFieldsForm({
-      fields: newCompanyFields,
-      initial: { name: '', displayName: '' },
-      onSubmit: async company =>
-        moveTo(await createCompany(platform, serverUrl, token, company)),
-    }),
+    form: useCompanyForm(serverUrl, token, moveTo),
     back: go.back,
   };
 }

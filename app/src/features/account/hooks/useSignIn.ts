@@ -1,19 +1,11 @@
-import {
-  codeCheckFields,
-  newCompanyFields,
-  type SignInReply,
-} from '@site-records/domain';
+import { codeCheckFields, type SignInReply } from '@site-records/domain';
 import { useState } from 'react';
 import { tell, useAction } from '../../../hooks/useAction';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { useSession } from '../../../hooks/useDevice';
 import { useFieldsForm } from '../../../hooks/useFieldsForm';
-import {
-  accountOf,
-  askForCode,
-  checkCode,
-  createCompany,
-} from '../application/signIn';
+import { accountOf, askForCode, checkCode } from '../application/signIn';
+import { useCompanyForm } from './useCompanyForm';
 import { useEmailStep, type CodeSent } from './useEmailStep';
 
 /** Email, then the code, then for someone new their company. */
@@ -37,19 +29,7 @@ export function useSignIn() {
       admit(await checkCode(platform, serverUrl, email, code)),
   });
 
-  const companyForm = useFieldsForm({
-    fields: newCompanyFields,
-    initial: { name: '', displayName: '' },
-    onSubmit: async company =>
-      admit(
-        await createCompany(
-          platform,
-          serverUrl,
-          newcomer?.token ?? '',
-          company,
-        ),
-      ),
-  });
+  const companyForm = useCompanyForm(serverUrl, newcomer?.token ?? '', admit);
 
   const resend = useAction(async () => {
     await askForCode(platform, serverUrl, email);

@@ -9,6 +9,7 @@ import { Pill } from '../../../components/Pill';
 import { Screen } from '../../../components/Screen';
 import { SyncBanner } from '../../../components/SyncBanner';
 import { LOOK_CHOICES, type LookChoice } from '../../../hooks/useLook';
+import { Invitations } from '../components/Invitations';
 import { useAccount } from '../hooks/useAccount';
 
 export function AccountScreen() {
@@ -16,6 +17,7 @@ export function AccountScreen() {
   return (
     <Screen title="Account" subtitle={view.company}>
       <SyncBanner />
+      <Invitations />
       <RowCard icon={CircleUser} title={view.name} detail={view.email}>
         <Pill label={view.role} />
       </RowCard>

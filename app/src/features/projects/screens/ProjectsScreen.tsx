@@ -8,6 +8,7 @@ import { NothingYet } from '../../../components/NothingYet';
 import { OnceFetched } from '../../../components/OnceFetched';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { SyncBanner } from '../../../components/SyncBanner';
+import { Invitations } from '../../account';
 import { TeamCheck } from '../../restores';
 import { ProjectCountsCard } from '../components/ProjectCountsCard';
 import { erasureWarning } from '../components/ProjectStanding';
@@ -68,6 +69,7 @@ export function ProjectsScreen() {
     >
       {view.cutOff && <SyncBanner />}
       <TeamCheck />
+      <Invitations />
     </ListScreen>
   );
 }

@@ -8,6 +8,7 @@ import { Notice } from '../../../components/Notice';
 import { WithRecord } from '../../../components/records/WithRecord';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useParams } from '../../../navigation/useGo';
+import { Invitation } from '../components/Invitation';
 import { MemberFields } from '../components/MemberFields';
 import { useChangeMember } from '../hooks/useMemberForm';
 
@@ -33,6 +34,7 @@ function MemberForm({ member }: { member: Seen<Member> }) {
           />
         </Notice>
       )}
+      {member.status === 'invited' && <Invitation member={member} />}
       <MemberFields form={form} />
       {member.status !== 'removed' && (
         <Button

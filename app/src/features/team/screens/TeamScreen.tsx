@@ -10,10 +10,13 @@ import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
 import { ListScreen } from '../../../components/ListScreen';
 import { Pill } from '../../../components/Pill';
+import { MailPill } from '../components/Invitation';
+import { useInvitationMails } from '../hooks/useInvitation';
 import { useTeam } from '../hooks/useTeam';
 
 export function TeamScreen() {
   const { read, members, ownId, invite, open, back } = useTeam();
+  const mails = useInvitationMails();
   return (
     <ListScreen
       title="Team"
@@ -37,6 +40,7 @@ export function TeamScreen() {
               label={MEMBER_STATUSES[member.status]}
             />
           )}
+          <MailPill mail={mails[member.id]} />
         </RowCard>
       )}
       bar={invite && <Button icon={UserPlus} label="Invite" onPress={invite} />}
