@@ -71,6 +71,11 @@ module.exports = {
       { path: '^app/src/(features|pages)/', pathNot: 'theme\\.ts$' },
     ),
     never(
+      'queries-stay-in-the-storage-layer',
+      { path: '^app/src/', pathNot: '^app/src/infrastructure/' },
+      { path: 'node_modules/drizzle-orm/|/database/(schema|among)\\.ts$' },
+    ),
+    never(
       'use-cases-know-no-screens',
       { path: '^app/src/(features/[^/]+/application|infrastructure)/' },
       { path: '^app/src.*/(screens|components|hooks|navigation)/' },
@@ -90,7 +95,8 @@ module.exports = {
     ),
   ],
   options: {
-    exclude: '/(tests|testing|node_modules)/|^node_modules/',
+    exclude: '/(tests|testing)/|(^|/)node_modules/(?!drizzle-orm/)',
+    doNotFollow: 'node_modules',
     tsPreCompilationDeps: true,
   },
 };

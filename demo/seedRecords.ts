@@ -50,7 +50,7 @@ async function seedDrawings(
 async function seedDefects(admin: Device, projectId: string, clock: SiteClock) {
   const { writer, records, files } = admin;
   const [subcontractor] = await records.list(memberType, {
-    parentKey: DEMO.subcontractor,
+    by: { email: DEMO.subcontractor },
   });
   const assigned = { projectId, assigneeMemberId: subcontractor?.id };
   clock.set(2, '13:10');

@@ -3,11 +3,13 @@
 
 import journal from './meta/_journal.json';
 import m0000 from './0000_device.sql';
+import m0001 from './0001_named_indexes.sql';
 
   export default {
     journal,
     migrations: {
-      m0000
+      m0000,
+m0001
     }
   }
   

@@ -7,7 +7,7 @@ import {
 import {
   discardEntry,
   retryEntry,
-} from '../../app/src/features/sync/application/settleQueueEntry';
+} from '../../app/src/infrastructure/sync/settleQueueEntry';
 import { readSetting } from '../../app/src/infrastructure/database/settings';
 import {
   CLOCK_SKEW_SETTING,

@@ -33,10 +33,10 @@ test('a page is the start of the whole filtered list, newest first', async () =>
           await writer.create(defectType, { projectId, title: 'A', ...defect });
         }
         const filter = { projectId, statuses };
-        const having = ['assigneeMemberId', assignee];
+        const by = { assignee };
 
         expect(
-          await records.newest(defectType, { ...filter, having }, limit),
+          await records.newest(defectType, { ...filter, by }, limit),
         ).toEqual(
           (await records.list(defectType, filter))
             .filter(defect => defect.assigneeMemberId === assignee)

@@ -11,6 +11,7 @@ import { smtpSender } from './mail/smtp';
 import { Printer } from './pdf/printer';
 import { Sealer } from './sealing/sealer';
 import { usingSetting, type Settings } from './settings';
+import { reindexRecords } from './storage/indexColumns';
 import { openStorage } from './storage/openStorage';
 
 export interface ServerOptions {
@@ -41,6 +42,7 @@ export async function startServer(
     settings.mailDailyLimit,
     smtpSender(settings),
   );
+  await reindexRecords(db);
   const context: ServerContext = {
     settings,
     assetsDir,

@@ -11,7 +11,7 @@ import { useRead } from './useRead';
 
 async function readOpen(records: LocalRecords, recordId: string) {
   const open = await records.list(conflictType, {
-    parentKey: recordId,
+    by: { recordId },
     statuses: ['open'],
   });
   return Promise.all(

@@ -6,10 +6,8 @@ import {
 } from '@site-records/domain';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
-import type {
-  LocalFilter,
-  LocalRecords,
-} from '../infrastructure/records/localRecords';
+import { type LocalFilter } from '../infrastructure/records/localFilter';
+import type { LocalRecords } from '../infrastructure/records/localRecords';
 import { useReadWith, type Read } from './useRead';
 
 /** More than fill a phone. In a taller window the list asks for more at once. */
@@ -41,7 +39,7 @@ const readNewest = <R extends SiteRecord>(
 ) => records.newest(recordTypeOf(table) as RecordType<R>, filter, limit);
 
 /** Newest first. */
-export const useRecordPages = <R extends SiteRecord>(
-  type: RecordType<R>,
-  filter: LocalFilter = {},
+export const useRecordPages = <R extends SiteRecord, Index extends string>(
+  type: RecordType<R, object, Index>,
+  filter: LocalFilter<NoInfer<Index>> = {},
 ) => usePages(readNewest<R>, type.table, filter);

@@ -8,8 +8,8 @@ import {
 } from '@site-records/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { type LocalFilter } from '../infrastructure/records/localFilter';
 import type {
-  LocalFilter,
   LocalRecords,
   Seen,
 } from '../infrastructure/records/localRecords';
@@ -32,9 +32,9 @@ export const useRecord = <R extends SiteRecord>(
 ) => useRead(readOne, type.table, id ?? null) as UseQueryResult<Seen<R> | null>;
 
 /** Oldest first. */
-export const useRecordList = <R extends SiteRecord>(
-  type: RecordType<R>,
-  filter: LocalFilter = {},
+export const useRecordList = <R extends SiteRecord, Index extends string>(
+  type: RecordType<R, object, Index>,
+  filter: LocalFilter<NoInfer<Index>> = {},
 ) => useRead(readList, type.table, filter) as UseQueryResult<Seen<R>[]>;
 
 export function useRole() {

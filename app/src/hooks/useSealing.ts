@@ -31,7 +31,7 @@ async function readFiles(records: LocalRecords, recordId: string | null) {
     links.push(...(record ? filesToSeal(type, record) : []));
   }
   const declared = await records.list(missingPhotosType, {
-    parentKey: recordId,
+    by: { recordId },
   });
   const excused = new Set(declared.flatMap(one => one.fileIds));
   return Promise.all(
@@ -79,7 +79,7 @@ function waitingText(awaited: Files, damaged: Files, failures: number) {
 /** A signed record's seal or, until it has one, what that is waiting for. */
 export function useSealing({ id, projectId, pdfId, receivedAt }: Signed) {
   const { api, writer } = useDevice();
-  const seals = useRecordList(sealType, { parentKey: id }).data;
+  const seals = useRecordList(sealType, { by: { recordId: id } }).data;
   const files = useRead(readFiles, pdfId ? null : id).data;
   const awaited = (files ?? []).filter(file => !file.uploaded);
   const path = `/sealing/${id}`;

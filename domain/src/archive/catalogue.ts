@@ -111,18 +111,12 @@ export class Catalogue implements RecordReader {
 
   /** The record of the same project that this one is part of, as a stage is of its ITP. */
   parentOf(one: RecordWrite): RecordWrite | undefined {
-    const { type, record } = one;
-    const key = type.parentKey?.(record);
-    const parent = key ? this.findAnywhere(key) : undefined;
-    const merelyLinked = Object.entries(type.fields).some(
-      ([name, { is }]) =>
-        asBag(record)[name] === key && is.initial?.() === null,
-    );
+    const id = one.type.partOf?.(one.record);
+    const parent = id ? this.findAnywhere(id) : undefined;
     return parent &&
       parent !== one &&
       parent.type !== projectType &&
-      projectIdOf(parent) === projectIdOf(one) &&
-      !merelyLinked
+      projectIdOf(parent) === projectIdOf(one)
       ? parent
       : undefined;
   }

@@ -53,8 +53,8 @@ const tableIn = (values: object) => String(asBag(values).table ?? '');
 
 /** The record that this one may be a part of. */
 export function parentRefs(one: RecordWrite): Ref[] {
-  const key = one.type.parentKey?.(one.record);
-  return key && isId(key) ? mentionsIn(one).filter(([, id]) => id === key) : [];
+  const key = one.type.partOf?.(one.record);
+  return key ? mentionsIn(one).filter(([, id]) => id === key) : [];
 }
 
 /** Fetches records in batches, as they stood at the time of the export. Given a project, it finds nothing of another. */

@@ -172,7 +172,11 @@ export const defectType = defineRecord(fields, {
   forSubcontractor: (defect, { memberId }) =>
     defect.assigneeMemberId === memberId ? defect : undefined,
   assignee: defect => defect.assigneeMemberId,
-  parentKey: defect => defect.sourceItpId ?? defect.sourceWalkId,
+  indexes: {
+    sourceItpId: defect => defect.sourceItpId,
+    sourceWalkId: defect => defect.sourceWalkId,
+    assignee: defect => defect.assigneeMemberId,
+  },
   expand: (payload, id, before) =>
     spellOutHistory(payload, id, before?.status ?? 'open'),
   async rules(defect, { before, patch, actor, reader }) {

@@ -96,7 +96,7 @@ export const diaryDayType = defineRecord(fields, {
   title: day => formatDay(day.date),
   writers: STAFF,
   derivedId: day => diaryDayId(day.projectId, day.date),
-  parentKey: day => day.date,
+  indexes: { date: day => day.date },
   // Plain text is shorthand for one new note.
   expand: (payload, id) =>
     typeof payload.notes === 'string'

@@ -86,7 +86,7 @@ export const diarySignoffType = defineRecord(fields, {
   noun: 'diary sign-off',
   title: signoffTitle,
   writers: STAFF,
-  parentKey: signoff => signoff.date,
+  indexes: { date: signoff => signoff.date },
   isLocked: signoff => signoff.locked,
   async rules(signoff, context): Promise<DiarySignoff> {
     await checkSignable(signoff, context);
@@ -99,4 +99,4 @@ export const signoffsOn = (
   reader: RecordReader,
   projectId: string,
   date: string,
-) => reader.list(diarySignoffType, { projectId, parentKey: date });
+) => reader.list(diarySignoffType, { projectId, by: { date } });

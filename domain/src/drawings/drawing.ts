@@ -100,14 +100,14 @@ export const drawingType = defineRecord(fields, {
   writers: ADMINS,
   forSubcontractor: (drawing, { projectIds }) =>
     projectIds.has(drawing.projectId) ? drawing : undefined,
-  parentKey: numberKey,
+  indexes: { number: numberKey },
   expand: (payload, _id, before) =>
     spellOutRevisions(payload, before?.revisions),
   async rules(drawing, { reader }): Promise<Drawing> {
     const { id, projectId } = drawing;
     const alike = await reader.list(drawingType, {
       projectId,
-      parentKey: numberKey(drawing),
+      by: { number: numberKey(drawing) },
     });
     const twin = alike.find(other => other.id !== id);
     if (twin) {

@@ -67,5 +67,6 @@ export const fileType: RecordType<SiteFile> = defineRecord(fields, {
   noun: 'file',
   title: file => FILE_FORMATS[file.kind].noun,
   writers: [],
+  indexes: { uploaded: file => String(file.uploaded) },
   diary: notInDiary,
 });

@@ -18,7 +18,8 @@ export const itpAttachmentType = defineRecord(fields, {
   noun: 'ITP attachment',
   title: attachment => attachment.title,
   writers: STAFF,
-  parentKey: attachment => attachment.itpId,
+  indexes: { itpId: attachment => attachment.itpId },
+  partOf: attachment => attachment.itpId,
   async rules(attachment, { reader, put }) {
     const itp = await reader.get(itpType, attachment.itpId);
     const line = await reader.get(

@@ -82,7 +82,7 @@ async function versionFor(
   }
   // Versions saved offline are renumbered in the order that they arrive.
   const kept = await reader.list(itpTemplateVersionType, {
-    parentKey: templateId,
+    by: { templateId },
   });
   return kept
     .sort((a, b) => b.version - a.version)
@@ -170,7 +170,7 @@ export const itpType = defineRecord(fields, {
   noun: 'ITP',
   title: itpTitle,
   writers: STAFF,
-  parentKey: itp => itp.templateId,
+  indexes: { templateId: itp => itp.templateId },
   async rules(itp, context): Promise<Itp> {
     const { before, reader, put } = context;
     if (before) {

@@ -16,7 +16,9 @@ export async function readFamily(
   if (!own) {
     return [];
   }
-  const inPlace = await reader.list(itpSummaryType, { parentKey: own.place });
+  const inPlace = await reader.list(itpSummaryType, {
+    by: { place: own.place },
+  });
   const firstOf = (line: ItpSummary): ItpSummary => {
     const previous = inPlace.find(one => one.itpId === line.previousItpId);
     return previous ? firstOf(previous) : line;
@@ -38,7 +40,7 @@ export async function readUnseenFails(
       const conflicts =
         progress === 'signed'
           ? await reader.list(conflictType, {
-              parentKey: stageResultId(itpId, stageId),
+              by: { recordId: stageResultId(itpId, stageId) },
             })
           : [];
       found.push(

@@ -70,7 +70,7 @@ async function admitSignature(
     );
   }
   const all = [
-    ...(await reader.list(itpStageResultType, { parentKey: itp.id })),
+    ...(await reader.list(itpStageResultType, { by: { itpId: itp.id } })),
     signed,
   ];
   const done = signedStageIds(all);
@@ -147,7 +147,8 @@ export const itpStageResultType = defineRecord(fields, {
   title: stage => stage.stageTitle,
   writers: STAFF,
   derivedId: stage => stageResultId(stage.itpId, stage.stageId),
-  parentKey: stage => stage.itpId,
+  indexes: { itpId: stage => stage.itpId },
+  partOf: stage => stage.itpId,
   isLocked: stage => stage.locked,
   async rules(merged, context): Promise<ItpStageResult> {
     const itp = await context.reader.get(itpType, merged.itpId);

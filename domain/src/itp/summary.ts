@@ -96,7 +96,7 @@ export const itpSummaryType = defineRecord(fields, {
   noun: 'ITP register line',
   title: line => dotted(line.name, line.location),
   writers: [],
-  parentKey: line => line.place,
+  indexes: { place: line => line.place },
   diary: notInDiary,
 });
 

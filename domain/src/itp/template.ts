@@ -58,7 +58,8 @@ export const itpTemplateVersionType = defineRecord(versionFields, {
   noun: 'template version',
   title: kept => `${kept.name}, version ${kept.version}`,
   writers: [],
-  parentKey: kept => kept.templateId,
+  indexes: { templateId: kept => kept.templateId },
+  partOf: kept => kept.templateId,
   diary: notInDiary,
 });
 

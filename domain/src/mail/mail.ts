@@ -26,5 +26,6 @@ export const mailType = defineRecord(fields, {
   noun: 'mail',
   title: ({ subject, to }) => `${subject}, to ${to}`,
   writers: [],
+  indexes: { aboutId: mail => mail.aboutId },
   diary: notInDiary,
 });

@@ -4,6 +4,7 @@ export * from './edits';
 export * from './field';
 export * from './fieldKinds';
 export * from './ids';
+export * from './indexes';
 export * from './json';
 export * from './limits';
 export * from './links';

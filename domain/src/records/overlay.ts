@@ -1,5 +1,5 @@
+import { projectOf } from './indexes';
 import {
-  indexKeys,
   type RecordFilter,
   type RecordReader,
   type RecordType,
@@ -56,9 +56,12 @@ export function matchesFilter(
   { type, record }: RecordWrite,
   filter: RecordFilter,
 ) {
-  const { projectId, parentKey } = indexKeys(type, record);
+  const { projectId, by = {} } = filter;
   return (
-    (filter.projectId ?? projectId) === projectId &&
-    (filter.parentKey ?? parentKey) === parentKey
+    (projectId === undefined || projectId === projectOf(type, record)) &&
+    Object.entries(by).every(
+      ([index, key]) =>
+        key === undefined || key === type.indexes?.[index]?.(record),
+    )
   );
 }

@@ -45,10 +45,10 @@ export interface SiteRecord {
 
 export type RecordOf<F> = SiteRecord & ValuesOf<F>;
 
-export interface RecordFilter {
+export interface RecordFilter<Index extends string = string> {
   projectId?: string;
-  /** Matches what the type's `parentKey` gives. */
-  parentKey?: string;
+  /** A key in each of some of the type's `indexes`. */
+  by?: { [Name in Index]?: string };
 }
 
 /** How rules read other records, on the device and on the server alike. */
@@ -57,9 +57,9 @@ export interface RecordReader {
     type: RecordType<R>,
     id: string,
   ): Promise<R | undefined>;
-  list<R extends SiteRecord>(
-    type: RecordType<R>,
-    filter?: RecordFilter,
+  list<R extends SiteRecord, Index extends string>(
+    type: RecordType<R, object, Index>,
+    filter?: RecordFilter<NoInfer<Index>>,
   ): Promise<R[]>;
 }
 
@@ -113,7 +113,10 @@ export interface SubcontractorReach {
   projectIds: ReadonlySet<string>;
 }
 
-interface Behaviour<R, Patch> {
+/** Written as a method's type, so that one type's declaration can stand for any. */
+type KeyOf<R> = { key(record: R): string | null }['key'];
+
+interface Behaviour<R, Patch, Index extends string> {
   table: string;
   /** Lower case unless an acronym: "delivery", "ITP". */
   noun: string;
@@ -132,8 +135,10 @@ interface Behaviour<R, Patch> {
   assignee?(record: R): string | null;
   /** For records that two devices may both create: the id that both must give it. */
   derivedId?(record: R): string;
-  /** What `RecordFilter.parentKey` finds it by. */
-  parentKey?(record: R): string | null;
+  /** What it can be found by, besides its id, project and status: up to three keys, by name. */
+  indexes?: Record<Index, KeyOf<R>>;
+  /** The id of the record that it is a part of, as a stage is of its ITP. */
+  partOf?(record: R): string;
   /** Rewrites a shorthand in a payload before it is validated. */
   expand?(payload: Bag, changeId: string, before: R | undefined): Bag;
   /** Whether it is signed, and so never changes again. */
@@ -156,7 +161,8 @@ interface Behaviour<R, Patch> {
 export interface RecordType<
   R extends SiteRecord = SiteRecord,
   Patch extends object = object,
-> extends Behaviour<R, Patch> {
+  Index extends string = string,
+> extends Behaviour<R, Patch, Index> {
   fields: Fields;
   schemas: { create: Joi.ObjectSchema<Bag>; update: Joi.ObjectSchema<Bag> };
 }
@@ -165,10 +171,10 @@ export const notInDiary = (): DiaryEvent[] => [];
 
 const HEAD = ['id', 'companyId', 'createdBy', 'createdAt'];
 
-export function defineRecord<F extends Fields>(
+export function defineRecord<F extends Fields, Index extends string = never>(
   declared: F,
-  behaviour: Behaviour<RecordOf<F>, InputsOf<F>>,
-): RecordType<RecordOf<F>, InputsOf<F> & Withdrawals> {
+  behaviour: Behaviour<RecordOf<F>, InputsOf<F>, Index>,
+): RecordType<RecordOf<F>, InputsOf<F> & Withdrawals, Index> {
   const { writers, withdrawable, diary } = behaviour;
   const hasParts = writers.length > 0 && hasWithdrawableParts(declared);
   const fields: Fields = {
@@ -201,14 +207,3 @@ export function defineRecord<F extends Fields>(
 
 /** A record's fields by name, for code that works from the declaration. */
 export const asBag = (record: object): Bag => record as Bag;
-
-/** The columns that the device and the server index a record by. */
-export function indexKeys(type: RecordType, record: SiteRecord) {
-  const { projectId, status } = asBag(record);
-  const text = (value: unknown) => (typeof value === 'string' ? value : null);
-  return {
-    projectId: type.table === 'project' ? record.id : text(projectId),
-    parentKey: type.parentKey?.(record) ?? null,
-    status: text(status),
-  };
-}

@@ -37,7 +37,7 @@ export const siteAttendanceType = defineRecord(fields, {
   title: visit => visit.personName,
   writers: STAFF,
   // The UTC date, so that a change of the site's time zone needs no new index.
-  parentKey: visit => visit.signInAt.slice(0, 10),
+  indexes: { utcDate: visit => visit.signInAt.slice(0, 10) },
   rules(visit) {
     if (visit.signOutAt && visit.signOutAt < visit.signInAt) {
       throw refuse.invalid('Signed out cannot be before Signed in.');

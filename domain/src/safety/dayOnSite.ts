@@ -124,11 +124,11 @@ export async function readDayOnSite(
 ): Promise<DayOnSite> {
   const visits: SiteAttendance[][] = [];
   for (
-    let parentKey = day.from.slice(0, 10);
-    parentKey <= day.until.slice(0, 10);
-    parentKey = addDays(parentKey, 1)
+    let utcDate = day.from.slice(0, 10);
+    utcDate <= day.until.slice(0, 10);
+    utcDate = addDays(utcDate, 1)
   ) {
-    const filter = { projectId: project.id, parentKey };
+    const filter = { projectId: project.id, by: { utcDate } };
     visits.push(await reader.list(siteAttendanceType, filter));
   }
   return dayOnSite(visits.flat(), day, now);

@@ -39,11 +39,9 @@ export async function findPass(
   { reader, project }: Gate,
   text: string,
 ): Promise<InductionPass | undefined> {
-  const parentKey = readPassCode(text);
-  const filter = { projectId: project.id, parentKey };
-  return parentKey
-    ? (await reader.list(inductionPassType, filter))[0]
-    : undefined;
+  const code = readPassCode(text);
+  const filter = { projectId: project.id, by: { code } };
+  return code ? (await reader.list(inductionPassType, filter))[0] : undefined;
 }
 
 export interface PassStanding {

@@ -59,6 +59,6 @@ export const inductionPassType = defineRecord(fields, {
   noun: 'induction pass',
   title: pass => pass.personName,
   writers: STAFF,
-  parentKey: pass => pass.code,
+  indexes: { code: pass => pass.code },
   diary: notInDiary,
 });

@@ -47,8 +47,8 @@ export async function swmsVersions(
   reader: RecordReader,
   activity: Activity,
 ): Promise<Swms[]> {
-  const parentKey = activityKey(activity);
-  const versions = await reader.list(swmsType, { parentKey });
+  const by = { activity: activityKey(activity) };
+  const versions = await reader.list(swmsType, { by });
   const rank = ({ status }: Swms) => Number(status === 'superseded');
   return versions.sort((a, b) => rank(a) - rank(b) || b.version - a.version);
 }
@@ -83,7 +83,7 @@ export const swmsType = defineRecord(fields, {
           ),
         }
       : undefined,
-  parentKey: activityKey,
+  indexes: { activity: activityKey },
   // An acknowledgement that brings no id takes one from the change.
   expand: (payload, changeId) =>
     Array.isArray(payload.acknowledgements)

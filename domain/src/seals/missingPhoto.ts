@@ -26,6 +26,7 @@ export const missingPhotosType = defineRecord(fields, {
   noun: 'declaration of missing photos',
   title: declared => declared.reason,
   writers: ADMINS,
-  parentKey: declared => declared.recordId,
+  indexes: { recordId: declared => declared.recordId },
+  partOf: declared => declared.recordId,
   diary: notInDiary,
 });

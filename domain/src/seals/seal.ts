@@ -39,7 +39,8 @@ export const sealType = defineRecord(fields, {
   noun: 'seal',
   title: seal => `Seal ${seal.number}: ${seal.title}`,
   writers: [],
-  parentKey: seal => seal.recordId,
+  indexes: { recordId: seal => seal.recordId },
+  partOf: seal => seal.recordId,
   diary: notInDiary,
 });
 

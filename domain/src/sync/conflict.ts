@@ -46,7 +46,11 @@ export const conflictType = defineRecord(fields, {
   title: conflict => conflict.label,
   writers: STAFF,
   allows: (_actor, before) => before !== undefined,
-  parentKey: conflict => conflict.recordId,
+  indexes: {
+    recordId: conflict => conflict.recordId,
+    table: conflict => conflict.table,
+  },
+  partOf: conflict => conflict.recordId,
   rules: (conflict, { actor, at }) =>
     conflict.status === 'settled'
       ? { ...conflict, settledBy: actor.memberId, settledAt: at }

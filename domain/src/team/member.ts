@@ -55,12 +55,12 @@ export const memberType = defineRecord(fields, {
   noun: 'member',
   title: memberName,
   writers: ADMINS,
-  parentKey: member => member.email,
+  indexes: { email: member => member.email },
   forSubcontractor: (member, { memberId }) =>
     member.id === memberId ? member : undefined,
   async rules(member, { before, reader }): Promise<Member> {
-    const others = async (parentKey?: string) =>
-      (await reader.list(memberType, { parentKey })).filter(
+    const others = async (email?: string) =>
+      (await reader.list(memberType, { by: { email } })).filter(
         other => other.id !== member.id,
       );
     const newEmail = member.email !== before?.email;

@@ -1,6 +1,7 @@
 import {
   companyType,
   derivedId,
+  keyColumn,
   memberType,
   refuse,
   type Member,
@@ -19,7 +20,7 @@ export async function membershipsOf(
     .selectFrom('records')
     .select('data')
     .where('tableName', '=', memberType.table)
-    .where('parentKey', '=', email)
+    .where(keyColumn(memberType, 'email'), '=', email)
     .execute();
   const rank = (member: Member) => `${member.status} ${member.createdAt}`;
   return rows

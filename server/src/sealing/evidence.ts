@@ -30,8 +30,8 @@ export async function evidenceOf(
     await reader.prefetch(fileType.table, some);
   }
   const excuses = new Map<string, SealedFile['missing']>();
-  const parentKey = record.id;
-  for (const declared of await reader.list(missingPhotosType, { parentKey })) {
+  const by = { recordId: record.id };
+  for (const declared of await reader.list(missingPhotosType, { by })) {
     const admin = await reader.get(memberType, declared.createdBy);
     const excuse = {
       declaredBy: admin ? memberName(admin) : declared.createdBy,

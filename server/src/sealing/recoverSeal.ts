@@ -80,7 +80,7 @@ async function reinstate(
   const { seal, record } = sealed;
   const current = await tx.get(type, record.id);
   if (current?.locked) {
-    const seals = await tx.list(sealType, { parentKey: record.id });
+    const seals = await tx.list(sealType, { by: { recordId: record.id } });
     const standing = seals.find(one => one.pdfId === current.pdfId);
     if (
       current.signatureImageId !== record.signatureImageId ||

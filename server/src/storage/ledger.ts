@@ -1,5 +1,4 @@
 import {
-  indexKeys,
   recordKey,
   RecordOverlay,
   type RecordWrite,
@@ -7,6 +6,7 @@ import {
 } from '@site-records/domain';
 import { insertMany } from './database/insertMany';
 import type { Database, Tables } from './database/schema';
+import { indexColumns } from './indexColumns';
 import { StoredRecords } from './storedRecords';
 
 /** One company's write transaction. Records that are `put` are saved, and numbered, when it ends. */
@@ -86,15 +86,12 @@ async function save(tx: LedgerTransaction): Promise<void> {
   const { trx, companyId, firstSeq } = tx;
   const rows: Tables['records'][] = [];
   for (const { type, record } of tx.writes()) {
-    const { projectId, parentKey } = indexKeys(type, record);
     rows.push({
       companyId,
       tableName: type.table,
       id: record.id,
       seq: firstSeq + rows.length,
-      projectId,
-      parentKey,
-      assigneeId: type.assignee?.(record) ?? null,
+      ...indexColumns(type, record),
       data: JSON.stringify(record),
       stamps: JSON.stringify(await tx.stamps(type.table, record.id)),
     });
@@ -107,7 +104,11 @@ async function save(tx: LedgerTransaction): Promise<void> {
         row.columns(['companyId', 'tableName', 'id']).doUpdateSet(eb => ({
           seq: eb.ref('excluded.seq'),
           projectId: eb.ref('excluded.projectId'),
-          parentKey: eb.ref('excluded.parentKey'),
+          key1: eb.ref('excluded.key1'),
+          key2: eb.ref('excluded.key2'),
+          key3: eb.ref('excluded.key3'),
+          firstAt: eb.ref('excluded.firstAt'),
+          lastAt: eb.ref('excluded.lastAt'),
           assigneeId: eb.ref('excluded.assigneeId'),
           data: eb.ref('excluded.data'),
           stamps: eb.ref('excluded.stamps'),

@@ -1,10 +1,14 @@
 import {
+  keyColumn,
   parseRecord,
   recordKey,
+  recordTypeOf,
   type RecordFilter,
   type RecordReader,
   type RecordType,
+  type RecordWrite,
   type SiteRecord,
+  type Span,
   type Stamps,
 } from '@site-records/domain';
 import type { Database } from './database/schema';
@@ -65,10 +69,33 @@ export class StoredRecords implements RecordReader {
     type: RecordType<R>,
     filter: RecordFilter = {},
   ) {
+    const { projectId, by = {} } = filter;
+    const keys = Object.entries(by).map(([index, key]) => [
+      keyColumn(type, index),
+      key,
+    ]);
     const rows = await this.from(type.table)
       .select('data')
-      .where(eb => eb.and(filter))
+      .where(eb => eb.and({ projectId, ...Object.fromEntries(keys) }))
       .execute();
     return rows.map(row => parseRecord(type, row.data));
+  }
+
+  /** A project's records, of any type, whose diary entries start before the span ends and end after it starts. */
+  async aroundDiary(
+    projectId: string,
+    { from, until }: Span,
+  ): Promise<RecordWrite[]> {
+    const rows = await this.db
+      .selectFrom('records')
+      .select(['tableName', 'data'])
+      .where(eb => eb.and({ companyId: this.companyId, projectId }))
+      .where('lastAt', '>=', from)
+      .where('firstAt', '<', until)
+      .execute();
+    return rows.map(({ tableName, data }) => {
+      const type = recordTypeOf(tableName);
+      return { type, record: parseRecord(type, data) };
+    });
   }
 }

@@ -17,7 +17,10 @@ export const recordRows = sqliteTable(
     table: text('tableName').notNull(),
     id: text().notNull(),
     projectId: text(),
-    parentKey: text(),
+    /** The type's declared indexes. */
+    key1: text(),
+    key2: text(),
+    key3: text(),
     status: text(),
     createdAt: text(),
     seq: integer().notNull(),
@@ -34,7 +37,15 @@ export const recordRows = sqliteTable(
       row.status,
       row.createdAt,
     ),
-    index('recordsByParent').on(row.table, row.parentKey, row.projectId),
+    index('recordsByKey1')
+      .on(row.table, row.key1, row.projectId)
+      .where(sql`key1 is not null`),
+    index('recordsByKey2')
+      .on(row.table, row.key2, row.projectId)
+      .where(sql`key2 is not null`),
+    index('recordsByKey3')
+      .on(row.table, row.key3, row.projectId)
+      .where(sql`key3 is not null`),
     index('recordsChangedHere')
       .on(row.table)
       .where(sql`local is not null`),
@@ -76,6 +87,8 @@ export const outboxItems = sqliteTable(
     table: text('tableName').notNull(),
     recordId: text().notNull(),
     payload: text().notNull(),
+    /** Its record's title, once the record has been taken off the device. */
+    title: text(),
     baseSeq: integer().notNull(),
     at: text().notNull(),
     clockSkewMs: integer(),

@@ -14,6 +14,7 @@ import { FileTransfers } from '../files/fileTransfers';
 import type { FileStorage, Platform } from '../platform';
 import { LocalRecords } from '../records/localRecords';
 import { RecordWriter } from '../records/recordWriter';
+import { reindexDevice } from '../records/reindex';
 import { InAppNotifier, type Notifier } from '../sync/notifier';
 import { SyncEngine } from '../sync/syncEngine';
 
@@ -69,6 +70,7 @@ export async function openDevice(
   const storageName = storageNameOf(account);
   const db = new LocalDatabase(await platform.openSqlite(storageName));
   await migrateDevice(db);
+  await reindexDevice(db);
   const deviceId = await deviceIdOf(db);
   const storage = await platform.openFileStorage(storageName);
 

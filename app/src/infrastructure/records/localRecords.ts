@@ -1,32 +1,38 @@
 import {
   findRecordType,
   parseRecord,
-  type RecordFilter,
   type RecordReader,
   type RecordType,
   type RecordWrite,
   type SiteRecord,
   type Span,
 } from '@site-records/domain';
-import { and, count, desc, eq, gte, inArray, lt, sql } from 'drizzle-orm';
-import { among } from '../database/among';
+import {
+  and,
+  asc,
+  count,
+  desc,
+  eq,
+  gt,
+  gte,
+  inArray,
+  lt,
+  max,
+  min,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { settingTopic, readSetting } from '../database/settings';
 import type { Sql, Topic } from '../database/localDatabase';
 import { diaryMarks, ownFiles, recordRows } from '../database/schema';
+import { keyOf, matching, shownJson, type LocalFilter } from './localFilter';
 
 /** A record as the user saw it. An update sends `seq` back, so that the server can tell what they had not seen. */
 export type Seen<R> = R & { seq: number };
 
-export interface LocalFilter extends RecordFilter {
-  statuses?: readonly string[];
-  /** A field with its value. No index holds it, so each record that the rest of the filter lets through is looked into. */
-  having?: [field: string, value: string | null];
-}
+const shown = { seq: recordRows.seq, json: shownJson };
 
-const shown = {
-  seq: recordRows.seq,
-  json: sql<string>`coalesce(${recordRows.local}, ${recordRows.server})`,
-};
+const PAGE = 100;
 
 const parse = <R extends SiteRecord>(
   type: RecordType<R>,
@@ -47,22 +53,15 @@ export class LocalRecords implements RecordReader {
     private readonly onRead: (topic: Topic) => void = () => {},
   ) {}
 
-  /** For a query that the methods here don't cover. Name what it reads. */
+  /** For a query of the storage layer's own that the methods here don't cover. Name what it reads. */
   reading(...topics: Topic[]): Sql {
     topics.forEach(this.onRead);
     return this.db;
   }
 
   private matching(type: RecordType, filter: LocalFilter) {
-    const { projectId, parentKey, statuses, having } = filter;
     this.onRead(type.table);
-    return and(
-      eq(recordRows.table, type.table),
-      projectId === undefined ? undefined : eq(recordRows.projectId, projectId),
-      parentKey === undefined ? undefined : eq(recordRows.parentKey, parentKey),
-      statuses && inArray(recordRows.status, [...statuses]),
-      having && sql`${shown.json} ->> ${having[0]} is ${having[1]}`,
-    );
+    return matching(type, filter);
   }
 
   async get<R extends SiteRecord>(type: RecordType<R>, id: string) {
@@ -81,17 +80,42 @@ export class LocalRecords implements RecordReader {
     const rows = await this.db
       .select(shown)
       .from(recordRows)
-      .where(and(this.matching(type, {}), among(recordRows.id, ids)));
+      .where(this.matching(type, { ids }));
     return rows.map(row => parse(type, row));
   }
 
   /** Newest first. The index picks them, so the others are never read. */
-  async newest<R extends SiteRecord>(
+  async newest<R extends SiteRecord, Index extends string>(
+    type: RecordType<R, object, Index>,
+    filter: LocalFilter<NoInfer<Index>>,
+    limit: number,
+    thenBy?: NoInfer<Index>,
+  ) {
+    return this.first(type, filter, limit, [
+      desc(recordRows.createdAt),
+      thenBy ? asc(keyOf(type, thenBy)) : desc(recordRows.row),
+    ]);
+  }
+
+  /** In the order of an index, and then oldest first. */
+  async inOrder<R extends SiteRecord, Index extends string>(
+    type: RecordType<R, object, Index>,
+    filter: LocalFilter<NoInfer<Index>>,
+    limit: number,
+    index: NoInfer<Index>,
+  ) {
+    return this.first(type, filter, limit, [
+      asc(keyOf(type, index)),
+      asc(recordRows.createdAt),
+    ]);
+  }
+
+  private async first<R extends SiteRecord>(
     type: RecordType<R>,
     filter: LocalFilter,
     limit: number,
+    order: SQL[],
   ) {
-    const order = [desc(recordRows.createdAt), desc(recordRows.row)];
     const picked = this.db
       .select({ row: recordRows.row })
       .from(recordRows)
@@ -107,9 +131,9 @@ export class LocalRecords implements RecordReader {
   }
 
   /** Oldest first. */
-  async list<R extends SiteRecord>(
-    type: RecordType<R>,
-    filter: LocalFilter = {},
+  async list<R extends SiteRecord, Index extends string>(
+    type: RecordType<R, object, Index>,
+    filter: LocalFilter<NoInfer<Index>> = {},
   ) {
     const rows = await this.db
       .select(shown)
@@ -120,12 +144,90 @@ export class LocalRecords implements RecordReader {
       .sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1));
   }
 
-  async count(type: RecordType, filter: LocalFilter = {}): Promise<number> {
+  async count<Index extends string>(
+    type: RecordType<SiteRecord, object, Index>,
+    filter: LocalFilter<NoInfer<Index>> = {},
+  ): Promise<number> {
     const [row] = await this.db
       .select({ total: count() })
       .from(recordRows)
       .where(this.matching(type, filter));
     return row?.total ?? 0;
+  }
+
+  /** A few fields of each record, without reading the records whole. */
+  async pick<
+    R extends SiteRecord,
+    Index extends string,
+    Name extends keyof R & string,
+  >(
+    type: RecordType<R, object, Index>,
+    filter: LocalFilter<NoInfer<Index>>,
+    ...names: Name[]
+  ): Promise<Pick<R, Name>[]> {
+    const pairs = names.map(name => sql`${name}, ${shownJson} -> ${name}`);
+    const rows = await this.db
+      .select({ json: sql<string>`json_object(${sql.join(pairs, sql`, `)})` })
+      .from(recordRows)
+      .where(this.matching(type, filter));
+    return rows.map(row => JSON.parse(row.json));
+  }
+
+  /** The different keys that an index holds for these records. */
+  async keys<Index extends string>(
+    type: RecordType<SiteRecord, object, Index>,
+    filter: LocalFilter<NoInfer<Index>>,
+    index: NoInfer<Index>,
+  ): Promise<string[]> {
+    const rows = await this.db
+      .selectDistinct({ key: keyOf(type, index) })
+      .from(recordRows)
+      .where(this.matching(type, filter));
+    return rows.flatMap(row => row.key ?? []);
+  }
+
+  /** How many there are of each status. */
+  async countByStatus<Index extends string>(
+    type: RecordType<SiteRecord, object, Index>,
+    filter: LocalFilter<NoInfer<Index>>,
+  ): Promise<Map<string | null, number>> {
+    const rows = await this.db
+      .select({ status: recordRows.status, total: count() })
+      .from(recordRows)
+      .where(this.matching(type, filter))
+      .groupBy(recordRows.status);
+    return new Map(rows.map(row => [row.status, row.total]));
+  }
+
+  /** Every record of a type, or those of one project, a page at a time in the order of their ids. */
+  async *pages<R extends SiteRecord>(type: RecordType<R>, projectId?: string) {
+    const { id } = recordRows;
+    // The plus keeps SQLite on the index by id, which is already in order.
+    const inProject = projectId
+      ? sql`+${recordRows.projectId} = ${projectId}`
+      : undefined;
+    let page: R[] = [];
+    do {
+      const after = gt(id, page.at(-1)?.id ?? '');
+      const rows = await this.db
+        .select({ json: shownJson })
+        .from(recordRows)
+        .where(and(this.matching(type, {}), inProject, after))
+        .orderBy(id)
+        .limit(PAGE);
+      page = rows.map(row => parseRecord(type, row.json));
+      yield page;
+    } while (page.length === PAGE);
+  }
+
+  /** The times of the first and last diary entries of each UTC day within `span`. */
+  async diaryTimes(projectId: string, span: Span): Promise<string[]> {
+    const ends = await this.reading('diaryMarks')
+      .select({ first: min(diaryMarks.at), last: max(diaryMarks.at) })
+      .from(diaryMarks)
+      .where(markedIn(projectId, span))
+      .groupBy(sql`substr(${diaryMarks.at}, 1, 10)`);
+    return ends.flatMap(end => Object.values(end).flatMap(at => at ?? []));
   }
 
   /** The records, of any type, that have a diary entry within `span`. */

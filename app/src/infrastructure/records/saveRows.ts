@@ -26,10 +26,11 @@ type Version = keyof typeof REPLACES;
 
 /** Plain SQL, because Drizzle takes longer to build so large a statement than SQLite takes to run it. */
 const upsert = (version: Version, rows: number) =>
-  `insert into records (tableName, id, projectId, parentKey, status, createdAt, seq, ${version})
-  values ${Array(rows).fill('(?,?,?,?,?,?,?,?)').join()}
+  `insert into records (tableName, id, projectId, key1, key2, key3, status, createdAt, seq, ${version})
+  values ${Array(rows).fill('(?,?,?,?,?,?,?,?,?,?)').join()}
   on conflict (tableName, id) do update set
-    projectId = excluded.projectId, parentKey = excluded.parentKey, status = excluded.status,
+    projectId = excluded.projectId, status = excluded.status,
+    key1 = excluded.key1, key2 = excluded.key2, key3 = excluded.key3,
     createdAt = excluded.createdAt, ${REPLACES[version]}`;
 
 /** Joins each list, as `value`, to the record whose table and id it starts with. */
@@ -79,7 +80,9 @@ async function saveRows(
         table,
         id,
         keys?.projectId ?? null,
-        keys?.parentKey ?? null,
+        keys?.key1 ?? null,
+        keys?.key2 ?? null,
+        keys?.key3 ?? null,
         keys?.status ?? null,
         data.createdAt ?? null,
         seq,

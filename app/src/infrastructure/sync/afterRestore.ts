@@ -17,7 +17,7 @@ const addToPayloads = (tx: Transaction, which: SQL | undefined, values: Bag) =>
 async function signedWork(tx: Transaction, signed: Bag) {
   const { payload, state, afterSigning } = outboxItems;
   const contested = await new LocalRecords(tx.sql).count(conflictType, {
-    parentKey: String(signed.id),
+    by: { recordId: String(signed.id) },
   });
   return or(
     like(payload, `%${signed.signatureImageId}%`),

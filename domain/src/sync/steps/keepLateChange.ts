@@ -7,9 +7,9 @@ export const meetsSignature = ({ type, before }: Edit): boolean =>
   before !== undefined && type.isLocked?.(before) === true;
 
 const earlierLateChanges = async ({ reader, change }: Edit) =>
-  (await reader.list(conflictType, { parentKey: change.recordId })).filter(
-    one => one.reason === 'after_signing',
-  );
+  (
+    await reader.list(conflictType, { by: { recordId: change.recordId } })
+  ).filter(one => one.reason === 'after_signing');
 
 /** Such a change is kept even where it agrees with the signed record, since it may take back what its author said before. */
 export const followsOwnLateChange = async (edit: Edit) =>

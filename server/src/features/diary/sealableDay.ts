@@ -23,7 +23,7 @@ export const sealableDay: Sealable<DiarySignoff> = {
     const { projectId, date, follows } = signoff;
     const page = { date, timeZone: signoff.timeZone ?? project.timeZone };
     const earlier = (
-      await reader.list(diarySignoffType, { projectId, parentKey: date })
+      await reader.list(diarySignoffType, { projectId, by: { date } })
     )
       .filter(({ id }) => follows.includes(id))
       .sort(bySigning);

@@ -13,7 +13,7 @@ export async function sealLines(
   { id, pdfId, receivedAt }: DiarySignoff,
   { reader, project }: DocumentSource,
 ): Promise<Paragraph[]> {
-  const seals = await reader.list(sealType, { parentKey: id });
+  const seals = await reader.list(sealType, { by: { recordId: id } });
   const seal = seals.find(one => one.pdfId === pdfId);
   return [
     receivedAt &&

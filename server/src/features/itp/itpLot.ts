@@ -21,7 +21,7 @@ async function readInspection(reader: RecordReader, line: ItpSummary) {
   if (!itp) {
     throw refuse.notFound('That ITP');
   }
-  const under = { parentKey: itp.id };
+  const under = { by: { itpId: itp.id } };
   const results = await reader.list(itpStageResultType, under);
   return {
     itp,
@@ -31,7 +31,9 @@ async function readInspection(reader: RecordReader, line: ItpSummary) {
       number: index + 1,
       result: results.find(one => one.stageId === stage.id),
     })),
-    defects: oldestFirst(await reader.list(defectType, under)),
+    defects: oldestFirst(
+      await reader.list(defectType, { by: { sourceItpId: itp.id } }),
+    ),
     attachments: oldestFirst(await reader.list(itpAttachmentType, under)),
   };
 }

@@ -49,7 +49,9 @@ export async function stageContext(
       failedItems: done ? tallyResults(done.results).fail : 0,
     });
   }
-  const defects = (await reader.list(defectType, { parentKey: itp.id }))
+  const defects = (
+    await reader.list(defectType, { by: { sourceItpId: itp.id } })
+  )
     .filter(one => one.sourceStageId === stage.id && one.createdAt <= at)
     .sort((a, b) => a.createdAt.localeCompare(b.createdAt))
     .map(defect => asItStood(defect, at));

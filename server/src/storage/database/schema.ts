@@ -13,7 +13,13 @@ export interface Tables extends SealingTables {
     id: string;
     seq: number;
     projectId: string | null;
-    parentKey: string | null;
+    /** The type's declared indexes. */
+    key1: string | null;
+    key2: string | null;
+    key3: string | null;
+    /** The times of its first and last diary entries. */
+    firstAt: string | null;
+    lastAt: string | null;
     assigneeId: string | null;
     data: string;
     stamps: string;

@@ -34,7 +34,7 @@ export function useDefectList(projectId?: string) {
   const read = useRecordPages(defectType, {
     projectId,
     statuses: GROUPS[status] ?? [status],
-    having: assignee === 'any' ? undefined : ['assigneeMemberId', assignee],
+    by: assignee === 'any' ? {} : { assignee },
   });
   const members = useRecordList(memberType).data ?? [];
   const projects = useRecordList(projectType).data;

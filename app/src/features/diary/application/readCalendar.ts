@@ -8,12 +8,8 @@ import {
   stillThere,
   writtenFacts,
   type RecordType,
+  type SiteRecord,
 } from '@site-records/domain';
-import { and, between, eq, gte, lt, max, min, sql } from 'drizzle-orm';
-import {
-  diaryMarks,
-  recordRows,
-} from '../../../infrastructure/database/schema';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
 
 /** No project's diary starts before this. */
@@ -23,26 +19,12 @@ export const EARLIEST_DAY = '1990-01-01';
 export type DayState = 'entries' | 'no_work' | 'signed';
 
 /** The dates that have a record of a type that is kept by date, without reading the records. */
-async function datesWith(
+const datesWith = (
   records: LocalRecords,
-  { table }: RecordType,
+  type: RecordType<SiteRecord, object, 'date'>,
   projectId: string,
-  [first, last]: [string, string],
-) {
-  const rows = await records
-    .reading(table)
-    .select({ date: sql<string>`${recordRows.parentKey}` })
-    .from(recordRows)
-    .where(
-      and(
-        eq(recordRows.table, table),
-        between(recordRows.parentKey, first, last),
-        // The plus keeps SQLite off the index by project, which would walk every day of the job.
-        eq(sql`+${recordRows.projectId}`, projectId),
-      ),
-    );
-  return rows.map(row => row.date);
-}
+  [from, to]: [string, string],
+) => records.keys(type, { projectId, by: { date: { from, to } } }, 'date');
 
 /** A UTC day touches at most two site days, so its first and last entries name them all. */
 async function datesWithEntries(
@@ -51,22 +33,9 @@ async function datesWithEntries(
   timeZone: string,
   [first, last]: [string, string],
 ) {
-  const { from, until } = siteDaysSpan(first, last, timeZone);
-  const ends = await records
-    .reading('diaryMarks')
-    .select({ first: min(diaryMarks.at), last: max(diaryMarks.at) })
-    .from(diaryMarks)
-    .where(
-      and(
-        eq(diaryMarks.projectId, projectId),
-        gte(diaryMarks.at, from),
-        lt(diaryMarks.at, until),
-      ),
-    )
-    .groupBy(sql`substr(${diaryMarks.at}, 1, 10)`);
-  return ends
-    .flatMap(end => Object.values(end))
-    .flatMap(at => (at ? siteDate(at, timeZone) : []));
+  const span = siteDaysSpan(first, last, timeZone);
+  const times = await records.diaryTimes(projectId, span);
+  return times.map(at => siteDate(at, timeZone));
 }
 
 export const readWrittenDays = (
@@ -86,7 +55,8 @@ export async function readDayStates(
   ...range: [first: string, last: string]
 ) {
   const states: Record<string, DayState> = {};
-  const kept = (type: RecordType) => datesWith(records, type, projectId, range);
+  const kept = (type: RecordType<SiteRecord, object, 'date'>) =>
+    datesWith(records, type, projectId, range);
   for (const date of await datesWithEntries(
     records,
     projectId,

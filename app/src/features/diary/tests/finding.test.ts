@@ -144,7 +144,7 @@ test("opening a day reads only by id, by date or by time, so a project's age cos
   }
   const reads = steps.filter(step => /^(SCAN|SEARCH) (?!json_each)/.test(step));
   const narrow =
-    /^SEARCH .*( id=\?|\(rowid=\?|\(name=\?| parentKey=\?| parentKey>\? AND parentKey<\?| at>\? AND at<\?)/;
+    /^SEARCH .*( id=\?|\(rowid=\?|\(name=\?| key1=\?| key1>\? AND key1<\?| at>\? AND at<\?)/;
   expect(reads.length).toBeGreaterThan(8);
   expect(reads.filter(step => !narrow.test(step))).toEqual([]);
 });

@@ -7,9 +7,8 @@ import {
   type Drawing,
   type Revision,
 } from '@site-records/domain';
-import { and, eq, inArray } from 'drizzle-orm';
-import { ownFiles } from '../../../infrastructure/database/schema';
 import type { Device } from '../../../infrastructure/di/device';
+import { readOwnFiles } from '../../../infrastructure/files/ownFiles';
 import type {
   LocalRecords,
   Seen,
@@ -45,16 +44,10 @@ export function addRevision(
 }
 
 async function withStanding(records: LocalRecords, drawings: Seen<Drawing>[]) {
-  const own = await records
-    .reading('files')
-    .select({ id: ownFiles.id })
-    .from(ownFiles)
-    .where(
-      and(
-        eq(ownFiles.kind, 'drawing'),
-        inArray(ownFiles.state, ['pending', 'uploaded']),
-      ),
-    );
+  const own = await readOwnFiles(records, {
+    kind: 'drawing',
+    states: ['pending', 'uploaded'],
+  });
   const ownIds = new Set(own.map(({ id }) => id));
   return drawings.map(drawing => ({
     ...drawing,

@@ -8,7 +8,6 @@ import {
   itpType,
   lotStandings,
   NOTHING_OUTSTANDING,
-  parseRecord,
   projectType,
   readEarlierHolds,
   readFamily,
@@ -16,10 +15,6 @@ import {
   type ItpSummary,
   type LotStanding,
 } from '@site-records/domain';
-import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
-import { alias, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import { among } from '../../../infrastructure/database/among';
-import { recordRows } from '../../../infrastructure/database/schema';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
 
 export const summariseItps = async (records: LocalRecords, projectId: string) =>
@@ -35,73 +30,25 @@ export interface ItpStanding extends LotStanding {
   conflictedStageIds: string[];
 }
 
-type Rows = Record<'local' | 'server', SQLiteColumn>;
-
-const jsonOf = ({ local, server }: Rows) =>
-  sql<string>`coalesce(${local}, ${server})`;
-
-export const valueOf = (field: string, rows: Rows = recordRows) =>
-  sql<string>`(${jsonOf(rows)} ->> ${field})`;
-
-export const isLine = eq(recordRows.table, itpSummaryType.table);
-
-/** Register lines. Lists read these, and never the ITPs' wording or results. */
-export async function readLines(
-  records: LocalRecords,
-  where: SQL | undefined,
-  order: SQL[] = [],
-  limit = -1,
-): Promise<ItpSummary[]> {
-  const rows = await records
-    .reading(itpSummaryType.table)
-    .select({ json: jsonOf(recordRows) })
-    .from(recordRows)
-    .where(and(isLine, where))
-    .orderBy(...order)
-    .limit(limit);
-  return rows.map(row => parseRecord(itpSummaryType, row.json));
-}
-
-async function readDefectsOn(records: LocalRecords, itpIds: string[]) {
-  const { table, parentKey } = recordRows;
-  const rows = await records
-    .reading(defectType.table)
-    .select({ json: jsonOf(recordRows) })
-    .from(recordRows)
-    .where(and(eq(table, defectType.table), among(parentKey, itpIds)));
-  return rows.map(row => parseRecord(defectType, row.json));
-}
-
-/** The stages that have had a conflict, in all of a project's ITPs or in some. */
+/** The stages of a project's ITPs that have had a conflict. */
 export async function readConflictedStages(
   records: LocalRecords,
   projectId: string,
-  itpIds?: string[],
 ) {
-  const stage = alias(recordRows, 'stage');
-  const rows = await records
-    .reading(conflictType.table)
-    .select({
-      itpId: sql<string>`${stage.parentKey}`,
-      stageId: valueOf('stageId', stage),
-      json: sql<string>`json_group_array(${jsonOf(recordRows)})`,
-    })
-    .from(recordRows)
-    .crossJoin(stage)
-    .where(
-      and(
-        eq(recordRows.table, conflictType.table),
-        eq(recordRows.projectId, projectId),
-        eq(stage.table, itpStageResultType.table),
-        eq(stage.id, recordRows.parentKey),
-        itpIds && among(stage.parentKey, itpIds),
-      ),
-    )
-    .groupBy(stage.row);
-  return rows.map(({ json, ...address }) => {
-    const conflicts = (JSON.parse(json) as string[]).map(one =>
-      parseRecord(conflictType, one),
-    );
+  const by = { table: itpStageResultType.table };
+  const byStage = grouped(
+    await records.list(conflictType, { projectId, by }),
+    conflict => conflict.recordId,
+  );
+  const stages = await records.pick(
+    itpStageResultType,
+    { ids: [...byStage.keys()] },
+    'id',
+    'itpId',
+    'stageId',
+  );
+  return stages.map(({ id, ...address }) => {
+    const conflicts = byStage.get(id) ?? [];
     return {
       ...address,
       open: conflicts.some(conflict => conflict.status === 'open'),
@@ -115,26 +62,17 @@ export async function standingsOf(
   records: LocalRecords,
   lines: ItpSummary[],
 ): Promise<ItpStanding[]> {
-  const placed = (some: ItpSummary[]) =>
-    among(
-      recordRows.parentKey,
-      some.map(line => line.place),
-    );
-  const reinspections = await readLines(
-    records,
-    and(placed(lines), isNotNull(valueOf('previousItpId'))),
-  );
-  const kin = await readLines(records, placed(reinspections));
+  const kin = await records.list(itpSummaryType, {
+    by: { place: lines.map(line => line.place) },
+  });
   const all = new Map([...lines, ...kin].map(line => [line.itpId, line]));
   const itpIds = [...all.keys()];
-  const conflicted = await readConflictedStages(
-    records,
-    lines[0]?.projectId ?? '',
-    itpIds,
-  );
+  const conflicted = (
+    await readConflictedStages(records, lines[0]?.projectId ?? '')
+  ).filter(stage => all.has(stage.itpId));
   const standings = lotStandings({
     lines: [...all.values()],
-    defects: await readDefectsOn(records, itpIds),
+    defects: await records.list(defectType, { by: { sourceItpId: itpIds } }),
     unseenFails: conflicted.flatMap(({ itpId, stageId, unseenFails: fails }) =>
       fails.map(fail => ({ ...fail, itpId, stageId })),
     ),

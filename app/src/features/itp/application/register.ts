@@ -6,12 +6,9 @@ import {
   itpType,
   type StageSummary,
 } from '@site-records/domain';
-import { and, eq, exists } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/sqlite-core';
-import { recordRows } from '../../../infrastructure/database/schema';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
 import { findItps, type ItpFilter, type ItpScope } from './findItps';
-import { valueOf, type ItpStanding } from './readItps';
+import { type ItpStanding } from './readItps';
 
 /** The template on which an ITP was last started in this project. */
 export const readLastTemplateId = async (
@@ -24,22 +21,8 @@ export async function readUsedTemplates(
   records: LocalRecords,
   projectId: string,
 ) {
-  const db = records.reading(itpTemplateType.table, itpType.table);
-  const itp = alias(recordRows, 'itp');
-  const runs = db
-    .select({ row: itp.row })
-    .from(itp)
-    .where(
-      and(
-        eq(itp.table, itpType.table),
-        eq(itp.parentKey, recordRows.id),
-        eq(itp.projectId, projectId),
-      ),
-    );
-  const used = await db
-    .select({ id: recordRows.id, name: valueOf('name') })
-    .from(recordRows)
-    .where(and(eq(recordRows.table, itpTemplateType.table), exists(runs)));
+  const ids = await records.keys(itpType, { projectId }, 'templateId');
+  const used = await records.pick(itpTemplateType, { ids }, 'id', 'name');
   return used.sort((a, b) => a.name.localeCompare(b.name));
 }
 

@@ -21,8 +21,7 @@ export function useItpDetails({ itp }: ItpInHand) {
     writer.update(itpType, itp, { withdrawn: !withdrawn }),
   );
   return {
-    attachments:
-      useRecordList(itpAttachmentType, { parentKey: itpId }).data ?? [],
+    attachments: useRecordList(itpAttachmentType, { by: { itpId } }).data ?? [],
     whoAndWhen: (made: SiteRecord) => byline(made.createdBy, made.createdAt),
     withdrawal: (useRead(mayWithdraw, itpId).data || withdrawn) && {
       label: withdrawn ? 'Reopen this ITP' : 'Started by mistake? Withdraw it',

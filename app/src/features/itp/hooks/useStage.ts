@@ -19,9 +19,9 @@ export function useStage(run: ItpInHand, stage: Stage) {
   const go = useGo();
   const index = itp.stages.indexOf(stage);
   const defects = grouped(
-    (useRecordList(defectType, { parentKey: itp.id }).data ?? []).filter(
-      one => one.sourceStageId === stage.id,
-    ),
+    (
+      useRecordList(defectType, { by: { sourceItpId: itp.id } }).data ?? []
+    ).filter(one => one.sourceStageId === stage.id),
     defect => defect.sourceItemId,
   );
   const openStage = (stageId: string, itemId?: string) =>

@@ -6,14 +6,13 @@ import {
   type DescribedValues,
   type RecordType,
 } from '@site-records/domain';
-import { and, eq, inArray, sql } from 'drizzle-orm';
-import {
-  outboxItems,
-  ownFiles,
-  recordRows,
-} from '../../../infrastructure/database/schema';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
-import { needsAttention, UNSENT } from '../../../infrastructure/sync/outbox';
+import { needsAttention } from '../../../infrastructure/sync/outbox';
+import {
+  readOutboxItem,
+  readUnsentChanges,
+  readUnsentFiles,
+} from '../../../infrastructure/sync/unsentWork';
 
 /** A change or a file that the server does not have. */
 export interface QueueEntry {
@@ -35,35 +34,6 @@ function firstText({ fields }: RecordType, payload: Bag) {
   return name && String(payload[name]);
 }
 
-export function readUnsentChanges(records: LocalRecords) {
-  return records
-    .reading('outbox')
-    .select({
-      item: outboxItems,
-      record: sql<
-        string | null
-      >`coalesce(${recordRows.local}, ${recordRows.server})`,
-    })
-    .from(outboxItems)
-    .leftJoin(
-      recordRows,
-      and(
-        eq(recordRows.table, outboxItems.table),
-        eq(recordRows.id, outboxItems.recordId),
-      ),
-    )
-    .where(inArray(outboxItems.state, UNSENT))
-    .orderBy(outboxItems.position);
-}
-
-export const readUnsentFiles = (records: LocalRecords) =>
-  records
-    .reading('files')
-    .select()
-    .from(ownFiles)
-    .where(inArray(ownFiles.state, UNSENT))
-    .orderBy(ownFiles.createdAt);
-
 /** What needs attention first, and then the rest in the order that it will be sent. */
 export async function readQueue(records: LocalRecords): Promise<QueueEntry[]> {
   const changes = (await readUnsentChanges(records)).map(({ item, record }) => {
@@ -73,7 +43,7 @@ export async function readQueue(records: LocalRecords): Promise<QueueEntry[]> {
       type &&
       (record
         ? type.title(JSON.parse(record))
-        : firstText(type, JSON.parse(item.payload)));
+        : (item.title ?? firstText(type, JSON.parse(item.payload))));
     return {
       ...item,
       kind: 'change' as const,
@@ -102,11 +72,7 @@ export async function readContent(
   records: LocalRecords,
   id: string,
 ): Promise<DescribedValues> {
-  const [item] = await records
-    .reading('outbox')
-    .select()
-    .from(outboxItems)
-    .where(eq(outboxItems.id, id));
+  const item = await readOutboxItem(records, id);
   const type = item && findRecordType(item.table);
   if (!item || !type) {
     const file = await records.ownFile(id);

@@ -3,11 +3,10 @@ import type { Device } from '../../../infrastructure/di/device';
 import { storageName } from '../../../infrastructure/files/fileTransfers';
 import { changeOf } from '../../../infrastructure/sync/outbox';
 import {
-  readContent,
-  readQueue,
   readUnsentChanges,
   readUnsentFiles,
-} from './readQueue';
+} from '../../../infrastructure/sync/unsentWork';
+import { readContent, readQueue } from './readQueue';
 
 async function inWords({ records, account }: Device): Promise<string[]> {
   const text = [`Unsent work of ${account.email}\n`];

@@ -3,7 +3,10 @@ import { useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
 import { useRead } from '../../../hooks/useRead';
 import { readContent } from '../application/readQueue';
-import { discardEntry, retryEntry } from '../application/settleQueueEntry';
+import {
+  discardEntry,
+  retryEntry,
+} from '../../../infrastructure/sync/settleQueueEntry';
 
 export function useQueueEntry(id: string, close: () => void) {
   const device = useDevice();

@@ -18,7 +18,7 @@ export async function readInvitationMails(records: LocalRecords) {
   const last: Record<string, Mail | undefined> = {};
   const invited = await records.list(memberType, { statuses: ['invited'] });
   for (const { id, email } of invited) {
-    const mails = await records.list(mailType, { having: ['aboutId', id] });
+    const mails = await records.list(mailType, { by: { aboutId: id } });
     last[id] = mails.filter(mail => mail.to === email).pop();
   }
   return last;

@@ -25,7 +25,7 @@ export async function readTemplateList(records: LocalRecords) {
 /** Newest first. */
 export async function readVersions(records: LocalRecords, templateId: string) {
   const kept = await records.list(itpTemplateVersionType, {
-    parentKey: templateId,
+    by: { templateId },
   });
   return kept
     .map(({ version, name, createdAt, createdBy }) => ({

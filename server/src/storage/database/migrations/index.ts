@@ -2,6 +2,7 @@ import type { Migration } from 'kysely';
 import { records } from './001-records';
 import { access } from './002-access';
 import { sealing } from './003-sealing';
+import { indexesAndShares } from './004-indexes-and-shares';
 import { mail } from './007-mail';
 
 /** Applied in the order of their names. A released migration never changes. */
@@ -9,5 +10,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '001-records': records,
   '002-access': access,
   '003-sealing': sealing,
+  '004-indexes-and-shares': indexesAndShares,
   '007-mail': mail,
 };

@@ -1,15 +1,11 @@
 import { findRecordType, linksOf, newId } from '@site-records/domain';
 import { and, eq, inArray, like } from 'drizzle-orm';
-import type { Transaction } from '../../../infrastructure/database/localDatabase';
-import { outboxItems, ownFiles } from '../../../infrastructure/database/schema';
-import type { Device } from '../../../infrastructure/di/device';
-import { storageName } from '../../../infrastructure/files/fileTransfers';
-import {
-  NOT_YET_TRIED,
-  UNSENT,
-  type OutboxRow,
-} from '../../../infrastructure/sync/outbox';
-import { reapplyOutbox } from '../../../infrastructure/sync/reapplyOutbox';
+import type { Transaction } from '../database/localDatabase';
+import { outboxItems, ownFiles } from '../database/schema';
+import type { Device } from '../di/device';
+import { storageName } from '../files/fileTransfers';
+import { NOT_YET_TRIED, UNSENT, type OutboxRow } from './outbox';
+import { reapplyOutbox } from './reapplyOutbox';
 
 function filesOf({ table, payload }: OutboxRow): string[] {
   const fields = findRecordType(table)?.fields ?? {};

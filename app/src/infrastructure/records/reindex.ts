@@ -1,0 +1,42 @@
+import {
+  indexKeys,
+  indexLayout,
+  RECORD_TYPES,
+  type RecordType,
+} from '@site-records/domain';
+import { sql } from 'drizzle-orm';
+import { listed } from '../database/among';
+import type { LocalDatabase, Transaction } from '../database/localDatabase';
+import { readSetting, writeSetting } from '../database/settings';
+import { LocalRecords } from './localRecords';
+
+const LAYOUTS_SETTING = 'indexLayouts';
+
+async function rekey(tx: Transaction, type: RecordType) {
+  for await (const page of new LocalRecords(tx.sql).pages(type)) {
+    const keys = page.map(record => {
+      const { key1, key2, key3 } = indexKeys(type, record);
+      return [record.id, key1, key2, key3];
+    });
+    await tx.sql.run(
+      sql`update records set key1 = value ->> 1, key2 = value ->> 2, key3 = value ->> 3
+        from ${listed(keys)} where row = (
+          select row from records as same where same.tableName = ${type.table} and same.id = value ->> 0)`,
+    );
+  }
+}
+
+/** Works out the keys of each type whose indexes are not those that its records were stored with. */
+export const reindexDevice = (db: LocalDatabase): Promise<void> =>
+  db.write(async tx => {
+    const layouts =
+      (await readSetting<Record<string, string>>(tx.sql, LAYOUTS_SETTING)) ??
+      {};
+    for (const type of RECORD_TYPES) {
+      if ((layouts[type.table] ?? '') !== indexLayout(type)) {
+        await rekey(tx, type);
+        layouts[type.table] = indexLayout(type);
+        await writeSetting(tx, LAYOUTS_SETTING, layouts);
+      }
+    }
+  });
