@@ -4,7 +4,7 @@ import {
   siteDate,
   siteInstant,
 } from '@site-records/domain';
-import { deviceTimeZone } from '../app/src/features/projects/application/createProject';
+import { deviceTimeZone } from '../app/src/infrastructure/deviceTimeZone';
 
 /** Today's seeded work is all done by this time. */
 const MID_MORNING = '10:00';

@@ -18,6 +18,7 @@ export const CLASH_REASONS = {
   after_signing: 'Arrived after signing',
   after_closing: 'Arrived after closing',
   after_withdrawal: 'Arrived after withdrawal',
+  results_changed: 'The results had changed',
   moved_on: 'The record had moved on',
 };
 

@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import { rowKey, rowsIn } from './differences';
-import type { Author } from './edits';
+import type { Author, PastEdit } from './edits';
 import { objectSchema, type Field, type Fields } from './field';
 import { field } from './fieldKinds';
 import { isBag, type Bag } from './json';
@@ -12,6 +12,10 @@ export const withdrawnFields = {
   withdrawn: field.flag('Withdrawn'),
   withdrawnReason: field.note('Reason for withdrawal').sparse(),
 };
+
+/** Who last withdrew a record, and when, if its history says. */
+export const withdrawalOf = ({ edits = [] }: { edits?: PastEdit[] }) =>
+  edits.filter(({ path, now }) => path === 'withdrawn' && now).at(-1);
 
 /** A file or a row, such as a photo or a revision, that was taken out of one of a record's lists. */
 export interface WithdrawnPart extends Author {

@@ -13,6 +13,7 @@ import { recordTypeOf } from '../registry';
 import { memberName, memberType } from '../team';
 import type { Conflict } from './conflict';
 import { ValueWording, type DescribedValues } from './describeValues';
+import { describeVersions } from './describeVersions';
 
 export interface ConflictSide extends DescribedValues {
   /** Whose value it is, and whether it stands. */
@@ -22,7 +23,7 @@ export interface ConflictSide extends DescribedValues {
 export interface DescribedConflict {
   title: string;
   explanation: string;
-  /** Null where a whole change met a signed record. */
+  /** Null where a whole change was kept out. */
   standing: ConflictSide | null;
   other: ConflictSide;
   /** Whether the other value can still be put in place. */
@@ -39,6 +40,8 @@ const EXPLANATIONS: Record<Conflict['reason'], string> = {
     'This arrived after the record was closed. It can be applied once the record is reopened.',
   after_withdrawal:
     'This arrived after the record was withdrawn. It can be applied once the record is put back.',
+  results_changed:
+    'The results had changed before this arrived, so it does not count. It must be given again.',
   moved_on:
     'Someone else had already moved this on, so the step was not taken. Its note and photos are kept.',
 };
@@ -78,6 +81,14 @@ export async function describeConflict(
   const otherCaption = dotted('Not applied', await nameOf(otherBy));
   const explanation = EXPLANATIONS[reason];
 
+  const locked = record !== undefined && type.isLocked?.(record) === true;
+  const restorable =
+    conflict.restore !== null &&
+    record !== undefined &&
+    !locked &&
+    !record.withdrawn &&
+    !type.isClosed?.(record);
+
   const path = conflict.path.split('/');
   const { declared, value = conflict.standing } = follow(
     type.fields,
@@ -94,10 +105,22 @@ export async function describeConflict(
         caption: otherCaption,
         ...(await wording.ofPatch(type.fields, patch)),
       },
-      restorable: false,
+      restorable,
     };
   }
-  const locked = record !== undefined && type.isLocked?.(record) === true;
+  const { many, shape } = declared.is;
+  const [standingWords, otherWords] =
+    many && shape.kind === 'group' && path.length === 1
+      ? await describeVersions(
+          wording,
+          type.fields,
+          { [conflict.path]: value },
+          { [conflict.path]: other },
+        )
+      : [
+          await wording.ofValue(declared, value),
+          await wording.ofValue(declared, other),
+        ];
   const unchanged = sameValue(value, conflict.standing);
   return {
     title: dotted(path.length > 2 && wording.itemText(path[1]), label),
@@ -107,12 +130,9 @@ export async function describeConflict(
         locked ? 'As signed' : 'On the record',
         unchanged && (await nameOf(standingBy)),
       ),
-      ...(await wording.ofValue(declared, value)),
+      ...standingWords,
     },
-    other: {
-      caption: otherCaption,
-      ...(await wording.ofValue(declared, other)),
-    },
-    restorable: conflict.restore !== null && record !== undefined && !locked,
+    other: { caption: otherCaption, ...otherWords },
+    restorable,
   };
 }

@@ -39,7 +39,7 @@ function ofPart(wording: ValueWording, { was, now }: Difference) {
 }
 
 /** One changed value in words. */
-export async function describeDifference(
+async function describeDifference(
   wording: ValueWording,
   fields: Fields,
   difference: Difference,
@@ -65,7 +65,7 @@ export async function describeDifference(
     return only(`${title}: order changed`);
   }
   if (many && shape.kind === 'group') {
-    const row = await words(was ?? now);
+    const row = await wording.ofListed(declared, was ?? now);
     return { ...only(`${title}: ${was ? 'removed' : 'added'}`), now: row };
   }
   if (many && shape.kind === 'file') {

@@ -145,6 +145,19 @@ export class ValueWording {
     return { lines: [words.join(', ')], photoIds: [] };
   }
 
+  /** One row of a list. One that holds lists of its own, as a stage does its items, goes by its caption. */
+  async ofListed(declared: Field, row: unknown): Promise<DescribedValues> {
+    const { shape } = declared.is;
+    const fields = shape.kind === 'group' ? shape.fields : {};
+    const caption = isBag(row) && rowCaption(fields, row);
+    const holdsRows = Object.values(fields).some(
+      ({ is }) => is.many && is.shape.kind === 'group',
+    );
+    return caption && holdsRows
+      ? { lines: [caption], photoIds: [] }
+      : this.ofValue(declared, row);
+  }
+
   /** Each value that a change gives, with its label. */
   async ofPatch(fields: Fields, patch: Bag): Promise<DescribedValues> {
     const parts = [this.ofWithdrawals(patch)];
@@ -168,7 +181,12 @@ export class ValueWording {
   private async ofRow(fields: Fields, row: Bag): Promise<DescribedValues> {
     const { lines, photoIds } = await this.ofPatch(fields, row);
     const item = row.itemId === undefined ? [] : [this.itemText(row.itemId)];
-    return { lines: [[...item, ...lines].join(' · ')], photoIds };
+    const { removedPhotoIds: gone } = row;
+    const removal =
+      Array.isArray(gone) &&
+      gone.length > 0 &&
+      `${counted(gone.length, 'photo')} removed`;
+    return { lines: [dotted(...item, ...lines, removal)], photoIds };
   }
 
   private async word(shape: Field['is']['shape'], value: unknown) {

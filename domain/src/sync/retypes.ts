@@ -1,9 +1,9 @@
-import { isBag, sameValue, type Bag, type Fields } from '../records';
+import { addsTo, isBag, sameValue, type Bag, type Fields } from '../records';
 
 const listed = (value: unknown): unknown[] =>
   Array.isArray(value) ? value : [value];
 
-/** Whether the later patch names just what the earlier does, and differs only in text and numbers, so that it can stand for both. */
+/** Whether the later patch names just what the earlier does, and only types on after its text and numbers, so that it can stand for both. */
 export function retypes(fields: Fields, earlier: Bag, later: Bag): boolean {
   const names = Object.keys(earlier);
   return (
@@ -15,7 +15,12 @@ export function retypes(fields: Fields, earlier: Bag, later: Bag): boolean {
       }
       const { shape, many, merge } = declared;
       if (shape.kind !== 'group') {
-        return ['text', 'number'].includes(shape.kind) && !many && !merge;
+        return (
+          ['text', 'number'].includes(shape.kind) &&
+          !many &&
+          !merge &&
+          addsTo(earlier[name], later[name])
+        );
       }
       const [rows, laterRows] = [listed(earlier[name]), listed(later[name])];
       return (

@@ -7,6 +7,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useDevice } from '../../hooks/useDevice';
 import { Button, IconButton } from '../Button';
+import { usePartWithdrawal } from '../records/partWithdrawal';
 import { Sheet } from '../Sheet';
 import { StoredImage } from './StoredImage';
 
@@ -25,6 +26,7 @@ export function PhotoViewer({ ids, first, onRemove, onClose }: Props) {
   const id = ids[place] ?? '';
   const label = `Photo ${place + 1}`;
   const share = useAction(() => files.share(id, label));
+  const withdraw = usePartWithdrawal()(id, 'this photo');
   return (
     <Sheet
       title={`${label} of ${ids.length}`}
@@ -79,6 +81,16 @@ export function PhotoViewer({ ids, first, onRemove, onClose }: Props) {
           className="flex-1 rounded-xl bg-muted"
         />
       </View>
+      {withdraw && (
+        <Button
+          kind="link"
+          label="Withdraw this photo"
+          onPress={() => {
+            onClose();
+            withdraw();
+          }}
+        />
+      )}
     </Sheet>
   );
 }

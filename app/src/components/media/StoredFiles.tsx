@@ -5,6 +5,7 @@ import { useRead } from '../../hooks/useRead';
 import { describeFile } from '../../infrastructure/files/fileService';
 import type { LocalRecords } from '../../infrastructure/records/localRecords';
 import { IconButton } from '../Button';
+import { WithdrawPartButton } from '../records/WithdrawPartButton';
 import { PdfRow } from './PdfRow';
 import { PhotoStrip } from './PhotoStrip';
 import { StoredImage } from './StoredImage';
@@ -33,6 +34,7 @@ export function StoredFiles({ label, ids, kinds, onRemove }: Props) {
           <View className="flex-1">
             <PdfRow id={id} title={`PDF ${index + 1}`} />
           </View>
+          <WithdrawPartButton id={id} what={`PDF ${index + 1}`} />
           {onRemove && (
             <IconButton
               icon={X}

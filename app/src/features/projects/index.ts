@@ -6,8 +6,6 @@ import { ProjectSectionScreen } from './screens/ProjectSectionScreen';
 import { ProjectSettingsScreen } from './screens/ProjectSettingsScreen';
 import { ProjectsScreen } from './screens/ProjectsScreen';
 
-export { deviceTimeZone } from './application/createProject';
-
 declare module '../../navigation/routes' {
   interface Routes {
     Projects: undefined;

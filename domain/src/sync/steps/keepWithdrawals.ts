@@ -1,6 +1,7 @@
 import {
   asBag,
   findPart,
+  withdrawalOf,
   type Clash,
   type SiteRecord,
   type Withdrawals,
@@ -16,7 +17,7 @@ export function keepWithdrawals(
   { type, before, actor }: Edit,
   merged: SiteRecord,
 ): { record: SiteRecord; clashes: Clash[] } {
-  const { withdrawn, withdrawnReason, withdrawnParts = [], edits } = merged;
+  const { withdrawn, withdrawnReason, withdrawnParts = [] } = merged;
   if (!withdrawn && withdrawnParts.length === 0) {
     return { record: merged, clashes: [] };
   }
@@ -45,7 +46,7 @@ export function keepWithdrawals(
   }
   if (withdrawn) {
     record.withdrawn = false;
-    const last = edits?.filter(({ path }) => path === 'withdrawn').at(-1);
+    const last = withdrawalOf(merged);
     clashes.push(overruled({ withdrawn, withdrawnReason }, last?.by));
   }
   return { record, clashes };

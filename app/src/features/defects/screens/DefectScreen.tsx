@@ -2,10 +2,7 @@ import { defectType, type Defect } from '@site-records/domain';
 import Camera from 'lucide-react-native/icons/camera';
 import { Button } from '../../../components/Button';
 import { LinkedRecord } from '../../../components/records/FieldValue';
-import {
-  RecordHistory,
-  type HistoryRow,
-} from '../../../components/records/RecordHistory';
+import type { HistoryRow } from '../../../components/records/RecordHistory';
 import { RecordScreen } from '../../../components/records/RecordScreen';
 import { StepButtons } from '../../../components/records/StepButtons';
 import { WithRecord } from '../../../components/records/WithRecord';
@@ -57,9 +54,9 @@ function DefectDetails({ defect }: { defect: Seen<Defect> }) {
         )
       }
       edit={mayEdit && ['EditDefect', { defectId: defect.id }]}
+      steps={historyOf(defect)}
       bar={steps.length > 0 && <StepButtons steps={steps} />}
     >
-      <RecordHistory rows={historyOf(defect)} projectId={defect.projectId} />
       <Button
         kind="plain"
         icon={Camera}

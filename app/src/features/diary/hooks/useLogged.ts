@@ -1,7 +1,4 @@
 import type { Correctable } from '@site-records/domain';
-import { useState } from 'react';
-import { useAction } from '../../../hooks/useAction';
-import { useDevice } from '../../../hooks/useDevice';
 import { useEditForm } from '../../../hooks/useRecordForm';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useGo } from '../../../navigation/useGo';
@@ -15,19 +12,8 @@ export interface LoggedProps {
 const namesOf = ({ loggable, record }: LoggedProps) =>
   Object.keys(loggable.blank(record.createdAt)) as (keyof Correctable)[];
 
-export function useLogged(props: LoggedProps) {
-  const { writer } = useDevice();
-  const [confirming, setConfirming] = useState(false);
-  const setWithdrawn = (withdrawn: boolean) =>
-    writer.update(props.loggable.type, props.record, { withdrawn });
-  return {
-    shown: [...namesOf(props), 'changedAt', 'changedBy'] as const,
-    confirming,
-    setConfirming,
-    withdraw: () => setWithdrawn(true),
-    restore: useAction(() => setWithdrawn(false)).run,
-  };
-}
+export const shownOf = (props: LoggedProps) =>
+  [...namesOf(props), 'changedAt', 'changedBy'] as const;
 
 export function useCorrection(props: LoggedProps) {
   const { type } = props.loggable;

@@ -57,9 +57,11 @@ test('a run unfolds, and an entry opens its record to be corrected or withdrawn'
   await type('Supplier', 'supplier 0');
   await press('Supplier 07', 'radio');
   await press('Save changes');
+  await sees('Was: Supplier 08');
+  await press('Withdraw this delivery');
+  await type('Reason', 'Logged twice');
   await press('Withdraw');
-  await press('Withdraw entry');
-  await sees('Withdrawn');
+  await sees(/^Withdrawn · Logged twice · /);
 
   await waitFor(async () =>
     expect(await site.device.records.list(deliveryType)).toContainEqual(

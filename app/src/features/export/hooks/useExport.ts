@@ -10,8 +10,8 @@ import { Platform } from 'react-native';
 import { useFieldsForm } from '../../../hooks/useFieldsForm';
 import { useRead } from '../../../hooks/useRead';
 import { useRecordList, useRole } from '../../../hooks/useRecords';
+import { deviceTimeZone } from '../../../infrastructure/deviceTimeZone';
 import { useGo, useParams } from '../../../navigation/useGo';
-import { deviceTimeZone } from '../../projects';
 import { countNotUploaded } from '../application/readForArchive';
 import { useArchiveJob } from './useArchiveJob';
 

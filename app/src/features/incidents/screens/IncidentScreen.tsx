@@ -1,25 +1,18 @@
-import { incidentType, type Incident } from '@site-records/domain';
+import {
+  incidentSteps,
+  incidentType,
+  type Incident,
+} from '@site-records/domain';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Pill } from '../../../components/Pill';
-import { RecordHistory } from '../../../components/records/RecordHistory';
+import { statusSteps } from '../../../components/records/RecordHistory';
 import { RecordScreen } from '../../../components/records/RecordScreen';
 import { WithRecord } from '../../../components/records/WithRecord';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useGo, useParams } from '../../../navigation/useGo';
 import { INCIDENT_LOOKS } from '../components/incidentLooks';
 import { useIncident } from '../hooks/useIncident';
-
-const historyOf = (incident: Incident) =>
-  (
-    [
-      ['reported', incident.createdAt, incident.reportedBy],
-      ['investigating', incident.investigatedAt, incident.investigatedBy],
-      ['closed', incident.closedAt, incident.closedBy],
-    ] as const
-  ).flatMap(([status, at, by]) =>
-    at && by ? [{ at, by, look: INCIDENT_LOOKS[status] }] : [],
-  );
 
 function IncidentDetails({ incident }: { incident: Seen<Incident> }) {
   const { step, closing, close, stopClosing } = useIncident(incident);
@@ -37,12 +30,8 @@ function IncidentDetails({ incident }: { incident: Seen<Incident> }) {
         'photoIds',
         'findings',
       ]}
-      edit={
-        incident.status !== 'closed' && [
-          'EditIncident',
-          { incidentId: incident.id },
-        ]
-      }
+      edit={['EditIncident', { incidentId: incident.id }]}
+      steps={statusSteps(incidentSteps(incident), INCIDENT_LOOKS)}
       bar={step && <Button {...step} />}
     >
       {incident.status === 'investigating' && (
@@ -52,14 +41,10 @@ function IncidentDetails({ incident }: { incident: Seen<Incident> }) {
           onPress={() => go.to('IncidentFindings', { incidentId: incident.id })}
         />
       )}
-      <RecordHistory
-        rows={historyOf(incident)}
-        projectId={incident.projectId}
-      />
       {closing && (
         <ConfirmSheet
           title="Close this incident?"
-          consequence="It stays on record, and cannot be reopened."
+          consequence="It cannot be changed afterwards, unless an admin reopens it."
           confirmLabel="Close incident"
           onConfirm={close}
           onClose={stopClosing}

@@ -1,7 +1,7 @@
 import { permitType, type Permit } from '@site-records/domain';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Pill } from '../../../components/Pill';
-import { StatusHistory } from '../../../components/records/RecordHistory';
+import { statusSteps } from '../../../components/records/RecordHistory';
 import { RecordScreen } from '../../../components/records/RecordScreen';
 import { StepButtons } from '../../../components/records/StepButtons';
 import { WithRecord } from '../../../components/records/WithRecord';
@@ -11,18 +11,17 @@ import { PERMIT_LOOKS } from '../components/permitLooks';
 import { usePermit } from '../hooks/usePermits';
 
 function PermitDetails({ permit }: { permit: Seen<Permit> }) {
-  const { status, look, steps, closing, close, stopClosing } =
-    usePermit(permit);
+  const { look, steps, closing, close, stopClosing } = usePermit(permit);
   return (
     <RecordScreen
       type={permitType}
       record={permit}
       pills={<Pill {...look} />}
       shown={['validFrom', 'validTo', 'fileIds']}
-      edit={status !== 'closed' && ['EditPermit', { permitId: permit.id }]}
+      edit={['EditPermit', { permitId: permit.id }]}
+      steps={statusSteps(permit.history, PERMIT_LOOKS)}
       bar={steps.length > 0 && <StepButtons steps={steps} />}
     >
-      <StatusHistory record={permit} looks={PERMIT_LOOKS} />
       {closing && (
         <ConfirmSheet
           title="Close this permit?"

@@ -2,9 +2,6 @@ import { newInductionCode, projectType } from '@site-records/domain';
 import type { Device } from '../../../infrastructure/di/device';
 import type { ProjectBasics } from './manageProject';
 
-export const deviceTimeZone = (): string =>
-  Intl.DateTimeFormat().resolvedOptions().timeZone;
-
 export const createProject = (
   { writer }: Device,
   project: ProjectBasics,

@@ -2,8 +2,9 @@ import { projectType, siteDate } from '@site-records/domain';
 import { useDevice } from '../../../hooks/useDevice';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useNow } from '../../../hooks/useNow';
+import { deviceTimeZone } from '../../../infrastructure/deviceTimeZone';
 import { useGo } from '../../../navigation/useGo';
-import { createProject, deviceTimeZone } from '../application/createProject';
+import { createProject } from '../application/createProject';
 import type { ProjectBasics } from '../application/manageProject';
 
 export function useNewProject() {

@@ -1,6 +1,6 @@
 import { rfiType, type Rfi } from '@site-records/domain';
 import { Notice } from '../../../components/Notice';
-import { StatusHistory } from '../../../components/records/RecordHistory';
+import { statusSteps } from '../../../components/records/RecordHistory';
 import { RecordScreen } from '../../../components/records/RecordScreen';
 import { StepButtons } from '../../../components/records/StepButtons';
 import { WithRecord } from '../../../components/records/WithRecord';
@@ -17,6 +17,7 @@ function RfiDetails({ rfi }: { rfi: Seen<Rfi> }) {
       pills={<RfiPills rfi={rfi} />}
       shown={['question', 'requiredBy', 'response']}
       edit={rfi.status === 'open' && ['EditRfi', { rfiId: rfi.id }]}
+      steps={statusSteps(rfi.history, RFI_LOOKS)}
       bar={<StepButtons steps={useRfiSteps(rfi)} />}
     >
       {rfi.duplicateNumber && (
@@ -25,7 +26,6 @@ function RfiDetails({ rfi }: { rfi: Seen<Rfi> }) {
           text={`Another RFI is also number ${rfi.number}, because the server was restored from a backup. Both keep the number, so quote the question with it.`}
         />
       )}
-      <StatusHistory record={rfi} looks={RFI_LOOKS} />
     </RecordScreen>
   );
 }

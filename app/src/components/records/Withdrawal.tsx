@@ -1,0 +1,62 @@
+import { dotted, indexKeys, withdrawalOf } from '@site-records/domain';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
+import { useByline } from '../../hooks/useByline';
+import { useRecordState, type OfRecord } from '../../hooks/useRecordState';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+import { WithdrawSheet } from './WithdrawSheet';
+
+/** Says that a record is withdrawn, why and by whom, and offers to put it back. For any other it shows nothing. */
+export function WithdrawnNotice(props: OfRecord) {
+  const { type, record } = props;
+  const { mayWrite, putBack } = useRecordState(props);
+  const byline = useByline(indexKeys(type, record).projectId);
+  const last = withdrawalOf(record);
+  return record.withdrawn ? (
+    <Notice
+      testID="withdrawn"
+      tone="hold"
+      icon={Undo}
+      text={dotted(
+        'Withdrawn',
+        record.withdrawnReason,
+        last && byline(last.by, last.at),
+      )}
+    >
+      {mayWrite && (
+        <Button
+          kind="link"
+          label="Put back"
+          busy={putBack.busy}
+          onPress={putBack.run}
+        />
+      )}
+    </Notice>
+  ) : null;
+}
+
+/** Offers to withdraw a record, where its type and state allow that. */
+export function WithdrawButton(props: OfRecord) {
+  const { noun, withdrawable } = props.type;
+  const { mayChange, withdraw } = useRecordState(props);
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      {withdrawable && mayChange && (
+        <Button
+          kind="link"
+          label={`Withdraw this ${noun}`}
+          onPress={() => setAsking(true)}
+        />
+      )}
+      {asking && (
+        <WithdrawSheet
+          what={`this ${noun}`}
+          onWithdraw={withdraw}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

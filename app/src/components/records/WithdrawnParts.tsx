@@ -1,0 +1,96 @@
+import {
+  asBag,
+  dotted,
+  findPart,
+  indexKeys,
+  recordTypeOf,
+  ValueWording,
+} from '@site-records/domain';
+import { useState, type ReactNode } from 'react';
+import { useByline } from '../../hooks/useByline';
+import { useRead } from '../../hooks/useRead';
+import { useRecordState, type OfRecord } from '../../hooks/useRecordState';
+import type { LocalRecords } from '../../infrastructure/records/localRecords';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { StoredFiles } from '../media/StoredFiles';
+import { Words } from '../Words';
+import { PartWithdrawalContext, type PartWithdrawal } from './partWithdrawal';
+import { WithdrawSheet } from './WithdrawSheet';
+
+/** Lets each photo, file or row of the record that is drawn within it offer to be withdrawn. */
+export function WithdrawableParts({
+  children,
+  ...props
+}: OfRecord & { children: ReactNode }) {
+  const { type, record } = props;
+  const { mayChange, withdrawPart } = useRecordState(props);
+  const [asked, setAsked] = useState<{ id: string; what: string }>();
+  const offer: PartWithdrawal = (id, what) =>
+    mayChange && findPart(type.fields, asBag(record), id)?.needed === false
+      ? () => setAsked({ id, what })
+      : undefined;
+  return (
+    <PartWithdrawalContext.Provider value={offer}>
+      {children}
+      {asked && (
+        <WithdrawSheet
+          what={asked.what}
+          onWithdraw={reason => withdrawPart(asked.id, reason)}
+          onClose={() => setAsked(undefined)}
+        />
+      )}
+    </PartWithdrawalContext.Provider>
+  );
+}
+
+async function readParts(records: LocalRecords, table: string, id: string) {
+  const type = recordTypeOf(table);
+  const record = await records.get(type, id);
+  const wording = await ValueWording.for(records, type, asBag(record ?? {}));
+  return (record?.withdrawnParts ?? []).map(part => ({
+    ...part,
+    name: wording.ofPart(part).name,
+  }));
+}
+
+/** Each withdrawn part of a record, with its reason and a way to put it back. */
+export function WithdrawnPartCards(props: OfRecord) {
+  const { type, record } = props;
+  const { mayChange, putBackPart } = useRecordState(props);
+  const byline = useByline(indexKeys(type, record).projectId);
+  const parts = useRead(readParts, type.table, record.id).data ?? [];
+  return parts.map(({ id, name, reason, by, at, fileIds }) => (
+    <Card key={id} testID="withdrawn part" className="gap-2 p-4">
+      <Words kind="strong">{name}</Words>
+      <Words kind="small" ink="quiet">
+        {dotted(reason, byline(by, at))}
+      </Words>
+      <StoredFiles label={name} ids={fileIds} kinds={['photo']} />
+      {mayChange && (
+        <Button
+          kind="plain"
+          label="Put back"
+          spoken={`Put back ${name}`}
+          onPress={() => putBackPart.run(id)}
+        />
+      )}
+    </Card>
+  ));
+}
+
+/** Those cards, folded away under their count. With none it shows nothing. */
+export function WithdrawnParts(props: OfRecord) {
+  const [open, setOpen] = useState(false);
+  const count = props.record.withdrawnParts?.length ?? 0;
+  return count > 0 ? (
+    <>
+      <Button
+        kind="link"
+        label={open ? 'Hide withdrawn' : `Withdrawn (${count})`}
+        onPress={() => setOpen(!open)}
+      />
+      {open && <WithdrawnPartCards {...props} />}
+    </>
+  ) : null;
+}

@@ -1,0 +1,36 @@
+import type { RecordType, SiteRecord, Withdrawals } from '@site-records/domain';
+import type { Seen } from '../infrastructure/records/localRecords';
+import { useAction } from './useAction';
+import { useDevice } from './useDevice';
+import { useRole } from './useRecords';
+
+export interface OfRecord<R extends SiteRecord = SiteRecord> {
+  type: RecordType<R>;
+  record: Seen<R>;
+}
+
+/** Whether a record takes changes from this member, and the ways to withdraw it, put it back and reopen it. */
+export function useRecordState({ type, record }: OfRecord) {
+  const { writer } = useDevice();
+  const role = useRole();
+  const update = (patch: Withdrawals | object) =>
+    writer.update(type, record, patch);
+  const closed = type.isClosed?.(record) === true;
+  const mayWrite =
+    role !== 'subcontractor' &&
+    type.writers.includes(role) &&
+    !type.isLocked?.(record);
+  const reopen = useAction(() => update(type.adminReopens?.(record) ?? {}));
+  return {
+    closed,
+    mayWrite,
+    mayChange: mayWrite && !closed && !record.withdrawn,
+    reopen: closed && type.adminReopens && role === 'admin' ? reopen : null,
+    withdraw: (withdrawnReason: string) =>
+      update({ withdrawn: true, withdrawnReason }),
+    putBack: useAction(() => update({ withdrawn: false })),
+    withdrawPart: (id: string, reason: string) =>
+      update({ withdrawPart: { id, reason } }),
+    putBackPart: useAction((id: string) => update({ putBackPart: id })),
+  };
+}
