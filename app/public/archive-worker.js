@@ -9,23 +9,19 @@ const steps = {
     const folder = await root.getDirectoryHandle(folderName);
     handle = await (await folder.getFileHandle(name)).createSyncAccessHandle();
   },
-  write(buffer, length, at) {
-    if (handle.write(new Uint8Array(buffer, 0, length), { at }) !== length) {
+  append(bytes) {
+    if (handle.write(bytes) !== bytes.length) {
       throw new DOMException('Part was not written.', 'QuotaExceededError');
     }
-    return buffer;
   },
-  close(length) {
-    handle.truncate(length);
-    handle.close();
-  },
+  close: () => handle.close(),
 };
 
 self.onmessage = async ({ data: [step, ...args], ports: [reply] }) => {
   try {
-    const buffer = await steps[step](...args);
-    reply.postMessage({ buffer }, buffer ? [buffer] : []);
+    await steps[step](...args);
+    reply.postMessage(null);
   } catch (error) {
-    reply.postMessage({ fault: { name: error.name, message: error.message } });
+    reply.postMessage({ name: error.name, message: error.message });
   }
 };

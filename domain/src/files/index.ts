@@ -2,3 +2,4 @@ export * from './checkPdf';
 export * from './file';
 export * from './fileName';
 export * from './ink';
+export * from './zipOptions';

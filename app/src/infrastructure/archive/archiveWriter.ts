@@ -1,8 +1,3 @@
-import { MEGABYTE } from '@site-records/domain';
-
-/** A larger file is never held in memory whole. */
-export const LARGE_FILE = 4 * MEGABYTE;
-
 type Pieces = Iterable<string> | AsyncIterable<string>;
 
 /** Where a file's bytes are: at a URI that the storage gave, or at the server's link. */

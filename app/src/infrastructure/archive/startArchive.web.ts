@@ -1,8 +1,7 @@
 import { newId } from '@site-records/domain';
 import { archiveFolder, clearOldArchives } from './archiveFolder.web';
 import { NotEnoughSpace, type StartArchive } from './archiveWriter';
-import type { DiskFile } from './bufferedFile';
-import { streamedZip } from './streamedZip.web';
+import { streamedZip, type DiskFile } from './streamedZip.web';
 
 function explained({ name, message }: Error): never {
   throw name === 'QuotaExceededError'
@@ -16,46 +15,37 @@ async function openFile(): Promise<DiskFile> {
     .getFileHandle(name, { create: true })
     .catch(explained);
   const worker = new Worker('/archive-worker.js');
-  const ask = (step: unknown[], ...lent: ArrayBuffer[]) =>
-    new Promise<ArrayBuffer>((resolve, reject) => {
+  const ask = (...step: unknown[]) =>
+    new Promise<void>((resolve, reject) => {
       const { port1, port2 } = new MessageChannel();
-      port1.onmessage = ({ data: { fault, buffer } }) => {
+      port1.onmessage = ({ data: fault }) => {
         port1.close();
-        return fault ? reject(fault) : resolve(buffer);
+        return fault ? reject(fault) : resolve();
       };
       worker.onerror = () =>
         reject(new Error('Reload the page, and export again.'));
-      worker.postMessage(step, [port2, ...lent]);
+      worker.postMessage(step, [port2]);
     }).catch(explained);
-  await ask(['open', folder.name, name]);
+  await ask('open', folder.name, name);
 
-  let closing: Promise<unknown> | undefined;
-  // One buffer goes to the worker and back, since a copy for each write piles up as garbage.
-  let ferry = new ArrayBuffer(0);
-  const close = (length: number) =>
-    (closing ??= ask(['close', length]).finally(() => worker.terminate()));
+  let closing: Promise<void> | undefined;
+  const close = () =>
+    (closing ??= ask('close').finally(() => worker.terminate()));
   return {
-    async write(bytes, position) {
-      if (ferry.byteLength < bytes.length) {
-        ferry = new ArrayBuffer(bytes.length);
-      }
-      new Uint8Array(ferry).set(bytes);
-      ferry = await ask(['write', ferry, bytes.length, position], ferry);
-    },
-    async close(length) {
-      await close(length);
-      return URL.createObjectURL(await file.getFile());
-    },
-    async discard() {
-      await close(0).finally(() => folder.removeEntry(name));
-    },
+    writable: new WritableStream({
+      // A view would take the whole of its buffer along.
+      write: bytes => ask('append', bytes.slice()),
+      close,
+    }),
+    uri: async () => URL.createObjectURL(await file.getFile()),
+    discard: () => close().finally(() => folder.removeEntry(name)),
   };
 }
 
 /** Streams the ZIP into a file of the site's private storage, from which the browser then downloads it. */
 export const startArchive: StartArchive = async (_size, signal) => {
   await clearOldArchives().catch(explained);
-  return streamedZip(openFile, uri =>
+  return streamedZip(await openFile(), uri =>
     fetch(uri, { signal, cache: 'no-store' }),
   );
 };

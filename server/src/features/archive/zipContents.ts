@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
+import { open, type FileHandle } from 'node:fs/promises';
 import { MEGABYTE, ROOT_FILES } from '@site-records/domain';
-import StreamZip from 'node-stream-zip';
+import { Reader, Uint8ArrayWriter, ZipReader } from '@zip.js/zip.js';
 
 const LARGEST_MB = 500;
 
@@ -11,54 +12,63 @@ export interface ZipContents {
   read(path: string): Promise<Buffer>;
 }
 
-async function contentsOf(zip: StreamZip.StreamZipAsync): Promise<ZipContents> {
-  const entries = Object.values(await zip.entries());
-  if (entries.length !== (await zip.entriesCount)) {
+/** Node's own file Blob is wrong about sizes past 4 GB. */
+class FileReader extends Reader<FileHandle> {
+  constructor(private readonly file: FileHandle) {
+    super(file);
+  }
+
+  override async init() {
+    this.size = (await this.file.stat()).size;
+  }
+
+  override async readUint8Array(position: number, length: number) {
+    const bytes = new Uint8Array(Math.min(length, this.size - position));
+    await this.file.read(bytes, { position });
+    return bytes;
+  }
+}
+
+async function contentsOf(file: FileHandle): Promise<ZipContents> {
+  const zip = new ZipReader(new FileReader(file), { useWebWorkers: false });
+  const files = (await zip.getEntries()).filter(entry => !entry.directory);
+  const byPath = new Map(files.map(entry => [entry.filename, entry]));
+  if (byPath.size !== files.length) {
     throw new Error('It holds two files of one name.');
   }
-  const files = entries.filter(entry => !entry.isDirectory);
-  const [hashes, sizes] = [
-    new Map<string, string>(),
-    new Map<string, number>(),
-  ];
+  const hashes = new Map<string, string>();
   for (const entry of files) {
     const hash = createHash('sha256');
-    let size = 0;
-    // An empty entry has no range of bytes to stream.
-    for await (const chunk of entry.compressedSize
-      ? await zip.stream(entry)
-      : []) {
-      hash.update(chunk);
-      size += chunk.length;
-    }
-    hashes.set(entry.name, hash.digest('hex'));
-    sizes.set(entry.name, size);
+    await entry.getData(
+      new WritableStream({ write: chunk => void hash.update(chunk) }),
+    );
+    hashes.set(entry.filename, hash.digest('hex'));
   }
   return {
     hashes,
     async read(path) {
-      const size = sizes.get(path);
-      if (size === undefined) {
+      const entry = byPath.get(path);
+      if (!entry) {
         throw new Error(`${path} is missing.`);
       }
-      if (size > LARGEST_MB * MEGABYTE) {
+      // zip.js refuses an entry that is larger than it says.
+      if (entry.uncompressedSize > LARGEST_MB * MEGABYTE) {
         throw new Error(`${path} is over the limit of ${LARGEST_MB} MB.`);
       }
-      return zip.entryData(path);
+      return Buffer.from(await entry.getData(new Uint8ArrayWriter()));
     },
   };
 }
 
 export async function withZip<T>(
-  file: string,
+  path: string,
   work: (contents: ZipContents) => Promise<T>,
 ): Promise<T> {
-  const zip = new StreamZip.async({ file });
+  const file = await open(path);
   try {
-    return await work(await contentsOf(zip));
+    return await work(await contentsOf(file));
   } finally {
-    // One that never opened has nothing to close, and its own error is the one to show.
-    await zip.close().catch(() => {});
+    await file.close();
   }
 }
 

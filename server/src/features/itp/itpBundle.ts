@@ -8,7 +8,9 @@ import {
   refuse,
   type RecordReader,
   type SiteFile,
+  ZIP_OPTIONS,
 } from '@site-records/domain';
+import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js';
 import type { ServerContext } from '../../context';
 import { intactBytes } from '../../files/pictures';
 import { printPdf } from '../../files/printPdf';
@@ -49,6 +51,14 @@ async function enclosuresOf(lot: Lot, reader: RecordReader) {
   return found;
 }
 
+async function zipOf(files: Record<string, Uint8Array>): Promise<Uint8Array> {
+  const zip = new ZipWriter(new Uint8ArrayWriter(), ZIP_OPTIONS);
+  for (const [path, bytes] of Object.entries(files)) {
+    await zip.add(path, new Uint8ArrayReader(bytes));
+  }
+  return zip.close();
+}
+
 /** The whole lot as a ZIP: a summary, the sealed PDFs byte for byte, and the attachments. */
 export async function itpBundle(
   context: ServerContext,
@@ -82,7 +92,7 @@ export async function itpBundle(
   const summary = await printPdf(context, companyId, document);
   return {
     title: dotted(itp.reference, itpTitle(itp)),
-    bytes: await context.printer.run('zip', {
+    bytes: await zipOf({
       'Summary.pdf': summary,
       ...entries,
     }),

@@ -1,6 +1,5 @@
 import { buffer } from 'node:stream/consumers';
 import { workerData } from 'node:worker_threads';
-import { zipSync } from 'fflate';
 import type { Identity } from '../signature/sealingKey';
 import type { PdfDocument, Pictures } from '../document';
 
@@ -14,9 +13,6 @@ interface Sealable extends Printable {
   sealedAt: string;
   identity: Identity;
 }
-
-/** Info-ZIP garbles UTF-8 names in an archive that says it was made on DOS. */
-const UNIX_FILE = { os: 3, attrs: 0o100644 * 0x10000 };
 
 const drawing = () => import('./drawDocument');
 
@@ -49,10 +45,6 @@ export const printerTasks = {
     const { selfIssue } = await import('../signature/selfIssue');
     return selfIssue(installationId);
   },
-
-  /** PDFs and photos are compressed already. */
-  zip: async (files: Record<string, Uint8Array>): Promise<Uint8Array> =>
-    zipSync(files, { level: 0, ...UNIX_FILE }),
 };
 
 export type PrinterTasks = typeof printerTasks;

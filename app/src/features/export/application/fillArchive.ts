@@ -1,19 +1,18 @@
 import {
   inLanes,
+  MEGABYTE,
   ROOT_FILES,
   sumLine,
   type ArchivePlan,
   type Omission,
   type PlacedFile,
 } from '@site-records/domain';
-import {
-  LARGE_FILE,
-  type ArchiveWriter,
-} from '../../../infrastructure/archive/archiveWriter';
+import type { ArchiveWriter } from '../../../infrastructure/archive/archiveWriter';
 import type { FileGatherer } from './fileGatherer';
 
 /** Small files are fetched several at a time. Large ones go singly. */
 const AT_ONCE = 8;
+const LARGE_FILE = 4 * MEGABYTE;
 
 export interface ArchiveProgress {
   step: 'syncing' | 'reading' | 'files' | 'closing';
