@@ -1,12 +1,10 @@
 import { defectType } from './defects';
-import {
-  delayType,
-  deliveryType,
-  diaryDayType,
-  diarySignoffType,
-  siteInstructionType,
-  sitePhotoType,
-} from './diary';
+import { delayType } from './diary/delay';
+import { deliveryType } from './diary/delivery';
+import { diaryDayType } from './diary/diaryDay';
+import { siteInstructionType } from './diary/instruction';
+import { diarySignoffType } from './diary/signoff';
+import { sitePhotoType } from './diary/sitePhoto';
 import { drawingType } from './drawings';
 import { refuse } from './errors';
 import { fileType } from './files';

@@ -6,7 +6,9 @@ export const KEEPER = 'admin@example.com';
 export async function shownBy({ records }) {
   const shown = {};
   for (const type of RECORD_TYPES) {
-    for (const { seq, ...record } of await records.list(type)) {
+    for (const { seq, ...record } of await records.list(type, {
+      withdrawn: 'also',
+    })) {
       shown[`${type.table}/${record.id}`] = record;
     }
   }

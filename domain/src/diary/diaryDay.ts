@@ -30,7 +30,7 @@ const fields = {
   rainMm: field.number('Rain (mm)', Joi.number().min(0).max(2000)).optional(),
   /** The supervisor's count, which stands in place of the register's. */
   workforce: field.count('Workforce', LIMITS.workforce).optional(),
-  notes: field.log('Notes', noteFields),
+  notes: field.log('Notes', noteFields).withdrawable(),
   ...resourceFields,
   /** Who last changed each of the day's facts, by its key. */
   changes: field

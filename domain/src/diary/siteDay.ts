@@ -5,6 +5,7 @@ import {
   type RecordReader,
   type RecordWrite,
 } from '../records';
+import { findRecordType } from '../registry';
 import { readDayOnSite, type DayOnSite } from '../safety';
 import { siteDate, type Span } from '../time';
 import { addendaOf, bySigning, type Addendum, type DayLines } from './addenda';
@@ -20,7 +21,6 @@ import {
 } from './entries';
 import { byTime } from './line';
 import { minutesCovered } from './hours';
-import { LOGGED_TYPES } from './logged';
 import { signoffsOn, type DiarySignoff } from './signoff';
 import { registerFact, workforceOf, type Workforce } from './workforce';
 
@@ -56,7 +56,7 @@ async function dateRemoval(
     const byName = await nameOfMember(reader, change.by);
     return { ...addendum, at: change.at, byName };
   }
-  const type = LOGGED_TYPES.find(one => one.table === table);
+  const type = findRecordType(table);
   const record = type && (await reader.get(type, recordId));
   const correction =
     record && (await correctionOf({ type, record }, key, reader));

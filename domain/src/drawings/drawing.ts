@@ -12,6 +12,7 @@ import {
   latestRevisions,
   revisionsField,
   spellOutRevisions,
+  supersededFirst,
   type Revision,
 } from './revisions';
 
@@ -61,9 +62,10 @@ export interface DrawingStanding {
 
 /** How a drawing stands on one device, where that device's own uploads count before the server has them. */
 export function drawingStanding(
-  { revisions, currentRevisionId }: Drawing,
+  drawing: Drawing,
   ownFileIds: ReadonlySet<string> = new Set(),
 ): DrawingStanding {
+  const { revisions, currentRevisionId } = drawing;
   const newestFirst = [...revisions].reverse();
   const place = newestFirst.findIndex(
     ({ id, fileId }) => id === currentRevisionId || ownFileIds.has(fileId),
@@ -73,7 +75,7 @@ export function drawingStanding(
     throw new Error('This drawing has no current revision.');
   }
   // Choosing between rivals lists the chosen file a second time.
-  const latest = latestRevisions(revisions);
+  const latest = latestRevisions(drawing);
   const listed = new Set([current, ...latest].map(({ fileId }) => fileId));
   return {
     current,
@@ -98,11 +100,11 @@ export const drawingType = defineRecord(fields, {
   noun: 'drawing',
   title: drawing => dotted(drawing.number, drawing.title),
   writers: ADMINS,
+  withdrawable: true,
   forSubcontractor: (drawing, { projectIds }) =>
     projectIds.has(drawing.projectId) ? drawing : undefined,
   indexes: { number: numberKey },
-  expand: (payload, _id, before) =>
-    spellOutRevisions(payload, before?.revisions),
+  expand: (payload, _id, before) => spellOutRevisions(payload, before),
   async rules(drawing, { reader }): Promise<Drawing> {
     const { id, projectId } = drawing;
     const alike = await reader.list(drawingType, {
@@ -115,7 +117,8 @@ export const drawingType = defineRecord(fields, {
         `${twin.number} is already listed. Open it, and upload a new revision there.`,
       );
     }
-    return settleCurrentRevision(drawing, reader);
+    const revisions = supersededFirst(drawing);
+    return settleCurrentRevision({ ...drawing, revisions }, reader);
   },
   diary: drawing =>
     drawing.revisions.map(({ id, rev, uploadedAt, uploadedBy }) => ({

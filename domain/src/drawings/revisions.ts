@@ -4,6 +4,7 @@ import {
   isBag,
   type Bag,
   type InputsOf,
+  type SiteRecord,
   type ValuesOf,
 } from '../records';
 
@@ -25,23 +26,44 @@ export type Revision = ValuesOf<typeof revisionFields>;
 export const bareRevision = (typed: string) =>
   typed.replace(/^rev(ision)?([\s.:#-]+(?=\w)|(?=\d|[a-z]\d*$))/i, '');
 
-/** After a restore, devices resend in any order, so a revision can arrive after the one that superseded it. */
-function supersededFirst(arrived: readonly Revision[]): Revision[] {
-  const waiting = new Map(arrived.map(one => [one.id, one]));
+export interface Revised extends Pick<SiteRecord, 'withdrawnParts'> {
+  revisions: readonly Revision[];
+}
+
+/** Gives the ids that a revision supersedes. A withdrawn one stands for those that it superseded. */
+function superseding({ withdrawnParts = [] }: Omit<Revised, 'revisions'>) {
+  const withdrawn = new Map(
+    withdrawnParts.map(({ id, value }) => [id, value as Revision]),
+  );
+  return ({ supersedes }: Revision) => {
+    const ids = new Set(supersedes);
+    // A set's loop also visits what is added during it.
+    for (const id of ids) {
+      withdrawn.get(id)?.supersedes.forEach(earlier => ids.add(earlier));
+    }
+    return [...ids];
+  };
+}
+
+/** A revision can arrive, or be put back, after the one that superseded it. */
+export function supersededFirst(drawing: Revised): Revision[] {
+  const supersededBy = superseding(drawing);
+  const waiting = new Map(drawing.revisions.map(one => [one.id, one]));
   const take = (id: string): Revision[] => {
     const revision = waiting.get(id);
     waiting.delete(id);
-    return revision ? [...revision.supersedes.flatMap(take), revision] : [];
+    return revision ? [...supersededBy(revision).flatMap(take), revision] : [];
   };
-  return arrived.flatMap(({ id }) => take(id));
+  return drawing.revisions.flatMap(({ id }) => take(id));
 }
 
-/** Each follows those that it supersedes, and otherwise those that the server received first. None is ever taken away. */
+/** Each follows those that it supersedes, and otherwise those that the server received first. */
 export const revisionsField = field
   .list(field.group('Revisions', revisionFields), {
     min: 1,
     max: MOST_REVISIONS,
   })
+  .withdrawable()
   .mergedBy<InputsOf<typeof revisionFields>[]>(
     (current = [], incoming, { origin }) => {
       const known = new Set<unknown>(current.map(({ id }) => id));
@@ -52,20 +74,23 @@ export const revisionsField = field
           uploadedAt: revision.uploadedAt || origin.at,
           uploadedBy: origin.stamp.by,
         }));
-      return supersededFirst([...current, ...(added as Revision[])]);
+      return supersededFirst({
+        revisions: [...current, ...(added as Revision[])],
+      });
     },
   );
 
 /** Those that no other supersedes. There are several where two admins uploaded unaware of each other. */
-export function latestRevisions(revisions: readonly Revision[]): Revision[] {
-  const superseded = new Set(revisions.flatMap(({ supersedes }) => supersedes));
+export function latestRevisions(drawing: Revised): Revision[] {
+  const { revisions } = drawing;
+  const superseded = new Set(revisions.flatMap(superseding(drawing)));
   return revisions.filter(({ id }) => !superseded.has(id));
 }
 
 /** A revision that does not say what it supersedes follows the one before it. */
 export function spellOutRevisions(
   payload: Bag,
-  standing: readonly Revision[] = [],
+  standing: Revised = { revisions: [] },
 ): Bag {
   const { revisions } = payload;
   if (!Array.isArray(revisions) || !revisions.every(isBag)) {

@@ -5,6 +5,9 @@ export const KEY_COLUMNS = ['key1', 'key2', 'key3'] as const;
 
 export type KeyColumn = (typeof KEY_COLUMNS)[number];
 
+/** What the status column holds for a withdrawn record, whatever its own status. */
+export const WITHDRAWN = 'withdrawn';
+
 const indexNames = (type: RecordType) => Object.keys(type.indexes ?? {});
 
 export function keyColumn(type: RecordType, index: string): KeyColumn {
@@ -16,7 +19,8 @@ export function keyColumn(type: RecordType, index: string): KeyColumn {
 }
 
 /** What a type's stored keys mean. Storage works them out again when this changes. */
-export const indexLayout = (type: RecordType) => indexNames(type).join();
+export const indexLayout = (type: RecordType) =>
+  [...indexNames(type), ...(type.withdrawable ? [WITHDRAWN] : [])].join();
 
 const text = (value: unknown) => (typeof value === 'string' ? value : null);
 
@@ -28,7 +32,7 @@ export function indexKeys(type: RecordType, record: SiteRecord) {
   const [key1, key2, key3] = Object.values(type.indexes ?? {});
   return {
     projectId: projectOf(type, record),
-    status: text(asBag(record).status),
+    status: record.withdrawn ? WITHDRAWN : text(asBag(record).status),
     key1: key1?.(record) ?? null,
     key2: key2?.(record) ?? null,
     key3: key3?.(record) ?? null,

@@ -52,12 +52,18 @@ export class RecordOverlay implements RecordReader {
   }
 }
 
+export const matchesWithdrawn = (
+  record: SiteRecord,
+  { withdrawn }: Pick<RecordFilter, 'withdrawn'>,
+) => withdrawn === 'also' || !!record.withdrawn === (withdrawn === 'only');
+
 export function matchesFilter(
   { type, record }: RecordWrite,
   filter: RecordFilter,
 ) {
   const { projectId, by = {} } = filter;
   return (
+    matchesWithdrawn(record, filter) &&
     (projectId === undefined || projectId === projectOf(type, record)) &&
     Object.entries(by).every(
       ([index, key]) =>

@@ -49,6 +49,8 @@ export interface RecordFilter<Index extends string = string> {
   projectId?: string;
   /** A key in each of some of the type's `indexes`. */
   by?: { [Name in Index]?: string };
+  /** Withdrawn records are left out, unless this asks for them. */
+  withdrawn?: 'only' | 'also';
 }
 
 /** How rules read other records, on the device and on the server alike. */

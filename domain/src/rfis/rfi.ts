@@ -59,7 +59,10 @@ async function numbered(
   rfi: Rfi,
   { reader, put }: RuleContext<Rfi>,
 ): Promise<Rfi> {
-  const others = await reader.list(rfiType, { projectId: rfi.projectId });
+  const others = await reader.list(rfiType, {
+    projectId: rfi.projectId,
+    withdrawn: 'also',
+  });
   if (!rfi.number || (await restorationsIn(reader)).length === 0) {
     const last = others.reduce(
       (most, one) => Math.max(most, one.number ?? 0),

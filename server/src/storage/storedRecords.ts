@@ -1,5 +1,6 @@
 import {
   keyColumn,
+  matchesWithdrawn,
   parseRecord,
   recordKey,
   recordTypeOf,
@@ -78,7 +79,9 @@ export class StoredRecords implements RecordReader {
       .select('data')
       .where(eb => eb.and({ projectId, ...Object.fromEntries(keys) }))
       .execute();
-    return rows.map(row => parseRecord(type, row.data));
+    return rows
+      .map(row => parseRecord(type, row.data))
+      .filter(record => matchesWithdrawn(record, filter));
   }
 
   /** A project's records, of any type, whose diary entries start before the span ends and end after it starts. */

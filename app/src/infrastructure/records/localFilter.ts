@@ -1,5 +1,6 @@
 import {
   keyColumn,
+  WITHDRAWN,
   type RecordFilter,
   type RecordType,
 } from '@site-records/domain';
@@ -71,6 +72,14 @@ function hasKey(column: ReturnType<typeof keyOf>, match: KeyMatch) {
     : among(column, match);
 }
 
+function isWithdrawn({ withdrawn }: LocalFilter) {
+  const { status } = recordRows;
+  if (withdrawn === 'also') {
+    return undefined;
+  }
+  return withdrawn ? eq(status, WITHDRAWN) : sql`${status} is not ${WITHDRAWN}`;
+}
+
 /** The condition on `recordRows` that a filter stands for. */
 export function matching(type: RecordType, filter: LocalFilter) {
   const { projectId, by = {}, ids, statuses, search } = filter;
@@ -88,6 +97,7 @@ export function matching(type: RecordType, filter: LocalFilter) {
     ids && among(recordRows.id, ids),
     ...keys.map(({ column, match }) => hasKey(column, match)),
     statuses && inArray(recordRows.status, [...statuses]),
+    type.withdrawable || filter.withdrawn ? isWithdrawn(filter) : undefined,
     ...(search ? hasWords(search) : []),
   );
 }

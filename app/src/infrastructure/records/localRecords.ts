@@ -34,6 +34,8 @@ const shown = { seq: recordRows.seq, json: shownJson };
 
 const PAGE = 100;
 
+const EVERY_ONE = { withdrawn: 'also' } as const;
+
 const parse = <R extends SiteRecord>(
   type: RecordType<R>,
   { json, seq }: { json: string; seq: number },
@@ -68,7 +70,7 @@ export class LocalRecords implements RecordReader {
     const [row] = await this.db
       .select(shown)
       .from(recordRows)
-      .where(and(this.matching(type, {}), eq(recordRows.id, id)));
+      .where(and(this.matching(type, EVERY_ONE), eq(recordRows.id, id)));
     return row && parse(type, row);
   }
 
@@ -80,7 +82,7 @@ export class LocalRecords implements RecordReader {
     const rows = await this.db
       .select(shown)
       .from(recordRows)
-      .where(this.matching(type, { ids }));
+      .where(this.matching(type, { ...EVERY_ONE, ids }));
     return rows.map(row => parse(type, row));
   }
 
@@ -212,7 +214,7 @@ export class LocalRecords implements RecordReader {
       const rows = await this.db
         .select({ json: shownJson })
         .from(recordRows)
-        .where(and(this.matching(type, {}), inProject, after))
+        .where(and(this.matching(type, EVERY_ONE), inProject, after))
         .orderBy(id)
         .limit(PAGE);
       page = rows.map(row => parseRecord(type, row.json));

@@ -15,11 +15,11 @@ const LAYOUTS_SETTING = 'indexLayouts';
 async function rekey(tx: Transaction, type: RecordType) {
   for await (const page of new LocalRecords(tx.sql).pages(type)) {
     const keys = page.map(record => {
-      const { key1, key2, key3 } = indexKeys(type, record);
-      return [record.id, key1, key2, key3];
+      const { key1, key2, key3, status } = indexKeys(type, record);
+      return [record.id, key1, key2, key3, status];
     });
     await tx.sql.run(
-      sql`update records set key1 = value ->> 1, key2 = value ->> 2, key3 = value ->> 3
+      sql`update records set key1 = value ->> 1, key2 = value ->> 2, key3 = value ->> 3, status = value ->> 4
         from ${listed(keys)} where row = (
           select row from records as same where same.tableName = ${type.table} and same.id = value ->> 0)`,
     );

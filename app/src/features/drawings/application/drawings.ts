@@ -37,7 +37,7 @@ export function addRevision(
   drawing: Seen<Drawing>,
   { rev, fileId }: Upload,
 ) {
-  const supersedes = latestRevisions(drawing.revisions).map(({ id }) => id);
+  const supersedes = latestRevisions(drawing).map(({ id }) => id);
   return writer.update(drawingType, drawing, {
     revisions: [{ id: newId(), rev: bareRevision(rev), fileId, supersedes }],
   });
