@@ -5,6 +5,7 @@ import {
   projectType,
   restorationType,
   safetyWalkType,
+  seriesOf,
   starterWalk,
   swmsType,
 } from '@site-records/domain';
@@ -21,6 +22,7 @@ import { saveInduction } from '../../app/src/features/inductions/application/wri
 import {
   acknowledgeSwms,
   addSwms,
+  chooseSwms,
   keepSwmsAtHand,
 } from '../../app/src/features/swms/application/swms';
 import {
@@ -158,6 +160,74 @@ describe('a SWMS', () => {
       version: 4,
       status: 'current',
     });
+  });
+
+  test.each(['older', 'newer'])(
+    'whose %s version arrives second from offline has none current until someone chooses',
+    async late => {
+      await admin.create('swms', swms('Hot work'));
+      const devices = [await deviceOf(member), await deviceOf(admin)];
+      const ids = [];
+      for (const device of devices) {
+        ids.push(await addSwms(device, swms('Hot work', { version: 1 })));
+      }
+      const [first, second] = late === 'older' ? devices.reverse() : devices;
+      const statuses = async () => {
+        await first.sync.syncNow();
+        await second.sync.syncNow();
+        return Promise.all(
+          ids.map(async id => (await admin.one('swms', id)).status),
+        );
+      };
+      expect(await statuses()).toEqual(['clashing', 'clashing']);
+
+      const [chosen, other] = await Promise.all(
+        ids.map(id => second.records.get(swmsType, id)),
+      );
+      await chooseSwms(second, chosen, [other]);
+      expect(await statuses()).toEqual(['current', 'superseded']);
+    },
+  );
+
+  test('is superseded by a version whose activity is reworded, and then goes by the new words', async () => {
+    const id = await admin.create('swms', swms('Hot work'));
+    await admin.create('swms', swms('Excavation'));
+    const device = await deviceOf(member);
+    const seriesId = seriesOf(await device.records.get(swmsType, id));
+    await expect(
+      addSwms(device, swms('excavation', { seriesId })),
+    ).rejects.toThrow('a SWMS of its own');
+    const reworded = await addSwms(
+      device,
+      swms('Welding and cutting', { seriesId }),
+    );
+    await device.sync.syncNow();
+    const next = await admin.create('swms', swms('welding and cutting'));
+    expect(
+      await Promise.all(
+        [id, reworded, next].map(one => admin.one('swms', one)),
+      ),
+    ).toMatchObject([
+      { version: 1, status: 'superseded' },
+      { version: 2, status: 'superseded' },
+      { version: 3, status: 'current' },
+    ]);
+  });
+
+  test('holds one acknowledgement for each person, whichever devices took it', async () => {
+    const id = await admin.create('swms', swms('Hot work'));
+    for (const name of ['Worker One', ' worker  ONE']) {
+      await member.update('swms', id, {
+        acknowledgements: [
+          { name },
+          { name: 'Me', memberId: member.member.id },
+        ],
+      });
+    }
+    expect((await admin.one('swms', id)).acknowledgements).toMatchObject([
+      { name: 'Worker One' },
+      { name: 'Me' },
+    ]);
   });
 
   test('is read by a subcontractor on its project, who can only add their own acknowledgement', async () => {

@@ -18,6 +18,7 @@ const declaredPaths = () =>
 /** The table that a parameter names, where that is not its name less `Id`. */
 const TABLE_OF = {
   entryId: 'formEntry',
+  passId: 'inductionPass',
   recordId: 'delivery',
   templateId: 'itpTemplate',
   walkId: 'safetyWalk',

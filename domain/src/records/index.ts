@@ -13,6 +13,7 @@ export * from './merge';
 export * from './overlay';
 export * from './recordType';
 export * from './schemas';
+export * from './searchWords';
 export * from './storedRecord';
 export * from './typedNumber';
 export * from './statusLog';

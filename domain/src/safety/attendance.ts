@@ -19,6 +19,8 @@ const fields = {
     .mergedBy<string | null>((current, incoming) =>
       current && (!incoming || current < incoming) ? current : incoming,
     ),
+  /** It began with the induction being taken again, so its details replace those of the day's earlier visits. */
+  renewsPass: field.flag('Inducted again').fixed().sparse(),
   signatureImageId: field.file('Signature', 'signature').fixed(),
 };
 

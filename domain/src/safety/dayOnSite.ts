@@ -75,13 +75,14 @@ function personOnSite(
     }
   }
   const stillIn = now < until ? 'signed_in' : 'not_signed_out';
-  return first
+  const details = visits.filter(visit => visit.renewsPass).at(-1) ?? first;
+  return first && details
     ? [
         {
           key: personKey(first),
-          personName: first.personName,
-          company: first.company.trim(),
-          phone: first.phone,
+          personName: details.personName,
+          company: details.company.trim(),
+          phone: details.phone,
           presence: open ? stillIn : 'signed_out',
           signInAt: first.signInAt,
           signOutAt: open ? null : counted,

@@ -76,7 +76,15 @@ export async function passStanding(
 
 type PassFacts = Omit<InductionPass, 'companyId' | 'createdBy' | 'createdAt'>;
 
-const visitOf = (pass: PassFacts, signInAt: string): GateStep => ({
+/** The last sign-in or sign-out was timed by another clock, which may be ahead of this one. */
+const notBefore = (since: string | null, now: string) =>
+  since && since > now ? since : now;
+
+const visitOf = (
+  pass: PassFacts,
+  signInAt: string,
+  renewsPass?: boolean,
+): GateStep => ({
   op: 'create',
   type: siteAttendanceType,
   recordId: nextId(),
@@ -91,17 +99,18 @@ const visitOf = (pass: PassFacts, signInAt: string): GateStep => ({
     signatureImageId: pass.signatureImageId,
     passId: pass.id,
     signInAt,
+    renewsPass,
   },
 });
 
 export function signInSteps(
   { now }: Gate,
-  { pass, inducted, openVisits }: PassStanding,
+  { pass, inducted, openVisits, since }: PassStanding,
 ): GateStep[] {
   if (!inducted) {
     throw refuse.invalid('The induction has changed, so take it again first.');
   }
-  return openVisits.length > 0 ? [] : [visitOf(pass, now)];
+  return openVisits.length > 0 ? [] : [visitOf(pass, notBefore(since, now))];
 }
 
 /** Anyone may leave, even once the induction has changed. */
@@ -113,8 +122,7 @@ export const signOutSteps = (
     op: 'update',
     type: siteAttendanceType,
     recordId: id,
-    // The sign-in was timed by another clock, which may be ahead of this one.
-    payload: { signOutAt: signInAt > now ? signInAt : now },
+    payload: { signOutAt: notBefore(signInAt, now) },
   }));
 
 export interface Inducting {
@@ -133,6 +141,8 @@ export async function inductSteps(
 ): Promise<{ code: string; steps: GateStep[] }> {
   checked(objectSchema(inductionFormFields(induction)), form);
   const held = await gate.reader.get(inductionPassType, passId);
+  const standing = held && (await passStanding(gate, held));
+  const now = notBefore(standing?.since ?? null, gate.now);
   const payload = {
     projectId: gate.project.id,
     code: held?.code ?? newPassCode(),
@@ -141,16 +151,16 @@ export async function inductSteps(
     phone: form.phone || null,
     inductionId: induction.id,
     wordingId: wordingIdOf(induction),
-    inductedAt: gate.now,
+    inductedAt: now,
     signatureImageId,
   };
   const op = held ? 'update' : 'create';
   return {
     code: payload.code,
     steps: [
-      ...(held ? signOutSteps(gate, await passStanding(gate, held)) : []),
+      ...(standing ? signOutSteps(gate, standing) : []),
       { op, type: inductionPassType, recordId: passId, payload },
-      visitOf({ id: passId, ...payload }, gate.now),
+      visitOf({ id: passId, ...payload }, now, held && true),
     ],
   };
 }

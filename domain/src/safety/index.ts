@@ -10,4 +10,5 @@ export * from './looseName';
 export * from './siteCode';
 export * from './starterWalk';
 export * from './swms';
+export * from './swmsVersions';
 export * from './walk';

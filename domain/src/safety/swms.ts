@@ -4,13 +4,19 @@ import {
   derivedId,
   field,
   isBag,
+  sameValue,
   type RecordOf,
   type RecordReader,
 } from '../records';
-import { restorationsIn } from '../restores';
 import { looseName } from './looseName';
+import { distinctAcknowledgements, placeVersion } from './swmsVersions';
 
-export const SWMS_STATUSES = { current: 'Current', superseded: 'Superseded' };
+export const SWMS_STATUSES = {
+  current: 'Current',
+  /** Added without knowledge of another version. Neither is current until someone chooses. */
+  clashing: 'Awaiting a choice',
+  superseded: 'Superseded',
+};
 
 export const acknowledgementFields = {
   name: field.text('Name'),
@@ -27,6 +33,13 @@ const fields = {
     .orElse(() => 1)
     .fixed(),
   fileId: field.file('PDF', 'pdf').fixed(),
+  /** Shared by its versions, however their activity is worded. Without it, the activity says which they are. */
+  seriesId: field.key('Series').fixed().sparse(),
+  /** The ids of the versions that its author took to be in force. Null stands for whichever is. */
+  supersedes: field
+    .list(field.key('Supersedes'), { max: 1000 })
+    .optional()
+    .addedLater(),
   status: field
     .choice('Status', SWMS_STATUSES)
     .orElse(() => 'current')
@@ -34,34 +47,28 @@ const fields = {
   acknowledgements: field.log('Acknowledgements', acknowledgementFields),
 };
 
-/** One version of a safe work method statement. A project's versions of it share their activity. */
+/** One version of a safe work method statement. */
 export type Swms = RecordOf<typeof fields>;
 
-type Activity = Pick<Swms, 'projectId' | 'activity'>;
+type Named = Pick<Swms, 'projectId' | 'activity' | 'seriesId'>;
 
-const activityKey = ({ projectId, activity }: Activity) =>
-  derivedId(projectId, looseName(activity));
+export const seriesOf = ({ projectId, activity, seriesId }: Named): string =>
+  seriesId ?? derivedId(projectId, looseName(activity));
 
-/** Every version for an activity, the current one first. */
+/** Every version of a SWMS, or of the one that now goes by this activity. Those in force come first. */
 export async function swmsVersions(
   reader: RecordReader,
-  activity: Activity,
+  named: Omit<Named, 'seriesId'> & { seriesId?: string },
 ): Promise<Swms[]> {
-  const by = { activity: activityKey(activity) };
-  const versions = await reader.list(swmsType, { by });
+  const { projectId, activity, seriesId } = named;
+  const all = await reader.list(swmsType, { projectId });
   const rank = ({ status }: Swms) => Number(status === 'superseded');
-  return versions.sort((a, b) => rank(a) - rank(b) || b.version - a.version);
-}
-
-/** After a restore, devices resend in any order, so a version can arrive after the one that superseded it. */
-async function isOvertaken(swms: Swms, current: Swms, reader: RecordReader) {
-  return (
-    swms.version <= current.version &&
-    swms.createdAt < current.createdAt &&
-    (await restorationsIn(reader)).some(
-      restore => swms.createdAt < restore.createdAt,
-    )
+  all.sort((a, b) => rank(a) - rank(b) || b.version - a.version);
+  const namesake = all.find(
+    one => looseName(one.activity) === looseName(activity),
   );
+  const series = seriesId ?? (namesake && seriesOf(namesake));
+  return all.filter(one => seriesOf(one) === series);
 }
 
 export const swmsType = defineRecord(fields, {
@@ -83,7 +90,6 @@ export const swmsType = defineRecord(fields, {
           ),
         }
       : undefined,
-  indexes: { activity: activityKey },
   // An acknowledgement that brings no id takes one from the change.
   expand: (payload, changeId) =>
     Array.isArray(payload.acknowledgements)
@@ -102,19 +108,31 @@ export const swmsType = defineRecord(fields, {
         'A member acknowledges a SWMS from their own account.',
       );
     }
-    if (before) {
-      return swms;
+    const earlier = before?.acknowledgements ?? [];
+    const distinct = distinctAcknowledgements(swms.acknowledgements);
+    const acknowledgements = [
+      ...earlier,
+      ...added.filter(one => distinct.includes(one)),
+    ];
+    if (before && sameValue(before.supersedes, swms.supersedes)) {
+      return { ...swms, acknowledgements };
     }
-    const [last] = await swmsVersions(reader, swms);
-    const version = Math.max(swms.version, (last?.version ?? 0) + 1);
-    if (!last) {
-      return { ...swms, version };
-    }
-    if (await isOvertaken(swms, last, reader)) {
-      return { ...swms, status: 'superseded' };
-    }
-    put(swmsType, { ...last, status: 'superseded' });
-    return { ...swms, version, acknowledgements: [] };
+    const others = (
+      await swmsVersions(
+        reader,
+        before ? { ...swms, seriesId: seriesOf(swms) } : swms,
+      )
+    ).filter(({ id }) => id !== swms.id);
+    const [sibling] = others;
+    const { placed, changed } = placeVersion(
+      { ...swms, acknowledgements },
+      others,
+      !before,
+    );
+    changed.forEach(other => put(swmsType, other));
+    return sibling && !before
+      ? { ...placed, seriesId: seriesOf(sibling) }
+      : placed;
   },
   diary: swms => [
     {

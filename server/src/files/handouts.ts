@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import {
   FILE_FORMATS,
   idSchema,
-  legalFileName,
+  sharedFileName,
   newId,
   refuse,
   type Handout,
@@ -42,7 +42,7 @@ export async function handOut(
     downloadUrl: `${originOf(context, request)}/blobs/handouts/${key.id}`,
     size: bytes.length,
     sha256,
-    fileName: `${legalFileName(title)}.${format}`,
+    fileName: `${sharedFileName(title)}.${format}`,
     mediaType,
   };
 }

@@ -120,7 +120,9 @@ const STYLE = html`<style>
     display: block;
     padding-block: 0;
   }
-  details form {
+  details .entry {
+    display: grid;
+    gap: 12px;
     padding-bottom: 16px;
   }
   .field input {

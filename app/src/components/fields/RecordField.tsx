@@ -1,4 +1,10 @@
-import { recordTypeOf } from '@site-records/domain';
+import {
+  asBag,
+  dotted,
+  recordTypeOf,
+  type RecordType,
+  type SiteRecord,
+} from '@site-records/domain';
 import { useRecord, useRecordList } from '../../hooks/useRecords';
 import { ChoiceField } from './ChoiceField';
 import type { FieldProps } from './Labelled';
@@ -11,6 +17,14 @@ interface Props extends FieldProps<string | null> {
 
 /** Records with these statuses are offered only if already chosen. */
 const FINISHED = ['removed', 'closed'];
+
+/** Many defects share a title, and only their locations tell them apart. */
+function titleAndPlace(type: RecordType, record: SiteRecord): string {
+  const [title, { location }] = [type.title(record), asBag(record)];
+  return typeof location === 'string' && !title.endsWith(` · ${location}`)
+    ? dotted(title, location)
+    : title;
+}
 
 /** Picks one record of a type, from this project where the type belongs to projects. */
 export function RecordField({ table, projectId, clearable, ...field }: Props) {
@@ -27,7 +41,7 @@ export function RecordField({ table, projectId, clearable, ...field }: Props) {
   const choices = (unfinished ?? [])
     .filter(record => record.id !== chosen?.id)
     .concat(chosen ?? [])
-    .map(record => [record.id, type.title(record)] as const)
+    .map(record => [record.id, titleAndPlace(type, record)] as const)
     .sort(([, a], [, b]) => a.localeCompare(b));
   return (
     <ChoiceField<string | null>

@@ -1,4 +1,8 @@
-import type { Induction, SiteAttendance } from '@site-records/domain';
+import type {
+  Induction,
+  InductionPass,
+  SiteAttendance,
+} from '@site-records/domain';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import LogIn from 'lucide-react-native/icons/log-in';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -10,6 +14,8 @@ import {
 } from './application/readInductions';
 import { EditInductionScreen } from './screens/EditInductionScreen';
 import { InductionScreen } from './screens/InductionScreen';
+import { PassListScreen } from './screens/PassListScreen';
+import { PassScreen } from './screens/PassScreen';
 import { RegisterScreen } from './screens/RegisterScreen';
 import { ScanScreen } from './screens/ScanScreen';
 
@@ -19,6 +25,8 @@ declare module '../../navigation/routes' {
   interface Routes {
     Induction: { projectId: string };
     EditInduction: { projectId: string };
+    Passes: { projectId: string };
+    Pass: { passId: string };
     ScanPass: { projectId: string };
     /** Today, unless given a date or an instant. */
     SiteRegister: { projectId: string; date?: string; at?: string };
@@ -38,6 +46,18 @@ export const inductionsFeature: Feature = {
       component: EditInductionScreen,
       path: 'projects/:projectId/induction/edit',
       title: 'Edit induction',
+    },
+    {
+      name: 'Passes',
+      component: PassListScreen,
+      path: 'projects/:projectId/passes',
+      title: 'Passes',
+    },
+    {
+      name: 'Pass',
+      component: PassScreen,
+      path: 'passes/:passId',
+      title: 'Induction pass',
     },
     {
       name: 'ScanPass',
@@ -90,6 +110,7 @@ export const inductionsFeature: Feature = {
   },
   opens: {
     induction: ({ projectId }: Induction) => ['Induction', { projectId }],
+    inductionPass: ({ id }: InductionPass) => ['Pass', { passId: id }],
     siteAttendance: ({ projectId, signInAt }: SiteAttendance) => [
       'SiteRegister',
       { projectId, at: signInAt },

@@ -9,8 +9,8 @@ import { SwmsScreen } from './screens/SwmsScreen';
 declare module '../../navigation/routes' {
   interface Routes {
     SwmsList: { projectId: string };
-    /** With an activity, a new version of its SWMS. */
-    NewSwms: { projectId: string; activity?: string };
+    /** With a series and its activity, a new version of that SWMS. */
+    NewSwms: { projectId: string; activity?: string; seriesId?: string };
     Swms: { swmsId: string };
   }
 }

@@ -2,7 +2,7 @@ import {
   checkFileSize,
   FILE_FORMATS,
   fileType,
-  legalFileName,
+  sharedFileName,
   MEGABYTE,
   nextId,
   type FileKind,
@@ -90,9 +90,11 @@ export class FileService {
 
   async share(id: string, title: string): Promise<void> {
     const uri = await this.open(id);
-    const { mediaType, extension } =
-      FILE_FORMATS[(await this.described(id)).kind];
-    const fileName = `${legalFileName(title)}.${extension}`;
+    const { kind } = await this.described(id);
+    const { mediaType, extension } = FILE_FORMATS[kind];
+    // Every photo of a record has the same title.
+    const name = kind === 'photo' ? `${title} ${id.slice(-6)}` : title;
+    const fileName = `${sharedFileName(name)}.${extension}`;
     await this.platform.share({ uri, fileName, mediaType });
   }
 

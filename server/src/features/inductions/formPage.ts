@@ -20,6 +20,8 @@ export interface FormView {
   attempt: string;
   /** Whether it renews the pass that this browser holds. */
   renewing: boolean;
+  /** A pass code that was typed and not recognised. */
+  code?: string;
   /** Above the form. */
   lead?: Html;
 }
@@ -76,24 +78,27 @@ function question(text: string, index: number, view: FormView) {
   </div>`;
 }
 
-const passEntry = (error?: string) =>
+/** It is part of the form, so that a wrong code sends back all that was entered. */
+const passEntry = (code = '', error?: string) =>
   html`<details class="card" ${!!error && 'open'}>
     <summary>Already inducted? Use your pass</summary>
-    <form method="post">
+    <div class="entry">
       <div class="field">
         <label for="code">Pass code</label>
         <input
           id="code"
           name="code"
-          required
+          value="${code}"
           autocomplete="off"
           autocapitalize="characters"
           spellcheck="false"
         />
         ${error && html`<p class="error" role="alert">${error}</p>`}
       </div>
-      <button class="plain" name="do" value="usePass">Use pass</button>
-    </form>
+      <button class="plain" name="do" value="usePass" formnovalidate>
+        Use pass
+      </button>
+    </div>
   </details>`;
 
 export function formPage(project: Project, view: FormView): Html {
@@ -109,8 +114,9 @@ export function formPage(project: Project, view: FormView): Html {
         Object.keys(marked).length > 0 &&
         notice('fail', 'You are not signed in yet. Check what is marked below.')
       }
-      ${lead} ${!renewing && passEntry(codeError)}
+      ${lead}
       <form method="post">
+        ${!renewing && passEntry(view.code, codeError)}
         <input
           type="hidden"
           name="do"

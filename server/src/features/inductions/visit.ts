@@ -15,6 +15,7 @@ import {
   refuse,
   signInSteps,
   signOutSteps,
+  standingWords,
   wordingIdOf,
   type Gate,
   type Induction,
@@ -65,7 +66,9 @@ export function visitPage(visit: Visit): Html {
     return passPage(gate.project, standing);
   }
   const lead =
-    standing && html`${notice('hold', CHANGED)} ${someoneElse(standing)}`;
+    standing &&
+    html`${!!standing.since && notice('pass', standingWords(standing, gate.project))}
+    ${notice('hold', CHANGED)} ${someoneElse(standing)}`;
   return formFor(visit, { renewing: !!standing, lead });
 }
 
@@ -106,29 +109,38 @@ function errorsIn(induction: Induction, form: InductionForm) {
   ) as Record<string, string>;
 }
 
+/** What was entered, to be shown again. A signature that is no picture is left out, as are answers to an older wording. */
+function readForm(induction: Induction, sent: URLSearchParams) {
+  const form = blankInductionForm(induction);
+  Object.keys(form).forEach(
+    name => (form[name] = sent.get(name)?.trim() ?? ''),
+  );
+  const errors = errorsIn(induction, form);
+  const changed = sent.get('wordingId') !== wordingIdOf(induction);
+  const shown = changed
+    ? blankInductionForm(induction, form)
+    : { ...form, signature: errors.signature ? '' : form.signature };
+  return { form, errors, changed, shown };
+}
+
 async function induct(visit: Visit, sent: URLSearchParams): Promise<Outcome> {
   const { context, gate, induction } = visit;
   const attempt = sent.get('attempt') ?? '';
   if (!induction || !isId(attempt)) {
     return { status: 422, page: visitPage(visit) };
   }
-  const typed = (name: string) => sent.get(name)?.trim() ?? '';
-  const form = blankInductionForm(induction);
-  Object.keys(form).forEach(name => (form[name] = typed(name)));
+  const { form, errors, changed, shown } = readForm(induction, sent);
   const held = sent.get('do') === 'renew' ? visit.standing?.pass : undefined;
-  const again = (status: number, shown: Partial<FormView>) => ({
+  const again = (status: number, view: Partial<FormView>) => ({
     status,
-    page: formFor(visit, { form, attempt, renewing: !!held, ...shown }),
+    page: formFor(visit, { form: shown, attempt, renewing: !!held, ...view }),
   });
 
-  if (sent.get('wordingId') !== wordingIdOf(induction)) {
-    const unanswered = blankInductionForm(induction, form);
-    return again(409, { form: unanswered, lead: notice('hold', CHANGED) });
+  if (changed) {
+    return again(409, { lead: notice('hold', CHANGED) });
   }
-  const errors = errorsIn(induction, form);
   if (Object.keys(errors).length > 0) {
-    const signature = errors.signature ? '' : form.signature;
-    return again(422, { errors, form: { ...form, signature } });
+    return again(422, { errors });
   }
   // The name is part of it because, on a shared phone, the next worker may go back to the same form.
   const passId = held?.id ?? derivedId(attempt, looseName(form.personName));
@@ -147,12 +159,19 @@ async function induct(visit: Visit, sent: URLSearchParams): Promise<Outcome> {
   }
 }
 
-async function takePass(visit: Visit, code: string): Promise<Outcome> {
+async function takePass(visit: Visit, sent: URLSearchParams): Promise<Outcome> {
+  const code = sent.get('code') ?? '';
+  const entered = visit.induction && {
+    form: readForm(visit.induction, sent).shown,
+  };
   const pass = await findPass(visit.gate, code);
   const { status, message } = refuse.codeNotRecognised();
   return pass
     ? { passCode: pass.code }
-    : { status, page: formFor(visit, { errors: { code: message } }) };
+    : {
+        status,
+        page: formFor(visit, { ...entered, code, errors: { code: message } }),
+      };
 }
 
 /** Does what a form's `do` field asks. */
@@ -162,11 +181,14 @@ export async function actOn(
 ): Promise<Outcome> {
   const { context, gate, standing } = visit;
   const asked = sent.get('do');
-  if (asked === 'induct' || asked === 'renew') {
+  // Enter in any box presses the form's first button, which is Use pass.
+  const byEnter =
+    asked === 'usePass' && !sent.get('code') && !!sent.get('personName');
+  if (asked === 'induct' || asked === 'renew' || byEnter) {
     return induct(visit, sent);
   }
   if (asked === 'usePass') {
-    return takePass(visit, sent.get('code') ?? '');
+    return takePass(visit, sent);
   }
   if (asked === 'forget' || !standing) {
     return { passCode: '' };

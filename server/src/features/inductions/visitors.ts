@@ -112,7 +112,12 @@ export async function inductVisitor(
   try {
     return await context.ledger.write(project.companyId, async tx => {
       const held = await tx.get(inductionPassType, inducting.passId);
-      if (held?.wordingId === wordingIdOf(inducting.induction)) {
+      const { company, phone } = inducting.form;
+      if (
+        held?.wordingId === wordingIdOf(inducting.induction) &&
+        held.company === company &&
+        (held.phone ?? '') === phone
+      ) {
         return held.code;
       }
       const { code, steps } = await inductSteps(gateOf(tx, project), {

@@ -1,29 +1,33 @@
 import {
   DEFECT_STATUSES,
-  defectType,
   dotted,
   memberName,
   memberType,
   projectType,
+  siteDate,
   UNCLOSED_DEFECTS,
   type Defect,
 } from '@site-records/domain';
 import { useState } from 'react';
-import { useRecordPages } from '../../../hooks/usePages';
+import { useNow } from '../../../hooks/useNow';
+import { usePages } from '../../../hooks/usePages';
 import {
   useMemberNames,
   useRecordList,
   useRole,
 } from '../../../hooks/useRecords';
+import { findDefects } from '../application/findDefects';
 
 const STATUS_CHOICES = Object.entries({
   unclosed: 'Not closed',
+  overdue: 'Overdue',
   ...DEFECT_STATUSES,
   any: 'Any',
 });
 
 const GROUPS: Record<string, readonly string[]> = {
   unclosed: UNCLOSED_DEFECTS,
+  overdue: UNCLOSED_DEFECTS,
   any: Object.keys(DEFECT_STATUSES),
 };
 
@@ -31,13 +35,29 @@ const GROUPS: Record<string, readonly string[]> = {
 export function useDefectList(projectId?: string) {
   const [status, setStatus] = useState('unclosed');
   const [assignee, setAssignee] = useState<string | null>('any');
-  const read = useRecordPages(defectType, {
-    projectId,
-    statuses: GROUPS[status] ?? [status],
-    by: assignee === 'any' ? {} : { assignee },
-  });
-  const members = useRecordList(memberType).data ?? [];
+  const [query, setQuery] = useState('');
   const projects = useRecordList(projectType).data;
+  const now = useNow();
+  const todays =
+    status === 'overdue'
+      ? Object.fromEntries(
+          (projects ?? []).map(({ id, timeZone }) => [
+            id,
+            siteDate(now, timeZone),
+          ]),
+        )
+      : null;
+  const read = usePages(
+    findDefects,
+    {
+      projectId,
+      statuses: GROUPS[status] ?? [status],
+      by: assignee === 'any' ? {} : { assignee },
+      search: { text: query, fields: ['title', 'location'] },
+    },
+    todays,
+  );
+  const members = useRecordList(memberType).data ?? [];
   const nameOf = useMemberNames();
   const staff = useRole() !== 'subcontractor';
   const assignees: [string | null, string][] = [
@@ -51,7 +71,8 @@ export function useDefectList(projectId?: string) {
     read,
     rows: read.data ?? undefined,
     staff,
-    filtered: status !== 'unclosed' || assignee !== 'any',
+    filtered: status !== 'unclosed' || assignee !== 'any' || query !== '',
+    search: { value: query, onChange: setQuery },
     statusFilter: {
       value: status,
       onChange: setStatus,

@@ -3,6 +3,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { View } from 'react-native';
 import { RowCard } from '../../../components/Card';
 import { ChoiceField } from '../../../components/fields/ChoiceField';
+import { SearchField } from '../../../components/fields/SearchField';
 import { StoredImage } from '../../../components/media/StoredImage';
 import { Pill } from '../../../components/Pill';
 import { RecordListScreen } from '../../../components/records/RecordListScreen';
@@ -13,7 +14,7 @@ import { useDefectList } from '../hooks/useDefectList';
 
 const NONE_MATCH = {
   title: 'No defects match',
-  advice: 'Change the filters to see others.',
+  advice: 'Change the search or the filters to see others.',
 };
 const NONE_OPEN = {
   title: 'No open defects',
@@ -31,6 +32,7 @@ function DefectList({ projectId }: { projectId?: string }) {
     rows,
     staff,
     filtered,
+    search,
     statusFilter,
     assigneeFilter,
     detailOf,
@@ -70,6 +72,7 @@ function DefectList({ projectId }: { projectId?: string }) {
       }
     >
       {!projectId && <SyncBanner />}
+      <SearchField placeholder="Search titles and locations" {...search} />
       <View className="flex-row gap-2">
         <View className="flex-1">
           <ChoiceField<string> label="Status" {...statusFilter} />

@@ -6,7 +6,7 @@ import {
 } from '@site-records/domain';
 import Search from 'lucide-react-native/icons/search';
 import { Button } from '../../../components/Button';
-import { TextField } from '../../../components/fields/TextField';
+import { SearchField } from '../../../components/fields/SearchField';
 import { ListScreen } from '../../../components/ListScreen';
 import { NothingYet } from '../../../components/NothingYet';
 import { SectionLabel } from '../../../components/SectionLabel';
@@ -24,12 +24,8 @@ function DiarySearch({ project, onBack }: ProjectProps) {
       subtitle={project.name}
       onBack={onBack}
       pinned={
-        <TextField
-          unlabelled
+        <SearchField
           autoFocus
-          autoCorrect={false}
-          inputMode="search"
-          label="Search"
           placeholder="Supplier, lot, person, any word"
           value={search.query}
           onChange={search.setQuery}

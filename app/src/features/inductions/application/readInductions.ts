@@ -1,10 +1,12 @@
 import {
   currentInduction,
   inductionPassType,
+  looseName,
   passStanding,
   projectType,
   readDayOnSite,
   siteDate,
+  wordingIdOf,
   type Induction,
 } from '@site-records/domain';
 import type {
@@ -52,9 +54,22 @@ export async function summariseInduction(
   records: LocalRecords,
   projectId: string,
 ) {
-  return (await currentInduction(records, projectId))
-    ? `${await records.count(inductionPassType, { projectId })} inducted`
-    : 'No induction yet';
+  if (!(await currentInduction(records, projectId))) {
+    return 'No induction yet';
+  }
+  const passes = await readPasses(records, projectId);
+  return `${passes.filter(pass => pass.inducted).length} inducted`;
+}
+
+/** Everyone with a pass, by name. `inducted` is false for those who signed an earlier wording. */
+export async function readPasses(records: LocalRecords, projectId: string) {
+  const induction = await currentInduction(records, projectId);
+  const wordingId = induction && wordingIdOf(induction);
+  return (await records.list(inductionPassType, { projectId }))
+    .map(pass => ({ ...pass, inducted: pass.wordingId === wordingId }))
+    .sort((a, b) =>
+      looseName(a.personName) < looseName(b.personName) ? -1 : 1,
+    );
 }
 
 export async function summariseRegister(

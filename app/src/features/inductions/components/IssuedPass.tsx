@@ -17,12 +17,13 @@ export function IssuedPass(props: { project: Project; passId: string }) {
     return null;
   }
   const { personName, company } = standing.pass;
+  const signedIn = standing.openVisits.length > 0;
   const code = shownPassCode(standing.pass.code);
   return (
     <>
       <Notice
-        tone="pass"
-        icon={CircleCheck}
+        tone={signedIn ? 'pass' : 'quiet'}
+        icon={signedIn ? CircleCheck : undefined}
         text={standingWords(standing, props.project)}
       />
       <Card className="items-center gap-1 p-4">

@@ -1,4 +1,8 @@
-import { standingWords, type Project } from '@site-records/domain';
+import {
+  standingWords,
+  type PassStanding,
+  type Project,
+} from '@site-records/domain';
 import { afterClosing } from '../../../components/afterClosing';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
@@ -14,7 +18,37 @@ interface Props {
   onClose(): void;
 }
 
-/** Whose pass it is, with the one thing that they can do next. */
+/** The one thing that a pass's holder can do next. */
+export function PassAction({
+  project,
+  standing: { pass, inducted, openVisits },
+  onRenew,
+  onMoved,
+}: Pick<Props, 'project' | 'onMoved'> & {
+  standing: PassStanding;
+  onRenew(): void;
+}) {
+  const move = useMoveWorker(project, pass.id, onMoved);
+  const way = openVisits.length > 0 ? 'out' : 'in';
+  return inducted || way === 'out' ? (
+    <Button
+      label={`Sign ${way}`}
+      busy={move.busy}
+      onPress={() => move.run(way)}
+    />
+  ) : (
+    <Button label="Take the induction again" onPress={onRenew} />
+  );
+}
+
+export const RetakeNotice = () => (
+  <Notice
+    tone="hold"
+    text="The induction has changed, and must be taken again before the next sign-in."
+  />
+);
+
+/** Whose pass it is, as it is presented. */
 export function PassSheet({
   project,
   passId,
@@ -23,45 +57,26 @@ export function PassSheet({
   onClose,
 }: Props) {
   const standing = useStanding(passId);
-  const move = useMoveWorker(project, passId, onMoved);
   if (!standing) {
     return null;
   }
   const { pass, inducted, openVisits } = standing;
-  const way = openVisits.length > 0 ? 'out' : 'in';
+  function renew() {
+    onClose();
+    afterClosing(() => onRenew(passId));
+  }
   return (
     <Sheet
       title={pass.personName}
       onClose={onClose}
-      bar={
-        inducted || way === 'out' ? (
-          <Button
-            label={`Sign ${way}`}
-            busy={move.busy}
-            onPress={() => move.run(way)}
-          />
-        ) : (
-          <Button
-            label="Take the induction again"
-            onPress={() => {
-              onClose();
-              afterClosing(() => onRenew(passId));
-            }}
-          />
-        )
-      }
+      bar={<PassAction {...{ project, standing, onMoved }} onRenew={renew} />}
     >
       {!!pass.company && <Words ink="quiet">{pass.company}</Words>}
       <Notice
-        tone={way === 'out' ? 'pass' : 'quiet'}
+        tone={openVisits.length > 0 ? 'pass' : 'quiet'}
         text={standingWords(standing, project)}
       />
-      {!inducted && (
-        <Notice
-          tone="hold"
-          text="The induction has changed, and must be taken again before the next sign-in."
-        />
-      )}
+      {!inducted && <RetakeNotice />}
     </Sheet>
   );
 }

@@ -21,6 +21,7 @@ export function useInduction({ project }: Site) {
     sheet,
     setSheet,
     edit: () => go.to('EditInduction', { projectId: project.id }),
+    listPasses: () => go.to('Passes', { projectId: project.id }),
     poster: useAction(() => sharePoster(device, project)),
     replaceCode: () => replaceSiteCode(device, project),
     back: go.back,

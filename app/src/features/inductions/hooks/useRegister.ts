@@ -2,6 +2,7 @@ import {
   isCalendarDate,
   siteDate,
   siteDaysSpan,
+  type PersonOnSite,
   type Project,
 } from '@site-records/domain';
 import { useNow } from '../../../hooks/useNow';
@@ -24,6 +25,11 @@ export function useRegister({ id: projectId, timeZone }: Project) {
     date,
     isToday: date === today,
     showDate: (next: string | null) => go.change({ date: next ?? today }),
+    /** Nothing for a visit that was recorded with no pass. */
+    opener: ({ visits: [visit] }: PersonOnSite) => {
+      const passId = visit?.passId;
+      return passId ? () => go.to('Pass', { passId }) : undefined;
+    },
     scan: () => go.to('ScanPass', { projectId }),
     back: go.back,
   };

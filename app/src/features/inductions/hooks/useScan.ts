@@ -7,6 +7,7 @@ import { usePassReader } from './usePass';
 export function useScan(project: Project) {
   const [guest, setGuest] = useState<{ passId: string | null } | null>(null);
   const induct = (passId: string | null = null) => setGuest({ passId });
+  const go = useGo();
   const reader = usePassReader(project, induct);
   return {
     reader,
@@ -20,6 +21,7 @@ export function useScan(project: Project) {
     guest,
     induct,
     cancelGuest: () => setGuest(null),
-    back: useGo().back,
+    findPass: () => go.to('Passes', { projectId: project.id }),
+    back: go.back,
   };
 }

@@ -1,9 +1,9 @@
-import { ANSWERS, type Induction } from '@site-records/domain';
 import HardHat from 'lucide-react-native/icons/hard-hat';
+import IdCard from 'lucide-react-native/icons/id-card';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 import { Button, IconButton } from '../../../components/Button';
-import { Card } from '../../../components/Card';
+import { Card, RowCard } from '../../../components/Card';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { ConflictNotice } from '../../../components/ConflictNotice';
 import { QrCode } from '../../../components/media/QrCode';
@@ -15,23 +15,8 @@ import { Words } from '../../../components/Words';
 import type { Site } from '../application/readInductions';
 import { HandOverSheet } from '../components/HandOverSheet';
 import { WithSite } from '../components/WithSite';
+import { Wording } from '../components/Wording';
 import { useInduction } from '../hooks/useInduction';
-
-function Wording({ induction }: { induction: Induction }) {
-  return (
-    <>
-      <SectionLabel text={`Version ${induction.version}`} />
-      <Card>
-        <Words selectable>{induction.contentText}</Words>
-        {induction.questions.map(({ text, answerYes }, index) => (
-          <Words key={index} kind="small" ink="quiet">
-            {`${index + 1}. ${text} (${ANSWERS[answerYes ? 'yes' : 'no']})`}
-          </Words>
-        ))}
-      </Card>
-    </>
-  );
-}
 
 function SiteInduction({ site }: { site: Site }) {
   const { project, induction } = site;
@@ -97,7 +82,14 @@ function SiteInduction({ site }: { site: Site }) {
           />
         )}
       </Card>
+      <RowCard
+        icon={IdCard}
+        title="Passes"
+        detail="Who is inducted, and what they signed"
+        onPress={view.listPasses}
+      />
       <ConflictNotice recordId={induction.id} />
+      <SectionLabel text={`Version ${induction.version}`} />
       <Wording induction={induction} />
       {sheet === 'guest' && (
         <HandOverSheet projectId={project.id} onClose={() => setSheet(null)} />

@@ -28,7 +28,11 @@ const LOOKS: Record<Presence, Omit<PillLook, 'label'>> = {
   not_signed_out: { tone: 'hold', icon: CircleAlert },
 };
 
-function PersonRow(props: { person: PersonOnSite; timeZone: string }) {
+function PersonRow(props: {
+  person: PersonOnSite;
+  timeZone: string;
+  onPress?(): void;
+}) {
   const { personName, company, phone, presence, signInAt, signOutAt } =
     props.person;
   const clock = (at: string) => siteClock(at, props.timeZone);
@@ -36,7 +40,11 @@ function PersonRow(props: { person: PersonOnSite; timeZone: string }) {
     ? `${clock(signInAt)} to ${clock(signOutAt)}`
     : `From ${clock(signInAt)}`;
   return (
-    <RowCard title={personName} detail={dotted(company, phone)}>
+    <RowCard
+      title={personName}
+      detail={dotted(company, phone)}
+      onPress={props.onPress}
+    >
       <Pill label={PRESENCES[presence]} {...LOOKS[presence]} />
       <Pill label={times} />
     </RowCard>
@@ -44,7 +52,8 @@ function PersonRow(props: { person: PersonOnSite; timeZone: string }) {
 }
 
 function Register({ project }: { project: Project }) {
-  const { read, date, isToday, showDate, scan, back } = useRegister(project);
+  const { read, date, isToday, showDate, opener, scan, back } =
+    useRegister(project);
   const people = read.data?.people;
   const onSite = people?.filter(one => one.presence === 'signed_in').length;
   return (
@@ -56,7 +65,11 @@ function Register({ project }: { project: Project }) {
       rows={people}
       keyOf={person => person.key}
       renderRow={person => (
-        <PersonRow person={person} timeZone={project.timeZone} />
+        <PersonRow
+          person={person}
+          timeZone={project.timeZone}
+          onPress={opener(person)}
+        />
       )}
       empty={
         <NothingYet

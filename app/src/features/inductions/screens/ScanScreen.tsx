@@ -10,8 +10,16 @@ import { WithSite } from '../components/WithSite';
 import { useScan } from '../hooks/useScan';
 
 function Scan({ site: { project, induction } }: { site: Site }) {
-  const { reader, cameraOn, scanned, guest, induct, cancelGuest, back } =
-    useScan(project);
+  const {
+    reader,
+    cameraOn,
+    scanned,
+    guest,
+    induct,
+    cancelGuest,
+    findPass,
+    back,
+  } = useScan(project);
   return (
     <Screen
       title="Scan pass"
@@ -35,6 +43,11 @@ function Scan({ site: { project, induction } }: { site: Site }) {
           here once this device has synced.
         </Words>
       )}
+      <Button
+        kind="link"
+        label="Lost pass? Find it by name"
+        onPress={findPass}
+      />
       {reader.shown && <PassSheet {...reader.shown} onRenew={induct} />}
       {guest && (
         <HandOverSheet

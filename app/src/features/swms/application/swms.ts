@@ -1,4 +1,12 @@
-import { newId, swmsType, swmsVersions, type Swms } from '@site-records/domain';
+import {
+  looseName,
+  newId,
+  refuse,
+  seriesOf,
+  swmsType,
+  swmsVersions,
+  type Swms,
+} from '@site-records/domain';
 import type { Device } from '../../../infrastructure/di/device';
 import { keepAtHand } from '../../../infrastructure/files/keepAtHand';
 import type {
@@ -6,14 +14,16 @@ import type {
   Seen,
 } from '../../../infrastructure/records/localRecords';
 
+const IN_FORCE = ['current', 'clashing'];
+
 export const summariseSwms = async (records: LocalRecords, projectId: string) =>
-  `${await records.count(swmsType, { projectId, statuses: ['current'] })} SWMS`;
+  `${await records.count(swmsType, { projectId, statuses: IN_FORCE })} SWMS`;
 
 export const readCurrentSwms = async (
   records: LocalRecords,
   projectId: string,
 ) =>
-  (await records.list(swmsType, { projectId, statuses: ['current'] })).sort(
+  (await records.list(swmsType, { projectId, statuses: IN_FORCE })).sort(
     (a, b) => a.activity.localeCompare(b.activity),
   );
 
@@ -23,15 +33,48 @@ export const keepSwmsAtHand = (device: Device) =>
     (await readCurrentSwms(records, projectId)).map(swms => swms.fileId),
   );
 
-/** Returns its id. It is sent with the number that it gets here, so that it keeps its place if it is resent after a restore. */
+const idsInForce = (versions: readonly Swms[]) =>
+  versions.filter(({ status }) => status !== 'superseded').map(({ id }) => id);
+
+/** Supersedes the versions that this device knows of, and returns the new one's id. With `seriesId`, the activity may be reworded. */
 export async function addSwms(
   { records, writer }: Device,
-  swms: Pick<Swms, 'projectId' | 'activity' | 'version'> & { fileId?: string },
+  swms: Pick<Swms, 'projectId' | 'activity' | 'version'> & {
+    fileId?: string;
+    seriesId?: string;
+  },
 ): Promise<string> {
-  const [replaced] = await swmsVersions(records, swms);
-  const version = replaced ? replaced.version + 1 : swms.version;
-  return writer.create(swmsType, { ...swms, version });
+  const versions = await swmsVersions(records, swms);
+  const [replaced] = versions;
+  const namesake = (await readCurrentSwms(records, swms.projectId)).find(
+    one => looseName(one.activity) === looseName(swms.activity),
+  );
+  if (replaced && namesake && seriesOf(namesake) !== seriesOf(replaced)) {
+    throw refuse.invalid(
+      `${namesake.activity} has a SWMS of its own. Add the new version there.`,
+    );
+  }
+  return writer.create(swmsType, {
+    ...swms,
+    version: replaced
+      ? Math.max(...versions.map(one => one.version)) + 1
+      : swms.version,
+    seriesId: replaced && seriesOf(replaced),
+    supersedes: idsInForce(versions),
+  });
 }
+
+/** Makes one of the clashing versions current. */
+export const chooseSwms = (
+  { writer }: Device,
+  swms: Seen<Swms>,
+  rivals: readonly Swms[],
+) =>
+  writer.update(swmsType, swms, {
+    supersedes: [
+      ...new Set([...(swms.supersedes ?? []), ...rivals.map(({ id }) => id)]),
+    ],
+  });
 
 /** `memberId` is null for a named worker who has no account. */
 export const acknowledgeSwms = (

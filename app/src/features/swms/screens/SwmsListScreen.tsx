@@ -1,6 +1,13 @@
-import { counted, dotted, swmsType } from '@site-records/domain';
+import {
+  counted,
+  distinctAcknowledgements,
+  dotted,
+  SWMS_STATUSES,
+  swmsType,
+} from '@site-records/domain';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import { RowCard } from '../../../components/Card';
+import { Pill } from '../../../components/Pill';
 import { RecordListScreen } from '../../../components/records/RecordListScreen';
 import { useSwmsList } from '../hooks/useSwms';
 
@@ -23,10 +30,16 @@ export function SwmsListScreen() {
           title={swms.activity}
           detail={dotted(
             `Version ${swms.version}`,
-            acknowledged(swms.acknowledgements.length),
+            acknowledged(
+              distinctAcknowledgements(swms.acknowledgements).length,
+            ),
           )}
           onPress={open}
-        />
+        >
+          {swms.status === 'clashing' && (
+            <Pill tone="hold" label={SWMS_STATUSES.clashing} />
+          )}
+        </RowCard>
       )}
       empty={{
         icon: FileCheck,

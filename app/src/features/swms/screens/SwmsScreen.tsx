@@ -1,5 +1,6 @@
 import {
   counted,
+  distinctAcknowledgements,
   dotted,
   siteDateTime,
   SWMS_STATUSES,
@@ -17,10 +18,51 @@ import { Pill } from '../../../components/Pill';
 import { RecordScreen } from '../../../components/records/RecordScreen';
 import { WithRecord } from '../../../components/records/WithRecord';
 import { SectionLabel } from '../../../components/SectionLabel';
+import { useByline } from '../../../hooks/useByline';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useParams } from '../../../navigation/useGo';
 import { WorkerSheet } from '../components/WorkerSheet';
 import { useSwms } from '../hooks/useSwms';
+
+const LOOKS = {
+  current: { tone: 'pass', icon: CircleCheck },
+  clashing: { tone: 'hold', icon: TriangleAlert },
+  superseded: { tone: 'fail', icon: TriangleAlert },
+} as const;
+
+function Clash({
+  swms,
+  view,
+}: {
+  swms: Swms;
+  view: ReturnType<typeof useSwms>;
+}) {
+  const bylineOf = useByline(swms.projectId);
+  return (
+    <>
+      <Notice
+        tone="hold"
+        text={`This was added without knowledge of another version. ${view.staff ? 'Choose the one' : 'Ask the builder which'} to work from.`}
+      />
+      {view.rivals.map(rival => (
+        <RowCard
+          key={rival.id}
+          title={`The other: version ${rival.version}`}
+          detail={bylineOf(rival.createdBy, rival.createdAt)}
+          onPress={() => view.open(rival)}
+        />
+      ))}
+      {view.staff && (
+        <Button
+          kind="plain"
+          label="Make this one current"
+          busy={view.choose.busy}
+          onPress={view.choose.run}
+        />
+      )}
+    </>
+  );
+}
 
 function SwmsDetails({ swms }: { swms: Seen<Swms> }) {
   const view = useSwms(swms);
@@ -51,22 +93,22 @@ function SwmsDetails({ swms }: { swms: Seen<Swms> }) {
       title={swms.activity}
       pills={
         <>
-          <Pill
-            label={SWMS_STATUSES[swms.status]}
-            tone={superseded ? 'fail' : 'pass'}
-            icon={superseded ? TriangleAlert : CircleCheck}
-          />
+          <Pill label={SWMS_STATUSES[swms.status]} {...LOOKS[swms.status]} />
           {acknowledged && <Pill label="Acknowledged by you" />}
         </>
       }
       warning={
-        superseded &&
-        current && (
-          <Notice
-            tone="fail"
-            text={`Do not work from this. Open version ${current.version}.`}
-            onPress={() => view.open(current)}
-          />
+        view.rivals.length > 0 ? (
+          <Clash swms={swms} view={view} />
+        ) : (
+          superseded &&
+          current && (
+            <Notice
+              tone="fail"
+              text={`Do not work from this. Open ${current.status === 'current' ? `version ${current.version}` : 'the later versions'}.`}
+              onPress={() => view.open(current)}
+            />
+          )
         )
       }
       shown={['version']}
@@ -83,9 +125,9 @@ function SwmsDetails({ swms }: { swms: Seen<Swms> }) {
       )}
       <SectionLabel
         text="Acknowledgements"
-        count={swms.acknowledgements.length}
+        count={view.acknowledgements.length}
       />
-      {swms.acknowledgements.map(({ id, name, memberId, at, by }) => (
+      {view.acknowledgements.map(({ id, name, memberId, at, by }) => (
         <RowCard
           key={id}
           title={name}
@@ -104,7 +146,10 @@ function SwmsDetails({ swms }: { swms: Seen<Swms> }) {
           title={`Version ${one.version}`}
           detail={
             staff
-              ? counted(one.acknowledgements.length, 'acknowledgement')
+              ? counted(
+                  distinctAcknowledgements(one.acknowledgements).length,
+                  'acknowledgement',
+                )
               : undefined
           }
           onPress={() => view.open(one)}
