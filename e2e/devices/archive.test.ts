@@ -106,7 +106,9 @@ test("one project's archive holds nothing of another, nor people who had no part
   const device = await site.deviceOf(admin);
 
   const one = await disk.exportFrom(device, { projectId: job.projectId });
-  expect(one.fileName).toMatch(/^Harbour Townhouses [\d-]{10}\.zip$/);
+  expect(one.fileName).toMatch(
+    /^Harbour Townhouses, all dates, exported [\d-]{10} \d{4}\.zip$/,
+  );
   expect([one.names, one.names.map(one.text)].join()).not.toContain('Rival');
   expect(one.text('index.html')).not.toContain('<script');
   expect(photosIn(one)).toHaveLength(1);
@@ -129,6 +131,7 @@ test("a date range follows the site's days, and brings what its records refer to
   expect(photosIn(archive)).toHaveLength(2);
   expect(archive.sheet('Diary entries')).toHaveLength(2);
   expect(archive.sheet('ITPs')).toEqual([]);
+  expect(archive.fileName).toContain(', 2020-03-02 to 2020-03-03, ');
 });
 
 test('files not yet uploaded are counted, and go in only as local copies', async () => {
@@ -195,6 +198,20 @@ test('it syncs first, and refuses on a device that has never had every record', 
   await expect(disk.exportFrom(await offlineDevice())).rejects.toThrow(
     'has not fetched all your records',
   );
+});
+
+test('records sync while the files are fetched, and the archive shows the moment that it began', async () => {
+  await deliver('Before', '2027-01-06T00:00:00Z');
+  const device = await site.deviceOf(admin);
+  const { startArchive } = disk;
+  jest.spyOn(disk, 'startArchive').mockImplementationOnce(async (...args) => {
+    await deliver('Meanwhile', '2027-01-06T01:00:00Z');
+    await device.sync.syncRecordsNow();
+    expect(await device.records.count(deliveryType)).toBe(2);
+    return startArchive(...args);
+  });
+  const archive = await disk.exportFrom(device);
+  expect(archive.sheet('Deliveries')).toMatchObject([{ Supplier: 'Before' }]);
 });
 
 test('files that the server has lost do not cost the ones after them', async () => {

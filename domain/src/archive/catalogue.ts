@@ -27,6 +27,14 @@ export interface Holder {
 export const projectIdOf = ({ type, record }: RecordWrite) =>
   indexKeys(type, record).projectId;
 
+export const isOfProject = (type: RecordType) =>
+  type === projectType || 'projectId' in type.fields;
+
+const ageKey = ({ record }: RecordWrite) => record.createdAt + record.id;
+
+export const oldestFirst = (a: RecordWrite, b: RecordWrite) =>
+  ageKey(a) < ageKey(b) ? -1 : 1;
+
 /** A group's first text: a stage's title, an item's wording, a revision's label. */
 export function captionOf({ fields, values }: Holder, long = true): string {
   const [name = ''] =
@@ -54,7 +62,7 @@ function groupsById({ fields, values }: Holder, found: Map<string, Holder>) {
   return found;
 }
 
-/** Some records with those that they refer to, and what people call each. */
+/** The records that an archive may draw on, and what people call each. */
 export class Catalogue implements RecordReader {
   private readonly byTable: Map<string, Map<string, RecordWrite>>;
   private readonly groups = new WeakMap<Bag, Map<string, Holder>>();
@@ -62,7 +70,7 @@ export class Catalogue implements RecordReader {
   /** `homeZone` is the time zone of records that belong to no project. */
   constructor(
     all: readonly RecordWrite[],
-    private readonly homeZone: string,
+    readonly homeZone: string,
   ) {
     this.byTable = new Map(
       [...grouped(all, ({ type }) => type.table)].map(([table, some]) => [
@@ -77,7 +85,7 @@ export class Catalogue implements RecordReader {
   }
 
   /** For an id whose field does not say which table it is in. */
-  private findAnywhere(id: string): RecordWrite | undefined {
+  findAnywhere(id: string): RecordWrite | undefined {
     return [...this.byTable.values()].find(table => table.has(id))?.get(id);
   }
 

@@ -85,10 +85,10 @@ export const filesShownBy = (
 export function looseFile(
   catalogue: Catalogue,
   one: RecordWrite,
-): DescribedFile[] {
+): DescribedFile {
   const file = one.record as SiteFile;
   const { id, kind } = file;
   const caption = capitalised(FILE_FORMATS[kind].noun);
   const date = catalogue.dateOf(one);
-  return [{ id, file, kind, caption, date, sealed: false, subject: one }];
+  return { id, file, kind, caption, date, sealed: false, subject: one };
 }

@@ -1,21 +1,21 @@
+import { fileType } from '../files';
 import { counted, dotted, grouped } from '../records';
 import { formatDay, siteDateTime } from '../time';
-import type { PlacedFile, Shelf } from './layout';
+import { oldestFirst, titleOf } from './catalogue';
+import type { PlacedFile, TypeFolder } from './layout';
 import {
   OMISSION_REASONS,
   ROOT_FILES,
   UNSYNCED_WARNING,
   type ArchiveManifest,
-  type Omission,
 } from './manifest';
 import type { DateRange } from './selection';
-import type { Scratch } from './sources';
 
 /** One project's part of the page, or the company's own. */
 export interface IndexSection {
   title: string;
   detail: string;
-  shelves: readonly Shelf[];
+  folders: readonly TypeFolder[];
   sheets: readonly { name: string; path: string }[];
 }
 
@@ -55,7 +55,8 @@ const listed = (files: readonly PlacedFile[]) =>
 
 /** A record's sealed PDFs in plain view, with the photos and signatures behind them folded away. */
 function subjectPart(files: readonly PlacedFile[]): string {
-  const title = files[0]?.subject;
+  const subject = files[0]?.subject;
+  const title = subject?.type === fileType ? '' : titleOf(subject);
   const heading = title ? `<h3>${escaped(title)}</h3>` : '';
   const sealed = files.filter(file => file.sealed);
   const rest = files.filter(file => !file.sealed);
@@ -66,44 +67,35 @@ function subjectPart(files: readonly PlacedFile[]): string {
 
 const folderOf = ({ path }: PlacedFile) => path.slice(0, path.lastIndexOf('/'));
 
-interface Contents {
-  scratch: Scratch;
-  omissions: readonly Omission[];
+const hasSeals = ({ files }: TypeFolder) => files.some(file => file.sealed);
+
+function* folderPart(folder: TypeFolder, omitted: ReadonlySet<string>) {
+  const files = folder.files
+    .filter(file => !omitted.has(file.id))
+    .sort((a, b) =>
+      a.subject === b.subject ? 0 : oldestFirst(a.subject, b.subject),
+    );
+  if (files.length > 0) {
+    yield `<details${hasSeals(folder) ? ' open' : ''}><summary>${escaped(folder.name)} <small>${counted(files.length, 'file')}</small></summary>\n`;
+    for (const some of grouped(files, folderOf).values()) {
+      yield subjectPart(some);
+    }
+    yield '</details>\n';
+  }
 }
 
-async function* shelfPart(shelf: Shelf, { scratch, omissions }: Contents) {
-  const { name, path, hasSeals } = shelf;
-  const omitted = new Set(
-    omissions.filter(one => one.what.startsWith(path)).map(one => one.id),
-  );
-  const count = shelf.count - omitted.size;
-  if (count === 0) {
-    return;
-  }
-  yield `<details${hasSeals ? ' open' : ''}><summary>${escaped(name)} <small>${counted(count, 'file')}</small></summary>\n`;
-  // The last subject on a page may run on to the next.
-  let unfinished: PlacedFile[] = [];
-  for await (const page of scratch.pages<PlacedFile>(path)) {
-    const present = page.filter(file => !omitted.has(file.id));
-    const subjects = [
-      ...grouped([...unfinished, ...present], folderOf).values(),
-    ];
-    unfinished = (page[0]?.subject && subjects.pop()) || [];
-    yield subjects.map(subjectPart).join('');
-  }
-  yield `${subjectPart(unfinished)}</details>\n`;
-}
-
-async function* sectionPart(
-  { title, detail, shelves, sheets }: IndexSection,
+function* sectionPart(
+  { title, detail, folders, sheets }: IndexSection,
   id: string,
-  contents: Contents,
+  omitted: ReadonlySet<string>,
 ) {
   yield `<h2 id="${id}">${escaped(title)}</h2><p>${escaped(detail)}</p>\n`;
-  for (const shelf of [...shelves].sort(
-    (a, b) => Number(b.hasSeals) - Number(a.hasSeals) || b.count - a.count,
+  for (const folder of [...folders].sort(
+    (a, b) =>
+      Number(hasSeals(b)) - Number(hasSeals(a)) ||
+      b.files.length - a.files.length,
   )) {
-    yield* shelfPart(shelf, contents);
+    yield* folderPart(folder, omitted);
   }
   yield `<details><summary>Spreadsheets <small>${counted(sheets.length, 'file')}</small></summary><ul>`;
   yield* sheets.map(({ name, path }) => `<li>${link(path, name)}</li>\n`);
@@ -121,10 +113,9 @@ function* omissionsPart({ omissions }: ArchiveManifest) {
 }
 
 /** A page that needs no script and no connection: from project, to lot, to PDF. */
-export async function* indexPage(
+export function* indexPage(
   manifest: ArchiveManifest,
   sections: readonly IndexSection[],
-  scratch: Scratch,
   timeZone: string,
 ) {
   const title = escaped(`${manifest.company}: site records`);
@@ -145,8 +136,9 @@ ${manifest.synced ? '' : `<p><strong>${UNSYNCED_WARNING}</strong></p>`}
   );
   yield '</ul>\n';
   yield* omissionsPart(manifest);
+  const omitted = new Set(manifest.omissions.map(one => one.id));
   for (const [index, section] of sections.entries()) {
-    yield* sectionPart(section, `s${index}`, { ...manifest, scratch });
+    yield* sectionPart(section, `s${index}`, omitted);
   }
   yield '</body></html>\n';
 }

@@ -41,11 +41,10 @@ export type NameForm = 'NFC' | 'NFD';
 
 /** Hands out the names in one folder, which differ on every file system. */
 export class Names {
-  constructor(
-    private readonly form: NameForm = 'NFC',
-    /** How many times each name has been asked for. */
-    readonly taken = new Map<string, number>(),
-  ) {}
+  /** How many times each name has been asked for. */
+  private readonly taken = new Map<string, number>();
+
+  constructor(private readonly form: NameForm = 'NFC') {}
 
   claim(text: string, room: number, extension = ''): string {
     const numbered = (suffix: string) =>

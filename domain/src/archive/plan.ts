@@ -1,21 +1,14 @@
 import { fileType } from '../files';
 import { projectType, type Project } from '../projects';
-import {
-  asBag,
-  dotted,
-  linksOf,
-  type RecordType,
-  type RecordWrite,
-} from '../records';
+import { asBag, dotted, grouped, type RecordWrite } from '../records';
 import { companyType } from '../team';
-import { siteDate } from '../time';
-import { projectIdOf, titleOf } from './catalogue';
+import { formatAtSite } from '../time';
+import { inBatches, type Pause } from './batches';
+import { Catalogue, oldestFirst, projectIdOf, titleOf } from './catalogue';
 import { csvLines } from './csv';
 import { filesShownBy, looseFile } from './describeFiles';
-import { LINKS_AT_ONCE } from './downloadLinks';
 import { indexPage, type IndexSection } from './indexPage';
 import { Layout, type PlacedFile } from './layout';
-import { RecordCache, refOf, type Ref } from './recordCache';
 import {
   OMISSION_REASONS,
   ROOT_FILES,
@@ -23,18 +16,8 @@ import {
   type Omission,
 } from './manifest';
 import { ROOM, shortName, type NameForm } from './names';
-import {
-  RecordDocuments,
-  recordsList,
-  type ArchiveDocument,
-} from './recordDocuments';
+import { RecordDocuments, type ArchiveDocument } from './recordDocuments';
 import { selectRecords, type ArchiveScope } from './selection';
-import {
-  ageKey,
-  type ArchiveSource,
-  type Scratch,
-  type ScratchRow,
-} from './sources';
 
 export interface ArchiveRequest extends ArchiveScope {
   exportedAt: string;
@@ -48,10 +31,9 @@ export interface ArchiveRequest extends ArchiveScope {
 
 export interface ArchivePlan {
   fileName: string;
-  fileCount: number;
   /** About how large the archive will be. */
   bytes: number;
-  files(): AsyncIterable<PlacedFile[]>;
+  files: PlacedFile[];
   /** Signed records that have no PDF yet. */
   unsealed: Omission[];
   /** Everything but the files and SHA256SUMS. Call it once, when it is known what was left out. */
@@ -64,15 +46,6 @@ const BYTES_PER_RECORD = 4096;
 const isUnsealed = ({ type, record }: RecordWrite) =>
   !!type.isLocked?.(record) && asBag(record).pdfId === null;
 
-/** For the few types that have few records. Oldest first. */
-async function readAll(cache: RecordCache, type: RecordType) {
-  const all: RecordWrite[] = [];
-  for await (const page of cache.pages(type)) {
-    all.push(...page);
-  }
-  return all.sort((a, b) => (ageKey(a) < ageKey(b) ? -1 : 1));
-}
-
 function omissionsSheet(omissions: readonly Omission[]): ArchiveDocument[] {
   const rows = omissions.map(one => [
     one.what,
@@ -83,82 +56,60 @@ function omissionsSheet(omissions: readonly Omission[]): ArchiveDocument[] {
   return rows.length > 0 ? [{ path: ROOT_FILES.omissions, text }] : [];
 }
 
-/** Lists the chosen records in the scratch: by project and type, and those that show files once more. */
-async function listChosen(
-  batches: AsyncIterable<RecordWrite[]>,
-  scratch: Scratch,
-) {
-  const lists = new Set<string>();
-  let recordCount = 0;
-  for await (const batch of batches) {
-    const rows = batch.flatMap(one => {
-      const own = recordsList(projectIdOf(one), one.type);
-      lists.add(own);
-      const showsFiles = linksOf(one.type.fields, one.record).files.length > 0;
-      return (showsFiles ? [own, 'showing files'] : [own]).map(
-        (list): ScratchRow => [list, ageKey(one), refOf(one)],
-      );
-    });
-    await scratch.put(rows);
-    recordCount += batch.length;
-  }
-  return { lists, recordCount };
-}
-
-/** Decides what goes where, holding only a page of records at a time. */
+/** Decides what goes where. `held` is every record that the device shows, as of one moment. */
 export async function planArchive(
-  source: ArchiveSource,
-  scratch: Scratch,
+  held: readonly RecordWrite[],
   request: ArchiveRequest,
+  pause: Pause,
 ): Promise<ArchivePlan> {
   const { from, to, exportedAt, exportedBy, synced, timeZone } = request;
-  const cache = new RecordCache(
-    source,
-    request.projectId,
-    exportedAt,
-    timeZone,
-  );
-  const company = titleOf((await readAll(cache, companyType))[0]);
-  const projects = (await readAll(cache, projectType))
-    .map(one => one.record as Project)
+  // Given a project, nothing of another can be found, even to name it.
+  const all = held
     .filter(
-      ({ id, status }) =>
-        status !== 'erased' && (request.projectId ?? id) === id,
-    );
-  const { lists, recordCount } = await listChosen(
-    selectRecords(cache, projects, request),
-    scratch,
+      one =>
+        !request.projectId ||
+        [null, request.projectId].includes(projectIdOf(one)),
+    )
+    .map(({ type, record }) => ({
+      type,
+      record: type.asOf?.(record, exportedAt) ?? record,
+    }));
+  const catalogue = new Catalogue(all, timeZone);
+  const company = titleOf(all.find(one => one.type === companyType));
+  const projects = all
+    .filter(one => one.type === projectType)
+    .sort(oldestFirst)
+    .map(one => one.record as Project)
+    .filter(({ status }) => status !== 'erased');
+  const chosen = await selectRecords(
+    all,
+    { catalogue, projects },
+    request,
+    pause,
   );
+  chosen.sort(oldestFirst);
 
-  const layout = new Layout(projects, scratch, request.nameForm);
-  const unsealed: Omission[] = [];
-  async function placeFiles(list: string, filesOf: typeof filesShownBy) {
-    for await (const refs of scratch.pages<Ref>(list)) {
-      const placed = await layout.pathsOf(
-        refs.flatMap(([table, id]) => (table === fileType.table ? id : [])),
-      );
-      const { records, catalogue } = await cache.open(
-        refs.filter(([, id]) => !placed.has(id)),
-      );
-      await layout.place(
-        catalogue,
-        records.flatMap(one => filesOf(catalogue, one)),
-      );
-      for (const one of records.filter(isUnsealed)) {
-        const what = catalogue.fullTitle(one);
-        unsealed.push({ id: one.record.id, what, reason: 'unsealed' });
-      }
-    }
+  const layout = new Layout(projects, catalogue, request.nameForm);
+  for await (const batch of inBatches(chosen, pause)) {
+    batch
+      .flatMap(one => filesShownBy(catalogue, one))
+      .forEach(file => layout.place(file));
   }
-  await placeFiles('showing files', filesShownBy);
-  for (const { id } of projects) {
-    await placeFiles(recordsList(id, fileType), looseFile);
+  const loose = chosen.filter(
+    ({ type, record }) => type === fileType && !layout.files.has(record.id),
+  );
+  for await (const batch of inBatches(loose, pause)) {
+    batch.forEach(one => layout.place(looseFile(catalogue, one)));
   }
-  const shelves = [...layout.shelves.values()];
+  const folders = [...layout.typeFolders.values()];
+  const files = folders.flatMap(folder => folder.files);
 
   async function* documents(omissions: Omission[]) {
     const omitted = new Set(omissions.map(one => one.id));
-    const parts = { cache, scratch, layout, omitted, range: request };
+    const pathOf = (id: string) =>
+      (!omitted.has(id) && layout.files.get(id)?.path) || 'Not included';
+    const parts = { catalogue, layout, pathOf, range: request, pause };
+    const byProject = grouped(chosen, projectIdOf);
     const sections: IndexSection[] = [];
     const manifest: ArchiveManifest = {
       format: 1,
@@ -172,8 +123,10 @@ export async function planArchive(
       omissions,
     };
     for (const project of [...projects, null]) {
-      const written = new RecordDocuments(project, parts);
-      yield* written.write(list => lists.has(list));
+      const projectId = project?.id ?? null;
+      const records = byProject.get(projectId) ?? [];
+      const written = new RecordDocuments(project, records, parts);
+      yield* written.write();
       sections.push({
         title: project?.name ?? 'Company',
         detail: project
@@ -182,7 +135,7 @@ export async function planArchive(
               `Times are the site’s (${project.timeZone})`,
             )
           : 'People and templates',
-        shelves: shelves.filter(one => one.projectId === (project?.id ?? null)),
+        folders: folders.filter(one => one.projectId === projectId),
         sheets: written.sheets,
       });
       if (project) {
@@ -198,24 +151,26 @@ export async function planArchive(
     yield* omissionsSheet(omissions);
     const json = `${JSON.stringify(manifest, null, 2)}\n`;
     yield { path: ROOT_FILES.manifest, text: [json] };
-    const page = indexPage(manifest, sections, scratch, timeZone);
+    const page = indexPage(manifest, sections, timeZone);
     yield { path: ROOT_FILES.index, text: page };
   }
 
   const subject = request.projectId ? (projects[0]?.name ?? '') : company;
+  const dates =
+    from || to ? `${from ?? 'start'} to ${to ?? 'end'}` : 'all dates';
+  const exported = formatAtSite(exportedAt, timeZone, 'YYYY-MM-DD HHmm');
   return {
-    fileName: `${shortName(subject, ROOM.project)} ${siteDate(exportedAt, timeZone)}.zip`,
-    fileCount: shelves.reduce((sum, one) => sum + one.count, 0),
-    bytes: shelves.reduce(
-      (sum, one) => sum + one.bytes,
-      recordCount * BYTES_PER_RECORD,
+    fileName: `${shortName(subject, ROOM.project)}, ${dates}, exported ${exported}.zip`,
+    bytes: files.reduce(
+      (sum, one) => sum + (one.file?.size ?? 0),
+      chosen.length * BYTES_PER_RECORD,
     ),
-    async *files() {
-      for (const { path } of shelves) {
-        yield* scratch.pages<PlacedFile>(path, LINKS_AT_ONCE);
-      }
-    },
-    unsealed,
+    files,
+    unsealed: chosen.filter(isUnsealed).map(one => ({
+      id: one.record.id,
+      what: catalogue.fullTitle(one),
+      reason: 'unsealed',
+    })),
     documents,
   };
 }

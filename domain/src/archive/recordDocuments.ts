@@ -1,170 +1,116 @@
-import { diaryLines, placeInDiary } from '../diary';
-import { fileType } from '../files';
+import { diaryLines, placeInDiary, type DatedLine } from '../diary';
 import type { Project } from '../projects';
-import { linksOf, type RecordType, type RecordWrite } from '../records';
+import { grouped, type RecordType, type RecordWrite } from '../records';
 import { RECORD_TYPES } from '../registry';
+import { inBatches, type Pause } from './batches';
+import { isOfProject } from './catalogue';
 import type { RowContext } from './columns';
-import { csvHeading, csvRows } from './csv';
+import { csvHeading, csvLines, csvRows } from './csv';
 import type { Layout } from './layout';
-import { isOfProject, type RecordCache, type Ref } from './recordCache';
 import type { DateRange } from './selection';
 import { DIARY_COLUMNS, sheetsOf } from './sheets';
-import type { Scratch, ScratchRow } from './sources';
 import { archivedValues } from './values';
 
-const DIARY_SHEET = 'Diary entries';
-
-/** A file that the archive itself writes. Its text comes in pieces, and must be read before the next document is asked for. */
+/** A file that the archive itself writes. Its text comes in pieces. */
 export interface ArchiveDocument {
   path: string;
   text: Iterable<string> | AsyncIterable<string>;
 }
 
-/** The scratch list of the chosen records of one type in one project. */
-export const recordsList = (projectId: string | null, { table }: RecordType) =>
-  `${table} ${projectId}`;
-
-interface Parts {
-  cache: RecordCache;
-  scratch: Scratch;
+interface Parts extends Pick<RowContext, 'catalogue' | 'pathOf'> {
   layout: Layout;
   range: DateRange;
-  /** The ids of the files that were left out. */
-  omitted: ReadonlySet<string>;
+  pause: Pause;
 }
 
-type Page = Pick<RowContext, 'catalogue' | 'pathOf'> & {
-  records: RecordWrite[];
-};
-
-/** The JSON and the spreadsheets of one project or, for null, of the company. Each record is read once. */
+/** The JSON and the spreadsheets of one project or, for null, of the company. */
 export class RecordDocuments {
   /** The path of each record type's JSON, by table. */
   readonly data: Record<string, string> = {};
   readonly sheets: { name: string; path: string }[] = [];
-  private readonly headings = new Map<string, string[]>();
-  private readonly id: string | null;
 
   constructor(
     private readonly project: Project | null,
+    private readonly records: readonly RecordWrite[],
     private readonly parts: Parts,
-  ) {
-    this.id = project?.id ?? null;
-    if (project) {
-      this.headings.set(DIARY_SHEET, Object.keys(DIARY_COLUMNS));
-    }
-  }
+  ) {}
 
-  /** `has` says whether any record of a type was chosen. */
-  async *write(
-    has: (list: string) => boolean,
-  ): AsyncGenerator<ArchiveDocument> {
-    const { layout } = this.parts;
+  async *write(): AsyncGenerator<ArchiveDocument> {
+    const byType = grouped(this.records, one => one.type);
     for (const type of RECORD_TYPES) {
-      if (
-        has(recordsList(this.id, type)) ||
-        isOfProject(type) === !!this.project
-      ) {
-        const path = layout.document(this.id, 'json', type.table);
+      if (byType.has(type) || isOfProject(type) === !!this.project) {
+        const records = byType.get(type) ?? [];
+        const path = this.pathOf('json', type.table);
         this.data[type.table] = path;
-        yield { path, text: this.json(type) };
+        yield { path, text: this.json(records) };
+        yield* this.spreadsheets(type, records);
       }
     }
-    for (const name of [...this.headings.keys()].sort((a, b) =>
-      a.localeCompare(b),
-    )) {
-      const path = layout.document(this.id, 'csv', name);
-      this.sheets.push({ name, path });
-      yield { path, text: this.csv(name) };
+    if (this.project) {
+      yield this.sheet('Diary entries', await this.diary(this.project));
     }
+    this.sheets.sort((a, b) => a.name.localeCompare(b.name));
   }
 
-  private async open(refs: readonly Ref[]): Promise<Page> {
-    const { cache, layout, omitted } = this.parts;
-    const { records, catalogue } = await cache.open(refs);
-    const paths = await layout.pathsOf(
-      records.flatMap(({ type, record }) =>
-        type === fileType
-          ? record.id
-          : linksOf(type.fields, record).files.map(link => link.id),
-      ),
-    );
-    const pathOf = (id: string) =>
-      (!omitted.has(id) && paths.get(id)) || 'Not included';
-    return { records, catalogue, pathOf };
+  private pathOf(kind: 'csv' | 'json', name: string) {
+    return this.parts.layout.document(this.project?.id ?? null, kind, name);
   }
 
-  /** As it goes, it puts the records' rows aside for `csv`. */
-  private async *json(type: RecordType) {
-    const { scratch } = this.parts;
-    // A type has its sheet even with no records; a list within it has one only with rows.
-    const [own] = sheetsOf(type, [], await this.open([]));
-    this.headings.set(own.name, own.headings);
-    let count = 0;
+  private sheet(name: string, text: Iterable<string>): ArchiveDocument {
+    const path = this.pathOf('csv', name);
+    this.sheets.push({ name, path });
+    return { path, text };
+  }
+
+  private async *json(records: readonly RecordWrite[]) {
+    let comma = '';
     yield '[';
-    for await (const refs of scratch.pages<Ref>(recordsList(this.id, type))) {
-      const page = await this.open(refs);
-      await scratch.put([
-        ...this.sheetRows(type, page, String(count).padStart(9, '0')),
-        ...(await this.diaryRows(page)),
-      ]);
-      yield page.records
-        .map(
-          one =>
-            `${count++ ? ',' : ''}\n${JSON.stringify(archivedValues(one))}`,
-        )
-        .join('');
+    for await (const batch of inBatches(records, this.parts.pause)) {
+      yield (
+        comma +
+        batch.map(one => `\n${JSON.stringify(archivedValues(one))}`).join()
+      );
+      comma = ',';
     }
     yield '\n]\n';
   }
 
-  private rowsList = (sheet: string) => `${sheet} rows ${this.id}`;
-
-  private *sheetRows(
-    type: RecordType,
-    page: Page,
-    key: string,
-  ): Generator<ScratchRow> {
-    for (const { name, headings, rows } of sheetsOf(type, page.records, page)) {
-      const some = [...rows()];
-      if (some.length > 0) {
-        this.headings.set(name, headings);
-        yield [this.rowsList(name), key, csvRows(some)];
+  /** A type has its sheet even with no records; a list within it has one only with rows. */
+  private async *spreadsheets(type: RecordType, records: RecordWrite[]) {
+    const [own] = sheetsOf(type, [], this.parts);
+    const texts = new Map([[own.name, [csvHeading(own.headings)]]]);
+    for await (const batch of inBatches(records, this.parts.pause)) {
+      for (const sheet of sheetsOf(type, batch, this.parts)) {
+        const rows = [...sheet.rows()];
+        if (rows.length > 0) {
+          const text = texts.get(sheet.name) ?? [csvHeading(sheet.headings)];
+          text.push(csvRows(rows));
+          texts.set(sheet.name, text);
+        }
       }
     }
+    for (const [name, text] of texts) {
+      yield this.sheet(name, text);
+    }
   }
 
-  private async diaryRows({
-    records,
-    catalogue,
-    pathOf,
-  }: Page): Promise<ScratchRow[]> {
-    if (!this.project) {
-      return [];
-    }
-    const [{ from, to }, { timeZone }] = [this.parts.range, this.project];
+  private async diary({ timeZone }: Project) {
+    const { range, catalogue, pathOf, pause } = this.parts;
     const days = {
-      first: from ?? '1000-01-01',
-      last: to ?? '2999-12-31',
+      first: range.from ?? '1000-01-01',
+      last: range.to ?? '2999-12-31',
       timeZone,
     };
-    const cells = Object.values(DIARY_COLUMNS);
-    return (await diaryLines(records, days, catalogue)).map(entry => [
-      this.rowsList(DIARY_SHEET),
-      placeInDiary(entry),
-      csvRows([cells.map(cell => cell(entry, { timeZone, pathOf }))]),
-    ]);
-  }
-
-  private async *csv(name: string) {
-    yield csvHeading(this.headings.get(name) ?? []);
-    // The diary's rows are kept singly, to sort them by time. Others are kept a page to a piece.
-    const atOnce = name === DIARY_SHEET ? undefined : 1;
-    for await (const pieces of this.parts.scratch.pages<string>(
-      this.rowsList(name),
-      atOnce,
-    )) {
-      yield pieces.join('');
+    const lines = new Map<string, DatedLine>();
+    for await (const batch of inBatches(this.records, pause)) {
+      for (const line of await diaryLines(batch, days, catalogue)) {
+        lines.set(placeInDiary(line), line);
+      }
     }
+    const cells = Object.values(DIARY_COLUMNS);
+    const rows = [...lines]
+      .sort(([a], [b]) => (a < b ? -1 : 1))
+      .map(([, line]) => cells.map(cell => cell(line, { timeZone, pathOf })));
+    return csvLines(Object.keys(DIARY_COLUMNS), rows);
   }
 }

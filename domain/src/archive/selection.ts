@@ -1,18 +1,12 @@
 import { fileType } from '../files';
 import { projectType, type Project } from '../projects';
 import { linksOf, type RecordWrite } from '../records';
-import { findRecordType, RECORD_TYPES } from '../registry';
+import { findRecordType } from '../registry';
 import { conflictType, type Conflict } from '../sync';
-import { companyType } from '../team';
+import { companyType, memberType } from '../team';
 import { siteDate } from '../time';
-import { projectIdOf } from './catalogue';
-import {
-  creatorOf,
-  isOfProject,
-  parentRefs,
-  type RecordCache,
-  type Ref,
-} from './recordCache';
+import { inBatches, type Pause } from './batches';
+import { projectIdOf, type Catalogue } from './catalogue';
 import { leavesOf } from './values';
 
 /** The first and last of the site's days. Null leaves that end open. */
@@ -49,24 +43,25 @@ function holdsSecret({ type, record }: RecordWrite): boolean {
   );
 }
 
-function neededBy(one: RecordWrite): Ref[] {
-  const { records, files } = linksOf(one.type.fields, one.record);
+function neededBy(catalogue: Catalogue, { type, record }: RecordWrite) {
+  const { records, files } = linksOf(type.fields, record);
   return [
-    creatorOf(one),
-    ...parentRefs(one),
-    ...records.map(({ table, id }): Ref => [table, id]),
-    ...files.map(({ id }): Ref => [fileType.table, id]),
+    catalogue.find(memberType.table, record.createdBy),
+    catalogue.findAnywhere(type.partOf?.(record) ?? ''),
+    ...records.map(({ table, id }) => catalogue.find(table, id)),
+    ...files.map(({ id }) => catalogue.find(fileType.table, id)),
   ];
 }
 
-/** The records in scope, with every record and file that they refer to, in batches. One may come more than once. */
-export async function* selectRecords(
-  cache: RecordCache,
-  projects: readonly Project[],
+/** The records in scope, with every record and file that they refer to. */
+export async function selectRecords(
+  all: readonly RecordWrite[],
+  { catalogue, projects }: { catalogue: Catalogue; projects: Project[] },
   scope: ArchiveScope,
-) {
+  pause: Pause,
+): Promise<RecordWrite[]> {
   const zones = new Map<string | null, string>([
-    [null, cache.homeZone],
+    [null, catalogue.homeZone],
     ...projects.map(({ id, timeZone }) => [id, timeZone] as const),
   ]);
   const allDates = scope.from === null && scope.to === null;
@@ -81,22 +76,19 @@ export async function* selectRecords(
         (allDates || one.type === projectType || touches(scope, one, zone)))
     );
   }
-  const takenWhole = new Set(
-    allDates ? RECORD_TYPES.filter(isOfProject).map(type => type.table) : [],
-  );
-  for (const type of RECORD_TYPES) {
-    for await (const page of cache.pages(type)) {
-      const asked = new Set<string>();
-      let chosen = page.filter(isAskedFor);
-      while (chosen.length > 0) {
-        yield chosen;
-        const needed = chosen
-          .flatMap(neededBy)
-          .filter(([table]) => !takenWhole.has(table));
-        chosen = (await cache.find(needed, asked)).filter(one =>
-          zones.has(projectIdOf(one)),
-        );
-      }
+  const chosen = new Set<RecordWrite>();
+  function choose(one: RecordWrite | undefined) {
+    if (one && !chosen.has(one) && zones.has(projectIdOf(one))) {
+      chosen.add(one);
+      waiting.push(one);
     }
   }
+  const waiting: RecordWrite[] = [];
+  for await (const batch of inBatches(all, pause)) {
+    batch.filter(isAskedFor).forEach(choose);
+    for (let one; (one = waiting.pop());) {
+      neededBy(catalogue, one).forEach(choose);
+    }
+  }
+  return [...chosen];
 }

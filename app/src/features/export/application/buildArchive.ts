@@ -4,9 +4,10 @@ import {
   planArchive,
   type ArchiveRequest,
   type Omission,
-  type Scratch,
+  type Pause,
 } from '@site-records/domain';
 import type { Device } from '../../../infrastructure/di/device';
+import { pause } from '../../../infrastructure/pause';
 import type { SharedFile } from '../../../infrastructure/platform';
 import { CAUGHT_UP_SETTING } from '../../../infrastructure/sync/pullChanges';
 import { DownloadLinks } from './downloadLinks';
@@ -14,7 +15,6 @@ import { FileGatherer } from './fileGatherer';
 import { fillArchive, stopIfCancelled, type Watch } from './fillArchive';
 import { orNull } from './orNull';
 import { readForArchive } from './readForArchive';
-import { withScratch } from './withScratch';
 
 export interface ExportChoices extends Omit<
   ArchiveRequest,
@@ -30,23 +30,41 @@ export interface BuiltArchive extends SharedFile {
   omissions: Omission[];
 }
 
+const WORK_MS = 50;
+
+/** Gives the screen a turn once the export has worked for a while. */
+function pauseFor(watch: Watch): Pause {
+  let since = Date.now();
+  return async () => {
+    if (Math.abs(Date.now() - since) > WORK_MS) {
+      await pause(0);
+      since = Date.now();
+    }
+    stopIfCancelled(watch);
+  };
+}
+
 async function planAndFill(
   device: Device,
   choices: ExportChoices,
   watch: Watch,
-  scratch: Scratch,
 ): Promise<BuiltArchive> {
   const { records, account, platform } = device;
   const { signal } = watch;
   const synced = device.sync.contact === 'online';
   const member = await records.get(memberType, account.memberId);
-  const source = await readForArchive(records, account, choices.projectId);
-  const plan = await planArchive(source, scratch, {
+  const between = pauseFor(watch);
+  // No pull comes between the tables, so that the archive shows one moment. Then sync goes on.
+  const held = await device.sync.holdRecords(() =>
+    readForArchive(records, account, choices.projectId, between),
+  );
+  const request = {
     ...choices,
     synced,
     exportedAt: platform.now().toISOString(),
     exportedBy: member ? memberName(member) : account.email,
-  });
+  };
+  const plan = await planArchive(held, request, between);
   const writer = await platform.startArchive(plan.bytes, signal);
   const gatherer = new FileGatherer(
     device.storage,
@@ -71,23 +89,18 @@ export async function buildArchive(
   choices: ExportChoices,
   watch: Watch,
 ): Promise<BuiltArchive | null> {
-  const { sync, records, platform } = device;
-  const goOn = () => stopIfCancelled(watch);
+  const { sync, records } = device;
   try {
     watch.onProgress({ step: 'syncing', done: 0, total: 0 });
     await orNull(sync.syncRecordsNow(), watch.signal);
-    goOn();
+    stopIfCancelled(watch);
     if (!(await records.setting(CAUGHT_UP_SETTING))) {
       throw new Error(
         'This device has not fetched all your records yet. Export once it has a connection.',
       );
     }
     watch.onProgress({ step: 'reading', done: 0, total: 0 });
-    return await sync.holdRecords(() =>
-      withScratch(platform, goOn, scratch =>
-        planAndFill(device, choices, watch, scratch),
-      ),
-    );
+    return await planAndFill(device, choices, watch);
   } catch (error) {
     if (watch.signal.aborted) {
       return null;

@@ -1,5 +1,7 @@
 import {
+  chunked,
   inLanes,
+  LINKS_AT_ONCE,
   MEGABYTE,
   ROOT_FILES,
   sumLine,
@@ -40,7 +42,7 @@ export async function fillArchive(
   gatherer: FileGatherer,
   watch: Watch,
 ) {
-  const total = plan.fileCount;
+  const total = plan.files.length;
   const missing = new Map<string, Omission>();
   let done = 0;
   async function add(placed: PlacedFile) {
@@ -52,7 +54,7 @@ export async function fillArchive(
     }
     watch.onProgress({ step: 'files', done: ++done, total });
   }
-  for await (const page of plan.files()) {
+  for (const page of chunked(plan.files, LINKS_AT_ONCE)) {
     const [large, small] = [
       page.filter(isLarge),
       page.filter(one => !isLarge(one)),
@@ -67,21 +69,16 @@ export async function fillArchive(
     ...plan.unsealed,
     ...[...missing.values()].sort((a, b) => (a.what < b.what ? -1 : 1)),
   ];
-  const documentSums: string[] = [];
+  const sums: string[] = [];
   for await (const { path, text } of plan.documents(omissions)) {
-    documentSums.push(sumLine(await writer.addText(path, text), path));
+    sums.push(sumLine(await writer.addText(path, text), path));
   }
-  async function* sums() {
-    yield documentSums.join('');
-    for await (const page of plan.files()) {
-      yield page
-        .map(({ id, path, file }) =>
-          file && !missing.has(id) ? sumLine(file.sha256, path) : '',
-        )
-        .join('');
+  for (const { id, path, file } of plan.files) {
+    if (file && !missing.has(id)) {
+      sums.push(sumLine(file.sha256, path));
     }
   }
-  await writer.addText(ROOT_FILES.sums, sums());
+  await writer.addText(ROOT_FILES.sums, sums);
   const uri = await writer.finish();
   stopIfCancelled(watch);
   return { uri, omissions, fileCount: total - missing.size };

@@ -1,18 +1,15 @@
 import {
-  chunked,
   fileType,
   isOfProject,
+  RECORD_TYPES,
   type Actor,
-  type ArchiveSource,
-  type RecordType,
-  type SiteRecord,
+  type Pause,
+  type RecordWrite,
   type SiteFile,
 } from '@site-records/domain';
 import { readOwnFiles } from '../../../infrastructure/files/ownFiles';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
 import { UNSENT } from '../../../infrastructure/sync/outbox';
-
-const PAGE = 100;
 
 const SAVED = [...UNSENT, 'uploaded'] as const;
 
@@ -41,29 +38,23 @@ export async function readForArchive(
   records: LocalRecords,
   actor: Actor,
   projectId: string | null,
-): Promise<ArchiveSource> {
+  pause: Pause,
+): Promise<RecordWrite[]> {
   const own = await readSavedHere(records, actor, projectId);
-  const ownById = new Map(own.map(file => [file.id, file]));
-  const notOwn = (type: RecordType, some: SiteRecord[]) =>
-    type === fileType ? some.filter(file => !ownById.has(file.id)) : some;
-
-  return {
-    async *pages(type) {
-      yield* type === fileType ? chunked(own, PAGE) : [];
-      const within = (isOfProject(type) && projectId) || undefined;
-      for await (const page of records.pages(type, within)) {
-        yield notOwn(type, page);
+  const ownIds = new Set(own.map(file => file.id));
+  const all: RecordWrite[] = own.map(record => ({ type: fileType, record }));
+  for (const type of RECORD_TYPES) {
+    const within = (isOfProject(type) && projectId) || undefined;
+    for await (const page of records.pages(type, within)) {
+      await pause();
+      for (const record of page) {
+        if (type !== fileType || !ownIds.has(record.id)) {
+          all.push({ type, record });
+        }
       }
-    },
-    async find(type, ids) {
-      return [
-        ...notOwn(type, await records.getMany(type, ids)),
-        ...(type === fileType
-          ? ids.flatMap(one => ownById.get(one) ?? [])
-          : []),
-      ];
-    },
-  };
+    }
+  }
+  return all;
 }
 
 /** How many files the server lacks: those that this device holds, and those that others do. */
