@@ -26,7 +26,7 @@ test('exporting everything downloads an archive of PDFs, CSVs and photos', async
   const download = await downloading;
   await phone.sees('Archive ready');
 
-  expect(download.suggestedFilename()).toMatch(/^Sample Builders .*\.zip$/);
+  expect(download.suggestedFilename()).toMatch(/^Sample Builders, .*\.zip$/);
   const archive = readArchive(await download.path());
   expect(archive.bytes('Set-out.pdf').equals(await api.download(pdfId))).toBe(
     true,

@@ -38,6 +38,7 @@ test('every record type declares diary entries, unless it is known to record not
   ];
   const bookkeeping = [
     'conflict',
+    'mail',
     'file',
     'inductionPass',
     'itpSummary',
