@@ -1,6 +1,6 @@
 import { defectType, projectType } from '@site-records/domain';
 import { screen, waitFor } from '@testing-library/react-native';
-import { press, type } from '../../../testing/gestures';
+import { press, pressFound, type } from '../../../testing/gestures';
 import { offlineDevice } from '../../../testing/offlineDevice';
 import { renderApp } from '../../../testing/renderApp';
 
@@ -44,7 +44,10 @@ test("defects are searched, and narrowed to those overdue by the site's clocks",
   await type('Search', 'tile unit');
   await lists('Unit 1', 'Unit 2');
   await press(/^Status/);
-  await press('Overdue');
+  await screen.findByText('Any');
+  await pressFound(() =>
+    screen.getAllByRole('button', { name: 'Overdue' }).at(-1),
+  );
   await lists('Unit 1');
 });
 

@@ -6,6 +6,7 @@ import {
 import { screen } from '@testing-library/react-native';
 import { press, type } from '../../../testing/gestures';
 import { offlineDevice } from '../../../testing/offlineDevice';
+import { SAMPLE_SIGNATURE } from '../../../testing/sampleSignature';
 import { renderApp } from '../../../testing/renderApp';
 import {
   readRegister,
@@ -30,7 +31,7 @@ async function gate() {
       ...blankInductionForm(induction),
       personName: 'Wörker One',
       company,
-      signature: 'data:image/png;base64,aW5r',
+      signature: SAMPLE_SIGNATURE,
     };
     return inductWorker(device, project, induction, form, passId);
   }

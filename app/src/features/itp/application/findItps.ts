@@ -39,6 +39,15 @@ const STATUSES = {
 
 export type ItpFilter = keyof typeof STATUSES;
 
+export const ITP_FILTERS: Record<ItpFilter, string> = {
+  all: 'All',
+  open: 'Open',
+  hold: 'Hold point',
+  failed: 'Failed',
+  complete: 'Complete',
+  withdrawn: 'Withdrawn',
+};
+
 type LineFilter = LocalFilter<'place'>;
 
 function within({ projectId, templateId, search = '' }: ItpScope): LineFilter {

@@ -1,12 +1,20 @@
 import {
   csvLines,
+  dotted,
   failedItems,
-  legalFileName,
+  projectType,
+  sharedFileName,
+  siteDate,
   standingText,
 } from '@site-records/domain';
 import { strFromU8, strToU8 } from 'fflate';
 import type { Device } from '../../../infrastructure/di/device';
-import { EVERY_ITP, type ItpFilter, type ItpScope } from './findItps';
+import {
+  EVERY_ITP,
+  ITP_FILTERS,
+  type ItpFilter,
+  type ItpScope,
+} from './findItps';
 import { CELL_STATES, cellState, readRegister } from './register';
 
 const KEPT_AS = 'register.csv';
@@ -53,9 +61,16 @@ export async function shareRegister(
   if (!uri) {
     throw new Error('The register could not be saved on this device.');
   }
+  const project = await records.get(projectType, scope.projectId);
+  const title = dotted(
+    `${name} register`,
+    filter !== 'all' && ITP_FILTERS[filter],
+    project?.name,
+    project && siteDate(platform.now().toISOString(), project.timeZone),
+  );
   await platform.share({
     uri,
-    fileName: `${legalFileName(`${name} register`)}.csv`,
+    fileName: `${sharedFileName(title)}.csv`,
     mediaType: 'text/csv',
   });
 }

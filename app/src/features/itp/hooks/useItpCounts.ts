@@ -3,18 +3,10 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useReadWith } from '../../../hooks/useRead';
 import {
   countItps,
+  ITP_FILTERS,
   type ItpFilter,
   type ItpScope,
 } from '../application/findItps';
-
-const LABELS: Record<ItpFilter, string> = {
-  all: 'All',
-  open: 'Open',
-  hold: 'Hold point',
-  failed: 'Failed',
-  complete: 'Complete',
-  withdrawn: 'Withdrawn',
-};
 
 /** Counts look at the whole job, so they wait until the first rows are `shown`. */
 export function useItpCounts(scope: ItpScope, shown: boolean) {
@@ -26,7 +18,8 @@ export function useItpCounts(scope: ItpScope, shown: boolean) {
     counts,
     chipsFor: (filters: ItpFilter[]) =>
       filters.map(
-        one => [one, `${LABELS[one]} ${counts?.[one] ?? ''}`.trim()] as const,
+        one =>
+          [one, `${ITP_FILTERS[one]} ${counts?.[one] ?? ''}`.trim()] as const,
       ),
   };
 }

@@ -1,4 +1,4 @@
-import { findRecordType, linksOf } from '@site-records/domain';
+import { findRecordType, linksOf, sharedFileName } from '@site-records/domain';
 import type { Device } from '../../../infrastructure/di/device';
 import { storageName } from '../../../infrastructure/files/fileTransfers';
 import { changeOf } from '../../../infrastructure/sync/outbox';
@@ -58,7 +58,7 @@ export async function shareUnsentWork(device: Device): Promise<void> {
     await zip.addText('unsent.json', [JSON.stringify({ items }, null, 2)]);
     await platform.share({
       uri: await zip.finish(),
-      fileName: 'Unsent work.zip',
+      fileName: `${sharedFileName(`Unsent work · ${device.account.email} · ${platform.now().toISOString().slice(0, 10)}`)}.zip`,
       mediaType: 'application/zip',
     });
   } catch (error) {
