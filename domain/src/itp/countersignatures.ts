@@ -47,13 +47,16 @@ export const resultsFingerprint = (results: readonly ItemResult[]): string =>
     canonicalJson(
       results
         .filter(isRecorded)
-        .map(({ itemId, outcome, reading, note, photoIds }) =>
+        .map(({ itemId, outcome, reading, note, photoIds, rows = [] }) =>
           JSON.stringify([
             itemId,
             outcome,
             reading,
             note,
             [...photoIds].sort(),
+            ...rows
+              .map(({ id, cells }) => [id, ...cells.map(canonicalJson).sort()])
+              .sort(),
           ]),
         )
         .sort(),

@@ -5,31 +5,42 @@ import {
   isBlank,
   LIMITS,
   sameValue,
+  type Field,
   type Merge,
+  type Sparse,
   type ValuesOf,
 } from '../records';
 import { failsKnownSchema, type FailsKnown } from './failsKnown';
+import {
+  mergeRows,
+  ROW_PATCH_KEYS,
+  rowsAsSigned,
+  rowsField,
+  type RowsPatch,
+  type TableRow,
+} from './tableRows';
 
 export const OUTCOMES = { pass: 'Pass', fail: 'Fail', na: 'N/A' };
 
 export type ItemOutcome = keyof typeof OUTCOMES;
 
-const fields = {
+export const resultFields = {
   itemId: field.key('Item'),
   outcome: field.choice('Outcome', OUTCOMES).optional(),
   reading: field.number('Reading').optional(),
   note: field.note('Note'),
   photoIds: field.files('Photos', 'photo'),
+  rows: rowsField.sparse(),
   recordedBy: field.member('Recorded by').optional().serverSet(),
   recordedAt: field.instant('Recorded').optional().serverSet(),
 };
 
-export type ItemResult = ValuesOf<typeof fields>;
+export type ItemResult = Sparse<ValuesOf<typeof resultFields>>;
 
 const VALUES = ['outcome', 'reading', 'note'] as const;
 
 /** What changed on one item. Photos add up, so taking one away has its own key. */
-export type ItemResultPatch = Pick<ItemResult, 'itemId'> &
+export type ItemResultPatch = RowsPatch &
   Partial<Pick<ItemResult, (typeof VALUES)[number] | 'photoIds'>> & {
     removedPhotoIds?: string[];
     /** With a pass. It is kept on the ITP's register line. */
@@ -47,7 +58,20 @@ export const blankResult = (itemId: string): ItemResult => ({
 });
 
 export const isRecorded = (one: ItemResult): boolean =>
-  !!(one.outcome || one.note || one.photoIds[0]) || one.reading !== null;
+  !!(one.outcome || one.note || one.photoIds[0] || one.rows) ||
+  one.reading !== null;
+
+/** The item's own photos, then those in its table. */
+export const photosOf = ({
+  photoIds,
+  rows = [],
+}: Pick<ItemResult, 'photoIds' | 'rows'>): string[] => [
+  ...photoIds,
+  ...rows.flatMap(row => row.cells.flatMap(cell => cell.photoId ?? [])),
+];
+
+const withRows = ({ rows: _old, ...result }: ItemResult, rows: TableRow[]) =>
+  rows.length > 0 ? { ...result, rows } : result;
 
 export const resultsByItem = (results: readonly ItemResult[] = []) =>
   new Map(results.map(result => [result.itemId, result]));
@@ -61,7 +85,11 @@ function attributed(before: ItemResult, after: ItemResult, merge: Merge) {
     : { ...after, recordedBy: stamp.by, recordedAt: at };
 }
 
-function mergeItem(before: ItemResult, patch: ItemResultPatch, merge: Merge) {
+export function mergeItem(
+  before: ItemResult,
+  patch: ItemResultPatch,
+  merge: Merge,
+) {
   const { itemId } = before;
   const merged = <Name extends (typeof VALUES)[number]>(name: Name) =>
     patch[name] === undefined
@@ -69,7 +97,7 @@ function mergeItem(before: ItemResult, patch: ItemResultPatch, merge: Merge) {
       : merge.value<ItemResult[Name]>(
           {
             path: pathOf(itemId, name),
-            label: fields[name].is.label,
+            label: resultFields[name].is.label,
             asUpdate: value => ({ results: [{ itemId, [name]: value }] }),
             holds: value => name === 'outcome' && value === 'fail',
           },
@@ -85,13 +113,16 @@ function mergeItem(before: ItemResult, patch: ItemResultPatch, merge: Merge) {
   );
   return attributed(
     before,
-    {
-      ...before,
-      outcome: merged('outcome'),
-      reading: merged('reading'),
-      note: merged('note'),
-      photoIds,
-    },
+    withRows(
+      {
+        ...before,
+        outcome: merged('outcome'),
+        reading: merged('reading'),
+        note: merged('note'),
+        photoIds,
+      },
+      mergeRows(before.rows ?? [], patch, merge),
+    ),
     merge,
   );
 }
@@ -100,9 +131,12 @@ function mergeItem(before: ItemResult, patch: ItemResultPatch, merge: Merge) {
 function asSigned(before: ItemResult, seen: ItemResultPatch, merge: Merge) {
   const { itemId } = before;
   const { outcome = null, reading = null, note = '', photoIds = [] } = seen;
-  const signed = { ...before, outcome, reading, note, photoIds };
+  const signed = withRows(
+    { ...before, outcome, reading, note, photoIds },
+    rowsAsSigned(before.rows ?? [], seen, merge),
+  );
   const keepUnseen = (
-    name: keyof ItemResult,
+    name: (typeof VALUES)[number] | 'photoIds',
     stampedAs: string,
     other: unknown,
   ) => {
@@ -111,7 +145,7 @@ function asSigned(before: ItemResult, seen: ItemResultPatch, merge: Merge) {
       merge.clashes.push({
         reason: 'unseen_by_signer',
         path: pathOf(itemId, name),
-        label: fields[name].is.label,
+        label: resultFields[name].is.label,
         standing: signed[name],
         standingBy: merge.origin.stamp.by,
         other,
@@ -151,21 +185,24 @@ const patchSchema = Joi.array()
   .unique('itemId')
   .items(
     Joi.object({
-      itemId: fields.itemId.keySchema(),
+      itemId: resultFields.itemId.keySchema(),
       ...Object.fromEntries(
         [...VALUES, 'photoIds' as const].map(name => {
-          const { schema, label } = fields[name].is;
+          const { schema, label } = resultFields[name].is;
           return [name, schema.label(label)];
         }),
       ),
       removedPhotoIds: Joi.array().max(LIMITS.itemPhotos).items(idSchema),
+      ...ROW_PATCH_KEYS,
       failsKnown: failsKnownSchema,
-      recordedBy: fields.recordedBy.keySchema(),
-      recordedAt: fields.recordedAt.keySchema(),
+      recordedBy: resultFields.recordedBy.keySchema(),
+      recordedAt: resultFields.recordedAt.keySchema(),
     }),
   );
 
 /** A checklist's results. They merge by item, value by value, and Fail stands where outcomes clash. */
 export const resultsField = field
-  .list(field.group('Results', fields), { max: LIMITS.stageItems })
+  .list(field.group('Results', resultFields) as Field<ItemResult, unknown>, {
+    max: LIMITS.stageItems,
+  })
   .mergedBy(mergeResults, patchSchema);

@@ -1,18 +1,31 @@
 import { refuse } from '../errors';
-import { LIMITS } from '../records';
+import { counted, LIMITS } from '../records';
 import type { ChecklistItem, Stage } from './checklist';
+import { awaitedCount, isAwaited } from './laterResults';
 import { outsideLimits } from './reading';
-import { resultsByItem, type ItemResult } from './results';
+import { photosOf, resultsByItem, type ItemResult } from './results';
+import { MOST_TABLE_ROWS } from './tableRows';
+import { cellOutside, checkRows, rowNameOf } from './tableValues';
 
-export type ItemNeed =
-  'an outcome' | 'a reading' | 'a photo' | 'a note on why it passes';
+/** How many of an item's values are outside their limits: its reading, or cells of its table. */
+export const outsideCount = (
+  { measurement, table }: ChecklistItem,
+  result: ItemResult | undefined,
+): number =>
+  Number(outsideLimits(measurement, result?.reading)) +
+  (table?.columns ?? []).flatMap(column =>
+    (result?.rows ?? []).filter(row => cellOutside(row, column)),
+  ).length;
 
-/** What an item lacks before its checklist can be signed. A required photo is required whatever the outcome. */
+/** What an item lacks before its checklist can be signed. A required photo is required whatever the outcome, and a result that is awaited lacks nothing. */
 export function itemNeeds(
   item: ChecklistItem,
   result: ItemResult | undefined,
-): ItemNeed[] {
-  const needs: ItemNeed[] = [];
+): string[] {
+  if (isAwaited(item, result)) {
+    return [];
+  }
+  const needs: string[] = [];
   if (!result?.outcome) {
     needs.push('an outcome');
   }
@@ -23,12 +36,15 @@ export function itemNeeds(
   ) {
     needs.push('a reading');
   }
-  if (item.photoRequired && !result?.photoIds.length) {
+  if (item.table && result?.outcome !== 'na' && !result?.rows) {
+    needs.push(`at least one ${rowNameOf(item.table)}`);
+  }
+  if (item.photoRequired && !(result && photosOf(result)[0])) {
     needs.push('a photo');
   }
   if (
     result?.outcome === 'pass' &&
-    outsideLimits(item.measurement, result.reading) &&
+    outsideCount(item, result) > 0 &&
     !result.note.trim()
   ) {
     needs.push('a note on why it passes');
@@ -40,7 +56,7 @@ export function itemNeeds(
 export const needsText = (needs: readonly string[]): string =>
   [needs.slice(0, -1).join(', '), needs.at(-1)].filter(Boolean).join(' and ');
 
-/** What "Pass the rest" fills: blank items that need no photo or reading. */
+/** What "Pass the rest" fills: blank items that need no photo, reading, row or later result. */
 export function passableItems(
   items: readonly ChecklistItem[],
   results: readonly ItemResult[] | undefined,
@@ -48,7 +64,8 @@ export function passableItems(
   const byItem = resultsByItem(results);
   return items.filter(
     item =>
-      !byItem.get(item.id)?.outcome && !item.photoRequired && !item.measurement,
+      !byItem.get(item.id)?.outcome &&
+      !(item.photoRequired || item.measurement || item.table || item.laterDays),
   );
 }
 
@@ -90,9 +107,36 @@ export function tallyResults(results: readonly ItemResult[]) {
     pass: count('pass'),
     fail: count('fail'),
     na: count('na'),
-    photos: results.reduce((sum, result) => sum + result.photoIds.length, 0),
+    photos: results.reduce((sum, result) => sum + photosOf(result).length, 0),
   };
 }
+
+/** What the outcomes alone would hide: values outside their limits on items that did not fail, and values still to come. */
+export function tallyCaveats(
+  items: readonly ChecklistItem[],
+  results: readonly ItemResult[],
+) {
+  const byItem = resultsByItem(results);
+  const caveats = { outside: 0, awaited: 0 };
+  for (const item of items) {
+    const result = byItem.get(item.id);
+    caveats.awaited += awaitedCount(item, result);
+    if (result?.outcome !== 'fail') {
+      caveats.outside += outsideCount(item, result);
+    }
+  }
+  return caveats;
+}
+
+/** "1 reading outside limits", "2 results awaited", both or neither. */
+export const caveatTexts = ({
+  outside,
+  awaited,
+}: ReturnType<typeof tallyCaveats>): string[] =>
+  [
+    outside > 0 && `${counted(outside, 'reading')} outside limits`,
+    awaited > 0 && `${counted(awaited, 'result')} awaited`,
+  ].filter(text => text !== false);
 
 /** Refuses results that don't fit the checklist or, when signing, don't finish it. */
 export function checkResults(
@@ -100,10 +144,15 @@ export function checkResults(
   results: readonly ItemResult[],
   signing: boolean,
 ): void {
-  const itemIds = new Set(items.map(item => item.id));
-  const stray = results.find(result => !itemIds.has(result.itemId));
-  if (stray) {
-    throw refuse.invalid(`This checklist has no itemId ${stray.itemId}.`);
+  const byId = new Map(items.map(item => [item.id, item]));
+  for (const { itemId, rows = [] } of results) {
+    if (!byId.has(itemId)) {
+      throw refuse.invalid(`This checklist has no itemId ${itemId}.`);
+    }
+    if (rows.length > MOST_TABLE_ROWS) {
+      throw refuse.invalid(`A table is limited to ${MOST_TABLE_ROWS} rows.`);
+    }
+    checkRows(byId.get(itemId)?.table, rows);
   }
   if (
     results.some(result => result.photoIds.length > LIMITS.itemPhotos) ||

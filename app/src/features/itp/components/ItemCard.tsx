@@ -1,10 +1,11 @@
 import {
   blankResult,
-  dotted,
+  isAwaited,
   itemNeeds,
   LIMITS,
   needsText,
-  outsideLimits,
+  outsideCount,
+  rowNameOf,
   type ChecklistItem,
   type ItemResult,
 } from '@site-records/domain';
@@ -12,9 +13,10 @@ import Camera from 'lucide-react-native/icons/camera';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Images from 'lucide-react-native/icons/images';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../../../components/Button';
+import { Button, IconButton } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { TextField } from '../../../components/fields/TextField';
 import { Icon } from '../../../components/Icon';
@@ -23,15 +25,20 @@ import { MenuSheet } from '../../../components/MenuSheet';
 import { Words } from '../../../components/Words';
 import { useAddPhotos } from '../../../hooks/useAddPhotos';
 import type { Checklist } from '../hooks/useChecklist';
+import { AwaitedResult } from './AwaitedResult';
+import { ItemGuidance } from './ItemGuidance';
 import { OutcomeButtons } from './OutcomeButtons';
 import { ReadingField } from './ReadingField';
 import { RecordedBy } from './RecordedBy';
+import { TableRows } from './TableRows';
 
 interface ItemProps {
   projectId: string;
   /** Such as "2.3". */
   number: string;
   item: ChecklistItem;
+  /** Opens a row of a table item, or with no `rowId` a new one. */
+  onOpenRow?(itemId: string, rowId?: string): void;
   /** Under the photos, such as the item's defects. */
   children?: ReactNode;
 }
@@ -53,13 +60,8 @@ const OpenItem = memo((props: Props) => {
     ids => record({ itemId, photoIds: ids }),
   );
   const needs = showMissing ? itemNeeds(item, result) : [];
-  const outside = outsideLimits(item.measurement, reading);
+  const outside = outsideCount(item, result) > 0;
   const excusing = outside && outcome === 'pass';
-  const guidance = dotted(
-    item.criteria,
-    item.reference,
-    item.photoRequired && 'Photo required',
-  );
 
   return (
     <Card
@@ -69,11 +71,11 @@ const OpenItem = memo((props: Props) => {
     >
       <View className="gap-0.5">
         <Words kind="strong">{`${number} ${item.text}`}</Words>
-        {!!guidance && (
-          <Words kind="small" ink="quiet">
-            {guidance}
-          </Words>
-        )}
+        <ItemGuidance
+          item={item}
+          kind="small"
+          needs={item.photoRequired && 'Photo required'}
+        />
         {needs.length > 0 && (
           <View role="alert" className="flex-row items-center gap-1">
             <Icon of={CircleAlert} ink="hold" size={14} />
@@ -83,6 +85,24 @@ const OpenItem = memo((props: Props) => {
           </View>
         )}
       </View>
+      {isAwaited(item, result) && <AwaitedResult {...{ projectId, item }} />}
+      {item.table && result.rows && (
+        <TableRows
+          projectId={projectId}
+          table={item.table}
+          rows={result.rows}
+          onOpen={rowId => props.onOpenRow?.(itemId, rowId)}
+        />
+      )}
+      {item.table && (
+        <Button
+          kind="plain"
+          icon={Plus}
+          label={`Add ${rowNameOf(item.table)}`}
+          spoken={`Add ${rowNameOf(item.table)} to ${number}`}
+          onPress={() => props.onOpenRow?.(itemId)}
+        />
+      )}
       {item.measurement && (
         <ReadingField
           itemNumber={number}
@@ -116,7 +136,7 @@ const OpenItem = memo((props: Props) => {
       </View>
       {outside && !outcome && (
         <Words kind="small" ink="fail-ink">
-          This reading suggests Fail. Passing it needs a note.
+          {`${item.table ? 'A reading outside its limit' : 'This reading'} suggests Fail. Passing it needs a note.`}
         </Words>
       )}
       {(noting || excusing || !!note) && (

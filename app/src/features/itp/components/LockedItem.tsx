@@ -1,5 +1,6 @@
 import {
   dotted,
+  isAwaited,
   limitsText,
   outsideLimits,
   readingText,
@@ -12,21 +13,27 @@ import { Card } from '../../../components/Card';
 import { PhotoStrip } from '../../../components/media/PhotoStrip';
 import { Pill } from '../../../components/Pill';
 import { Words } from '../../../components/Words';
+import { AwaitedResult } from './AwaitedResult';
+import { ItemGuidance } from './ItemGuidance';
 import { OUTCOME_LOOKS } from './outcomeLooks';
+import { TableRows } from './TableRows';
 
 interface Props {
+  projectId: string;
   number: string;
   item: ChecklistItem;
   result: ItemResult | undefined;
+  /** From which a later result falls due. */
+  signedAt?: string | null;
   /** Under the photos, such as the item's defects. */
   children?: ReactNode;
 }
 
 /** One item, to be read and not changed. */
-export function LockedItem({ number, item, result, children }: Props) {
+export function LockedItem(props: Props) {
+  const { projectId, number, item, result, signedAt, children } = props;
   const { measurement } = item;
   const { outcome, reading = null, note, photoIds = [] } = result ?? {};
-  const guidance = dotted(item.criteria, item.reference);
   const outside = outsideLimits(measurement, reading);
   const limits = measurement && limitsText(measurement);
   return (
@@ -34,14 +41,20 @@ export function LockedItem({ number, item, result, children }: Props) {
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <Words kind="small">{`${number} ${item.text}`}</Words>
-          {!!guidance && (
-            <Words kind="caption" ink="quiet">
-              {guidance}
-            </Words>
-          )}
+          <ItemGuidance item={item} kind="caption" />
         </View>
         {outcome && <Pill {...OUTCOME_LOOKS[outcome]} />}
       </View>
+      {isAwaited(item, result) && (
+        <AwaitedResult {...{ projectId, item, signedAt }} />
+      )}
+      {item.table && result?.rows && (
+        <TableRows
+          projectId={projectId}
+          table={item.table}
+          rows={result.rows}
+        />
+      )}
       {reading !== null && (
         <Words kind="label" ink={outside ? 'fail-ink' : 'foreground'}>
           {dotted(

@@ -13,6 +13,7 @@ import { LockedItem } from './LockedItem';
 import { SignStageSheet } from './SignStageSheet';
 import { StageFrame } from './StageFrame';
 import { StageNotices } from './StageNotices';
+import { TableRowSheet } from './TableRowSheet';
 import { WitnessCard } from './WitnessCard';
 
 export function OpenStage({
@@ -37,6 +38,7 @@ export function OpenStage({
             checklist.byItem.get(item.id),
           ];
           const shown = {
+            projectId: view.itp.projectId,
             item,
             number,
             children: itemFailure(view, item, number, result),
@@ -46,8 +48,8 @@ export function OpenStage({
           ) : (
             <ItemCard
               {...shown}
-              projectId={view.itp.projectId}
               checklist={checklist}
+              onOpenRow={open.openRow}
             />
           );
         }}
@@ -96,6 +98,13 @@ export function OpenStage({
           </Notice>
         )}
       </StageFrame>
+      {open.row && (
+        <TableRowSheet
+          {...open.row}
+          projectId={view.itp.projectId}
+          timeZone={view.timeZone}
+        />
+      )}
       {open.signing && (
         <SignStageSheet view={view} open={open} shown={open.signing} />
       )}

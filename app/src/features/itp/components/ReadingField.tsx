@@ -39,13 +39,14 @@ export function ReadingField({
   const outside = outsideLimits(measurement, reading);
   const faulty =
     outside ||
-    (reading === null && unreadable !== null && /[^-.,]/.test(unreadable));
+    (reading === null && unreadable !== null && /[^-+−.,]/.test(unreadable));
   return (
     <View className="flex-row items-center gap-2">
       <View className="w-24">
         <NumberField
           unlabelled
           label={dotted(`Reading for ${itemNumber}`, measurement.unit)}
+          unit={measurement.unit}
           placeholder="Reading"
           flagged={faulty}
           value={reading ?? unreadable}

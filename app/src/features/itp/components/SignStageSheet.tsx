@@ -57,7 +57,11 @@ export function SignStageSheet({ view, open, shown }: Props) {
       <Words kind="small" ink="quiet" numberOfLines={2}>
         {dotted(view.itp.location, view.itp.name)}
       </Words>
-      <Tally results={shown.results} failures={failuresText(view, shown)} />
+      <Tally
+        items={stage.items}
+        results={shown.results}
+        failures={failuresText(view, shown)}
+      />
       {failedElsewhere.length > 0 && (
         <Notice
           tone="hold"

@@ -39,7 +39,11 @@ export function SignedStage({
       renderRow={(item, row) => {
         const [number, result] = [view.numberOf(row), results.get(item.id)];
         return (
-          <LockedItem item={item} number={number} result={result}>
+          <LockedItem
+            {...{ item, number, result }}
+            projectId={itp.projectId}
+            signedAt={signed.signedAt}
+          >
             {itemFailure(view, item, number, result)}
           </LockedItem>
         );

@@ -24,7 +24,7 @@ export function useAttachCertificate() {
   const seen = useStageResult(place.itpId, place.stageId).data;
   const form = useCountersignerForm(
     place,
-    { kind: 'certificate', fields, initial },
+    { fields, initial },
     async (who, { pdfId, photoId }) => {
       const certificateId = pdfId ?? photoId;
       if (!itp || !certificateId) {

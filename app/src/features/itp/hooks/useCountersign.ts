@@ -32,23 +32,19 @@ export function useCountersign() {
   const [ended, setEnded] = useState<'signed' | 'unsigned' | null>(null);
   usePreventRemove(!!run && !ended, () => setEnded('unsigned'));
 
-  const form = useCountersignerForm(
-    place,
-    { kind: 'countersignature', initial: {} },
-    async who => {
-      if (!run || !shown || !png) {
-        throw new Error('Draw your signature in the box first.');
-      }
-      const covers = resultsFingerprint(shown.results);
-      await countersign(
-        device,
-        { itp: run.itp, stageId, seen: shown },
-        { ...who, covers },
-        { png },
-      );
-      setEnded('signed');
-    },
-  );
+  const form = useCountersignerForm(place, { initial: {} }, async who => {
+    if (!run || !shown || !png) {
+      throw new Error('Draw your signature in the box first.');
+    }
+    const covers = resultsFingerprint(shown.results);
+    await countersign(
+      device,
+      { itp: run.itp, stageId, seen: shown },
+      { ...who, covers },
+      { png },
+    );
+    setEnded('signed');
+  });
 
   return {
     read,

@@ -3,29 +3,28 @@ import {
   type Bag,
   type Fields,
 } from '@site-records/domain';
-import { useDraftForm } from '../../../hooks/useDraftForm';
+import { useFieldsForm } from '../../../hooks/useFieldsForm';
 import { useSetting } from '../../../hooks/useSetting';
 import type { Countersigner } from '../application/runItp';
 import { useItp } from './useItp';
 
 interface Place {
   itpId: string;
-  stageId: string;
   /** Absent for someone whom the stage does not ask for. They sign in the role that they give. */
   party?: string;
 }
 
-/** The form that says who countersigns, with whatever `more` proves it. */
+/** The form that says who countersigns, with whatever `more` proves it. It keeps no draft, which the next to hold the phone would find. */
 export function useCountersignerForm<More extends Bag>(
-  { itpId, stageId, party }: Place,
-  more: { kind: string; fields?: Fields; initial: More },
+  { itpId, party }: Place,
+  more: { fields?: Fields; initial: More },
   onSubmit: (who: Countersigner, more: More) => Promise<unknown>,
 ) {
   const projectId = useItp(itpId).run?.itp.projectId;
   const [last, setLast] = useSetting<Omit<Countersigner, 'party'>>(
     `countersigner ${projectId} ${party}`,
   );
-  const form = useDraftForm(`${more.kind} ${itpId} ${stageId} ${party}`, {
+  const form = useFieldsForm({
     fields: more.fields ?? countersignatureFields,
     initial: {
       name: '',

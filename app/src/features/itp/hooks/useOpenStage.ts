@@ -3,9 +3,10 @@ import {
   resultsFingerprint,
   stageInTheWay,
   type ItpStageResult,
+  type RowsPatch,
   type Witness,
 } from '@site-records/domain';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { tellError, useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
 import type { Signature } from '../../../infrastructure/files/keepSignature';
@@ -70,10 +71,31 @@ export function useOpenStage(
       open();
     }
   });
+  const [opened, setOpened] = useState<{ itemId: string; rowId?: string }>();
+  const table = stage.items.find(({ id }) => id === opened?.itemId)?.table;
+  const rows = checklist.byItem.get(opened?.itemId ?? '')?.rows ?? [];
+  const row = rows.find(({ id }) => id === opened?.rowId);
   const place = { itpId: itp.id, stageId: stage.id };
 
   return {
     checklist,
+    openRow: useCallback(
+      (itemId: string, rowId?: string) => setOpened({ itemId, rowId }),
+      [],
+    ),
+    row: opened &&
+      table && {
+        draftKey: `row ${itp.id} ${itp.templateVersion} ${stage.id} ${opened.itemId}`,
+        table,
+        row,
+        place: (row ? rows.indexOf(row) : rows.length) + 1,
+        seq: saved?.seq ?? 0,
+        save: (patch: Omit<RowsPatch, 'itemId'>, seq: number) =>
+          recordResults(device, inHand(saved && { ...saved, seq }), [
+            { ...patch, itemId: opened.itemId },
+          ]),
+        onClose: () => setOpened(undefined),
+      },
     blocker,
     awaited,
     showAwaited,

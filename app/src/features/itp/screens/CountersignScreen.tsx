@@ -52,6 +52,7 @@ export function CountersignScreen() {
         keyOf={item => item.id}
         renderRow={(item, row) => (
           <LockedItem
+            projectId={run.itp.projectId}
             item={item}
             number={`${index + 1}.${row + 1}`}
             result={view.byItem.get(item.id)}
@@ -72,7 +73,7 @@ export function CountersignScreen() {
           {dotted(run.itp.name, run.itp.reference)}
         </Words>
         <Words>{`Check these results, then countersign${party ? ` as ${party}` : ''}.`}</Words>
-        <Tally results={view.results} />
+        <Tally items={stage.items} results={view.results} />
       </ListScreen>
       {view.signing && (
         <Sheet

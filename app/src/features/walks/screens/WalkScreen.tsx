@@ -30,11 +30,11 @@ function Walk({ walk }: { walk: Seen<SafetyWalk> }) {
         rows={walk.items}
         keyOf={item => item.id}
         renderRow={(item, index) => {
-          const row = { item, number: `${index + 1}` };
+          const row = { projectId, item, number: `${index + 1}` };
           return locked ? (
             <LockedItem {...row} result={signed.get(item.id)} />
           ) : (
-            <ItemCard {...row} projectId={projectId} checklist={checklist} />
+            <ItemCard {...row} checklist={checklist} />
           );
         }}
         bar={
@@ -64,7 +64,7 @@ function Walk({ walk }: { walk: Seen<SafetyWalk> }) {
           onSign={signing.onSign}
           onClose={signing.onClose}
         >
-          <Tally results={signing.results} />
+          <Tally items={walk.items} results={signing.results} />
         </SignSheet>
       )}
     </>
