@@ -1,25 +1,22 @@
-import { useState } from 'react';
 import type { OfRecord } from '../../hooks/useRecordState';
-import { Button } from '../Button';
+import { Folded } from '../Folded';
 import { RecordHistory } from './RecordHistory';
 import { WithdrawButton } from './Withdrawal';
 import { WithdrawnParts } from './WithdrawnParts';
 
-/** For the end of a screen that is not a RecordScreen: the record's history, folded away, and its withdrawals. */
-export function RecordFooter(props: OfRecord) {
-  const [open, setOpen] = useState(false);
-  return (
-    <>
-      {!!props.record.edits && (
-        <Button
-          kind="link"
-          label={open ? 'Hide history' : 'Show history'}
-          onPress={() => setOpen(!open)}
-        />
-      )}
-      {open && <RecordHistory {...props} />}
-      <WithdrawnParts {...props} />
-      <WithdrawButton {...props} />
-    </>
+/** A record's history behind a link, once it has any. */
+export const FoldedHistory = (props: OfRecord) =>
+  !!props.record.edits && (
+    <Folded labels={['Show history', 'Hide history']}>
+      <RecordHistory {...props} />
+    </Folded>
   );
-}
+
+/** For the end of a screen that is not a RecordScreen: the record's history and withdrawals. */
+export const RecordFooter = (props: OfRecord) => (
+  <>
+    <FoldedHistory {...props} />
+    <WithdrawnParts {...props} />
+    <WithdrawButton {...props} />
+  </>
+);

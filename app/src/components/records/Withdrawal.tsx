@@ -3,7 +3,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useByline } from '../../hooks/useByline';
 import { useRecordState, type OfRecord } from '../../hooks/useRecordState';
-import { Button } from '../Button';
+import { Button, IconButton } from '../Button';
 import { Notice } from '../Notice';
 import { WithdrawSheet } from './WithdrawSheet';
 
@@ -36,23 +36,28 @@ export function WithdrawnNotice(props: OfRecord) {
   ) : null;
 }
 
-/** Offers to withdraw a record, where its type and state allow that. */
-export function WithdrawButton(props: OfRecord) {
+/** Offers to withdraw a record, where its type and state allow that. With `named` it is an icon, to go beside that record's row. */
+export function WithdrawButton({
+  named,
+  ...props
+}: OfRecord & { named?: string }) {
   const { noun, withdrawable } = props.type;
   const { mayChange, withdraw } = useRecordState(props);
   const [asking, setAsking] = useState(false);
+  const what = named ?? `this ${noun}`;
+  const button = { label: `Withdraw ${what}`, onPress: () => setAsking(true) };
   return (
     <>
-      {withdrawable && mayChange && (
-        <Button
-          kind="link"
-          label={`Withdraw this ${noun}`}
-          onPress={() => setAsking(true)}
-        />
-      )}
+      {withdrawable &&
+        mayChange &&
+        (named ? (
+          <IconButton icon={Undo} {...button} />
+        ) : (
+          <Button kind="link" {...button} />
+        ))}
       {asking && (
         <WithdrawSheet
-          what={`this ${noun}`}
+          what={what}
           onWithdraw={withdraw}
           onClose={() => setAsking(false)}
         />

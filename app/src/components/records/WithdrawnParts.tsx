@@ -13,6 +13,7 @@ import { useRecordState, type OfRecord } from '../../hooks/useRecordState';
 import type { LocalRecords } from '../../infrastructure/records/localRecords';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { FoldedWithdrawn } from '../Folded';
 import { StoredFiles } from '../media/StoredFiles';
 import { Words } from '../Words';
 import { PartWithdrawalContext, type PartWithdrawal } from './partWithdrawal';
@@ -79,18 +80,9 @@ export function WithdrawnPartCards(props: OfRecord) {
   ));
 }
 
-/** Those cards, folded away under their count. With none it shows nothing. */
-export function WithdrawnParts(props: OfRecord) {
-  const [open, setOpen] = useState(false);
-  const count = props.record.withdrawnParts?.length ?? 0;
-  return count > 0 ? (
-    <>
-      <Button
-        kind="link"
-        label={open ? 'Hide withdrawn' : `Withdrawn (${count})`}
-        onPress={() => setOpen(!open)}
-      />
-      {open && <WithdrawnPartCards {...props} />}
-    </>
-  ) : null;
-}
+/** Those cards, folded away. */
+export const WithdrawnParts = (props: OfRecord) => (
+  <FoldedWithdrawn count={props.record.withdrawnParts?.length ?? 0}>
+    <WithdrawnPartCards {...props} />
+  </FoldedWithdrawn>
+);

@@ -7,9 +7,7 @@ const DELIVERIES_READ = 500;
 export async function readSuppliers(records: LocalRecords, projectId: string) {
   const names = (
     await records.newest(deliveryType, { projectId }, DELIVERIES_READ)
-  )
-    .filter(delivery => !delivery.withdrawn)
-    .map(delivery => delivery.supplier);
+  ).map(delivery => delivery.supplier);
   return [...grouped(names, looseName).values()].flatMap(all =>
     all.slice(0, 1),
   );

@@ -7,6 +7,7 @@ import {
   type DiaryDay,
   type Plant,
   type SiteDay,
+  type Withdrawals,
 } from '@site-records/domain';
 import type { Device } from '../../../infrastructure/di/device';
 import { describeFile } from '../../../infrastructure/files/fileService';
@@ -29,7 +30,8 @@ export type DayWriting = Partial<
     | 'crews'
     | 'plant'
   >
-> & { note?: string };
+> &
+  Pick<Withdrawals, 'withdrawPart'> & { note?: string };
 
 /** Give only what changed: whatever is sent replaces what others wrote. */
 export const writeOnDay = (

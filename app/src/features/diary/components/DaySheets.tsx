@@ -10,6 +10,7 @@ import {
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { SignSheet } from '../../../components/media/SignSheet';
 import { Notice } from '../../../components/Notice';
+import { WithdrawSheet } from '../../../components/records/WithdrawSheet';
 import type { SiteDayView } from '../hooks/useSiteDay';
 import { AddSheet } from './AddSheet';
 import { DateSheet } from './DateSheet';
@@ -64,6 +65,14 @@ export function DaySheets({ view }: { view: SiteDayView }) {
       );
     case 'note':
       return <NoteSheet {...props} />;
+    case 'withdrawNote':
+      return (
+        <WithdrawSheet
+          what="this note"
+          onWithdraw={reason => view.withdrawNote(sheet.id, reason)}
+          onClose={onClose}
+        />
+      );
     case 'crew':
       return <CrewSheet {...props} crew={day.written?.crews.find(isEdited)} />;
     case 'plant':

@@ -25,10 +25,15 @@ import { Tile, TILE_GRID } from './Tile';
 import { WEATHER_ICONS, weatherIcon } from './weatherIcon';
 
 export function WeatherSheet(props: DaySheetProps) {
-  const { form, weather, pick } = useWeatherForm(props);
+  const { form, weather, pick, remove } = useWeatherForm(props);
   const words = new Set([...WEATHER_ICONS.keys(), weather].filter(Boolean));
   return (
-    <FormSheet title="Weather" form={form} onClose={props.onClose}>
+    <FormSheet
+      title="Weather"
+      form={form}
+      onRemove={remove}
+      onClose={props.onClose}
+    >
       <SideBySide form={form} names={['rainMm', 'temperature']} />
       <Labelled
         label="Conditions"
@@ -101,7 +106,7 @@ export function NoteSheet(props: DaySheetProps) {
       <FormField
         form={form}
         name="text"
-        hint="It is kept with your name and the time, and cannot be edited."
+        hint="It is kept with your name and the time, and can be withdrawn but not edited."
         input={{ autoFocus: true }}
       />
     </FormSheet>

@@ -54,8 +54,13 @@ export function useWeatherForm(props: DaySheetProps) {
     seq,
     onSave: saved => write({ ...saved.changed, ...picked.current }, saved.seq),
   });
+  const remove = useAction(() =>
+    write({ weather: '', temperature: null, rainMm: null }),
+  );
+  const entered = !!weather || temperature !== null || rainMm !== null;
   return {
     form,
+    remove: entered ? remove.run : undefined,
     weather: picked.current.weather ?? weather,
     pick(word: string) {
       picked.current = word === weather ? {} : { weather: word };

@@ -40,6 +40,7 @@ export type DaySheet =
     }
   /** `key` is that of the fact to change; without it, a row is added. */
   | { is: 'crew' | 'plant'; key?: string }
+  | { is: 'withdrawNote'; id: string }
   /** `shown` stays as it was when the sheet opened, so nothing that syncs meanwhile is signed unseen. */
   | { is: 'sign'; shown: SiteDay };
 
@@ -165,9 +166,18 @@ export function useSiteDay(project: Project) {
         date: picked === today ? undefined : picked,
         entry: undefined,
       }),
-    /** What a tap on an entry does; nothing for a line that has no record but the day. */
-    opener: (entry: DiaryLine) =>
-      entry.table === diaryDayType.table ? undefined : () => open.run(entry),
+    /** What a tap on an entry does. A note has no screen of its own, and can only be withdrawn. */
+    opener(entry: DiaryLine) {
+      if (entry.table !== diaryDayType.table) {
+        return () => open.run(entry);
+      }
+      const note = day?.written?.notes.find(
+        ({ id }) => entry.key === `note/${id}`,
+      );
+      return note && (() => showSheet({ is: 'withdrawNote', id: note.id }));
+    },
+    withdrawNote: async (id: string, reason: string) =>
+      day && writeOnDay(device, day, { withdrawPart: { id, reason } }),
     pdfOpener: ({ recordId, title, detail }: DiaryLine) =>
       pdfOpener(day?.pdfIds[recordId], dotted(detail, title)),
     toggleRun: (key: string) =>

@@ -24,6 +24,7 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { WaitingScreen } from '../../../components/Waiting';
 import { DayFigures } from '../components/DayFigures';
+import { DayFooter } from '../components/DayFooter';
 import { DayRowView } from '../components/DayRowView';
 import { DaySheets } from '../components/DaySheets';
 import { WeekStrip } from '../components/WeekStrip';
@@ -163,13 +164,16 @@ function SiteDay({ project, onBack }: { project: Project; onBack?(): void }) {
           />
         }
         footer={
-          view.recentUnsigned > 0 && (
-            <Notice
-              icon={PenLine}
-              text={`${counted(view.recentUnsigned, 'recent day')} not signed off`}
-              onPress={view.listUnsigned}
-            />
-          )
+          <>
+            {view.recentUnsigned > 0 && (
+              <Notice
+                icon={PenLine}
+                text={`${counted(view.recentUnsigned, 'recent day')} not signed off`}
+                onPress={view.listUnsigned}
+              />
+            )}
+            {view.day && <DayFooter day={view.day} />}
+          </>
         }
         bar={<DayBar view={view} />}
       >

@@ -66,7 +66,7 @@ export function useDrawing(drawing: DrawingInHand) {
     shown,
     lastChecked:
       checkedAt && timeZone ? siteDateTime(checkedAt, timeZone) : 'never',
-    admin: useRole() === 'admin',
+    admin: useRole() === 'admin' && !drawing.withdrawn,
     listing,
     setListing,
     show(revision: Revision) {

@@ -1,3 +1,4 @@
+import { drawingType } from '@site-records/domain';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -5,6 +6,7 @@ import { View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
 import { ConflictNotice } from '../../../components/ConflictNotice';
 import { StoredPdf } from '../../../components/media/StoredPdf';
+import { WithdrawnNotice } from '../../../components/records/Withdrawal';
 import { ScreenFrame } from '../../../components/Screen';
 import { WaitingScreen } from '../../../components/Waiting';
 import type { DrawingInHand } from '../application/drawings';
@@ -42,11 +44,14 @@ function Viewer({
       }
       pinned={
         <>
-          <RevisionBanner
-            drawing={drawing}
-            shown={shown}
-            lastChecked={confirmed ? null : lastChecked}
-          />
+          <WithdrawnNotice type={drawingType} record={drawing} />
+          {!drawing.withdrawn && (
+            <RevisionBanner
+              drawing={drawing}
+              shown={shown}
+              lastChecked={confirmed ? null : lastChecked}
+            />
+          )}
           <ConflictNotice recordId={drawing.id} />
         </>
       }

@@ -14,6 +14,8 @@ import { ChoiceField } from '../../../components/fields/ChoiceField';
 import { bound, FormField } from '../../../components/fields/FormField';
 import { TextField } from '../../../components/fields/TextField';
 import { FormScreen } from '../../../components/FormScreen';
+import { RecordFooter } from '../../../components/records/RecordFooter';
+import { WithdrawnNotice } from '../../../components/records/Withdrawal';
 import { WithRecord } from '../../../components/records/WithRecord';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useParams } from '../../../navigation/useGo';
@@ -30,6 +32,9 @@ function FormTemplateEditor({ template }: { template?: Seen<FormTemplate> }) {
       form={form}
       submitLabel="Save template"
     >
+      {template && (
+        <WithdrawnNotice type={formTemplateType} record={template} />
+      )}
       {template && <ConflictNotice recordId={template.id} />}
       <FormField form={form} name="name" />
       {questions.map((_, index) => (
@@ -64,6 +69,7 @@ function FormTemplateEditor({ template }: { template?: Seen<FormTemplate> }) {
       {add && (
         <Button kind="plain" icon={Plus} label="Add field" onPress={add} />
       )}
+      {template && <RecordFooter type={formTemplateType} record={template} />}
     </FormScreen>
   );
 }
