@@ -15,6 +15,7 @@ import {
   type Role,
 } from '../records';
 import { spellOutHistory } from './shorthand';
+import { isSourceSigned, statusAtReceiptField } from './statusAtReceipt';
 import {
   DEFECT_STATUSES,
   defectSteps,
@@ -62,6 +63,7 @@ const fields = {
     .choice('Status', DEFECT_STATUSES)
     .orElse(() => 'open')
     .serverSet(),
+  statusAtReceipt: statusAtReceiptField,
   closedBy: field.member('Closed by').optional().serverSet(),
   closedAt: field.instant('Closed').optional().serverSet(),
 };
@@ -187,6 +189,9 @@ export const defectType = defineRecord(fields, {
         ...defect,
         history: settled,
       });
+    if (!moved.statusAtReceipt && (await isSourceSigned(reader, moved))) {
+      moved.statusAtReceipt = before?.status ?? 'unraised';
+    }
     const closed = moved.history
       .slice(settled.length)
       .some(({ from, status }) => status === 'closed' && from !== status);

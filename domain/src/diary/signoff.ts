@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import { refuse } from '../errors';
-import { signOffFields, witnessSignOff } from '../itp';
+import { asShown, signOffFields, witnessSignOff } from '../itp';
 import { projectType } from '../projects';
 import {
   defineRecord,
@@ -58,13 +58,13 @@ export const signoffTitle = ({ date, follows }: DiarySignoff) =>
   `Site diary ${follows.length > 0 ? 'addendum ' : ''}${formatDay(date)}`;
 
 async function checkSignable(
-  { projectId, date, signedAt, follows }: DiarySignoff,
+  { date, signedAt, follows }: DiarySignoff,
+  zone: string,
   { reader, receipt }: RuleContext<DiarySignoff>,
 ): Promise<void> {
   if (!signedAt) {
     throw refuse.notReadyToSign('A diary sign-off needs a signature.');
   }
-  const zone = (await reader.get(projectType, projectId))?.timeZone ?? 'UTC';
   // Setting a phone's clock forward does not bring a day any sooner.
   const latest = Math.min(
     Date.parse(signedAt),
@@ -89,8 +89,12 @@ export const diarySignoffType = defineRecord(fields, {
   indexes: { date: signoff => signoff.date },
   isLocked: signoff => signoff.locked,
   async rules(signoff, context): Promise<DiarySignoff> {
-    await checkSignable(signoff, context);
-    return witnessSignOff(signoff, context);
+    const project = await context.reader.get(projectType, signoff.projectId);
+    const timeZone = project
+      ? asShown(project, 'timeZone', signoff.timeZone)
+      : 'UTC';
+    await checkSignable(signoff, timeZone, context);
+    return witnessSignOff({ ...signoff, timeZone }, context);
   },
   diary: notInDiary,
 });

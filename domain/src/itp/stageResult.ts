@@ -157,7 +157,7 @@ export const itpStageResultType = defineRecord(fields, {
       throw refuse.invalid(`This ITP has no stageId ${merged.stageId}.`);
     }
     checkResults(stage.items, merged.results, merged.locked);
-    const next = witnessSignOff(
+    const next = await witnessSignOff(
       {
         ...settleCountersignatures(merged, context.before),
         projectId: itp.projectId,

@@ -20,10 +20,10 @@ const fields = {
 
 export type MissingPhotos = RecordOf<typeof fields>;
 
-/** An admin's statement that photos of a signed record are gone for good, so that it is sealed without them. */
+/** An admin's statement that photos, signatures or certificates of a signed record are gone for good, so that it is sealed without them. */
 export const missingPhotosType = defineRecord(fields, {
   table: 'missingPhotos',
-  noun: 'declaration of missing photos',
+  noun: 'declaration of missing files',
   title: declared => declared.reason,
   writers: ADMINS,
   indexes: { recordId: declared => declared.recordId },

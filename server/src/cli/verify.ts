@@ -66,8 +66,11 @@ async function verifyPdf(path: string, trust: Trust): Promise<number> {
   if (!ours && trust.fingerprints.length > 0) {
     say(`Its certificate does not match ${trust.name}.`);
   }
+  const { account, notices = [] } = check.sealed;
   const facts = [
     ...check.facts,
+    ...(account ? [['The account’s email', account.email]] : []),
+    ...notices.map(notice => ['Notice', notice]),
     ['SHA-256 of this PDF', spacedHash(check.sha256)],
     ['SHA-256 of record.json', spacedHash(check.recordSha256)],
     ['Certificate fingerprint', check.fingerprint],

@@ -44,7 +44,7 @@ export function thumbnail(
     : upright.jpeg({ quality: 72 }).toBuffer();
 }
 
-/** Checks every file against its hash, and makes thumbnails of those that are `shown`. */
+/** Checks every file against its hash, and makes thumbnails of those that are `shown`. One that cannot be drawn counts as damaged. */
 export async function loadPictures(
   blobs: BlobStore,
   files: readonly SiteFile[],
@@ -54,10 +54,14 @@ export async function loadPictures(
   const damagedIds: string[] = [];
   await inLanes(files, AT_ONCE, async file => {
     const bytes = await intactBytes(blobs, file);
-    if (!bytes) {
+    const picture =
+      bytes &&
+      shown.has(file.id) &&
+      (await thumbnail(file, bytes).catch(() => null));
+    if (picture === null) {
       damagedIds.push(file.id);
-    } else if (shown.has(file.id)) {
-      pictures.set(file.id, await thumbnail(file, bytes));
+    } else if (picture) {
+      pictures.set(file.id, picture);
     }
   });
   return { pictures, damagedIds };

@@ -5,15 +5,24 @@ import {
   sealPagePath,
 } from '@site-records/domain';
 import type { ServerContext } from '../context';
-import { pictureIds } from '../pdf/document';
+import { logFault } from '../logFault';
+import { pictureIds, type MaybeBlock, type Pill } from '../pdf/document';
 import { loadPictures } from '../files/pictures';
 import type { Printer } from '../pdf/printer';
 import { nextInChain } from './chain';
-import { sealBlocks, signatureBlocks, signersOf } from './documents/closing';
+import {
+  accountOf,
+  missingNotices,
+  ownSigner,
+  sealBlocks,
+  signatureBlocks,
+} from './documents/closing';
+import { isServerNotice } from './documents/serverNotice';
 import { sealedFiles, type Evidence } from './evidence';
 import type { Identity } from '../pdf/signature/sealingKey';
 import { restoreSince, restoresOf } from '../pdf/signature/restores';
 import { documentSourceOf } from './documentSource';
+import type { Job } from './jobs';
 import type { Sealable } from './sealable';
 import {
   RECORD_FORMAT,
@@ -40,21 +49,42 @@ export class DamagedFiles extends Error {
   }
 }
 
+/** After this many failed attempts, pages that still cannot be drawn are left out, so that the record has its seal. */
+const ATTEMPTS_IN_FULL = 3;
+
+const UNDRAWN: MaybeBlock = {
+  kind: 'notice',
+  tone: 'fail',
+  lines: [
+    'The server could not draw this record’s pages. The whole of what was signed is in the attached file.',
+  ],
+};
+
+const PROOF_MISSING: Pill = {
+  pill: 'Signed, with proof missing',
+  tone: 'hold',
+};
+
 /** The signed PDF that would be the next in its project. Nothing is stored. */
 export async function buildSeal(
   { context, printer, identity }: SealingTools,
   { sealable, record, evidence }: Subject,
-  pdfId: string,
+  { draftId: pdfId, failures }: Job,
 ) {
   const { ledger, blobs, db, installation, settings } = context;
-  const source = await documentSourceOf(ledger.read(record.companyId), record);
-  const { company, project } = source;
-  const described = await sealable.describe(record, source);
-  const signers = signersOf(record, company, described.signers);
-  const blocks = [
-    ...described.document.blocks,
-    ...signatureBlocks(record, signers, project.timeZone),
+  // Taken first, so that the PDF tells all that the server held at this time.
+  const sealedAt = new Date().toISOString();
+  const now = await documentSourceOf(ledger.read(record.companyId), record);
+  const { reader, company } = now;
+  const project = { ...now.project, ...record.projectAsSigned };
+  const described = await sealable.describe(record, { ...now, project });
+  const account = await accountOf(reader, record);
+  const signers = [
+    { ...ownSigner(record, company, account), follows: described.follows },
+    ...(described.signers ?? []),
   ];
+  const signatures = signatureBlocks(record, signers, project.timeZone);
+  const blocks = [...described.document.blocks, ...signatures];
   const { pictures, damagedIds } = await loadPictures(
     blobs,
     evidence.flatMap(({ file }) => (file?.uploaded ? [file] : [])),
@@ -68,16 +98,19 @@ export async function buildSeal(
     throw new DamagedFiles(unexcused.map(file => file.id));
   }
 
+  const missing = missingNotices(files, project.timeZone);
+  const notices = [...blocks, ...missing].filter(isServerNotice);
+
   const { epoch } = installation;
   const series = { companyId: company.id, projectId: project.id, epoch };
-  const restores = await restoresOf(source.reader, project.id);
+  const restores = await restoresOf(reader, project.id);
   const seal = {
     id: newId(),
     pdfId,
     reissued: !!restoreSince(record, restores),
     epoch,
     ...(await nextInChain(db, series)),
-    sealedAt: new Date().toISOString(),
+    sealedAt,
   };
   const { name, siteAddress, timeZone } = project;
   const sealed: SealedRecord = {
@@ -89,6 +122,8 @@ export async function buildSeal(
     title: described.title ?? sealable.type.title(record),
     table: sealable.type.table,
     record,
+    account,
+    notices: notices.map(notice => notice.headline),
     signers: signers.map(one => ({
       role: one.role,
       name: one.name,
@@ -103,19 +138,37 @@ export async function buildSeal(
     fingerprint: identity.fingerprint,
   };
   const link = settings.publicUrl && settings.publicUrl + sealPagePath(seal.id);
-  const pdf = await printer.run('seal', {
-    document: {
-      ...described.document,
-      pageMark: dotted(
-        seal.reissued && 'Reissue',
-        `Seal ${seal.number} in this project`,
-      ),
-      blocks: [...blocks, ...sealBlocks(sealed, { ...proof, link })],
-    },
-    pictures,
-    recordJson,
-    sealedAt: seal.sealedAt,
-    identity,
+  const { badge } = described.document;
+  const unsigned = files.some(file => file.missing && file.kind !== 'photo');
+  const print = (shown: MaybeBlock[]) =>
+    printer.run('seal', {
+      document: {
+        ...described.document,
+        badge: unsigned && badge?.tone === 'pass' ? PROOF_MISSING : badge,
+        pageMark: dotted(
+          seal.reissued && 'Reissue',
+          `Seal ${seal.number} in this project`,
+        ),
+        blocks: [
+          ...shown,
+          ...missing,
+          ...sealBlocks(sealed, { ...proof, link }),
+        ],
+      },
+      pictures,
+      recordJson,
+      sealedAt,
+      identity,
+    });
+  const pdf = await print(blocks).catch(error => {
+    if (failures < ATTEMPTS_IN_FULL) {
+      throw error;
+    }
+    logFault(`Drawing ${sealed.table} ${record.id}`, error);
+    const headlines = described.document.blocks
+      .filter(isServerNotice)
+      .map(notice => ({ ...notice, lines: [notice.headline] }));
+    return print([UNDRAWN, ...headlines, ...signatures]);
   });
   return { pdf, sealed, proof, series };
 }

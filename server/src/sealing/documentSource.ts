@@ -1,13 +1,9 @@
-import {
-  companyType,
-  projectType,
-  refuse,
-  type RecordReader,
-} from '@site-records/domain';
+import { companyType, projectType, refuse } from '@site-records/domain';
+import type { StoredRecords } from '../storage/storedRecords';
 import type { DocumentSource } from './sealable';
 
 export async function documentSourceOf(
-  reader: RecordReader,
+  reader: StoredRecords,
   { companyId, projectId }: { companyId: string; projectId: string },
 ): Promise<DocumentSource> {
   const company = await reader.get(companyType, companyId);

@@ -5,6 +5,7 @@ import {
   memberName,
   memberType,
   missingPhotosType,
+  type FileKind,
   type RecordType,
   type SiteFile,
 } from '@site-records/domain';
@@ -14,9 +15,11 @@ import type { SealedFile, SignedRecord } from '../pdf/signature/sealedRecord';
 /** A file that a signed record names. */
 export interface Evidence {
   id: string;
+  /** What the record takes it for. */
+  kind: FileKind;
   /** Absent until its device has announced it. */
   file: SiteFile | undefined;
-  /** Set for a photo that an admin has declared missing. It counts only if the photo really is. */
+  /** Set where an admin has declared it missing. It counts only if the file really is. */
   excuse: SealedFile['missing'];
 }
 
@@ -41,10 +44,11 @@ export async function evidenceOf(
     declared.fileIds.forEach(id => excuses.set(id, excuse));
   }
   return Promise.all(
-    links.map(async ({ id, fileKinds }) => ({
+    links.map(async ({ id, fileKinds: [kind = 'photo'] }) => ({
       id,
+      kind,
       file: await reader.get(fileType, id),
-      excuse: (fileKinds.includes('photo') && excuses.get(id)) || null,
+      excuse: excuses.get(id) ?? null,
     })),
   );
 }
@@ -56,9 +60,9 @@ export const sealedFiles = (
   evidence: readonly Evidence[],
   damagedIds: readonly string[],
 ): SealedFile[] =>
-  evidence.map(({ id, file, excuse }) => ({
+  evidence.map(({ id, kind, file, excuse }) => ({
     id,
-    kind: file?.kind ?? 'photo',
+    kind: file?.kind ?? kind,
     sha256: file?.sha256 ?? null,
     missing: file?.uploaded && !damagedIds.includes(id) ? null : excuse,
   }));

@@ -55,7 +55,7 @@ async function issue(
 export async function sealRecord(tools: SealingTools, job: Job): Promise<void> {
   const subject = await readySubject(tools.context, job);
   if (subject) {
-    const built = await buildSeal(tools, subject, job.draftId);
+    const built = await buildSeal(tools, subject, job);
     await issue(tools.context, job, subject, built);
   }
 }

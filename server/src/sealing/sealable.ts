@@ -1,17 +1,19 @@
-import type {
-  Company,
-  Project,
-  RecordReader,
-  RecordType,
-} from '@site-records/domain';
+import type { Company, Project, RecordType } from '@site-records/domain';
 import type { Paragraph, PdfDocument } from '../pdf/document';
 import type { SignedRecord } from '../pdf/signature/sealedRecord';
+import type { StoredRecords } from '../storage/storedRecords';
 
 /** What a document's description can draw on. */
 export interface DocumentSource {
-  reader: RecordReader;
+  reader: StoredRecords;
   company: Company;
   project: Project;
+}
+
+export interface Moment {
+  /** Follows "before": "this ITP was started". */
+  what: string;
+  at: string;
 }
 
 export interface Signer {
@@ -21,6 +23,8 @@ export interface Signer {
   signedAt: string;
   signatureImageId: string | null;
   details?: Paragraph[];
+  /** What must have come before the signature. */
+  follows?: Moment[];
 }
 
 export interface Description {
@@ -28,6 +32,8 @@ export interface Description {
   title?: string;
   /** The signatures and the seal are added after its blocks. */
   document: PdfDocument;
+  /** What must have come before the record's own signature. */
+  follows: Moment[];
   /** Any besides the record's own. */
   signers?: Signer[];
   /** Goes into record.json: what the pages print that the record itself does not hold. */

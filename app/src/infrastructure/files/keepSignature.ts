@@ -1,3 +1,4 @@
+import { projectType } from '@site-records/domain';
 import type { Device } from '../di/device';
 
 export interface Signature {
@@ -8,13 +9,19 @@ export interface Signature {
 
 /** Stores a signature, and returns the fields that lock a record with it. */
 export async function keepSignature(
-  { files, platform }: Device,
+  { files, platform, records }: Device,
   projectId: string,
   { signerName, png }: Signature,
 ) {
+  const project = await records.get(projectType, projectId);
   return {
     locked: true,
     signerName,
+    projectAsSigned: project && {
+      name: project.name,
+      siteAddress: project.siteAddress,
+      timeZone: project.timeZone,
+    },
     signedAt: platform.now().toISOString(),
     signatureImageId: await files.keep(projectId, 'signature', png),
   };

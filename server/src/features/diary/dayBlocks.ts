@@ -25,13 +25,22 @@ import { photoNumbers } from '../../sealing/documents/checklist';
 export interface Page {
   date: string;
   timeZone: string;
+  /** The server's remarks on lines that a device sent. */
+  marks?: ReadonlyMap<DiaryLine, Paragraph[]>;
+  /** The server's own, to print in place of those that a device sent. */
+  totals?: Totals;
 }
 
-/** A day as it stands, or as it was signed. */
-export interface PrintedDay extends DayLines {
+interface Totals {
   workforce: number | null;
   delayMinutes: number;
 }
+
+/** A day as it stands, or as it was signed. */
+export type PrintedDay = DayLines & Totals;
+
+const marksOn = (line: DiaryLine | undefined, { marks }: Partial<Page>) =>
+  (line && marks?.get(line)) ?? [];
 
 const CAPTION_CHARACTERS = 60;
 
@@ -74,7 +83,13 @@ export function lineBlocks(
     }
     return [
       [clockOf(line, page)],
-      [strong(line.title), line.detail, ...row.remarks, numbers],
+      [
+        strong(line.title),
+        line.detail,
+        ...row.remarks,
+        ...marksOn(line, page),
+        numbers,
+      ],
       row.origin,
     ];
   });
@@ -90,22 +105,36 @@ export const entryRow = (line: DiaryLine, { date, timeZone }: Page): Row => ({
   origin: [line.byName, warning(provenance(line, date, timeZone))],
 });
 
-export function dayFigures(day: PrintedDay): Fact[] {
+export function dayFigures(day: PrintedDay, page: Partial<Page> = {}): Fact[] {
   const weather = day.facts.find(({ kind }) => kind === 'weather');
-  const blank = quiet('Not recorded');
+  const total = (text: (totals: Totals) => string, blank: string) => {
+    const [own, signed] = [text(page.totals ?? day), text(day)];
+    return [
+      own || quiet(blank),
+      own !== signed && warning(`The signer’s device gave ${signed || 'none'}`),
+    ];
+  };
   return [
-    { label: 'Weather', lines: [weather?.detail ?? blank] },
+    {
+      label: 'Weather',
+      lines: [
+        weather?.detail ?? quiet('Not recorded'),
+        ...marksOn(weather, page),
+      ],
+    },
     {
       label: 'Workforce',
-      lines: [day.workforce === null ? blank : peopleText(day.workforce)],
+      lines: total(
+        ({ workforce }) => (workforce === null ? '' : peopleText(workforce)),
+        'Not recorded',
+      ),
     },
     {
       label: 'Delay',
-      lines: [
-        day.delayMinutes > 0
-          ? hoursText(day.delayMinutes)
-          : quiet('None recorded'),
-      ],
+      lines: total(
+        ({ delayMinutes }) => (delayMinutes > 0 ? hoursText(delayMinutes) : ''),
+        'None recorded',
+      ),
     },
   ];
 }
@@ -116,7 +145,11 @@ const isAtGate = ({ table }: DiaryLine) => table === siteAttendanceType.table;
 const gateTable = (lines: readonly DiaryLine[], page: Page): MaybeBlock => ({
   kind: 'table',
   columns: columnsOf('Sign-ins and inductions', 'Company'),
-  rows: lines.map(line => [[clockOf(line, page)], [line.title], [line.detail]]),
+  rows: lines.map(line => [
+    [clockOf(line, page)],
+    [line.title, ...marksOn(line, page)],
+    [line.detail],
+  ]),
 });
 
 /** `before` goes in the row of figures, ahead of the day's own. */
@@ -128,12 +161,13 @@ export function dayBlocks(
   const listed = day.facts.filter(
     ({ kind }) => !['weather', 'noWork'].includes(kind),
   );
+  const noWork = day.facts.find(({ kind }) => kind === 'noWork');
   return [
-    { kind: 'facts', facts: [...before, ...dayFigures(day)] },
-    day.facts.some(({ kind }) => kind === 'noWork') && {
+    { kind: 'facts', facts: [...before, ...dayFigures(day, page)] },
+    noWork && {
       kind: 'notice',
       tone: 'quiet',
-      lines: [strong('No work on site')],
+      lines: [strong('No work on site'), ...marksOn(noWork, page)],
     },
     {
       kind: 'table',
@@ -144,7 +178,7 @@ export function dayBlocks(
       ],
       rows: listed.map(fact => [
         [strong(fact.title)],
-        fact.detail.split('\n'),
+        [...fact.detail.split('\n'), ...marksOn(fact, page)],
         [fact.kind === 'register' ? 'Sign-in register' : fact.byName],
       ]),
     },

@@ -4,7 +4,6 @@ import {
   formatDay,
   type DiaryRange,
 } from '@site-records/domain';
-import type { Database } from '../../storage/database/schema';
 import { quiet, type PdfDocument } from '../../pdf/document';
 import { timeWithOffset } from '../../pdf/wording';
 import type { DocumentSource } from '../../sealing/sealable';
@@ -25,7 +24,7 @@ const BLOCKS = { diary: diaryBlocks, delays: delayBlocks };
 export async function describeRange(
   range: DiaryRange,
   source: DocumentSource,
-  db: Database,
+  _db?: unknown,
 ): Promise<PdfDocument> {
   const { report, first, last } = range;
   const { company, project } = source;
@@ -45,7 +44,7 @@ export async function describeRange(
           ),
         ],
       },
-      ...(await BLOCKS[report](await readDays(range, source, db), source)),
+      ...(await BLOCKS[report](await readDays(range, source), source)),
     ],
   };
 }

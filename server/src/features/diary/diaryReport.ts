@@ -5,7 +5,7 @@ import {
   type SiteDay,
 } from '@site-records/domain';
 import { quiet, strong, type MaybeBlock } from '../../pdf/document';
-import { signatureBlocks, signersOf } from '../../sealing/documents/closing';
+import { ownSigner, signatureBlocks } from '../../sealing/documents/closing';
 import type { DocumentSource } from '../../sealing/sealable';
 import { addendaBlocks, dayBlocks } from './dayBlocks';
 import { longDay } from './sealableDay';
@@ -29,17 +29,18 @@ export const NOT_SIGNED: MaybeBlock = {
 
 async function signoffBlocks(
   signoff: DiarySignoff,
-  { date, timeZone, signoffs }: SiteDay,
+  day: SiteDay,
   source: DocumentSource,
 ): Promise<MaybeBlock[]> {
-  const page = { date, timeZone };
+  const { date, timeZone, signoffs } = day;
+  const page = { date, timeZone, totals: standing(day) };
   const isAddendum = signoff.follows.length > 0;
   return [
     { kind: 'notice', tone: 'pass', lines: [signedLine(signoff, timeZone)] },
     ...(isAddendum
       ? addendaBlocks(addendaSignedBy(signoff, signoffs), page)
       : dayBlocks(signoff, page)),
-    ...signatureBlocks(signoff, signersOf(signoff, source.company), timeZone),
+    ...signatureBlocks(signoff, [ownSigner(signoff, source.company)], timeZone),
     { kind: 'text', lines: await sealLines(signoff, source) },
   ];
 }

@@ -9,15 +9,12 @@ import {
   type DiaryRange,
   type SiteDay,
 } from '@site-records/domain';
-import type { Database } from '../../storage/database/schema';
 import type { DocumentSource } from '../../sealing/sealable';
-import { StoredRecords } from '../../storage/storedRecords';
 
 /** The days that a report prints: every day of a diary, and only the delayed days of a delay report. */
 export async function readDays(
   range: DiaryRange,
   { project, reader: stored }: DocumentSource,
-  db: Database,
 ): Promise<SiteDay[]> {
   const dates = datesOfRange(range);
   const reader = new RecordOverlay(stored);
@@ -30,10 +27,7 @@ export async function readDays(
     timeZone,
   );
   const byDate = sourcesByDate(
-    await new StoredRecords(db, project.companyId).aroundDiary(
-      project.id,
-      span,
-    ),
+    await stored.aroundDiary(project.id, span),
     span,
     timeZone,
   );
@@ -50,4 +44,10 @@ export async function readDays(
     }
   }
   return days.filter(day => range.report === 'diary' || day.delays.length > 0);
+}
+
+export async function readDay(date: string, source: DocumentSource) {
+  const range = { report: 'diary', first: date, last: date } as const;
+  const [day] = await readDays(range, source);
+  return day as SiteDay;
 }

@@ -1,6 +1,12 @@
-import { sealType, spacedHash, type DiarySignoff } from '@site-records/domain';
+import {
+  sealType,
+  spacedHash,
+  type DiarySignoff,
+  type RecordReader,
+} from '@site-records/domain';
 import { mono, quiet, strong, type Paragraph } from '../../pdf/document';
 import { timeWithOffset } from '../../pdf/wording';
+import { accountLine, accountOf } from '../../sealing/documents/closing';
 import type { DocumentSource } from '../../sealing/sealable';
 
 export const signedText = (
@@ -8,14 +14,21 @@ export const signedText = (
   timeZone: string,
 ) => `${signerName}, ${timeWithOffset(signedAt ?? createdAt, timeZone)}`;
 
-/** When a sign-off reached the server, and which sealed PDF a report can be checked against. */
+export const signersAccount = async (
+  signoff: DiarySignoff,
+  reader: RecordReader,
+) => accountLine(await accountOf(reader, signoff));
+
+/** Who sent a sign-off, when it reached the server, and which sealed PDF a report can be checked against. */
 export async function sealLines(
-  { id, pdfId, receivedAt }: DiarySignoff,
+  signoff: DiarySignoff,
   { reader, project }: DocumentSource,
 ): Promise<Paragraph[]> {
+  const { id, pdfId, receivedAt } = signoff;
   const seals = await reader.list(sealType, { by: { recordId: id } });
   const seal = seals.find(one => one.pdfId === pdfId);
   return [
+    await signersAccount(signoff, reader),
     receivedAt &&
       quiet(
         `Received by the server: ${timeWithOffset(receivedAt, project.timeZone)}`,

@@ -1,70 +1,103 @@
 import {
-  defectType,
+  fileType,
   itpStageResultType,
-  itpType,
-  stageResultId,
   tallyResults,
-  type Defect,
   type ItpStageResult,
   type RecordReader,
 } from '@site-records/domain';
-import type { LinkedDefect } from '../../sealing/documents/checklist';
+import {
+  linkedDefect,
+  readHeldAgainst,
+  readUnseenFails,
+  signersOwnWork,
+} from '../../sealing/documents/heldAgainst';
+import { readLot, type Inspection, type Lot } from './itpLot';
 
-function asItStood(defect: Defect, at: string): LinkedDefect {
-  const step = defect.history.findLast(entry => entry.at <= at);
+async function earlierStage(
+  { stage, result }: Inspection['stages'][number],
+  reader: RecordReader,
+) {
+  const done = result?.locked ? result : undefined;
+  const refusedCertificates = [];
+  for (const { party, certificateId } of done?.countersignatures ?? []) {
+    if (certificateId && (await reader.get(fileType, certificateId))?.refused) {
+      refusedCertificates.push(party);
+    }
+  }
   return {
-    id: defect.id,
-    itemId: defect.sourceItemId,
-    title: defect.title,
-    status: step?.status ?? 'open',
+    title: stage.title,
+    holdPoint: stage.holdPoint,
+    signedAt: done?.signedAt ?? null,
+    failedItems: done ? tallyResults(done.results).fail : 0,
+    unseenFails:
+      done && stage.holdPoint
+        ? (await readUnseenFails(reader, done)).length
+        : 0,
+    refusedCertificates,
   };
 }
 
-/** What surrounded a stage when it was signed. Anything dated later is left out, however late the PDF is made. */
+/** The lot's failed items and open defects, but for those that this stage's own pages show. */
+function openOnLot({ family, lotFailures }: Lot, signed: ItpStageResult) {
+  const isOwn = (itpId: string | null, stageId: string | null) =>
+    itpId === signed.itpId && stageId === signed.stageId;
+  const failures = lotFailures.flatMap(({ stageId, itemId, fails }) => {
+    const fail = fails.find(
+      one => !one.clearedBy && !isOwn(one.itpId, stageId),
+    );
+    const { itp } = family.find(one => one.itp.id === fail?.itpId) ?? {};
+    const stage = itp?.stages.find(({ id }) => id === stageId);
+    const item = stage?.items.find(({ id }) => id === itemId);
+    return itp && stage && item
+      ? [
+          {
+            reference: itp.reference,
+            stage: stage.title,
+            item: item.text,
+            unseenBySigner: !!fail?.unseen,
+          },
+        ]
+      : [];
+  });
+  const defects = family
+    .flatMap(one => one.defects)
+    .filter(one => one.status !== 'closed')
+    .filter(one => !isOwn(one.sourceItpId, one.sourceStageId))
+    .map(linkedDefect)
+    .map(({ id, title, status }) => ({ id, title, status }));
+  return { failures, defects };
+}
+
+/** What the server holds around a signed stage now. No device's clock chooses any of it. */
 export async function stageContext(
   signed: ItpStageResult,
   reader: RecordReader,
 ) {
-  const at = signed.signedAt ?? signed.createdAt;
-  const itp = await reader.get(itpType, signed.itpId);
-  const index = itp?.stages.findIndex(({ id }) => id === signed.stageId) ?? -1;
-  const stage = itp?.stages[index];
-  if (!itp || !stage) {
-    throw new Error(`The ITP of stage ${signed.id} is not stored.`);
+  const lot = await readLot(reader, signed.itpId);
+  const { itp, stages } = lot.first;
+  const index = itp.stages.findIndex(({ id }) => id === signed.stageId);
+  const stage = itp.stages[index];
+  if (!stage) {
+    throw new Error(`The ITP of stage ${signed.id} has no such stage.`);
   }
-  const earlierStages = [];
-  for (const [before, one] of itp.stages.slice(0, index).entries()) {
-    const id = stageResultId(itp.id, one.id);
-    const result = await reader.get(itpStageResultType, id);
-    // A hold point is always signed first, whatever the devices' clocks said.
-    const inTime =
-      one.holdPoint ||
-      (stage.holdPoint && before === index - 1) ||
-      (result?.signedAt ?? at) <= at;
-    const done = result?.locked && inTime ? result : undefined;
-    earlierStages.push({
-      title: one.title,
-      holdPoint: one.holdPoint,
-      signedAt: done?.signedAt ?? null,
-      failedItems: done ? tallyResults(done.results).fail : 0,
-    });
-  }
-  const defects = (
-    await reader.list(defectType, { by: { sourceItpId: itp.id } })
-  )
-    .filter(one => one.sourceStageId === stage.id && one.createdAt <= at)
-    .sort((a, b) => a.createdAt.localeCompare(b.createdAt))
-    .map(defect => asItStood(defect, at));
-  const previous =
-    itp.previousItpId && (await reader.get(itpType, itp.previousItpId));
+  const earlierStages = await Promise.all(
+    stages.slice(0, index).map(one => earlierStage(one, reader)),
+  );
+  const defects = lot.first.defects.filter(
+    one => one.sourceStageId === stage.id,
+  );
+  const previous = lot.family.find(
+    one => one.itp.id === itp.previousItpId,
+  )?.itp;
   const { id, reference, name, location, templateId, templateVersion } = itp;
-  return {
+  const context = {
     itp: { id, reference, name, location, templateId, templateVersion },
     stage,
     stageNumber: index + 1,
     stageCount: itp.stages.length,
     earlierStages,
-    defects,
+    ...(await readHeldAgainst(reader, itpStageResultType, signed, defects)),
+    openOnLot: openOnLot(lot, signed),
     reinspectionOf: previous
       ? {
           id: previous.id,
@@ -75,6 +108,14 @@ export async function stageContext(
         }
       : null,
   };
+  const began = { what: 'this ITP was started', at: itp.createdAt };
+  const releases = earlierStages.flatMap(({ holdPoint, signedAt: at }, i) =>
+    at && (holdPoint || (stage.holdPoint && i === index - 1))
+      ? [{ what: `stage ${i + 1} was signed`, at }]
+      : [],
+  );
+  const follows = [began, ...releases, ...signersOwnWork(signed, defects)];
+  return { context, began, follows };
 }
 
-export type StageContext = Awaited<ReturnType<typeof stageContext>>;
+export type StageContext = Awaited<ReturnType<typeof stageContext>>['context'];

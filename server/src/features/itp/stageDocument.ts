@@ -1,31 +1,26 @@
 import {
   ATTENDANCE,
-  counted,
   dotted,
   fileType,
   formatAtSite,
   itpStageResultType,
+  nameOfMember,
   REINSPECTION_SCOPES,
   spacedHash,
   type Countersignature,
   type ItpStageResult,
   type Stage,
 } from '@site-records/domain';
-import {
-  mono,
-  quiet,
-  strong,
-  type MaybeBlock,
-  type Photo,
-} from '../../pdf/document';
+import { mono, quiet, type MaybeBlock, type Photo } from '../../pdf/document';
 import { timeWithOffset } from '../../pdf/wording';
 import type { DocumentSource, Sealable, Signer } from '../../sealing/sealable';
 import {
   checklistBlocks,
-  defectLine,
   outcomeBadge,
   outcomeText,
 } from '../../sealing/documents/checklist';
+import { heldBadge, heldNotices } from '../../sealing/documents/heldAgainst';
+import { lotNotices } from './lotNotices';
 import { stageContext, type StageContext } from './stageContext';
 
 /** "Pre-pour (hold point)" */
@@ -86,34 +81,22 @@ function facts(
   };
 }
 
-function earlierFailures({ earlierStages }: StageContext): MaybeBlock {
-  const lines = earlierStages.flatMap((one, index) =>
-    one.holdPoint && one.failedItems > 0
-      ? [
-          [
-            strong(`Stage ${index + 1}, `),
-            strong(one.title),
-            `: this earlier hold point was signed with ${counted(
-              one.failedItems,
-              'failed item',
-            )}.`,
-          ],
-        ]
-      : [],
-  );
-  return lines.length > 0 && { kind: 'notice', tone: 'hold', lines };
-}
-
 async function countersigner(
   one: Countersignature,
   { reader }: DocumentSource,
 ): Promise<{ signer: Signer; photos: Photo[] }> {
   const { name, signedAt, signatureImageId, certificateId } = one;
-  const file = certificateId && (await reader.get(fileType, certificateId));
+  const sent = await reader.get(
+    fileType,
+    certificateId ?? signatureImageId ?? '',
+  );
+  const file = certificateId && sent;
+  const sender = await nameOfMember(reader, sent?.createdBy);
   const details = [
     [one.role, ', ', one.company],
     one.party !== one.role && ['Signing as ', one.party],
     !!one.registration && ['Registration ', one.registration],
+    !!sender && [certificateId ? 'Attached by ' : 'On the device of ', sender],
     ...(file
       ? [quiet('SHA-256 of the certificate:'), mono(spacedHash(file.sha256))]
       : []),
@@ -133,24 +116,27 @@ async function countersigner(
 export const sealableStage: Sealable<ItpStageResult> = {
   type: itpStageResultType,
   async describe(signed, source) {
-    const context = await stageContext(signed, source.reader);
-    const { itp, stage, stageNumber, stageCount, defects } = context;
+    const { context, began, follows } = await stageContext(
+      signed,
+      source.reader,
+    );
+    const { itp, stage, stageNumber, stageCount } = context;
     const { results } = signed;
     const title = dotted(itp.name, itp.location);
     const others = await Promise.all(
       signed.countersignatures.map(one => countersigner(one, source)),
     );
-    const itemIds = new Set(stage.items.map(item => item.id));
+    const prefix = `${stageNumber}.`;
     const checklist = await checklistBlocks(
-      { items: stage.items, results, prefix: `${stageNumber}.`, defects },
+      { items: stage.items, results, prefix, held: context },
       source,
     );
-    const unplaced = defects.filter(one => !itemIds.has(one.itemId ?? ''));
     const subtitle = `Stage ${stageNumber} of ${stageCount}: ${stageName(stage)}`;
     return {
       title: dotted(title, subtitle),
       context,
-      signers: others.map(one => one.signer),
+      follows,
+      signers: others.map(({ signer }) => ({ ...signer, follows: [began] })),
       document: {
         eyebrow: dotted(
           source.company.name,
@@ -159,16 +145,13 @@ export const sealableStage: Sealable<ItpStageResult> = {
         ),
         title,
         subtitle,
-        badge: outcomeBadge(results),
+        badge: heldBadge(context, results) ?? outcomeBadge(results),
         footer: dotted(source.project.name, title, `Stage ${stageNumber}`),
         blocks: [
           facts(signed, context, source),
-          earlierFailures(context),
+          ...heldNotices(context, stage.items, prefix),
+          ...lotNotices(context),
           ...checklist,
-          unplaced.length > 0 && {
-            kind: 'text',
-            lines: unplaced.map(defectLine),
-          },
           { kind: 'photos', photos: others.flatMap(one => one.photos) },
         ],
       },

@@ -1,4 +1,5 @@
 import {
+  defectType,
   dotted,
   formatAtSite,
   safetyWalkType,
@@ -11,20 +12,35 @@ import {
   outcomeBadge,
   outcomeText,
 } from '../../sealing/documents/checklist';
+import {
+  heldBadge,
+  heldNotices,
+  readHeldAgainst,
+  signersOwnWork,
+} from '../../sealing/documents/heldAgainst';
 
 export const sealableWalk: Sealable<SafetyWalk> = {
   type: safetyWalkType,
   async describe(walk, source) {
-    const { name, results, createdAt } = walk;
-    const { company, project } = source;
+    const { name, items, results, createdAt } = walk;
+    const { reader, company, project } = source;
     const day = formatAtSite(createdAt, project.timeZone, 'D MMMM YYYY');
+    const defects = await reader.list(defectType, {
+      by: { sourceWalkId: walk.id },
+    });
+    const held = await readHeldAgainst(reader, safetyWalkType, walk, defects);
     return {
+      context: held,
+      follows: [
+        { what: 'this walk was started', at: createdAt },
+        ...signersOwnWork(walk, defects),
+      ],
       title: dotted(name, day),
       document: {
         eyebrow: dotted(company.name, 'Safety walk'),
         title: name,
         subtitle: day,
-        badge: outcomeBadge(results),
+        badge: heldBadge(held, results) ?? outcomeBadge(results),
         footer: dotted(project.name, name, day),
         blocks: [
           {
@@ -38,7 +54,8 @@ export const sealableWalk: Sealable<SafetyWalk> = {
               { label: 'Outcome', lines: [outcomeText(results)] },
             ],
           },
-          ...(await checklistBlocks(walk, source)),
+          ...heldNotices(held, items),
+          ...(await checklistBlocks({ items, results, held }, source)),
         ],
       },
     };

@@ -8,9 +8,15 @@ export type SignedRecord = SiteRecord & SignOff & { projectId: string };
 export interface SealedFile {
   id: string;
   kind: string;
-  /** Null only for a missing photo of which the server never heard. */
+  /** Null only for a missing file of which the server never heard. */
   sha256: string | null;
   missing: { declaredBy: string; declaredAt: string; reason: string } | null;
+}
+
+export interface Account {
+  id: string;
+  name: string;
+  email: string;
 }
 
 /** A restore of the server from a backup. */
@@ -39,10 +45,15 @@ export interface SealedRecord {
   /** Oldest first. They account for seals that earlier series lack. */
   restores: Restore[];
   company: { id: string; name: string };
+  /** As it was at signing. */
   project: { id: string; name: string; siteAddress: string; timeZone: string };
   title: string;
   table: string;
   record: SignedRecord;
+  /** The member who sent the signature, whatever name they typed. Release 0.1.0 left it out. */
+  account?: Account;
+  /** The headline of each notice that the server printed. Release 0.1.0 left them out. */
+  notices?: string[];
   /** Everyone who signed, the record's own signer first. */
   signers: { role: string; name: string; signedAt: string }[];
   /** Whatever else the pages print, such as the checklist's wording. */

@@ -1,6 +1,5 @@
 import {
   counted,
-  DEFECT_STATUSES,
   dotted,
   fileType,
   limitsText,
@@ -10,7 +9,6 @@ import {
   resultsByItem,
   tallyResults,
   type ChecklistItem,
-  type DefectStatus,
   type ItemOutcome,
   type ItemResult,
 } from '@site-records/domain';
@@ -25,21 +23,14 @@ import {
 } from '../../pdf/document';
 import { timeWithOffset } from '../../pdf/wording';
 import type { DocumentSource } from '../sealable';
-
-/** A defect raised on an item, as it stood at signing. */
-export interface LinkedDefect {
-  id: string;
-  itemId: string | null;
-  title: string;
-  status: DefectStatus;
-}
+import { remarksOn, type HeldAgainst } from './heldAgainst';
 
 export interface Checklist {
   items: readonly ChecklistItem[];
   results: readonly ItemResult[];
   /** Goes before each item's number: "2." */
   prefix?: string;
-  defects?: readonly LinkedDefect[];
+  held: HeldAgainst;
 }
 
 const TONES: Record<ItemOutcome, Tone> = {
@@ -61,11 +52,6 @@ export function outcomeBadge(results: readonly ItemResult[]): Pill {
     : { pill: 'Signed with no failed items', tone: 'pass' };
 }
 
-export const defectLine = ({ status, title }: LinkedDefect): Paragraph => [
-  `Defect ${DEFECT_STATUSES[status].toLowerCase()} at signing: `,
-  title,
-];
-
 function readingLine(item: ChecklistItem, reading: number | null): Paragraph {
   return (
     reading !== null && [
@@ -84,7 +70,7 @@ export function photoNumbers(first: number, count: number): Paragraph {
 
 /** The table of items and outcomes, then the photos, numbered to match. */
 export async function checklistBlocks(
-  { items, results, prefix = '', defects = [] }: Checklist,
+  { items, results, prefix = '', held }: Checklist,
   { reader, project }: DocumentSource,
 ): Promise<Block[]> {
   const byItem = resultsByItem(results);
@@ -101,7 +87,7 @@ export async function checklistBlocks(
       [
         readingLine(item, reading ?? null),
         note,
-        ...defects.filter(one => one.itemId === item.id).map(defectLine),
+        ...remarksOn(held, item.id),
         photoNumbers(photos.length + 1, photoIds.length),
       ],
     ]);

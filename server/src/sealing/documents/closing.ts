@@ -2,58 +2,68 @@ import {
   counted,
   dotted,
   grouped,
-  LIMITS,
+  looseName,
+  memberName,
+  memberType,
   spacedHash,
   type Company,
+  type RecordReader,
 } from '@site-records/domain';
-import { mono, quiet, strong, type MaybeBlock } from '../../pdf/document';
+import {
+  mono,
+  quiet,
+  strong,
+  type MaybeBlock,
+  type Paragraph,
+} from '../../pdf/document';
 import { timeWithOffset } from '../../pdf/wording';
 import { restoreInWords, restoreSince } from '../../pdf/signature/restores';
 import type { Signer } from '../sealable';
+import { serverNotice } from './serverNotice';
+import { clockNotice, impossibleTimes } from './timeNotices';
 import type {
+  Account,
+  SealedFile,
   SealedRecord,
   SignedRecord,
 } from '../../pdf/signature/sealedRecord';
 import { RECORD_FILE } from '../../pdf/signature/sealedRecord';
 
-export const signersOf = (
-  record: SignedRecord,
-  company: Company,
-  others: Signer[] = [],
-): Signer[] => [
-  {
-    role: 'Signed by',
-    name: record.signerName ?? '',
-    signedAt: record.signedAt ?? record.createdAt,
-    signatureImageId: record.signatureImageId,
-    details: [company.name],
-  },
-  ...others,
+/** The member who sent a record's signature. */
+export async function accountOf(
+  reader: RecordReader,
+  { signedBy, createdBy }: SignedRecord,
+): Promise<Account> {
+  const id = signedBy ?? createdBy;
+  const member = await reader.get(memberType, id);
+  return {
+    id,
+    name: member ? memberName(member) : id,
+    email: member?.email ?? '',
+  };
+}
+
+export const accountLine = ({ name, email }: Account): Paragraph => [
+  'Account: ',
+  name,
+  email && ', ',
+  email,
 ];
 
-function clockNotice({ clockSkewMs }: SignedRecord): MaybeBlock {
-  const size = Math.abs(clockSkewMs ?? 0);
-  const minutes = Math.round(size / 60_000);
-  const parts = [
-    [Math.floor(minutes / 1440), 'day'],
-    [Math.floor(minutes / 60) % 24, 'hour'],
-    [minutes % 60, 'minute'],
-  ] as const;
-  const amount = parts
-    .flatMap(([count, unit]) => (count > 0 ? [counted(count, unit)] : []))
-    .join(' ');
-  const way = (clockSkewMs ?? 0) > 0 ? 'ahead of' : 'behind';
-  return (
-    size > LIMITS.clockSkewMs && {
-      kind: 'notice',
-      tone: 'hold',
-      lines: [
-        strong(`The device’s clock was ${amount} ${way} the server’s.`),
-        'Device times are printed as the device gave them.',
-      ],
-    }
-  );
-}
+export const ownSigner = (
+  record: SignedRecord,
+  company: Company,
+  account?: Account,
+): Signer => ({
+  role:
+    !account || looseName(account.name) === looseName(record.signerName ?? '')
+      ? 'Signed by'
+      : 'Signed by (name as typed)',
+  name: record.signerName ?? '',
+  signedAt: record.signedAt ?? record.createdAt,
+  signatureImageId: record.signatureImageId,
+  details: [account && accountLine(account), company.name],
+});
 
 export const signatureBlocks = (
   record: SignedRecord,
@@ -73,26 +83,36 @@ export const signatureBlocks = (
     })),
   },
   clockNotice(record),
+  impossibleTimes(record, signers, timeZone),
 ];
 
-function missingNotices({ files, project }: SealedRecord): MaybeBlock[] {
-  return [...grouped(files, file => file.missing)].map(
-    ([missing, photos]) =>
-      missing && {
-        kind: 'notice',
-        tone: 'fail',
-        lines: [
-          strong(`${counted(photos.length, 'photo')} declared missing`),
-          [
-            'By ',
-            missing.declaredBy,
-            `, ${timeWithOffset(missing.declaredAt, project.timeZone)}: `,
-            missing.reason,
-          ],
+const NOUNS: Record<string, string> = {
+  signature: 'signature',
+  photo: 'photo',
+};
+
+/** "1 signature and 2 photos" */
+const listed = (files: readonly SealedFile[]) =>
+  [...grouped(files, ({ kind }) => NOUNS[kind] ?? 'certificate')]
+    .map(([noun, some]) => counted(some.length, noun))
+    .join(' and ');
+
+export const missingNotices = (
+  files: readonly SealedFile[],
+  timeZone: string,
+) =>
+  [...grouped(files, file => file.missing)].map(
+    ([missing, some]) =>
+      missing &&
+      serverNotice('fail', `${listed(some)} declared missing`, [
+        [
+          'By ',
+          missing.declaredBy,
+          `, ${timeWithOffset(missing.declaredAt, timeZone)}: `,
+          missing.reason,
         ],
-      },
+      ]),
   );
-}
 
 function reissueNotice({
   record,
@@ -130,7 +150,6 @@ export function sealBlocks(sealed: SealedRecord, proof: Proof): MaybeBlock[] {
     mono(spacedHash(hex)),
   ];
   return [
-    ...missingNotices(sealed),
     reissueNotice(sealed),
     {
       kind: 'panel',

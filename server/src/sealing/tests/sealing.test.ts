@@ -113,12 +113,23 @@ test('only an admin can have a stage sealed without a lost photo, and the seal s
   ]);
 });
 
-test('a signature cannot be declared missing', async () => {
-  const signatureImageId = randomUUID();
-  const id = await job.sign('a', { signatureImageId });
-  await declareMissing(admin, id, signatureImageId);
-  await waitsFor(id, signatureImageId);
-});
+test.each([
+  ['never came', () => {}],
+  ['was refused', id => job.upload('signature', signatureBytes(''), id)],
+])(
+  'a signature that %s can be declared missing, and the seal says so',
+  async (_, send) => {
+    const signatureImageId = randomUUID();
+    const id = await job.sign('a', { signatureImageId });
+    await send(signatureImageId);
+    await waitsFor(id, signatureImageId);
+    await declareMissing(admin, id, signatureImageId);
+    expect(await sealedRecordOf(id)).toMatchObject({
+      files: [{ kind: 'signature', missing: { declaredBy: 'Sample Admin' } }],
+      notices: ['1 signature declared missing'],
+    });
+  },
+);
 
 test('a photo that fails its hash stops its own seal and no other, and the app is told', async () => {
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
@@ -163,7 +174,7 @@ test('a seal that could not be stored is tried again unaided', async () => {
   expect([seal.number, put.mock.calls.length]).toEqual([1, 2]);
 });
 
-test('defects are sealed as they stood at signing, however late the PDF is made', async () => {
+test('defects are sealed as they stood both when the signature arrived and when the PDF was made', async () => {
   const raise = title =>
     admin.create('defect', {
       projectId: job.projectId,
@@ -177,11 +188,24 @@ test('defects are sealed as they stood at signing, however late the PDF is made'
   const signatureImageId = randomUUID();
   const id = await job.sign('a', { signatureImageId });
   await admin.update('defect', defectId, { status: 'ready_for_check' });
-  await raise('Raised afterwards');
+  const laterId = await raise('Raised afterwards');
 
   await job.upload('signature', signatureBytes(), signatureImageId);
   expect((await sealedRecordOf(id)).context.defects).toEqual([
-    { id: defectId, itemId: '1', title: 'Honeycombing', status: 'in_progress' },
+    {
+      id: defectId,
+      itemId: '1',
+      title: 'Honeycombing',
+      statusAtReceipt: 'in_progress',
+      status: 'ready_for_check',
+    },
+    {
+      id: laterId,
+      itemId: '1',
+      title: 'Raised afterwards',
+      statusAtReceipt: null,
+      status: 'open',
+    },
   ]);
 });
 

@@ -1,0 +1,119 @@
+import {
+  asBag,
+  conflictType,
+  describeConflict,
+  dotted,
+  grouped,
+  isBlank,
+  nameOfMember,
+  rowKey,
+  rowsIn,
+  sameValue,
+  signOffFields,
+  ValueWording,
+  type Bag,
+  type Conflict,
+  type RecordReader,
+  type RecordType,
+  type SiteRecord,
+} from '@site-records/domain';
+import { serverNotice } from './serverNotice';
+
+/** What a member recorded that the server holds beside a record, and that is not on it. */
+export interface KeptApart {
+  by: string;
+  said: string;
+}
+
+export const conflictsOn = (reader: RecordReader, recordId: string) =>
+  reader.list(conflictType, { by: { recordId } });
+
+/** The values of `given` that `stands` lacks. */
+function lacking(given: Bag, stands: Bag = {}): Bag {
+  const differing = Object.entries(given).flatMap(([name, value]) => {
+    const held = stands[name];
+    const rest = Array.isArray(value)
+      ? value.filter(one => ![held].flat().some(own => sameValue(own, one)))
+      : value;
+    return isBlank(rest) || sameValue(rest, held) ? [] : [[name, rest]];
+  });
+  return Object.fromEntries(differing);
+}
+
+/** One member's changes that came after the signature, as one: their last word on each value, where it differs. */
+function lastWord(theirs: readonly Conflict[], signed: Bag): Bag {
+  const patches = [...theirs]
+    .sort((a, b) => a.arrival - b.arrival)
+    .map(({ other }) => asBag(other as object));
+  const byItem = grouped(
+    patches.flatMap(patch => rowsIn(patch.results)),
+    rowKey,
+  );
+  const stands = new Map(rowsIn(signed.results).map(row => [rowKey(row), row]));
+  const results = [...byItem].flatMap(([itemId, rows]) => {
+    const { outcome, reading, note, photoIds } = Object.assign({}, ...rows);
+    const rest = lacking(
+      { outcome, reading, note, photoIds },
+      stands.get(itemId),
+    );
+    return Object.keys(rest).length > 0 ? [{ itemId, ...rest }] : [];
+  });
+  const others = Object.entries(Object.assign({}, ...patches) as Bag).filter(
+    ([name]) => !(name in signOffFields),
+  );
+  return { ...lacking(Object.fromEntries(others), signed), results };
+}
+
+/**
+ * The record's conflicts, in words. One that someone settled before the signature is left out,
+ * and so are those on the items in `toldElsewhere`.
+ */
+export async function readKeptApart(
+  reader: RecordReader,
+  type: RecordType,
+  record: SiteRecord,
+  toldElsewhere: readonly unknown[] = [],
+): Promise<KeptApart[]> {
+  const conflicts = await conflictsOn(reader, record.id);
+  const kept: KeptApart[] = [];
+  const keep = async (memberId: string, lines: string[]) => {
+    const by = await nameOfMember(reader, memberId);
+    kept.push(...lines.map(said => ({ by, said })));
+  };
+  const late = conflicts.filter(({ reason }) => reason === 'after_signing');
+  for (const conflict of conflicts.filter(one => !late.includes(one))) {
+    const { reason, status, path, other, otherBy } = conflict;
+    const unseen = reason === 'unseen_by_signer';
+    // An unseen Fail is told elsewhere unless its author has taken it back.
+    const isTold =
+      unseen &&
+      (other === 'fail' || toldElsewhere.includes(path.split('/')[1]));
+    if ((unseen || status === 'open') && !isTold) {
+      const {
+        title,
+        other: theirs,
+        standing,
+      } = await describeConflict(reader, conflict);
+      if (!sameValue(theirs.lines, standing?.lines) || theirs.photoIds[0]) {
+        await keep(otherBy, [`${title}: ${dotted(...theirs.lines)}`]);
+      }
+    }
+  }
+  for (const [memberId, theirs] of grouped(late, one => one.otherBy)) {
+    const word = lastWord(theirs, asBag(record));
+    const results = rowsIn(word.results).filter(
+      ({ itemId }) => !toldElsewhere.includes(itemId),
+    );
+    const wording = await ValueWording.for(reader, type, asBag(record));
+    const { lines } = await wording.ofPatch(type.fields, { ...word, results });
+    await keep(memberId, lines);
+  }
+  return kept;
+}
+
+export const keptApartNotice = (kept: readonly KeptApart[]) =>
+  serverNotice(
+    'hold',
+    'The server also holds these, which are not in what was signed.',
+    kept.map(({ by, said }) => [said, ' (from ', by, ')']),
+  );
