@@ -18,7 +18,8 @@ const onNode = (displayName, testMatch, more) => ({
   ...more,
 });
 
-const services = {
+const onSharedStorage = {
+  globals: { ON_SHARED_STORAGE: true },
   globalSetup: '<rootDir>/scripts/services/start.js',
   globalTeardown: '<rootDir>/scripts/services/stop.js',
 };
@@ -52,7 +53,8 @@ module.exports = {
     '<rootDir>/app/jest.config.js',
     onPhone('ios'),
     onPhone('android'),
-    onNode('browser', ['e2e/{acceptance,journeys}/*.test.ts']),
+    onNode('acceptance', ['e2e/acceptance/*.test.ts']),
+    onNode('browser', ['e2e/journeys/*.test.ts']),
     slower('full'),
     // Every screen that a feature declares, on the native component tree.
     {
@@ -62,10 +64,12 @@ module.exports = {
       modulePathIgnorePatterns: ['<rootDir>/dist/'],
     },
     // The API tests again, and those that need it, on PostgreSQL and an S3 store.
-    onNode('postgres', ['server/**/*.test.ts', 'e2e/postgres/*.test.ts'], {
-      ...services,
-      globals: { ON_SHARED_STORAGE: true },
-    }),
+    onNode(
+      'postgres',
+      ['server/**/*.test.ts', 'e2e/postgres/*.test.ts'],
+      onSharedStorage,
+    ),
+    onNode('smoke', ['e2e/smoke/*.test.ts'], onSharedStorage),
     slower('release'),
   ],
 };

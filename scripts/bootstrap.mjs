@@ -37,8 +37,9 @@ const TASKS = {
   bench: script('bench/main.ts'),
   simulate: script('e2e/simulation/main.ts'),
   screenshots: script('e2e/screenshots/main.ts'),
-  test: jest('node', 'screens', 'ios', 'android', 'browser'),
-  'test:full': jest('full', 'sweeps', 'postgres'),
+  test: jest('node', 'screens', 'acceptance'),
+  'test:smoke': jest('smoke'),
+  'test:full': jest('browser', 'ios', 'android', 'full', 'sweeps', 'postgres'),
   'test:release': jest('release'),
 };
 
