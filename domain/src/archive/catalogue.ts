@@ -178,7 +178,9 @@ export class Catalogue implements RecordReader {
 }
 
 export const titleOf = (one: RecordWrite | undefined): string =>
-  one ? one.type.title(one.record) : '';
+  one
+    ? dotted(one.record.withdrawn && 'Withdrawn', one.type.title(one.record))
+    : '';
 
 /** Whether a field holds the id of a stage, an item or a record of any type. */
 export const isKeyField = (fields: Fields, name: string) =>

@@ -66,12 +66,16 @@ export const filesShownBy = (
     const kind = file?.kind ?? shape.fileKinds[0] ?? 'pdf';
     const sealed = id === asBag(one.record).pdfId && !!one.type.isLocked;
     const what = many ? capitalised(FILE_FORMATS[kind].noun) : label;
+    const withdrawn = one.record.withdrawnParts?.some(part =>
+      part.fileIds.includes(id),
+    );
     return {
       id,
       file,
       kind,
       sealed,
       caption: dotted(
+        withdrawn && 'Withdrawn',
         titleOf(one),
         qualifier(catalogue, one, leaf),
         !sealed && label !== 'PDF' && what,

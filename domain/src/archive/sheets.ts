@@ -6,6 +6,7 @@ import {
   isBag,
   type Bag,
   type Fields,
+  type PastEdit,
   type RecordType,
   type RecordWrite,
 } from '../records';
@@ -13,6 +14,7 @@ import { recordTypeOf } from '../registry';
 import { captionOf } from './catalogue';
 import { columnsOf, sheetTime, type RowContext } from './columns';
 import type { Cell } from './csv';
+import { EDIT_FIELDS, editRow } from './editRows';
 import { capitalised, pluralOf } from './names';
 import { archivedFields, eachOf } from './values';
 
@@ -96,7 +98,7 @@ function levelsUnder(
   });
 }
 
-/** A record type's sheet, and one for each of its lists. */
+/** A record type's sheet, one for each of its lists, and one for its history. */
 export function sheetsOf(
   type: RecordType,
   records: readonly RecordWrite[],
@@ -125,11 +127,25 @@ export function sheetsOf(
       }
     },
   };
-  const lists = levelsUnder(top, {
-    headings: [noun, `${noun} id`],
-    cells: row => row.lead,
-  });
-  return [sheetOf(top), ...lists.map(sheetOf)];
+  const headings = [noun, `${noun} id`];
+  const { edits: _inWordsBelow, ...fields } = top.fields;
+  const lists = levelsUnder(
+    { ...top, fields },
+    { headings, cells: row => row.lead },
+  );
+  const history: Level = {
+    name: `${top.name} - Edits`,
+    fields: EDIT_FIELDS,
+    lead: headings,
+    *rows() {
+      for (const { lead, values, context } of top.rows()) {
+        for (const edit of (values.edits ?? []) as PastEdit[]) {
+          yield { lead, values: editRow(type.fields, edit, context), context };
+        }
+      }
+    },
+  };
+  return [sheetOf(top), ...[...lists, history].map(sheetOf)];
 }
 
 type DiaryCell = (

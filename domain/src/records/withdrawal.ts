@@ -36,8 +36,10 @@ export const withdrawnPartsField = field
       at: field.instant('Withdrawn'),
       by: field.member('Withdrawn by'),
       reason: reasonField,
+      list: field.data<string>('Taken from', Joi.string()),
+      value: field.data('Value', Joi.any()),
       fileIds: field.list(
-        field.file('Withdrawn', 'photo', 'pdf', 'drawing', 'signature'),
+        field.file('Files', 'photo', 'pdf', 'drawing', 'signature'),
         { max: Number.MAX_SAFE_INTEGER },
       ),
     }),

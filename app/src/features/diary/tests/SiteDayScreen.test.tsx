@@ -64,7 +64,9 @@ test('a run unfolds, and an entry opens its record to be corrected or withdrawn'
   await sees(/^Withdrawn · Logged twice · /);
 
   await waitFor(async () =>
-    expect(await site.device.records.list(deliveryType)).toContainEqual(
+    expect(
+      await site.device.records.list(deliveryType, { withdrawn: 'only' }),
+    ).toContainEqual(
       expect.objectContaining({
         supplier: 'Supplier 07',
         receivedAt: sydney('08:00'),

@@ -9,6 +9,8 @@ import { ConflictNotice } from '../../../components/ConflictNotice';
 import { ListScreen } from '../../../components/ListScreen';
 import { SealCard } from '../../../components/media/SealCard';
 import { SignSheet } from '../../../components/media/SignSheet';
+import { RecordFooter } from '../../../components/records/RecordFooter';
+import { WithdrawnNotice } from '../../../components/records/Withdrawal';
 import { WithRecord } from '../../../components/records/WithRecord';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useParams } from '../../../navigation/useGo';
@@ -18,6 +20,7 @@ import { useWalk } from '../hooks/useWalk';
 function Walk({ walk }: { walk: Seen<SafetyWalk> }) {
   const { checklist, timeZone, askToSign, signing, back } = useWalk(walk);
   const { locked, projectId } = walk;
+  const readOnly = locked || walk.withdrawn;
   const signed = resultsByItem(walk.results);
   const day = timeZone && formatAtSite(walk.createdAt, timeZone, 'D MMM YYYY');
   return (
@@ -31,14 +34,15 @@ function Walk({ walk }: { walk: Seen<SafetyWalk> }) {
         keyOf={item => item.id}
         renderRow={(item, index) => {
           const row = { projectId, item, number: `${index + 1}` };
-          return locked ? (
+          return readOnly ? (
             <LockedItem {...row} result={signed.get(item.id)} />
           ) : (
             <ItemCard {...row} checklist={checklist} />
           );
         }}
+        footer={<RecordFooter type={safetyWalkType} record={walk} />}
         bar={
-          !locked && (
+          !readOnly && (
             <ChecklistBar
               checklist={checklist}
               signLabel="Sign walk"
@@ -47,6 +51,7 @@ function Walk({ walk }: { walk: Seen<SafetyWalk> }) {
           )
         }
       >
+        <WithdrawnNotice type={safetyWalkType} record={walk} />
         <ConflictNotice recordId={walk.id} />
         {locked && !!timeZone && (
           <SealCard

@@ -2,6 +2,8 @@ import { walkTemplateType, type WalkTemplate } from '@site-records/domain';
 import { ConflictNotice } from '../../../components/ConflictNotice';
 import { FormField } from '../../../components/fields/FormField';
 import { FormScreen } from '../../../components/FormScreen';
+import { RecordFooter } from '../../../components/records/RecordFooter';
+import { WithdrawnNotice } from '../../../components/records/Withdrawal';
 import { WithRecord } from '../../../components/records/WithRecord';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useParams } from '../../../navigation/useGo';
@@ -17,6 +19,9 @@ function Editor({ template }: { template?: Seen<WalkTemplate> }) {
       form={form}
       submitLabel="Save template"
     >
+      {template && (
+        <WithdrawnNotice type={walkTemplateType} record={template} />
+      )}
       {template && <ConflictNotice recordId={template.id} />}
       <FormField form={form} name="name" />
       <ItemListEditor
@@ -24,6 +29,7 @@ function Editor({ template }: { template?: Seen<WalkTemplate> }) {
         onChange={items => form.set('items', items)}
         showErrors={form.tried}
       />
+      {template && <RecordFooter type={walkTemplateType} record={template} />}
     </FormScreen>
   );
 }
