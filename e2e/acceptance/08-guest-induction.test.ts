@@ -62,6 +62,7 @@ test("a guest is inducted from the site's QR code, appears in today's register, 
   await admin.sees('Signed out');
 
   await guest.page.goto(link);
-  await guest.tap('Sign in');
+  await guest.tapTwice('Sign in', { gapMs: 400 });
+  await guest.page.goto(link);
   await guest.sees(/Signed in at/);
 });

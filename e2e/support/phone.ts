@@ -10,7 +10,7 @@ const named = name => ({ name, exact: typeof name === 'string' });
 function pauseBetweenTaps() {
   let paused = 0;
   const date = event => {
-    paused += globalThis.tappingTwice ? 0 : 1000;
+    paused += globalThis.atOwnPace ? 0 : 1000;
     Object.defineProperty(event, 'timeStamp', {
       value: event.timeStamp + paused,
     });
@@ -45,10 +45,17 @@ export async function openPhone(server, options = {}) {
       await control.click({ trial: true });
       const { x, y, width, height } = await control.boundingBox();
       await page.mouse.click(x + width / 2, y + height / 2);
-      await page.evaluate('globalThis.tappingTwice = true');
-      await page.waitForTimeout(gapMs);
-      await page.mouse.click(x + width / 2 + 3, y + height / 2 - 2);
-      await page.evaluate('globalThis.tappingTwice = false');
+      await phone.atOwnPace(async () => {
+        await page.waitForTimeout(gapMs);
+        await page.mouse.click(x + width / 2 + 3, y + height / 2 - 2);
+      });
+    },
+
+    /** Runs taps as quickly as they really come, with no second added to each. */
+    async atOwnPace(taps) {
+      await phone.page.evaluate('globalThis.atOwnPace = true');
+      await taps();
+      await phone.page.evaluate('globalThis.atOwnPace = false');
     },
 
     fill: (label, value) => phone.field(label).fill(value),

@@ -1,7 +1,8 @@
 import { timeoutManager } from '@tanstack/react-query';
-import { configure, render } from '@testing-library/react-native';
+import { configure, render, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../../App';
+import * as reads from '../hooks/useRead';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -21,4 +22,15 @@ export function renderApp({ platform }, path = '') {
   // The real database and sync update screens in their own time, outside any act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   return render(<App platform={platform} />);
+}
+
+/** As `renderApp`, and gives the device that the app opened: its screens hear only of writes that go through that one. */
+export async function runApp(device, path) {
+  const opening = jest.spyOn(reads, 'queryClientFor').mockClear();
+  renderApp(device, path);
+  await waitFor(() => expect(opening).toHaveBeenCalled(), { interval: 5 });
+  return {
+    device: opening.mock.calls[0][0],
+    queries: opening.mock.results[0].value,
+  };
 }

@@ -8,7 +8,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openSettings, request } from 'react-native-permissions';
 import { offlineDevice } from '../../../testing/offlineDevice';
 import { press, type } from '../../../testing/gestures';
-import { renderApp } from '../../../testing/renderApp';
+import { runApp } from '../../../testing/renderApp';
 
 const sees = async text =>
   expect(await screen.findByText(text)).toBeOnTheScreen();
@@ -21,8 +21,7 @@ async function openScanScreen() {
     contentText: 'Wear a hard hat.',
     questions: [{ text: 'Must you wear a hard hat?', answerYes: true }],
   });
-  renderApp(device, `projects/${projectId}/scan`);
-  return device;
+  return (await runApp(device, `projects/${projectId}/scan`)).device;
 }
 
 test('a denied camera leaves manual entry and a link to settings', async () => {
@@ -80,4 +79,51 @@ test('a guest is inducted with no way into the app, and the camera then reads th
   expect(await records.list(siteAttendanceType)).toMatchObject([
     { signOutAt: expect.any(String) },
   ]);
+});
+
+async function handOver() {
+  const device = await openScanScreen();
+  await press('No pass? Induct on this device');
+  await type('PIN', '2468');
+  await type('PIN again', '2468');
+  await press('Start guest screen');
+  await type('Full name', 'Sample Worker');
+  return device;
+}
+
+test("a guest's form survives an edit of the induction, and asks them to read and sign again", async () => {
+  const { records, writer } = await handOver();
+  await press('Yes', 'radio');
+  fireEvent.press(screen.getByLabelText('Signature pad'));
+
+  const [induction] = await records.list(inductionType);
+  await writer.update(inductionType, induction, {
+    contentText: 'Wear a hard hat and boots.',
+    questions: [{ text: 'Boots?', answerYes: true }, ...induction.questions],
+  });
+  await sees('The induction has changed. Read it, and sign again.');
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue(
+    'Sample Worker',
+  );
+  const yeses = screen.getAllByRole('radio', { name: 'Yes' });
+  expect(yeses[0]).not.toBeChecked();
+  expect(yeses[1]).toBeChecked();
+
+  fireEvent.press(yeses[0]);
+  await press('Finish and sign in');
+  await sees('Signature is required');
+  fireEvent.press(screen.getByLabelText('Signature pad'));
+  await press('Finish and sign in');
+  await sees(/^Signed in at/);
+});
+
+test("the member's news waits while a guest holds the phone", async () => {
+  const { notifier, account } = await handOver();
+  act(() => notifier.notify(account.memberId, 'Assigned to you: Leak'));
+  act(() => notifier.notify(account.memberId, 'Assigned to you: Crack'));
+  await press('Staff only');
+  await type('PIN', '2468');
+  expect(screen.queryByText(/Assigned to you/)).toBeNull();
+  await press('Unlock');
+  await sees(/Leak.*Crack/s);
 });

@@ -77,6 +77,8 @@ test('a stage that needs a photo is signed only once it has one, and is then loc
   expect(
     await screen.findByText('Draw your signature in the box first.'),
   ).toBeOnTheScreen();
+  fireEvent.press(screen.getByLabelText('Signature pad'));
+  await waitFor(() => expect(screen.queryByText(/^Draw your/)).toBeNull());
   await signAndLock();
 
   expect(screen.queryByRole('radio')).toBeNull();
@@ -191,4 +193,16 @@ test('an ITP that was started by mistake is withdrawn from its details, and reop
   await waitFor(() =>
     expect(screen.queryByText(/^This ITP was withdrawn/)).toBeNull(),
   );
+});
+
+test('typing that never pauses is saved as it goes', async () => {
+  const { saved } = await openStage([{}]);
+  await press('Add note to 1.1');
+  let note = '';
+  while (!(await saved())) {
+    expect(note.length).toBeLessThan(40);
+    await type(/^Note/, (note += 'x'));
+    await new Promise(resolve => setTimeout(resolve, 50));
+  }
+  expect((await saved()).results[0].note).toMatch(/^x+$/);
 });

@@ -34,7 +34,7 @@ export function useProjectList() {
     rows: projects.data && inGroups(projects.data, role === 'admin'),
     showsItps: role !== 'subcontractor',
     /** Nothing more arrives until the user does something about it. */
-    cutOff: ['signedOut', 'removed', 'outdated'].includes(contact),
+    cutOff: !['online', 'trying', 'offline', 'failing'].includes(contact),
     create: role === 'admin' ? () => go.to('NewProject') : undefined,
     open: (projectId: string) => go.to('ProjectHome', { projectId }),
     openSettings: (projectId: string) =>
