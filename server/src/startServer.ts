@@ -1,11 +1,11 @@
 import { admitByCode } from './access/admission';
 import { endSessionsOfRemoved } from './access/endSessions';
+import { openLedger, refreshAccess } from './access/followWrites';
 import type { Admission, ServerContext } from './context';
 import { loadInstallation } from './storage/database/installation';
 import { buildHttp } from './buildHttp';
 import type { Routes } from './feature';
 import { FEATURES } from './features';
-import { Ledger } from './storage/ledger';
 import { MailQueue } from './mail/mailQueue';
 import { smtpSender } from './mail/smtp';
 import { Printer } from './pdf/printer';
@@ -35,7 +35,7 @@ export async function startServer(
   const { settings, assetsDir, admission = admitByCode(settings) } = options;
   const { port, host } = settings;
   const { db, blobs } = await openStorage(settings, options.inMemory);
-  const ledger = new Ledger(db);
+  const ledger = openLedger(db);
   const mail = new MailQueue(
     db,
     ledger,
@@ -43,6 +43,7 @@ export async function startServer(
     smtpSender(settings),
   );
   await reindexRecords(db);
+  await refreshAccess(db, ledger);
   const context: ServerContext = {
     settings,
     assetsDir,

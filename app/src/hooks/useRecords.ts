@@ -1,8 +1,12 @@
 import {
+  actorOnDevice,
+  may,
   memberName,
   memberType,
   projectType,
   recordTypeOf,
+  type Action,
+  type MemberActor,
   type RecordType,
   type SiteRecord,
 } from '@site-records/domain';
@@ -41,6 +45,20 @@ export function useRole() {
   const { account } = useDevice();
   return useRecord(memberType, account.memberId).data?.role ?? account.role;
 }
+
+/** The signed-in member, as the access policy sees them. */
+export function useActor(): MemberActor {
+  const { account } = useDevice();
+  const member = useRecord(memberType, account.memberId).data;
+  return member ? actorOnDevice(member) : account;
+}
+
+/** Asks the access policy about the signed-in member. */
+export const useMay = <R extends SiteRecord>(
+  action: Action,
+  type: RecordType<R>,
+  record?: Partial<R>,
+) => may(useActor(), action, type, record);
 
 /** Gives a member's name by id; empty where there is none. */
 export function useMemberNames() {

@@ -9,10 +9,13 @@ import {
   defineRecord,
   dotted,
   field,
+  onlyFields,
+  STAFF,
+  whole,
+  type Actor,
   type DiaryEvent,
   type RecordOf,
   type RecordReader,
-  type Role,
 } from '../records';
 import { spellOutHistory } from './shorthand';
 import { isSourceSigned, statusAtReceiptField } from './statusAtReceipt';
@@ -77,7 +80,7 @@ export const isDefectOverdue = ({ status, dueDate }: Defect, today: string) =>
 type DefectEntry = Defect['history'][number];
 
 /** Takes the entry's step. A stale entry keeps its note and photos, and moves nothing. */
-function step(defect: Defect, entry: DefectEntry, role: Role): Defect {
+function step(defect: Defect, entry: DefectEntry, role: Actor['role']): Defect {
   const { from, status, note } = entry;
   if (from !== status && !mayMoveDefectTo(role, status)) {
     throw refuse.notAllowed(
@@ -166,13 +169,14 @@ export const defectType = defineRecord(fields, {
   table: 'defect',
   noun: 'defect',
   title: defect => defect.title,
-  writers: ['admin', 'member', 'subcontractor'],
-  allows: ({ role, memberId }, before, patch) =>
-    role !== 'subcontractor' ||
-    (before?.assigneeMemberId === memberId &&
-      Object.keys(patch).every(name => ['history', 'photoIds'].includes(name))),
-  forSubcontractor: (defect, { memberId }) =>
-    defect.assigneeMemberId === memberId ? defect : undefined,
+  writers: STAFF,
+  grants: {
+    subcontractor: {
+      onlyFor: defect => defect.assigneeMemberId,
+      reads: whole,
+      changes: onlyFields('history', 'photoIds'),
+    },
+  },
   assignee: defect => defect.assigneeMemberId,
   indexes: {
     sourceItpId: defect => defect.sourceItpId,

@@ -1,4 +1,4 @@
-import type { Role } from '../records';
+import { isStaff, type Actor } from '../records';
 
 export const DEFECT_STATUSES = {
   open: 'Open',
@@ -24,12 +24,16 @@ const NEXT: Record<DefectStatus, readonly DefectStatus[]> = {
   closed: ['open'],
 };
 
-/** Subcontractors neither close nor reopen. */
-export const mayMoveDefectTo = (role: Role, status: DefectStatus): boolean =>
-  role !== 'subcontractor' || (status !== 'closed' && status !== 'open');
+/** Only staff close and reopen. */
+export const mayMoveDefectTo = (
+  role: Actor['role'],
+  status: DefectStatus,
+): boolean => isStaff({ role }) || (status !== 'closed' && status !== 'open');
 
-export const defectSteps = (from: DefectStatus, role: Role): DefectStatus[] =>
-  NEXT[from].filter(status => mayMoveDefectTo(role, status));
+export const defectSteps = (
+  from: DefectStatus,
+  role: Actor['role'],
+): DefectStatus[] => NEXT[from].filter(status => mayMoveDefectTo(role, status));
 
 export const UNCLOSED_DEFECTS: readonly DefectStatus[] = [
   'open',

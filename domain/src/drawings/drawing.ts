@@ -5,6 +5,7 @@ import {
   defineRecord,
   dotted,
   field,
+  whole,
   type RecordOf,
   type RecordReader,
 } from '../records';
@@ -101,8 +102,7 @@ export const drawingType = defineRecord(fields, {
   title: drawing => dotted(drawing.number, drawing.title),
   writers: ADMINS,
   withdrawable: true,
-  forSubcontractor: (drawing, { projectIds }) =>
-    projectIds.has(drawing.projectId) ? drawing : undefined,
+  grants: { subcontractor: { reads: whole } },
   indexes: { number: numberKey },
   expand: (payload, _id, before) => spellOutRevisions(payload, before),
   async rules(drawing, { reader }): Promise<Drawing> {

@@ -44,6 +44,16 @@ export const refuse = {
     'wrong_console_code',
     'Restore code not recognised, or already used. The server prints a fresh one when it starts.',
   ),
+  projectDeleted: fixed(
+    403,
+    'project_deleted',
+    'This project has been deleted. Nothing can be added unless an admin restores it.',
+  ),
+  keptInDeletedProject: fixed(
+    409,
+    'project_deleted',
+    'This project has been deleted. Your work is kept with it, and will be erased with it unless an admin restores it.',
+  ),
   projectErased: fixed(
     403,
     'project_erased',

@@ -5,6 +5,7 @@ import {
   field,
   MEGABYTE,
   notInDiary,
+  whole,
   type FileKind,
   type RecordOf,
   type RecordType,
@@ -67,6 +68,8 @@ export const fileType: RecordType<SiteFile> = defineRecord(fields, {
   noun: 'file',
   title: file => FILE_FORMATS[file.kind].noun,
   writers: [],
+  grants: { subcontractor: { uploads: file => file.kind === 'photo' } },
+  whenNamed: whole,
   indexes: { uploaded: file => String(file.uploaded) },
   diary: notInDiary,
 });

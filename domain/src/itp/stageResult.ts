@@ -146,6 +146,16 @@ export const itpStageResultType = defineRecord(fields, {
   noun: 'ITP stage',
   title: stage => stage.stageTitle,
   writers: STAFF,
+  grants: {
+    linkHolder: {
+      reads: ({ id, stageId, stageTitle, results }) => ({
+        id,
+        stageId,
+        stageTitle,
+        results,
+      }),
+    },
+  },
   derivedId: stage => stageResultId(stage.itpId, stage.stageId),
   indexes: { itpId: stage => stage.itpId },
   partOf: stage => stage.itpId,

@@ -52,11 +52,16 @@ export const projectType = defineRecord(fields, {
   noun: 'project',
   title: project => project.name,
   writers: ADMINS,
-  // Everyone hears of an erasure, so that every device forgets the project.
-  forSubcontractor: ({ id, name, timeZone, status }, { projectIds }) =>
-    projectIds.has(id) || status === 'erased'
-      ? { id, name, timeZone, status }
-      : undefined,
+  grants: {
+    subcontractor: {
+      reads: ({ id, name, timeZone, status }) => ({
+        id,
+        name,
+        timeZone,
+        status,
+      }),
+    },
+  },
   rules(merged, { before, actor, at, receipt }) {
     const project =
       before && !before.firstTimeZone && before.timeZone !== merged.timeZone

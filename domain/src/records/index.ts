@@ -1,3 +1,4 @@
+export * from './actor';
 export * from './datedAhead';
 export * from './differences';
 export * from './edits';

@@ -19,6 +19,7 @@ export const CLASH_REASONS = {
   after_closing: 'Arrived after closing',
   after_withdrawal: 'Arrived after withdrawal',
   results_changed: 'The results had changed',
+  after_reassignment: 'Arrived after reassignment',
   moved_on: 'The record had moved on',
 };
 

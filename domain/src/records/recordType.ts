@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { type Actor, type Grant, type Outsider, type Role } from './actor';
 import { editsField, type PastEdit } from './edits';
 import {
   objectSchema,
@@ -16,17 +17,6 @@ import {
   type Withdrawals,
   type WithdrawnPart,
 } from './withdrawal';
-
-export type Role = 'admin' | 'member' | 'subcontractor';
-
-export const ADMINS: readonly Role[] = ['admin'];
-export const STAFF: readonly Role[] = ['admin', 'member'];
-
-export interface Actor {
-  memberId: string;
-  companyId: string;
-  role: Role;
-}
 
 /** What every record has. */
 export interface SiteRecord {
@@ -109,12 +99,6 @@ export interface DiaryEvent {
   describe(reader: RecordReader): DiaryText | Promise<DiaryText>;
 }
 
-/** What a subcontractor has been let into. */
-export interface SubcontractorReach {
-  memberId: string;
-  projectIds: ReadonlySet<string>;
-}
-
 /** Written as a method's type, so that one type's declaration can stand for any. */
 type KeyOf<R> = { key(record: R): string | null }['key'];
 
@@ -124,15 +108,14 @@ interface Behaviour<R, Patch, Index extends string> {
   noun: string;
   /** Names one record in a list, a conflict or an archive. */
   title(record: R): string;
-  /** Roles that may push it. Empty where only the server writes it. */
+  /** The staff who may push it. Empty where only the server writes it. */
   writers: readonly Role[];
   /** Narrows `writers` for one change. */
   allows?(actor: Actor, before: R | undefined, patch: Patch): boolean;
-  /** The part that a subcontractor reads. Without this, they read none. */
-  forSubcontractor?(
-    record: R,
-    reach: SubcontractorReach,
-  ): Partial<R> | undefined;
+  /** What others than staff may do with it. Without a grant, nothing. */
+  grants?: { [Kind in Outsider]?: Grant<R, Patch> };
+  /** The part that is read by whoever reads a record that names it. */
+  whenNamed?(record: R): Partial<R>;
   /** A member to whom the record opens its project. */
   assignee?(record: R): string | null;
   /** For records that two devices may both create: the id that both must give it. */

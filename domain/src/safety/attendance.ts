@@ -1,5 +1,11 @@
 import { refuse } from '../errors';
-import { defineRecord, field, STAFF, type RecordOf } from '../records';
+import {
+  defineRecord,
+  field,
+  onlyFields,
+  STAFF,
+  type RecordOf,
+} from '../records';
 import { workerFields } from './inductionPass';
 
 const fields = {
@@ -38,6 +44,7 @@ export const siteAttendanceType = defineRecord(fields, {
   noun: 'site attendance',
   title: visit => visit.personName,
   writers: STAFF,
+  grants: { visitor: { creates: true, changes: onlyFields('signOutAt') } },
   // The UTC date, so that a change of the site's time zone needs no new index.
   indexes: { utcDate: visit => visit.signInAt.slice(0, 10) },
   rules(visit) {

@@ -59,6 +59,7 @@ export const inductionPassType = defineRecord(fields, {
   noun: 'induction pass',
   title: pass => pass.personName,
   writers: STAFF,
+  grants: { visitor: { creates: true, changes: () => true } },
   indexes: { code: pass => pass.code },
   diary: notInDiary,
 });

@@ -5,6 +5,7 @@ import {
   field,
   isBag,
   sameValue,
+  STAFF,
   type RecordOf,
   type RecordReader,
 } from '../records';
@@ -75,21 +76,20 @@ export const swmsType = defineRecord(fields, {
   table: 'swms',
   noun: 'SWMS',
   title: swms => `${swms.activity}, version ${swms.version}`,
-  writers: ['admin', 'member', 'subcontractor'],
-  allows: ({ role, memberId }, before, { acknowledgements = [], ...rest }) =>
-    role !== 'subcontractor' ||
-    (before !== undefined &&
-      Object.keys(rest).length === 0 &&
-      acknowledgements.every(entry => entry.memberId === memberId)),
-  forSubcontractor: (swms, { memberId, projectIds }) =>
-    projectIds.has(swms.projectId)
-      ? {
-          ...swms,
-          acknowledgements: swms.acknowledgements.filter(
-            entry => entry.memberId === memberId,
-          ),
-        }
-      : undefined,
+  writers: STAFF,
+  grants: {
+    subcontractor: {
+      reads: (swms, { memberId }) => ({
+        ...swms,
+        acknowledgements: swms.acknowledgements.filter(
+          entry => entry.memberId === memberId,
+        ),
+      }),
+      changes: ({ acknowledgements = [], ...rest }, { memberId }) =>
+        Object.keys(rest).length === 0 &&
+        acknowledgements.every(entry => entry.memberId === memberId),
+    },
+  },
   // An acknowledgement that brings no id takes one from the change.
   expand: (payload, changeId) =>
     Array.isArray(payload.acknowledgements)

@@ -9,7 +9,7 @@ import {
 import { recordTypeOf } from '../registry';
 import type { ChangeContext, Edit } from './changeContext';
 import type { Change } from './protocol';
-import { checkAccess, checkWriter } from './steps/checkAccess';
+import { checkAccess, checkProject, checkWriter } from './steps/checkAccess';
 import {
   checkSameProject,
   claimFiles,
@@ -79,6 +79,7 @@ export async function applyChange(
 
   const links = linksOf(type.fields, patch);
   const linked = await linkedProjects(links.records, reader);
+  const deleted = await checkProject(edit, linked);
   const settled =
     same && !late
       ? leftAsItWas(merged)
@@ -105,6 +106,6 @@ export async function applyChange(
         ? refuse.conflict(
             "Someone else's change stands. Yours is kept with it.",
           )
-        : undefined,
+        : deleted,
   };
 }

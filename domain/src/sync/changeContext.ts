@@ -15,7 +15,14 @@ export interface ChangeContext {
   /** The device's time of the change. */
   at: string;
   /** Absent on the device, which therefore finds no conflicts. */
-  server?: { receipt: Receipt; stamps: Stamps; seq: number; deviceId: string };
+  server?: {
+    receipt: Receipt;
+    stamps: Stamps;
+    seq: number;
+    deviceId: string;
+    /** Whether the record was taken from the actor after the version that they changed. */
+    takenSinceSeen?: boolean;
+  };
 }
 
 /** A valid change and the record that it meets: what each step of `applyChange` is given. */

@@ -5,6 +5,7 @@ import {
   field,
   notInDiary,
   STAFF,
+  whole,
   type Bag,
   type RecordOf,
 } from '../records';
@@ -23,6 +24,8 @@ const fields = {
   standingBy: field.member('Value that stands, by').optional().serverSet(),
   other: kept<unknown>('Other value'),
   otherBy: field.member('Other value, by').serverSet(),
+  /** Set where the work that lost was an outsider's, who reads only those conflicts. */
+  sharedWith: field.member('Shared with').optional().serverSet().addedLater(),
   restore: kept<Bag | null>('Update that restores the other value'),
   /** Counts the changes that arrived after one record was signed, from 1. */
   arrival: field
@@ -45,6 +48,9 @@ export const conflictType = defineRecord(fields, {
   noun: 'conflict',
   title: conflict => conflict.label,
   writers: STAFF,
+  grants: {
+    subcontractor: { onlyFor: conflict => conflict.sharedWith, reads: whole },
+  },
   allows: (_actor, before) => before !== undefined,
   indexes: {
     recordId: conflict => conflict.recordId,

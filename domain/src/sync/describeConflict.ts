@@ -42,6 +42,7 @@ const EXPLANATIONS: Record<Conflict['reason'], string> = {
     'This arrived after the record was withdrawn. It can be applied once the record is put back.',
   results_changed:
     'The results had changed before this arrived, so it does not count. It must be given again.',
+  after_reassignment: 'This arrived after it had been given to someone else.',
   moved_on:
     'Someone else had already moved this on, so the step was not taken. Its note and photos are kept.',
 };

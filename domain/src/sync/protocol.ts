@@ -57,6 +57,8 @@ export interface PulledRecord {
 export interface PullReply {
   records: PulledRecord[];
   removed: { table: string; id: string }[];
+  /** Projects that the member has lost: drop every record of theirs. */
+  removedProjects: string[];
   /** The member's access has narrowed: drop every record held, then take these. */
   removeAll: boolean;
   /** The member's access has widened: older records follow, until `more` is false. */

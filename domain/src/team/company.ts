@@ -16,6 +16,6 @@ export const companyType = defineRecord(fields, {
   title: company => company.name,
   writers: ADMINS,
   allows: (_actor, before) => before !== undefined,
-  forSubcontractor: ({ id, name }) => ({ id, name }),
+  grants: { subcontractor: { reads: ({ id, name }) => ({ id, name }) } },
   diary: notInDiary,
 });

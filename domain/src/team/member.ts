@@ -4,7 +4,7 @@ import {
   defineRecord,
   field,
   notInDiary,
-  type Actor,
+  whole,
   type RecordOf,
   type Role,
 } from '../records';
@@ -26,6 +26,11 @@ const fields = {
   displayName: field.note('Name', { long: false }),
   role: field.choice('Role', ROLES).orElse(() => 'member'),
   status: field.choice('Status', MEMBER_STATUSES).orElse(() => 'invited'),
+  /** Only a member's counts: an admin has every project, and a subcontractor only theirs. */
+  allProjects: field
+    .flag('All projects')
+    .orElse(() => true)
+    .addedLater(),
   projectIds: field.list(field.ref('Projects', 'project'), { max: 1000 }),
   /** A new value mails the invitation again. */
   invitedAt: field
@@ -41,12 +46,6 @@ export type Member = RecordOf<typeof fields>;
 export const memberName = (member: Member): string =>
   member.displayName || member.email;
 
-export const actorOf = (member: Member): Actor => ({
-  memberId: member.id,
-  companyId: member.companyId,
-  role: member.role,
-});
-
 const isActiveAdmin = (member: Member) =>
   member.role === 'admin' && member.status === 'active';
 
@@ -56,8 +55,12 @@ export const memberType = defineRecord(fields, {
   title: memberName,
   writers: ADMINS,
   indexes: { email: member => member.email },
-  forSubcontractor: (member, { memberId }) =>
-    member.id === memberId ? member : undefined,
+  grants: { subcontractor: { onlyFor: member => member.id, reads: whole } },
+  // Never an email in the name's place.
+  whenNamed: ({ id, displayName, role }) => ({
+    id,
+    displayName: displayName || ROLES[role],
+  }),
   async rules(member, { before, reader }): Promise<Member> {
     const others = async (email?: string) =>
       (await reader.list(memberType, { by: { email } })).filter(

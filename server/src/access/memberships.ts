@@ -100,6 +100,7 @@ export function foundCompany(
       displayName,
       role: 'admin',
       status: 'active',
+      allProjects: true,
       projectIds: [],
       invitedAt: null,
     };

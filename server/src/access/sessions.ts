@@ -1,15 +1,17 @@
 import { createHash, randomBytes } from 'node:crypto';
 import {
-  actorOf,
+  may,
   memberType,
+  reachesProject,
   refuse,
-  STAFF,
   type Actor,
   type Member,
+  type RecordType,
   type SignInReply,
 } from '@site-records/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
+import { currentActor } from './projectAccess';
 
 const LIFETIME_MS = 180 * 24 * 60 * 60_000;
 const FRESH_MS = 100;
@@ -19,6 +21,7 @@ export interface Session {
   email: string;
   /** Null until the person creates or joins a company. */
   member: Member | null;
+  actor: Actor | null;
   /** By `performance.now()`. */
   readAt: number;
 }
@@ -107,6 +110,7 @@ async function findSession(
     tokenHash,
     email,
     member: member ?? null,
+    actor: member ? await currentActor(db, member) : null,
     readAt: performance.now(),
   };
 }
@@ -130,16 +134,24 @@ export function requireSession(
 }
 
 export function actorIn({ session }: FastifyRequest): Actor {
-  if (!session.member) {
+  if (!session.actor) {
     throw refuse.noCompany();
   }
-  return actorOf(session.member);
+  return session.actor;
 }
 
-export function staffCompany(request: FastifyRequest): string {
-  const { role, companyId } = actorIn(request);
-  if (!STAFF.includes(role)) {
-    throw refuse.notAllowed('Only admins and members read signed records.');
+/** The caller, if they may read records of this type, and those of this project where one is given. */
+export function readerOf(
+  request: FastifyRequest,
+  type: RecordType,
+  projectId?: string,
+): Actor {
+  const actor = actorIn(request);
+  if (!may(actor, 'read', type)) {
+    throw refuse.notAllowed(`Your role cannot read this ${type.noun}.`);
   }
-  return companyId;
+  if (projectId && !reachesProject(actor, projectId)) {
+    throw refuse.notFound('That project');
+  }
+  return actor;
 }

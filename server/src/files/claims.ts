@@ -43,6 +43,20 @@ async function checkUnclaimed(
 const wasRestored = async (tx: LedgerTransaction) =>
   (await tx.list(restorationType)).length > 0;
 
+/** Whether a record of this member's is waiting for the file. */
+export async function isClaimedBy(
+  { trx, companyId }: LedgerTransaction,
+  fileId: string,
+  memberId: string,
+): Promise<boolean> {
+  const rows = await trx
+    .selectFrom('fileClaims')
+    .select('claim')
+    .where(eb => eb.and({ companyId, fileId }))
+    .execute();
+  return inOrder(rows).some(claim => claim.claimedBy === memberId);
+}
+
 /** Remembers how records use files that have not arrived yet. */
 export async function noteFileClaims(
   tx: LedgerTransaction,

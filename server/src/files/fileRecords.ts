@@ -1,30 +1,34 @@
 import {
   checkFileSize,
+  FILE_FORMATS,
   fileType,
+  isStaff,
+  may,
   projectType,
-  recordKey,
-  refuse,
   Refusal,
+  refuse,
   type Actor,
   type FileAnnouncement,
   type SiteFile,
 } from '@site-records/domain';
+import { findShare } from '../access/shares';
 import type { ServerContext } from '../context';
-import { reachOf } from '../access/subcontractorReach';
-import { viewHolds } from '../access/subcontractorView';
 import { checkContent } from './checkContent';
-import { settleFileClaims } from './claims';
+import { isClaimedBy, settleFileClaims } from './claims';
 
 /** Makes the File record. Announcing the same file again changes nothing. */
 export function announceFile(
   { ledger }: ServerContext,
-  { companyId, memberId, role }: Actor,
+  actor: Actor,
   announced: FileAnnouncement,
 ): Promise<SiteFile> {
   checkFileSize(announced.kind, announced.size);
-  const limited = role === 'subcontractor';
-  if (limited && announced.kind !== 'photo') {
-    throw refuse.notAllowed('A subcontractor uploads only photos.');
+  const { companyId, memberId } = actor;
+  const { kind, projectId } = announced;
+  if (!may(actor, 'upload', fileType, { kind })) {
+    throw refuse.notAllowed(
+      `Your role cannot upload a ${FILE_FORMATS[kind].noun}.`,
+    );
   }
   return ledger.write(companyId, async tx => {
     const file: SiteFile = {
@@ -34,17 +38,20 @@ export function announceFile(
       createdBy: memberId,
       uploaded: false,
     };
-    const outOfReach =
-      limited && !(await reachOf(tx, memberId)).projectIds.has(file.projectId);
-    if (outOfReach) {
+    const known = await tx.get(fileType, file.id);
+    // A file follows its record, which may have arrived just before its sender lost the project.
+    const allowed =
+      may(actor, 'upload', fileType, { kind, projectId }) ||
+      known?.createdBy === memberId ||
+      (await isClaimedBy(tx, file.id, memberId));
+    if (!allowed) {
       throw refuse.notAllowed('You do not have access to this project.');
     }
-    const known = await tx.get(fileType, file.id);
     if (known) {
       const identity = ['projectId', 'kind', 'size', 'sha256'] as const;
       if (
         identity.some(name => known[name] !== file[name]) ||
-        (limited && known.createdBy !== memberId)
+        (known.createdBy !== memberId && !may(actor, 'read', fileType, known))
       ) {
         throw refuse.conflict('Another file already has this id.');
       }
@@ -84,18 +91,20 @@ export async function completeFile(
   await save({ uploaded: true, refused: undefined });
 }
 
-/** The file, if this member may know of it. */
+/** The file, if the caller reads it. Its sender can always finish sending it. */
 export async function visibleFile(
-  context: ServerContext,
+  { db, ledger }: ServerContext,
   actor: Actor,
   id: string,
+  use: 'read' | 'finish' = 'read',
 ): Promise<SiteFile> {
-  const file = await context.ledger.read(actor.companyId).get(fileType, id);
+  const file = await ledger.read(actor.companyId).get(fileType, id);
+  const own = file?.createdBy === actor.memberId;
   const visible =
     file &&
-    (actor.role !== 'subcontractor' ||
-      file.createdBy === actor.memberId ||
-      (await viewHolds(context, actor, recordKey(fileType.table, id))));
+    (may(actor, 'read', fileType, file) ||
+      (own && (use === 'finish' || !isStaff(actor))) ||
+      (await findShare(db, actor, fileType.table, id))?.held);
   if (!visible) {
     throw refuse.notFound('That file');
   }

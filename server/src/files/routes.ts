@@ -40,6 +40,7 @@ export function fileRoutes(guarded: FastifyInstance, context: ServerContext) {
       context,
       actorIn(request),
       request.params.id,
+      'finish',
     );
     await completeFile(context, file);
     return { uploaded: true };

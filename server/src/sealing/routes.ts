@@ -2,24 +2,30 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import {
   isId,
+  may,
   sealPagePath,
   sealType,
   type SealTrouble,
 } from '@site-records/domain';
 import type { FastifyInstance } from 'fastify';
 import { byId, type ById } from '../http/byId';
-import { staffCompany } from '../access/sessions';
+import { readerOf } from '../access/sessions';
 import type { ServerContext } from '../context';
 import { CHECK_SCRIPT, sealPage, unknownSealPage } from './sealPage';
 
 export function sealRoutes(guarded: FastifyInstance, context: ServerContext) {
   guarded.get<ById>('/sealing/:id', byId, async request => {
-    const job = await context.db
+    const actor = readerOf(request, sealType);
+    const found = await context.db
       .selectFrom('sealJobs')
-      .select(['failures', 'damagedIds'])
-      .where('companyId', '=', staffCompany(request))
+      .select(['projectId', 'failures', 'damagedIds'])
+      .where('companyId', '=', actor.companyId)
       .where('recordId', '=', request.params.id)
       .executeTakeFirst();
+    const job =
+      found && may(actor, 'read', sealType, { projectId: found.projectId })
+        ? found
+        : undefined;
     return {
       failures: job?.failures ?? 0,
       damagedIds: JSON.parse(job?.damagedIds ?? '[]'),

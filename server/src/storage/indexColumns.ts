@@ -20,7 +20,7 @@ export function indexColumns(type: RecordType, record: SiteRecord) {
     key1,
     key2,
     key3,
-    assigneeId: type.assignee?.(record) ?? null,
+    assigneeId: type.grants?.subcontractor?.onlyFor?.(record) ?? null,
     firstAt: times[0] ?? null,
     lastAt: times.at(-1) ?? null,
   };

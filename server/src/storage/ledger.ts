@@ -1,4 +1,6 @@
 import {
+  chunked,
+  grouped,
   recordKey,
   RecordOverlay,
   type RecordWrite,
@@ -12,6 +14,7 @@ import { StoredRecords } from './storedRecords';
 /** One company's write transaction. Records that are `put` are saved, and numbered, when it ends. */
 export class LedgerTransaction extends RecordOverlay {
   private readonly newStamps = new Map<string, Stamps>();
+  private seqsGiven = 0;
   /** Run once the transaction is on disk. */
   readonly afterCommit: (() => void)[] = [];
 
@@ -23,6 +26,14 @@ export class LedgerTransaction extends RecordOverlay {
     readonly stored = new StoredRecords(trx, companyId),
   ) {
     super(stored);
+  }
+
+  nextSeq(): number {
+    return this.firstSeq + this.seqsGiven++;
+  }
+
+  get lastSeq(): number {
+    return this.firstSeq + this.seqsGiven - 1;
   }
 
   async stamps(table: string, id: string): Promise<Stamps> {
@@ -46,7 +57,11 @@ export type LedgerWatcher = (
 export class Ledger {
   private readonly watchers: LedgerWatcher[] = [];
 
-  constructor(private readonly db: Database) {}
+  /** `afterSave` runs last in each transaction. Its `tx.stored.get` still gives what was written as it was before. */
+  constructor(
+    private readonly db: Database,
+    private readonly afterSave?: (tx: LedgerTransaction) => Promise<void>,
+  ) {}
 
   watch(watcher: LedgerWatcher): void {
     this.watchers.push(watcher);
@@ -75,6 +90,12 @@ export class Ledger {
         await watcher(tx.writes(), tx);
       }
       await save(tx);
+      await this.afterSave?.(tx);
+      await trx
+        .updateTable('companies')
+        .set({ counter: tx.lastSeq })
+        .where('id', '=', companyId)
+        .execute();
       return { result, tx };
     });
     done.tx.afterCommit.forEach(callback => callback());
@@ -83,14 +104,19 @@ export class Ledger {
 }
 
 async function save(tx: LedgerTransaction): Promise<void> {
-  const { trx, companyId, firstSeq } = tx;
+  const { trx, companyId } = tx;
+  for (const [table, writes] of grouped(tx.writes(), one => one.type.table)) {
+    for (const ids of chunked(writes.map(({ record }) => record.id))) {
+      await tx.stored.prefetch(table, ids);
+    }
+  }
   const rows: Tables['records'][] = [];
   for (const { type, record } of tx.writes()) {
     rows.push({
       companyId,
       tableName: type.table,
       id: record.id,
-      seq: firstSeq + rows.length,
+      seq: tx.nextSeq(),
       ...indexColumns(type, record),
       data: JSON.stringify(record),
       stamps: JSON.stringify(await tx.stamps(type.table, record.id)),
@@ -115,9 +141,4 @@ async function save(tx: LedgerTransaction): Promise<void> {
         })),
       ),
   );
-  await trx
-    .updateTable('companies')
-    .set({ counter: firstSeq - 1 + rows.length })
-    .where('id', '=', companyId)
-    .execute();
 }

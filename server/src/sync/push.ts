@@ -14,7 +14,6 @@ import type { LedgerTransaction } from '../storage/ledger';
 import { logFault } from '../logFault';
 import { applyItem } from './applyItem';
 import { deviceTimeOf, readChange } from './readChange';
-import { reachOf } from '../access/subcontractorReach';
 
 /** An item as it came. Only its id has been checked, so that a bad item fails alone. */
 export type RawItem = { id: string; recordId?: unknown };
@@ -83,8 +82,6 @@ export async function applyInOrder(
 ): Promise<ChangeResult[]> {
   const { actor } = sender;
   const { companyId, memberId } = actor;
-  const reach =
-    actor.role === 'subcontractor' ? await reachOf(tx, memberId) : undefined;
   const answers = await earlierAnswers(tx, memberId, items);
   const changes = new Map(items.map(item => [item, readChange(item)]));
   const valid = [...changes.values()].filter(
@@ -112,7 +109,7 @@ export async function applyInOrder(
     const clockSkewMs = worseSkew(change.clockSkewMs, sender.clockSkewMs);
     const device = sender.device.label;
     const receipt = { at: receivedAt, device, clockSkewMs };
-    const origin = { actor, reach, deviceId: sender.device.id, at, receipt };
+    const origin = { actor, deviceId: sender.device.id, at, receipt };
     const result = resultOf(
       id,
       await applyItem(tx, change, origin).catch(onlyRefusal),

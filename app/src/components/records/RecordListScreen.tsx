@@ -6,7 +6,7 @@ import {
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { useRecord, useRole } from '../../hooks/useRecords';
+import { useRecord, useMay } from '../../hooks/useRecords';
 import type { Destination } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { Button } from '../Button';
@@ -48,7 +48,7 @@ const STAFF_ONLY = {
 export function RecordListScreen<R extends SiteRecord>(props: Props<R>) {
   const { type, projectId, rows, renderRow, empty, add, root, ...list } = props;
   const go = useGo();
-  const hidden = useRole() === 'subcontractor' && !type.forSubcontractor;
+  const hidden = !useMay('read', type);
   const nothing = <NothingYet {...(hidden ? STAFF_ONLY : empty)} />;
   return (
     <ListScreen

@@ -1,5 +1,5 @@
 import 'reflect-metadata';
-import { derivedId, newId, type Actor } from '@site-records/domain';
+import { derivedId, newId, type MemberActor } from '@site-records/domain';
 import {
   container as root,
   instanceCachingFactory,
@@ -19,7 +19,7 @@ import { InAppNotifier, type Notifier } from '../sync/notifier';
 import { SyncEngine } from '../sync/syncEngine';
 
 /** Who is signed in, and where. It is kept in the secret store. */
-export interface SignedIn extends Actor {
+export interface SignedIn extends Omit<MemberActor, 'projectIds'> {
   serverUrl: string;
   installationId: string;
   token: string;

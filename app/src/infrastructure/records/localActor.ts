@@ -1,15 +1,15 @@
 import {
+  actorOnDevice,
   memberType,
   type Actor,
   type RecordReader,
 } from '@site-records/domain';
 
-/** The signed-in member, with the role that they last synced. */
+/** The signed-in member, with the role and projects that they last synced. */
 export async function localActor(
   reader: RecordReader,
   signedIn: Actor,
 ): Promise<Actor> {
-  const { memberId, companyId } = signedIn;
-  const member = await reader.get(memberType, memberId);
-  return { memberId, companyId, role: member?.role ?? signedIn.role };
+  const member = await reader.get(memberType, signedIn.memberId);
+  return member ? actorOnDevice(member) : signedIn;
 }

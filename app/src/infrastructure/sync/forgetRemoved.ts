@@ -1,22 +1,60 @@
-import { fileType, type PullReply } from '@site-records/domain';
+import { fileType, findRecordType, type PullReply } from '@site-records/domain';
+import { and, eq } from 'drizzle-orm';
+import { among } from '../database/among';
 import type { Transaction } from '../database/localDatabase';
-import { recordRows } from '../database/schema';
+import { outboxItems, recordRows } from '../database/schema';
 import { removeFile } from '../files/removeFile';
 import type { FileStorage } from '../platform';
 import { LocalRecords } from '../records/localRecords';
 import { removeRows } from '../records/saveRows';
 
-/** Drops what the member may no longer read, with the files fetched for it. Files made on this device stay. */
+type Removals = Pick<PullReply, 'removed'> &
+  Partial<Pick<PullReply, 'removeAll' | 'removedProjects'>>;
+
+type Key = PullReply['removed'][number];
+
+/** So that the queue can still say what each change was to. */
+async function keepTitles(tx: Transaction, gone: readonly Key[]) {
+  const ids = new Set(gone.map(key => key.id));
+  const { table, recordId } = outboxItems;
+  const changed = await tx.sql
+    .selectDistinct({ table, recordId })
+    .from(outboxItems);
+  for (const one of changed.filter(item => ids.has(item.recordId))) {
+    const type = findRecordType(one.table);
+    const record =
+      type && (await new LocalRecords(tx.sql).get(type, one.recordId));
+    if (record) {
+      await tx.sql
+        .update(outboxItems)
+        .set({ title: type.title(record) })
+        .where(and(eq(table, one.table), eq(recordId, one.recordId)));
+    }
+  }
+}
+
+/** Drops what the member may no longer read, with the files fetched for it. Unsent work, and files made on this device, stay. */
 export async function forgetRemoved(
   tx: Transaction,
-  { removed, removeAll }: Pick<PullReply, 'removed' | 'removeAll'>,
+  { removed, removeAll, removedProjects = [] }: Removals,
   storage: FileStorage,
 ): Promise<void> {
-  const gone = removeAll
-    ? await tx.sql
-        .select({ table: recordRows.table, id: recordRows.id })
-        .from(recordRows)
-    : removed;
+  const whole =
+    removeAll || removedProjects.length > 0
+      ? await tx.sql
+          .select({ table: recordRows.table, id: recordRows.id })
+          .from(recordRows)
+          .where(
+            removeAll
+              ? undefined
+              : among(recordRows.projectId, removedProjects),
+          )
+      : [];
+  const gone = [...removed, ...whole];
+  if (gone.length === 0) {
+    return;
+  }
+  await keepTitles(tx, gone);
   const held = new LocalRecords(tx.sql);
   for (const { table, id } of gone) {
     const file = table === fileType.table && (await held.get(fileType, id));

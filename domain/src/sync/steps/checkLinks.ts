@@ -2,6 +2,7 @@ import { refuse } from '../../errors';
 import { fileType, type SiteFile } from '../../files';
 import {
   indexKeys,
+  isStaff,
   linksOf,
   type Actor,
   type FileLink,
@@ -59,8 +60,8 @@ export const claimsOf = (
     fileKinds,
     projectId,
     claimedBy: actor.memberId,
-    // Otherwise a subcontractor could read any file by attaching it to their own defect.
-    ownOnly: actor.role === 'subcontractor',
+    // Otherwise they could read any file by attaching it to a record that is shared with them.
+    ownOnly: !isStaff(actor) && actor.role !== 'visitor',
   }));
 
 export const claimFits = (claim: FileClaim, file: SiteFile): boolean =>

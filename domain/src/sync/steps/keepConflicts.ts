@@ -1,4 +1,9 @@
-import { derivedId, type Clash, type RecordWrite } from '../../records';
+import {
+  derivedId,
+  isStaff,
+  type Clash,
+  type RecordWrite,
+} from '../../records';
 import { headOf, type Edit } from '../changeContext';
 import { conflictType, type Conflict } from '../conflict';
 
@@ -18,6 +23,7 @@ export const conflictWrites = (
       table: edit.type.table,
       recordId: edit.change.recordId,
       arrival,
+      sharedWith: isStaff(edit.actor) ? null : clash.otherBy,
       status: 'open',
       settledBy: null,
       settledAt: null,

@@ -30,6 +30,12 @@ const LATE = {
       `This ${noun} is closed, and cannot change until it is reopened.`,
     ),
   }),
+  after_reassignment: (noun: string) => ({
+    label: `Reassigned ${noun}`,
+    lost: refuse.conflict(
+      `This ${noun} is no longer yours. What you added is kept with it, for the site team to see.`,
+    ),
+  }),
   after_withdrawal: (noun: string) => ({
     label: `Withdrawn ${noun}`,
     lost: refuse.conflict(

@@ -1,5 +1,6 @@
 import type { Clash, RecordWrite, SiteRecord } from '../../records';
 import type { Edit } from '../changeContext';
+import { meetsReassignment } from './checkAccess';
 import { checkReopening, meetsClosing, meetsWithdrawal } from './checkClosed';
 import { othersWithHistory, withHistory } from './keepHistory';
 import { meetsSignature, type Lateness } from './keepLateChange';
@@ -32,6 +33,9 @@ export async function settleRecord(
   parts: MovedParts,
 ): Promise<Settled> {
   const { type, before = merged } = edit;
+  if (meetsReassignment(edit)) {
+    return leftAsItWas(before, 'after_reassignment');
+  }
   if (meetsSignature(edit)) {
     return leftAsItWas(before, 'after_signing');
   }

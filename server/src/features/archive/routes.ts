@@ -2,13 +2,12 @@ import {
   fileType,
   idSchema,
   LINKS_AT_ONCE,
-  refuse,
-  STAFF,
+  may,
   type DownloadLinksReply,
 } from '@site-records/domain';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
-import { actorIn } from '../../access/sessions';
+import { readerOf } from '../../access/sessions';
 import type { ServerContext } from '../../context';
 import { blobLink } from '../../files/blobRoutes';
 
@@ -24,16 +23,13 @@ export function archiveRoutes(
     '/archive/links',
     { schema: { body } },
     async (request): Promise<DownloadLinksReply> => {
-      const { role, companyId } = actorIn(request);
-      if (!STAFF.includes(role)) {
-        throw refuse.notAllowed('Only admins and members export.');
-      }
-      const records = context.ledger.read(companyId);
+      const actor = readerOf(request, fileType);
+      const records = context.ledger.read(actor.companyId);
       await records.prefetch(fileType.table, request.body.ids);
       const downloadUrls: Record<string, string> = {};
       for (const id of request.body.ids) {
         const file = await records.get(fileType, id);
-        if (file?.uploaded) {
+        if (file?.uploaded && may(actor, 'read', fileType, file)) {
           downloadUrls[id] = blobLink(context, request, 'download', file);
         }
       }

@@ -1,4 +1,5 @@
 import {
+  diaryDayType,
   diaryRangeFields,
   idSchema,
   objectSchema,
@@ -11,7 +12,7 @@ import type { ServerContext } from '../../context';
 import { pictureIds } from '../../pdf/document';
 import { handOut } from '../../files/handouts';
 import { printPdf } from '../../files/printPdf';
-import { staffCompany } from '../../access/sessions';
+import { readerOf } from '../../access/sessions';
 import { documentSourceOf } from '../../sealing/documentSource';
 import { describeRange, rangeTitle } from './describeRange';
 
@@ -27,7 +28,11 @@ export function diaryRoutes(guarded: FastifyInstance, context: ServerContext) {
       },
     },
     async request => {
-      const companyId = staffCompany(request);
+      const { companyId } = readerOf(
+        request,
+        diaryDayType,
+        request.params.projectId,
+      );
       const source = await documentSourceOf(context.ledger.read(companyId), {
         companyId,
         ...request.params,

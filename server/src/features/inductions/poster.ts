@@ -1,4 +1,10 @@
-import { dotted, idSchema, inductionPath, refuse } from '@site-records/domain';
+import {
+  dotted,
+  idSchema,
+  inductionPath,
+  inductionType,
+  refuse,
+} from '@site-records/domain';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import type { ServerContext } from '../../context';
@@ -6,7 +12,7 @@ import { originOf } from '../../http/origin';
 import { strong } from '../../pdf/document';
 import { handOut } from '../../files/handouts';
 import { printPdf } from '../../files/printPdf';
-import { staffCompany } from '../../access/sessions';
+import { readerOf } from '../../access/sessions';
 import { documentSourceOf } from '../../sealing/documentSource';
 
 /** The site's QR code as a page to print. */
@@ -20,7 +26,7 @@ export function posterRoutes(guarded: FastifyInstance, context: ServerContext) {
       },
     },
     async request => {
-      const companyId = staffCompany(request);
+      const { companyId } = readerOf(request, inductionType, request.params.id);
       const { company, project } = await documentSourceOf(
         context.ledger.read(companyId),
         {

@@ -7,14 +7,15 @@ import {
   newId,
   passStanding,
   PNG_DATA_URI,
-  refuse,
   Refusal,
+  refuse,
+  visitorActor,
   wordingIdOf,
-  type PassStanding,
   type Gate,
   type GateStep,
   type Inducting,
   type InductionPass,
+  type PassStanding,
   type Project,
   type SiteFile,
 } from '@site-records/domain';
@@ -24,11 +25,12 @@ import { checkContent } from '../../files/checkContent';
 import type { LedgerTransaction } from '../../storage/ledger';
 import { applyInOrder, type Sender } from '../../sync/push';
 
-/** Visitors have no account, so what they write is by the nil UUID. */
-const VISITOR = NIL;
-
 /** Saves the steps with the same rules and audit trail as a device's changes. A refusal undoes them all. */
-async function saveSteps(tx: LedgerTransaction, steps: readonly GateStep[]) {
+async function saveSteps(
+  tx: LedgerTransaction,
+  project: Project,
+  steps: readonly GateStep[],
+) {
   const items = steps.map(({ type, ...change }) => ({
     ...change,
     id: newId(),
@@ -36,8 +38,8 @@ async function saveSteps(tx: LedgerTransaction, steps: readonly GateStep[]) {
     baseSeq: tx.firstSeq,
   }));
   const sender: Sender = {
-    actor: { memberId: VISITOR, companyId: tx.companyId, role: 'member' },
-    device: { id: VISITOR, label: 'Induction web form' },
+    actor: visitorActor(project),
+    device: { id: NIL, label: 'Induction web form' },
     clockSkewMs: null,
   };
   for (const { status, code, message } of await applyInOrder(
@@ -67,7 +69,7 @@ export const moveVisitor = (
 ) =>
   ledger.write(project.companyId, async tx => {
     const gate = gateOf(tx, project);
-    await saveSteps(tx, stepsOf(gate, await passStanding(gate, pass)));
+    await saveSteps(tx, project, stepsOf(gate, await passStanding(gate, pass)));
   });
 
 const SIGNATURE_PIXELS = 4_000_000;
@@ -88,7 +90,7 @@ async function storeSignature(
   const file: SiteFile = {
     id: newId(),
     companyId: project.companyId,
-    createdBy: VISITOR,
+    createdBy: visitorActor(project).memberId,
     createdAt: new Date().toISOString(),
     projectId: project.id,
     kind: 'signature',
@@ -125,7 +127,7 @@ export async function inductVisitor(
         signatureImageId: file.id,
       });
       tx.put(fileType, file);
-      await saveSteps(tx, steps);
+      await saveSteps(tx, project, steps);
       kept = true;
       return code;
     });

@@ -20,6 +20,7 @@ export interface Tables extends SealingTables {
     /** The times of its first and last diary entries. */
     firstAt: string | null;
     lastAt: string | null;
+    /** The one member outside the staff whom it is for. */
     assigneeId: string | null;
     data: string;
     stamps: string;
@@ -43,13 +44,23 @@ export interface Tables extends SealingTables {
   fileClaims: { companyId: string; fileId: string; claim: string };
   /** The ids of erased projects' records. `hasBytes` is 1 until a file's bytes are gone too. */
   erasedRecords: { companyId: string; id: string; hasBytes: number };
-  /** Which records each subcontractor has been shown: ids and digests, never content. */
-  subcontractorViews: {
+  /** When a member last gained a project (`held` 1) or lost it. One who has always had every project has no rows. */
+  projectAccess: {
     companyId: string;
     memberId: string;
-    counter: number;
-    version: number;
-    contents: string;
+    projectId: string;
+    held: number;
+    seq: number;
+  };
+  /** When a record was last due to go to a subcontractor, or (`held` 0) be taken from them. `via` is the record that gives it. */
+  shares: {
+    companyId: string;
+    memberId: string;
+    tableName: string;
+    id: string;
+    via: string;
+    held: number;
+    seq: number;
   };
   /** `dueAt` is null, and `message` empty, once it is accepted or refused. */
   mailQueue: {

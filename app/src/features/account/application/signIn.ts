@@ -1,8 +1,4 @@
-import {
-  actorOf,
-  type NewCompany,
-  type SignInReply,
-} from '@site-records/domain';
+import { type NewCompany, type SignInReply } from '@site-records/domain';
 import { ServerApi } from '../../../infrastructure/api/serverApi';
 import type { SignedIn } from '../../../infrastructure/di/device';
 import type { Platform } from '../../../infrastructure/platform';
@@ -48,7 +44,9 @@ export const accountOf = (
   { member, token, installationId }: SignInReply,
 ): SignedIn | null =>
   member && {
-    ...actorOf(member),
+    memberId: member.id,
+    companyId: member.companyId,
+    role: member.role,
     email: member.email,
     serverUrl,
     installationId,

@@ -1,0 +1,3 @@
+export * from './actors';
+export * from './policy';
+export * from './shown';
