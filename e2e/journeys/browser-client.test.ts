@@ -1,12 +1,12 @@
 import jsQR from 'jsqr';
 import sharp from 'sharp';
-import { ADMIN, setScene } from '../support/scene';
+import { setScene } from '../support/scene';
 
 const scene = setScene();
 
 test('a wrong code is not recognised', async () => {
   const phone = await scene.phone();
-  await phone.fill('Email', ADMIN);
+  await phone.fill('Email', scene.admin);
   await phone.tap('Send code');
   await phone.fill('Code', 'abcdef');
   await phone.tap('Sign in');
@@ -14,8 +14,8 @@ test('a wrong code is not recognised', async () => {
 });
 
 test('a half-filled form survives a reload', async () => {
-  await scene.server.api(ADMIN);
-  const phone = await scene.phone(ADMIN);
+  await scene.server.api(scene.admin);
+  const phone = await scene.phone(scene.admin, { ownBrowser: true });
   await phone.tap('Create project');
   await phone.fill('Site address', '4 Sample Rd');
   await phone.tap('Create project');
@@ -27,8 +27,8 @@ test('a half-filled form survives a reload', async () => {
 });
 
 test('a second tab waits for the first to close', async () => {
-  await scene.server.api(ADMIN);
-  const phone = await scene.phone(ADMIN);
+  await scene.server.api(scene.admin);
+  const phone = await scene.phone(scene.admin);
   const first = phone.page;
   phone.page = await first.context().newPage();
   await phone.visit('/');
@@ -52,9 +52,9 @@ const holds = ({ page }, text) =>
   }, text);
 
 test('signing out with no signal warns first, and takes the records out of the browser', async () => {
-  const api = await scene.server.api(ADMIN);
+  const api = await scene.server.api(scene.admin);
   await api.create('project', { name: 'Private Job' });
-  const phone = await scene.phone(ADMIN);
+  const phone = await scene.phone(scene.admin);
   await phone.sees('Private Job');
   expect(await holds(phone, 'Private Job')).toBe(true);
 
@@ -70,7 +70,7 @@ test('signing out with no signal warns first, and takes the records out of the b
   const revoked = phone.page.waitForResponse('**/auth/sign-out');
   await phone.setOffline(false);
   expect((await revoked).status()).toBe(200);
-  await phone.signIn(ADMIN);
+  await phone.signIn(scene.admin);
   await phone.sees('Private Job');
 });
 
@@ -91,8 +91,8 @@ test('one browser serves more people than SQLite has files for by default', asyn
 });
 
 test("Connect a phone shows the server's address as a QR code", async () => {
-  await scene.server.api(ADMIN);
-  const phone = await scene.phone(ADMIN, { colorScheme: 'dark' });
+  await scene.server.api(scene.admin);
+  const phone = await scene.phone(scene.admin, { colorScheme: 'dark' });
   await phone.tap('Account', 'tab');
   await phone.tap('Connect a phone');
   await phone.sees(/^This address works only on this computer/);

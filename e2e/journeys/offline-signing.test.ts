@@ -9,7 +9,7 @@ test('a stage signed offline locks at once, reaches a second device as a PDF, an
   const { server } = scene;
   const { projectId, itpId } = await sampleJob(await server.api(ADMIN));
   const stagePath = `/itps/${itpId}?stageId=set-out`;
-  const site = await scene.phone(ADMIN);
+  const site = await scene.phone(ADMIN, { ownBrowser: true });
   await site.sees('Harbour Townhouses');
 
   // The server is down too, so that nothing can come from the network.
@@ -35,7 +35,7 @@ test('a stage signed offline locks at once, reaches a second device as a PDF, an
 
   await server.halt('SIGKILL');
   await server.resume();
-  const office = await scene.phone(ADMIN);
+  const office = await scene.phone(ADMIN, { ownBrowser: true });
   await office.visit(stagePath);
   await office.sees('Checked against the pegs');
   await office.tap('Open PDF');

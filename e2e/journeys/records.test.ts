@@ -2,14 +2,14 @@ import { drawSheet } from '../support/sheets';
 import { eventually } from '../support/eventually';
 import { samplePhoto } from '../support/phone';
 import { pdfFile, sampleProject, standsAt } from '../support/recordSteps';
-import { ADMIN, setScene } from '../support/scene';
+import { setScene } from '../support/scene';
 
 const scene = setScene();
 
 async function openSection(section) {
-  const api = await scene.server.api(ADMIN);
+  const api = await scene.server.api(scene.admin);
   const projectId = await sampleProject(api);
-  const phone = await scene.phone(ADMIN);
+  const phone = await scene.phone(scene.admin);
   await phone.tap(/Harbour Townhouses/);
   await phone.tap(new RegExp(`^${section}`));
   /** Waits until the server's only record of a table matches. */

@@ -3,18 +3,18 @@ import { eventually } from '../support/eventually';
 import { samplePhoto } from '../support/phone';
 import { sampleProject } from '../support/recordSteps';
 import { UPRIGHT_SAMPLES } from '../support/samplePhotos';
-import { ADMIN, setScene } from '../support/scene';
+import { setScene } from '../support/scene';
 
 const scene = setScene();
 
 let api, projectId;
 beforeEach(async () => {
-  api = await scene.server.api(ADMIN);
+  api = await scene.server.api(scene.admin);
   projectId = await sampleProject(api);
 });
 
 async function phoneAt(...taps) {
-  const phone = await scene.phone(ADMIN);
+  const phone = await scene.phone(scene.admin);
   for (const name of [/^Harbour/, ...taps]) {
     await phone.tap(name);
   }

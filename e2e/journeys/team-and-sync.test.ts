@@ -3,7 +3,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { eventually } from '../support/eventually';
 import { samplePhoto } from '../support/phone';
 import { sampleProject } from '../support/recordSteps';
-import { ADMIN, setScene } from '../support/scene';
+import { setScene } from '../support/scene';
 
 const scene = setScene();
 
@@ -17,13 +17,13 @@ async function edit(phone, label, value) {
 }
 
 test('a supervisor is invited, settles a conflict, has work refused, switches company and is removed', async () => {
-  const api = await scene.server.api(ADMIN);
+  const api = await scene.server.api(scene.admin);
   const projectId = await sampleProject(api);
   const defectId = await api.create('defect', {
     projectId,
     title: 'Cracked tile',
   });
-  const office = await scene.phone(ADMIN);
+  const office = await scene.phone(scene.admin);
   await office.tap('Account', 'tab');
   await office.tap('Rename company');
   await office.fill('Company name', 'Sample Builders Pty Ltd');
@@ -124,10 +124,10 @@ test('a supervisor is invited, settles a conflict, has work refused, switches co
 }, 240_000);
 
 test('the queue warns of a wrong clock, and an upload shows its progress and outlasts the session', async () => {
-  const api = await scene.server.api(ADMIN);
+  const api = await scene.server.api(scene.admin);
   const projectId = await sampleProject(api);
   // Requests that pass through a service worker cannot be held.
-  const phone = await scene.phone(ADMIN, { serviceWorkers: 'block' });
+  const phone = await scene.phone(scene.admin, { serviceWorkers: 'block' });
   await phone.page.clock.setSystemTime(Date.now() + 3 * 60 * 60_000);
   await phone.page.route('**/blobs/**', () => {});
   await phone.visit(`/projects/${projectId}/new-defect`);
@@ -147,7 +147,7 @@ test('the queue warns of a wrong clock, and an upload shows its progress and out
   });
   await phone.tap('Sign in again');
   await phone.page.unrouteAll();
-  await phone.signIn(ADMIN);
+  await phone.signIn(scene.admin);
   await eventually(async () =>
     expect(await api.all('file')).toMatchObject([{ uploaded: true }]),
   );

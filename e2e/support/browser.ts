@@ -26,28 +26,47 @@ export function browserPath() {
   return found;
 }
 
-/** A browser profile of its own, at phone size: one device. Its data outlives `close`, for `reopen`. */
-export function browserDevice({ args = [], ...options } = {}) {
-  const profile = mkdtempSync(join(tmpdir(), 'site-records-browser-'));
+const program = (args = []) => ({
+  executablePath: browserPath(),
+  args: ['--disable-gpu', '--disable-quic', ...args],
+});
+
+const PHONE = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-AU',
+  timezoneId: 'Australia/Sydney',
+};
+
+export const launchBrowser = () => chromium.launch(program());
+
+/**
+ * One device, at phone size. Given a `browser`, it is a private window there.
+ * Otherwise it has a browser and a profile of its own, whose data outlives `close`.
+ */
+export function browserDevice({ browser, args, ...options } = {}) {
+  const profile =
+    !browser && mkdtempSync(join(tmpdir(), 'site-records-browser-'));
   let context;
   return {
     async open(more = {}) {
-      context = await chromium.launchPersistentContext(profile, {
-        executablePath: browserPath(),
-        args: ['--disable-gpu', '--disable-quic', ...args],
-        viewport: { width: 390, height: 844 },
-        locale: 'en-AU',
-        timezoneId: 'Australia/Sydney',
-        ...options,
-        ...more,
-      });
+      if (browser && context) {
+        throw new Error('A phone that restarts needs `ownBrowser: true`.');
+      }
+      const settings = { ...PHONE, ...options, ...more };
+      context = await (browser?.newContext(settings) ??
+        chromium.launchPersistentContext(profile, {
+          ...program(args),
+          ...settings,
+        }));
       context.setDefaultTimeout(30_000);
-      return context.pages()[0];
+      return context.pages()[0] ?? context.newPage();
     },
     close: () => context.close(),
     async discard() {
       await context.close();
-      rmSync(profile, { recursive: true, force: true });
+      if (profile) {
+        rmSync(profile, { recursive: true, force: true });
+      }
     },
   };
 }

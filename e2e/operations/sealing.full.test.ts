@@ -11,7 +11,7 @@ import {
 } from '../../server/src/testing/sealing';
 import { scratchFolders, siteRecords } from '../support/cli';
 import { eventually } from '../support/eventually';
-import { ADMIN, setScene } from '../support/scene';
+import { setScene } from '../support/scene';
 import { serve } from '../support/serve';
 
 const scene = setScene();
@@ -39,7 +39,7 @@ async function expectSealedOnce(api, stageIds) {
 
 test('a kill during sealing ends in exactly one PDF', async () => {
   const { server } = scene;
-  const api = await server.api(ADMIN);
+  const api = await server.api(scene.admin);
   const job = await sealingJob(api, plainStages(1));
   const id = await job.sign('a');
   await eventually(() =>
@@ -58,7 +58,10 @@ test('two processes share one key, and seal each stage once', async () => {
   const { dataDir } = scene.server;
   const second = await serve('serve', { DATA_DIR: dataDir });
   try {
-    const apis = [await scene.server.api(ADMIN), await second.api(ADMIN)];
+    const apis = [
+      await scene.server.api(scene.admin),
+      await second.api(scene.admin),
+    ];
     const stages = plainStages(12);
     const job = await sealingJob(apis[0], stages);
     const signatureImageId = randomUUID();
@@ -78,7 +81,7 @@ test('two processes share one key, and seal each stage once', async () => {
 
 test('verify tells ours from intact, and both from altered, with the server stopped', async () => {
   const { server } = scene;
-  const api = await server.api(ADMIN);
+  const api = await server.api(scene.admin);
   const job = await sealingJob(api, plainStages(1));
   const id = await job.sign('a', {
     signerName: 'Zoë\u001b[2J\nNguyễn',
