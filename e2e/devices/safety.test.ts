@@ -30,6 +30,7 @@ import {
   signWalk,
   startWalk,
 } from '../../app/src/features/walks/application/walks';
+import { noteProjectOpened } from '../../app/src/infrastructure/projects/openedProjects';
 import {
   sampleInduction,
   webVisitor,
@@ -69,6 +70,7 @@ describe('a SWMS', () => {
 
   test('downloads unasked, to be read with no signal', async () => {
     const phone = await deviceOf(member);
+    await noteProjectOpened(phone.db, job.projectId, new Date());
     const stop = keepSwmsAtHand(phone);
     const { id: fileId } = await admin.upload(
       job.projectId,

@@ -1,8 +1,13 @@
-import type { RecordType, SiteRecord, Withdrawals } from '@site-records/domain';
+import {
+  may,
+  type RecordType,
+  type SiteRecord,
+  type Withdrawals,
+} from '@site-records/domain';
 import type { Seen } from '../infrastructure/records/localRecords';
 import { useAction } from './useAction';
 import { useDevice } from './useDevice';
-import { useRole } from './useRecords';
+import { useActor } from './useRecords';
 
 export interface OfRecord<R extends SiteRecord = SiteRecord> {
   type: RecordType<R>;
@@ -12,20 +17,18 @@ export interface OfRecord<R extends SiteRecord = SiteRecord> {
 /** Whether a record takes changes from this member, and the ways to withdraw it, put it back and reopen it. */
 export function useRecordState({ type, record }: OfRecord) {
   const { writer } = useDevice();
-  const role = useRole();
+  const actor = useActor();
   const update = (patch: Withdrawals | object) =>
     writer.update(type, record, patch);
   const closed = type.isClosed?.(record) === true;
-  const mayWrite =
-    role !== 'subcontractor' &&
-    type.writers.includes(role) &&
-    !type.isLocked?.(record);
+  const mayWrite = may(actor, 'edit', type, record) && !type.isLocked?.(record);
   const reopen = useAction(() => update(type.adminReopens?.(record) ?? {}));
   return {
     closed,
     mayWrite,
     mayChange: mayWrite && !closed && !record.withdrawn,
-    reopen: closed && type.adminReopens && role === 'admin' ? reopen : null,
+    reopen:
+      closed && type.adminReopens && actor.role === 'admin' ? reopen : null,
     withdraw: (withdrawnReason: string) =>
       update({ withdrawn: true, withdrawnReason }),
     putBack: useAction(() => update({ withdrawn: false })),

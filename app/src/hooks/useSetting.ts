@@ -1,5 +1,9 @@
 import { useCallback } from 'react';
 import { writeSetting } from '../infrastructure/database/settings';
+import {
+  LAST_PROJECT_SETTING,
+  noteProjectOpened,
+} from '../infrastructure/projects/openedProjects';
 import type { LocalRecords } from '../infrastructure/records/localRecords';
 import { useDevice } from './useDevice';
 import { useRead } from './useRead';
@@ -18,4 +22,13 @@ export function useSetting<T>(name: string) {
   return [value, set] as const;
 }
 
-export const useLastProjectId = () => useSetting<string>('lastProjectId');
+/** The project last opened on this device, and the way to note that one is opened. */
+export function useLastProjectId() {
+  const { db, platform } = useDevice();
+  const [id] = useSetting<string>(LAST_PROJECT_SETTING);
+  const noteOpened = useCallback(
+    (opened: string) => noteProjectOpened(db, opened, platform.now()),
+    [db, platform],
+  );
+  return [id, noteOpened] as const;
+}

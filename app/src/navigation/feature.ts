@@ -1,4 +1,11 @@
-import type { Role, SiteRecord } from '@site-records/domain';
+import {
+  isStaff,
+  may,
+  type Action,
+  type Actor,
+  type RecordType,
+  type SiteRecord,
+} from '@site-records/domain';
 import { createContext, useContext, type ComponentType } from 'react';
 import type { Glyph } from '../components/Icon';
 import type { Device } from '../infrastructure/di/device';
@@ -21,8 +28,8 @@ interface Offer {
   icon: Glyph;
   /** Lower comes first. */
   order: number;
-  /** Who is offered it. Admins and members, unless given. */
-  roles?: readonly Role[];
+  /** Who is offered it: whoever the access policy lets do this. Staff, unless given. */
+  needs?: readonly [Action, RecordType];
 }
 
 export type Section = 'quality' | 'safety' | 'documents' | 'diary' | 'team';
@@ -76,11 +83,11 @@ export const FeaturesContext = createContext<readonly Feature[]>([]);
 
 export const useFeatures = () => useContext(FeaturesContext);
 
-/** What a role is offered, in order. */
+/** What a member is offered, in order. */
 export const offeredTo = <T extends Offer>(
-  role: Role,
+  actor: Actor,
   offers: readonly T[],
 ): T[] =>
   offers
-    .filter(offer => offer.roles?.includes(role) ?? role !== 'subcontractor')
+    .filter(({ needs }) => (needs ? may(actor, ...needs) : isStaff(actor)))
     .sort((a, b) => a.order - b.order);

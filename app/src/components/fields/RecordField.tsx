@@ -1,7 +1,12 @@
 import {
+  actorOf,
   asBag,
   dotted,
+  isStaff,
+  memberType,
+  reachesProject,
   recordTypeOf,
+  type Member,
   type RecordType,
   type SiteRecord,
 } from '@site-records/domain';
@@ -26,6 +31,10 @@ function titleAndPlace(type: RecordType, record: SiteRecord): string {
     : title;
 }
 
+/** A subcontractor gains a project by being picked in it. A member who lacks it would never see the record. */
+const isShutOut = (member: Member, projectId?: string) =>
+  isStaff(member) && !reachesProject(actorOf(member), projectId ?? null);
+
 /** Picks one record of a type, from this project where the type belongs to projects. */
 export function RecordField({ table, projectId, clearable, ...field }: Props) {
   const type = recordTypeOf(table);
@@ -40,6 +49,10 @@ export function RecordField({ table, projectId, clearable, ...field }: Props) {
   const chosen = useRecord(type, field.value).data;
   const choices = (unfinished ?? [])
     .filter(record => record.id !== chosen?.id)
+    .filter(
+      (one: SiteRecord) =>
+        type !== memberType || !isShutOut(one as Member, projectId),
+    )
     .concat(chosen ?? [])
     .map(record => [record.id, titleAndPlace(type, record)] as const)
     .sort(([, a], [, b]) => a.localeCompare(b));

@@ -1,4 +1,4 @@
-import { STAFF } from '@site-records/domain';
+import { companyType } from '@site-records/domain';
 import Building from 'lucide-react-native/icons/building';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { Feature } from '../../navigation/feature';
@@ -50,14 +50,14 @@ export const accountFeature: Feature = {
       title: 'Connect a phone',
       icon: Smartphone,
       order: 80,
-      roles: [...STAFF, 'subcontractor'],
+      needs: ['read', companyType],
       to: ['ConnectPhone'],
     },
     {
       title: 'Switch company',
       icon: Building,
       order: 90,
-      roles: [...STAFF, 'subcontractor'],
+      needs: ['read', companyType],
       to: ['Companies'],
     },
   ],

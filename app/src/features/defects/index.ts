@@ -1,4 +1,4 @@
-import type { Defect } from '@site-records/domain';
+import { defectType, type Defect } from '@site-records/domain';
 import Camera from 'lucide-react-native/icons/camera';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Eye from 'lucide-react-native/icons/eye';
@@ -73,7 +73,7 @@ export const defectsFeature: Feature = {
       order: 20,
       title: 'Defects',
       icon: Wrench,
-      roles: ['admin', 'member', 'subcontractor'],
+      needs: ['read', defectType],
       to: projectId => ['Defects', { projectId }],
       summary: summariseDefects,
     },

@@ -60,7 +60,7 @@ export const drawingsFeature: Feature = {
       order: 10,
       title: 'Drawings',
       icon: DraftingCompass,
-      roles: ['admin', 'member', 'subcontractor'],
+      needs: ['read', drawingType],
       to: projectId => ['Drawings', { projectId }],
       summary: async (records, projectId) =>
         counted(await records.count(drawingType, { projectId }), 'drawing'),

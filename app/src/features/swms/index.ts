@@ -1,4 +1,4 @@
-import type { Swms } from '@site-records/domain';
+import { swmsType, type Swms } from '@site-records/domain';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import type { Feature } from '../../navigation/feature';
 import { keepSwmsAtHand, summariseSwms } from './application/swms';
@@ -42,7 +42,7 @@ export const swmsFeature: Feature = {
       order: 30,
       title: 'SWMS register',
       icon: FileCheck,
-      roles: ['admin', 'member', 'subcontractor'],
+      needs: ['read', swmsType],
       to: projectId => ['SwmsList', { projectId }],
       summary: summariseSwms,
     },

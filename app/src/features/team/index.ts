@@ -1,4 +1,4 @@
-import { ADMINS } from '@site-records/domain';
+import { companyType } from '@site-records/domain';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import type { Feature } from '../../navigation/feature';
@@ -10,7 +10,7 @@ import { TeamScreen } from './screens/TeamScreen';
 
 declare module '../../navigation/routes' {
   interface Routes {
-    /** `projectId` is the project that a subcontractor invited from here starts with. */
+    /** `projectId` is the project that someone invited from here starts with, unless they get all. */
     Team: { projectId?: string } | undefined;
     InviteMember: { projectId?: string };
     Member: { memberId: string };
@@ -56,7 +56,7 @@ export const teamFeature: Feature = {
       title: 'Rename company',
       icon: Pencil,
       order: 85,
-      roles: ADMINS,
+      needs: ['edit', companyType],
       to: ['CompanyName'],
     },
   ],

@@ -3,7 +3,13 @@ import {
   type BottomTabBarButtonProps,
 } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { ADMINS, STAFF, type Role } from '@site-records/domain';
+import {
+  may,
+  isStaff,
+  diaryDayType,
+  itpTemplateType,
+  type Actor,
+} from '@site-records/domain';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Building from 'lucide-react-native/icons/building-2';
 import CircleUser from 'lucide-react-native/icons/circle-user';
@@ -14,7 +20,7 @@ import type { Glyph } from '../../components/Icon';
 import { guarded } from '../../components/ScreenGuard';
 import { Tappable } from '../../components/Tappable';
 import { useLook } from '../../hooks/useLook';
-import { useRole } from '../../hooks/useRecords';
+import { useActor } from '../../hooks/useRecords';
 import type { TabName } from '../../navigation/routes';
 import { screensIn } from '../features';
 
@@ -27,7 +33,7 @@ function tab(
   name: TabName,
   title: string,
   Drawn: Glyph,
-  roles?: readonly Role[],
+  isFor: (actor: Actor) => boolean = () => true,
 ) {
   const Stack = createNativeStackNavigator();
   const TabStack = () => (
@@ -50,7 +56,7 @@ function tab(
   );
   return {
     name,
-    roles,
+    isFor,
     component: TabStack,
     options: { title, tabBarIcon, tabBarAccessibilityLabel: title },
   };
@@ -58,10 +64,12 @@ function tab(
 
 /** The app opens on the first tab that the member's role is shown. */
 export const TABS = [
-  tab('DefectsTab', 'My defects', Wrench, ['subcontractor']),
+  tab('DefectsTab', 'My defects', Wrench, actor => !isStaff(actor)),
   tab('ProjectsTab', 'Projects', Building),
-  tab('DiaryTab', 'Diary', BookOpen, STAFF),
-  tab('TemplatesTab', 'Templates', ListChecks, ADMINS),
+  tab('DiaryTab', 'Diary', BookOpen, actor => may(actor, 'read', diaryDayType)),
+  tab('TemplatesTab', 'Templates', ListChecks, actor =>
+    may(actor, 'edit', itpTemplateType),
+  ),
   tab('AccountTab', 'Account', CircleUser),
 ];
 
@@ -81,7 +89,7 @@ const tabBarButton = (props: BottomTabBarButtonProps) => (
 );
 
 export function MainTabs() {
-  const role = useRole();
+  const actor = useActor();
   const { colours } = useLook();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -99,7 +107,7 @@ export function MainTabs() {
         },
       }}
     >
-      {TABS.filter(({ roles }) => roles?.includes(role) ?? true).map(
+      {TABS.filter(({ isFor }) => isFor(actor)).map(
         ({ name, component, options }) => (
           <Tabs.Screen
             key={name}

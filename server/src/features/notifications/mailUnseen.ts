@@ -1,9 +1,11 @@
 import {
   companyType,
   counted,
+  may,
   memberType,
   recordTypeOf,
 } from '@site-records/domain';
+import { currentActor } from '../../access/projectAccess';
 import type { ServerContext } from '../../context';
 import { fromNow } from '../../mail/mailRows';
 import { repeatEvery } from '../../repeatEvery';
@@ -16,6 +18,8 @@ const MOST_LINES = 50;
 
 /** Takes a member's messages off the list, and gives those whose records are still theirs. */
 async function takeMessages(tx: LedgerTransaction, memberId: string) {
+  const member = await tx.get(memberType, memberId);
+  const actor = member && (await currentActor(tx.trx, member));
   const rows = await tx.trx
     .deleteFrom('unseenMessages')
     .where('memberId', '=', memberId)
@@ -25,7 +29,8 @@ async function takeMessages(tx: LedgerTransaction, memberId: string) {
   for (const row of rows.sort((a, b) => a.id.localeCompare(b.id))) {
     const type = recordTypeOf(row.tableName);
     const record = await tx.get(type, row.recordId);
-    if (record && type.assignee?.(record) === memberId) {
+    const theirs = record && type.assignee?.(record) === memberId;
+    if (theirs && actor && may(actor, 'read', type, record)) {
       lines.set(row.recordId, row.text);
     }
   }

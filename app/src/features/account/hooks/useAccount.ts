@@ -2,7 +2,7 @@ import { companyType, counted, ROLES } from '@site-records/domain';
 import { useContext } from 'react';
 import { useDevice } from '../../../hooks/useDevice';
 import { LookContext } from '../../../hooks/useLook';
-import { useMemberNames, useRecord, useRole } from '../../../hooks/useRecords';
+import { useMemberNames, useRecord, useActor } from '../../../hooks/useRecords';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { offeredTo, useFeatures } from '../../../navigation/feature';
 import { useGo } from '../../../navigation/useGo';
@@ -11,7 +11,7 @@ import { useSignOut } from './useSignOut';
 export function useAccount() {
   const device = useDevice();
   const go = useGo();
-  const role = useRole();
+  const actor = useActor();
   const { memberId, companyId, email } = device.account;
   const { pending, failed } = useSyncStatus();
   const links = useFeatures().flatMap(feature => feature.accountLinks ?? []);
@@ -19,8 +19,8 @@ export function useAccount() {
     company: useRecord(companyType, companyId).data?.name,
     name: useMemberNames()(memberId) || email,
     email,
-    role: ROLES[role],
-    links: offeredTo(role, links).map(link => ({
+    role: ROLES[actor.role],
+    links: offeredTo(actor, links).map(link => ({
       ...link,
       open: () => go.to(...link.to),
     })),

@@ -1,5 +1,6 @@
 import {
   DEFECT_STATUSES,
+  defectType,
   dotted,
   memberName,
   memberType,
@@ -12,9 +13,9 @@ import { useState } from 'react';
 import { useNow } from '../../../hooks/useNow';
 import { usePages } from '../../../hooks/usePages';
 import {
+  useMay,
   useMemberNames,
   useRecordList,
-  useRole,
 } from '../../../hooks/useRecords';
 import { findDefects } from '../application/findDefects';
 
@@ -59,7 +60,7 @@ export function useDefectList(projectId?: string) {
   );
   const members = useRecordList(memberType).data ?? [];
   const nameOf = useMemberNames();
-  const staff = useRole() !== 'subcontractor';
+  const staff = useMay('edit', defectType);
   const assignees: [string | null, string][] = [
     ['any', 'Anyone'],
     [null, 'Unassigned'],

@@ -1,10 +1,10 @@
-import { siteDateTime, type Revision } from '@site-records/domain';
+import { drawingType, siteDateTime, type Revision } from '@site-records/domain';
 import { useEffect, useState } from 'react';
 import { useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
 import { useSetting } from '../../../hooks/useSetting';
 import { useRead } from '../../../hooks/useRead';
-import { useRole, useSiteZone } from '../../../hooks/useRecords';
+import { useMay, useSiteZone } from '../../../hooks/useRecords';
 import { useServerContact } from '../../../hooks/useSyncStatus';
 import { useGo, useParams } from '../../../navigation/useGo';
 import {
@@ -23,7 +23,7 @@ export function useDrawingList() {
   return {
     projectId,
     read: useRead(readDrawings, projectId),
-    admin: useRole() === 'admin',
+    admin: useMay('edit', drawingType),
   };
 }
 
@@ -66,7 +66,7 @@ export function useDrawing(drawing: DrawingInHand) {
     shown,
     lastChecked:
       checkedAt && timeZone ? siteDateTime(checkedAt, timeZone) : 'never',
-    admin: useRole() === 'admin' && !drawing.withdrawn,
+    admin: useMay('edit', drawingType) && !drawing.withdrawn,
     listing,
     setListing,
     show(revision: Revision) {

@@ -1,6 +1,7 @@
 import {
   counted,
   field,
+  fileType,
   projectType,
   refuse,
   type ArchiveScope,
@@ -9,7 +10,7 @@ import {
 import { Platform } from 'react-native';
 import { useFieldsForm } from '../../../hooks/useFieldsForm';
 import { useRead } from '../../../hooks/useRead';
-import { useRecordList, useRole } from '../../../hooks/useRecords';
+import { useMay, useRecordList } from '../../../hooks/useRecords';
 import { deviceTimeZone } from '../../../infrastructure/deviceTimeZone';
 import { useGo, useParams } from '../../../navigation/useGo';
 import { countNotUploaded } from '../application/readForArchive';
@@ -51,7 +52,7 @@ export function useExport() {
   return {
     form,
     job,
-    allowed: useRole() !== 'subcontractor',
+    allowed: useMay('read', fileType),
     projects: [[null, 'All projects'] as const, ...projects.map(choiceOf)],
     warning:
       here + elsewhere > 0

@@ -1,11 +1,11 @@
-import { formEntryType } from '@site-records/domain';
+import { formEntryType, formTemplateType } from '@site-records/domain';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
 import { RecordListScreen } from '../../../components/records/RecordListScreen';
 import { useByline } from '../../../hooks/useByline';
 import { useRecordPages } from '../../../hooks/usePages';
-import { useRole } from '../../../hooks/useRecords';
+import { useMay } from '../../../hooks/useRecords';
 import { useGo, useParams } from '../../../navigation/useGo';
 
 export function FormListScreen() {
@@ -18,7 +18,7 @@ export function FormListScreen() {
       title="Forms"
       projectId={projectId}
       actions={
-        useRole() === 'admin' && (
+        useMay('edit', formTemplateType) && (
           <Button
             kind="link"
             label="Templates"

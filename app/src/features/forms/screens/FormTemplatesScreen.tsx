@@ -2,13 +2,13 @@ import { counted, formTemplateType } from '@site-records/domain';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import { RowCard } from '../../../components/Card';
 import { RecordListScreen } from '../../../components/records/RecordListScreen';
-import { useRecordList, useRole } from '../../../hooks/useRecords';
+import { useMay, useRecordList } from '../../../hooks/useRecords';
 import { useGo, useParams } from '../../../navigation/useGo';
 
 export function FormTemplatesScreen() {
   const { projectId } = useParams<'FormTemplates'>();
   const go = useGo();
-  const admin = useRole() === 'admin';
+  const admin = useMay('edit', formTemplateType);
   const read = useRecordList(formTemplateType);
   return (
     <RecordListScreen

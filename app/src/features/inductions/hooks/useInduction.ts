@@ -1,8 +1,8 @@
-import { inductionPath } from '@site-records/domain';
+import { inductionPath, inductionType } from '@site-records/domain';
 import { useState } from 'react';
 import { useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
-import { useRole } from '../../../hooks/useRecords';
+import { useMay } from '../../../hooks/useRecords';
 import { useGo } from '../../../navigation/useGo';
 import type { Site } from '../application/readInductions';
 import { replaceSiteCode, sharePoster } from '../application/writeInduction';
@@ -17,7 +17,7 @@ export function useInduction({ project }: Site) {
   return {
     link: serverUrl + inductionPath(project),
     onlyOnThisComputer: LOOPBACK.test(serverUrl),
-    isAdmin: useRole() === 'admin',
+    isAdmin: useMay('create', inductionType),
     sheet,
     setSheet,
     edit: () => go.to('EditInduction', { projectId: project.id }),

@@ -1,5 +1,6 @@
 import {
   counted,
+  itpTemplateType,
   itpType,
   lotKey,
   readLots,
@@ -8,7 +9,7 @@ import {
 import { useDevice } from '../../../hooks/useDevice';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useRead } from '../../../hooks/useRead';
-import { useRole } from '../../../hooks/useRecords';
+import { useMay } from '../../../hooks/useRecords';
 import { useGo, useParams } from '../../../navigation/useGo';
 import { readStartedLots } from '../application/findItps';
 import { startItp } from '../application/runItp';
@@ -38,7 +39,8 @@ export function useTemplateToStart() {
   const go = useGo();
   return {
     read: useRead(readLikelyTemplate, useParams<'StartItp'>().projectId),
-    addTemplate: useRole() === 'admin' && (() => go.to('Templates')),
+    addTemplate:
+      useMay('create', itpTemplateType) && (() => go.to('Templates')),
     back: go.back,
   };
 }

@@ -1,10 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { isListedProject, projectType } from '@site-records/domain';
+import { isListedProject, isStaff, projectType } from '@site-records/domain';
 import { useCallback, useState } from 'react';
 import { tellError } from '../../../hooks/useAction';
 import { useLastProjectId } from '../../../hooks/useSetting';
 import { useQuickActions } from '../../../hooks/useQuickActions';
-import { useRecord, useRole } from '../../../hooks/useRecords';
+import { useRecord, useActor } from '../../../hooks/useRecords';
 import { useFeatures } from '../../../navigation/feature';
 import { useGo, useParams } from '../../../navigation/useGo';
 import { useSections } from './useSections';
@@ -20,7 +20,7 @@ export function useProjectHome() {
     }, [projectId, setLastProjectId]),
   );
   const project = useRecord(projectType, projectId);
-  const isStaff = useRole() !== 'subcontractor';
+  const staff = isStaff(useActor());
   return {
     projectId,
     project,
@@ -33,8 +33,8 @@ export function useProjectHome() {
           : go.to('ProjectSection', { projectId, section: tile.section });
       return { ...tile, open };
     }),
-    mayAdd: isStaff && !!project.data && isListedProject(project.data),
-    openSettings: isStaff
+    mayAdd: staff && !!project.data && isListedProject(project.data),
+    openSettings: staff
       ? () => go.to('ProjectSettings', { projectId })
       : undefined,
     additions: useQuickActions(projectId),

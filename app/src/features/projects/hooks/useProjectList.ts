@@ -1,7 +1,7 @@
-import { companyType } from '@site-records/domain';
+import { companyType, itpType, projectType } from '@site-records/domain';
 import { useDevice } from '../../../hooks/useDevice';
 import { useRead } from '../../../hooks/useRead';
-import { useRecord, useRole } from '../../../hooks/useRecords';
+import { useRecord, useMay } from '../../../hooks/useRecords';
 import { useServerContact } from '../../../hooks/useSyncStatus';
 import { useGo } from '../../../navigation/useGo';
 import { readProjects, type ProjectCounts } from '../application/readProjects';
@@ -25,17 +25,17 @@ const inGroups = (all: ProjectCounts[], isAdmin: boolean) =>
 
 export function useProjectList() {
   const go = useGo();
-  const role = useRole();
+  const managesProjects = useMay('edit', projectType);
   const contact = useServerContact();
   const projects = useRead(readProjects);
   return {
     projects,
     company: useRecord(companyType, useDevice().account.companyId).data?.name,
-    rows: projects.data && inGroups(projects.data, role === 'admin'),
-    showsItps: role !== 'subcontractor',
+    rows: projects.data && inGroups(projects.data, managesProjects),
+    showsItps: useMay('read', itpType),
     /** Nothing more arrives until the user does something about it. */
     cutOff: !['online', 'trying', 'offline', 'failing'].includes(contact),
-    create: role === 'admin' ? () => go.to('NewProject') : undefined,
+    create: managesProjects ? () => go.to('NewProject') : undefined,
     open: (projectId: string) => go.to('ProjectHome', { projectId }),
     openSettings: (projectId: string) =>
       go.to('ProjectSettings', { projectId }),

@@ -2,7 +2,7 @@ import { projectType } from '@site-records/domain';
 import { useState } from 'react';
 import { tell, useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
-import { useRecord, useRole } from '../../../hooks/useRecords';
+import { useMay, useRecord } from '../../../hooks/useRecords';
 import { useGo, useParams } from '../../../navigation/useGo';
 import { setProjectStatus } from '../application/manageProject';
 
@@ -22,7 +22,7 @@ export function useProjectSettings() {
   );
   return {
     project,
-    isAdmin: useRole() === 'admin',
+    isAdmin: useMay('edit', projectType),
     sheet,
     setSheet,
     archive: () => setStatus.run('archived', 'Project archived'),

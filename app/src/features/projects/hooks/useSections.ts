@@ -3,7 +3,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Files from 'lucide-react-native/icons/files';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Users from 'lucide-react-native/icons/users';
-import { useRole } from '../../../hooks/useRecords';
+import { useActor } from '../../../hooks/useRecords';
 import { offeredTo, useFeatures } from '../../../navigation/feature';
 
 const SECTIONS = [
@@ -17,7 +17,7 @@ const SECTIONS = [
 /** The sections in which the features offer this member something. */
 export function useSections() {
   const all = useFeatures().flatMap(feature => feature.sectionLinks ?? []);
-  const offered = offeredTo(useRole(), all);
+  const offered = offeredTo(useActor(), all);
   return SECTIONS.map(one => ({
     ...one,
     links: offered.filter(link => link.section === one.section),

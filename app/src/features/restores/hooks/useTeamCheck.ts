@@ -10,7 +10,7 @@ import { useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
 import { useFieldsForm } from '../../../hooks/useFieldsForm';
 import { useRead } from '../../../hooks/useRead';
-import { useRole } from '../../../hooks/useRecords';
+import { useMay } from '../../../hooks/useRecords';
 import { useServerContact } from '../../../hooks/useSyncStatus';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
 import { useGo } from '../../../navigation/useGo';
@@ -49,7 +49,7 @@ export function useTeamCheck() {
   const step =
     useServerContact() === 'teamUnconfirmed' ? 'code' : check && 'team';
   return {
-    step: useRole() === 'admin' && step,
+    step: useMay('edit', memberType) && step,
     check,
     codeForm,
     shown,

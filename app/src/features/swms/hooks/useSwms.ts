@@ -14,11 +14,7 @@ import { useDevice } from '../../../hooks/useDevice';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useFieldsForm } from '../../../hooks/useFieldsForm';
 import { useRead } from '../../../hooks/useRead';
-import {
-  useMemberNames,
-  useRole,
-  useSiteZone,
-} from '../../../hooks/useRecords';
+import { useMay, useMemberNames, useSiteZone } from '../../../hooks/useRecords';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useGo, useParams } from '../../../navigation/useGo';
 import {
@@ -33,7 +29,7 @@ export function useSwmsList() {
   return {
     projectId,
     read: useRead(readCurrentSwms, projectId),
-    staff: useRole() !== 'subcontractor',
+    staff: useMay('edit', swmsType),
   };
 }
 
@@ -50,7 +46,7 @@ export function useSwms(swms: Seen<Swms>) {
   const others = versions.filter(({ id }) => id !== swms.id);
   const rivals = others.filter(({ status }) => status === 'clashing');
   return {
-    staff: useRole() !== 'subcontractor',
+    staff: useMay('edit', swmsType),
     timeZone: useSiteZone(projectId),
     nameOf,
     current: versions[0],

@@ -1,28 +1,33 @@
-import { counted, memberType, type Member } from '@site-records/domain';
+import {
+  counted,
+  hasProjectList,
+  memberType,
+  type Member,
+} from '@site-records/domain';
 import type { Device } from '../../../infrastructure/di/device';
 import type {
   LocalRecords,
   Seen,
 } from '../../../infrastructure/records/localRecords';
 
-export type MemberDetails = Pick<Member, 'displayName' | 'role' | 'projectIds'>;
+export type MemberDetails = Pick<
+  Member,
+  'displayName' | 'role' | 'allProjects' | 'projectIds'
+>;
 
 export type Invitation = MemberDetails & Pick<Member, 'email'>;
 
-/** Staff read every project, so only a subcontractor has a list of them. */
-const withoutUnusedProjects = (details: Partial<Invitation>) =>
-  details.role && details.role !== 'subcontractor'
-    ? { ...details, projectIds: [] }
-    : details;
-
 export const inviteMember = ({ writer }: Device, invitation: Invitation) =>
-  writer.create(memberType, withoutUnusedProjects(invitation));
+  writer.create(
+    memberType,
+    hasProjectList(invitation) ? invitation : { ...invitation, projectIds: [] },
+  );
 
 export const changeMember = (
   { writer }: Device,
   seen: { id: string; seq: number },
   changed: Partial<MemberDetails>,
-) => writer.update(memberType, seen, withoutUnusedProjects(changed));
+) => writer.update(memberType, seen, changed);
 
 export const removeMember = ({ writer }: Device, member: Seen<Member>) =>
   writer.update(memberType, member, { status: 'removed' });

@@ -1,6 +1,7 @@
-import type { Role } from '@site-records/domain';
+import { hasProjectList, type Role } from '@site-records/domain';
 import { View } from 'react-native';
 import { CheckField } from '../../../components/fields/CheckField';
+import { ChipsField } from '../../../components/fields/ChipsField';
 import { FormField } from '../../../components/fields/FormField';
 import { Labelled } from '../../../components/fields/Labelled';
 import type { FieldsForm } from '../../../hooks/useFieldsForm';
@@ -10,9 +11,20 @@ import { useProjectChoices } from '../hooks/useMemberForm';
 const ROLE_HINTS: Record<Role, string> = {
   admin:
     'Does everything, and manages projects, templates, drawings and the team.',
-  member: 'Reads every project, and records and signs work on site.',
+  member: 'Records and signs work on site.',
   subcontractor:
     'Sees only their own defects, and the SWMS and drawings of their projects.',
+};
+
+const SCOPES = [
+  ['all', 'All projects'],
+  ['chosen', 'Only some'],
+] as const;
+
+const PROJECT_HINTS: Partial<Record<Role, string>> = {
+  member: 'The others leave their phone when it next syncs. Unsent work stays.',
+  subcontractor:
+    'They also get any project in which a defect is assigned to them.',
 };
 
 export function MemberFields<Values extends MemberDetails>({
@@ -21,7 +33,7 @@ export function MemberFields<Values extends MemberDetails>({
   form: FieldsForm<Values>;
 }) {
   const projects = useProjectChoices();
-  const { role, projectIds } = form.values;
+  const { role, allProjects, projectIds } = form.values;
   const choose = (id: string, chosen: boolean) =>
     form.set(
       'projectIds',
@@ -31,11 +43,16 @@ export function MemberFields<Values extends MemberDetails>({
     <>
       <FormField form={form} name="displayName" />
       <FormField form={form} name="role" hint={ROLE_HINTS[role]} />
-      {role === 'subcontractor' && (
-        <Labelled
-          label="Projects"
-          hint="They also get any project in which a defect is assigned to them."
-        >
+      {role === 'member' && (
+        <ChipsField
+          label="Access"
+          choices={SCOPES}
+          value={allProjects ? 'all' : 'chosen'}
+          onChange={scope => form.set('allProjects', scope === 'all')}
+        />
+      )}
+      {hasProjectList(form.values) && (
+        <Labelled label="Projects" hint={PROJECT_HINTS[role]}>
           <View>
             {projects.map(({ id, name }) => (
               <CheckField

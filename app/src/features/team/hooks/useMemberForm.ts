@@ -37,6 +37,7 @@ export function useInviteMember() {
       email: '',
       displayName: '',
       role: 'member',
+      allProjects: true,
       projectIds: projectId ? [projectId] : [],
     },
     async onSubmit(details) {
@@ -52,10 +53,10 @@ export function useChangeMember(member: Seen<Member>) {
   const device = useDevice();
   const { back } = useGo();
   const [removing, setRemoving] = useState(false);
-  const { id, displayName, role, projectIds } = member;
+  const { id, displayName, role, allProjects, projectIds } = member;
   const form = useChangesForm<MemberDetails>(`member ${id}`, {
     fields,
-    seen: { displayName, role, projectIds },
+    seen: { displayName, role, allProjects, projectIds },
     seq: member.seq,
     onSave: ({ changed, seq }) =>
       changeMember(device, { id, seq }, changed).then(back),

@@ -15,7 +15,7 @@ import { useInvitationMails } from '../hooks/useInvitation';
 import { useTeam } from '../hooks/useTeam';
 
 export function TeamScreen() {
-  const { read, members, ownId, invite, open, back } = useTeam();
+  const { read, members, scopeOf, ownId, invite, open, back } = useTeam();
   const mails = useInvitationMails();
   return (
     <ListScreen
@@ -33,7 +33,7 @@ export function TeamScreen() {
           detail={member.email}
           onPress={open && (() => open(member.id))}
         >
-          <Pill label={ROLES[member.role]} />
+          <Pill label={dotted(ROLES[member.role], scopeOf(member))} />
           {member.status !== 'active' && (
             <Pill
               tone={member.status === 'invited' ? 'hold' : 'fail'}

@@ -1,13 +1,14 @@
 import {
   safetyWalkType,
   siteDateTime,
+  walkTemplateType,
   type SafetyWalk,
 } from '@site-records/domain';
 import { useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
 import { useRecordPages } from '../../../hooks/usePages';
 import { useRead } from '../../../hooks/useRead';
-import { useRole, useSiteZone } from '../../../hooks/useRecords';
+import { useMay, useSiteZone } from '../../../hooks/useRecords';
 import { useGo, useParams } from '../../../navigation/useGo';
 import {
   readWalkTemplates,
@@ -38,7 +39,7 @@ export function useStartWalk() {
       }),
     ).run,
     edit:
-      useRole() === 'admin' &&
+      useMay('edit', walkTemplateType) &&
       ((templateId?: string) => go.to('WalkTemplate', { templateId })),
     back: go.back,
   };
