@@ -23,6 +23,7 @@ export function syncWording({
   contact,
   pending,
   failed,
+  elsewhere,
 }: ReturnType<typeof useSyncStatus>): ComponentProps<typeof Notice> {
   const waiting = pending > 0 && `${pending} pending`;
   const outOfTouch = contact !== 'online' && contact !== 'trying';
@@ -45,8 +46,15 @@ export function syncWording({
       text: dotted(OUT_OF_TOUCH[contact], safe),
     };
   }
-  return waiting || contact === 'trying'
-    ? { tone: 'primary', icon: CloudUpload, text: waiting || 'Syncing' }
+  if (waiting || contact === 'trying') {
+    return { tone: 'primary', icon: CloudUpload, text: waiting || 'Syncing' };
+  }
+  return elsewhere.length > 0
+    ? {
+        tone: 'hold',
+        icon: CloudUpload,
+        text: `Unsent work for ${elsewhere.join(', ')}`,
+      }
     : { tone: 'pass', icon: CloudCheck, text: 'Synced' };
 }
 

@@ -22,6 +22,7 @@ export const keyFor = {
     size,
     available,
   ],
+  workLeftElsewhere: ['workLeftElsewhere'],
   storagePersists: ['storagePersists'],
   server: (path: string) => ['server', path],
 };

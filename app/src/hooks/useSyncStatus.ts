@@ -2,6 +2,7 @@ import { skewWarning } from '@site-records/domain';
 import { useIsFetching, useQuery } from '@tanstack/react-query';
 import { useState, useSyncExternalStore } from 'react';
 import { CLOCK_SKEW_SETTING } from '../infrastructure/records/recordWriter';
+import { workLeftElsewhere } from '../infrastructure/sync/leftAccounts';
 import { countUnsent } from '../infrastructure/sync/outbox';
 import {
   CAUGHT_UP_SETTING,
@@ -27,7 +28,18 @@ export function useTransferPercent(fileId: string) {
 
 export function useSyncStatus() {
   const unsent = useRead(countUnsent).data;
-  return { contact: useServerContact(), pending: 0, failed: 0, ...unsent };
+  const { platform, account } = useDevice();
+  const elsewhere = useQuery({
+    queryKey: keyFor.workLeftElsewhere,
+    queryFn: () => workLeftElsewhere(platform.secrets, account),
+  }).data;
+  return {
+    contact: useServerContact(),
+    pending: 0,
+    failed: 0,
+    ...unsent,
+    elsewhere: elsewhere ?? [],
+  };
 }
 
 /** What else the user should know: a wrong clock, or storage that the browser may clear while work is unsent. */

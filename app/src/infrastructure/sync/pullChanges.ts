@@ -5,6 +5,7 @@ import { forgetErasedProjects } from '../projects/forgetErased';
 import type { LocalRecords } from '../records/localRecords';
 import { CLOCK_SKEW_SETTING } from '../records/recordWriter';
 import { saveServerRows } from '../records/saveRows';
+import { followEarlierInvitations } from './doubleInvitations';
 import { forgetRemoved } from './forgetRemoved';
 import { newAssignments } from './newAssignments';
 import { countChangedHere, reapplyOutbox } from './reapplyOutbox';
@@ -74,6 +75,7 @@ async function savePage(
     ? changedHere !== (await countChangedHere(tx))
     : moved || finished;
   if (stale) {
+    await followEarlierInvitations(tx);
     await reapplyOutbox(tx, actor);
   }
   return { news, restored };

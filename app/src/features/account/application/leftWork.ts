@@ -1,33 +1,28 @@
-import { derivedId } from '@site-records/domain';
+import { companyType } from '@site-records/domain';
 import {
   openDevice,
   type Device,
   type SignedIn,
 } from '../../../infrastructure/di/device';
 import type { Platform } from '../../../infrastructure/platform';
+import {
+  leftAccountsOf,
+  noteLeftAccount,
+} from '../../../infrastructure/sync/leftAccounts';
 import { countUnsent } from '../../../infrastructure/sync/outbox';
 
 type Person = Pick<SignedIn, 'installationId' | 'email'>;
 
-const secretOf = ({ installationId, email }: Person) =>
-  `left-${derivedId(installationId, email)}`;
-
 /** The accounts that this person left with work unsent. A removed member can reach it in no other way. */
-export const accountsWithWork = async (
-  { secrets }: Platform,
-  person: Person,
-): Promise<SignedIn[]> =>
-  JSON.parse((await secrets.read(secretOf(person))) ?? '[]');
+export const accountsWithWork = ({ secrets }: Platform, person: Person) =>
+  leftAccountsOf<SignedIn>(secrets, person);
 
 /** Notes, on leaving an account, whether it holds unsent work. */
 export async function noteLeftWork({ platform, account, records }: Device) {
   const { pending, failed } = await countUnsent(records);
-  const others = (await accountsWithWork(platform, account)).filter(
-    ({ memberId }) => memberId !== account.memberId,
-  );
-  const own = pending + failed > 0 ? [{ ...account, token: '' }] : [];
-  const left = JSON.stringify([...others, ...own]);
-  await platform.secrets.write(secretOf(account), left);
+  const company = (await records.get(companyType, account.companyId))?.name;
+  const left = { ...account, token: '', company };
+  await noteLeftAccount(platform.secrets, left, pending + failed > 0);
 }
 
 /** Opens a left account's records, without syncing, for as long as `work` takes. */

@@ -13,16 +13,17 @@ export const useIsRemoved = () =>
 export function useRemoved() {
   const device = useDevice();
   const leave = useLeave();
-  const { pending, failed } = useSyncStatus();
+  const { contact, pending, failed } = useSyncStatus();
   const unsent = pending + failed;
   return {
     company: useRecord(companyType, device.account.companyId).data?.name ?? '',
     email: device.account.email,
+    broughtBack: contact === 'broughtBack',
     hasUnsent: unsent > 0,
     advice:
       unsent > 0
         ? `This device holds ${counted(unsent, 'unsent item')} of yours. Share that work as a file, and give it to the site manager.`
-        : 'The company has all the work that you did on this device. If this is a mistake, ask the site manager to bring you back.',
+        : 'Nothing that you did for it is left unsent. If this is a mistake, ask the site manager to bring you back.',
     share: useAction(() => shareUnsentWork(device)),
     signOut: useAction(() => leave()),
   };

@@ -1,5 +1,7 @@
+import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Share from 'lucide-react-native/icons/share';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/Button';
@@ -8,7 +10,30 @@ import { Screen } from '../../../components/Screen';
 import { useIsRemoved, useRemoved } from '../hooks/useRemoved';
 
 function RemovedScreen() {
-  const { company, email, hasUnsent, advice, share, signOut } = useRemoved();
+  const { company, email, broughtBack, hasUnsent, advice, share, signOut } =
+    useRemoved();
+  if (broughtBack) {
+    return (
+      <Screen
+        title={company}
+        subtitle={email}
+        bar={
+          <Button
+            icon={LogIn}
+            label="Sign in again"
+            busy={signOut.busy}
+            onPress={signOut.run}
+          />
+        }
+      >
+        <NothingYet
+          icon={UserCheck}
+          title="You are back in this company"
+          advice={`An admin has brought you back. Sign in again to carry on${hasUnsent ? ', and your unsent work is sent' : ''}.`}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={company}

@@ -8,6 +8,23 @@ import { useGo } from '../../../navigation/useGo';
 import { readQueue, type QueueEntry } from '../application/readQueue';
 import { shareUnsentWork } from '../application/shareUnsentWork';
 
+/** What an empty queue means. Only a server that has just answered is known to have the work, since it may have been restored. */
+function whenEmpty({ contact, elsewhere }: ReturnType<typeof useSyncStatus>) {
+  if (elsewhere.length > 0) {
+    return {
+      title: 'Nothing is waiting for this company',
+      advice: `This device holds unsent work for ${elsewhere.join(', ')}. It is sent when that account is next opened here.`,
+    };
+  }
+  return {
+    title: 'Nothing is waiting',
+    advice:
+      contact === 'online'
+        ? 'The server has all the work done on this device.'
+        : 'Your work was sent. At the next sync, this device resends any of it that the server has lost.',
+  };
+}
+
 export function useSyncQueue() {
   const device = useDevice();
   const { sync } = device;
@@ -22,6 +39,7 @@ export function useSyncQueue() {
     queue,
     status,
     unsent,
+    empty: whenEmpty(status),
     needsSignIn: needsSignIn(contact),
     advice: needsSignIn(contact)
       ? unsent &&

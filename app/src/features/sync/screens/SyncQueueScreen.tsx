@@ -69,13 +69,7 @@ export function SyncQueueScreen() {
           )}
         </RowCard>
       )}
-      empty={
-        <NothingYet
-          icon={CloudCheck}
-          title="Nothing is waiting"
-          advice="The server has all the work done on this device."
-        />
-      }
+      empty={<NothingYet icon={CloudCheck} {...view.empty} />}
       bar={<QueueBar view={view} />}
     >
       <Notice {...syncWording(view.status)} />
