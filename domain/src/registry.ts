@@ -11,6 +11,7 @@ import { fileType } from './files';
 import { formEntryType, formTemplateType } from './forms';
 import {
   itpAttachmentType,
+  itpMoveType,
   itpStageResultType,
   itpSummaryType,
   itpTemplateType,
@@ -55,6 +56,7 @@ export const RECORD_TYPES: readonly RecordType[] = [
   inductionType,
   inductionWordingType,
   itpAttachmentType,
+  itpMoveType,
   itpStageResultType,
   itpSummaryType,
   itpTemplateType,

@@ -1,22 +1,10 @@
 import {
   conflictType,
   defectType,
-  failedItems,
-  itpStageResultType,
   itpType,
-  resultsFingerprint,
   safetyWalkType,
-  stageResultId,
-  standingText,
 } from '@site-records/domain';
-import { findItps } from '../../app/src/features/itp/application/findItps';
 import { readStanding } from '../../app/src/features/itp/application/readItps';
-import {
-  countersign,
-  recordResults,
-  signStage,
-} from '../../app/src/features/itp/application/runItp';
-import { reinspect } from '../../app/src/features/itp/application/startItps';
 import {
   recordWalkResults,
   signWalk,
@@ -24,6 +12,7 @@ import {
 } from '../../app/src/features/walks/application/walks';
 import { sampleJob } from '../../server/src/testing/sampleJob';
 import { setDevices, signatureOf } from '../support/devices';
+import { syncInTurn, workOn } from '../support/inspector';
 
 const site = setDevices();
 
@@ -41,90 +30,16 @@ const stagesWith = more => [
   },
 ];
 
-/** What one person does to the stage, always from what their device shows. */
-function workOn(device, itpId) {
-  const inHand = async () => ({
-    itp: await device.records.get(itpType, itpId),
-    stageId,
-    seen: await device.records.get(
-      itpStageResultType,
-      stageResultId(itpId, stageId),
-    ),
-  });
-  return {
-    device,
-    stage: async () => (await inHand()).seen,
-    mark: async outcomes =>
-      recordResults(
-        device,
-        await inHand(),
-        Object.entries(outcomes).map(([itemId, outcome]) => ({
-          itemId,
-          outcome,
-        })),
-      ),
-    sign: async () =>
-      signStage(device, await inHand(), await signatureOf('Sample Supervisor')),
-    async countersign() {
-      const stage = await inHand();
-      const who = {
-        party: 'Engineer',
-        name: 'Sample Engineer',
-        company: 'Sample Structures',
-        role: 'Engineer',
-        registration: '',
-      };
-      await countersign(
-        device,
-        stage,
-        { ...who, covers: resultsFingerprint(stage.seen.results) },
-        await signatureOf(who.name),
-      );
-    },
-    async reinspect() {
-      const { outstanding } = await readStanding(device.records, itpId);
-      return workOn(
-        device,
-        await reinspect(
-          device,
-          (await inHand()).itp,
-          'Fixed',
-          failedItems(outstanding),
-        ),
-      );
-    },
-    async standing() {
-      const { line, outstanding } = await readStanding(device.records, itpId);
-      const { projectId } = line;
-      const failed = await findItps(
-        device.records,
-        30,
-        { projectId },
-        'failed',
-      );
-      expect(failed.some(one => one.line.itpId === itpId)).toBe(
-        failedItems(outstanding).length > 0,
-      );
-      return standingText(line, outstanding);
-    },
-  };
-}
-
 async function twoPeople(more) {
   const admin = await site.server.newCompany();
   const job = await sampleJob(admin, stagesWith(more));
-  const a = workOn(await site.deviceOf(admin), job.itpId);
+  const a = workOn(await site.deviceOf(admin), job.itpId, stageId);
   const b = workOn(
     await site.deviceOf(await site.server.newMember(admin, 'member')),
     job.itpId,
+    stageId,
   );
   return { admin, job, a, b };
-}
-
-async function syncInTurn(...people) {
-  for (const { device } of people) {
-    await device.sync.syncNow();
-  }
 }
 
 const PASSED = { cover: 'pass', laps: 'pass' };
@@ -207,9 +122,8 @@ test('a failed item is cleared only by a re-inspection that passes it and is sig
 });
 
 test('a re-inspection does not clear a Fail that was recorded after it', async () => {
-  const { job, a } = await twoPeople();
-  const itp = await a.device.records.get(itpType, job.itpId);
-  const again = workOn(a.device, await reinspect(a.device, itp, 'Rain'));
+  const { a } = await twoPeople();
+  const again = await a.reinspect('all');
   await again.mark(PASSED);
   await again.sign();
   await a.mark({ cover: 'fail', laps: 'pass' });

@@ -4,15 +4,15 @@ import {
   derivedId,
   dotted,
   field,
-  sameValue,
   STAFF,
   type RecordOf,
   type RecordReader,
   type RuleContext,
 } from '../records';
 import { stagesField } from './checklist';
+import { fillDetails, lotDetailsField } from './lotDetails';
 import { readFamily } from './readLot';
-import { isPartOf, REINSPECTION_SCOPES } from './reinspection';
+import { REINSPECTION_SCOPES } from './reinspection';
 import {
   unstartedStage,
   itpSummaryId,
@@ -20,12 +20,8 @@ import {
   registerPlace,
   withStatus,
 } from './summary';
-import {
-  itpTemplateType,
-  itpTemplateVersionType,
-  templateVersionId,
-  type ItpTemplateVersion,
-} from './template';
+import { planFields } from './template';
+import { wordingAsked, wordingRepeated } from './wording';
 
 const fields = {
   projectId: field.project(),
@@ -36,9 +32,18 @@ const fields = {
     .fixed(),
   /** Such as "ITP-7K3Q9M2XB". */
   reference: field.text('Reference').serverSet(),
-  /** The template's name and wording when the ITP was started. */
+  /** The template's name and wording when the ITP was started, or last moved. */
   name: field.text('Name').serverSet(),
+  documentNumber: planFields.documentNumber.serverSet(),
+  revision: planFields.revision.serverSet(),
+  parties: planFields.parties.serverSet(),
   stages: stagesField.orElse(() => []).fixed(),
+  /** Versions that it has moved from, or that a device moved it to in vain. Work done offline may still follow one. */
+  otherVersions: field
+    .list(field.count('Other template versions'), { max: 1000 })
+    .serverSet()
+    .addedLater(),
+  details: lotDetailsField.addedLater(),
   location: field.text('Location or lot').fixed(),
   previousItpId: field.ref('Re-inspection of', 'itp').optional().fixed(),
   reinspectionReason: field.note('Reason for re-inspection').fixed(),
@@ -62,65 +67,34 @@ const fields = {
 
 export type Itp = RecordOf<typeof fields>;
 
+/** "SD-ITP-007 rev C"; empty for a plan that has neither. */
+export const planNumber = ({
+  documentNumber,
+  revision,
+}: Pick<Itp, 'documentNumber' | 'revision'>): string =>
+  [
+    documentNumber,
+    revision && `rev ${revision.replace(/^rev(ision)?\b\.? */i, '')}`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+
 export const itpTitle = (itp: Itp): string => dotted(itp.name, itp.location);
 
-/** The kept version whose wording the ITP carries; with no wording, the version that it names, or the latest. */
-async function versionFor(
-  itp: Itp,
-  reader: RecordReader,
-): Promise<ItpTemplateVersion | undefined> {
-  const { templateId, stages } = itp;
-  const number =
-    itp.templateVersion ||
-    ((await reader.get(itpTemplateType, templateId))?.version ?? 0);
-  const named = await reader.get(
-    itpTemplateVersionType,
-    templateVersionId(templateId, number),
-  );
-  if (stages.length === 0 || sameValue(named?.stages, stages)) {
-    return named;
-  }
-  // Versions saved offline are renumbered in the order that they arrive.
-  const kept = await reader.list(itpTemplateVersionType, {
-    by: { templateId },
-  });
-  return kept
-    .sort((a, b) => b.version - a.version)
-    .find(version => sameValue(version.stages, stages));
-}
-
-/** A re-inspection repeats all or part of the earlier ITP's wording. Any other ITP follows a version of its template. */
-async function wordingFor(
-  itp: Itp,
-  reader: RecordReader,
-): Promise<Pick<Itp, 'name' | 'stages' | 'templateVersion'>> {
-  const previous =
-    itp.previousItpId && (await reader.get(itpType, itp.previousItpId));
-  if (
-    previous &&
-    previous.templateId === itp.templateId &&
-    isPartOf(itp.stages, previous.stages)
-  ) {
-    return {
-      name: previous.name,
-      stages: itp.stages,
-      templateVersion: previous.templateVersion,
-    };
-  }
-  if (itp.reinspectionScope === 'failed') {
+/** A re-inspection repeats all or part of the earlier ITP's wording, and its lot details. Any other ITP follows a version of its template. */
+async function wordingFor(itp: Itp, reader: RecordReader) {
+  const previous = itp.previousItpId
+    ? await reader.get(itpType, itp.previousItpId)
+    : undefined;
+  const repeated = previous && (await wordingRepeated(reader, itp, previous));
+  if (!repeated && itp.reinspectionScope === 'failed') {
     throw refuse.invalid(
       'A re-inspection of failed items takes its stages from the ITP that previousItpId names.',
     );
   }
-  const kept = await versionFor(itp, reader);
-  if (!kept) {
-    throw refuse.waitingFor('the template version that this ITP follows');
-  }
-  return {
-    name: kept.name,
-    stages: kept.stages,
-    templateVersion: kept.version,
-  };
+  const wording = repeated ?? (await wordingAsked(reader, itp));
+  const given = itp.details[0] ? itp.details : (previous?.details ?? []);
+  return { ...wording, details: fillDetails(wording.details, given) };
 }
 
 /** None that look alike, and no vowels, so that a reference spells nothing. */
@@ -174,7 +148,13 @@ export const itpType = defineRecord(fields, {
   async rules(itp, context): Promise<Itp> {
     const { before, reader, put } = context;
     if (before) {
-      return withdrawOrReopen(itp, context);
+      const unnamed = itp.details.find(one => !one.label);
+      if (unnamed) {
+        throw refuse.invalid(`This plan has no lot detail ${unnamed.id}.`);
+      }
+      return itp.withdrawn === before.withdrawn
+        ? itp
+        : withdrawOrReopen(itp, context);
     }
     const previous =
       itp.previousItpId &&

@@ -25,6 +25,10 @@ export const partiesField = new Field<Party[]>({
   ),
 });
 
+/** "Sample Walls (does the work)" */
+export const partyText = ({ name, doesWork }: Party): string =>
+  doesWork ? `${name} (does the work)` : name;
+
 export const POINT_CODES = {
   H: 'Hold',
   W: 'Witness',

@@ -10,6 +10,7 @@ import {
   type InputsOf,
   type RecordOf,
   type RuleContext,
+  type ValuesOf,
 } from '../records';
 import type { Stage } from './checklist';
 import {
@@ -20,8 +21,11 @@ import {
 } from './countersignatures';
 import { readEarlierHolds } from './holdPoints';
 import { itpTitle, itpType, type Itp } from './itp';
+import { filledDetailsField, type FilledDetail } from './lotDetails';
+import { fitToWording } from './otherWording';
 import { readFailsKnown, readFamily } from './readLot';
-import { resultsByItem, resultsField } from './results';
+import { photosOf, resultsByItem, resultsField } from './results';
+import { setAsideField } from './setAside';
 import { checkResults, stageInTheWay, tallyResults } from './signing';
 import { signOffFields, witnessSignOff } from './signOff';
 import { stageResultId } from './stageResultId';
@@ -29,6 +33,7 @@ import {
   itpSummaryId,
   itpSummaryType,
   summariseStage,
+  unstartedStage,
   withStatus,
 } from './summary';
 import { witnessFields } from './witness';
@@ -38,7 +43,21 @@ const fields = {
   itpId: field.ref('ITP', 'itp').fixed(),
   stageId: field.key('Stage').fixed(),
   stageTitle: field.text('Stage title').serverSet(),
+  /** A change says which version its author saw. It is kept only where the stage was signed in another than the ITP's. */
+  templateVersion: field
+    .count('Signed in template version')
+    .optional()
+    .mergedBy<number>((current = null) => current)
+    .secret()
+    .addedLater(),
   results: resultsField,
+  setAside: setAsideField,
+  /** As they were when the stage was signed. */
+  details: filledDetailsField
+    .mergedBy<FilledDetail[]>((current = [], seen, { patch }) =>
+      patch.locked ? seen : current,
+    )
+    .addedLater(),
   witness: field.group('Witness', witnessFields).optional(),
   countersignatures: countersignaturesField,
   /** Given for results that then changed, or replaced. They count for nothing, and are kept. */
@@ -52,6 +71,24 @@ const fields = {
 export type ItpStageResult = RecordOf<typeof fields>;
 
 export type ItpStagePatch = InputsOf<typeof fields>;
+
+/** A stage's record with nothing on it. */
+export const blankStageResult = (
+  { id: itpId, companyId, projectId }: Itp,
+  stageId: string,
+  { by: createdBy, at: createdAt }: { by: string; at: string },
+): ItpStageResult => ({
+  ...(Object.fromEntries(
+    Object.entries(fields).map(([name, { is }]) => [name, is.initial?.()]),
+  ) as ValuesOf<typeof fields>),
+  id: stageResultId(itpId, stageId),
+  companyId,
+  createdBy,
+  createdAt,
+  projectId,
+  itpId,
+  stageId,
+});
 
 export const signedStageIds = (stageResults: readonly ItpStageResult[]) =>
   new Set(stageResults.filter(one => one.locked).map(one => one.stageId));
@@ -122,6 +159,7 @@ async function newPassesOf(
 }
 
 async function updateSummary(
+  itp: Itp,
   stage: Stage,
   recorded: ItpStageResult,
   context: RuleContext<ItpStageResult>,
@@ -132,8 +170,11 @@ async function updateSummary(
     return;
   }
   const newPasses = await newPassesOf(recorded, context);
-  const stages = line.stages.map(one =>
-    one.id === stage.id ? summariseStage(stage, recorded, one, newPasses) : one,
+  const were = new Map(line.stages.map(one => [one.id, one]));
+  const stages = itp.stages.map(one =>
+    one === stage
+      ? summariseStage(stage, recorded, were.get(one.id), newPasses)
+      : (were.get(one.id) ?? unstartedStage(one)),
   );
   const next = { ...line, ...withStatus(stages) };
   if (!sameValue(next, line)) {
@@ -161,27 +202,38 @@ export const itpStageResultType = defineRecord(fields, {
   partOf: stage => stage.itpId,
   isLocked: stage => stage.locked,
   async rules(merged, context): Promise<ItpStageResult> {
-    const itp = await context.reader.get(itpType, merged.itpId);
-    const stage = itp?.stages.find(({ id }) => id === merged.stageId);
-    if (!itp || !stage) {
+    const held = await context.reader.get(itpType, merged.itpId);
+    const fitted = held && (await fitToWording(held, merged, context));
+    if (!fitted?.stage) {
       throw refuse.invalid(`This ITP has no stageId ${merged.stageId}.`);
     }
-    checkResults(stage.items, merged.results, merged.locked);
+    const { itp, stage, record } = fitted;
+    checkResults(stage.items, record.results, record.locked);
     const next = await witnessSignOff(
       {
-        ...settleCountersignatures(merged, context.before),
+        ...settleCountersignatures(record, context.before),
         projectId: itp.projectId,
         stageTitle: stage.title,
+        details:
+          record.locked && !context.patch.details
+            ? itp.details
+            : record.details,
       },
       context,
     );
-    if (itp.withdrawn) {
-      context.put(itpType, { ...itp, withdrawn: false, status: 'open' });
+    if (itp.withdrawn || itp !== held) {
+      context.put(itpType, {
+        ...itp,
+        withdrawn: false,
+        status: 'open',
+        completedAt: null,
+        completedBy: null,
+      });
     }
     if (next.locked) {
       await admitSignature(itp, stage, next, context);
     }
-    await updateSummary(stage, next, context);
+    await updateSummary(itp, stage, next, context);
     return next;
   },
   diary: stage =>
@@ -193,7 +245,7 @@ export const itpStageResultType = defineRecord(fields, {
             at: stage.signedAt,
             by: stage.signedBy,
             byName: stage.signerName ?? undefined,
-            photoIds: stage.results.flatMap(result => result.photoIds),
+            photoIds: stage.results.flatMap(photosOf),
             async describe(reader) {
               const itp = await reader.get(itpType, stage.itpId);
               const { fail } = tallyResults(stage.results);

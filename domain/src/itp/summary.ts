@@ -13,8 +13,9 @@ import {
 } from '../records';
 import type { Stage } from './checklist';
 import { failsKnownSchema, type FailsKnown } from './failsKnown';
+import { awaitedCount } from './laterResults';
 import { lotKey } from './lots';
-import { isRecorded, type ItemResult } from './results';
+import { isRecorded, resultsByItem, type ItemResult } from './results';
 import type { Witness } from './witness';
 
 const ITEMS = { max: LIMITS.stageItems };
@@ -187,6 +188,10 @@ export function summariseStage(
     const unlisted = { itemId, at: recordedAt, failsKnown: null };
     return wasPassed.get(itemId) ?? (before?.timesFailed ? [] : unlisted);
   });
+  const byItem = resultsByItem(results);
+  const awaited = (locked ? stage.items : []).flatMap(item =>
+    Array<string>(awaitedCount(item, byItem.get(item.id))).fill(item.id),
+  );
   const unsigned = results.some(isRecorded) || witness ? 'started' : 'blank';
   return {
     ...unstartedStage(stage),
@@ -194,5 +199,6 @@ export function summariseStage(
     failed,
     passed,
     timesFailed: Object.fromEntries(timesFailed),
+    ...(awaited.length > 0 && { awaited }),
   };
 }

@@ -27,7 +27,7 @@ const fields = {
   /** Set where the work that lost was an outsider's, who reads only those conflicts. */
   sharedWith: field.member('Shared with').optional().serverSet().addedLater(),
   restore: kept<Bag | null>('Update that restores the other value'),
-  /** Counts the changes that arrived after one record was signed, from 1. */
+  /** Puts the changes that arrived after one record was signed in order. */
   arrival: field
     .count('Order of arrival')
     .orElse(() => 0)

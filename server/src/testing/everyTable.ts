@@ -161,6 +161,7 @@ export const EVERY_TABLE = {
       fileId: pdfId,
     }),
   },
+  itpMove: { writers: 'staff', create: ({ itpId }) => ({ itpId }) },
   itpStageResult: {
     writers: 'staff',
     create: ({ itpId, photoId }) => ({

@@ -32,6 +32,7 @@ test('every record type declares diary entries, unless it is known to record not
   ];
   const templates = [
     'formTemplate',
+    'itpMove',
     'itpTemplate',
     'itpTemplateVersion',
     'walkTemplate',

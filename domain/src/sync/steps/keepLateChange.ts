@@ -6,15 +6,13 @@ import { conflictWrites } from './keepConflicts';
 export const meetsSignature = ({ type, before }: Edit): boolean =>
   before !== undefined && type.isLocked?.(before) === true;
 
-const earlierLateChanges = async ({ reader, change }: Edit) =>
-  (
-    await reader.list(conflictType, { by: { recordId: change.recordId } })
-  ).filter(one => one.reason === 'after_signing');
+const conflictsOn = ({ reader, change }: Edit) =>
+  reader.list(conflictType, { by: { recordId: change.recordId } });
 
 /** Such a change is kept even where it agrees with the signed record, since it may take back what its author said before. */
 export const followsOwnLateChange = async (edit: Edit) =>
-  (await earlierLateChanges(edit)).some(
-    one => one.otherBy === edit.actor.memberId,
+  (await conflictsOn(edit)).some(
+    one => one.otherBy === edit.actor.memberId && one.reason !== 'same_field',
   );
 
 const LATE = {
@@ -65,6 +63,6 @@ export async function keepLateChange(
     otherBy: actor.memberId,
     restore: signed ? null : patch,
   };
-  const arrival = signed ? (await earlierLateChanges(edit)).length + 1 : 0;
+  const arrival = signed ? (await conflictsOn(edit)).length + 1 : 0;
   return { writes: conflictWrites(edit, projectId, [clash], arrival), lost };
 }

@@ -39,7 +39,7 @@ export type StageAsSeen = Pick<
 
 /** A stage as the user has it in front of them. `seen` is absent until something is recorded. */
 export interface StageInHand {
-  itp: Pick<Itp, 'id' | 'projectId'>;
+  itp: Pick<Itp, 'id' | 'projectId'> & Partial<Itp>;
   stageId: string;
   seen?: StageAsSeen | null;
   /** As the device shows them. A pass answers only these. */
@@ -67,7 +67,7 @@ const editOf = ({ itp, stageId, seen }: StageInHand, patch: ItpStagePatch) =>
   updating(
     itpStageResultType,
     { id: stageResultId(itp.id, stageId), seq: seen?.seq ?? 0 },
-    { itpId: itp.id, stageId, ...patch },
+    { itpId: itp.id, stageId, templateVersion: itp.templateVersion, ...patch },
   );
 
 /** What was still being entered when another device's signature arrived is kept as a conflict. */
@@ -127,12 +127,14 @@ export async function signStage(
     witness = null,
     countersignatures = [],
   } = stage.seen ?? {};
+  const { details } = stage.itp;
   const signed = await keepSignature(device, stage.itp.projectId, signature);
   await device.writer.commit([
     editOf(stage, {
       results: knowing(stage, results),
       witness,
       countersignatures,
+      ...(details?.[0] && { details }),
       ...signed,
     }),
   ]);

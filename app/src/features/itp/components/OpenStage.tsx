@@ -10,6 +10,7 @@ import { Countersignatures } from './Countersignatures';
 import { ItemCard } from './ItemCard';
 import { itemFailure } from './itemFailure';
 import { LockedItem } from './LockedItem';
+import { LotDetails } from './LotDetails';
 import { SignStageSheet } from './SignStageSheet';
 import { StageFrame } from './StageFrame';
 import { StageNotices } from './StageNotices';
@@ -74,6 +75,7 @@ export function OpenStage({
           />
         )}
         <StageNotices view={view} />
+        <LotDetails details={view.itp.details} editing={view.itp} />
         {view.stage.witnessPoint && (
           <WitnessCard
             view={view}

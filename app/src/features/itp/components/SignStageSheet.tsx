@@ -46,6 +46,7 @@ interface Props {
 
 export function SignStageSheet({ view, open, shown }: Props) {
   const { stage, index, failedElsewhere, conflictedStageIds } = view;
+  const blank = view.itp.details.filter(one => !one.value);
   return (
     <SignSheet
       title={`Sign stage ${index + 1}: ${stage.title}`}
@@ -66,6 +67,12 @@ export function SignStageSheet({ view, open, shown }: Props) {
         <Notice
           tone="hold"
           text={`${outstandingText(failedElsewhere)} in other stages.`}
+        />
+      )}
+      {blank.length > 0 && (
+        <Notice
+          tone="hold"
+          text={`Lot details left blank: ${blank.map(one => one.label).join(', ')}.`}
         />
       )}
       {conflictedStageIds.includes(stage.id) && (

@@ -11,6 +11,7 @@ import { BarButtons } from './BarButtons';
 import { CountersignatureCard } from './Countersignatures';
 import { itemFailure } from './itemFailure';
 import { LockedItem } from './LockedItem';
+import { LotDetails } from './LotDetails';
 import { StageFrame } from './StageFrame';
 import { StageNotices } from './StageNotices';
 import { WitnessCard } from './WitnessCard';
@@ -66,6 +67,7 @@ export function SignedStage({
         timeZone={timeZone}
       />
       {itp.status === 'complete' && <ShareItpButton itpId={itp.id} />}
+      <LotDetails details={signed.details} />
       {stage.witnessPoint && (
         <WitnessCard view={view} witness={signed.witness} />
       )}

@@ -1,4 +1,4 @@
-import { dotted, type ChecklistItem } from '@site-records/domain';
+import { dotted, planNumber, type ChecklistItem } from '@site-records/domain';
 import Eye from 'lucide-react-native/icons/eye';
 import Hand from 'lucide-react-native/icons/hand';
 import Lock from 'lucide-react-native/icons/lock';
@@ -45,7 +45,10 @@ export function StageFrame({ view, locked, children, ...list }: Props) {
   return (
     <ListScreen
       title={itp.name}
-      subtitle={dotted(itp.location, `version ${itp.templateVersion}`)}
+      subtitle={dotted(
+        itp.location,
+        planNumber(itp) || `version ${itp.templateVersion}`,
+      )}
       onBack={view.back}
       actions={
         <View className="pr-3">

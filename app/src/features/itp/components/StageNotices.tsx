@@ -13,6 +13,8 @@ import { memo } from 'react';
 import { ConflictNotice } from '../../../components/ConflictNotice';
 import { Notice } from '../../../components/Notice';
 import type { StageView } from '../hooks/useStage';
+import { NewerVersion } from './NewerVersion';
+import { SetAsideNotice } from './SetAsideResults';
 
 /** What anyone on this stage should know of the rest of the ITP. */
 export const StageNotices = memo(({ view }: { view: StageView }) => {
@@ -57,6 +59,10 @@ export const StageNotices = memo(({ view }: { view: StageView }) => {
           }
           onPress={() => view.openItem(first)}
         />
+      )}
+      {view.signedIds.size === 0 && <NewerVersion itpId={itp.id} />}
+      {!complete && itp.otherVersions.length > 0 && (
+        <SetAsideNotice itp={itp} onOpen={view.openDetails} />
       )}
       {previous && (
         <Notice

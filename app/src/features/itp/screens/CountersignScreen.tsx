@@ -1,4 +1,4 @@
-import { dotted } from '@site-records/domain';
+import { dotted, planNumber } from '@site-records/domain';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -14,6 +14,7 @@ import { Words } from '../../../components/Words';
 import { BarButtons } from '../components/BarButtons';
 import { CountersignerFields } from '../components/CountersignerFields';
 import { LockedItem } from '../components/LockedItem';
+import { LotDetails } from '../components/LotDetails';
 import { Tally } from '../components/Tally';
 import { useCountersign } from '../hooks/useCountersign';
 
@@ -70,9 +71,10 @@ export function CountersignScreen() {
         }
       >
         <Words kind="small" ink="quiet">
-          {dotted(run.itp.name, run.itp.reference)}
+          {dotted(run.itp.name, planNumber(run.itp), run.itp.reference)}
         </Words>
         <Words>{`Check these results, then countersign${party ? ` as ${party}` : ''}.`}</Words>
+        <LotDetails details={run.itp.details} />
         <Tally items={stage.items} results={view.results} />
       </ListScreen>
       {view.signing && (

@@ -1,4 +1,9 @@
-import { dotted, standingText } from '@site-records/domain';
+import {
+  dotted,
+  partyText,
+  planNumber,
+  standingText,
+} from '@site-records/domain';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -14,6 +19,9 @@ import { Words } from '../../../components/Words';
 import { ShareItpButton } from '../../seals';
 import { BarButtons } from '../components/BarButtons';
 import { ItpRow } from '../components/ItpRow';
+import { LotDetails } from '../components/LotDetails';
+import { NewerVersion } from '../components/NewerVersion';
+import { SetAsideResults } from '../components/SetAsideResults';
 import { WithItp } from '../components/WithItp';
 import type { ItpInHand } from '../hooks/useItp';
 import { useItpDetails } from '../hooks/useItpDetails';
@@ -47,9 +55,13 @@ function ItpDetails({ run }: { run: ItpInHand }) {
           label="Template"
           value={`${itp.name}, version ${itp.templateVersion}`}
         />
+        <Detail label="Document" value={planNumber(itp)} />
+        <Detail label="Parties" value={itp.parties.map(partyText).join('\n')} />
         <ShareItpButton itpId={itp.id} />
         {view.withdrawal && <Button kind="link" {...view.withdrawal} />}
       </Card>
+      <NewerVersion itpId={itp.id} />
+      <LotDetails details={itp.details} editing={itp} />
       {previous && (
         <RowCard
           icon={RotateCcw}
@@ -91,6 +103,7 @@ function ItpDetails({ run }: { run: ItpInHand }) {
           </Card>
         ),
       )}
+      <SetAsideResults itp={itp} />
     </Screen>
   );
 }
