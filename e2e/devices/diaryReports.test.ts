@@ -80,6 +80,20 @@ test('a sealed day never changes, and reports show it with its addenda and the h
 
   await write(SIGNED, { rainMm: 18 });
   const second = await signAndSeal();
+  const { companyId } = admin.member;
+  const source = () =>
+    documentSourceOf(site.server.context.ledger.read(companyId), {
+      companyId,
+      projectId,
+    });
+  const addendum = wordsOf(
+    (await sealableDay.describe(second, await source())).document,
+  );
+  expect(addendum).toMatch(
+    /^Addendum to Wednesday 4 March 2026.*Rain · 18 mm\|Was: Rain · 4 mm\|Changed /,
+  );
+  expect(addendum).not.toContain('Delay');
+
   await delay(SIGNED, 'wind', '11:00', '13:00');
   await writer.create(deliveryType, {
     projectId,
@@ -90,28 +104,8 @@ test('a sealed day never changes, and reports show it with its addenda and the h
   expect(await admin.one('diarySignoff', first.id)).toEqual(first);
   expect((await admin.download(first.pdfId)).equals(sealedBytes)).toBe(true);
 
-  const { companyId } = admin.member;
-  const scene = await documentSourceOf(
-    site.server.context.ledger.read(companyId),
-    {
-      companyId,
-      projectId,
-    },
-  );
-  const addendum = wordsOf(
-    (await sealableDay.describe(second, scene)).document,
-  );
-  expect(addendum).toMatch(
-    /^Addendum to Wednesday 4 March 2026.*Rain · 18 mm\|Was: Rain · 4 mm\|Changed /,
-  );
-  expect(addendum).not.toContain('Delay');
-
-  const report = name =>
-    describeRange(
-      { report: name, first: SIGNED, last: EMPTY },
-      scene,
-      site.server.context.db,
-    );
+  const report = async name =>
+    describeRange({ report: name, first: SIGNED, last: EMPTY }, await source());
   const diary = await report('diary');
   expect(wordsOf(diary)).toMatch(
     /4 March.*Signed off by .*Rain · 4 mm.*Addendum signed by .*18 mm.*Addenda, not signed.*Delay: wind.*5 March 2026\|Not signed off.*Delay: design.*6 March 2026\|Nothing recorded/,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import { spacedHash } from '@site-records/domain';
 import { unzipSync } from 'fflate';
+import { signatureBytes } from '../../server/src/testing/sampleJob';
 import {
   passedWith,
   plainStages,
@@ -63,4 +64,38 @@ test('an admin seals a stage without a lost photo and shares it, and an auditor 
   );
   await page.dispatchEvent('h1', 'drop', { dataTransfer });
   await phone.sees(/^No match: edited\.pdf/);
+});
+
+test('a swipe from the pad’s edge locks nothing, and a signature that is lost anyway can be declared missing', async () => {
+  const api = await scene.server.api(ADMIN);
+  const job = await sealingJob(api, plainStages(1));
+  await api.push(job.stageItem('a', passedWith()));
+  const phone = await scene.phone(ADMIN);
+  await phone.visit(`/projects/${job.projectId}/itp-register`);
+  await phone.tap(/^Lot 4, Pour 1: /);
+  await phone.tap('Sign stage');
+  const { mouse } = phone.page;
+  const pad = phone.page.getByLabel('Signature pad');
+  await pad.hover();
+  const { x, y } = await pad.boundingBox();
+  await mouse.move(x + 100, y + 3);
+  await mouse.down();
+  await mouse.move(x + 100, y - 200, { steps: 8 });
+  await mouse.up();
+  await phone.tap('Sign and lock');
+  await phone.sees(/^Draw your signature/);
+
+  const signatureImageId = randomUUID();
+  const id = await job.sign('a', { signatureImageId });
+  await job.upload('signature', signatureBytes(''), signatureImageId);
+  await phone.visit(`/projects/${job.projectId}/itp-register`);
+  await phone.tap(/^Lot 4, Pour 1: /);
+  await phone.sees(/The server refused 1 signature. The signature is blank/);
+  await phone.sees(/^From the account of /);
+  await phone.tap('Signature gone for good?');
+  await phone.sees('Declare 1 signature missing');
+  await phone.fill('What happened', 'The pad took no ink');
+  await phone.tap('Declare missing');
+  await phone.sees('Signed and sealed');
+  expect((await sealOf(api, id)).seal.recordId).toBe(id);
 });

@@ -1,8 +1,12 @@
 import {
-  counted,
   filesToSeal,
+  fileType,
+  memberName,
+  memberType,
   missingPhotosType,
+  MOST_DECLARED,
   RECORD_TYPES,
+  sealedFilesText,
   sealType,
   type FileLink,
   type SealTrouble,
@@ -14,13 +18,13 @@ import type { LocalRecords } from '../infrastructure/records/localRecords';
 import { keyFor } from './queryKeys';
 import { useDevice } from './useDevice';
 import { useRead } from './useRead';
-import { useRecordList, useRole } from './useRecords';
+import { useRecord, useRecordList, useRole } from './useRecords';
 
 export type Signed = SignOff & { id: string; projectId: string };
 
 const ASK_EVERY_MS = 5000;
 
-/** The files of a record that has no PDF yet, but for photos declared missing. */
+/** The files of a record that has no PDF yet, but for those declared missing. */
 async function readFiles(records: LocalRecords, recordId: string | null) {
   if (!recordId) {
     return [];
@@ -37,9 +41,10 @@ async function readFiles(records: LocalRecords, recordId: string | null) {
   return Promise.all(
     links
       .filter(({ id }) => !excused.has(id))
-      .map(async ({ id, fileKinds }) => ({
+      .map(async ({ id, fileKinds: [kind = 'photo'] }) => ({
         id,
-        kinds: fileKinds,
+        kind,
+        refused: (await records.get(fileType, id))?.refused,
         uploaded: (await describeFile(records, id))?.uploaded ?? false,
         uploadingHere: (await records.ownFile(id))?.state === 'pending',
       })),
@@ -48,28 +53,21 @@ async function readFiles(records: LocalRecords, recordId: string | null) {
 
 type Files = Awaited<ReturnType<typeof readFiles>>;
 
-/** "1 signature and 2 photos" */
-function listed(files: Files): string {
-  const nouns = files.map(({ kinds: [kind, other] }) =>
-    other || kind === 'pdf' ? 'document' : kind,
-  );
-  return ['signature', 'photo', 'document']
-    .map(noun => [noun, nouns.filter(one => one === noun).length] as const)
-    .flatMap(([noun, count]) => (count > 0 ? [counted(count, noun)] : []))
-    .join(' and ');
-}
-
 function waitingText(awaited: Files, damaged: Files, failures: number) {
+  const refused = awaited.filter(file => file.refused);
+  if (refused.length > 0) {
+    return `The server refused ${sealedFilesText(refused)}. ${refused[0]?.refused} An admin can have it sealed without.`;
+  }
   if (awaited.length > 0) {
     const from = awaited.every(file => file.uploadingHere)
       ? 'this device'
       : 'another device';
-    return `Waiting for ${listed(awaited)} to upload from ${from}.`;
+    return `Waiting for ${sealedFilesText(awaited)} to upload from ${from}.`;
   }
   if (damaged.length > 0) {
-    return `The server’s copy of ${listed(
+    return `The server’s copy of ${sealedFilesText(
       damaged,
-    )} is lost or damaged. Ask its operator to restore from a backup.`;
+    )} is lost or damaged. Ask its operator to restore from a backup, or an admin can have it sealed without.`;
   }
   return failures > 0
     ? 'The server could not make it, and will try again.'
@@ -77,7 +75,8 @@ function waitingText(awaited: Files, damaged: Files, failures: number) {
 }
 
 /** A signed record's seal or, until it has one, what that is waiting for. */
-export function useSealing({ id, projectId, pdfId, receivedAt }: Signed) {
+export function useSealing(signed: Signed) {
+  const { id, projectId, pdfId, receivedAt, signedBy, signerName } = signed;
   const { api, writer } = useDevice();
   const seals = useRecordList(sealType, { by: { recordId: id } }).data;
   const files = useRead(readFiles, pdfId ? null : id).data;
@@ -92,22 +91,26 @@ export function useSealing({ id, projectId, pdfId, receivedAt }: Signed) {
   const damaged = (files ?? []).filter(file =>
     trouble?.damagedIds.includes(file.id),
   );
-  const lostIds = [...awaited, ...damaged]
-    .filter(file => file.kinds.includes('photo') && !file.uploadingHere)
-    .map(file => file.id);
+  const lost = [...awaited, ...damaged]
+    .filter(file => !file.uploadingHere)
+    .slice(0, MOST_DECLARED);
   const admin = useRole() === 'admin';
+  const member = useRecord(memberType, signedBy ?? '').data;
+  const account = member && memberName(member);
   return {
+    /** Whose account signed, where they typed another name. */
+    otherAccount: account !== signerName && account,
     seal: seals?.find(seal => seal.pdfId === pdfId),
     waiting: receivedAt
       ? waitingText(awaited, damaged, trouble?.failures ?? 0)
       : 'It is made once this device has synced.',
-    /** How many photos this member may declare missing. */
-    declarable: admin && receivedAt ? lostIds.length : 0,
+    /** The files that this member may declare missing. */
+    declarable: admin && receivedAt ? lost : [],
     declareMissing: (reason: string) =>
       writer.create(missingPhotosType, {
         projectId,
         recordId: id,
-        fileIds: lostIds,
+        fileIds: lost.map(file => file.id),
         reason,
       }),
   };

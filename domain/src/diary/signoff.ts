@@ -91,7 +91,11 @@ export const diarySignoffType = defineRecord(fields, {
   async rules(signoff, context): Promise<DiarySignoff> {
     const project = await context.reader.get(projectType, signoff.projectId);
     const timeZone = project
-      ? asShown(project, 'timeZone', signoff.timeZone)
+      ? asShown(
+          project,
+          'timeZone',
+          signoff.timeZone ?? signoff.projectAsSigned?.timeZone,
+        )
       : 'UTC';
     await checkSignable(signoff, timeZone, context);
     return witnessSignOff({ ...signoff, timeZone }, context);

@@ -7,13 +7,16 @@ import {
   type RecordOf,
 } from '../records';
 
+/** In one declaration. */
+export const MOST_DECLARED = 10 * LIMITS.stagePhotos;
+
 const fields = {
   projectId: field.project(),
   /** The signed record. */
   recordId: field.key('Record').fixed(),
   /** Not file links: these files may never come. */
   fileIds: field
-    .list(field.key('Photos'), { min: 1, max: 10 * LIMITS.stagePhotos })
+    .list(field.key('Files'), { min: 1, max: MOST_DECLARED })
     .fixed(),
   reason: field.text('What happened', { long: true }).fixed(),
 };

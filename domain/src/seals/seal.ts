@@ -1,9 +1,11 @@
 import Joi from 'joi';
 import {
+  counted,
   defineRecord,
   field,
   linksOf,
   notInDiary,
+  type FileKind,
   type FileLink,
   type RecordOf,
   type RecordType,
@@ -57,6 +59,17 @@ export function filesToSeal(type: RecordType, record: object): FileLink[] {
   const { files } = linksOf(Object.fromEntries(sent), record);
   return [...new Map(files.map(file => [file.id, file])).values()];
 }
+
+const NOUNS = { signature: 'signature', photo: 'photo', pdf: 'certificate' };
+
+/** A signed record's files in words: "1 signature and 2 photos". */
+export const sealedFilesText = (files: readonly { kind: FileKind }[]) =>
+  Object.entries(NOUNS)
+    .flatMap(([kind, noun]) => {
+      const { length } = files.filter(file => file.kind === kind);
+      return length > 0 ? [counted(length, noun)] : [];
+    })
+    .join(' and ');
 
 /** Why the server has not yet sealed a record whose files have all arrived. */
 export interface SealTrouble {

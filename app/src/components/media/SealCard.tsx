@@ -1,7 +1,9 @@
 import {
   dotted,
+  sealedFilesText,
   siteDateTime,
   type Countersignature,
+  type FileKind,
 } from '@site-records/domain';
 import FileText from 'lucide-react-native/icons/file-text';
 import Lock from 'lucide-react-native/icons/lock';
@@ -18,7 +20,7 @@ import { Card } from '../Card';
 import { IconTile } from '../Icon';
 import { Notice } from '../Notice';
 import { Words } from '../Words';
-import { MissingPhotosSheet } from './MissingPhotosSheet';
+import { MissingFilesSheet } from './MissingFilesSheet';
 import { SealFacts } from './SealFacts';
 
 interface Props {
@@ -28,12 +30,21 @@ interface Props {
   timeZone: string;
 }
 
+function lostNoun(files: readonly { kind: FileKind }[]): string {
+  const allAre = (kind: FileKind) => files.every(file => file.kind === kind);
+  if (allAre('signature')) {
+    return 'Signature';
+  }
+  return allAre('photo') ? 'Photos' : 'Files';
+}
+
 /** Who signed a locked record and when, with its PDF or what that is waiting for. */
 export function SealCard({ signed, title, timeZone }: Props) {
   const { signerName, signedAt, receivedAt, pdfId } = signed;
   const { files } = useDevice();
   const go = useGo();
-  const { seal, waiting, declarable, declareMissing } = useSealing(signed);
+  const { seal, otherAccount, waiting, declarable, declareMissing } =
+    useSealing(signed);
   const [declaring, setDeclaring] = useState(false);
   const share = useAction((fileId: string) => files.share(fileId, title));
   return (
@@ -47,6 +58,11 @@ export function SealCard({ signed, title, timeZone }: Props) {
           <Words kind="caption" ink="quiet">
             {dotted(signerName, signedAt && siteDateTime(signedAt, timeZone))}
           </Words>
+          {!!otherAccount && (
+            <Words kind="caption" ink="quiet">
+              {`From the account of ${otherAccount}`}
+            </Words>
+          )}
           {signed.countersignatures?.map(({ id, party, name, company }) => (
             <Words key={id} kind="caption" ink="quiet">
               {`${party}: ${name}, ${company}`}
@@ -80,16 +96,16 @@ export function SealCard({ signed, title, timeZone }: Props) {
       ) : (
         <Notice tone="hold" text={`PDF pending. ${waiting}`} />
       )}
-      {declarable > 0 && (
+      {declarable.length > 0 && (
         <Button
           kind="link"
-          label="Photos gone for good?"
+          label={`${lostNoun(declarable)} gone for good?`}
           onPress={() => setDeclaring(true)}
         />
       )}
-      {declaring && declarable > 0 && (
-        <MissingPhotosSheet
-          count={declarable}
+      {declaring && declarable.length > 0 && (
+        <MissingFilesSheet
+          what={sealedFilesText(declarable)}
           onDeclare={declareMissing}
           onClose={() => setDeclaring(false)}
         />

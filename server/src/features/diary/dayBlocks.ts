@@ -111,7 +111,7 @@ export function dayFigures(day: PrintedDay, page: Partial<Page> = {}): Fact[] {
     const [own, signed] = [text(page.totals ?? day), text(day)];
     return [
       own || quiet(blank),
-      own !== signed && warning(`The signer’s device gave ${signed || 'none'}`),
+      own !== signed && warning(`Signed as ${signed || 'none'}`),
     ];
   };
   return [

@@ -24,7 +24,6 @@ const BLOCKS = { diary: diaryBlocks, delays: delayBlocks };
 export async function describeRange(
   range: DiaryRange,
   source: DocumentSource,
-  _db?: unknown,
 ): Promise<PdfDocument> {
   const { report, first, last } = range;
   const { company, project } = source;

@@ -37,7 +37,7 @@ export function diaryRoutes(guarded: FastifyInstance, context: ServerContext) {
         companyId,
         ...request.params,
       });
-      const document = await describeRange(request.body, source, context.db);
+      const document = await describeRange(request.body, source);
       if (pictureIds(document).length > MOST_PICTURES) {
         throw refuse.tooLarge(
           'One PDF is limited to 1,000 pictures. Share these days in parts.',

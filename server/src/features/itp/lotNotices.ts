@@ -1,5 +1,5 @@
 import { counted, DEFECT_STATUSES } from '@site-records/domain';
-import type { MaybeBlock } from '../../pdf/document';
+import type { MaybeBlock, Pill } from '../../pdf/document';
 import { serverNotice } from '../../sealing/documents/serverNotice';
 import type { StageContext } from './stageContext';
 
@@ -48,3 +48,14 @@ export const lotNotices = (context: StageContext) => [
   earlierReleases(context),
   stillOpen(context),
 ];
+
+/** A stage that passed does not show green while its lot has a Fail. */
+export function withLotInView(badge: Pill, { openOnLot }: StageContext): Pill {
+  const { length } = openOnLot.failures;
+  return badge.tone === 'pass' && length > 0
+    ? {
+        pill: `Signed; the lot has ${counted(length, 'failed item')}`,
+        tone: 'hold',
+      }
+    : badge;
+}

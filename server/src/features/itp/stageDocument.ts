@@ -20,7 +20,7 @@ import {
   outcomeText,
 } from '../../sealing/documents/checklist';
 import { heldBadge, heldNotices } from '../../sealing/documents/heldAgainst';
-import { lotNotices } from './lotNotices';
+import { lotNotices, withLotInView } from './lotNotices';
 import { stageContext, type StageContext } from './stageContext';
 
 /** "Pre-pour (hold point)" */
@@ -145,7 +145,10 @@ export const sealableStage: Sealable<ItpStageResult> = {
         ),
         title,
         subtitle,
-        badge: heldBadge(context, results) ?? outcomeBadge(results),
+        badge: withLotInView(
+          heldBadge(context, results) ?? outcomeBadge(results),
+          context,
+        ),
         footer: dotted(source.project.name, title, `Stage ${stageNumber}`),
         blocks: [
           facts(signed, context, source),

@@ -1,4 +1,9 @@
-import type { SeriesEnds, SignOff, SiteRecord } from '@site-records/domain';
+import type {
+  FileKind,
+  SeriesEnds,
+  SignOff,
+  SiteRecord,
+} from '@site-records/domain';
 
 export const RECORD_FILE = 'record.json';
 export const RECORD_FORMAT = 'site-records-seal/1';
@@ -7,7 +12,7 @@ export type SignedRecord = SiteRecord & SignOff & { projectId: string };
 
 export interface SealedFile {
   id: string;
-  kind: string;
+  kind: FileKind;
   /** Null only for a missing file of which the server never heard. */
   sha256: string | null;
   missing: { declaredBy: string; declaredAt: string; reason: string } | null;

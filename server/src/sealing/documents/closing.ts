@@ -1,10 +1,10 @@
 import {
-  counted,
   dotted,
   grouped,
   looseName,
   memberName,
   memberType,
+  sealedFilesText,
   spacedHash,
   type Company,
   type RecordReader,
@@ -44,26 +44,31 @@ export async function accountOf(
 }
 
 export const accountLine = ({ name, email }: Account): Paragraph => [
-  'Account: ',
+  'Sent from the account of ',
   name,
   email && ', ',
   email,
 ];
 
-export const ownSigner = (
+/** Whoever types a name that is not their account's has both printed. */
+export function ownSigner(
   record: SignedRecord,
   company: Company,
   account?: Account,
-): Signer => ({
-  role:
-    !account || looseName(account.name) === looseName(record.signerName ?? '')
-      ? 'Signed by'
-      : 'Signed by (name as typed)',
-  name: record.signerName ?? '',
-  signedAt: record.signedAt ?? record.createdAt,
-  signatureImageId: record.signatureImageId,
-  details: [account && accountLine(account), company.name],
-});
+): Signer {
+  const name = record.signerName ?? '';
+  const other = account && looseName(account.name) !== looseName(name);
+  return {
+    role: other ? 'Signed by (name as typed)' : 'Signed by',
+    name,
+    signedAt: record.signedAt ?? record.createdAt,
+    signatureImageId: record.signatureImageId,
+    details: [
+      other && [strong('Account: '), strong(account.name)],
+      company.name,
+    ],
+  };
+}
 
 export const signatureBlocks = (
   record: SignedRecord,
@@ -86,17 +91,6 @@ export const signatureBlocks = (
   impossibleTimes(record, signers, timeZone),
 ];
 
-const NOUNS: Record<string, string> = {
-  signature: 'signature',
-  photo: 'photo',
-};
-
-/** "1 signature and 2 photos" */
-const listed = (files: readonly SealedFile[]) =>
-  [...grouped(files, ({ kind }) => NOUNS[kind] ?? 'certificate')]
-    .map(([noun, some]) => counted(some.length, noun))
-    .join(' and ');
-
 export const missingNotices = (
   files: readonly SealedFile[],
   timeZone: string,
@@ -104,7 +98,7 @@ export const missingNotices = (
   [...grouped(files, file => file.missing)].map(
     ([missing, some]) =>
       missing &&
-      serverNotice('fail', `${listed(some)} declared missing`, [
+      serverNotice('fail', `${sealedFilesText(some)} declared missing`, [
         [
           'By ',
           missing.declaredBy,
@@ -143,7 +137,7 @@ interface Proof {
 }
 
 export function sealBlocks(sealed: SealedRecord, proof: Proof): MaybeBlock[] {
-  const { record, seal, project } = sealed;
+  const { record, seal, project, account } = sealed;
   const time = (instant: string) => timeWithOffset(instant, project.timeZone);
   const hash = (label: string, hex: string) => [
     quiet(label),
@@ -156,6 +150,7 @@ export function sealBlocks(sealed: SealedRecord, proof: Proof): MaybeBlock[] {
       link: proof.link,
       lines: [
         strong('Sealed. A change to this file breaks its digital signature.'),
+        account && accountLine(account),
         dotted(
           record.receivedAt &&
             `Received by the server: ${time(record.receivedAt)}`,

@@ -135,7 +135,7 @@ export function heldNotices(
       .map(({ by, reading, note, photoIds }) => {
         const unit = item.measurement?.unit ?? '';
         const rest = dotted(
-          reading !== null && readingText(reading, unit),
+          reading !== null && `reading ${readingText(reading, unit)}`,
           photoIds.length > 0 && counted(photoIds.length, 'photo'),
           note,
         );

@@ -9,6 +9,8 @@ import {
   sealOf,
 } from '../../testing/sealing';
 import { testServer } from '../../testing/testServer';
+import sharp from 'sharp';
+import { Printer } from '../../pdf/printer';
 import { checkSealedPdf } from '../../pdf/signature/checkSealedPdf';
 import { sha256Of } from '../../storage/sha256';
 
@@ -172,6 +174,51 @@ test('a seal that could not be stored is tried again unaided', async () => {
     await job.sign('a', { signatureImageId }),
   );
   expect([seal.number, put.mock.calls.length]).toEqual([1, 2]);
+});
+
+test('a signature that the server took but cannot draw can be declared missing', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const raw = { width: 2, height: 1, channels: 1 };
+  const twoPixels = sharp(Buffer.from([0, 255]), { raw })
+    .png()
+    .toBuffer();
+  const signatureImageId = await job.upload('signature', twoPixels);
+  const id = await job.sign('a', { signatureImageId });
+  await eventually(async () =>
+    expect((await admin.get(`/sealing/${id}`)).body.damagedIds).toEqual([
+      signatureImageId,
+    ]),
+  );
+  await declareMissing(admin, id, signatureImageId);
+  expect((await sealedRecordOf(id)).files[0].missing).not.toBeNull();
+});
+
+test('a record whose pages can never be drawn is sealed without them, after some tries', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { run } = Printer.prototype;
+  const drawn = [];
+  jest
+    .spyOn(Printer.prototype, 'run')
+    .mockImplementation(async function (name, input) {
+      const blocks = JSON.stringify(input.document?.blocks ?? []);
+      drawn.push(blocks);
+      if (blocks.includes('Formwork is clean')) {
+        throw new Error('The layout failed.');
+      }
+      return run.call(this, name, input);
+    });
+  const id = await job.sign('a');
+  await eventually(async () =>
+    expect((await admin.get(`/sealing/${id}`)).body.failures).toBe(1),
+  );
+  await server.context.db
+    .updateTable('sealJobs')
+    .set({ failures: 3, dueAt: new Date().toISOString() })
+    .where('recordId', '=', id)
+    .execute();
+  const { context } = await sealedRecordOf(id);
+  expect(context.stage.items[0].text).toBe('Formwork is clean');
+  expect(drawn.at(-1)).toContain('could not draw this record’s pages');
 });
 
 test('defects are sealed as they stood both when the signature arrived and when the PDF was made', async () => {

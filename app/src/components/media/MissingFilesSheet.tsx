@@ -1,4 +1,4 @@
-import { counted, missingPhotosType } from '@site-records/domain';
+import { missingPhotosType } from '@site-records/domain';
 import { useFieldsForm } from '../../hooks/useFieldsForm';
 import { Button } from '../Button';
 import { bound } from '../fields/FormField';
@@ -8,12 +8,13 @@ import { Sheet } from '../Sheet';
 import { Words } from '../Words';
 
 interface Props {
-  count: number;
+  /** "1 signature and 2 photos" */
+  what: string;
   onDeclare(reason: string): Promise<unknown>;
   onClose(): void;
 }
 
-export function MissingPhotosSheet({ count, onDeclare, onClose }: Props) {
+export function MissingFilesSheet({ what, onDeclare, onClose }: Props) {
   const form = useFieldsForm({
     fields: missingPhotosType.fields,
     initial: { reason: '' },
@@ -21,7 +22,7 @@ export function MissingPhotosSheet({ count, onDeclare, onClose }: Props) {
   });
   return (
     <Sheet
-      title={`Declare ${counted(count, 'photo')} missing`}
+      title={`Declare ${what} missing`}
       onClose={onClose}
       bar={
         <Button
@@ -33,8 +34,8 @@ export function MissingPhotosSheet({ count, onDeclare, onClose }: Props) {
       }
     >
       <Words>
-        Do this only for photos that are gone for good. The PDF will mark each
-        one as missing, with your name and reason, and is never made again.
+        Do this only for what is gone for good. The PDF will say that it is
+        missing, with your name and reason, and is never made again.
       </Words>
       <TextField
         multiline
