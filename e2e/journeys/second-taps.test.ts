@@ -1,13 +1,13 @@
 import { eventually } from '../support/eventually';
 import { sampleProject, standsAt } from '../support/recordSteps';
-import { ADMIN, setScene } from '../support/scene';
+import { setScene } from '../support/scene';
 
 const scene = setScene();
 
 async function openJob() {
-  const api = await scene.server.api(ADMIN);
+  const api = await scene.server.api(scene.admin);
   const projectId = await sampleProject(api);
-  const phone = await scene.phone(ADMIN);
+  const phone = await scene.phone(scene.admin);
   await phone.sees('Harbour Townhouses');
   return { api, projectId, phone };
 }

@@ -8,7 +8,7 @@ import { Screen, type ScreenProps } from './Screen';
 type Form = Pick<FieldsForm<Bag>, 'failure' | 'busy' | 'submit'> & {
   errors: object;
   discardDraft?(): void;
-  overtaken?: { labels: string[]; takeSaved(): void };
+  overtaken?: { changes: string[]; takeSaved(): void };
 };
 
 /** The button that submits a form, under whatever stopped it last time. */
@@ -31,11 +31,11 @@ export function SubmitBar({ form, label }: { form: Form; label: string }) {
 /** Says where the form differs from what is saved, other than by this visit's typing. */
 export function DraftNotice({ form }: { form: Form }) {
   if (form.overtaken) {
-    const { labels, takeSaved } = form.overtaken;
+    const { changes, takeSaved } = form.overtaken;
     return (
       <Notice
         tone="hold"
-        text={`Changed since you began: ${labels.join(', ')}. Saving replaces that change with yours.`}
+        text={`Changed since you began: ${changes.join(', ')}. Saving replaces that change with yours.`}
       >
         <Button kind="link" label="Discard mine" onPress={takeSaved} />
       </Notice>

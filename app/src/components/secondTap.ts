@@ -14,7 +14,7 @@ export interface Tap {
 }
 
 /** Too soon for anyone to have read what the tap before brought up. */
-export const SECOND_TAP_MS = 700;
+const SECOND_TAP_MS = 700;
 
 /** Less than the distance between the middles of two controls. */
 const SAME_SPOT_PT = 40;
@@ -23,7 +23,7 @@ const sameSpot = ({ spot: a }: Tap, { spot: b }: Tap) =>
   !!a && !!b && Math.hypot(a.x - b.x, a.y - b.y) <= SAME_SPOT_PT;
 
 /** Whether `tap` only doubles the one before: it comes soon after, on the same control or on whatever has taken its place. */
-export function doubles(before: Tap, tap: Tap): boolean {
+function doubles(before: Tap, tap: Tap): boolean {
   if (Math.abs(tap.at - before.at) >= SECOND_TAP_MS) {
     return false;
   }

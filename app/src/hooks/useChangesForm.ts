@@ -6,7 +6,7 @@ import { useFieldsForm } from './useFieldsForm';
 
 interface Options<Values> {
   fields: Fields;
-  /** The values as they stand now, and the `seq` at which they were read. */
+  /** Every value that the form edits, as it stands now, and the `seq` at which it was read. */
   seen: Values;
   seq: number;
   onSave(saved: {
@@ -55,6 +55,18 @@ function movedOnto<Values extends Bag>(
   return { current: { ...values, start } as Editing<Values>, clashing };
 }
 
+const MOST_QUOTED = 80;
+
+/** Such as: Title (now “Cracked tile”). A value that is not a few words is only named. */
+function changeInWords(fields: Fields, name: string, value: unknown): string {
+  const { label = name, shape } = fields[name]?.is ?? {};
+  const text = shape?.kind === 'text' ? String(value ?? '') : '';
+  const words = shape?.kind === 'choice' ? shape.choices[String(value)] : text;
+  return words && words.length <= MOST_QUOTED
+    ? `${label} (now “${words}”)`
+    : label;
+}
+
 /** A form over saved values, which keeps a draft. Whatever the user has not edited follows the record, in a restored draft too. */
 export function useChangesForm<Values extends Bag>(
   draftKey: string,
@@ -101,7 +113,9 @@ export function useChangesForm<Values extends Bag>(
     overtaken:
       clashing.length > 0 && !form.busy
         ? {
-            labels: clashing.map(name => fields[name]?.is.label ?? name),
+            changes: clashing.map(name =>
+              changeInWords(fields, name, seen[name]),
+            ),
             takeSaved: () =>
               form.setAll({
                 ...current,

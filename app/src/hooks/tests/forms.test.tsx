@@ -87,7 +87,7 @@ describe('a form template', () => {
     expect(screen.queryByText(/^Changed since/)).toBeNull();
 
     await change({ name: 'Theirs' });
-    await sees(/^Changed since you began: Form name\./);
+    await sees(/^Changed since you began: Form name \(now “Theirs”\)/);
     await holds('Form name', 'Mine');
     await press('Discard mine');
     await holds('Form name', 'Theirs');
