@@ -1,4 +1,5 @@
 import { MEGABYTE, type Actor } from '@site-records/domain';
+import { sql } from 'kysely';
 import type { Database } from '../storage/database/schema';
 
 export const PAGE_RECORDS = 2000;
@@ -14,24 +15,38 @@ export interface FeedRow {
   data: string;
 }
 
-const recordsOf = (db: Database, companyId: string) =>
+/** `rank` is the position again, for sorting by. */
+const recordsOf = (db: Database, companyId: string, rank = sql<number>`seq`) =>
   db
     .selectFrom('records')
-    .select(['seq as position', 'tableName', 'id', 'seq', 'data'])
+    .select([
+      'seq as position',
+      rank.as('rank'),
+      'tableName',
+      'id',
+      'seq',
+      'data',
+    ])
     .where('companyId', '=', companyId);
 
 const feedOf = (db: Database, rows: ReturnType<typeof recordsOf>) =>
   db.selectFrom(rows.as('feed'));
 
-/** Records that one index gives in order of position. */
+/** Records that one index finds by position. */
 export type Feed = ReturnType<typeof feedOf>;
 
-export const projectsFeed = (
+export function projectsFeed(
   db: Database,
   companyId: string,
   projectIds: readonly string[],
-): Feed =>
-  feedOf(db, recordsOf(db, companyId).where('projectId', 'in', projectIds));
+): Feed {
+  // Asked for several projects in order of seq, the database would walk the whole company's records.
+  const rank = projectIds.length > 1 ? sql<number>`seq + 0` : undefined;
+  return feedOf(
+    db,
+    recordsOf(db, companyId, rank).where('projectId', 'in', projectIds),
+  );
+}
 
 /** What staff read: every record, or those of no project and those of their own. */
 export const staffFeeds = (
@@ -62,6 +77,7 @@ export const sharedFeed = (
       )
       .select(eb => [
         'shares.seq as position',
+        'shares.seq as rank',
         'shares.tableName',
         'shares.id',
         eb.fn.coalesce('records.seq', eb.lit(0)).as('seq'),
@@ -107,7 +123,7 @@ export async function pageOf(
             'position',
             eb.fn<number>('octet_length', ['data']).as('bytes'),
           ])
-          .orderBy('position', order)
+          .orderBy('rank', order)
           .limit(most + 1)
           .execute(),
       ),

@@ -15,7 +15,10 @@ async function fill(admin, job) {
   return { ...job, ids: { ...ids, seal: seal.id } };
 }
 
-/** A company with records in every table, and a caller in each role. The subcontractor has a defect in `job`, and nothing in `otherJob`. */
+/**
+ * A company with records in every table, and a caller in each role. The subcontractor has a defect in `job`, and nothing in `otherJob`.
+ * `limited` is a member with only `job`. `elsewhere` and `otherSubcontractor` have only `otherJob`.
+ */
 export async function everyRole(server) {
   const admin = await server.newCompany();
   const callers = {
@@ -35,6 +38,19 @@ export async function everyRole(server) {
     await furnishedJob(admin, callers.subcontractor.member.id),
   );
   const otherJob = await fill(admin, await furnishedJob(admin));
+  const only = ({ projectId }) => ({
+    allProjects: false,
+    projectIds: [projectId],
+  });
+  Object.assign(callers, {
+    limited: await server.newMember(admin, 'member', only(job)),
+    elsewhere: await server.newMember(admin, 'member', only(otherJob)),
+    otherSubcontractor: await server.newMember(
+      admin,
+      'subcontractor',
+      only(otherJob),
+    ),
+  });
 
   await admin.update('diaryDay', job.ids.diaryDay, { weather: 'Rain' });
   await callers.member.update('diaryDay', job.ids.diaryDay, {

@@ -3,7 +3,7 @@ import { everyRole } from '../../testing/everyRole';
 import { testServer } from '../../testing/testServer';
 
 const served = new Set();
-let server, callers, job, companyId, project;
+let secrets, server, callers, job, companyId, project;
 beforeAll(async () => {
   server = await testServer({}, http =>
     http.addHook('onRoute', ({ method, url }) =>
@@ -16,6 +16,10 @@ beforeAll(async () => {
   ({ callers, job } = await everyRole(server));
   project = await callers.admin.one('project', job.projectId);
   ({ companyId } = project);
+  secrets = (await callers.admin.pull()).records
+    .filter(({ data }) => data.projectId === project.id)
+    .map(record => record.id)
+    .concat(project.inductionCode);
 });
 afterAll(() => server.stop());
 
@@ -136,6 +140,21 @@ const ROUTES = {
   'POST /auth/sign-out': [ANY_TOKEN],
 };
 
+/** To a member without the project, what belongs to it is as another company's. These differ, being about the company. */
+const ELSEWHERE = { 'POST /auth/switch': 200, 'POST /files': 403 };
+
+/** A row's statuses by role, with those that follow from it for the callers who are limited to a project. */
+function expectedOf(route, statuses) {
+  const by = Object.fromEntries(ROLES.map((role, i) => [role, statuses[i]]));
+  const elsewhere = ELSEWHERE[route] ?? by.outsider;
+  return {
+    ...by,
+    limited: by.member,
+    elsewhere,
+    otherSubcontractor: by.subcontractor === 200 ? elsewhere : by.subcontractor,
+  };
+}
+
 test('every route has a row here, but for the scripts of public pages', () => {
   expect(Object.keys(ROUTES).sort()).toEqual(
     [...served].filter(route => !/^GET \S+\.js$/.test(route)).sort(),
@@ -146,8 +165,9 @@ test.each(Object.entries(ROUTES))(
   '%s',
   async (route, [statuses, request = path => [path]]) => {
     const [method, pattern] = route.split(' ');
-    const answers = [];
-    for (const role of ROLES) {
+    const expected = expectedOf(route, statuses);
+    const answers = {};
+    for (const role of Object.keys(callers)) {
       const [path, body] = request(pattern);
       const { token } = callers[role];
       const reply = await fetch(server.url + path, {
@@ -159,11 +179,16 @@ test.each(Object.entries(ROUTES))(
         body: body && JSON.stringify(body),
       });
       const text = await reply.text();
-      if (!['admin', 'member', 'subcontractor'].includes(role)) {
+      if (['removed', 'outsider', 'newcomer', 'nobody'].includes(role)) {
         expect(text).not.toContain(companyId);
       }
-      answers.push(`${role} ${reply.status}`);
+      // A seal's page is for whoever holds its PDF.
+      const inProject = ['admin', 'member', 'limited', 'subcontractor'];
+      if (!inProject.includes(role) && !path.startsWith('/public/seals/')) {
+        expect(secrets.filter(secret => text.includes(secret))).toEqual([]);
+      }
+      answers[role] = reply.status;
     }
-    expect(answers).toEqual(ROLES.map((role, i) => `${role} ${statuses[i]}`));
+    expect(answers).toEqual(expected);
   },
 );
