@@ -157,7 +157,9 @@ test("a day's work in the other screens is all in the diary, with nothing typed 
   expect(entries).toHaveLength(expected.length);
   expect(entries).toEqual(
     expect.arrayContaining(
-      expected.map(words => expect.stringMatching(`^\\d+:\\d\\d${words}`)),
+      expected.map(words =>
+        expect.stringMatching(`^\\d+:\\d\\d [ap]m${words}`),
+      ),
     ),
   );
   await phone.role('button', 'Workforce: 1 from sign-ins').waitFor();

@@ -66,7 +66,7 @@ test('a defect goes from a draft to closed, and an observation links to it', asy
   await phone.fill('Note', 'Tiles are drummy by the door');
   await phone.pickFiles('Choose from library', samplePhoto());
   await phone.role('button', /^Photo 1/).waitFor();
-  await phone.choose('Linked defect', 'Cracked tile');
+  await phone.choose('Linked defect', /^Cracked tile · /);
   await phone.tap('Save observation');
   await phone.role('heading', 'Quality observation').waitFor();
   await phone.tap(/^Cracked tile/);

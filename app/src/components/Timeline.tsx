@@ -25,7 +25,7 @@ export function TimelineRow({
       <Words
         kind="tag"
         maxFontSizeMultiplier={FIXED_TEXT_SCALE}
-        className="w-[58px] pt-3.5"
+        className="w-[62px] pt-3.5"
       >
         {when}
       </Words>

@@ -11,6 +11,12 @@ const looseUnit = (unit: string) =>
     .replace(/[\s°]/g, '')
     .toLowerCase();
 
+const isUnit = (typed: string, unit: string) =>
+  !!unit &&
+  [looseUnit(unit), ...(/^[°º]/.test(unit) ? [''] : [])].includes(
+    looseUnit(typed),
+  );
+
 /** Reads "5", "+5", "−5" and "2,5", and any of them followed by `unit`. Another unit is never converted. */
 export function readNumber(text: string, unit = ''): TypedNumber {
   const plain = text.trim();
@@ -19,7 +25,7 @@ export function readNumber(text: string, unit = ''): TypedNumber {
   if (
     !digits ||
     /^[1-9]\d{0,2},\d{3}$/.test(digits) ||
-    (rest && (!unit || looseUnit(rest) !== looseUnit(unit)))
+    (rest && !isUnit(rest, unit))
   ) {
     return plain || null;
   }

@@ -7,12 +7,12 @@ export const archiveFolder = async () =>
   });
 
 /** Removes earlier archives, and what a closed tab left half-written. */
-export async function clearOldArchives(): Promise<void> {
+export async function clearOldArchives(keepMs = KEEP_MS): Promise<void> {
   const folder = await archiveFolder();
   const old: string[] = [];
   for await (const [name, handle] of folder.entries()) {
     const { lastModified } = await (handle as FileSystemFileHandle).getFile();
-    if (Date.now() - lastModified > KEEP_MS) {
+    if (Date.now() - lastModified > keepMs) {
       old.push(name);
     }
   }

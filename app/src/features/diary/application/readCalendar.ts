@@ -1,8 +1,10 @@
 import {
   addDays,
+  delayType,
   diaryDayId,
   diaryDayType,
   diarySignoffType,
+  projectType,
   siteDate,
   siteDaysSpan,
   stillThere,
@@ -11,6 +13,7 @@ import {
   type SiteRecord,
 } from '@site-records/domain';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
+import { readSiteDay } from './readSiteDay';
 
 /** No project's diary starts before this. */
 export const EARLIEST_DAY = '1990-01-01';
@@ -26,6 +29,31 @@ const datesWith = (
   [from, to]: [string, string],
 ) => records.keys(type, { projectId, by: { date: { from, to } } }, 'date');
 
+export const hasChangedZone = async (
+  records: LocalRecords,
+  projectId: string,
+) => !!(await records.get(projectType, projectId))?.firstTimeZone;
+
+/** After a change of zone, times alone misplace what is beside a signed day, and the end of a delay. */
+async function datesInDoubt(
+  records: LocalRecords,
+  projectId: string,
+  timeZone: string,
+) {
+  if (!(await hasChangedZone(records, projectId))) {
+    return [];
+  }
+  const signed = new Set(
+    await records.keys(diarySignoffType, { projectId }, 'date'),
+  );
+  const delays = await records.pick(delayType, { projectId }, 'to');
+  const dates = new Set([
+    ...[...signed].flatMap(date => [addDays(date, -1), addDays(date, 1)]),
+    ...delays.map(({ to }) => siteDate(to, timeZone)),
+  ]);
+  return [...dates].filter(date => !signed.has(date));
+}
+
 /** A UTC day touches at most two site days, so its first and last entries name them all. */
 async function datesWithEntries(
   records: LocalRecords,
@@ -35,7 +63,14 @@ async function datesWithEntries(
 ) {
   const span = siteDaysSpan(first, last, timeZone);
   const times = await records.diaryTimes(projectId, span);
-  return times.map(at => siteDate(at, timeZone));
+  const dates = new Set(times.map(at => siteDate(at, timeZone)));
+  for (const date of await datesInDoubt(records, projectId, timeZone)) {
+    if (date >= first && date <= last) {
+      const { entries } = await readSiteDay(records, projectId, timeZone, date);
+      dates[entries.length > 0 ? 'add' : 'delete'](date);
+    }
+  }
+  return dates;
 }
 
 export const readWrittenDays = (

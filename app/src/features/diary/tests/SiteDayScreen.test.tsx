@@ -238,3 +238,15 @@ test("the Diary tab opens another project's diary at today", async () => {
   await pressFound(() => screen.getAllByLabelText('Diary').at(-1));
   await sees('Wed 6 Jan');
 });
+
+test('sharing a day whose signature is unsent warns first', async () => {
+  const site = await diaryDevice();
+  await site.sign();
+  renderApp(site.device, 'diary');
+  await sees(/^Signed off by/);
+  await press('Share diary');
+  await press('Share PDF');
+  await sees(/^1 picture not yet uploaded/);
+  await press('Share anyway');
+  await sees(/could not be reached/);
+});

@@ -4,7 +4,9 @@ import {
   delayType,
   projectType,
 } from '@site-records/domain';
+import { readDayStates } from '../application/readCalendar';
 import { readSiteDay } from '../application/readSiteDay';
+import { readDiarySearch } from '../application/searchDiary';
 import { DATE, diaryDevice } from './diaryDevice';
 
 const perth = time => new Date(`${DATE}T${time}:00+08:00`).toISOString();
@@ -71,3 +73,21 @@ test.each([
     expect((await site.around()).flatMap(one => one.addenda)).toEqual([]);
   },
 );
+
+test('after a change of zone, the calendar and search put each entry on the day that shows it', async () => {
+  const site = await eveningInPerth();
+  await site.sign();
+  await site.moveTo('Australia/Sydney');
+  const asked = [
+    site.device.records,
+    site.projectId,
+    'Australia/Sydney',
+    '2027-01-01',
+  ];
+  expect(await readDayStates(...asked, '2027-01-31')).toEqual({
+    [DATE]: 'signed',
+  });
+  expect((await readDiarySearch(...asked))('night', 9).found).toMatchObject([
+    { date: DATE },
+  ]);
+});

@@ -29,10 +29,12 @@ function HandBackSheet({ onClose }: { onClose(): void }) {
       )}
       {forgot ? (
         <>
-          <Words kind="small" ink="quiet">
-            An emailed code unlocks the app too. That needs a signal, and the
-            PIN still works.
-          </Words>
+          {!codeSent && (
+            <Words kind="small" ink="quiet">
+              An emailed code unlocks the app too. That needs a signal, and the
+              PIN still works.
+            </Words>
+          )}
           <Button
             kind="plain"
             label={codeSent ? 'Email a new code' : 'Email me a code'}

@@ -59,6 +59,12 @@ function SiteInduction({ site }: { site: Site }) {
           text="This code works only while the project is active."
         />
       )}
+      <RowCard
+        icon={IdCard}
+        title="Passes"
+        detail="Who is inducted, and what they signed"
+        onPress={view.listPasses}
+      />
       <Card className="gap-2 p-4">
         <QrCode text={view.link} label="Site QR code" />
         <Words kind="small" ink="quiet" className="text-center">
@@ -82,12 +88,6 @@ function SiteInduction({ site }: { site: Site }) {
           />
         )}
       </Card>
-      <RowCard
-        icon={IdCard}
-        title="Passes"
-        detail="Who is inducted, and what they signed"
-        onPress={view.listPasses}
-      />
       <ConflictNotice recordId={induction.id} />
       <SectionLabel text={`Version ${induction.version}`} />
       <Wording induction={induction} />

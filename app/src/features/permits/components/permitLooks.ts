@@ -12,7 +12,7 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { PillLook } from '../../../components/Pill';
 
-export const PERMIT_LOOKS: Record<PermitStatus, PillLook> = {
+const PERMIT_LOOKS: Record<PermitStatus, PillLook> = {
   requested: {
     label: PERMIT_STATUSES.requested,
     tone: 'hold',
@@ -21,6 +21,12 @@ export const PERMIT_LOOKS: Record<PermitStatus, PillLook> = {
   active: { label: PERMIT_STATUSES.active, tone: 'pass', icon: CircleCheck },
   expired: { label: PERMIT_STATUSES.expired, tone: 'fail', icon: ClockAlert },
   closed: { label: PERMIT_STATUSES.closed, tone: 'quiet', icon: Archive },
+};
+
+/** A permit can be activated before it is in force. */
+export const PERMIT_STEP_LOOKS: typeof PERMIT_LOOKS = {
+  ...PERMIT_LOOKS,
+  active: { label: 'Activated', tone: 'primary', icon: CircleCheck },
 };
 
 /** Green only while the permit is in force. */

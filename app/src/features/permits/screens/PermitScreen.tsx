@@ -7,7 +7,7 @@ import { StepButtons } from '../../../components/records/StepButtons';
 import { WithRecord } from '../../../components/records/WithRecord';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useParams } from '../../../navigation/useGo';
-import { PERMIT_LOOKS } from '../components/permitLooks';
+import { PERMIT_STEP_LOOKS } from '../components/permitLooks';
 import { usePermit } from '../hooks/usePermits';
 
 function PermitDetails({ permit }: { permit: Seen<Permit> }) {
@@ -19,7 +19,7 @@ function PermitDetails({ permit }: { permit: Seen<Permit> }) {
       pills={<Pill {...look} />}
       shown={['validFrom', 'validTo', 'fileIds']}
       edit={['EditPermit', { permitId: permit.id }]}
-      steps={statusSteps(permit.history, PERMIT_LOOKS)}
+      steps={statusSteps(permit.history, PERMIT_STEP_LOOKS)}
       bar={steps.length > 0 && <StepButtons steps={steps} />}
     >
       {closing && (
