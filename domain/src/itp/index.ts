@@ -27,3 +27,4 @@ export * from './tableValues';
 export * from './template';
 export * from './unseenFails';
 export * from './witness';
+export * from './wording';

@@ -1,9 +1,10 @@
 import { addDays, siteDate } from '../time';
 import type { ChecklistItem } from './checklist';
+import { limitsText } from './reading';
 import type { ItemResult } from './results';
 import type { ItemTable, TableColumn } from './tableColumns';
 import type { TableRow } from './tableRows';
-import { cellAwaited, cellValue } from './tableValues';
+import { cellAwaited, cellValue, rowNameOf } from './tableValues';
 
 /** An item whose result comes later is awaited for as long as it has neither outcome nor reading. */
 export const isAwaited = (
@@ -12,16 +13,41 @@ export const isAwaited = (
 ): boolean =>
   !!item.laterDays && !result?.outcome && typeof result?.reading !== 'number';
 
+function awaitedCells(item: ChecklistItem, result: ItemResult | undefined) {
+  const rows = result?.outcome === 'na' ? [] : (result?.rows ?? []);
+  return rows.flatMap((row, place) =>
+    (item.table?.columns ?? [])
+      .filter(column => cellAwaited(row, column))
+      .map(column => ({ row, place, column })),
+  );
+}
+
 /** How many values the item still waits for: its own result, or cells of its table. */
-export function awaitedCount(
+export const awaitedCount = (
   item: ChecklistItem,
   result: ItemResult | undefined,
-): number {
-  const rows = result?.outcome === 'na' ? [] : (result?.rows ?? []);
-  const cells = (item.table?.columns ?? []).flatMap(column =>
-    rows.filter(row => cellAwaited(row, column)),
-  );
-  return cells.length || Number(isAwaited(item, result));
+): number =>
+  awaitedCells(item, result).length || Number(isAwaited(item, result));
+
+/** Each of those values in words, with the site's date on which it is due. */
+export function dueResults(
+  item: ChecklistItem,
+  result: ItemResult | undefined,
+  signedAt: string,
+  timeZone: string,
+): { what: string; due: string }[] {
+  const { table } = item;
+  const cells = awaitedCells(item, result);
+  if (table && cells.length > 0) {
+    return cells.map(({ row, place, column }) => ({
+      what: `${column.label}, ${rowNameOf(table)} ${place + 1}`,
+      due: cellDueDate(table, row, column, timeZone),
+    }));
+  }
+  const what = item.measurement ? limitsText(item.measurement) : '';
+  return isAwaited(item, result)
+    ? [{ what, due: itemDueDate(item, signedAt, timeZone) }]
+    : [];
 }
 
 /** The site's date on which an item's result is due, counted from when its stage is signed. */

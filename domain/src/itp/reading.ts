@@ -1,6 +1,13 @@
-import type { ChecklistItem } from './checklist';
+import { ITEM_NOTES, type ChecklistItem } from './checklist';
 
 export type Measurement = NonNullable<ChecklistItem['measurement']>;
+
+/** "Method: Visual", for each of the plan's notes that the item has. */
+export const itemNotes = (item: ChecklistItem): string[] =>
+  Object.entries(ITEM_NOTES).flatMap(([name, label]) => {
+    const note = item[name as keyof typeof ITEM_NOTES];
+    return note ? `${label}: ${note}` : [];
+  });
 
 /** "22 mm". */
 export const readingText = (reading: number | string, unit: string) =>

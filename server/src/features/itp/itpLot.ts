@@ -31,6 +31,7 @@ async function readInspection(reader: RecordReader, line: ItpSummary) {
       number: index + 1,
       result: results.find(one => one.stageId === stage.id),
     })),
+    setAside: results.flatMap(one => one.setAside),
     defects: oldestFirst(
       await reader.list(defectType, { by: { sourceItpId: itp.id } }),
     ),

@@ -1,7 +1,9 @@
 import {
   fileType,
   itpStageResultType,
+  readVersion,
   tallyResults,
+  wordingOf,
   type ItpStageResult,
   type RecordReader,
 } from '@site-records/domain';
@@ -89,9 +91,25 @@ export async function stageContext(
   const previous = lot.family.find(
     one => one.itp.id === itp.previousItpId,
   )?.itp;
-  const { id, reference, name, location, templateId, templateVersion } = itp;
+  const { id, reference, location, templateId } = itp;
+  const signedIn =
+    signed.templateVersion &&
+    (await readVersion(reader, templateId, signed.templateVersion));
+  const { name, templateVersion, documentNumber, revision, parties } = signedIn
+    ? wordingOf(signedIn)
+    : itp;
   const context = {
-    itp: { id, reference, name, location, templateId, templateVersion },
+    itp: {
+      id,
+      reference,
+      name,
+      location,
+      templateId,
+      templateVersion,
+      documentNumber,
+      revision,
+      parties,
+    },
     stage,
     stageNumber: index + 1,
     stageCount: itp.stages.length,

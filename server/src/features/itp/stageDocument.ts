@@ -21,6 +21,7 @@ import {
 } from '../../sealing/documents/checklist';
 import { heldBadge, heldNotices } from '../../sealing/documents/heldAgainst';
 import { lotNotices, withLotInView } from './lotNotices';
+import { planFacts, templateFact } from './planFacts';
 import { stageContext, type StageContext } from './stageContext';
 
 /** "Pre-pour (hold point)" */
@@ -46,11 +47,8 @@ function facts(
     kind: 'facts',
     facts: [
       { label: 'Project', lines: [project.name, project.siteAddress] },
-      {
-        label: 'Template',
-        lines: [[itp.name, `, version ${itp.templateVersion}`]],
-      },
-      { label: 'Outcome', lines: [outcomeText(signed.results)] },
+      templateFact(itp),
+      { label: 'Outcome', lines: [outcomeText({ ...stage, ...signed })] },
       previous && {
         label: 'Previous stage',
         lines: [
@@ -77,6 +75,7 @@ function facts(
             ]
           : ['No notification was recorded'],
       },
+      ...planFacts(itp, signed.details),
     ],
   };
 }
@@ -121,14 +120,14 @@ export const sealableStage: Sealable<ItpStageResult> = {
       source.reader,
     );
     const { itp, stage, stageNumber, stageCount } = context;
-    const { results } = signed;
+    const { results, signedAt } = signed;
     const title = dotted(itp.name, itp.location);
     const others = await Promise.all(
       signed.countersignatures.map(one => countersigner(one, source)),
     );
     const prefix = `${stageNumber}.`;
     const checklist = await checklistBlocks(
-      { items: stage.items, results, prefix, held: context },
+      { items: stage.items, results, signedAt, prefix, held: context },
       source,
     );
     const subtitle = `Stage ${stageNumber} of ${stageCount}: ${stageName(stage)}`;
@@ -146,7 +145,7 @@ export const sealableStage: Sealable<ItpStageResult> = {
         title,
         subtitle,
         badge: withLotInView(
-          heldBadge(context, results) ?? outcomeBadge(results),
+          heldBadge(context, results) ?? outcomeBadge({ ...stage, results }),
           context,
         ),
         footer: dotted(source.project.name, title, `Stage ${stageNumber}`),

@@ -2,12 +2,17 @@ import {
   currentStage,
   DEFECT_STATUSES,
   dotted,
+  dueResults,
+  formatDay,
   itpTitle,
   itpType,
   memberName,
   memberType,
   OUTCOMES,
   outstandingTone,
+  readingText,
+  resultsByItem,
+  rowsText,
   spacedHash,
   standingText,
   type Failure,
@@ -27,6 +32,7 @@ import { timeWithOffset } from '../../pdf/wording';
 import type { Inspection, Lot } from './itpLot';
 import type { DocumentSource } from '../../sealing/sealable';
 import { outcomeText } from '../../sealing/documents/checklist';
+import { planFacts, templateFact } from './planFacts';
 import { stageName } from './stageDocument';
 
 /** The files beside the summary, by id. */
@@ -34,6 +40,7 @@ export type Enclosures = Map<string, { path: string; sha256: string }>;
 
 interface Telling {
   lot: Lot;
+  timeZone: string;
   time(instant: string): string;
   nameOf(memberId: string | null): string;
   enclosed(fileId: string | null, otherwise: string): Paragraph[];
@@ -66,7 +73,7 @@ const stagesTable = ({ stages }: Inspection, { time, enclosed }: Telling) =>
         ]),
       ];
       return [
-        [name, outcomeText(result.results)],
+        [name, outcomeText({ ...stage, ...result })],
         signers,
         enclosed(result.pdfId, 'Not sealed yet'),
       ];
@@ -142,6 +149,44 @@ const failuresTable = (telling: Telling) =>
     ]),
   );
 
+const awaitedTable = ({ stages }: Inspection, { timeZone }: Telling) =>
+  table(
+    { 'No.': 44, Item: 244, Result: 145, Due: 90 },
+    stages.flatMap(({ stage, number, result }) => {
+      const byItem = resultsByItem(result?.results);
+      const signedAt = result?.signedAt;
+      return stage.items.flatMap((item, index) =>
+        (signedAt
+          ? dueResults(item, byItem.get(item.id), signedAt, timeZone)
+          : []
+        ).map(({ what, due }) => [
+          [`${number}.${index + 1}`],
+          [strong(item.text)],
+          [what],
+          [formatDay(due)],
+        ]),
+      );
+    }),
+  );
+
+const setAsideTable = ({ setAside }: Inspection) =>
+  table(
+    { Version: 60, Item: 228, 'What was recorded': 235 },
+    setAside.map(({ templateVersion, item, outcome, reading, note, rows }) => [
+      [String(templateVersion)],
+      [strong(item.text), quiet(item.criteria)],
+      [
+        dotted(
+          outcome && OUTCOMES[outcome],
+          reading !== null &&
+            readingText(reading, item.measurement?.unit ?? ''),
+          item.table && rows && rowsText(item.table, rows.length),
+        ),
+        note,
+      ],
+    ]),
+  );
+
 function inspectionBlocks(one: Inspection, telling: Telling): MaybeBlock[] {
   const { lot, time, nameOf, enclosed } = telling;
   const again = one !== lot.first;
@@ -158,6 +203,10 @@ function inspectionBlocks(one: Inspection, telling: Telling): MaybeBlock[] {
       },
     stagesTable(one, telling),
     ...(again ? [] : [heading('Failed items'), failuresTable(telling)]),
+    heading('Results awaited'),
+    awaitedTable(one, telling),
+    heading('Results set aside from another version'),
+    setAsideTable(one),
     heading('Attachments'),
     table(
       { Title: 135, 'Added by': 180, 'File and its SHA-256': 208 },
@@ -191,6 +240,7 @@ export async function itpSummary(
   const names = new Map(members.map(one => [one.id, memberName(one)]));
   const telling: Telling = {
     lot,
+    timeZone: project.timeZone,
     time: instant => timeWithOffset(instant, project.timeZone),
     nameOf: id => names.get(id ?? '') ?? '',
     enclosed(fileId, otherwise) {
@@ -213,15 +263,13 @@ export async function itpSummary(
         kind: 'facts',
         facts: [
           { label: 'Project', lines: [project.name, project.siteAddress] },
-          {
-            label: 'Template',
-            lines: [[itp.name, `, version ${itp.templateVersion}`]],
-          },
+          templateFact(itp),
           { label: 'As at', lines: [telling.time(new Date().toISOString())] },
           !!earlier && {
             label: 'Re-inspection of',
             lines: [earlier.reference, itp.reinspectionReason],
           },
+          ...planFacts(itp, itp.details),
         ],
       },
       ...lot.inspections.flatMap(one => inspectionBlocks(one, telling)),

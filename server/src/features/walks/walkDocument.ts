@@ -40,7 +40,7 @@ export const sealableWalk: Sealable<SafetyWalk> = {
         eyebrow: dotted(company.name, 'Safety walk'),
         title: name,
         subtitle: day,
-        badge: heldBadge(held, results) ?? outcomeBadge(results),
+        badge: heldBadge(held, results) ?? outcomeBadge(walk),
         footer: dotted(project.name, name, day),
         blocks: [
           {
@@ -51,7 +51,7 @@ export const sealableWalk: Sealable<SafetyWalk> = {
                 label: 'Started',
                 lines: [timeWithOffset(createdAt, project.timeZone)],
               },
-              { label: 'Outcome', lines: [outcomeText(results)] },
+              { label: 'Outcome', lines: [outcomeText(walk)] },
             ],
           },
           ...heldNotices(held, items),

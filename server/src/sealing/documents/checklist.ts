@@ -1,12 +1,22 @@
 import {
+  caveatTexts,
   counted,
   dotted,
   fileType,
+  formatDay,
+  isAwaited,
+  itemDueDate,
+  itemNotes,
   limitsText,
   OUTCOMES,
+  outsideCount,
   outsideLimits,
+  photosOf,
+  pointText,
   readingText,
   resultsByItem,
+  rowsText,
+  tallyCaveats,
   tallyResults,
   type ChecklistItem,
   type ItemOutcome,
@@ -15,6 +25,7 @@ import {
 import {
   quiet,
   strong,
+  warning,
   type Block,
   type Paragraph,
   type Photo,
@@ -24,10 +35,13 @@ import {
 import { timeWithOffset } from '../../pdf/wording';
 import type { DocumentSource } from '../sealable';
 import { remarksOn, type HeldAgainst } from './heldAgainst';
+import { itemTableBlocks } from './itemTable';
 
 export interface Checklist {
   items: readonly ChecklistItem[];
   results: readonly ItemResult[];
+  /** From which later results fall due. */
+  signedAt?: string | null;
   /** Goes before each item's number: "2." */
   prefix?: string;
   held: HeldAgainst;
@@ -39,16 +53,26 @@ const TONES: Record<ItemOutcome, Tone> = {
   na: 'quiet',
 };
 
-/** "2 pass · 1 fail · 1 N/A" */
-export function outcomeText(results: readonly ItemResult[]): string {
+type Marked = Pick<Checklist, 'items' | 'results'>;
+
+/** "2 pass · 1 fail · 1 N/A", and anything outside its limits or awaited. */
+export function outcomeText({ items, results }: Marked): string {
   const { pass, fail, na } = tallyResults(results);
-  return dotted(`${pass} pass`, `${fail} fail`, `${na} N/A`);
+  const caveats = caveatTexts(tallyCaveats(items, results));
+  return dotted(`${pass} pass`, `${fail} fail`, `${na} N/A`, ...caveats);
 }
 
-export function outcomeBadge(results: readonly ItemResult[]): Pill {
+export function outcomeBadge({ items, results }: Marked): Pill {
   const { fail } = tallyResults(results);
-  return fail > 0
-    ? { pill: `Signed with ${counted(fail, 'failed item')}`, tone: 'fail' }
+  const [caveat] = caveatTexts(tallyCaveats(items, results));
+  if (fail > 0) {
+    return {
+      pill: `Signed with ${counted(fail, 'failed item')}`,
+      tone: 'fail',
+    };
+  }
+  return caveat
+    ? { pill: `Signed with ${caveat}`, tone: 'hold' }
     : { pill: 'Signed with no failed items', tone: 'pass' };
 }
 
@@ -68,32 +92,77 @@ export function photoNumbers(first: number, count: number): Paragraph {
     : count === 1 && `Photo ${first}`;
 }
 
-/** The table of items and outcomes, then the photos, numbered to match. */
+/** The item, and all that its plan says of it. */
+function planLines(item: ChecklistItem): Paragraph[] {
+  const limits = item.measurement && limitsText(item.measurement);
+  return [
+    strong(item.text),
+    quiet(dotted(item.criteria, limits, item.reference)),
+    ...itemNotes(item).map(quiet),
+    ...(item.points ?? []).map(point =>
+      point.codes.includes('H') ? pointText(point) : quiet(pointText(point)),
+    ),
+  ];
+}
+
+function rowsLine(item: ChecklistItem, result?: ItemResult): Paragraph {
+  const outside = outsideCount(item, result);
+  return (
+    item.table &&
+    result?.rows && [
+      strong(rowsText(item.table, result.rows.length)),
+      ', listed below. ',
+      warning(caveatTexts({ outside, awaited: 0 }).join()),
+    ]
+  );
+}
+
+/** The table of items and outcomes, each table item's rows, then the photos, numbered to match. */
 export async function checklistBlocks(
-  { items, results, prefix = '', held }: Checklist,
-  { reader, project }: DocumentSource,
+  { items, results, signedAt, prefix = '', held }: Checklist,
+  { reader, project: { timeZone } }: DocumentSource,
 ): Promise<Block[]> {
   const byItem = resultsByItem(results);
   const photos: Photo[] = [];
   const rows: Paragraph[][][] = [];
+  const tables: Block[] = [];
   for (const [index, item] of items.entries()) {
     const number = `${prefix}${index + 1}`;
-    const { outcome, reading, note, photoIds = [] } = byItem.get(item.id) ?? {};
-    const limits = item.measurement && limitsText(item.measurement);
+    const result = byItem.get(item.id);
+    const { outcome, reading = null, note } = result ?? {};
+    const photoIds = result ? photosOf(result) : [];
+    const firstPhoto = photos.length + 1;
+    const due =
+      !!signedAt &&
+      isAwaited(item, result) &&
+      formatDay(itemDueDate(item, signedAt, timeZone));
     rows.push([
       [number],
-      [strong(item.text), quiet(dotted(item.criteria, limits, item.reference))],
-      [outcome && { pill: OUTCOMES[outcome], tone: TONES[outcome] }],
+      planLines(item),
       [
-        readingLine(item, reading ?? null),
+        outcome && { pill: OUTCOMES[outcome], tone: TONES[outcome] },
+        !!due && { pill: 'Awaited', tone: 'hold' },
+      ],
+      [
+        !!due && strong(`Result due ${due}`),
+        readingLine(item, reading),
+        rowsLine(item, result),
         note,
         ...remarksOn(held, item.id),
-        photoNumbers(photos.length + 1, photoIds.length),
+        photoNumbers(firstPhoto, photoIds.length),
       ],
     ]);
+    if (item.table && result?.rows) {
+      tables.push(
+        ...itemTableBlocks(`${number} ${item.text}`, item.table, result.rows, {
+          timeZone,
+          photoName: id => `Photo ${firstPhoto + photoIds.indexOf(id)}`,
+        }),
+      );
+    }
     for (const fileId of photoIds) {
       const file = await reader.get(fileType, fileId);
-      const added = file && timeWithOffset(file.createdAt, project.timeZone);
+      const added = file && timeWithOffset(file.createdAt, timeZone);
       const name = `Photo ${photos.length + 1} · item ${number}`;
       photos.push({
         fileId,
@@ -109,6 +178,7 @@ export async function checklistBlocks(
   ];
   return [
     { kind: 'table', columns, rows },
+    ...tables,
     { kind: 'photos', photos },
   ];
 }

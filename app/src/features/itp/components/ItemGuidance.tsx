@@ -1,6 +1,6 @@
 import {
   dotted,
-  ITEM_NOTES,
+  itemNotes,
   pointText,
   tableLimits,
   type ChecklistItem,
@@ -25,13 +25,7 @@ interface Props {
 /** What the plan says of an item: its criteria and notes, which fold when they are long, its limits and each party's part. */
 export function ItemGuidance({ item, kind, needs }: Props) {
   const [unfolded, setUnfolded] = useState(false);
-  const text = [
-    dotted(item.criteria, item.reference),
-    ...Object.entries(ITEM_NOTES).map(([name, label]) => {
-      const note = item[name as keyof typeof ITEM_NOTES];
-      return note && `${label}: ${note}`;
-    }),
-  ]
+  const text = [dotted(item.criteria, item.reference), ...itemNotes(item)]
     .filter(Boolean)
     .join('\n');
   const long =
