@@ -1,5 +1,6 @@
 import {
   blankItem,
+  blankPlan,
   blankStage,
   itpStageResultType,
   itpType,
@@ -32,6 +33,7 @@ const stage = (
 
 export const seedTemplate = (admin: Device) =>
   saveTemplate(admin, {
+    ...blankPlan(),
     name: 'Slab on ground',
     stages: [
       stage('Set-out', [

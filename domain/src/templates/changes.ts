@@ -1,6 +1,15 @@
-import type { ChecklistItem, Stage } from '../itp';
+import {
+  ITEM_NOTES,
+  pointText,
+  type ChecklistItem,
+  type ItemTable,
+  type Plan,
+  type Stage,
+} from '../itp';
 import { sameValue } from '../records';
 import { pointOfStage, type TemplateWording } from './blanks';
+import { partyRole } from './points';
+import { NOTE_NAMES } from './tidying';
 
 const POINT_WORDS = {
   hold: 'is now a hold point',
@@ -20,6 +29,29 @@ function reordered(before: { id: string }[], after: { id: string }[]) {
   return !sameValue(shared(before, after), shared(after, before));
 }
 
+function tableChange(old: ItemTable | undefined, table: ItemTable | undefined) {
+  if (!old || !table) {
+    return `table (${table ? 'added' : 'removed'})`;
+  }
+  const [before, after] = [byId(old.columns), byId(table.columns)];
+  const parts = [
+    ...table.columns.map(
+      column =>
+        !sameValue(before.get(column.id), column) &&
+        `${before.has(column.id) ? 'changed' : 'added'} “${column.label}”`,
+    ),
+    ...old.columns.map(
+      ({ id, label }) => !after.has(id) && `removed “${label}”`,
+    ),
+    reordered(old.columns, table.columns) && 'columns reordered',
+    old.rowName !== table.rowName && 'rows renamed',
+  ];
+  return `table (${parts.filter(Boolean).join(', ')})`;
+}
+
+const pointsText = ({ points = [] }: ChecklistItem) =>
+  points.map(pointText).join('; ') || 'none';
+
 function itemChange(old: ChecklistItem | undefined, item: ChecklistItem) {
   if (!old) {
     return `added “${item.text}”`;
@@ -30,6 +62,13 @@ function itemChange(old: ChecklistItem | undefined, item: ChecklistItem) {
     old.reference !== item.reference && 'reference',
     old.photoRequired !== item.photoRequired && 'photo requirement',
     !sameValue(old.measurement, item.measurement) && 'measurement',
+    !sameValue(old.points, item.points) &&
+      `points (now ${pointsText(item)}; was ${pointsText(old)})`,
+    ...NOTE_NAMES.map(
+      name => old[name] !== item[name] && ITEM_NOTES[name].toLowerCase(),
+    ),
+    !sameValue(old.table, item.table) && tableChange(old.table, item.table),
+    old.laterDays !== item.laterDays && 'days until the result',
   ].filter(Boolean);
   return (
     parts.length > 0 && `changed the ${parts.join(', ')} of “${item.text}”`
@@ -50,6 +89,39 @@ function stageChanges(old: Stage, stage: Stage) {
   ].map(change => change && `${stage.title}: ${change}`);
 }
 
+const wordChange = (what: string, was: string, now: string) =>
+  was !== now &&
+  `${what} is now ${now ? `“${now}”` : 'blank'}${was && ` (was “${was}”)`}`;
+
+function planChanges(old: Plan, next: Plan) {
+  const partyOf = (plan: Plan, name: string) =>
+    plan.parties.find(party => party.name === name);
+  const [before, after] = [byId(old.details), byId(next.details)];
+  return [
+    wordChange('The document number', old.documentNumber, next.documentNumber),
+    wordChange('The revision', old.revision, next.revision),
+    ...next.parties.map(party => {
+      const was = partyOf(old, party.name);
+      return (
+        !sameValue(was, party) &&
+        `${was ? 'Changed' : 'Added'} the party “${party.name}”: ${partyRole(party).toLowerCase()}`
+      );
+    }),
+    ...old.parties.map(
+      ({ name }) => !partyOf(next, name) && `Removed the party “${name}”`,
+    ),
+    ...next.details.map(
+      detail =>
+        !sameValue(before.get(detail.id), detail) &&
+        `${before.has(detail.id) ? 'Changed' : 'Added'} the lot detail “${detail.label}”`,
+    ),
+    ...old.details.map(
+      ({ id, label }) => !after.has(id) && `Removed the lot detail “${label}”`,
+    ),
+    reordered(old.details, next.details) && 'Lot details reordered',
+  ];
+}
+
 /** What one version changed from another, a sentence each. */
 export function templateChanges(
   old: TemplateWording,
@@ -58,6 +130,7 @@ export function templateChanges(
   const [before, after] = [byId(old.stages), byId(next.stages)];
   return [
     old.name !== next.name && `Renamed from “${old.name}”`,
+    ...planChanges(old, next),
     ...next.stages.flatMap(stage => {
       const was = before.get(stage.id);
       return was

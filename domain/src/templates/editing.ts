@@ -1,5 +1,6 @@
-import type { ChecklistItem, Stage } from '../itp';
+import { partiesWith, type ChecklistItem, type Stage } from '../itp';
 import { newId } from '../records';
+import { blankStage } from './blanks';
 
 export const insertedAt = <T>(rows: readonly T[], at: number, row: T) => [
   ...rows.slice(0, at),
@@ -33,32 +34,35 @@ export const copyOfStage = (stage: Stage): Stage => ({
   items: stage.items.map(copyOfItem),
 });
 
-/** Added, and never filled in. */
-export const isUnwrittenItem = (item: ChecklistItem) =>
-  !item.measurement && !/\S/.test(item.text + item.criteria + item.reference);
-
-/** The items to save: trimmed, and without those never filled in, unless that leaves none. */
-export function tidyItems(items: readonly ChecklistItem[]): ChecklistItem[] {
-  const written = items.filter(item => !isUnwrittenItem(item));
-  return (written.length > 0 ? written : items.slice(0, 1)).map(item => ({
-    ...item,
-    text: item.text.trim(),
-    criteria: item.criteria.trim(),
-    reference: item.reference.trim(),
-    measurement: item.measurement && {
-      ...item.measurement,
-      unit: item.measurement.unit.trim(),
-    },
-  }));
+/** A title for part of a stage: the item that it is held at, or else its first. */
+export function partTitle(whole: string, items: readonly ChecklistItem[]) {
+  const held = partiesWith('H', items.slice(-1)).length > 0;
+  const [line = ''] = (items.at(held ? -1 : 0)?.text ?? '').split('\n');
+  const words =
+    line.length > 60 ? `${line.slice(0, 60).replace(/\s\S*$/, '')}…` : line;
+  return [whole.slice(0, 200), words].filter(Boolean).join(': ');
 }
 
-export function tidyStages(stages: readonly Stage[]): Stage[] {
-  const written = stages.filter(
-    stage => /\S/.test(stage.title) || !stage.items.every(isUnwrittenItem),
-  );
-  return (written.length > 0 ? written : stages.slice(0, 1)).map(stage => ({
-    ...stage,
-    title: stage.title.trim(),
-    items: tidyItems(stage.items),
-  }));
+/** Two stages, the second starting at item `at`. What it takes to sign the whole stays with the second. */
+export function splitStage(stage: Stage, at: number): [Stage, Stage] {
+  const [before, items] = [stage.items.slice(0, at), stage.items.slice(at)];
+  const title = partTitle(stage.title.split(': ')[0] ?? '', items);
+  return [
+    { ...blankStage(before), id: stage.id, title: stage.title },
+    { ...stage, id: newId(), title, items },
+  ];
+}
+
+/** One stage with the items of both, which takes all that either did to sign. */
+export function joinedStages(first: Stage, second: Stage): Stage {
+  const holdPoint = first.holdPoint || second.holdPoint;
+  return {
+    ...first,
+    holdPoint,
+    witnessPoint: !holdPoint && (first.witnessPoint || second.witnessPoint),
+    countersigners: [
+      ...new Set([...first.countersigners, ...second.countersigners]),
+    ],
+    items: [...first.items, ...second.items],
+  };
 }

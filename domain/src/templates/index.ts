@@ -2,5 +2,7 @@ export * from './blanks';
 export * from './changes';
 export * from './editing';
 export * from './import';
+export * from './points';
 export * from './problems';
 export * from './starters';
+export * from './tidying';

@@ -1,14 +1,18 @@
 import type Joi from 'joi';
 import {
-  itemsField,
   itpTemplateType,
+  lacksTimes,
+  stageItemsField,
   stagesField,
+  tableField,
+  type LotDetail,
+  type TableColumn,
   type ChecklistItem,
   type Stage,
 } from '../itp';
 import { objectSchema, PLAIN_WORDS } from '../records';
-import { blankItem } from './blanks';
-import { isUnwrittenItem } from './editing';
+import { blankItem, type TemplateWording } from './blanks';
+import { isUnwrittenItem, tidyColumn, tidyItem } from './tidying';
 
 /** What stops a save, by the name of the field: `text`, `min`, `title`. */
 export type FieldProblems = Partial<Record<string, string>>;
@@ -20,25 +24,70 @@ function problemsOf(schema: Joi.Schema, value: unknown): FieldProblems {
   });
   return Object.fromEntries(
     (error?.details ?? []).map(({ path, message }) => [
-      path.at(-1) ?? 'value',
+      path.includes('table') ? 'table' : (path.at(-1) ?? 'value'),
       message,
     ]),
   );
 }
 
+const any = (problems: FieldProblems) => Object.keys(problems).length > 0;
+
+const templateSchema = objectSchema(itpTemplateType.fields);
+
+/** Of the name, the document number and the revision. */
+export function headingProblems({
+  name,
+  documentNumber,
+  revision,
+}: Partial<TemplateWording>) {
+  const { stages: _, ...problems } = problemsOf(templateSchema, {
+    name,
+    documentNumber,
+    revision,
+  });
+  return problems;
+}
+
 export const templateNameProblem = (name: string) =>
-  problemsOf(objectSchema(itpTemplateType.fields), { name }).name;
+  headingProblems({ name }).name;
+
+/** One that is wholly blank is dropped on saving. */
+export function detailProblems(detail: LotDetail): FieldProblems {
+  const { label, unit } = problemsOf(templateSchema, { details: [detail] });
+  return /\S/.test(detail.label + detail.unit)
+    ? { ...(label && { label }), ...(unit && { unit }) }
+    : {};
+}
 
 export const itemProblems = (item: ChecklistItem) =>
-  problemsOf(itemsField.is.schema, [item]);
+  problemsOf(stageItemsField.is.schema, [tidyItem(item)]);
+
+export const columnProblems = (
+  column: TableColumn,
+  columns: readonly TableColumn[],
+): FieldProblems => ({
+  ...problemsOf(tableField.is.schema, {
+    columns: [{ ...tidyColumn(column), kind: 'text' }],
+  }),
+  ...(lacksTimes(column, columns) && {
+    to: 'Choose two different time columns',
+  }),
+});
+
+/** Whether anything besides the name and the stages needs mending. */
+export function planHasProblem(wording: TemplateWording): boolean {
+  const { documentNumber, revision } = headingProblems(wording);
+  return (
+    !!(documentNumber ?? revision) ||
+    wording.details.some(detail => any(detailProblems(detail)))
+  );
+}
 
 /** A stage's own problems, and not its items'. */
 export const stageProblems = (stage: Stage) =>
   problemsOf(stagesField.is.schema, [
     { ...stage, items: [{ ...blankItem(), text: '-' }] },
   ]);
-
-const any = (problems: FieldProblems) => Object.keys(problems).length > 0;
 
 /** An item that was never filled in is dropped on saving, unless it is the only one. */
 export const stopsSave = (

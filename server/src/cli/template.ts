@@ -1,7 +1,11 @@
 import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
-import { checkImportSize, importTemplate } from '@site-records/domain';
+import {
+  checkImportSize,
+  importReport,
+  importTemplate,
+} from '@site-records/domain';
 import { Command } from 'commander';
 
 export const templateCommand = () =>
@@ -17,8 +21,5 @@ export const templateCommand = () =>
       }
       checkImportSize(found.size);
       const template = importTemplate(basename(file), await readFile(file));
-      // Ids are made afresh at each import, so they say nothing about the file.
-      const withoutIds = (key: string, value: unknown) =>
-        key === 'id' ? undefined : value;
-      console.log(JSON.stringify(template, withoutIds, 2));
+      console.log(JSON.stringify(importReport(template), null, 2));
     });

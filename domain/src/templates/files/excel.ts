@@ -77,16 +77,18 @@ function rowsOf(sheet: XmlNode, read: CellReader): GridRow[] {
     number = Number(attribute(row, 'r') ?? number + 1);
     const cells: string[] = [];
     let column = -1;
-    let bold = true;
+    let [bold, cut] = [true, false];
     for (const cell of below(row, 'c')) {
       const name = attribute(cell, 'r');
       column = name ? addressOf(name).column : column + 1;
       if (column < IMPORT_LIMITS.columns) {
         cells[column] = read.text(cell);
         bold &&= !cells[column] || read.isBold(cell);
+      } else {
+        cut ||= read.text(cell) !== '';
       }
     }
-    addRow(rows, { number, cells, bold });
+    addRow(rows, { number, cells, bold, cut });
   }
   return rows;
 }
@@ -139,7 +141,7 @@ export function readWorkbook(
     const name = attribute(entry, 'name') ?? '';
     return {
       place: `Sheet “${name}”`,
-      caption: /^sheet ?\d*$/i.test(name) ? '' : name,
+      caption: /^(sheet|page|table) ?\d*$/i.test(name) ? '' : name,
       hidden: (attribute(entry, 'state') ?? 'visible') !== 'visible',
       rows,
     };

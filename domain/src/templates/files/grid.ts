@@ -19,6 +19,10 @@ export interface GridRow {
   spans?: boolean;
   /** All of its text is bold. */
   bold?: boolean;
+  /** In Word, the column at which each of its cells starts, the empty ones too. */
+  starts?: number[];
+  /** It has text past the last column that is read. */
+  cut?: boolean;
 }
 
 /** A sheet, a Word table or a text file. It holds only rows with text in them. */
@@ -31,6 +35,10 @@ export interface Grid {
   hidden?: boolean;
   /** It is a Word paragraph, and no table. */
   prose?: boolean;
+  /** It is in a Word page's header or footer. */
+  margin?: boolean;
+  /** How many rows a Word table has, the empty ones too. */
+  height?: number;
 }
 
 // eslint-disable-next-line no-control-regex
@@ -47,6 +55,17 @@ export const oneLine = (text: string) => text.replace(/\n/g, ' ');
 
 export const filledCells = (row: GridRow) => row.cells.filter(Boolean);
 
+export const folded = (cell = '') => oneLine(cell).toLowerCase();
+
+/** A row's one text, where it has no other. Some programs save a merged cell's text in every column that it covers. */
+export function onlyText(row: GridRow | undefined): string {
+  const [first = '', ...rest] = row ? filledCells(row) : [];
+  return rest.every(cell => cell === first) ? oneLine(first) : '';
+}
+
+export const widthOf = (rows: readonly GridRow[]) =>
+  rows.reduce((most, row) => Math.max(most, row.cells.length), 0);
+
 /** Adds the row if it has any text. */
 export function addRow(rows: GridRow[], row: GridRow): void {
   const cells = Array.from(row.cells.slice(0, IMPORT_LIMITS.columns), cell =>
@@ -55,7 +74,11 @@ export function addRow(rows: GridRow[], row: GridRow): void {
   while (cells.at(-1) === '') {
     cells.pop();
   }
-  if (cells.length > 0 && rows.push({ ...row, cells }) > IMPORT_LIMITS.rows) {
+  const cut = row.cut || row.cells.slice(IMPORT_LIMITS.columns).some(Boolean);
+  if (
+    (cut || cells.length > 0) &&
+    rows.push({ ...row, cells, cut }) > IMPORT_LIMITS.rows
+  ) {
     throw refuse.tooLarge(
       'An import is limited to 100,000 rows, and a template to 100 stages of 500 items.',
     );

@@ -4,7 +4,7 @@ import { readDelimited } from './delimitedText';
 import { readWorkbook } from './excel';
 import { IMPORT_LIMITS, type Grid, type GridRow } from './grid';
 import { OfficeZip } from './officeZip';
-import { readDocument } from './word';
+import { readDocument, readMargin } from './word';
 import { below } from './xml';
 
 const SAVE_AS = 'Save it as .xlsx, .docx or CSV, and import that.';
@@ -40,7 +40,15 @@ function readOffice(zip: OfficeZip): Grid[] {
   }
   const [body] = below(main, 'document', 'body');
   if (body) {
-    return readDocument(body);
+    const margins = zip
+      .related(path)
+      .filter(part => ['header', 'footer'].includes(part.type));
+    return [
+      ...[...new Set(margins.map(part => part.path))].flatMap(part =>
+        readMargin(zip.xml(part)),
+      ),
+      ...readDocument(body),
+    ];
   }
   throw refuse.badFile(`This is not an Excel or Word file. ${SAVE_AS}`);
 }

@@ -102,13 +102,16 @@ function rowsOf(table: XmlNode): GridRow[] {
   const rows: GridRow[] = [];
   let above: string[] = [];
   partsOf(table, 'tr').forEach((element, index) => {
-    const row: GridRow = { number: index + 1, cells: [], bold: true };
+    const starts: number[] = [];
+    const row: GridRow = { number: index + 1, cells: [], bold: true, starts };
     let column = countAt(element, 'trPr', 'gridBefore');
     let written = false;
     for (const cell of partsOf(element, 'tc')) {
       if (column >= IMPORT_LIMITS.columns) {
+        row.cut = true;
         break;
       }
+      starts.push(column);
       const [merge] = below(cell, 'tcPr', 'vMerge');
       const width = Math.max(1, countAt(cell, 'tcPr', 'gridSpan'));
       if (merge && attribute(merge, 'val') !== 'restart') {
@@ -152,7 +155,12 @@ export function readDocument(body: XmlNode): Grid[] {
   let [tables, paragraphs, caption] = [0, 0, ''];
   for (const block of blocksOf(body)) {
     if ('tbl' in block) {
-      grids.push({ place: `Table ${++tables}`, caption, rows: rowsOf(block) });
+      grids.push({
+        place: `Table ${++tables}`,
+        caption,
+        rows: rowsOf(block),
+        height: partsOf(block, 'tr').length,
+      });
       caption = '';
     }
     const text = 'p' in block ? oneLine(tidyCell(textOf(block))) : '';
@@ -165,3 +173,9 @@ export function readDocument(body: XmlNode): Grid[] {
   }
   return grids;
 }
+
+/** A page's header or footer, where a plan's number and revision often are. */
+export const readMargin = (part: XmlNode | undefined): Grid[] =>
+  [...below(part, 'hdr'), ...below(part, 'ftr')]
+    .flatMap(readDocument)
+    .map(grid => ({ ...grid, place: 'Page header or footer', margin: true }));

@@ -1,49 +1,69 @@
+import type { PointCode } from '../../itp';
 import type { StagePoint } from '../blanks';
+import { ALL_CODES } from '../points';
 
-/** Lower-case words, with "H.P." as one. */
+/** Lower-case words in Latin letters, with "H.P." as one. */
 export const wordsOf = (text: string) =>
   text
     .toLowerCase()
     .replace(/\b([a-z])\.(?=[a-z]\b)/g, '$1')
-    .match(/[a-z]+/g) ?? [];
+    .replace(/['’]s\b/g, '')
+    .match(/(?:[a-zà-öø-ɏḁ-ỿ][\u0300-\u036f]*)+/g) ?? [];
 
-const HOLD = /^(m?hp?|hold(ing|point)?s?|hw|wh)$/;
-const WITNESS = /^(wp?|witn?|witness(ed|ing|point)?)$/;
-const NEITHER =
-  /^([rsivamtdx]p?|rev(iew)?|surveill?ance|surv|inspect(ion)?|monitor|verify|visual|self|check|test|approv(e|al)|audit|records?|documents?|n|na|nil|none|no|normal|standard|routine)$/;
-const FILLER = /^(points?|pt|and|or|mandatory)$/;
+/** Each also matches its letter in a run such as "HW" or "WR". */
+const CODE_WORDS: Record<PointCode, RegExp> = {
+  H: /^(m?hp?|hold(ing|point)?s?|h[wrs]|wh|hwr)$/,
+  W: /^(wp?|witn?|witness(ed|ing|point)?|w[hrs]|hwr?)$/,
+  R: /^(rp?|rev(iew)?|[hw]r|hwr)$/,
+  S: /^(sp?|surveill?ance|surv|[hw]s)$/,
+};
 
-export const strongest = (...points: StagePoint[]): StagePoint =>
-  (['hold', 'witness'] as const).find(one => points.includes(one)) ?? 'none';
+const OTHER_CODES =
+  /^([ivamtdx]p?|inspect(ion)?|monitor|verif(y|ication)|visual|self|check|test|approv(e|al)|audit|records?|documents?|n|na|nil|none|no|normal|standard|routine|points?|pt|and|or|mandatory)$/;
 
-/** "No hold point", "hold-down bolts", "24 h notice" and "w/ photos". */
+/** "No hold point", "hold-down bolts", "24 h notice", "w/ photos" and "S/C". */
 const NOT_CODES =
-  /\b(no|non|not( an?)?)[ -]\w+|\bhold(ing)?[ -]down|\d ?h(?= [a-z]{3})|\bw\/ (?=[a-z]{3})/gi;
+  /\b(no|non|not( an?)?)[ -]\w+|\bhold(ing)?[ -]down|\d ?h(rs?\b|(?= [a-z]{3}))|\bw\/ (?=[a-z]{3})|\b[sh]\/c\b/gi;
 
 /** What a cell of codes asks for: "H, R", "HP1", "Witness (engineer)". */
-export function pointOfCodes(cell: string): StagePoint {
-  const words = wordsOf(cell.replace(NOT_CODES, ''));
-  if (words.some(word => HOLD.test(word))) {
+export function codesOf(cell: string): PointCode[] {
+  const words = cell ? wordsOf(cell.replace(NOT_CODES, '')) : [];
+  return ALL_CODES.filter(code =>
+    words.some(one => CODE_WORDS[code].test(one)),
+  );
+}
+
+export function pointOfCodes(codes: readonly PointCode[]): StagePoint {
+  if (codes.includes('H')) {
     return 'hold';
   }
-  return words.some(word => WITNESS.test(word)) ? 'witness' : 'none';
+  return codes.includes('W') ? 'witness' : 'none';
 }
 
 /** Whether a cell holds inspection codes and nothing else. */
 export function isCodes(cell: string): boolean {
   const words = wordsOf(cell.replace(/(\S) ?\([^()]*\)/g, '$1'));
-  const known = [HOLD, WITNESS, NEITHER, FILLER];
+  const known = [...Object.values(CODE_WORDS), OTHER_CODES];
   return (
     words.length > 0 && words.every(word => known.some(code => code.test(word)))
   );
 }
 
+/** Whether a cell is only codes, with an H, W, R or S among them. */
+export const isPointCodes = (cell: string) =>
+  cell.length < 60 && isCodes(cell) && codesOf(cell).length > 0;
+
+/** "H", "WP" or "H, R": the codes as items have them, and never a word that could be a heading. */
+export const isLetterCodes = (cell: string) =>
+  /^[hwrs]p?(, ?[hwrs]p?)*$/i.test(cell);
+
 /** "HOLD POINT" at the start or end of some text, or set off by brackets or a dash. */
 export const POINT_MARK =
   /^\W{0,9}(hold|witness)[ -]?point\b(?! (is|has|was|released?|register)\b)|[([] ?(hold|witness|hp|wp|h|w)([ -]?point)? ?\d* ?[)\]]$|[([] ?(hold|witness)[ -]?point ?\d* ?[)\]]|[-–—:.] ?(hold|witness)[ -]?point ?\d*\W{0,9}$/i;
 
-export const pointInText = (text: string): StagePoint =>
-  pointOfCodes(POINT_MARK.exec(text)?.[0] ?? '');
+/** The H or W of each such mark. */
+export const codesInText = (text: string): PointCode[] =>
+  text.split('\n').flatMap(line => codesOf(POINT_MARK.exec(line)?.[0] ?? ''));
 
 export const isYes = (cell: string) =>
   /^(y|yes|true|x|1|p|ü|required|req'?d|mandatory)(?![\w/])|^[✓✔☑☒✅√●•]/i.test(
@@ -51,7 +71,13 @@ export const isYes = (cell: string) =>
   );
 
 export const isNo = (cell: string) =>
-  /^(n|no|not|false|0|n\/?a|nil|none|optional|if)\b|^[-–—☐□✗✘]*$/i.test(cell);
+  /^(n|no|not|false|0|n\/?a|nil|none|optional|if)(?![\wà-ỿ])|^[-–—☐□✗✘]*$/i.test(
+    cell,
+  );
+
+/** A tick box, ticked or not, or a short yes or no. */
+export const isTick = (cell: string) =>
+  cell.length < 6 && (isYes(cell) || isNo(cell)) && !/ /.test(cell);
 
 const PHOTO = /\b(photo\w*|pictures?|pics?|images?)\b/i;
 

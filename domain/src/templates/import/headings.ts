@@ -1,7 +1,13 @@
-import type { GridRow } from '../files/grid';
-import { isCodes, wordsOf } from './codes';
+import { filledCells, type GridRow } from '../files/grid';
+import {
+  isCodes,
+  isLetterCodes,
+  isNumbering,
+  isPointCodes,
+  wordsOf,
+} from './codes';
 
-/** What a heading suggests. `columns.ts` settles it against the cells below. */
+/** What a heading suggests. `assignColumns` settles it against the cells below. */
 export type Hint =
   | 'number'
   | 'stage'
@@ -19,6 +25,8 @@ export type Hint =
   | 'unit'
   | 'min'
   | 'max'
+  | 'method'
+  | 'frequency'
   | 'party'
   | 'answer'
   | 'other'
@@ -49,18 +57,17 @@ const HINTS: readonly (readonly [Hint, RegExp])[] = [
     'criteria',
     /\b(criter\w+|accept[ae]nce|acceptable|tolerances?|expected|conformance requirements?)\b|^limits?$/,
   ],
-  [
-    'other',
-    /\b(frequency|freq|method|methods|how|when|timing|equipment|risk|priority|severity|qty|quantity)\b/,
-  ],
+  ['frequency', /\b(frequency|freq|when|timing|how often)\b/],
+  ['method', /\b(methods?|how)\b|^(inspection|test) procedures?$/],
+  ['other', /\b(equipment|risk|priority|severity|qty|quantity)\b/],
   ['evidence', /\b(records?|evidence|verifying|deliverables?)\b/],
   [
     'reference',
-    /\b(refs?|refe?r+[ae]nces?|standards?|specs?|specifications?|clauses?|drawings?|dwgs?|documents?|docs?|ncc|nzs)\b/,
+    /\b(refs?|procedures?|refe?r+[ae]nces?|standards?|specs?|specifications?|clauses?|drawings?|dwgs?|documents?|docs?|ncc|nzs)\b/,
   ],
   [
     'party',
-    /\b(by|who|responsib\w+|party|(sub)?contractor|sub|builder|engineer|client|superintendent|certifier|principal|consultant|supervisor|inspector|council|architect|subbie|foreman|surveyor|supt|pca)\b|^(s c|[smhp]c)$/,
+    /\b(by|who|resp|responsib\w+|party|(sub)?contractors?|sub|builders?|engineer|client|superintendent|certifier|principal|consultant|supervisor|inspector|council|architect|subbie|foreman|surveyor|supt|pca)\b|^(s c|[smhp]c)$/,
   ],
   ['point', /\b(points?|type|codes?|key|level|intervention)\b/],
   [
@@ -91,7 +98,7 @@ const HINTS: readonly (readonly [Hint, RegExp])[] = [
 
 /** Words that headings are made of, besides those that give a hint alone. */
 const JOINING = new Set(
-  'a an and or of to be the for is what per if required req d needed name title applicable relevant controlling governing construction quality control qa qc itp head main site lot as pt reqd r s n value'.split(
+  'a an and or of to be the for is what per if required req d needed name title applicable relevant controlling governing construction quality control qa qc itp head main site lot as pt reqd r s n value compliance'.split(
     ' ',
   ),
 );
@@ -112,25 +119,55 @@ const headingWords = (cell: string) =>
 
 const unbracketed = (cell: string) => cell.replace(/\([^()]*\)/g, ' ');
 
-export function hintOf(cell: string): Hint | undefined {
-  if (cell.length > 120) {
+const isKnown = (text: string) =>
+  headingWords(text).every(word => JOINING.has(word) || hintOfWords(word));
+
+const FOREIGN = /[à-öø-ɏḁ-ỿ]|\b(de[ls]?|d[aiu]|dan|der|la|von|d')\b/i;
+
+/** The English of a heading in two languages, such as "Point de contrôle / Check". */
+function inEnglish(cell: string): string {
+  const parts = cell.split(/[/\n|]| [-–] |[()]/);
+  const hinted = (part: string) => hintOfWords(headingWords(part).join(' '));
+  const english = parts.filter(
+    part => isKnown(part) || (hinted(part) && !FOREIGN.test(part)),
+  );
+  return english.length < parts.length &&
+    english.some(part => part.trim().length > 2 && hinted(part))
+    ? english.join(' / ')
+    : cell;
+}
+
+function readHint(heading: string): Hint | undefined {
+  if (heading.length > 160) {
     return undefined;
   }
-  if (/^((item|step) ?)?(#|№)$/i.test(cell)) {
+  if (/^((item|step) ?)?(#|№)$/i.test(heading)) {
     return 'number';
   }
+  const cell = inEnglish(heading);
   const whole = hintOfWords(headingWords(cell).join(' '));
   return whole === 'point'
     ? whole
     : (hintOfWords(headingWords(unbracketed(cell)).join(' ')) ?? whole);
 }
 
+const hintsRead = new Map<string, Hint | undefined>();
+
+/** The same few cells are asked about many times over, so the latest answers are kept. */
+export function hintOf(heading: string): Hint | undefined {
+  if (hintsRead.size > 2000) {
+    hintsRead.clear();
+  }
+  if (!hintsRead.has(heading)) {
+    hintsRead.set(heading, readHint(heading));
+  }
+  return hintsRead.get(heading);
+}
+
 /** "Acceptance criteria" is only a heading; "Check cover to steel" merely has a heading's word in it. */
 export const isOnlyHeading = (cell: string) =>
   !/\d|:$/.test(unbracketed(cell).trim()) &&
-  headingWords(unbracketed(cell)).every(
-    word => JOINING.has(word) || hintOfWords(word),
-  );
+  (isKnown(unbracketed(cell)) || isKnown(inEnglish(cell)));
 
 export const namesText = (cell: string) =>
   TEXT_HINTS.includes(hintOf(cell) ?? 'other');
@@ -141,9 +178,22 @@ const TELLING: readonly Hint[] = ['check', 'criteria', 'hold', 'witness'];
 const TICK = /^(y|yes|n|no|n\/?a|ok|pass|fail)$/i;
 
 /** How much a row reads as a checklist's headings. Zero if it does not. */
-export function headingScore({ cells }: GridRow): number {
-  const hinted = cells.flatMap(cell => {
-    const hint = cell ? hintOf(cell) : undefined;
+export function headingScore(
+  row: GridRow,
+  below: readonly GridRow[] = [],
+): number {
+  // A title that is merged across the page may be saved once for each column.
+  const cells = row.cells.map((cell, at) =>
+    cell === row.cells[at - 1] ? '' : cell,
+  );
+  const hinted = cells.flatMap((cell, at) => {
+    // A firm's name is a heading where it has codes under it.
+    const coded =
+      !/:|\d\d/.test(cell) &&
+      below.some(one => isLetterCodes(one.cells[at] ?? ''));
+    const hint: Hint | undefined = cell
+      ? (hintOf(cell) ?? (coded ? 'party' : undefined))
+      : undefined;
     return hint ? [{ hint, sure: isOnlyHeading(cell) }] : [];
   });
   const hints = hinted.map(one => one.hint);
@@ -161,7 +211,9 @@ export function headingScore({ cells }: GridRow): number {
   if (
     !namesItems ||
     sure.length === 0 ||
-    (hints.length * 2 < filled && new Set(sure).size < 3) ||
+    (hints.length * 2 < filled &&
+      new Set(sure).size < 3 &&
+      !(checked && has(TEXT_HINTS))) ||
     (has(['money']) && !has(TELLING))
   ) {
     return 0;
@@ -187,50 +239,80 @@ export function isPlainlyHeadings(row: GridRow): boolean {
   );
 }
 
-/** A second row of headings, such as one for each party under "Inspection by". */
-export function isSubheadings(top: GridRow, row: GridRow): boolean {
-  const own = row.cells.map((cell, at) =>
-    row.carried?.includes(at) ? '' : cell,
-  );
-  const textAt = top.cells.some(namesText) ? top.cells.findIndex(namesText) : 1;
-  if (row.carried?.includes(textAt)) {
-    return true;
-  }
-  const cells = own.filter(Boolean);
+/** Whether a row heads a table of any kind, a checklist or not. */
+export function headsSomething(row: GridRow): boolean {
+  const cells = filledCells(row);
+  const sure = cells.filter(cell => hintOf(cell) && isOnlyHeading(cell));
   return (
     cells.length > 1 &&
-    (!own.slice(0, textAt + 1).some(Boolean) ||
-      (!own[0] && cells.every(cell => hintOf(cell) && isOnlyHeading(cell)))) &&
-    cells.every(cell => cell.length <= 40 && !/\d/.test(cell)) &&
-    (!cells.every(isCodes) || own.some((cell, at) => cell && !top.cells[at]))
+    sure.filter(cell => !isPointCodes(cell)).length * 2 > cells.length &&
+    (sure.includes(cells[0] ?? '') || !isNumbering(cells[0] ?? '')) &&
+    new Set(sure).size > 1
   );
 }
 
-/** Title blocks and legends are never longer. */
-const HEADINGS_WITHIN = 100;
+/** Whether headings are those of a checklist and nothing else, however few. */
+export function isChecklistHeadings({ cells }: GridRow): boolean {
+  const hints = cells.map(hintOf);
+  return (
+    cells.some(namesText) &&
+    (hints.some(hint => hint && hint !== 'check' && TELLING.includes(hint)) ||
+      cells.some(cell => /^(h ?\/ ?w|yes|y ?\/ ?n|pass|ok)\b/i.test(cell)))
+  );
+}
 
-/** The position of the headings among the rows, or -1, and how sure that is. */
-export function findHeadings(rows: readonly GridRow[]) {
-  const start = rows.slice(0, HEADINGS_WITHIN);
-  const scores = start.map(headingScore);
+/** Title blocks and keys are seldom longer than the first, and never than the second. */
+const HEADINGS_WITHIN = [100, 1000];
+
+/** "Final inspection | Specification | H | W" reads as headings, unless there are some over it. */
+const isItemUnder = (headings: GridRow | undefined, { cells }: GridRow) =>
+  !!headings &&
+  cells.some(isLetterCodes) &&
+  headings.cells.some((cell, at) => namesText(cell) && cells[at]);
+
+function headingsAmong(start: readonly GridRow[], passOver: Test) {
+  let above: GridRow | undefined;
+  const scores = start.map((row, at) => {
+    const own =
+      passOver(start, at) || isItemUnder(above, row)
+        ? 0
+        : headingScore(row, start.slice(at + 1, at + 9));
+    const sure =
+      own >= 1
+        ? row.cells.filter(cell => hintOf(cell) && isOnlyHeading(cell))
+        : [];
+    above = sure.length > 1 && sure.some(namesText) ? row : above;
+    return own;
+  });
   const score = Math.max(0, ...scores);
   // A later table may have more columns than the first.
-  const best = start.findIndex(
+  const at = start.findIndex(
     (row, i) =>
       scores[i] === score ||
-      ((scores[i] ?? 0) >= score * 0.6 && isPlainlyHeadings(row)),
+      ((scores[i] ?? 0) >= 1 &&
+        (isChecklistHeadings(row)
+          ? filledCells(row).filter(cell => hintOf(cell) && isOnlyHeading(cell))
+              .length > 1 && !row.cells.some(cell => /:$/.test(cell))
+          : isPlainlyHeadings(row) && (scores[i] ?? 0) >= score * 0.6)),
   );
-  const [above, found] = [start[best - 1], start[best]];
-  const stacked =
-    above &&
-    found &&
-    above.cells.filter(Boolean).length > 2 &&
-    (scores[best - 1] ?? 0) > 0 &&
-    isSubheadings(above, found);
-  const at = stacked ? best - 1 : best;
   // One heading alone must be over a list, and not a title over a table.
-  const wide = start.filter(row => row.cells.filter(Boolean).length > 1);
+  const wide = start.filter(row => filledCells(row).length > 1);
   return score >= 1 || (score > 0 && wide.length * 2 < start.length)
     ? { at, score }
     : { at: -1, score: 0 };
+}
+
+type Test = (rows: readonly GridRow[], at: number) => boolean;
+
+/** The position of the main row of headings, or -1, and how sure that is. */
+export function findHeadings(
+  rows: readonly GridRow[],
+  passOver: Test = () => false,
+) {
+  const [near, far] = HEADINGS_WITHIN;
+  const found = headingsAmong(rows.slice(0, near), passOver);
+  const row = rows[found.at];
+  return row && headsSomething(row)
+    ? found
+    : headingsAmong(rows.slice(0, far), passOver);
 }

@@ -1,76 +1,10 @@
 import type { ChecklistItem } from '../../itp';
-import { newId, readNumber } from '../../records';
-import type { StagePoint } from '../blanks';
+import { readNumber, sameValue } from '../../records';
 import { oneLine } from '../files/grid';
-import {
-  asksForPhoto,
-  isCodes,
-  isMethod,
-  isNo,
-  isYes,
-  pointInText,
-  pointOfCodes,
-  strongest,
-} from './codes';
+import { NOTE_NAMES } from '../tidying';
+import { asksForPhoto, isMethod, isNo, isYes } from './codes';
+import { quoted, type OnDoubt } from './remarks';
 import type { RoleRow } from './roleRow';
-
-/** Takes something that the importer had to guess at. */
-export type OnDoubt = (doubt: string) => void;
-
-const quoted = (cell: string) => `“${oneLine(cell).slice(0, 60)}”`;
-
-/** A column headed "Hold point" holds ticks, codes, or the name of who releases it. */
-function pointOfTick(cell: string, point: StagePoint): StagePoint {
-  if (isYes(cell)) {
-    return point;
-  }
-  if (isCodes(cell) || pointOfCodes(cell) !== 'none') {
-    return pointOfCodes(cell);
-  }
-  return isNo(cell) ? 'none' : point;
-}
-
-function pointOfCell(cell: string, onDoubt: OnDoubt): StagePoint {
-  const point = pointOfCodes(cell);
-  if (
-    point === 'none' &&
-    /^(y|yes|true|[✓✔☑])$|^(mandatory|critical)\b/i.test(cell)
-  ) {
-    onDoubt(
-      `${quoted(cell)} does not say hold or witness, so it was read as a hold point.`,
-    );
-    return 'hold';
-  }
-  if (point === 'none' && !isNo(cell) && !isCodes(cell)) {
-    onDoubt(
-      `${quoted(cell)} is not a code for a hold or witness point, so it was read as neither.`,
-    );
-  }
-  return point;
-}
-
-/** A column that is not imported, such as Remarks, may still say "HOLD POINT". */
-function pointOfRemark(cell: string, onDoubt: OnDoubt): StagePoint {
-  const point = pointInText(cell);
-  if (point !== 'none') {
-    onDoubt(`${quoted(cell)} was read as a ${point} point.`);
-  }
-  return point;
-}
-
-export const pointOfRow = (row: RoleRow, onDoubt: OnDoubt) =>
-  strongest(
-    pointInText(row.lone?.text ?? row.item),
-    ...row.all('criteria').map(pointInText),
-    ...row
-      .all('number')
-      .filter(cell => /^[hw]p\W?\d*$/i.test(cell))
-      .map(pointOfCodes),
-    ...row.own('ignore').map(cell => pointOfRemark(cell, onDoubt)),
-    ...row.all('point').map(cell => pointOfCell(cell, onDoubt)),
-    ...row.all('hold').map(cell => pointOfTick(cell, 'hold')),
-    ...row.all('witness').map(cell => pointOfTick(cell, 'witness')),
-  );
 
 function needsPhoto(row: RoleRow, onDoubt: OnDoubt): boolean {
   const cells = row.all('photo').filter(cell => !isNo(cell));
@@ -80,7 +14,7 @@ function needsPhoto(row: RoleRow, onDoubt: OnDoubt): boolean {
   if (!asked && cells[0]) {
     onDoubt(`${quoted(cells[0])} is not yes or no, so no photo is required.`);
   }
-  return asked || row.all('evidence').some(asksForPhoto);
+  return asked || row.all('records').some(asksForPhoto);
 }
 
 /** "65", "65mm" or "≥ 65 mm". */
@@ -91,8 +25,10 @@ function measurementOf(row: RoleRow, onDoubt: OnDoubt) {
   let unit = oneLine(row.all('unit').find(cell => !isNo(cell)) ?? '');
   const [min = null, max = null] = (['min', 'max'] as const).map(role => {
     const cell = row.all(role).find(one => !/^([-–—]|n\/?a)$/i.test(one)) ?? '';
+    const [column = -1] = row.layout.with(role);
+    unit ||= cell && (row.layout.columns[column]?.unit ?? '');
     const [, digits = '', own = unit] = LIMIT.exec(cell) ?? [];
-    const limit = readNumber(digits.replace('−', '-'));
+    const limit = readNumber(digits);
     if (typeof limit === 'string' || (unit && own !== unit)) {
       onDoubt(
         `The limit ${quoted(cell)} is not a plain number, so it was left out.`,
@@ -119,8 +55,28 @@ const LISTED =
 
 const BULLET = /^([•☐□▪·] ?|([-–*]|\(?(\d{1,2}|[a-z]|[ivx]{2,4})[.)]) )(?=\S)/;
 
+/** Adds what cells say of who, how, how often and what is kept, each thing once. */
+function addNotes(item: ChecklistItem, row: RoleRow): ChecklistItem {
+  for (const note of NOTE_NAMES) {
+    const cells = said(row.all(note));
+    const long = note === 'method' || note === 'records';
+    const joint = long ? '\n' : '; ';
+    if (cells.length > 0) {
+      const lines = [item[note] ?? '', ...cells].flatMap(text =>
+        (long ? text : oneLine(text)).split(joint),
+      );
+      item[note] = [...new Set(lines)].filter(Boolean).join(joint);
+    }
+  }
+  return item;
+}
+
 /** One item, or one for each line of a cell that is nothing but a list. */
-export function itemsOfRow(row: RoleRow, onDoubt: OnDoubt): ChecklistItem[] {
+export function itemsOfRow(
+  row: RoleRow,
+  id: string,
+  onDoubt: OnDoubt,
+): ChecklistItem[] {
   const lines = row.item.split('\n');
   const texts =
     lines.length > 1 && lines.every(line => BULLET.test(line))
@@ -137,7 +93,9 @@ export function itemsOfRow(row: RoleRow, onDoubt: OnDoubt): ChecklistItem[] {
     photoRequired: needsPhoto(row, onDoubt),
     measurement: measurementOf(row, onDoubt),
   };
-  return texts.map(text => ({ id: newId(), text, ...details }));
+  return texts.map((text, at) =>
+    addNotes({ id: `${id}.${at}`, text, ...details }, row),
+  );
 }
 
 /** Adds what a row that starts no item says about the item above it. */
@@ -155,4 +113,10 @@ export function extendItem(
     .filter(Boolean)
     .join('; ');
   item.photoRequired ||= needsPhoto(row, onDoubt);
+  addNotes(item, row);
+  const measurement = measurementOf(row, onDoubt);
+  item.measurement ??= measurement;
+  if (measurement && !sameValue(measurement, item.measurement)) {
+    onDoubt('The item above has limits already, so these were left out.');
+  }
 }

@@ -1,11 +1,11 @@
 import { filledCells, type Grid, type GridRow } from '../files/grid';
-import { isNumbering } from './codes';
+import { isLetterCodes, isNumbering } from './codes';
 import { findHeadings, isOnlyHeading, namesText } from './headings';
 
 const key = (cells: readonly string[]) => cells.join('\t').trim().toLowerCase();
 
 /** Puts the right half of a list that is printed in two columns under its left half. */
-function unfolded(grid: Grid): Grid {
+function unfolded<G extends Grid>(grid: G): G {
   const { at } = findHeadings(grid.rows);
   const cells = grid.rows[at]?.cells ?? [];
   const left = cells.findIndex(Boolean);
@@ -18,6 +18,7 @@ function unfolded(grid: Grid): Grid {
   const half = (from: number, to?: number) => (row: GridRow) => ({
     ...row,
     cells: row.cells.slice(from, to),
+    starts: undefined,
     carried: row.carried?.map(column => column - from),
   });
   const rows = [
@@ -35,10 +36,12 @@ function split({ cells }: GridRow) {
 }
 
 /** Where headings repeat with a stage's title in place of "Item", gives each title a row of its own. */
-function titlesOutOfHeadings(grids: Grid[]): Grid[] {
+function titlesOutOfHeadings<G extends Grid>(grids: G[]): G[] {
   const headings = grids
     .flatMap(({ rows }) => rows[findHeadings(rows).at] ?? [])
-    .filter(row => filledCells(row).length > 2);
+    .filter(row => filledCells(row).length > 2)
+    // Only the first table's headings may be codes: a later one may start with an item.
+    .filter((row, at) => at === 0 || !row.cells.some(isLetterCodes));
   const endings = new Set(headings.map(row => row.cells.at(-1)));
   const repeats = new Map<string, GridRow[]>(
     headings.map(row => [split(row).rest, []]),
@@ -80,5 +83,5 @@ function titlesOutOfHeadings(grids: Grid[]): Grid[] {
 }
 
 /** Turns layouts that save paper into plain ones: headings, then one run of rows. */
-export const reshaped = (grids: Grid[]) =>
+export const reshaped = <G extends Grid>(grids: G[]) =>
   titlesOutOfHeadings(grids.map(unfolded));

@@ -1,6 +1,9 @@
 import { filledCells, type GridRow } from '../files/grid';
-import { isCodes, isNumbering, pointInText } from './codes';
+import { isKey } from './codeKey';
+import { codesInText, isNumbering } from './codes';
+import { ROLE } from './partyNames';
 import type { RoleRow } from './roleRow';
+import { SIDE_TITLE } from './sideTables';
 
 export type RowKind =
   | 'item'
@@ -11,27 +14,18 @@ export type RowKind =
   | 'legend'
   | 'note'
   | 'total'
+  | 'list'
   | 'stray';
 
-const PARTY =
-  "(site |project |head |main |building |structural |qa |quality )?((sub-? ?)?contractor|builder|supervisor|foreman|engineer|client|superintendent|certifier|surveyor|inspector|manager|principal|installer|architect|consultant)('s)?( rep(resentative)?)?";
-
-const SIGNING = `(${PARTY} )?(signed( off)?( by| for)?|signatures?|sign[ -]?off|(print(ed)? |full )?name|date|initials|position|role|company|(prepared|checked|inspected|approved|reviewed|completed|verified|accepted|released|authorised|witnessed) by)`;
+const SIGNING = `(${ROLE} )?(signed( off)?( by| for)?|signatures?|sign[ -]?off|(print(ed)? |full )?name|date|initials|position|role|company|(prepared|checked|inspected|approved|reviewed|completed|verified|accepted|released|authorised|witnessed) by)`;
 
 /** "Signed", "Date: ____", "Approved by: A. Person". */
 const SIGNING_LABEL = new RegExp(
-  `^${SIGNING}( ?\\([^()]*\\))? ?([:_…]|\\.\\.|$)|^${PARTY} ?[:_…][ _.…]*$`,
+  `^${SIGNING}( ?\\([^()]*\\))? ?([:_…]|\\.\\.|$)|^${ROLE} ?[:_…][ _.…]*$`,
   'i',
 );
 
-const PARTY_LABEL = new RegExp(`^${PARTY} ?([:_…]|$)`, 'i');
-
-const LEGEND =
-  /^(legend|key|abbreviations)( ?:|$)|\b(hp?|wp?|r|s) ?[=:–-] ?(hold|witness|review|surveil)/i;
-
-/** "HP = Hold point", where the equals sign may be the gap between two cells. */
-const LEGEND_ENTRY =
-  /^\W{0,3}([hwrsita])p? ?[=:–-] ?(?=\1)(hold|witness|review|surveillance|(inspection|test|approval) point)( point)? ?([=,;:.–(-]|$)/i;
+const PARTY_LABEL = new RegExp(`^${ROLE} ?([:_…]|$)`, 'i');
 
 const NOTES_HEADING = /^(general |additional )?(notes?|comments?|remarks):?$/i;
 
@@ -90,12 +84,12 @@ function sectionTest(rows: readonly RoleRow[]) {
             (/^\d/.test(number) && /^\(?a\W?$/.test(next.number));
     }
     return (
-      numbered ||
+      (numbered && !row.coded) ||
       (!!source.spans && share(full, r => r.source.spans) < 0.5) ||
       /^(stage|section|part|phase) (\d+|[a-z])\b|:$/i.test(item) ||
       (/^(\d+(\.0|[.)])|[A-Z][.)])\s/.test(item) && prefixed < 0.6) ||
-      (!shouting && isUpperCase(item)) ||
-      (opensWithOne && !next.lone && item.split(' ').length <= 5)
+      (!shouting && isUpperCase(item) && !row.coded) ||
+      (opensWithOne && !row.coded && !next.lone && item.split(' ').length <= 5)
     );
   };
 }
@@ -107,22 +101,18 @@ export function isSigningRow(row: GridRow): boolean {
   return labels > 1 && labels * 2 > cells.length;
 }
 
-function isSignature(row: RoleRow, amongItems: boolean): boolean {
+/** Something left to fill in by hand. */
+const isBlankLine = (cell: string) => /[:…]$|_{3}|\.{4}/.test(cell);
+
+function isSignature(row: RoleRow): boolean {
   const cells = filledCells(row.source);
   const labels = cells.filter(cell => SIGNING_LABEL.test(cell));
   const [first = ''] = cells;
-  // A stage may be called "Sign-off".
-  const titled = /^sign[ -]?off$/i.test(first) && labels.length === 1;
-  // And an item "Position".
-  const checked =
-    amongItems &&
-    row.detailed &&
-    labels.length === 1 &&
-    /^position$/i.test(row.item);
+  // A stage may be called "Sign-off", and an item "Engineer sign-off".
+  const named = /sign[ -]?off$/i.test(first) && labels.length === 1;
   return (
     !row.number &&
-    !titled &&
-    !checked &&
+    !named &&
     (labels[0] === first ||
       isSigningRow(row.source) ||
       (labels.length > 0 && (PARTY_LABEL.test(first) || !row.item)) ||
@@ -130,9 +120,27 @@ function isSignature(row: RoleRow, amongItems: boolean): boolean {
   );
 }
 
+/** Whether a row has an item, and a number, a code or words about it: an item, whatever the item's own words. */
+function isFilledIn(row: RoleRow): boolean {
+  const isAbout = (cell: string) =>
+    !SIGNING_LABEL.test(cell) && !isBlankLine(cell);
+  return (
+    !!row.item &&
+    !row.lone?.repeated &&
+    (/^\d/.test(row.number) ||
+      (row.details.some(isAbout) &&
+        !isBlankLine(row.item) &&
+        !isBlankLine(row.first) &&
+        !isSigningRow({ ...row.source, cells: row.besideStage }) &&
+        !isKey(filledCells(row.source))))
+  );
+}
+
 /** Whether text is a line such as "HOLD POINT: wait for the engineer". */
 export const isMarker = (text: string) =>
-  /^\W*(hold|witness)/i.test(text) && pointInText(text) !== 'none';
+  /^\W*(hold|witness)/i.test(text) &&
+  codesInText(text).length > 0 &&
+  !isKey([text]);
 
 /** A plan that opens with "Hold point 1: Footings" names its stages that way throughout. */
 export const isNumberedMarker = (text = '') =>
@@ -142,26 +150,25 @@ export const isNumberedMarker = (text = '') =>
 export const couldBeTitle = (text: string, markersLead: boolean) =>
   isTitleLike(text) &&
   (!isMarker(text) || markersLead) &&
-  ![SIGNING_LABEL, LEGEND, NOTE].some(pattern => pattern.test(text));
+  !isKey([text]) &&
+  ![SIGNING_LABEL, NOTE].some(pattern => pattern.test(text));
 
 /** The kind of a row that is about the checklist, and no part of it. */
-function kindOfAside(row: RoleRow, amongItems: boolean): RowKind | undefined {
+function kindOfAside(row: RoleRow): RowKind | undefined {
   const { lone, first, number } = row;
-  if (isSignature(row, amongItems)) {
+  if (isSignature(row)) {
     return 'signature';
   }
   if (TOTAL.test(first)) {
     return 'total';
   }
+  if (lone && SIDE_TITLE.test(first)) {
+    return 'list';
+  }
   if (/^\d/.test(number)) {
     return undefined;
   }
-  const line = filledCells(row.source).join(' = ');
-  if (
-    LEGEND.test(lone?.text ?? '') ||
-    LEGEND_ENTRY.test(line) ||
-    /^(legend|key):/i.test(first)
-  ) {
+  if (isKey(filledCells(row.source))) {
     return 'legend';
   }
   const noted = lone && NOTE.test(first) && !isMarker(first);
@@ -174,13 +181,12 @@ function kindOfContent(
   isSection: ReturnType<typeof sectionTest>,
 ): RowKind {
   const { lone, item, first, source } = row;
-  const cells = filledCells(source);
-  if (isMarker(first) && lone?.text === first) {
+  const labelled = lone?.text === first || /^[hw]p/i.test(first);
+  if (lone && labelled && isMarker(lone.text)) {
     return 'marker';
   }
   if (lone && item) {
-    const copies = cells.filter(cell => cell === lone.text).length;
-    return copies > 2 || isSection(row, next) ? 'section' : 'item';
+    return lone.repeated || isSection(row, next) ? 'section' : 'item';
   }
   const leads =
     lone?.role === 'stage' ||
@@ -201,6 +207,8 @@ interface Aside {
   kind: RowKind;
   /** It is the headings of a table of signatories. */
   tabular: boolean;
+  /** The item above it has no number, and nothing beside it. */
+  inPlainList: boolean;
 }
 
 /** Whether a row under an aside is plainly the checklist again. */
@@ -208,16 +216,24 @@ function resumes(row: RoleRow, kind: RowKind, aside: Aside): boolean {
   if (kind !== 'item' || PARTY_LABEL.test(row.first)) {
     return ['section', 'marker'].includes(kind) && !PARTY_LABEL.test(row.first);
   }
-  const numbered = /\d/.test(row.number);
-  if (row.lone) {
-    return numbered && aside.kind !== 'note';
+  const numbered =
+    /^\d/.test(row.number) || (aside.kind !== 'list' && /\d/.test(row.number));
+  if (row.lone && !row.coded) {
+    const listed =
+      aside.inPlainList &&
+      aside.kind === 'signature' &&
+      !aside.tabular &&
+      !/^(i|we|this|office)\b|:/i.test(row.item);
+    return listed || (numbered && !['note', 'list'].includes(aside.kind));
   }
   const staged = !!row.stage && !isNumbering(row.stage);
   const loose =
-    aside.tabular || (aside.kind === 'legend' && row.first.length <= 3);
+    aside.tabular ||
+    aside.kind === 'list' ||
+    (aside.kind === 'legend' && row.first.length <= 3);
   return (
-    numbered ||
-    (row.all('point').some(isCodes) && aside.kind !== 'legend') ||
+    (numbered && (aside.kind !== 'list' || row.details.length > 1)) ||
+    (row.coded && aside.kind !== 'legend') ||
     (!loose && (row.detailed || staged))
   );
 }
@@ -226,30 +242,56 @@ function resumes(row: RoleRow, kind: RowKind, aside: Aside): boolean {
 const runsOn = (row: RoleRow, above: RoleRow | undefined) =>
   !!above?.number && !row.number && !!row.lone && /^[a-z]{2,} /.test(row.item);
 
-/** What each row is. The rows under a signature block, key or notes heading go with it. */
+/** Whether a row stands in the item column with an item on the very next line, as one of a list. */
+function isAmongItems(rows: readonly RoleRow[], at: number): boolean {
+  const [above, row, below] = [rows[at - 1], rows[at], rows[at + 1]];
+  return (
+    !!row?.item &&
+    !!below?.item &&
+    !!row.lone &&
+    !row.source.spans &&
+    !/:|_{3}|\.{4}/.test(row.item) &&
+    !above?.number === !row.number &&
+    !below.number === !row.number &&
+    below.source.number === row.source.number + 1 &&
+    !ASIDE_HEADING.test(row.item) &&
+    !SIDE_TITLE.test(row.item) &&
+    !/^page \d/i.test(row.item) &&
+    (isFilledIn(below) ||
+      (!kindOfAside(below) && !PARTY_LABEL.test(below.first)))
+  );
+}
+
+/** What each row is. The rows under a signature block, key, list or notes heading go with it. */
 export function kindsOf(rows: readonly RoleRow[]): RowKind[] {
   const isSection = sectionTest(rows);
   let aside: Aside | undefined;
-  let begun = false;
+  let item: RoleRow | undefined;
   const markersLead = isNumberedMarker(rows[0]?.lone?.text);
   return rows.map((row, at) => {
-    const own = kindOfAside(row, !aside);
-    if (own) {
-      const opens = own === 'signature' || ASIDE_HEADING.test(row.first);
+    const merged = !row.item && row.all('item').length > 0;
+    const own = kindOfAside(row);
+    if (
+      own &&
+      (aside || !(merged || isFilledIn(row) || isAmongItems(rows, at)))
+    ) {
+      const opens =
+        own === 'signature' || own === 'list' || ASIDE_HEADING.test(row.first);
       const tabular =
         isSigningRow(row.source) &&
         row.source.cells.length > 2 &&
         !row.first.includes(':');
-      aside = begun && opens ? { kind: own, tabular } : aside;
+      const inPlainList = !!item?.lone && !item.number && !aside?.tabular;
+      aside = item && opens ? { kind: own, tabular, inPlainList } : aside;
       return own;
     }
     const content =
-      runsOn(row, rows[at - 1]) && begun
+      runsOn(row, rows[at - 1]) && item
         ? 'more'
         : kindOfContent(row, rows[at + 1], isSection);
     const kind = content === 'marker' && markersLead ? 'section' : content;
     aside = aside && !resumes(row, kind, aside) ? aside : undefined;
-    begun ||= kind === 'item';
+    item = kind === 'item' && !aside ? row : item;
     return aside?.kind ?? kind;
   });
 }

@@ -1,119 +1,149 @@
 import {
   columnLetter,
   filledCells,
-  oneLine,
+  folded,
+  onlyText,
+  widthOf,
   type Grid,
   type GridRow,
 } from '../files/grid';
-import { isNumbering } from './codes';
-import { assignColumns, type ColumnRole } from './columns';
 import {
-  findHeadings,
-  hintOf,
-  isPlainlyHeadings,
-  isSubheadings,
-} from './headings';
+  alignedTo,
+  blocksOf,
+  finestRuling,
+  headingOf,
+  headingStacks,
+  topOfHeadings,
+  type Block,
+} from './blocks';
+import { readKey, type CodeKey } from './codeKey';
+import { isLetterCodes, isNumbering, isPointCodes } from './codes';
+import type { ColumnReading } from './column';
+import { assignColumns } from './assignColumns';
+import { findHeadings, headsSomething, isChecklistHeadings } from './headings';
+import { registerHeadings, splitRegisters } from './registers';
 import { reshaped } from './reshape';
 import { couldBeTitle, isNumberedMarker, isSigningRow } from './rowKinds';
+import { headsSideList, SIDE_SHEET, SIDE_TITLE } from './sideTables';
+import { isTitleBlockRow } from './titleBlock';
+import { isDocumentTitle } from './titles';
 
-export interface ImportColumn {
+export interface ImportColumn extends ColumnReading {
   heading: string;
   /** One of its cells, to know it by. */
   example: string;
-  role: ColumnRole;
 }
 
 /** Rows that are read under one set of headings, or rows that are not read at all. */
 export interface ImportTable extends Grid {
   /** Its position in `layouts`; undefined where no headings apply. */
   layout?: number;
-  /** Why rows with no layout are left out. */
+  /** The headings of an empty register, which becomes a table item. */
+  register?: string[];
+  /** Why its rows are left out, if they are. */
   reason?: string;
   skipped?: boolean;
 }
 
-/** A file as the importer understands it. The preview changes roles and skips tables. */
+/** A file as the importer understands it. The preview changes roles, skips tables and says who does the work. */
 export interface ImportPlan {
   fileName: string;
   tables: ImportTable[];
   /** Tables with the same headings share their columns. */
   layouts: ImportColumn[][];
+  key: CodeKey;
+  /** In place of the first party column. Null for none of the parties. */
+  worker?: string | null;
 }
 
-const folded = (cell = '') => oneLine(cell).toLowerCase();
+/** Whether the preview offers it as something to import. */
+export const isReadable = (table: ImportTable) =>
+  table.layout !== undefined || !!table.register;
 
-const widthOf = (rows: readonly GridRow[]) =>
-  rows.reduce((most, row) => Math.max(most, row.cells.length), 0);
-
-const sameCells = (a: GridRow, b: GridRow) =>
-  a.cells.length === b.cells.length &&
-  a.cells.every((cell, at) => folded(cell) === folded(b.cells[at]));
-
-/** A run of rows, under the heading rows that start it. */
-interface Block {
-  headings: GridRow[];
-  body: GridRow[];
-}
-
-function blocksOf(rows: readonly GridRow[]): Block[] {
-  const blocks: Block[] = [];
-  for (const row of rows) {
-    const block = blocks.at(-1);
-    const [top] = block?.headings ?? [];
-    const second = block?.body.length === 0 && block.headings.length === 1;
-    if (second && top && !sameCells(top, row) && isSubheadings(top, row)) {
-      block.headings.push(row);
-    } else if (
-      !block ||
-      !top ||
-      sameCells(top, row) ||
-      isPlainlyHeadings(row)
-    ) {
-      blocks.push({ headings: [row], body: [] });
-    } else {
-      block.body.push(row);
-    }
-  }
-  return blocks;
-}
-
-function columnsOf({ headings, body }: Block): ImportColumn[] {
+function columnsOf({ headings, body }: Block, key: CodeKey): ImportColumn[] {
   const sample = body.slice(0, 50).filter(row => filledCells(row).length > 1);
-  const stacks = Array.from(
-    { length: Math.max(widthOf(headings), headings[0] ? 0 : widthOf(body)) },
-    (_, at) => [...new Set(headings.map(row => oneLine(row.cells[at] ?? '')))],
-  ).map(stack => stack.filter(Boolean));
-  const roles = assignColumns(
+  const stacks = headings[0]
+    ? headingStacks(headings)
+    : Array<string[]>(widthOf(body)).fill([]);
+  const readings = assignColumns(
     stacks.map(stack => [...stack].reverse()),
     body,
+    key,
   );
-  return stacks.map((stack, at) => ({
-    heading: stack.join(': ') || `Column ${columnLetter(at)}`,
+  return readings.map((reading, at) => ({
+    ...reading,
+    heading: headingOf(stacks[at] ?? []) || `Column ${columnLetter(at)}`,
     example:
-      [...sample, ...body.slice(0, 50)].find(row => row.cells[at])?.cells[at] ??
-      '',
-    role: headings[0] ? (roles[at] ?? 'ignore') : 'ignore',
+      [...sample, ...body].find(row => row.cells[at] && !row.spans)?.cells[
+        at
+      ] ?? '',
+    role: headings[0] ? reading.role : 'ignore',
   }));
 }
 
-/** A Word table that carries on from the one before, with no headings of its own. */
-const carriesOn = (grid: Grid, { headings, body }: Block) =>
-  grid.place.startsWith('Table') &&
-  headings.length > 0 &&
-  !grid.rows.slice(0, 2).some(isSigningRow) &&
-  (widthOf(grid.rows) === widthOf(headings) ||
-    (widthOf(grid.rows) === widthOf(body) &&
-      grid.rows.some(row => isNumbering(row.cells[0] ?? ''))));
+/** The rows of a table that has the columns of the one before, and no headings of its own. */
+function carriedOn(grid: Grid, before: Block): GridRow[] | undefined {
+  const wide = grid.rows.filter(row => !onlyText(row));
+  const [first] = wide;
+  if (
+    grid.hidden ||
+    SIDE_TITLE.test(grid.caption || onlyText(grid.rows[0])) ||
+    grid.rows.slice(0, 2).some(isSigningRow) ||
+    (first &&
+      (headsSomething(first) ||
+        isChecklistHeadings(first) ||
+        isTitleBlockRow(first) ||
+        headsSideList([first], 0)) &&
+      !/^\d/.test(filledCells(first)[0] ?? '') &&
+      !first.cells.some(
+        (cell, at) =>
+          isLetterCodes(cell) && cell !== before.headings.at(-1)?.cells[at],
+      ))
+  ) {
+    return undefined;
+  }
+  const ruling = finestRuling(grid.rows);
+  if (ruling.length > 0) {
+    const like = [...before.headings, ...before.body.slice(0, 50)]
+      .filter(row => !onlyText(row) || before.headings.includes(row))
+      .find(row => row.starts?.length === ruling.length);
+    return like && grid.rows.map(row => alignedTo(like.starts, row));
+  }
+  const itemLike = wide.filter(
+    ({ cells }) => isNumbering(cells[0] ?? '') || cells.some(isPointCodes),
+  );
+  return itemLike.length * 2 > wide.length &&
+    widthOf(wide) > 2 &&
+    widthOf(wide) <= widthOf(before.headings) &&
+    !SIDE_SHEET.test(grid.caption)
+    ? grid.rows
+    : undefined;
+}
+
+/** The last row of a table, if it is a title and not one of its items. */
+function closingTitle({ rows, layout }: ImportTable): string {
+  const [above, row] = [rows.at(-2), rows.at(-1)];
+  const cells = row ? filledCells(row) : [];
+  const numbered =
+    cells.length > 1 && /^(\d[\d.]*|[A-Z]\.?)$/.test(cells[0] ?? '');
+  const title = row
+    ? onlyText({ ...row, cells: cells.slice(Number(numbered)) })
+    : '';
+  const setApart =
+    layout === undefined ||
+    row?.bold ||
+    row?.spans ||
+    (above &&
+      (above.number + 1 !== row?.number || (!numbered && !onlyText(above))));
+  return setApart && !isDocumentTitle(title) ? title : '';
+}
 
 /** Where every run of headings has a different line of text just above it, those lines name the stages. */
 function captionFromTitles(tables: ImportTable[]): void {
   const titled = tables.flatMap((table, at) => {
     const before = tables[at - 1];
-    const row = before?.place === table.place ? before.rows.at(-1) : undefined;
-    const cells = row ? filledCells(row) : [];
-    const lone = new Set(cells.filter(cell => !isNumbering(cell))).size === 1;
-    const title = lone ? oneLine(cells.at(-1) ?? '') : '';
-    return table.layout === undefined || table.hidden
+    const title = before?.place === table.place ? closingTitle(before) : '';
+    return table.layout === undefined || table.skipped
       ? []
       : [{ table, before, title }];
   });
@@ -141,74 +171,132 @@ function titleBlockAgain(above: GridRow[], below: GridRow[]): Set<GridRow> {
       .filter(row => row !== above.at(-1) || filledCells(row).length > 1)
       .map(textOf),
   );
-  return new Set(below.filter(row => titles.has(textOf(row))));
+  return new Set(
+    titles.size ? below.filter(row => titles.has(textOf(row))) : [],
+  );
 }
 
-/** The names of sheets and tables that are kept beside a checklist. */
-const SIDE_SHEET =
-  /\b(index|contents|register|log|ncrs?|lookups?|instructions|history)$|^(lists?|defects?( list)?)$/i;
+const NOT_A_CHECKLIST = 'A list beside the checklist';
+
+/** Sorts a file's grids into tables, in order. */
+class Planner {
+  readonly tables: ImportTable[] = [];
+  readonly layouts: Block[] = [];
+  /** The checklist that a table with no headings would carry on. */
+  last: Block | undefined;
+  private readonly byHeadings = new Map<string, number>();
+
+  leave(grid: Grid, rows: GridRow[], reason: string): void {
+    this.tables.push({ ...grid, rows, reason });
+  }
+
+  /** With a reason, it is left out unless it is chosen. */
+  add(grid: Grid, block: Block, reason?: string): void {
+    const keyOf = (rows: GridRow[]) =>
+      JSON.stringify(rows.map(row => row.cells.map(folded)));
+    // A later page may repeat only the main row of the headings.
+    const repeats = this.last?.headings.some(
+      row => keyOf([row]) === keyOf(block.headings),
+    );
+    const { headings } = repeats && this.last ? this.last : block;
+    const layout = this.byHeadings.get(keyOf(headings)) ?? this.layouts.length;
+    this.byHeadings.set(keyOf(headings), layout);
+    const all = (this.layouts[layout] ??= { headings, body: [] });
+    block.body.forEach(row => all.body.push(row));
+    this.tables.push({
+      ...grid,
+      rows: block.body,
+      layout,
+      reason,
+      skipped: !!reason,
+    });
+    if (block.translation) {
+      this.leave(grid, [block.translation], 'The headings in another language');
+    }
+    this.last = reason || !headings[0] ? this.last : all;
+  }
+
+  addBlocks(grid: Grid, blocks: Block[], reason?: string): void {
+    blocks.forEach((block, nth) => {
+      const above = blocks[nth - 1]?.body.slice(-1) ?? [];
+      const aside = headsSideList([...above, ...block.headings], above.length);
+      this.add(
+        nth ? { ...grid, caption: '' } : grid,
+        block,
+        reason ?? (aside ? NOT_A_CHECKLIST : undefined),
+      );
+    });
+  }
+
+  addUnder(grid: Grid, at: number, reason?: string): void {
+    const top = topOfHeadings(grid.rows, at);
+    const [above, below] = [grid.rows.slice(0, top), grid.rows.slice(top)];
+    const again = titleBlockAgain(above, below);
+    this.leave(grid, above, 'Above the headings');
+    this.addBlocks(
+      grid,
+      blocksOf(below.filter(row => !again.has(row))),
+      reason,
+    );
+    this.leave(grid, [...again], 'The title block again');
+  }
+}
 
 /** Finds the headings in each grid, and what their columns hold. */
 export function planTables(fileName: string, grids: Grid[]): ImportPlan {
-  const tables: ImportTable[] = [];
-  const layouts: Block[] = [];
-  const byHeadings = new Map<string, number>();
-
-  function add(grid: Grid, { headings, body }: Block, aside = false) {
-    const key = JSON.stringify(headings.map(row => row.cells.map(folded)));
-    const layout = byHeadings.get(key) ?? layouts.length;
-    byHeadings.set(key, layout);
-    const all = (layouts[layout] ??= { headings, body: [] });
-    body.forEach(row => all.body.push(row));
-    tables.push({ ...grid, rows: body, layout, skipped: grid.hidden || aside });
-  }
-
-  const filled = reshaped(grids.filter(grid => grid.rows.length > 0));
-  const found = filled.map(grid => findHeadings(grid.prose ? [] : grid.rows));
+  const planner = new Planner();
+  const parts = reshaped(grids.flatMap(splitRegisters));
+  const found = parts.map(grid =>
+    findHeadings(
+      grid.prose || grid.margin || grid.registerHeadings ? [] : grid.rows,
+      headsSideList,
+    ),
+  );
   const best = found.reduce((most, { score }) => Math.max(most, score), 0);
-  filled.forEach((grid, index) => {
+  const headless = best === 0 && !parts.some(grid => grid.registerHeadings);
+  parts.forEach((grid, index) => {
     const { at = -1, score = 0 } = found[index] ?? {};
-    const last = layouts.at(-1);
-    // A revision list or a legend has a heading or two in common with the checklist.
-    if (at >= 0 && score >= best * 0.45 && !isFrontMatter(grid, at)) {
-      const above = grid.rows.slice(0, at);
-      tables.push({ ...grid, rows: above, reason: 'Above the headings' });
-      const aside = score < best && SIDE_SHEET.test(grid.caption);
-      const below = grid.rows.slice(at);
-      const again = titleBlockAgain(above, below);
-      blocksOf(below.filter(row => !again.has(row))).forEach((block, nth) =>
-        add(nth ? { ...grid, caption: '' } : grid, block, aside),
+    const headings = grid.rows[at];
+    const hidden = grid.hidden ? 'A hidden sheet' : undefined;
+    const aside =
+      SIDE_SHEET.test(grid.caption) || SIDE_TITLE.test(grid.caption);
+    const { last } = planner;
+    const carried = last && !grid.prose && carriedOn(grid, last);
+    if (grid.prose || grid.margin) {
+      planner.leave(grid, grid.rows, 'Not in the checklist’s table');
+    } else if (grid.registerHeadings) {
+      const reason =
+        hidden ?? (aside && best > 0 ? NOT_A_CHECKLIST : undefined);
+      const register = registerHeadings(grid.registerHeadings);
+      planner.tables.push({ ...grid, register, reason, skipped: !!reason });
+    } else if (carried) {
+      planner.addBlocks(grid, blocksOf(carried, last));
+    } else if (
+      headings &&
+      // A title block or a key has a heading or two in common with the checklist.
+      (score >= best * 0.45 || isChecklistHeadings(headings))
+    ) {
+      const kept = /\b(register|log)$/i.test(grid.caption);
+      const beside = score < best && (aside || kept);
+      planner.addUnder(
+        grid,
+        at,
+        hidden ?? (beside ? NOT_A_CHECKLIST : undefined),
       );
-      tables.push({
-        ...grid,
-        rows: [...again],
-        reason: 'The title block again',
-      });
-    } else if (last && !grid.prose && carriesOn(grid, last)) {
-      add(grid, { headings: last.headings, body: grid.rows });
-    } else if (best === 0 && !grid.prose) {
-      add(grid, { headings: [], body: grid.rows });
+    } else if (headless) {
+      planner.add(grid, { headings: [], body: grid.rows }, hidden);
     } else {
-      const reason = grid.prose ? 'Not in a table' : 'No checklist headings';
-      tables.push({ ...grid, reason });
+      planner.leave(grid, grid.rows, 'No checklist headings');
     }
   });
-  captionFromTitles(tables);
+  captionFromTitles(planner.tables);
+  const key = readKey(grids);
   return {
     fileName,
-    tables: tables.filter(table => table.rows.length > 0),
-    layouts: layouts.map(columnsOf),
+    tables: planner.tables.filter(table => table.rows[0] ?? table.register),
+    layouts: planner.layouts.map(block => columnsOf(block, key)),
+    key,
   };
-}
-
-/** The headings of a revision history or a key to the codes. */
-function isFrontMatter({ rows }: Grid, at: number): boolean {
-  const cells = rows[at] ? filledCells(rows[at]) : [];
-  return (
-    /^(rev(ision)?|version|issue|code|key|symbol|abbreviation)\b/i.test(
-      cells[0] ?? '',
-    ) && !cells.some(cell => ['check', 'criteria'].includes(hintOf(cell) ?? ''))
-  );
 }
 
 /** For choosing a text file's separator: its headings, or failing that its width. */

@@ -1,6 +1,5 @@
-import { columnLetter, filledCells, oneLine } from '../files/grid';
+import { columnLetter, oneLine } from '../files/grid';
 import { POINT_MARK } from './codes';
-import type { ImportPlan } from './tables';
 
 const NUMBERED =
   /^((stage|section|part|phase) (\d+|[a-z]) ?[-–—:.]|\d{1,3}(\.\d{1,3})* ?[):]|\d{1,3}(\.\d{1,3})* [-–—]|\d{1,3}(\.\d{1,3})*\.(?!\d)|\d{1,3}\.0 |([a-z]|[ivx]{2,4})([.)]| [-–—]) ) ?/i;
@@ -20,34 +19,14 @@ export function stageTitle(text: string, position: number): string {
       ),
       '',
     )
-    .replace(/ ?[-–(] ?cont(inued|'d|\.)?\)?$|:$/i, '')
+    .replace(/( ?[-–(,] ?| )cont(inued|['’]?d)?\.?\)?$|:$/i, '')
     .trim();
   return title || whole;
 }
 
-/** Says what kind of document it is, and not what it is for. */
-const GENERIC =
-  /^(itp|checklist|inspection (and|&) test plan( \(itp\))?|cover|sep=.?)$/i;
-
-/** The title above the checklist, or else the file's name. */
-export function templateName({ tables, fileName }: ImportPlan): string {
-  const first = tables.findIndex(t => t.layout !== undefined && !t.skipped);
-  const place = tables[first]?.place;
-  const before = tables.slice(0, Math.max(first, 0));
-  const lines = [
-    ...before.filter(table => table.place === place),
-    ...before.filter(table => table.place !== place),
-  ]
-    .flatMap(table => table.rows.map(filledCells))
-    .filter(cells => new Set(cells).size === 1)
-    .map(([text = '']) => oneLine(text))
-    .filter(text => text.length <= 120 && !GENERIC.test(text));
-  return (
-    lines.find(text => /\b(itp|checklist|test plan)\b/i.test(text)) ??
-    (fileName
-      .replace(/\.\w{2,4}$/, '')
-      .replace(/_/g, ' ')
-      .trim() ||
-      'Imported ITP')
+/** Among items, only "Slab ITP" or "Inspection and test plan: slab" is the document's title, and not "ITP signed". */
+export const isDocumentTitle = (text: string) =>
+  text.length <= 120 &&
+  /^(itp ?[-–:]|inspection (and|&) test plan( ?[-–:(]|$| for ))|^(?!(sign|close|complete|submit|approve|review|check)\b)\S.* (itp|inspection (and|&) test plan)$/i.test(
+    text,
   );
-}

@@ -1,6 +1,8 @@
 import {
   ARCHITECTURAL,
-  HOLD,
+  BUILDER,
+  CERTIFIER,
+  heldBy,
   MAKER,
   PHOTO,
   reading,
@@ -80,7 +82,7 @@ export const frame = () => [
         'Building approval',
       ],
     ],
-    { ...HOLD, countersigners: ['Certifier'] },
+    heldBy(BUILDER, CERTIFIER),
   ),
 ];
 
@@ -103,7 +105,7 @@ export const roof = () => [
         PHOTO,
       ],
     ],
-    HOLD,
+    heldBy(BUILDER),
   ),
   stage('Covering', [
     ['Product and colour', 'As scheduled', SPECIFICATION],

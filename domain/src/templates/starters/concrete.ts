@@ -1,15 +1,70 @@
+import type { TableColumn } from '../../itp';
+import { blankColumn } from '../blanks';
 import {
   ARCHITECTURAL,
-  HOLD,
+  BUILDER,
+  ENGINEER,
+  heldBy,
   PHOTO,
   reading,
   SPECIFICATION,
   stage,
   STRUCTURAL,
-  WITNESS,
+  witnessedBy,
+  type Line,
 } from './outline';
 
-const pour = () =>
+const column = (
+  id: string,
+  label: string,
+  more: Partial<TableColumn> = {},
+) => ({
+  ...blankColumn(),
+  id,
+  label,
+  ...more,
+});
+
+const SLUMP: Line[] = [
+  [
+    'Slump on arrival',
+    'Within the specified range, with no water added on site unless approved',
+    SPECIFICATION,
+    reading('mm'),
+  ],
+];
+
+const TRUCKS: Line[] = [
+  [
+    'Each truck',
+    'Slump and time from batching as specified, with no water added on site unless approved',
+    SPECIFICATION,
+    {
+      table: {
+        rowName: 'truck',
+        columns: [
+          column('docket', 'Docket'),
+          column('batched', 'Batched', { kind: 'time' }),
+          column('placed', 'Placed', { kind: 'time' }),
+          column('minutes', 'Minutes', {
+            kind: 'minutes',
+            unit: 'min',
+            from: 'batched',
+            to: 'placed',
+          }),
+          column('slump', 'Slump', { kind: 'number', unit: 'mm' }),
+          column('volume', 'Volume', {
+            kind: 'number',
+            unit: 'm³',
+            total: true,
+          }),
+        ],
+      },
+    },
+  ],
+];
+
+const pour = (slump: Line[]) =>
   stage(
     'Pour',
     [
@@ -19,12 +74,7 @@ const pour = () =>
         STRUCTURAL,
         PHOTO,
       ],
-      [
-        'Slump on arrival',
-        'Within the specified range, with no water added on site unless approved',
-        SPECIFICATION,
-        reading('mm'),
-      ],
+      ...slump,
       [
         'Test samples taken',
         'At the specified rate, and marked with this lot',
@@ -36,7 +86,7 @@ const pour = () =>
         SPECIFICATION,
       ],
     ],
-    WITNESS,
+    witnessedBy(BUILDER),
   );
 
 export const footings = () => [
@@ -71,7 +121,7 @@ export const footings = () => [
       ['Width and steps', 'As drawn', STRUCTURAL],
       ['Bases clean and dry', 'No loose soil or standing water', SPECIFICATION],
     ],
-    WITNESS,
+    witnessedBy(BUILDER, ENGINEER),
   ),
   stage(
     'Pre-pour',
@@ -96,9 +146,9 @@ export const footings = () => [
       ],
       ['Pipes through footings sleeved or lagged', 'As detailed', STRUCTURAL],
     ],
-    { ...HOLD, countersigners: ['Engineer or certifier'] },
+    heldBy(BUILDER, ENGINEER),
   ),
-  pour(),
+  pour(SLUMP),
 ];
 
 export const slab = () => [
@@ -159,9 +209,9 @@ export const slab = () => [
         STRUCTURAL,
       ],
     ],
-    { ...HOLD, countersigners: ['Engineer or certifier'] },
+    heldBy(BUILDER, ENGINEER),
   ),
-  pour(),
+  pour(TRUCKS),
   stage('Finish and curing', [
     ['Surface finish and falls', 'As drawn for each area', ARCHITECTURAL],
     [
@@ -175,6 +225,12 @@ export const slab = () => [
       'No honeycombing or exposed steel',
       SPECIFICATION,
       PHOTO,
+    ],
+    [
+      'Strength of the test samples',
+      'No less than specified, on the laboratory’s report',
+      SPECIFICATION,
+      { ...reading('MPa'), laterDays: 28 },
     ],
   ]),
 ];

@@ -1,12 +1,14 @@
 import {
   ARCHITECTURAL,
-  HOLD,
+  BUILDER,
+  CLIENT,
+  heldBy,
   MAKER,
   PHOTO,
   reading,
   SPECIFICATION,
   stage,
-  WITNESS,
+  witnessedBy,
 } from './outline';
 
 export const waterproofing = () => [
@@ -70,7 +72,7 @@ export const waterproofing = () => [
       ],
       ['Cured and unbroken', 'No pinholes, blisters or damage', MAKER],
     ],
-    WITNESS,
+    witnessedBy(BUILDER),
   ),
   stage(
     'Before tiling',
@@ -87,7 +89,7 @@ export const waterproofing = () => [
         SPECIFICATION,
       ],
     ],
-    HOLD,
+    heldBy(BUILDER),
   ),
 ];
 
@@ -165,6 +167,6 @@ export const handover = () => [
       ],
       ['Meters read', 'Readings legible in the photos', '', PHOTO],
     ],
-    { ...WITNESS, countersigners: ['Client'] },
+    { ...witnessedBy(CLIENT), countersigners: [CLIENT] },
   ),
 ];

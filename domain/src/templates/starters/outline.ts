@@ -1,7 +1,9 @@
-import type { ChecklistItem, Stage } from '../../itp';
+import type { ChecklistItem, ItemPoint, PointCode, Stage } from '../../itp';
 import { blankItem, blankStage } from '../blanks';
 
-type Extras = Partial<Pick<ChecklistItem, 'photoRequired' | 'measurement'>>;
+type Extras = Partial<
+  Pick<ChecklistItem, 'photoRequired' | 'measurement' | 'table' | 'laterDays'>
+>;
 
 export const PHOTO: Extras = { photoRequired: true };
 
@@ -10,15 +12,32 @@ export const reading = (unit: string): Extras => ({
   measurement: { unit, min: null, max: null },
 });
 
-export const HOLD = { holdPoint: true };
-export const WITNESS = { witnessPoint: true };
+export const BUILDER = 'Builder';
+export const ENGINEER = 'Engineer or certifier';
+export const CERTIFIER = 'Certifier';
+export const CLIENT = 'Client';
+
+/** What a stage asks of each party. Its last item carries the points, since that is where work stops. */
+interface Terms {
+  points?: ItemPoint[];
+  countersigners?: string[];
+}
+
+const pointFor =
+  (code: PointCode) =>
+  (...parties: string[]): Terms => ({
+    points: parties.map(party => ({ party, codes: [code] })),
+  });
+
+export const heldBy = pointFor('H');
+export const witnessedBy = pointFor('W');
 
 export const ARCHITECTURAL = 'Architectural drawings';
 export const STRUCTURAL = 'Structural drawings';
 export const SPECIFICATION = 'Specification';
 export const MAKER = 'Manufacturer’s instructions';
 
-type Line = [
+export type Line = [
   text: string,
   criteria: string,
   reference: string,
@@ -28,17 +47,18 @@ type Line = [
 export const stage = (
   title: string,
   lines: Line[],
-  more: Partial<Stage> = {},
+  { points, countersigners = [] }: Terms = {},
 ): Stage => ({
   ...blankStage(
-    lines.map(([text, criteria, reference, extras]) => ({
+    lines.map(([text, criteria, reference, extras], at) => ({
       ...blankItem(),
       text,
       criteria,
       reference,
       ...extras,
+      ...(points && at === lines.length - 1 && { points }),
     })),
   ),
   title,
-  ...more,
+  countersigners,
 });

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { strToU8 } from 'fflate';
 import Papa from 'papaparse';
 import {
+  blankPlan,
   copyOfStage,
   importTemplate,
   movedTo,
@@ -167,18 +168,20 @@ test('moving a row puts it where it was sent, and keeps the order of the rest', 
 test.each(STARTER_TEMPLATES)(
   'the $name starter can be saved, and invents no numbers',
   starter => {
-    const stages = starter.stages();
+    const stages = starter.wording().stages;
     expect(
       problemWith([...stages, ...stages.map(copyOfStage)]),
     ).toBeUndefined();
     expect(
-      JSON.stringify(stages, (key, value) => (key === 'id' ? '' : value)),
+      JSON.stringify(stages, (key, value) =>
+        ['id', 'laterDays'].includes(key) ? '' : value,
+      ),
     ).not.toMatch(/\d/);
   },
 );
 
 test('a version lists what it changed', () => {
-  const [first, second, third] = STARTER_TEMPLATES[0].stages();
+  const [first, second, third] = STARTER_TEMPLATES[0].wording().stages;
   const [located, boundaries] = first.items;
   const edited = {
     ...withPoint(first, 'hold'),
@@ -186,8 +189,8 @@ test('a version lists what it changed', () => {
   };
   expect(
     templateChanges(
-      { name: 'A', stages: [first, second] },
-      { name: 'B', stages: [edited, third] },
+      { ...blankPlan(), name: 'A', stages: [first, second] },
+      { ...blankPlan(), name: 'B', stages: [edited, third] },
     ),
   ).toEqual([
     'Renamed from “A”',

@@ -1,12 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
-import { importTemplate } from '..';
+import { importReport, importTemplate } from '..';
 
 Object.assign(globalThis, { TextDecoder });
 
 const folder = join(__dirname, 'samples');
-const imported = name => importTemplate(name, readFileSync(join(folder, name)));
+const imported = name =>
+  importReport(importTemplate(name, readFileSync(join(folder, name))));
 
 test.each(readdirSync(folder).filter(name => !/json$|^not-/.test(name)))(
   '%s gives its expected stages, with no doubts',
@@ -14,7 +15,9 @@ test.each(readdirSync(folder).filter(name => !/json$|^not-/.test(name)))(
     const expected = require(
       join(folder, name.replace(/\w+$/, 'expected.json')),
     );
-    expect(imported(name)).toMatchObject({ ...expected, doubts: [] });
+    const read = imported(name);
+    expect(read).toMatchObject({ ...expected, doubts: [] });
+    expect(read.leftOut.filter(row => row.mayBeHold)).toEqual([]);
   },
 );
 
@@ -25,11 +28,19 @@ test('a file that is no checklist is refused, with the columns that were looked 
 });
 
 test('every row that is left out is listed, with where it is and why', () => {
-  const { name, leftOut } = imported('section-rows.csv');
+  const { name, details, leftOut, columnsLeftOut } =
+    imported('section-rows.csv');
+  expect(details).toEqual([{ label: 'Date', unit: '' }]);
+  expect(columnsLeftOut.map(column => column.text)).toEqual([
+    'Yes',
+    'No',
+    'N/A',
+    'Comment',
+    'Initials',
+  ]);
   expect(name).toBe('Wet area checklist');
   expect(leftOut.map(({ where, reason }) => `${where}: ${reason}`)).toEqual([
     'Row 1: Above the headings',
-    'Row 2: Above the headings',
     'Row 8: Not an item: it makes “Substrate” a hold point',
     'Row 13: Not an item: it makes “Membrane” a hold point',
     'Row 17: Signature block',
@@ -40,6 +51,9 @@ test.each([
   ['merged-stages.xlsx', 'Timber frame ITP'],
   ['party-columns.docx', 'Stormwater ITP'],
   ['clean.csv', 'clean'],
+  ['continued-table.docx', 'Retaining walls'],
+  ['lot-record.docx', 'Slab lot record'],
+  ['empty-register.docx', 'Truck register'],
 ])('%s is named %s', (file, name) => expect(imported(file).name).toBe(name));
 
 test('Excel’s “Unicode Text” reads as its CSV does', () => {

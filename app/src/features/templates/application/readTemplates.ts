@@ -9,7 +9,9 @@ import type { LocalRecords } from '../../../infrastructure/records/localRecords'
 export async function readTemplateList(records: LocalRecords) {
   const templates = await records.list(itpTemplateType);
   return templates
-    .map(({ id, name, version, stages, status }) => ({
+    .map(({ id, name, documentNumber, revision, version, stages, status }) => ({
+      documentNumber,
+      revision,
       retired: status === 'removed',
       id,
       name,
@@ -28,7 +30,8 @@ export async function readVersions(records: LocalRecords, templateId: string) {
     by: { templateId },
   });
   return kept
-    .map(({ version, name, createdAt, createdBy }) => ({
+    .map(({ version, name, revision, createdAt, createdBy }) => ({
+      revision,
       version,
       name,
       createdAt,

@@ -1,4 +1,9 @@
-import type { Stage, TemplateWording } from '@site-records/domain';
+import {
+  blankPlan,
+  planOf,
+  type Stage,
+  type TemplateWording,
+} from '@site-records/domain';
 import {
   readSetting,
   writeSetting,
@@ -11,12 +16,6 @@ export interface TemplateDraft extends TemplateWording {
   /** The wording of that base. A draft left by release 0.1.0 has none. */
   from?: TemplateWording;
 }
-
-export const wordingOf = ({
-  base: _base,
-  from: _from,
-  ...wording
-}: TemplateDraft): TemplateWording => wording;
 
 type Head = Omit<TemplateDraft, 'stages' | 'from'> & { stageIds: string[] };
 
@@ -49,7 +48,9 @@ export class DraftStore {
       (await readSetting<TemplateWording>(this.db.sql, this.setting('from'))) ??
       undefined;
     this.written = new Set([...stages, from]);
-    return { name: head.name, base: head.base, stages, from };
+    // A draft left by release 0.1.0 has only a name and stages.
+    const plan = planOf({ ...blankPlan(), ...head });
+    return { name: head.name, ...plan, base: head.base, stages, from };
   }
 
   /** Null erases it. */
@@ -73,7 +74,12 @@ export class DraftStore {
       )) {
         await writeSetting(tx, this.setting(stage.id), stage);
       }
-      const head = draft && { name: draft.name, base: draft.base, stageIds };
+      const head = draft && {
+        name: draft.name,
+        ...planOf(draft),
+        base: draft.base,
+        stageIds,
+      };
       await writeSetting(tx, this.setting(), head);
       if (!before || !draft || !this.written.has(draft.from)) {
         await writeSetting(tx, this.setting('from'), draft?.from ?? null);

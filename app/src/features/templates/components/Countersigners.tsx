@@ -6,6 +6,7 @@ import { CheckField } from '../../../components/fields/CheckField';
 import { Labelled, type FieldProps } from '../../../components/fields/Labelled';
 import { TextField } from '../../../components/fields/TextField';
 import { Sheet } from '../../../components/Sheet';
+import { Words } from '../../../components/Words';
 
 const USUAL = ['Engineer', 'Certifier', 'Client'];
 
@@ -15,9 +16,18 @@ export function Countersigners({
   value,
   onChange,
   error,
-}: FieldProps<string[]>) {
+  outside,
+  holders,
+}: FieldProps<string[]> & {
+  /** The plan's outside parties, which are offered in place of the usual ones. */
+  outside: readonly string[];
+  /** Those who must sign because they hold an item. */
+  holders: readonly string[];
+}) {
   const [typed, setTyped] = useState<string>();
-  const offered = [...new Set([...USUAL, ...value])];
+  const offered = [
+    ...new Set([...(outside[0] ? outside : USUAL), ...value]),
+  ].filter(name => !holders.includes(name));
 
   function add() {
     const name = typed?.trim() ?? '';
@@ -30,6 +40,9 @@ export function Countersigners({
 
   return (
     <Labelled label={label} error={error}>
+      {holders.length > 0 && (
+        <Words kind="small">{`${holders.join(', ')}, for holding an item below`}</Words>
+      )}
       <View className="flex-row flex-wrap gap-x-4">
         {offered.map(party => (
           <CheckField

@@ -6,11 +6,14 @@ import {
   LIMITS,
   pointOfStage,
   stageProblems,
-  withPoint,
+  termsOfPoints,
+  withChosenPoint,
   type ChecklistItem,
   type Stage,
 } from '@site-records/domain';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
+import Merge from 'lucide-react-native/icons/merge';
+import Scissors from 'lucide-react-native/icons/scissors';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
@@ -42,6 +45,17 @@ function StageRow({ row, editor }: Props<'stage'>) {
     open && editor.showErrors ? stageProblems(stage) : {};
   const set = (part: Partial<Stage>) =>
     editor.changeStage(stage.id, now => ({ ...now, ...part }));
+  const { parties } = editor.plan.value;
+  const holders = termsOfPoints(
+    open ? stage.items : [],
+    parties,
+  ).countersigners;
+  const above = editor.stages[stageAt - 1];
+  const join = {
+    title: 'Join with the stage above',
+    icon: Merge,
+    onPress: () => editor.joinAbove(stageAt),
+  };
   const written = stage.title || !stage.items.every(isUnwrittenItem);
   return (
     <Card testID={`template stage ${number}`} className="py-1 pl-3 pr-1">
@@ -65,6 +79,12 @@ function StageRow({ row, editor }: Props<'stage'>) {
               ? `“${stage.title}” and its ${counted(stage.items.length, 'item')} will be removed.`
               : undefined
           }
+          more={
+            above &&
+            above.items.length + stage.items.length <= LIMITS.stageItems
+              ? [join]
+              : []
+          }
           onChange={editor.changeStages}
         />
       </View>
@@ -86,13 +106,17 @@ function StageRow({ row, editor }: Props<'stage'>) {
               stage={stage}
               number={number}
               onChange={point =>
-                editor.changeStage(stage.id, now => withPoint(now, point))
+                editor.changeStage(stage.id, now => withChosenPoint(now, point))
               }
             />
           </Labelled>
           <Countersigners
             label="Countersigned by"
-            value={stage.countersigners}
+            value={stage.countersigners.filter(name => !holders.includes(name))}
+            holders={holders}
+            outside={parties
+              .filter(one => !one.us && !one.doesWork)
+              .map(one => one.name)}
             error={Object.values<string | undefined>(partyProblems)[0]}
             onChange={countersigners => set({ countersigners })}
           />
@@ -118,6 +142,11 @@ function ItemRow({ row, editor }: Props<'item'>) {
     icon: CornerDownRight,
     onPress: () => setSending(true),
   };
+  const split = {
+    title: 'Start a new stage here',
+    icon: Scissors,
+    onPress: () => editor.splitAt(stageAt, itemAt),
+  };
   return (
     <View className="gap-1 pl-3">
       <ItemEditor
@@ -128,7 +157,11 @@ function ItemRow({ row, editor }: Props<'item'>) {
         showErrors={editor.showErrors}
         autoFocus={editor.newRowId === item.id}
         onFocus={editor.settleNewRow}
-        more={others.length > 0 && stage.items.length > 1 ? [send] : []}
+        parties={editor.plan.value.parties}
+        more={[
+          ...(others.length > 0 && stage.items.length > 1 ? [send] : []),
+          ...(itemAt > 0 && editor.addStage ? [split] : []),
+        ]}
       />
       {itemAt === stage.items.length - 1 && (
         <AddItemButton {...list} spoken={`Add item to stage ${stageAt + 1}`} />

@@ -1,4 +1,11 @@
-import { COLUMN_ROLES, type ColumnRole } from '@site-records/domain';
+import {
+  COLUMN_ROLES,
+  dotted,
+  isReadable,
+  type ColumnRole,
+  type ImportPlan,
+  type ImportTable,
+} from '@site-records/domain';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { CheckField } from '../../../components/fields/CheckField';
@@ -6,7 +13,7 @@ import { ChoiceField } from '../../../components/fields/ChoiceField';
 import { ListScreen } from '../../../components/ListScreen';
 import type { ScreenProps } from '../../../components/Screen';
 import { Words } from '../../../components/Words';
-import type { ImportPreviewing } from '../hooks/useTemplateImport';
+import type { ImportPreviewing } from '../hooks/useImportPreview';
 
 export interface TabProps {
   preview: ImportPreviewing;
@@ -15,13 +22,32 @@ export interface TabProps {
 
 const ROLES = Object.entries(COLUMN_ROLES) as [ColumnRole, string][];
 
+/** What can be imported or left, each under its name. A sheet that holds several kinds of table has one for each. */
+function sourcesOf({ tables, layouts }: ImportPlan) {
+  const readable = tables.filter(isReadable);
+  const sources = new Map<string, ImportTable[]>();
+  for (const table of readable) {
+    const { place, hidden, register, layout = -1 } = table;
+    const shared = readable.some(
+      one => one.place === place && one.layout !== table.layout,
+    );
+    const headings =
+      register ?? layouts[layout]?.map(column => column.heading) ?? [];
+    const name = dotted(
+      hidden ? `${place} (hidden)` : place,
+      (shared || register || !place) &&
+        headings.filter(Boolean).slice(0, 3).join(', '),
+    );
+    sources.set(name, [...(sources.get(name) ?? []), table]);
+  }
+  return [...sources];
+}
+
 /** The sheets or tables to import, and what each of their columns holds. */
 export function ImportColumns({ preview, frame }: TabProps) {
   const { tables, layouts } = preview.plan;
   const readable = tables.filter(table => table.layout !== undefined);
-  const places = [
-    ...new Map(readable.map(table => [table.place, table])).values(),
-  ];
+  const sources = sourcesOf(preview.plan);
   const columns = layouts.flatMap((own, layout) => {
     const users = readable.filter(one => one.layout === layout && !one.skipped);
     const where = [...new Set(users.map(table => table.place))].join(', ');
@@ -52,14 +78,14 @@ export function ImportColumns({ preview, frame }: TabProps) {
       )}
     >
       {frame.children}
-      {(places.length > 1 || places[0]?.hidden) && (
+      {(sources.length > 1 || readable[0]?.skipped || !readable[0]) && (
         <Card className="px-4 py-1">
-          {places.map(({ place, skipped, hidden }) => (
+          {sources.map(([name, own]) => (
             <CheckField
-              key={place}
-              label={hidden ? `${place} (hidden)` : place}
-              value={!skipped}
-              onChange={on => preview.setSkipped(place, !on)}
+              key={name}
+              label={name}
+              value={!own[0]?.skipped}
+              onChange={on => preview.setSkipped(own, !on)}
             />
           ))}
         </Card>

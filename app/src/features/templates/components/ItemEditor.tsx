@@ -1,12 +1,14 @@
 import {
   blankItem,
   copyOfItem,
+  dotted,
   isUnwrittenItem,
   itemProblems,
   LIMITS,
   replacedAt,
   stopsSave,
   type ChecklistItem,
+  type Party,
 } from '@site-records/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -22,7 +24,7 @@ import { Notice } from '../../../components/Notice';
 import { Words } from '../../../components/Words';
 import type { RowsChange } from '../application/outlineRows';
 import { ItemDetails } from './ItemDetails';
-import { itemSummary } from './itemSummary';
+import { itemSummary, pointsSummary } from './itemSummary';
 import { RowMenu } from './RowMenu';
 
 interface ListProps {
@@ -40,6 +42,8 @@ interface Props extends ListProps {
   autoFocus?: boolean;
   onFocus?(): void;
   more?: MenuOption[];
+  /** The plan's, where the item is an ITP's. */
+  parties?: readonly Party[];
 }
 
 export function ItemEditor(props: Props) {
@@ -52,7 +56,7 @@ export function ItemEditor(props: Props) {
   }
   const set = (part: Partial<ChecklistItem>) =>
     onChange(replacedAt(items, index, { ...item, ...part }));
-  const summary = itemSummary(item);
+  const summary = dotted(pointsSummary(item), itemSummary(item));
 
   return (
     <Card testID={`template item ${number}`} className="pb-1 pl-4 pr-1">
@@ -107,7 +111,14 @@ export function ItemEditor(props: Props) {
           />
         </View>
       </View>
-      {open && <ItemDetails item={item} problems={problems} onChange={set} />}
+      {open && (
+        <ItemDetails
+          item={item}
+          parties={props.parties}
+          problems={problems}
+          onChange={set}
+        />
+      )}
     </Card>
   );
 }

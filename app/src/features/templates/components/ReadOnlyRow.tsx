@@ -1,61 +1,64 @@
-import { dotted, type StagePoint } from '@site-records/domain';
+import { dotted } from '@site-records/domain';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Words } from '../../../components/Words';
 import type { OutlineRow } from '../application/outlineRows';
-import { itemSummary } from './itemSummary';
-import { PointChips, StageHeading } from './StageHeading';
+import { itemLines, itemSummary, pointsSummary } from './itemSummary';
+import { StageHeading } from './StageHeading';
 
 interface Props {
   row: OutlineRow;
   onToggle(stageId: string): void;
-  /** Lets a stage's point be changed. */
-  onPoint?(point: StagePoint): void;
+  /** Choices for a stage's point, in place of its pill. */
+  points?: ReactNode;
+  /** A button at the row's end. */
+  action?: ReactNode;
 }
 
 /** A stage or an item whose wording can't be edited here. */
-export function ReadOnlyRow({ row, onToggle, onPoint }: Props) {
+export function ReadOnlyRow({ row, onToggle, points, action }: Props) {
   const { stage } = row;
   const number = row.stageAt + 1;
   if (row.kind === 'stage') {
     return (
-      <Card testID={`template stage ${number}`} className="px-3 py-1">
-        <View className="flex-row">
+      <Card testID={`template stage ${number}`} className="py-1 pl-3 pr-1">
+        <View className="flex-row items-center">
           <StageHeading
             stage={stage}
             number={number}
             open={row.open}
-            withoutPoint={!!onPoint}
+            withoutPoint={!!points}
             onToggle={() => onToggle(stage.id)}
           />
+          {action}
         </View>
-        {onPoint && (
-          <View className="pb-1 pl-7">
-            <PointChips stage={stage} number={number} onChange={onPoint} />
-          </View>
-        )}
+        {!!points && <View className="pb-1 pl-7">{points}</View>}
       </Card>
     );
   }
-  const summary = dotted(
-    itemSummary(row.item),
-    row.item.photoRequired && 'Photo required',
-  );
+  const { item } = row;
+  const lines = [
+    dotted(itemSummary(item), item.photoRequired && 'Photo required'),
+    ...itemLines(item),
+  ].filter(Boolean);
   return (
-    <View className="flex-row gap-3 px-3">
+    <View className="flex-row gap-3 pl-3 pr-1">
       <Words
         kind="label"
         ink="quiet"
         className="min-w-7 pt-0.5"
       >{`${number}.${row.itemAt + 1}`}</Words>
       <View className="flex-1">
-        <Words>{row.item.text}</Words>
-        {!!summary && (
-          <Words kind="small" ink="quiet">
-            {summary}
+        <Words>{item.text}</Words>
+        {item.points && <Words kind="tag">{pointsSummary(item)}</Words>}
+        {lines.map((line, at) => (
+          <Words key={at} kind="small" ink="quiet">
+            {line}
           </Words>
-        )}
+        ))}
       </View>
+      {action}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import {
   counted,
   dotted,
+  leastPoint,
   pointOfStage,
   type Stage,
   type StagePoint,
@@ -71,6 +72,7 @@ const POINTS = [
   ['hold', 'Hold'],
 ] as const;
 
+/** A stage cannot be made less than its parties' points ask. */
 export function PointChips(props: {
   stage: Stage;
   number: number;
@@ -79,7 +81,9 @@ export function PointChips(props: {
   return (
     <Chips
       label={`Stage ${props.number} inspection point`}
-      choices={POINTS}
+      choices={POINTS.slice(
+        POINTS.findIndex(([point]) => point === leastPoint(props.stage)),
+      )}
       value={pointOfStage(props.stage)}
       onChange={props.onChange}
     />

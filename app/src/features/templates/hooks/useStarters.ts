@@ -6,7 +6,7 @@ export function useStarters() {
   const go = useGo();
   return {
     starters: useMemo(
-      () => STARTER_TEMPLATES.map(one => ({ ...one, stages: one.stages() })),
+      () => STARTER_TEMPLATES.map(one => ({ key: one.key, ...one.wording() })),
       [],
     ),
     open: (starter: string) => go.to('TemplateEditor', { starter }),

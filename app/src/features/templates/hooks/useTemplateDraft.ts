@@ -1,13 +1,9 @@
-import { sameValue } from '@site-records/domain';
+import { sameValue, templateWording } from '@site-records/domain';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { tellError } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
 import { mergeEdits } from '../../../hooks/mergeEdits';
-import {
-  DraftStore,
-  wordingOf,
-  type TemplateDraft,
-} from '../application/templateDraft';
+import { DraftStore, type TemplateDraft } from '../application/templateDraft';
 
 /** A template being edited, kept on the device at every change. `fresh` gives it as it is before any edit.
  * Where it is `saved` already, the edits move onto each newer save. */
@@ -45,8 +41,8 @@ export function useTemplateDraft(
     }
     const { merged, clashed } = mergeEdits(
       from,
-      wordingOf(mine),
-      wordingOf(saved),
+      templateWording(mine),
+      templateWording(saved),
     );
     // While an edit clashes the old base stays, so that the server keeps both.
     const next = { ...(clashed ? mine : saved), ...merged };
@@ -79,6 +75,18 @@ export function useTemplateDraft(
     restored,
     change,
     reset,
+    /** Resolves once the draft as it stands is on the device. */
+    written: () => store.keep(sameValue(draft, start) ? null : draft),
     erase: () => store.keep(null),
   };
+}
+
+/** The unsaved edits of a template: null if it has none, and undefined until that is known. */
+export function useUnsavedEdits(templateId: string) {
+  const { db } = useDevice();
+  const [edits, setEdits] = useState<TemplateDraft | null>();
+  useEffect(() => {
+    new DraftStore(db, templateId).read().then(setEdits, tellError);
+  }, [db, templateId]);
+  return edits;
 }

@@ -1,17 +1,30 @@
 import {
+  blankPlan,
   blankStage,
   copyOfStage,
+  editedStage,
   firstProblem,
   itpTemplateType,
+  joinedStages,
   LIMITS,
+  planHasProblem,
   removedAt,
+  splitStage,
   STARTER_TEMPLATES,
   templateNameProblem,
   tidyStages,
+  tidyWording,
   sameValue,
+  withoutPoints,
+  withParty,
+  withPoints,
+  templateWording,
   type ChecklistItem,
   type ItpTemplate,
+  type Party,
+  type Plan,
   type Stage,
+  type TemplateWording,
 } from '@site-records/domain';
 import { useMemo, useState } from 'react';
 import { tell, tellError, useAction } from '../../../hooks/useAction';
@@ -27,48 +40,53 @@ import { useTemplateDraft } from './useTemplateDraft';
 
 const UNSAVED = { seq: 0, version: 0 };
 
-function asDraft({
-  name,
-  stages,
-  seq,
-  version,
-}: Seen<ItpTemplate>): TemplateDraft {
-  const from = { name, stages };
-  return { ...from, from, base: { seq, version } };
+function asDraft(template: Seen<ItpTemplate>): TemplateDraft {
+  const from = templateWording(template);
+  return {
+    ...from,
+    from,
+    base: { seq: template.seq, version: template.version },
+  };
 }
 
-/** `source` is the template being edited or copied. */
-export function useTemplateEditor(source?: Seen<ItpTemplate>) {
+const copyOf = (wording: TemplateWording): TemplateWording => ({
+  ...templateWording(wording),
+  name: `${wording.name} (copy)`,
+  stages: wording.stages.map(copyOfStage),
+});
+
+export interface EditorSource {
+  edited?: Seen<ItpTemplate>;
+  copied?: TemplateWording;
+}
+
+export function useTemplateEditor({ edited, copied }: EditorSource) {
   const device = useDevice();
   const go = useGo();
   const params = useParams<'TemplateEditor'>();
   const starter = STARTER_TEMPLATES.find(one => one.key === params.starter);
-  const edited = params.templateId ? source : undefined;
 
   const saved = useMemo(() => edited && asDraft(edited), [edited]);
 
   function fresh(): TemplateDraft {
+    const blank = { ...blankPlan(), name: '', stages: [blankStage()] };
     return (
       saved ?? {
-        name: source ? `${source.name} (copy)` : (starter?.name ?? ''),
-        stages: source?.stages.map(copyOfStage) ??
-          starter?.stages() ?? [blankStage()],
+        ...(copied ? copyOf(copied) : (starter?.wording() ?? blank)),
         base: UNSAVED,
       }
     );
   }
 
-  const key = edited?.id ?? `new ${source?.id ?? starter?.key ?? 'blank'}`;
-  const { start, draft, restored, change, reset, erase } = useTemplateDraft(
-    key,
-    fresh,
-    saved,
-  );
+  const key = edited?.id ?? `new ${params.copyOf ?? starter?.key ?? 'blank'}`;
+  const { start, draft, restored, change, reset, written, erase } =
+    useTemplateDraft(key, fresh, saved);
   const { name, stages, base } = draft;
   const outline = useOutline(
     stages,
     stages.length === 1 ? stages[0]?.id : null,
   );
+  const [planOpen, setPlanOpen] = useState(false);
   const [tried, setTried] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
   /** The row just added, which takes the keyboard. */
@@ -76,7 +94,9 @@ export function useTemplateEditor(source?: Seen<ItpTemplate>) {
 
   const changeStage = (id: string, edit: (stage: Stage) => Stage) =>
     change(now => ({
-      stages: now.stages.map(stage => (stage.id === id ? edit(stage) : stage)),
+      stages: now.stages.map(stage =>
+        stage.id === id ? editedStage(stage, now.parties, edit) : stage,
+      ),
     }));
 
   function changeStages(next: Stage[], { shown, added }: RowsChange = {}) {
@@ -112,41 +132,61 @@ export function useTemplateEditor(source?: Seen<ItpTemplate>) {
     tell(`Moved to the end of “${to.title}”.`);
   }
 
+  /** Puts what `recut` makes of `count` stages in their place. */
+  function recutStages(
+    at: number,
+    count: number,
+    recut: (own: Stage[]) => Stage[],
+  ) {
+    const own = stages
+      .slice(at, at + count)
+      .map(one => withoutPoints(one, draft.parties));
+    const made = recut(own).map(one => withPoints(one, draft.parties));
+    changeStages([
+      ...stages.slice(0, at),
+      ...made,
+      ...stages.slice(at + count),
+    ]);
+    made.slice(-1).forEach(one => outline.show(one.id));
+  }
+
+  const toTop = () =>
+    outline.list.listRef.current?.scrollToOffset({ offset: 0 });
+
   /** What there is to mend. Stages as they were last saved need no check. */
   function problems() {
     const sound = new Set(
-      source &&
+      edited &&
         start.stages.filter(one => stages.includes(one)).map(one => one.id),
     );
     return {
       nameless: templateNameProblem(name),
+      inPlan: planHasProblem(draft),
       found: firstProblem(tidyStages(stages).filter(one => !sound.has(one.id))),
     };
   }
 
   /** Shows the first thing to mend, if there is one. */
   function showProblem(): boolean {
-    const { nameless, found } = problems();
-    if (nameless) {
-      outline.list.listRef.current?.scrollToOffset({ offset: 0 });
+    const { nameless, inPlan, found } = problems();
+    if (nameless || inPlan) {
+      setPlanOpen(planOpen || inPlan);
+      toTop();
     } else if (found) {
       outline.show(found.stageId, found.itemId);
     }
-    return !!(nameless ?? found);
+    return inPlan || !!(nameless ?? found);
   }
 
   const save = useAction(async () => {
-    const wording = { name: name.trim(), stages: tidyStages(stages) };
+    const wording = tidyWording(draft);
     setTried(true);
     setFailure(null);
     if (showProblem()) {
       return;
     }
     try {
-      if (
-        edited &&
-        sameValue(wording, { name: edited.name, stages: edited.stages })
-      ) {
+      if (edited && sameValue(wording, templateWording(edited))) {
         tell('Nothing changed, so there is no new version.');
       } else {
         await saveTemplate(
@@ -194,6 +234,17 @@ export function useTemplateEditor(source?: Seen<ItpTemplate>) {
       onChange: (value: string) => change(() => ({ name: value })),
       error: tried ? templateNameProblem(name) : undefined,
     },
+    plan: {
+      value: draft,
+      open: planOpen,
+      toggle() {
+        setPlanOpen(!planOpen);
+        toTop();
+      },
+      change: (part: Partial<Plan>) => change(() => part),
+      changeParty: (was: string | undefined, party: Party | null) =>
+        change(now => withParty(now, was, party)),
+    },
     stages,
     outline,
     showErrors: tried,
@@ -203,6 +254,12 @@ export function useTemplateEditor(source?: Seen<ItpTemplate>) {
     changeStages,
     changeItems,
     sendItem,
+    joinAbove: (at: number) =>
+      recutStages(at - 1, 2, own => [own.reduce(joinedStages)]),
+    splitAt: (at: number, itemAt: number) =>
+      recutStages(at, 1, own =>
+        own.flatMap(stage => splitStage(stage, itemAt)),
+      ),
     addStage: stages.length < LIMITS.stages ? addStage : undefined,
     retirement: edited && {
       label: retired ? 'Use this template again' : 'Retire this template',
@@ -222,7 +279,11 @@ export function useTemplateEditor(source?: Seen<ItpTemplate>) {
     back: go.back,
     openVersions: (templateId: string) =>
       go.to('TemplateVersions', { templateId }),
-    copy: (copyOf: string) => go.instead('TemplateEditor', { copyOf }),
+    copy: (id: string) =>
+      void written().then(
+        () => go.instead('TemplateEditor', { copyOf: id }),
+        tellError,
+      ),
   };
 }
 

@@ -16,14 +16,21 @@ import { ListScreen } from '../../../components/ListScreen';
 import { Notice } from '../../../components/Notice';
 import { WithRecord } from '../../../components/records/WithRecord';
 import { SectionLabel } from '../../../components/SectionLabel';
-import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useParams } from '../../../navigation/useGo';
 import { EditorRow } from '../components/EditorRow';
-import { useTemplateEditor } from '../hooks/useTemplateEditor';
+import { PLAN_TITLE, PlanEditor } from '../components/PlanEditor';
+import { planLine } from '../components/PlanSummary';
+import { useUnsavedEdits } from '../hooks/useTemplateDraft';
+import {
+  useTemplateEditor,
+  type EditorSource,
+} from '../hooks/useTemplateEditor';
 
-function Editor({ source }: { source?: Seen<ItpTemplate> }) {
+function Editor(source: EditorSource) {
   const editor = useTemplateEditor(source);
-  const { edited, overtakenBy, form, addStage } = editor;
+  const { edited, overtakenBy, form, addStage, plan } = editor;
+  // A plain checklist has none of a plan's parts in its way.
+  const planned = plan.open || !!planLine(plan.value);
   return (
     <ListScreen
       title={edited ? 'Edit template' : 'New template'}
@@ -59,6 +66,9 @@ function Editor({ source }: { source?: Seen<ItpTemplate> }) {
           ) : (
             <Notice text={`The limit is ${LIMITS.stages} stages.`} />
           )}
+          {!planned && (
+            <Button kind="link" label={PLAN_TITLE} onPress={plan.toggle} />
+          )}
           {edited && (
             <Notice
               text={`Saving makes version ${edited.version + 1}. ITPs already started keep their wording.`}
@@ -84,9 +94,16 @@ function Editor({ source }: { source?: Seen<ItpTemplate> }) {
         <Notice tone="hold" icon={TriangleAlert} text={STARTER_CAUTION} />
       )}
       <TextField label="Template name" {...editor.name} />
+      {planned && <PlanEditor editor={editor} />}
       <SectionLabel text="Stages" count={editor.stages.length} />
     </ListScreen>
   );
+}
+
+/** A copy starts from the template as it was last seen in the editor, saved or not. */
+function CopyEditor({ source }: { source: ItpTemplate }) {
+  const edits = useUnsavedEdits(source.id);
+  return edits === undefined ? null : <Editor copied={edits ?? source} />;
 }
 
 export function TemplateEditorScreen() {
@@ -94,7 +111,9 @@ export function TemplateEditorScreen() {
   const sourceId = templateId ?? copyOf;
   return sourceId ? (
     <WithRecord type={itpTemplateType} id={sourceId}>
-      {source => <Editor source={source} />}
+      {source =>
+        templateId ? <Editor edited={source} /> : <CopyEditor source={source} />
+      }
     </WithRecord>
   ) : (
     <Editor />

@@ -4,7 +4,7 @@ import { NothingYet } from '../../../components/NothingYet';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ImportPreview } from '../components/ImportPreview';
-import { useImportFile } from '../hooks/useTemplateImport';
+import { useImportFile } from '../hooks/useImportFile';
 
 export function TemplateImportScreen() {
   const { file, refusal, choose, back } = useImportFile();

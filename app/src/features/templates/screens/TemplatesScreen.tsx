@@ -9,6 +9,7 @@ import { RowCard } from '../../../components/Card';
 import { ListScreen } from '../../../components/ListScreen';
 import { NothingYet } from '../../../components/NothingYet';
 import { OnceFetched } from '../../../components/OnceFetched';
+import { documentLine } from '../components/PlanSummary';
 import { useTemplateList } from '../hooks/useTemplateList';
 
 export function TemplatesScreen() {
@@ -20,13 +21,14 @@ export function TemplatesScreen() {
       read={read}
       rows={read.data}
       keyOf={template => template.id}
-      renderRow={({ id, name, stages, version, retired }) => (
+      renderRow={({ id, name, stages, version, retired, ...numbered }) => (
         <RowCard
           icon={ListChecks}
           tone={retired ? 'quiet' : 'primary'}
           title={name}
           detail={dotted(
             retired && 'Retired',
+            documentLine(numbered),
             counted(stages, 'stage'),
             `version ${version}`,
           )}

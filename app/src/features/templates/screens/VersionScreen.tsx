@@ -5,6 +5,7 @@ import { ListScreen } from '../../../components/ListScreen';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { WaitingScreen } from '../../../components/Waiting';
 import { Words } from '../../../components/Words';
+import { PlanSummary } from '../components/PlanSummary';
 import { ReadOnlyRow } from '../components/ReadOnlyRow';
 import { useVersion } from '../hooks/useVersions';
 
@@ -52,6 +53,7 @@ export function VersionScreen() {
           </Card>
         </>
       )}
+      <PlanSummary plan={kept} />
       <SectionLabel text="Stages" count={kept.stages.length} />
       {asking && (
         <ConfirmSheet

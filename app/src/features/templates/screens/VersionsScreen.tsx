@@ -1,3 +1,4 @@
+import { dotted } from '@site-records/domain';
 import { RowCard } from '../../../components/Card';
 import { ListScreen } from '../../../components/ListScreen';
 import { Pill } from '../../../components/Pill';
@@ -15,7 +16,10 @@ export function VersionsScreen() {
       keyOf={kept => String(kept.version)}
       renderRow={(kept, index) => (
         <RowCard
-          title={`Version ${kept.version}`}
+          title={dotted(
+            `Version ${kept.version}`,
+            kept.revision && `revision ${kept.revision}`,
+          )}
           detail={savedBy(kept)}
           onPress={() => open(kept.version)}
         >

@@ -1,57 +1,22 @@
+import { unitOfLabel } from '../../records';
 import type { GridRow } from '../files/grid';
+import { roleOfCodes, settleParties } from './codeColumns';
+import { decoded, type CodeKey } from './codeKey';
+import { isMethod, isNumbering, isTick } from './codes';
 import {
-  isCodes,
-  isMethod,
-  isNo,
-  isNumbering,
-  isYes,
-  pointOfCodes,
-} from './codes';
-import { hintOf, TEXT_HINTS, type Hint } from './headings';
-
-/** What a column can be read as, in the words of the preview. */
-export const COLUMN_ROLES = {
-  stage: 'Stage',
-  item: 'Item',
-  criteria: 'Acceptance criteria',
-  reference: 'Reference',
-  point: 'H / W codes',
-  hold: 'Hold point (yes or no)',
-  witness: 'Witness point (yes or no)',
-  photo: 'Photo required (yes or no)',
-  evidence: 'Records to keep',
-  unit: 'Unit of a reading',
-  min: 'Lowest reading',
-  max: 'Highest reading',
-  number: 'Numbering',
-  ignore: 'Not imported',
-} as const;
-
-export type ColumnRole = keyof typeof COLUMN_ROLES;
-
-interface Column {
-  at: number;
-  hint: Hint | undefined;
-  /** Its text in each row that has more than one cell. */
-  values: string[];
-  role: ColumnRole;
-}
+  headed,
+  isEmpty,
+  isTicks,
+  mostly,
+  type Column,
+  type ColumnReading,
+  type ColumnRole,
+} from './column';
+import { hintOf, TEXT_HINTS } from './headings';
+import { namesIn, partyOfHeadings } from './partyNames';
 
 /** Enough rows to tell what a column holds. */
 const SAMPLE_ROWS = 2000;
-
-function mostly({ values }: Column, test: (cell: string) => boolean) {
-  const filled = values.filter(cell => !/^[-–—]?$/.test(cell));
-  return filled.length > 0 && filled.filter(test).length >= filled.length * 0.6;
-}
-
-const isEmpty = (column: Column) => !column.values.some(Boolean);
-
-const isTick = (cell: string) => cell.length < 6 && (isYes(cell) || isNo(cell));
-
-const hasPoints = (column: Column) =>
-  mostly(column, isCodes) &&
-  column.values.some(cell => isCodes(cell) && pointOfCodes(cell) !== 'none');
 
 /** 1, 1.1, 1.2 or A, A1, A2. With no bare letter among them, S1 and S2 are drawings. */
 const countsRows = (column: Column) =>
@@ -61,28 +26,39 @@ const countsRows = (column: Column) =>
 /** The role that needs no other column to decide. */
 function roleAlone(column: Column): ColumnRole {
   const { hint, at } = column;
+  const coded = roleOfCodes(column);
+  if (coded) {
+    return coded;
+  }
+  if (isTicks(column) && hint !== 'photo') {
+    // "Critical stage?" is a certifier's hold point. Other ticks are answers.
+    return hint === 'stage' && headed(column, /critical|mandatory/i)
+      ? 'hold'
+      : 'ignore';
+  }
+  if (
+    headed(column, /\b(releas|approv|authori[sz])/i) &&
+    mostly(column, cell => namesIn(cell).length > 0)
+  ) {
+    return 'releaser';
+  }
   switch (hint) {
     case 'reference':
       return at === 0 && countsRows(column) ? 'number' : hint;
     case 'number':
       // "No" is an answer too.
       return at > 1 && !mostly(column, isNumbering) ? 'ignore' : hint;
-    case 'point':
-      return isEmpty(column) ||
-        mostly(column, cell => cell.length <= 4 || isCodes(cell)) ||
-        column.values.some(c => c.length < 30 && pointOfCodes(c) !== 'none')
-        ? hint
+    case 'party':
+      return mostly(column, cell => /[a-z]/i.test(cell) && !/_|:$/.test(cell))
+        ? 'responsible'
         : 'ignore';
-    case 'stage':
-      // "Critical stage?" is a certifier's hold point.
-      return mostly(column, cell => isTick(cell) && !/\d/.test(cell))
-        ? 'hold'
-        : hint;
-    case 'criteria':
-    case 'hold':
-    case 'witness':
-    case 'photo':
     case 'evidence':
+      return 'records';
+    case 'stage':
+    case 'criteria':
+    case 'method':
+    case 'frequency':
+    case 'photo':
     case 'unit':
     case 'min':
     case 'max':
@@ -92,12 +68,10 @@ function roleAlone(column: Column): ColumnRole {
     case 'money':
       return 'ignore';
     default:
-      if (hasPoints(column) && !(at === 0 && mostly(column, isNumbering))) {
-        return 'point';
+      if (mostly(column, isMethod) && TEXT_HINTS.includes(hint ?? 'other')) {
+        return 'method';
       }
-      return hint !== 'party' && at < 2 && mostly(column, isNumbering)
-        ? 'number'
-        : 'ignore';
+      return at < 2 && mostly(column, isNumbering) ? 'number' : 'ignore';
   }
 }
 
@@ -115,10 +89,7 @@ const rank = ({ hint }: Column) =>
 function settleText(columns: Column[], sectioned: boolean): void {
   const has = (role: ColumnRole) => columns.some(one => one.role === role);
   const unsettled = columns.filter(
-    one =>
-      one.role === 'ignore' &&
-      rank(one) >= 0 &&
-      !mostly(one, cell => isTick(cell) || isMethod(cell)),
+    one => one.role === 'ignore' && rank(one) >= 0 && !mostly(one, isTick),
   );
   const ranked = [...unsettled].sort(
     (a, b) => Number(isEmpty(a)) - Number(isEmpty(b)) || rank(a) - rank(b),
@@ -132,6 +103,11 @@ function settleText(columns: Column[], sectioned: boolean): void {
         !one.hint &&
         one.role === 'ignore' &&
         mostly(one, cell => cell.includes(' ')),
+    ) ??
+    columns.find(
+      one =>
+        ['method', 'frequency', 'reference'].includes(one.role) &&
+        headed(one, /^(activity|item|description|task|check)\b/i),
     ) ??
     columns.filter(one => one.role === 'stage')[1] ??
     columns.find(one => one.role === 'criteria');
@@ -174,10 +150,7 @@ function settleStageNumbers(columns: Column[]): void {
 }
 
 /** After the items and their criteria, "Verification" says what proves them. */
-function settleVerification(
-  columns: Column[],
-  headings: readonly (readonly string[])[],
-): void {
+function settleVerification(columns: Column[]): void {
   const criteria = columns.findIndex(one => one.role === 'criteria');
   const before = columns.filter(
     one => one.at < criteria && one.role === 'ignore' && rank(one) >= 0,
@@ -185,10 +158,10 @@ function settleVerification(
   for (const column of columns.slice(criteria + 1)) {
     if (
       column.role === 'ignore' &&
-      /^verification$/i.test(headings[column.at]?.[0] ?? '') &&
+      headed(column, /^verification$/i) &&
       before.some(one => !groups(one, column))
     ) {
-      column.role = 'evidence';
+      column.role = 'records';
     }
   }
 }
@@ -197,21 +170,27 @@ function settleVerification(
 export function assignColumns(
   headings: readonly (readonly string[])[],
   body: readonly GridRow[],
-): ColumnRole[] {
+  key: CodeKey,
+): ColumnReading[] {
   const sample = body.slice(0, SAMPLE_ROWS);
   const wordy = (row: GridRow) => row.cells.filter(Boolean).length > 1;
   const full = sample.some(wordy) ? sample.filter(wordy) : sample;
   const columns = headings.map((stack, at): Column => {
     const column: Column = {
       at,
+      headings: stack,
       hint: stack.map(hintOf).find(Boolean),
-      values: full.map(row => row.cells[at] ?? ''),
+      party: partyOfHeadings(stack),
+      values: full.map(({ cells }) =>
+        at > 1 ? decoded(cells[at] ?? '', key) : (cells[at] ?? ''),
+      ),
       role: 'ignore',
     };
     return { ...column, role: roleAlone(column) };
   });
   settleStageNumbers(columns);
-  settleVerification(columns, headings);
+  settleParties(columns);
+  settleVerification(columns);
   settleText(columns, sample[0] !== full[0]);
   if (!columns.some(one => one.role === 'min' || one.role === 'max')) {
     // With no limits beside it, a unit is as likely to be an apartment.
@@ -219,5 +198,10 @@ export function assignColumns(
       .filter(one => one.role === 'unit')
       .forEach(one => (one.role = 'ignore'));
   }
-  return columns.map(column => column.role);
+  return columns.map(({ role, party, hint, headings: own }) => ({
+    role,
+    party,
+    rates: hint === 'other',
+    unit: own.map(unitOfLabel).find(Boolean) ?? '',
+  }));
 }

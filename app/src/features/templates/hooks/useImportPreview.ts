@@ -1,0 +1,178 @@
+import {
+  buildTemplate,
+  chosenWording,
+  LIMITS,
+  NO_CHOICES,
+  replacedAt,
+  templateNameProblem,
+  type ColumnRole,
+  type ImportChoices,
+  type ImportPlan,
+  type ImportTable,
+  type Stage,
+  type StagePoint,
+} from '@site-records/domain';
+import { useMemo, useState } from 'react';
+import { tell, useAction } from '../../../hooks/useAction';
+import { useDevice } from '../../../hooks/useDevice';
+import { messageOf } from '../../../infrastructure/api/serverApi';
+import { useGo } from '../../../navigation/useGo';
+import type { OutlineRow } from '../application/outlineRows';
+import { saveTemplate } from '../application/saveTemplate';
+import { useOutline } from './useOutline';
+
+function attempt(plan: ImportPlan) {
+  try {
+    return { built: buildTemplate(plan) };
+  } catch (error) {
+    return { problem: messageOf(error) };
+  }
+}
+
+export type PreviewTab = 'stages' | 'columns' | 'leftOut' | 'limits';
+
+const NO_STAGES: Stage[] = [];
+
+const toggled = (all: ReadonlySet<string>, some: string[], on: boolean) => {
+  const next = new Set(all);
+  some.forEach(one => (on ? next.add(one) : next.delete(one)));
+  return next;
+};
+
+export function useImportPreview(guessed: ImportPlan) {
+  const device = useDevice();
+  const go = useGo();
+  const [plan, setPlan] = useState(guessed);
+  const { built, problem } = useMemo(() => attempt(plan), [plan]);
+  const [tab, setTab] = useState<PreviewTab>(built ? 'stages' : 'columns');
+  const [choices, setChoices] = useState(NO_CHOICES);
+  const choose = (part: Partial<ImportChoices>) =>
+    setChoices({ ...choices, ...part });
+  const wording = useMemo(
+    () => built && chosenWording(built, choices),
+    [built, choices],
+  );
+  const stages = wording?.stages ?? NO_STAGES;
+  const outline = useOutline(stages);
+
+  const [typedName, setName] = useState<string>();
+  const name = typedName ?? built?.name ?? '';
+  const nameError = built && templateNameProblem(name);
+
+  const possibleHolds = useMemo(
+    () =>
+      [...(built?.doubts ?? []), ...(built?.leftOut ?? [])].filter(
+        row => row.mayBeHold,
+      ),
+    [built],
+  );
+  // A change of columns may lose another, which needs its own look.
+  const [seenHolds, setSeenHolds] = useState<ReadonlySet<string>>(new Set());
+  const holdKeys = possibleHolds.map(({ where, text }) => `${where} ${text}`);
+  const holdsSeen = holdKeys.every(key => seenHolds.has(key));
+
+  const suggested = useMemo(
+    () =>
+      (built?.stages ?? [])
+        .flatMap(stage => stage.items)
+        .flatMap(item => {
+          const limits = built?.suggestions.get(item.id);
+          return limits
+            ? { item, limits, on: choices.limits.has(item.id) }
+            : [];
+        }),
+    [built, choices.limits],
+  );
+
+  const save = useAction(async () => {
+    if (!wording || nameError || !holdsSeen) {
+      outline.list.listRef.current?.scrollToOffset({ offset: 0 });
+      if (!holdsSeen) {
+        tell('First check what may be a hold point.');
+      }
+      return setTab(built ? 'stages' : 'columns');
+    }
+    await saveTemplate(device, { ...wording, name: name.trim() });
+    go.to('Templates');
+  });
+
+  /** Joins a stage to the one above, or starts a stage at an item, where the limits allow. */
+  function recutting(row: OutlineRow) {
+    const start = (id = '', on: boolean) =>
+      choose({ starts: { ...choices.starts, [id]: on } });
+    if (row.kind === 'item') {
+      const room = row.itemAt > 0 && stages.length < LIMITS.stages;
+      return room ? () => start(row.item.id, true) : undefined;
+    }
+    const above = stages[row.stageAt - 1];
+    const { items } = row.stage;
+    return above && above.items.length + items.length <= LIMITS.stageItems
+      ? () => start(items[0]?.id, false)
+      : undefined;
+  }
+
+  return {
+    plan,
+    problem,
+    wording,
+    outline,
+    doubts: built?.doubts.filter(row => !row.mayBeHold) ?? [],
+    leftOut: built?.leftOut ?? [],
+    columnsLeftOut: built?.columnsLeftOut ?? [],
+    tab,
+    setTab,
+    name: { value: name, onChange: setName, error: nameError },
+    holds: {
+      remarks: possibleHolds,
+      seen: holdsSeen,
+      see() {
+        setSeenHolds(toggled(seenHolds, holdKeys, true));
+        setTab('leftOut');
+      },
+    },
+    parties: {
+      names: wording?.parties.map(party => party.name) ?? [],
+      us: choices.us,
+      setUs: (us: string | null) => choose({ us }),
+      worker: wording?.parties.find(party => party.doesWork)?.name ?? null,
+      setWorker: (worker: string | null) => setPlan({ ...plan, worker }),
+    },
+    details: (built?.details ?? []).map(detail => ({
+      detail,
+      value: !choices.dropped.has(detail.label),
+      onChange: (on: boolean) =>
+        choose({ dropped: toggled(choices.dropped, [detail.label], !on) }),
+    })),
+    limits: {
+      items: suggested,
+      accepted: suggested.filter(one => one.on).length,
+      accept: (ids: string[], on: boolean) =>
+        choose({ limits: toggled(choices.limits, ids, on) }),
+    },
+    recutting,
+    setPoint: (stage: Stage, point: StagePoint) =>
+      choose({ points: { ...choices.points, [stage.id]: point } }),
+    setRole: (layout: number, column: number, role: ColumnRole) =>
+      setPlan({
+        ...plan,
+        layouts: replacedAt(
+          plan.layouts,
+          layout,
+          (plan.layouts[layout] ?? []).map((one, at) =>
+            at === column ? { ...one, role } : one,
+          ),
+        ),
+      }),
+    setSkipped: (tables: readonly ImportTable[], skipped: boolean) =>
+      setPlan({
+        ...plan,
+        tables: plan.tables.map(table =>
+          tables.includes(table) ? { ...table, skipped } : table,
+        ),
+      }),
+    save,
+    back: go.back,
+  };
+}
+
+export type ImportPreviewing = ReturnType<typeof useImportPreview>;
