@@ -249,6 +249,7 @@ test('a stage countersigned and signed offline stands as both saw it', async () 
     },
   ]);
   expect(await admin.all('conflict')).toMatchObject([
+    { reason: 'results_changed', status: 'settled', seenByAuthor: true },
     { reason: 'unseen_by_signer', other: 'na' },
   ]);
 });

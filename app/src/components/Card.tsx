@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '../pages/theme';
 import { Icon, IconTile, type Glyph } from './Icon';
@@ -52,6 +52,9 @@ interface RowProps {
   onPress?(): void;
 }
 
+/** A pill that a list adds to the row that it wraps. */
+export const RowMark = createContext<ReactNode>(null);
+
 /** One row of a list: an icon tile, a title over a detail, and a chevron if it opens something. */
 export function RowCard({
   title,
@@ -62,6 +65,7 @@ export function RowCard({
   children,
   onPress,
 }: RowProps) {
+  const mark = useContext(RowMark);
   return (
     <Card onPress={onPress} className="flex-row items-center gap-3 p-4">
       {icon ? <IconTile of={icon} tone={tone} /> : picture}
@@ -74,8 +78,11 @@ export function RowCard({
             {detail}
           </Words>
         )}
-        {!!children && (
-          <View className="mt-1 flex-row flex-wrap gap-2">{children}</View>
+        {!!(children || mark) && (
+          <View className="mt-1 flex-row flex-wrap gap-2">
+            {children}
+            {mark}
+          </View>
         )}
       </View>
       {onPress && <Icon of={ChevronRight} ink="quiet" />}

@@ -23,16 +23,18 @@ export function syncWording({
   contact,
   pending,
   failed,
+  lost,
   elsewhere,
 }: ReturnType<typeof useSyncStatus>): ComponentProps<typeof Notice> {
   const waiting = pending > 0 && `${pending} pending`;
   const outOfTouch = contact !== 'online' && contact !== 'trying';
-  if (failed > 0) {
+  if (failed + lost > 0) {
     return {
-      tone: 'fail',
+      tone: failed > 0 ? 'fail' : 'hold',
       icon: CircleAlert,
       text: dotted(
-        counted(failed, 'needs attention', 'need attention'),
+        failed > 0 && counted(failed, 'needs attention', 'need attention'),
+        lost > 0 && `${lost} of your changes did not apply`,
         waiting,
         outOfTouch && OUT_OF_TOUCH[contact],
       ),

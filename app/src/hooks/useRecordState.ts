@@ -7,7 +7,7 @@ import {
 import type { Seen } from '../infrastructure/records/localRecords';
 import { useAction } from './useAction';
 import { useDevice } from './useDevice';
-import { useActor } from './useRecords';
+import { useActor, useRecordList } from './useRecords';
 
 export interface OfRecord<R extends SiteRecord = SiteRecord> {
   type: RecordType<R>;
@@ -21,12 +21,19 @@ export function useRecordState({ type, record }: OfRecord) {
   const update = (patch: Withdrawals | object) =>
     writer.update(type, record, patch);
   const closed = type.isClosed?.(record) === true;
+  const open = !closed && !record.withdrawn && !type.isLocked?.(record);
   const mayWrite = may(actor, 'edit', type, record) && !type.isLocked?.(record);
   const reopen = useAction(() => update(type.adminReopens?.(record) ?? {}));
   return {
     closed,
     mayWrite,
-    mayChange: mayWrite && !closed && !record.withdrawn,
+    mayChange: mayWrite && open,
+    /** An outsider may withdraw only a part that they added, and put back one that they withdrew. */
+    mayMovePart: (ownerId: unknown) =>
+      open &&
+      (mayWrite ||
+        (ownerId === actor.memberId &&
+          may(actor, 'change', type, record, { withdrawPart: {} }))),
     reopen:
       closed && type.adminReopens && actor.role === 'admin' ? reopen : null,
     withdraw: (withdrawnReason: string) =>
@@ -36,4 +43,13 @@ export function useRecordState({ type, record }: OfRecord) {
       update({ withdrawPart: { id, reason } }),
     putBackPart: useAction((id: string) => update({ putBackPart: id })),
   };
+}
+
+/** A type's withdrawn records, the latest first: one project's, or the whole company's. */
+export function useWithdrawn(type: RecordType, projectId?: string) {
+  const { data = [] } = useRecordList(type, {
+    projectId: 'projectId' in type.fields ? projectId : undefined,
+    withdrawn: 'only',
+  });
+  return [...data].reverse();
 }

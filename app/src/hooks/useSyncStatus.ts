@@ -9,6 +9,7 @@ import {
   hasHistoryToCome,
 } from '../infrastructure/sync/pullChanges';
 import { keyFor } from './queryKeys';
+import { useLostCount } from './useConflicts';
 import { useDevice } from './useDevice';
 import { useSetting } from './useSetting';
 import { useRead } from './useRead';
@@ -37,6 +38,7 @@ export function useSyncStatus() {
     contact: useServerContact(),
     pending: 0,
     failed: 0,
+    lost: useLostCount(),
     ...unsent,
     elsewhere: elsewhere ?? [],
   };

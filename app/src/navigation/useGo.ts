@@ -58,6 +58,8 @@ export function useGo() {
       /** Changes this screen's own parameters. */
       change: (params: object) =>
         navigation.dispatch(CommonActions.setParams(params)),
+      /** Whether records of this table have a screen. */
+      opens: (table: string) => features.some(one => one.opens?.[table]),
       toRecord(table: string, record: SiteRecord): void {
         const open = features.find(feature => feature.opens?.[table])?.opens?.[
           table

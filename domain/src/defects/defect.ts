@@ -12,10 +12,11 @@ import {
   onlyFields,
   STAFF,
   whole,
-  type Actor,
+  type Clash,
   type DiaryEvent,
   type RecordOf,
   type RecordReader,
+  type RuleContext,
 } from '../records';
 import { spellOutHistory } from './shorthand';
 import { isSourceSigned, statusAtReceiptField } from './statusAtReceipt';
@@ -55,6 +56,7 @@ const fields = {
     .optional()
     .mergedBy<FailsKnown | null>((current = null) => current)
     .secret()
+    .bookkeeping()
     .addedLater(),
   /** An entry whose `from` and `status` are the same adds a note or photos. */
   history: field.log('History', {
@@ -79,8 +81,25 @@ export const isDefectOverdue = ({ status, dueDate }: Defect, today: string) =>
 
 type DefectEntry = Defect['history'][number];
 
-/** Takes the entry's step. A stale entry keeps its note and photos, and moves nothing. */
-function step(defect: Defect, entry: DefectEntry, role: Actor['role']): Defect {
+const stepNotTaken = (defect: Defect, entry: DefectEntry): Clash => ({
+  reason: 'moved_on',
+  path: 'status',
+  label: 'Status',
+  standing: defect.status,
+  standingBy:
+    defect.history.filter(({ from, status }) => from !== status).at(-1)?.by ??
+    null,
+  other: entry.status,
+  otherBy: entry.by,
+  restore: null,
+});
+
+/** Takes the entry's step from wherever the defect now stands. If it cannot be taken from there, its note and photos are still kept. */
+function step(
+  defect: Defect,
+  entry: DefectEntry,
+  { actor: { role }, lose }: RuleContext<Defect>,
+): Defect {
   const { from, status, note } = entry;
   if (from !== status && !mayMoveDefectTo(role, status)) {
     throw refuse.notAllowed(
@@ -95,7 +114,10 @@ function step(defect: Defect, entry: DefectEntry, role: Actor['role']): Defect {
   if (from !== status && status === 'open' && !note.trim()) {
     throw refuse.invalid('Reopening a defect needs a note.');
   }
-  if (from === status || from !== defect.status) {
+  if (from === status || !defectSteps(defect.status, role).includes(status)) {
+    if (from !== status && status !== defect.status) {
+      lose(stepNotTaken(defect, entry));
+    }
     const unmoved = { ...entry, from: defect.status, status: defect.status };
     return { ...defect, history: [...defect.history, unmoved] };
   }
@@ -103,7 +125,7 @@ function step(defect: Defect, entry: DefectEntry, role: Actor['role']): Defect {
   return {
     ...defect,
     status,
-    history: [...defect.history, entry],
+    history: [...defect.history, { ...entry, from: defect.status }],
     closedBy: closed ? entry.by : null,
     closedAt: closed ? entry.at : null,
   };
@@ -174,7 +196,7 @@ export const defectType = defineRecord(fields, {
     subcontractor: {
       onlyFor: defect => defect.assigneeMemberId,
       reads: whole,
-      changes: onlyFields('history', 'photoIds'),
+      changes: onlyFields('history', 'photoIds', 'withdrawPart', 'putBackPart'),
     },
   },
   assignee: defect => defect.assigneeMemberId,
@@ -183,13 +205,16 @@ export const defectType = defineRecord(fields, {
     sourceWalkId: defect => defect.sourceWalkId,
     assignee: defect => defect.assigneeMemberId,
   },
+  withdrawable: true,
+  isClosed: defect => defect.status === 'closed',
   expand: (payload, id, before) =>
     spellOutHistory(payload, id, before?.status ?? 'open'),
-  async rules(defect, { before, patch, actor, reader }) {
-    const settled = before?.history ?? [];
+  async rules(defect, context) {
+    const { before, patch, reader } = context;
+    const settled = defect.history.slice(0, before?.history.length ?? 0);
     const moved = defect.history
       .slice(settled.length)
-      .reduce<Defect>((next, entry) => step(next, entry, actor.role), {
+      .reduce<Defect>((next, entry) => step(next, entry, context), {
         ...defect,
         history: settled,
       });

@@ -18,14 +18,26 @@ export const itpAttachmentType = defineRecord(fields, {
   noun: 'ITP attachment',
   title: attachment => attachment.title,
   writers: STAFF,
+  withdrawable: true,
   indexes: { itpId: attachment => attachment.itpId },
   partOf: attachment => attachment.itpId,
-  async rules(attachment, { reader, put }) {
+  async rules(attachment, { reader, put }): Promise<ItpAttachment> {
     const itp = await reader.get(itpType, attachment.itpId);
     const line = await reader.get(
       itpSummaryType,
       itpSummaryId(attachment.itpId),
     );
+    if (attachment.withdrawn) {
+      const { id, itpId } = attachment;
+      const all = await reader.list(itpAttachmentType, { by: { itpId } });
+      if (line) {
+        put(itpSummaryType, {
+          ...line,
+          attached: all.some(one => one.id !== id),
+        });
+      }
+      return attachment;
+    }
     if (itp?.withdrawn) {
       put(itpType, { ...itp, withdrawn: false, status: 'open' });
     }

@@ -1,5 +1,11 @@
 import { refuse } from '../errors';
-import { canonicalJson, derivedId, field, type ValuesOf } from '../records';
+import {
+  canonicalJson,
+  derivedId,
+  field,
+  type SiteRecord,
+  type ValuesOf,
+} from '../records';
 import type { Stage } from './checklist';
 import { isRecorded, type ItemResult } from './results';
 
@@ -26,17 +32,17 @@ export const countersignatureList = field.list(
   { max: 20 },
 );
 
-/** They add up, and one person's newer replaces their older. The signature that locks the stage says exactly which. */
-export const countersignaturesField = countersignatureList.mergedBy<
-  Countersignature[]
->((current = [], incoming, { patch }) => [
-  ...new Map(
-    [...(patch.locked === true ? [] : current), ...incoming].map(one => [
-      JSON.stringify([one.party, one.name]),
-      one,
-    ]),
-  ).values(),
-]);
+/** They add up, even under a signature that had not seen one. One person's newer replaces their older. */
+export const countersignaturesField = countersignatureList
+  .withdrawable()
+  .mergedBy<Countersignature[]>((current = [], incoming) => [
+    ...new Map(
+      [...current, ...incoming].map(one => [
+        JSON.stringify([one.party, one.name]),
+        one,
+      ]),
+    ).values(),
+  ]);
 
 const FINGERPRINTS = '5b0f1c1e-6f0a-4c57-9d53-0d5f0e7c2a41';
 
@@ -71,7 +77,10 @@ export const missingCountersigners = (
     party => !countersignatures.some(one => one.party === party),
   );
 
-interface Countersigned {
+export interface Countersigned extends Pick<
+  SiteRecord,
+  'edits' | 'withdrawnParts'
+> {
   results: ItemResult[];
   countersignatures: Countersignature[];
   clearedCountersignatures: Countersignature[];
@@ -82,7 +91,9 @@ export function settleCountersignatures<R extends Countersigned>(
   merged: R,
   before: R | undefined,
 ): R {
-  const earlier = before?.countersignatures ?? [];
+  const earlier = (before?.countersignatures ?? []).filter(
+    one => !merged.withdrawnParts?.some(({ id }) => id === one.id),
+  );
   if (merged.countersignatures.length + earlier.length === 0) {
     return merged;
   }

@@ -51,8 +51,6 @@ const fields = {
     .choice('Items re-inspected', REINSPECTION_SCOPES)
     .optional()
     .fixed(),
-  /** Started by mistake. It is kept, and any work that is recorded on it reopens it. */
-  withdrawn: field.flag('Withdrawn'),
   status: field
     .choice('Status', {
       open: 'Open',
@@ -144,6 +142,8 @@ export const itpType = defineRecord(fields, {
   noun: 'ITP',
   title: itpTitle,
   writers: STAFF,
+  // Any work that is recorded on it puts it back.
+  withdrawable: true,
   indexes: { templateId: itp => itp.templateId },
   async rules(itp, context): Promise<Itp> {
     const { before, reader, put } = context;

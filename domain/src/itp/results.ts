@@ -2,7 +2,6 @@ import Joi from 'joi';
 import {
   field,
   idSchema,
-  isBlank,
   LIMITS,
   sameValue,
   type Field,
@@ -107,7 +106,10 @@ export function mergeItem(
   const added = (patch.photoIds ?? []).filter(
     id => !before.photoIds.includes(id),
   );
-  added.forEach(id => merge.touch(pathOf(itemId, id)));
+  const removed = before.photoIds.filter(id =>
+    patch.removedPhotoIds?.includes(id),
+  );
+  [...added, ...removed].forEach(id => merge.touch(pathOf(itemId, id)));
   const photoIds = [...before.photoIds, ...added].filter(
     id => !patch.removedPhotoIds?.includes(id),
   );
@@ -141,7 +143,7 @@ function asSigned(before: ItemResult, seen: ItemResultPatch, merge: Merge) {
     other: unknown,
   ) => {
     const rival = merge.unseen(pathOf(itemId, stampedAs));
-    if (rival && !isBlank(other) && other !== signed[name]) {
+    if (rival && other !== signed[name]) {
       merge.clashes.push({
         reason: 'unseen_by_signer',
         path: pathOf(itemId, name),
@@ -158,6 +160,21 @@ function asSigned(before: ItemResult, seen: ItemResultPatch, merge: Merge) {
   before.photoIds
     .filter(id => !photoIds.includes(id))
     .forEach(id => keepUnseen('photoIds', id, [id]));
+  for (const id of photoIds.filter(one => !before.photoIds.includes(one))) {
+    const remover = merge.unseen(pathOf(itemId, id));
+    if (remover) {
+      merge.clashes.push({
+        reason: 'unseen_by_signer',
+        path: '',
+        label: resultFields.photoIds.is.label,
+        standing: null,
+        standingBy: merge.origin.stamp.by,
+        other: { results: [{ itemId, removedPhotoIds: [id] }] },
+        otherBy: remover.by,
+        restore: null,
+      });
+    }
+  }
   return attributed(before, signed, merge);
 }
 

@@ -13,6 +13,7 @@ import {
   type ValuesOf,
 } from '../records';
 import type { Stage } from './checklist';
+import { noteCountersignatureConflicts } from './countersignatureConflicts';
 import {
   countersignatureList,
   countersignaturesField,
@@ -36,7 +37,7 @@ import {
   unstartedStage,
   withStatus,
 } from './summary';
-import { witnessFields } from './witness';
+import { witnessField } from './witness';
 
 const fields = {
   projectId: field.project().serverSet(),
@@ -58,7 +59,7 @@ const fields = {
       patch.locked ? seen : current,
     )
     .addedLater(),
-  witness: field.group('Witness', witnessFields).optional(),
+  witness: witnessField,
   countersignatures: countersignaturesField,
   /** Given for results that then changed, or replaced. They count for nothing, and are kept. */
   clearedCountersignatures: new Field({
@@ -221,6 +222,7 @@ export const itpStageResultType = defineRecord(fields, {
       },
       context,
     );
+    await noteCountersignatureConflicts(next, context);
     if (itp.withdrawn || itp !== held) {
       context.put(itpType, {
         ...itp,

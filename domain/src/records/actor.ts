@@ -1,3 +1,4 @@
+import type { Withdrawals } from './withdrawal';
 export type Role = 'admin' | 'member' | 'subcontractor';
 
 export const ADMINS: readonly Role[] = ['admin'];
@@ -44,6 +45,6 @@ export const whole = <R>(record: R): R => record;
 
 /** For a grant's `changes`. */
 export const onlyFields =
-  <Patch extends object>(...names: (keyof Patch)[]) =>
+  <Patch extends object>(...names: (keyof Patch | keyof Withdrawals)[]) =>
   (patch: Patch): boolean =>
     Object.keys(patch).every(name => names.includes(name as keyof Patch));

@@ -14,7 +14,7 @@ export interface Difference {
 }
 
 /** The key that a row of a list is known by. */
-export const rowKey = (row: Bag) => row.itemId ?? row.id;
+export const rowKey = (row: Bag) => row.itemId ?? row.columnId ?? row.id;
 
 export const rowsIn = (list: unknown): Bag[] =>
   Array.isArray(list) ? list.filter(isBag) : [];
@@ -71,7 +71,7 @@ function pairedByContent(was: Bag[], now: Bag[]): Pair[] {
 }
 
 function rowDifferences(fields: Fields, was: Bag[], now: Bag[], path: string) {
-  const keyed = 'id' in fields || 'itemId' in fields;
+  const keyed = rowKey(fields) !== undefined;
   const pairs = (keyed ? pairedByKey : pairedByContent)(was, now);
   const found = pairs.flatMap(([key, old, row]): Difference[] => {
     if (old === row) {
@@ -98,7 +98,11 @@ export function differences(
   prefix = '',
 ): Difference[] {
   return Object.entries(fields).flatMap(([name, { is }]): Difference[] => {
-    if (before[name] === after[name] || is.setBy === 'server') {
+    if (
+      before[name] === after[name] ||
+      is.setBy === 'server' ||
+      is.bookkeeping
+    ) {
       return [];
     }
     const unset = is.initial?.() ?? null;

@@ -30,6 +30,7 @@ interface FieldParts<Value, Input> {
   secret?: boolean;
   addedLater?: boolean;
   withdrawable?: boolean;
+  bookkeeping?: boolean;
   initial?(): Value;
   merge?(current: Value | undefined, incoming: Input, merge: Merge): Value;
 }
@@ -85,6 +86,11 @@ export class Field<Value = unknown, Input = Value> {
   /** For a list of files, or of rows with ids: one that was added by mistake can be withdrawn, and put back. */
   withdrawable(): Field<Value, Input> {
     return new Field({ ...this.is, withdrawable: true });
+  }
+
+  /** Sent for the rules' sake, and no part of what people record, so the history leaves it out. */
+  bookkeeping(): Field<Value, Input> {
+    return new Field({ ...this.is, bookkeeping: true });
   }
 
   /** A code that lets someone in. Archives leave it out. */

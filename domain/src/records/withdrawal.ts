@@ -76,6 +76,8 @@ export interface FoundPart extends Pick<
   declared: Field;
   /** Whether its list must not be left without it. */
   needed: boolean;
+  /** The author of the log entry that holds it, if one does. */
+  addedBy: unknown;
 }
 
 /** Where a file or row with this id is, among the lists whose members can be withdrawn. */
@@ -100,6 +102,7 @@ export function findPart(
         value: list[place],
         declared,
         needed,
+        addedBy: values.by,
       };
     }
     for (const row of rowsIn(list)) {

@@ -27,6 +27,18 @@ const fields = {
     ),
   /** It began with the induction being taken again, so its details replace those of the day's earlier visits. */
   renewsPass: field.flag('Inducted again').fixed().sparse(),
+  /** The later of two sign-outs. It ends a visit that began between them, of which its device knew nothing. */
+  laterSignOutAt: field
+    .instant('Signed out again')
+    .sparse()
+    .mergedBy<string | undefined>((current, incoming, { record }) => {
+      const times = new Set([record.signOutAt, current, incoming]);
+      return [...times]
+        .filter(at => typeof at === 'string')
+        .sort()
+        .slice(1)
+        .at(-1);
+    }),
   signatureImageId: field.file('Signature', 'signature').fixed(),
 };
 
@@ -47,6 +59,12 @@ export const siteAttendanceType = defineRecord(fields, {
   grants: { visitor: { creates: true, changes: onlyFields('signOutAt') } },
   // The UTC date, so that a change of the site's time zone needs no new index.
   indexes: { utcDate: visit => visit.signInAt.slice(0, 10) },
+  expand: (payload, _id, before) =>
+    before?.signOutAt &&
+    payload.signOutAt &&
+    payload.signOutAt !== before.signOutAt
+      ? { ...payload, laterSignOutAt: payload.signOutAt }
+      : payload,
   rules(visit) {
     if (visit.signOutAt && visit.signOutAt < visit.signInAt) {
       throw refuse.invalid('Signed out cannot be before Signed in.');

@@ -59,7 +59,9 @@ function personOnSite(
 ): PersonOnSite[] {
   const [first] = visits;
   const signOuts = visits
-    .flatMap(({ signOutAt }) => signOutAt ?? [])
+    .flatMap(visit =>
+      [visit.signOutAt ?? [], visit.laterSignOutAt ?? []].flat(),
+    )
     .filter(at => at < until)
     .sort();
   let [ms, counted, open] = [0, '', false];

@@ -1,9 +1,11 @@
 import Joi from 'joi';
+import { refuse } from '../errors';
 import {
   CLASH_REASONS,
   defineRecord,
   field,
   notInDiary,
+  onlyFields,
   STAFF,
   whole,
   type Bag,
@@ -38,6 +40,8 @@ const fields = {
     .orElse(() => 'open'),
   settledBy: field.member('Settled by').optional().serverSet(),
   settledAt: field.instant('Settled').optional().serverSet(),
+  /** Whether the person whose work lost has said that they have seen this. */
+  seenByAuthor: field.flag('Seen by its author').sparse(),
 };
 
 export type Conflict = RecordOf<typeof fields>;
@@ -49,17 +53,39 @@ export const conflictType = defineRecord(fields, {
   title: conflict => conflict.label,
   writers: STAFF,
   grants: {
-    subcontractor: { onlyFor: conflict => conflict.sharedWith, reads: whole },
+    subcontractor: {
+      onlyFor: conflict => conflict.sharedWith,
+      reads: whole,
+      changes: onlyFields('seenByAuthor'),
+    },
   },
   allows: (_actor, before) => before !== undefined,
   indexes: {
     recordId: conflict => conflict.recordId,
     table: conflict => conflict.table,
+    unseenBy: conflict =>
+      isUnseenByAuthor(conflict) ? conflict.otherBy : null,
   },
   partOf: conflict => conflict.recordId,
-  rules: (conflict, { actor, at }) =>
-    conflict.status === 'settled'
-      ? { ...conflict, settledBy: actor.memberId, settledAt: at }
-      : { ...conflict, settledBy: null, settledAt: null },
+  rules(conflict, { before, patch, actor, at }) {
+    const own = actor.memberId === conflict.otherBy;
+    if ('seenByAuthor' in patch && !own) {
+      throw refuse.notAllowed('Only its author marks a conflict as seen.');
+    }
+    if (conflict.status === before?.status) {
+      return conflict;
+    }
+    const settled = conflict.status === 'settled';
+    return {
+      ...conflict,
+      settledBy: settled ? actor.memberId : null,
+      settledAt: settled ? at : null,
+      seenByAuthor: own || !!conflict.seenByAuthor,
+    };
+  },
   diary: notInDiary,
 });
+
+/** Whether its author has still to be told. Stored format 1 does not say, so there it ends once it is settled. */
+export const isUnseenByAuthor = ({ seenByAuthor, status }: Conflict) =>
+  !(seenByAuthor ?? status === 'settled');

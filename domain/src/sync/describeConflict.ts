@@ -124,7 +124,7 @@ export async function describeConflict(
         ];
   const unchanged = sameValue(value, conflict.standing);
   return {
-    title: dotted(path.length > 2 && wording.itemText(path[1]), label),
+    title: dotted(wording.ownerOf(conflict), label),
     explanation,
     standing: {
       caption: dotted(

@@ -76,16 +76,20 @@ export class ValueWording {
     );
   }
 
+  /** A checklist item's wording, or the name of a table's column. */
   itemText(itemId: unknown): string {
-    return String(rowWithId(this.checklist, itemId)?.text ?? itemId);
+    const { text, label } = rowWithId(this.checklist, itemId) ?? {};
+    return String(text ?? label ?? itemId);
   }
 
   /** The row or checklist item that a changed value belongs to. */
   ownerOf({ path, of = '' }: Pick<Difference, 'path' | 'of'>): string {
-    const [name = '', key, inner] = path.split('/');
+    const [name = '', key, inner, , , columnId] = path.split('/');
     const shape = this.fields[name]?.is.shape;
     const isResult = shape?.kind === 'group' && 'itemId' in shape.fields;
-    return isResult && inner ? dotted(this.itemText(key), of) : of;
+    return isResult && inner
+      ? dotted(this.itemText(key), columnId && this.itemText(columnId), of)
+      : of;
   }
 
   /** What a withdrawn file or row is called: "Photo", "Revisions · B". */
@@ -180,7 +184,8 @@ export class ValueWording {
 
   private async ofRow(fields: Fields, row: Bag): Promise<DescribedValues> {
     const { lines, photoIds } = await this.ofPatch(fields, row);
-    const item = row.itemId === undefined ? [] : [this.itemText(row.itemId)];
+    const key = row.itemId ?? row.columnId;
+    const item = key === undefined ? [] : [this.itemText(key)];
     const { removedPhotoIds: gone } = row;
     const removal =
       Array.isArray(gone) &&

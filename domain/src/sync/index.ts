@@ -8,4 +8,5 @@ export * from './protocol';
 export * from './retypes';
 export * from './skewWarning';
 export * from './steps/checkLinks';
+export { maySettle } from './steps/checkSettler';
 export { mergeChange } from './steps/mergeChange';

@@ -25,12 +25,14 @@ export function WithdrawableParts({
   ...props
 }: OfRecord & { children: ReactNode }) {
   const { type, record } = props;
-  const { mayChange, withdrawPart } = useRecordState(props);
+  const { mayMovePart, withdrawPart } = useRecordState(props);
   const [asked, setAsked] = useState<{ id: string; what: string }>();
-  const offer: PartWithdrawal = (id, what) =>
-    mayChange && findPart(type.fields, asBag(record), id)?.needed === false
+  const offer: PartWithdrawal = (id, what) => {
+    const part = findPart(type.fields, asBag(record), id);
+    return part && !part.needed && mayMovePart(part.addedBy)
       ? () => setAsked({ id, what })
       : undefined;
+  };
   return (
     <PartWithdrawalContext.Provider value={offer}>
       {children}
@@ -58,7 +60,7 @@ async function readParts(records: LocalRecords, table: string, id: string) {
 /** Each withdrawn part of a record, with its reason and a way to put it back. */
 export function WithdrawnPartCards(props: OfRecord) {
   const { type, record } = props;
-  const { mayChange, putBackPart } = useRecordState(props);
+  const { mayMovePart, putBackPart } = useRecordState(props);
   const byline = useByline(indexKeys(type, record).projectId);
   const parts = useRead(readParts, type.table, record.id).data ?? [];
   return parts.map(({ id, name, reason, by, at, fileIds }) => (
@@ -68,7 +70,7 @@ export function WithdrawnPartCards(props: OfRecord) {
         {dotted(reason, byline(by, at))}
       </Words>
       <StoredFiles label={name} ids={fileIds} kinds={['photo']} />
-      {mayChange && (
+      {mayMovePart(by) && (
         <Button
           kind="plain"
           label="Put back"

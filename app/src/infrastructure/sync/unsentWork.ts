@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import { outboxItems, recordRows } from '../database/schema';
 import { readOwnFiles } from '../files/ownFiles';
 import { shownJson } from '../records/localFilter';
@@ -31,4 +31,17 @@ export async function readOutboxItem(records: LocalRecords, id: string) {
     .from(outboxItems)
     .where(eq(outboxItems.id, id));
   return item;
+}
+
+/** What a record that this member changed was called, if it has since been taken off the device. */
+export async function readKeptTitle(records: LocalRecords, recordId: string) {
+  const [item] = await records
+    .reading('outbox')
+    .select({ title: outboxItems.title })
+    .from(outboxItems)
+    .where(
+      and(eq(outboxItems.recordId, recordId), isNotNull(outboxItems.title)),
+    )
+    .limit(1);
+  return item?.title;
 }

@@ -26,6 +26,7 @@ test('whatever is tried, history is an unbroken chain in which only staff close 
           defect = await defectType.rules(merged, {
             before: defect,
             patch: {},
+            lose: () => {},
             actor: { role: by },
           });
         } catch (error) {

@@ -27,6 +27,7 @@ export const conflictWrites = (
       status: 'open',
       settledBy: null,
       settledAt: null,
+      seenByAuthor: false,
     };
     return { type: conflictType, record };
   });

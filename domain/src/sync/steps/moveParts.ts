@@ -2,9 +2,11 @@ import { refuse } from '../../errors';
 import {
   asBag,
   findPart,
+  isStaff,
   linksOf,
   withoutPart,
   withPart,
+  type Actor,
   type Bag,
   type Difference,
   type Fields,
@@ -17,6 +19,12 @@ import type { Edit } from '../changeContext';
 const holding = (record: Bag, withdrawnParts: WithdrawnPart[]) =>
   ({ ...record, withdrawnParts }) as SiteRecord;
 
+function checkOwn(actor: Actor, memberId: unknown) {
+  if (!isStaff(actor) && memberId !== actor.memberId) {
+    throw refuse.notAllowed('You can withdraw and put back only your own.');
+  }
+}
+
 function withdraw(
   { type, actor, at }: Edit,
   record: SiteRecord,
@@ -26,7 +34,8 @@ function withdraw(
   if (!found) {
     throw refuse.invalid(`That is no longer on this ${type.noun}.`);
   }
-  const { declared, needed, ...place } = found;
+  const { declared, needed, addedBy, ...place } = found;
+  checkOwn(actor, addedBy);
   if (needed) {
     throw refuse.invalid(
       `This is the only one left. Withdraw the whole ${type.noun} instead.`,
@@ -42,7 +51,8 @@ function withdraw(
   };
 }
 
-function putBack(record: SiteRecord, part: WithdrawnPart) {
+function putBack({ actor }: Edit, record: SiteRecord, part: WithdrawnPart) {
+  checkOwn(actor, part.by);
   const others = (record.withdrawnParts ?? []).filter(one => one !== part);
   return {
     record: holding(withPart(asBag(record), part), others),
@@ -66,7 +76,7 @@ export function moveParts(edit: Edit): MovedParts {
     return withdraw(edit, before, withdrawPart);
   }
   return before && putBackPart && gone
-    ? putBack(before, gone)
+    ? putBack(edit, before, gone)
     : { record: before, moved: [] };
 }
 

@@ -2,6 +2,7 @@ import type { Clash, RecordWrite, SiteRecord } from '../../records';
 import type { Edit } from '../changeContext';
 import { meetsReassignment } from './checkAccess';
 import { checkReopening, meetsClosing, meetsWithdrawal } from './checkClosed';
+import { checkSettler } from './checkSettler';
 import { othersWithHistory, withHistory } from './keepHistory';
 import { meetsSignature, type Lateness } from './keepLateChange';
 import { keepWithdrawals } from './keepWithdrawals';
@@ -39,6 +40,7 @@ export async function settleRecord(
   if (meetsSignature(edit)) {
     return leftAsItWas(before, 'after_signing');
   }
+  checkSettler(edit);
   const kept = keepWithdrawals(edit, merged);
   if (meetsWithdrawal(edit, kept.record)) {
     return leftAsItWas(before, 'after_withdrawal');
@@ -61,6 +63,6 @@ export async function settleRecord(
       { type, record },
     ],
     clashes: [...kept.clashes, ...ruled.lost],
-    lost: ruled.lost.length > 0,
+    lost: ruled.lost.some(({ otherBy }) => otherBy === edit.actor.memberId),
   };
 }

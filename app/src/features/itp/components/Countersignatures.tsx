@@ -13,6 +13,7 @@ import { IconTile } from '../../../components/Icon';
 import { PdfRow } from '../../../components/media/PdfRow';
 import { PhotoStrip } from '../../../components/media/PhotoStrip';
 import { Notice } from '../../../components/Notice';
+import { WithdrawPartButton } from '../../../components/records/WithdrawPartButton';
 import { Words } from '../../../components/Words';
 import { useFileFacts } from '../../../hooks/useFile';
 import type { OpenStageView } from '../hooks/useOpenStage';
@@ -47,6 +48,10 @@ export function CountersignatureCard({
             {`${certificateId ? 'Certificate attached' : 'Countersigned'} ${siteDateTime(signedAt, timeZone)}`}
           </Words>
         </View>
+        <WithdrawPartButton
+          id={given.id}
+          what={`${name}'s ${certificateId ? 'certificate' : 'signature'}`}
+        />
       </View>
       {!!certificateId && <Certificate id={certificateId} name={name} />}
     </Card>

@@ -1,7 +1,9 @@
-import type { ItpStageResult } from '@site-records/domain';
+import { itpStageResultType, type ItpStageResult } from '@site-records/domain';
 import Hand from 'lucide-react-native/icons/hand';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
+import { RecordFooter } from '../../../components/records/RecordFooter';
+import { WithdrawableParts } from '../../../components/records/WithdrawnParts';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useOpenStage } from '../hooks/useOpenStage';
 import type { StageView } from '../hooks/useStage';
@@ -26,6 +28,9 @@ export function OpenStage({
 }) {
   const open = useOpenStage(view, saved);
   const { checklist, blocker, guarded } = open;
+  const countersigning = (
+    <Countersignatures open={open} timeZone={view.timeZone} />
+  );
   return (
     <>
       <StageFrame
@@ -54,7 +59,18 @@ export function OpenStage({
             />
           );
         }}
-        footer={<Countersignatures open={open} timeZone={view.timeZone} />}
+        footer={
+          saved ? (
+            <>
+              <WithdrawableParts type={itpStageResultType} record={saved}>
+                {countersigning}
+              </WithdrawableParts>
+              <RecordFooter type={itpStageResultType} record={saved} />
+            </>
+          ) : (
+            countersigning
+          )
+        }
         bar={
           <ChecklistBar
             checklist={

@@ -1,10 +1,13 @@
 import {
   dotted,
+  itpStageResultType,
   itpTitle,
   resultsByItem,
   type ItpStageResult,
 } from '@site-records/domain';
 import { SealCard } from '../../../components/media/SealCard';
+import { RecordFooter } from '../../../components/records/RecordFooter';
+import type { Seen } from '../../../infrastructure/records/localRecords';
 import { ShareItpButton } from '../../seals';
 import type { StageView } from '../hooks/useStage';
 import { BarButtons } from './BarButtons';
@@ -21,7 +24,7 @@ export function SignedStage({
   signed,
 }: {
   view: StageView;
-  signed: ItpStageResult;
+  signed: Seen<ItpStageResult>;
 }) {
   const { itp, stage, next, timeZone } = view;
   const results = resultsByItem(signed.results);
@@ -30,13 +33,18 @@ export function SignedStage({
       view={view}
       locked
       rows={stage.items}
-      footer={signed.countersignatures.map(given => (
-        <CountersignatureCard
-          key={given.id}
-          given={given}
-          timeZone={timeZone}
-        />
-      ))}
+      footer={
+        <>
+          {signed.countersignatures.map(given => (
+            <CountersignatureCard
+              key={given.id}
+              given={given}
+              timeZone={timeZone}
+            />
+          ))}
+          <RecordFooter type={itpStageResultType} record={signed} />
+        </>
+      }
       renderRow={(item, row) => {
         const [number, result] = [view.numberOf(row), results.get(item.id)];
         return (

@@ -1,12 +1,9 @@
 import {
   itpAttachmentType,
-  itpType,
   mayWithdraw,
   type SiteRecord,
 } from '@site-records/domain';
-import { useAction } from '../../../hooks/useAction';
 import { useByline } from '../../../hooks/useByline';
-import { useDevice } from '../../../hooks/useDevice';
 import { useRead } from '../../../hooks/useRead';
 import { useRecordList } from '../../../hooks/useRecords';
 import { useGo } from '../../../navigation/useGo';
@@ -14,20 +11,15 @@ import type { ItpInHand } from './useItp';
 
 export function useItpDetails({ itp }: ItpInHand) {
   const go = useGo();
-  const { writer } = useDevice();
-  const { id: itpId, projectId, templateId, withdrawn } = itp;
+  const { id: itpId, projectId, templateId } = itp;
   const byline = useByline(projectId);
-  const withdrawal = useAction(() =>
-    writer.update(itpType, itp, { withdrawn: !withdrawn }),
-  );
   return {
     attachments: useRecordList(itpAttachmentType, { by: { itpId } }).data ?? [],
     whoAndWhen: (made: SiteRecord) => byline(made.createdBy, made.createdAt),
-    withdrawal: (useRead(mayWithdraw, itpId).data || withdrawn) && {
-      label: withdrawn ? 'Reopen this ITP' : 'Started by mistake? Withdraw it',
-      busy: withdrawal.busy,
-      onPress: withdrawal.run,
-    },
+    withdrawnAttachments:
+      useRecordList(itpAttachmentType, { by: { itpId }, withdrawn: 'only' })
+        .data ?? [],
+    mayWithdraw: useRead(mayWithdraw, itpId).data,
     attach: () => go.to('AttachToItp', { itpId }),
     reinspect: () => go.to('Reinspect', { itpId }),
     openItp: (id: string) => go.to('ItpRun', { itpId: id }),

@@ -1,5 +1,7 @@
 import {
   dotted,
+  itpAttachmentType,
+  itpType,
   partyText,
   planNumber,
   standingText,
@@ -8,11 +10,19 @@ import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { View } from 'react-native';
-import { Button, IconButton } from '../../../components/Button';
+import { IconButton } from '../../../components/Button';
 import { Card, RowCard } from '../../../components/Card';
+import { ConflictNotice } from '../../../components/ConflictNotice';
 import { Detail } from '../../../components/Detail';
+import { FoldedWithdrawn } from '../../../components/Folded';
 import { PdfRow } from '../../../components/media/PdfRow';
 import { PhotoStrip } from '../../../components/media/PhotoStrip';
+import { StoredFiles } from '../../../components/media/StoredFiles';
+import { FoldedHistory } from '../../../components/records/RecordFooter';
+import {
+  WithdrawButton,
+  WithdrawnNotice,
+} from '../../../components/records/Withdrawal';
 import { Screen } from '../../../components/Screen';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Words } from '../../../components/Words';
@@ -48,6 +58,8 @@ function ItpDetails({ run }: { run: ItpInHand }) {
         />
       }
     >
+      <WithdrawnNotice type={itpType} record={itp} />
+      <ConflictNotice recordId={itp.id} />
       <Card>
         <Detail label="Status" value={standingText(line, outstanding)} />
         <Detail label="Started" value={view.whoAndWhen(itp)} />
@@ -58,7 +70,7 @@ function ItpDetails({ run }: { run: ItpInHand }) {
         <Detail label="Document" value={planNumber(itp)} />
         <Detail label="Parties" value={itp.parties.map(partyText).join('\n')} />
         <ShareItpButton itpId={itp.id} />
-        {view.withdrawal && <Button kind="link" {...view.withdrawal} />}
+        {view.mayWithdraw && <WithdrawButton type={itpType} record={itp} />}
       </Card>
       <NewerVersion itpId={itp.id} />
       <LotDetails details={itp.details} editing={itp} />
@@ -83,26 +95,48 @@ function ItpDetails({ run }: { run: ItpInHand }) {
           change a signed stage.
         </Words>
       )}
-      {view.attachments.map(one =>
-        one.kind === 'pdf' ? (
-          <PdfRow
-            key={one.id}
-            id={one.fileId}
-            title={one.title}
-            detail={view.whoAndWhen(one)}
+      {view.attachments.map(one => (
+        <View key={one.id} className="flex-row items-center gap-1">
+          <View className="flex-1">
+            {one.kind === 'pdf' ? (
+              <PdfRow
+                id={one.fileId}
+                title={one.title}
+                detail={view.whoAndWhen(one)}
+              />
+            ) : (
+              <Card className="flex-row items-center gap-3 p-4">
+                <PhotoStrip ids={[one.fileId]} />
+                <View className="flex-1 gap-0.5">
+                  <Words kind="strong">{one.title}</Words>
+                  <Words kind="small" ink="quiet">
+                    {view.whoAndWhen(one)}
+                  </Words>
+                </View>
+              </Card>
+            )}
+          </View>
+          <WithdrawButton
+            type={itpAttachmentType}
+            record={one}
+            named={one.title}
           />
-        ) : (
-          <Card key={one.id} className="flex-row items-center gap-3 p-4">
-            <PhotoStrip ids={[one.fileId]} />
-            <View className="flex-1 gap-0.5">
-              <Words kind="strong">{one.title}</Words>
-              <Words kind="small" ink="quiet">
-                {view.whoAndWhen(one)}
-              </Words>
-            </View>
+        </View>
+      ))}
+      <FoldedWithdrawn count={view.withdrawnAttachments.length}>
+        {view.withdrawnAttachments.map(one => (
+          <Card key={one.id}>
+            <Words kind="strong">{one.title}</Words>
+            <StoredFiles
+              label={one.title}
+              ids={[one.fileId]}
+              kinds={[one.kind]}
+            />
+            <WithdrawnNotice type={itpAttachmentType} record={one} />
           </Card>
-        ),
-      )}
+        ))}
+      </FoldedWithdrawn>
+      <FoldedHistory type={itpType} record={itp} />
       <SetAsideResults itp={itp} />
     </Screen>
   );

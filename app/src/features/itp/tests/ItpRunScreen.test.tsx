@@ -183,7 +183,9 @@ test('a certificate stands in for a countersignature until a result is changed o
 test('an ITP that was started by mistake is withdrawn from its details, and reopened by working on it', async () => {
   await openStage([{}]);
   await press('Attachments and details');
-  await press('Started by mistake? Withdraw it');
+  await press('Withdraw this ITP');
+  await type('Reason', 'Wrong lot');
+  await press('Withdraw');
   expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
 
   await press('Back');

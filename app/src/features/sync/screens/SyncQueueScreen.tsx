@@ -12,6 +12,7 @@ import { NothingYet } from '../../../components/NothingYet';
 import { Notice } from '../../../components/Notice';
 import { Pill } from '../../../components/Pill';
 import { SyncWarnings, syncWording } from '../../../components/SyncBanner';
+import { LostChanges } from '../components/LostChanges';
 import { QueueEntrySheet } from '../components/QueueEntrySheet';
 import { useSyncQueue } from '../hooks/useSyncQueue';
 
@@ -75,6 +76,7 @@ export function SyncQueueScreen() {
       <Notice {...syncWording(view.status)} />
       {!!view.advice && <Notice text={view.advice} />}
       <SyncWarnings workAtRisk={view.unsent} />
+      <LostChanges />
       {opened && <QueueEntrySheet entry={opened} onClose={() => open(null)} />}
     </ListScreen>
   );
