@@ -26,7 +26,10 @@ export async function signInHeadless(
   await askForCode(platform, serverUrl, email);
   let reply = await checkCode(platform, serverUrl, email, await as.readCode());
   if (!reply.member && company) {
-    reply = await createCompany(platform, serverUrl, reply.token, company);
+    reply = await createCompany(platform, serverUrl, reply.token, {
+      setupCode: '',
+      ...company,
+    });
   }
   const account = accountOf(serverUrl, reply);
   if (!account) {

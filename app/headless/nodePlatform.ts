@@ -99,6 +99,7 @@ export function nodePlatform(
     startArchive: needsAPerson,
     watchConnection: () => () => {},
     isInFront: () => true,
+    installId: async () => 'headless',
     deviceLabel: () => 'Headless device',
     serverUrl: null,
     fetch: (url, init) => fetch(url, init),

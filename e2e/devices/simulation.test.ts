@@ -5,7 +5,6 @@ import { simulate } from '../simulation/simulate';
 let server;
 beforeEach(async () => {
   server = await testServer();
-  server.codeFor = email => server.codes.get(email);
 });
 afterEach(async () => {
   jest.restoreAllMocks();
@@ -37,7 +36,9 @@ test('the storms met every fault and every kind of conflict', () => {
 });
 
 const brokenPromises = async tamper =>
-  (await simulate(server, 1, tamper)).violations.map(one => one.promise);
+  (await simulate(server, 1, { tamper, upheavals: [] })).violations.map(
+    one => one.promise,
+  );
 
 test('it catches a merge that overwrites what it had not seen', async () => {
   jest.spyOn(Merge.prototype, 'unseen').mockReturnValue(undefined);

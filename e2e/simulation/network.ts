@@ -18,14 +18,14 @@ const noSignal = () => Promise.reject(new TypeError('Network request failed'));
  * `meanwhile` runs while a reply is delayed, and `heard` is given every reply of the server.
  */
 export function faultyNetwork(world, { meanwhile, heard }) {
-  const { dice, counts } = world;
+  const { dice } = world;
   let lastPushReply;
 
   async function deliver(url, { signal: _, ...init }) {
     const response = await fetch(url, init);
     const { status } = response;
     const body = world.tamper(url, Buffer.from(await response.arrayBuffer()));
-    heard(url, body);
+    await heard(url, body);
     const reply = () => new Response(body, { status });
     if (url.endsWith('/sync/push') && response.ok) {
       lastPushReply = reply;
@@ -61,7 +61,7 @@ export function faultyNetwork(world, { meanwhile, heard }) {
   return (url, init) => {
     const calm = !world.stormy || url.includes('/auth/');
     const fault = calm ? 'none' : dice.weighted(FAULTS);
-    counts[fault] = (counts[fault] ?? 0) + 1;
+    world.count(fault);
     return ways[fault](url, init);
   };
 }

@@ -9,7 +9,24 @@ import {
   recordRows,
 } from '../../app/src/infrastructure/database/schema';
 
-const SUBCONTRACTOR_TABLES = ['company', 'defect', 'file', 'member', 'project'];
+const SUBCONTRACTOR_TABLES = [
+  'company',
+  'conflict',
+  'defect',
+  'file',
+  'member',
+  'project',
+];
+
+/** What the server makes for itself. After a restore it makes them anew, and devices keep the old ones too. */
+const SERVER_MADE = [
+  'conflict',
+  'file',
+  'itpSummary',
+  'mail',
+  'restoration',
+  'seal',
+];
 
 const dataOf = (records, table) =>
   records.filter(record => record.table === table).map(({ data }) => data);
@@ -21,17 +38,25 @@ const asSeen = results =>
     )
     .sort();
 
-/** What a device shows, or a pull gives, as comparable lines. */
-export const linesOf = records =>
-  records
-    .map(({ table, data }) => `${table} ${canonicalJson(data)}`)
-    .sort()
-    .join('\n');
+/** The first line that one list of records has and the other lacks; null if they are the same. */
+function firstDifference(these, those) {
+  const [left, right] = [these, those].map(
+    records =>
+      new Set(
+        records.map(({ table, data }) => `${table} ${canonicalJson(data)}`),
+      ),
+  );
+  const extra = [...left].find(line => !right.has(line));
+  const missing = [...right].find(line => !left.has(line));
+  return extra || missing ? `has ${extra}, and lacks ${missing}` : null;
+}
 
-export async function shownBy({ db }) {
+async function shownBy({ db }) {
   const rows = await db.sql.select().from(recordRows);
-  return rows.map(({ table, local, server }) => ({
+  return rows.map(({ table, id, seq, local, server }) => ({
     table,
+    id,
+    lost: seq === 0 && server !== null,
     data: JSON.parse(local ?? server),
   }));
 }
@@ -44,65 +69,146 @@ export async function unsentOn({ db }) {
   return rows.filter(({ state }) => state === 'pending' || state === 'failed');
 }
 
+/** Whether resent work can have been refused, so that what it made is on devices alone. */
+const mayLackRecords = ({ counts }) => counts.restore && counts.accessChange;
+
+export async function differenceOn(world, { api, device }) {
+  const shown = (await shownBy(device)).filter(
+    ({ lost, table }) =>
+      !(lost && (SERVER_MADE.includes(table) || mayLackRecords(world))),
+  );
+  return firstDifference(shown, (await api().pull()).records);
+}
+
+/** What a signature stands for. How the server came to have it may differ after a restore. */
+const asSigned = ({ counts }, stage) =>
+  canonicalJson(
+    counts.restore
+      ? [stage.signerName, stage.signedAt, asSeen(stage.results)]
+      : { ...stage, pdfId: null },
+  );
+
+function isHiddenFrom(
+  { id: memberId, role, allProjects, projectIds },
+  { table, id, data },
+) {
+  if (role === 'subcontractor') {
+    return (
+      !SUBCONTRACTOR_TABLES.includes(table) ||
+      (table === 'defect' && data.assigneeMemberId !== memberId) ||
+      (table === 'conflict' && data.otherBy !== memberId) ||
+      (table === 'member' && id !== memberId && 'email' in data) ||
+      (table === 'project' && 'inductionCode' in data)
+    );
+  }
+  const projectId = table === 'project' ? id : data.projectId;
+  return (
+    allProjects === false && !!projectId && !projectIds.includes(projectId)
+  );
+}
+
 /** Promises 2 and 5, checked on every record that the server ever sends. */
-export function checkPulled(world, account, records: PulledRecord[]) {
-  for (const { table, id, data } of records) {
+export function checkPulled(world, member, records: PulledRecord[]) {
+  for (const record of records) {
+    const { table, id, data } = record;
     if (table === 'itpStageResult' && data.locked) {
-      const signed = canonicalJson({ ...data, pdfId: null });
-      if ((world.firstSigned.get(id) ?? signed) !== signed) {
+      const first = world.firstSigned.get(id) ?? data;
+      if (asSigned(world, first) !== asSigned(world, data)) {
         world.violate(2, `the signed stage ${id} changed`);
       }
-      world.firstSigned.set(id, signed);
+      world.firstSigned.set(id, data);
     }
-    const hidden =
-      !SUBCONTRACTOR_TABLES.includes(table) ||
-      (table === 'defect' && data.assigneeMemberId !== account.memberId) ||
-      (table === 'member' && id !== account.memberId && 'email' in data) ||
-      (table === 'project' && 'inductionCode' in data);
-    if (account.role === 'subcontractor' && hidden) {
-      world.violate(5, `the subcontractor was sent ${table} ${id}`);
+    if (member.status === 'removed' || isHiddenFrom(member, record)) {
+      world.violate(5, `a ${member.role} was sent ${table} ${id}`);
     }
-    if ((data.companyId ?? account.companyId) !== account.companyId) {
+    if ((data.companyId ?? world.companyId) !== world.companyId) {
       world.violate(5, `${table} ${id} is another company's`);
     }
   }
 }
 
-function nothingLost(world, records, unsent) {
-  const onServer = JSON.stringify(records.filter(r => r.table !== 'file'));
-  const refused = JSON.stringify(unsent.filter(r => r.state === 'failed'));
+/** For each member, what their devices show of work that did not apply: conflicts in which it lost, and the queue. */
+async function toldOf(world, records) {
+  const told = new Map();
+  for (const { person, device } of world.phones) {
+    // Someone who can no longer read a record cannot be shown its conflicts.
+    const moved = world.counts.accessChange && person.id === world.moverId;
+    const held = moved ? records : await shownBy(device);
+    const its = told.get(person.id) ?? { conflicts: [], unsent: [] };
+    its.conflicts.push(
+      ...dataOf(
+        held.filter(one => !one.lost),
+        'conflict',
+      ).filter(one => one.otherBy === person.id),
+    );
+    its.unsent.push(...(await unsentOn(device)));
+    told.set(person.id, its);
+  }
+  return told;
+}
+
+/** Every change that a device saved stands, was replaced by someone who saw it, or is shown to its author. */
+function nothingLost(world, records, told) {
+  // A record's history keeps what was overwritten, but tells nobody.
+  const standing = JSON.stringify(
+    records.filter(({ table }) => table !== 'file' && table !== 'conflict'),
+    (name, value) => (name === 'edits' ? undefined : value),
+  );
   const replaced = new Set(world.saved.map(({ saw }) => saw));
   const files = new Map(dataOf(records, 'file').map(file => [file.id, file]));
-  for (const { value, isFile, refusable } of world.saved) {
-    const kept = onServer.includes(value) || replaced.has(value);
-    if (!kept && !(refusable && refused.includes(value))) {
-      world.violate(1, `${value} is nowhere`);
+  const shownAsLost = ({ value, by }) => {
+    const { conflicts, unsent } = told.get(by);
+    return JSON.stringify([conflicts.map(one => one.other), unsent]).includes(
+      value,
+    );
+  };
+  for (const { value, isFile, step, by } of world.saved) {
+    const { conflicts, unsent } = told.get(by);
+    const queued = JSON.stringify(unsent).includes(value);
+    const shown = world.saved.some(
+      one => one.value === value && shownAsLost(one),
+    );
+    if (!standing.includes(value) && !replaced.has(value) && !shown) {
+      world.violate(1, `${value} is gone, and its author was not told`);
     }
-    const arrived = files.get(value)?.uploaded;
-    if (isFile && !arrived && !(refusable && refused.includes(value))) {
+    if (isFile && !files.get(value)?.uploaded && !queued) {
       world.violate(1, `the photo ${value} never arrived`);
+    }
+    if (step && !queued && !conflicts.some(one => one.recordId === step.id)) {
+      const defect = dataOf(records, 'defect').find(one => one.id === step.id);
+      const entry = defect?.history.find(one => one.note === value);
+      if (entry?.status !== step.status) {
+        world.violate(
+          1,
+          `the step ${value} to ${step.status} did nothing, and its author was not told`,
+        );
+      }
     }
   }
 }
 
-/** A Fail goes only when somebody who saw it changes it. Otherwise it stands or, once signed over, is kept as a conflict. */
-function failsStand(world, records) {
-  for (const { id, itemId, outcome } of world.outcomes) {
-    const changed = world.outcomes.some(
-      one => one.id === id && one.itemId === itemId && one.saw === 'fail',
+/** An outcome goes only when somebody who saw it changes it, or into a conflict. A Fail goes into one only by being signed over. */
+function outcomesKept(world, records, told) {
+  for (const { id, itemId, outcome, by } of world.outcomes) {
+    const others = world.outcomes.filter(
+      one => one.id === id && one.itemId === itemId,
     );
     const stage = dataOf(records, 'itpStageResult').find(one => one.id === id);
-    const isFail = result =>
-      result.itemId === itemId && result.outcome === 'fail';
+    const isIt = result =>
+      result.itemId === itemId && result.outcome === outcome;
     const flagged = dataOf(records, 'conflict').some(
       ({ recordId, path, other }) =>
         recordId === id &&
-        (other?.results?.some(isFail) ||
-          (path === `results/${itemId}/outcome` && other === 'fail')),
+        (other?.results?.some(isIt) ||
+          (path === `results/${itemId}/outcome` && other === outcome)),
     );
-    const kept = stage?.results.some(isFail) || (stage?.locked && flagged);
-    if (outcome === 'fail' && !changed && !kept) {
-      world.violate(1, `a Fail on ${itemId} of ${id} vanished`);
+    const kept =
+      stage?.results.some(isIt) ||
+      others.some(one => one.saw === outcome) ||
+      told.get(by).unsent.some(row => row.recordId === id) ||
+      (flagged && (outcome !== 'fail' || stage?.locked));
+    if (!kept) {
+      world.violate(1, `a ${outcome} on ${itemId} of ${id} vanished`);
     }
   }
 }
@@ -120,28 +226,56 @@ function signedAsSeen(world, records) {
   }
 }
 
-/** Only the bad items are left, and what a subcontractor lost access to. */
-function onlyBadItemsLeft(world, unsent) {
-  for (const { id, state, lastError, role } of unsent) {
-    const lostAccess =
-      role === 'subcontractor' &&
-      state === 'failed' &&
-      lastError.startsWith('You do not have access');
-    if (world.bad.get(id) !== state && !lostAccess) {
-      world.violate(4, `${id} is still ${state}: ${lastError}`);
+/** Only the bad items are left, and the work of someone who lost access to its record. */
+function onlyBadItemsLeft(world, told) {
+  const left = new Set();
+  for (const [memberId, { unsent }] of told) {
+    const moved = world.counts.accessChange && memberId === world.moverId;
+    for (const { id, state, lastError } of unsent) {
+      left.add(id);
+      const excused =
+        (memberId === world.subcontractorId &&
+          state === 'failed' &&
+          /^(You do not have access|Your role cannot)/.test(lastError)) ||
+        ((moved || mayLackRecords(world)) && !!lastError);
+      if (world.bad.get(id) !== state && !excused) {
+        world.violate(4, `${id} is still ${state}: ${lastError}`);
+      }
     }
   }
   for (const id of world.bad.keys()) {
-    if (!unsent.some(row => row.id === id)) {
+    if (!left.has(id)) {
       world.violate(5, `the bad item ${id} was accepted`);
     }
   }
 }
 
 /** Promises 1, 2, 4 and 5, once the storm has passed and every device has synced. */
-export function checkOutcome(world, records, unsent) {
-  nothingLost(world, records, unsent);
-  failsStand(world, records);
+export async function checkOutcome(world, records) {
+  const told = await toldOf(world, records);
+  nothingLost(world, records, told);
+  outcomesKept(world, records, told);
   signedAsSeen(world, records);
-  onlyBadItemsLeft(world, unsent);
+  onlyBadItemsLeft(world, told);
+}
+
+/** Work that was resent to a restored server makes the very records, history and conflicts that it first did. */
+export function checkReplay(world, before, after) {
+  const work = records =>
+    records
+      .filter(
+        ({ table }) => table === 'conflict' || !SERVER_MADE.includes(table),
+      )
+      .map(({ table, data }) => {
+        const { pdfId, clockSkewMs, firstReceivedAt, receivedAt, ...rest } =
+          data;
+        return {
+          table,
+          data: { ...rest, receivedAt: firstReceivedAt ?? receivedAt },
+        };
+      });
+  const difference = firstDifference(work(after), work(before));
+  if (difference) {
+    world.violate(1, `the restored server ${difference}`);
+  }
 }

@@ -6,7 +6,10 @@ import {
   diaryDayId,
   diaryDayType,
   itpStageResultType,
+  memberType,
   newId,
+  rfiType,
+  sealType,
   stageResultId,
 } from '@site-records/domain';
 import { updateDefect } from '../../app/src/features/defects/application/defects';
@@ -39,8 +42,11 @@ async function stageInHand({ dice, job }, { records }) {
   return { id, itp, stageId, items, seen, itemId, shown };
 }
 
-const keepPhoto = ({ job, photo }, { files }) =>
-  files.keep(job.projectId, 'photo', photo);
+const saved = (world, { account }, ...values) =>
+  world.saved.push(...values.map(one => ({ ...one, by: account.memberId })));
+
+const keepPhoto = ({ job, photo }, { files }, projectId = job.projectId) =>
+  files.keep(projectId, 'photo', photo);
 
 async function someDefect({ dice, defectIds }, { records }) {
   return records.get(defectType, dice.pick(defectIds));
@@ -67,24 +73,28 @@ export const WORK = {
     const day = await dayInHand(world, device);
     const value = world.word();
     await writeOnDay(device, day, { weather: value });
-    world.saved.push({ value, saw: day.weather });
+    saved(world, device, { value, saw: day.weather });
   },
 
   async diaryNote(world, device) {
     const value = world.word();
     await writeOnDay(device, await dayInHand(world, device), { note: value });
-    world.saved.push({ value });
+    saved(world, device, { value });
   },
 
   async delivery(world, device) {
-    const [value, photoId] = [world.word(), await keepPhoto(world, device)];
+    const [value, projectId] = [
+      world.word(),
+      world.dice.pick(world.projectIds),
+    ];
+    const photoId = await keepPhoto(world, device, projectId);
     await device.writer.create(deliveryType, {
-      projectId: world.job.projectId,
+      projectId,
       supplier: value,
       docketPhotoId: photoId,
       receivedAt: device.platform.now().toISOString(),
     });
-    world.saved.push({ value }, { value: photoId, isFile: true });
+    saved(world, device, { value }, { value: photoId, isFile: true });
   },
 
   async itemNote(world, device) {
@@ -95,7 +105,7 @@ export const WORK = {
       await recordResults(device, stage, [
         { itemId: stage.itemId, note: value },
       ]);
-      world.saved.push({ value, saw });
+      saved(world, device, { value, saw });
       saw = value;
     }
   },
@@ -106,7 +116,7 @@ export const WORK = {
     await recordResults(device, stage, [
       { itemId: stage.itemId, photoIds: [value] },
     ]);
-    world.saved.push({ value, isFile: true });
+    saved(world, device, { value, isFile: true });
   },
 
   async outcome(world, device) {
@@ -115,7 +125,8 @@ export const WORK = {
     const outcome = world.dice.pick(['pass', 'fail', 'na']);
     await recordResults(device, stage, [{ itemId, outcome }]);
     if (outcome !== shown?.outcome) {
-      world.outcomes.push({ id, itemId, outcome, saw: shown?.outcome });
+      const by = device.account.memberId;
+      world.outcomes.push({ id, itemId, outcome, by, saw: shown?.outcome });
     }
   },
 
@@ -133,11 +144,12 @@ export const WORK = {
     const signerName = world.word();
     const signature = { signerName, png: world.signature };
     await signStage(device, { ...stage, seen }, signature);
-    world.saved.push({ value: signerName });
+    saved(world, device, { value: signerName });
     world.signed.set(signerName, seen.results);
   },
 
-  async settle(world, { records, writer }) {
+  async settle(world, device) {
+    const { records, writer } = device;
     const open = await records.list(conflictType, { statuses: ['open'] });
     const conflict = open.find(one => one.path === 'weather');
     if (conflict) {
@@ -145,20 +157,20 @@ export const WORK = {
       const restoring = world.dice.chance(0.5);
       await settleConflict(writer, conflict, restoring ? day : undefined);
       if (restoring) {
-        world.saved.push({ value: conflict.other, saw: day.weather });
+        saved(world, device, { value: conflict.other, saw: day.weather });
       }
     }
   },
 
-  async raiseDefect(world, { writer }) {
+  async raiseDefect(world, device) {
     const value = world.word();
-    const id = await writer.create(defectType, {
+    const id = await device.writer.create(defectType, {
       projectId: world.job.projectId,
       title: value,
       assigneeMemberId: world.dice.pick([world.subcontractorId, null]),
     });
     world.defectIds.push(id);
-    world.saved.push({ value });
+    saved(world, device, { value });
   },
 
   async reassign(world, device) {
@@ -175,20 +187,40 @@ export const WORK = {
   async moveDefect(world, device) {
     const defect = await someDefect(world, device);
     if (defect) {
-      const { role } = device.account;
+      const { role } = await device.records.get(
+        memberType,
+        device.account.memberId,
+      );
       const [value, photoId] = [world.word(), await keepPhoto(world, device)];
+      const status = world.dice.pick(defectSteps(defect.status, role));
       await updateDefect(device, defect, {
-        status: world.dice.pick(defectSteps(defect.status, role)),
+        status,
         note: value,
         photoIds: [photoId],
       });
-      // The defect may have been taken from a subcontractor meanwhile.
-      const refusable = role === 'subcontractor';
-      world.saved.push(
-        { value, refusable },
-        { value: photoId, isFile: true, refusable },
+      saved(
+        world,
+        device,
+        { value, step: status && { id: defect.id, status } },
+        { value: photoId, isFile: true },
       );
     }
+  },
+
+  async raiseRfi(world, device) {
+    const value = world.word();
+    await device.writer.create(rfiType, {
+      projectId: world.job.projectId,
+      question: value,
+      requiredBy: '2027-02-01',
+    });
+    saved(world, device, { value });
+  },
+
+  /** After a restore, the PDF may then bring its stage back before its signer does. */
+  async openPdf({ dice }, { records, files }) {
+    const seal = dice.pick(await records.list(sealType));
+    await (seal && files.open(seal.pdfId).catch(() => {}));
   },
 
   invalidItem: (world, device) =>
@@ -227,7 +259,9 @@ const STAFF_WORK = {
   settle: 2,
   raiseDefect: 1,
   reassign: 2,
-  moveDefect: 1,
+  moveDefect: 2,
+  raiseRfi: 1,
+  openPdf: 1,
   invalidItem: 1,
   orphanItem: 1,
 };

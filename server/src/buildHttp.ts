@@ -14,6 +14,7 @@ import { blobRoutes } from './files/blobRoutes';
 import { fileRoutes } from './files/routes';
 import { thumbnailRoutes } from './files/thumbnailRoutes';
 import { handoutRoutes } from './files/handouts';
+import { resentFileRoutes } from './restores/resentFiles';
 import {
   holdUntilTeamConfirmed,
   restoreCodeRoutes,
@@ -43,6 +44,7 @@ const GUARDED_ROUTES: Routes[] = [
   restoreCodeRoutes,
   syncRoutes,
   fileRoutes,
+  resentFileRoutes,
   thumbnailRoutes,
   ...FEATURES.flatMap(feature => feature.routes ?? []),
 ];

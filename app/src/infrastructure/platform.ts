@@ -96,6 +96,8 @@ export interface Platform {
   watchConnection(onChange: () => void): () => void;
   /** Whether someone is looking at the app. */
   isInFront(): boolean;
+  /** Tells this install from any copy of it. It is kept where no backup reaches, and may change between launches. */
+  installId(): Promise<string>;
   /** For the audit trail, such as "Pixel 8, Android 15, app 1.0". */
   deviceLabel(): string;
   /** The server's address, where the platform fixes it. */

@@ -6,7 +6,6 @@ import {
   type RuleContext,
   type ValuesOf,
 } from '../records';
-import { firstReceivedField } from '../restores';
 
 const projectFields = {
   name: field.text('Project name'),
@@ -37,7 +36,10 @@ export const signOffFields = {
   projectAsSigned: field.group('Project as signed', projectFields).sparse(),
   signedBy: field.member('Signed by').optional().serverSet(),
   receivedAt: field.instant('Received by server').optional().serverSet(),
-  firstReceivedAt: firstReceivedField,
+  firstReceivedAt: field
+    .instant('First received, before a restore')
+    .optional()
+    .serverSet(),
   device: field.text('Device').optional().serverSet(),
   clockSkewMs: field.number('Device clock ahead (ms)').optional().serverSet(),
   pdfId: field.file('PDF', 'pdf').optional().serverSet(),
@@ -74,6 +76,7 @@ export async function witnessSignOff<R extends SignOff & { projectId: string }>(
     },
     signedBy: actor.memberId,
     receivedAt: receipt?.at ?? null,
+    firstReceivedAt: receipt?.first?.at ?? null,
     device: receipt?.device ?? null,
     clockSkewMs: receipt?.clockSkewMs ?? null,
   };

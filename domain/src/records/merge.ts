@@ -5,6 +5,8 @@ export interface Stamp {
   seq: number;
   by: string;
   device: string;
+  /** For a resent change, its place on the server that was lost. */
+  first?: { epoch: string; seq: number };
   /** Another device that gave the same value, which this one had not seen. */
   also?: Omit<Stamp, 'also'>;
 }
@@ -36,6 +38,12 @@ export interface Clash {
   restore: Bag | null;
 }
 
+/** Stands in for `baseSeq` where a change was made before a restore, when the server counted differently. */
+export interface ResentOrigin extends Pick<Stamp, 'first'> {
+  saw(stamp: Stamp): boolean;
+  cameBefore(stamp: Stamp): boolean;
+}
+
 export interface MergeOrigin {
   stamp: Stamp;
   /** Null where the sender did not say. */
@@ -43,6 +51,7 @@ export interface MergeOrigin {
   /** The device's time of the change. */
   at: string;
   creating: boolean;
+  resent?: ResentOrigin;
 }
 
 /** One value of a record, as a merge needs to know it. */
@@ -73,18 +82,13 @@ export class Merge {
   /** The stamp of a change that another device made and this one had not seen. */
   unseen(path: string): Stamp | undefined {
     const last = this.stamps[path];
-    const { stamp: own, baseSeq } = this.origin;
+    const { stamp: own, baseSeq, resent } = this.origin;
     return [last, last?.also].find(
       stamp =>
         stamp &&
-        stamp.seq > (baseSeq ?? 0) &&
+        (resent ? !resent.saw(stamp) : stamp.seq > (baseSeq ?? 0)) &&
         (stamp.device !== own.device || stamp.by !== own.by),
     );
-  }
-
-  /** Whether this edit may have overtaken one that came before it. After a restore, devices resend in any order. */
-  get outOfTurn(): boolean {
-    return this.origin.baseSeq === 0 && !this.origin.creating;
   }
 
   touch(path: string): void {
@@ -103,12 +107,11 @@ export class Merge {
         // Ann and Bob, both offline, each give Fail.
         // Bob then changes his to Pass, still not having seen hers.
         // `also` remembers Ann's stamp, so that his Pass meets her Fail as a conflict.
-        const { seq, by, device } = rival;
-        const also = { seq, by, device };
+        const { also: _earlier, ...also } = rival;
         this.stamps[slot.path] = { ...this.origin.stamp, also };
-      } else if (this.outOfTurn) {
+      } else if (this.origin.baseSeq !== null && !this.origin.creating) {
         // Ann sets Fine to Rain, Bob sets it back to Fine, and the server is restored to Fine.
-        // Bob resends first, and his Fine changes nothing.
+        // Bob's arrives first, and changes nothing.
         // The stamp makes Ann's Rain meet it as a conflict, and not replace it unseen.
         this.touch(slot.path);
       }
@@ -117,7 +120,9 @@ export class Merge {
     if (rival && current !== undefined) {
       const mine = { value: incoming, by: this.origin.stamp.by };
       const theirs = { value: current, by: rival.by };
-      const theyHold = slot.holds?.(current) ?? false;
+      const theyHold =
+        slot.holds?.(current) ||
+        (this.origin.resent?.cameBefore(rival) && !slot.holds?.(incoming));
       const [standing, other] = theyHold ? [theirs, mine] : [mine, theirs];
       this.clashes.push({
         reason: 'same_field',

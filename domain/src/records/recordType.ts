@@ -61,6 +61,8 @@ export interface Receipt {
   device: string;
   /** How far the device's clock was ahead of the server's. */
   clockSkewMs: number | null;
+  /** For a change that the server had taken once before: when, and its `issuedNumber`. */
+  first?: { at: string; number?: number };
 }
 
 export interface RuleContext<R> {
@@ -126,6 +128,8 @@ interface Behaviour<R, Patch, Index extends string> {
   partOf?(record: R): string;
   /** Rewrites a shorthand in a payload before it is validated. */
   expand?(payload: Bag, changeId: string, before: R | undefined): Bag;
+  /** A number that the rules gave it, and must give again if it is resent. */
+  issuedNumber?(record: R): number | null;
   /** Whether it is signed, and so never changes again. */
   isLocked?(record: R): boolean;
   /** Whether it refuses edits until it is reopened. */

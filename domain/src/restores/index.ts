@@ -1,2 +1,2 @@
-export * from './resentWork';
+export * from './resent';
 export * from './restoration';

@@ -9,7 +9,6 @@ import {
   type RecordOf,
   type RuleContext,
 } from '../records';
-import { restorationsIn } from '../restores';
 
 export const RFI_STATUSES = {
   open: 'Open',
@@ -21,9 +20,9 @@ export type RfiStatus = keyof typeof RFI_STATUSES;
 
 const fields = {
   projectId: field.project(),
-  /** Null until the server has it. A device's counts only when it resends the RFI after a restore. */
-  number: field.count('Number').optional(),
-  /** The restored server gave this number out again before the first RFI came back. */
+  /** Null until the server has it. */
+  number: field.count('Number').optional().serverSet(),
+  /** The server gave this number out again before the RFI that first had it was resent. */
   duplicateNumber: field.flag('Duplicate number').serverSet(),
   question: field.text('Question', { long: true }),
   requiredBy: field.date('Required by'),
@@ -54,25 +53,16 @@ function statusOf({ status, response }: Rfi, before?: Rfi): RfiStatus {
   return answered ? 'answered' : 'open';
 }
 
-/** The next number or, for an RFI resent after a restore, the one that it was issued with. */
 async function numbered(
   rfi: Rfi,
-  { reader, put }: RuleContext<Rfi>,
+  { reader, receipt, put }: RuleContext<Rfi>,
 ): Promise<Rfi> {
-  const others = await reader.list(rfiType, {
-    projectId: rfi.projectId,
-    withdrawn: 'also',
-  });
-  if (!rfi.number || (await restorationsIn(reader)).length === 0) {
-    const last = others.reduce(
-      (most, one) => Math.max(most, one.number ?? 0),
-      0,
-    );
-    return { ...rfi, number: last + 1 };
-  }
-  const twins = others.filter(other => other.number === rfi.number);
+  const others = await reader.list(rfiType, { projectId: rfi.projectId });
+  const last = others.reduce((most, one) => Math.max(most, one.number ?? 0), 0);
+  const number = receipt?.first?.number ?? last + 1;
+  const twins = others.filter(other => other.number === number);
   twins.forEach(twin => put(rfiType, { ...twin, duplicateNumber: true }));
-  return { ...rfi, duplicateNumber: twins.length > 0 };
+  return { ...rfi, number, duplicateNumber: twins.length > 0 };
 }
 
 // They leave out the number, so that a diary signed offline does not differ once it arrives.
@@ -89,8 +79,7 @@ export const rfiType = defineRecord(fields, {
   writers: STAFF,
   withdrawable: true,
   isClosed: rfi => rfi.status === 'closed',
-  expand: (payload, _changeId, before) =>
-    before ? { ...payload, number: undefined } : payload,
+  issuedNumber: rfi => rfi.number,
   async rules(merged, context): Promise<Rfi> {
     const { before, receipt, at } = context;
     const rfi = receipt && !before ? await numbered(merged, context) : merged;

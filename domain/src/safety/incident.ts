@@ -57,9 +57,6 @@ function mergeStatus(
       ? merge.value(STATUS_SLOT, current, incoming)
       : current;
   }
-  if (merge.outOfTurn && current === 'reported' && incoming === 'closed') {
-    throw refuse.waitingFor('the investigation to begin');
-  }
   merge.touch('status');
   return incoming;
 }

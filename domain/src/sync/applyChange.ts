@@ -16,7 +16,6 @@ import {
   linkedProjects,
   type FileClaim,
 } from './steps/checkLinks';
-import { checkOrder, isRepeat } from './steps/checkOrder';
 import { conflictWrites } from './steps/keepConflicts';
 import {
   followsOwnLateChange,
@@ -53,11 +52,10 @@ export async function applyChange(
   const patch = readPatch(type, change, before);
   const edit: Edit = { ...context, change, type, before, patch };
   checkAccess(edit);
-  checkOrder(edit);
 
   const stamps = server?.stamps ?? {};
   const unchanged = { writes: [], stamps, fileClaims: [] };
-  if (isRepeat(edit)) {
+  if (before && change.op === 'create' && !type.derivedId) {
     return unchanged;
   }
   const late = meetsSignature(edit);

@@ -4,6 +4,7 @@ import type {
   Receipt,
   RecordReader,
   RecordType,
+  ResentOrigin,
   SiteRecord,
   Stamps,
 } from '../records';
@@ -20,6 +21,7 @@ export interface ChangeContext {
     stamps: Stamps;
     seq: number;
     deviceId: string;
+    resent?: ResentOrigin;
     /** Whether the record was taken from the actor after the version that they changed. */
     takenSinceSeen?: boolean;
   };

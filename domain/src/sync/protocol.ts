@@ -1,4 +1,5 @@
 import type { Bag, FileKind, SiteRecord } from '../records';
+import type { ChangeReceipt, Resent } from '../restores';
 import type { Member } from '../team';
 
 /** Sent as the `x-protocol` header, so that a server can tell an app that it is too old. */
@@ -17,13 +18,13 @@ export interface Change {
   at?: string;
   /** How far the device's clock was ahead at its last sync before the change. */
   clockSkewMs?: number;
-  /** Set on a replay of an item that met a signature, which must stand again before it applies. */
-  afterSigning?: boolean;
+  resent?: Resent;
 }
 
 export interface PushRequest {
   items: Change[];
-  device?: { id: string; label: string };
+  /** `answered` is the count in the last reply that the device had under this id, or 0. */
+  device?: { id: string; label: string; answered?: number };
   /** The device's time now, from which the server measures its clock. */
   sentAt?: string;
   /** The server's epoch at the device's last pull. */
@@ -35,10 +36,13 @@ export interface ChangeResult {
   status: number;
   code?: string;
   message?: string;
+  /** For a change that was kept, in a push with an `epoch`. */
+  receipt?: ChangeReceipt;
 }
 
 export interface PushReply {
   results: ChangeResult[];
+  answered?: number;
 }
 
 export interface PullQuery {
@@ -75,6 +79,8 @@ export interface SignInReply {
   member: Member | null;
   /** Tells one server installation from another, whatever its address. */
   installationId: string;
+  /** Set where creating a company takes the code from the server's console. */
+  needsSetupCode?: true;
 }
 
 /** A company that an email is in, or is invited to. */

@@ -10,6 +10,8 @@ export const codeCheckFields = { email, code: field.text('Code') };
 export const newCompanyFields = {
   name: field.text('Company name'),
   displayName: field.text('Your name'),
+  /** For the first company on a server with mail. */
+  setupCode: field.note('Setup code', { long: false }),
 };
 
 export type NewCompany = ValuesOf<typeof newCompanyFields> & {

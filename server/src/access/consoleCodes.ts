@@ -1,4 +1,5 @@
 import { timingSafeEqual } from 'node:crypto';
+import type { ServerContext } from '../context';
 import type { Installation } from '../storage/database/installation';
 
 /** Twelve digits, as `1234 5678 9012`, that only someone at the server's console sees. The same purpose always gives the same code. */
@@ -13,3 +14,14 @@ export function isCode(typed: string, code: string): boolean {
   const [given, wanted] = [digits(typed), digits(code)];
   return given.length === wanted.length && timingSafeEqual(given, wanted);
 }
+
+/** Once codes go by mail, strangers can get them. So there is only one company, which takes the setup code. */
+export const isSignUpClosed = ({ settings }: ServerContext) =>
+  !!settings.smtpUrl && !settings.openSignup;
+
+export const setupCode = ({ installation }: ServerContext) =>
+  consoleCode(installation, 'setup');
+
+export const awaitsFirstCompany = async (context: ServerContext) =>
+  isSignUpClosed(context) &&
+  !(await context.db.selectFrom('companies').select('id').executeTakeFirst());

@@ -7,7 +7,7 @@ export const endSessionsOfRemoved: LedgerWatcher = async (writes, tx) => {
     if (type === memberType && (record as Member).status === 'removed') {
       await tx.trx
         .updateTable('sessions')
-        .set({ expiresAt: new Date(0).toISOString() })
+        .set({ removedAt: new Date().toISOString() })
         .where('companyId', '=', tx.companyId)
         .where('memberId', '=', record.id)
         .execute();

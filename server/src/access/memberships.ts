@@ -9,6 +9,7 @@ import {
   type NewCompany,
 } from '@site-records/domain';
 import type { ServerContext } from '../context';
+import { isCode, isSignUpClosed, setupCode } from './consoleCodes';
 import type { Session } from './sessions';
 
 /** An email's places in companies: active ones before invitations, then oldest first. */
@@ -65,10 +66,11 @@ export function joinCompany(
 
 /** A request that is sent again, because its reply was lost, gets the same company. */
 export function foundCompany(
-  { ledger, installation, settings }: ServerContext,
+  context: ServerContext,
   { email, tokenHash }: Session,
-  { name, displayName, requestId = name }: NewCompany,
+  { name, displayName, setupCode: typed, requestId = name }: NewCompany,
 ): Promise<Member> {
+  const { ledger, installation } = context;
   const companyId = derivedId(installation.id, `${tokenHash} ${requestId}`);
   const memberId = derivedId(companyId, 'founder');
   const head = {
@@ -81,8 +83,7 @@ export function foundCompany(
     if (founder) {
       return founder;
     }
-    // Once codes go by mail, strangers can get them.
-    if (settings.smtpUrl && !settings.openSignup) {
+    if (isSignUpClosed(context)) {
       const other = await tx.trx
         .selectFrom('companies')
         .select('id')
@@ -90,6 +91,9 @@ export function foundCompany(
         .executeTakeFirst();
       if (other) {
         throw refuse.signUpClosed();
+      }
+      if (!isCode(typed, setupCode(context))) {
+        throw refuse.wrongSetupCode();
       }
     }
     const member: Member = {

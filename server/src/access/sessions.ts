@@ -11,6 +11,7 @@ import {
 } from '@site-records/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
+import { awaitsFirstCompany } from './consoleCodes';
 import { currentActor } from './projectAccess';
 
 const LIFETIME_MS = 180 * 24 * 60 * 60_000;
@@ -37,10 +38,11 @@ const hashOf = (token: string) =>
   createHash('sha256').update(token).digest('hex');
 
 export async function openSession(
-  { db, installation }: ServerContext,
+  context: ServerContext,
   email: string,
   member: Member | null,
 ): Promise<SignInReply> {
+  const { db, installation } = context;
   const token = randomBytes(32).toString('base64url');
   await db
     .insertInto('sessions')
@@ -52,7 +54,10 @@ export async function openSession(
       expiresAt: new Date(Date.now() + LIFETIME_MS).toISOString(),
     })
     .execute();
-  return { token, member, installationId: installation.id };
+  const reply = { token, member, installationId: installation.id };
+  return !member && (await awaitsFirstCompany(context))
+    ? { ...reply, needsSetupCode: true }
+    : reply;
 }
 
 /** The row stays, with no token that fits it, for `lastCompanyOf`. */
@@ -101,6 +106,9 @@ async function findSession(
       : null;
   if (member?.status === 'removed') {
     throw refuse.removed();
+  }
+  if (member && row.removedAt) {
+    throw refuse.broughtBack();
   }
   const live = member === null || member?.status === 'active';
   if (!live || expiresAt <= new Date().toISOString()) {

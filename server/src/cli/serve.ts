@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { awaitsFirstCompany, setupCode } from '../access/consoleCodes';
 import { restoreCodes } from '../restores/teamCheck';
 import { readSettings, settingsHelp } from '../settings';
 import { startServer } from '../startServer';
@@ -23,6 +24,11 @@ export const serveCommand = ({ assetsDir }: PackageParts) =>
       if (!settings.smtpUrl) {
         console.log(
           'Sign-in codes will appear here, since SMTP_URL is not set.',
+        );
+      }
+      if (await awaitsFirstCompany(server.context)) {
+        console.log(
+          `Setup code, to create the first company: ${setupCode(server.context)}`,
         );
       }
       printRestoreCodes(await restoreCodes(server.context));

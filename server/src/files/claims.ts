@@ -3,7 +3,6 @@ import {
   claimFits,
   fileType,
   refuse,
-  restorationType,
   type FileClaim,
   type SiteFile,
 } from '@site-records/domain';
@@ -39,10 +38,6 @@ async function checkUnclaimed(
   }
 }
 
-/** After a restore, devices replay in any order, so the first to name a file may not be the one that holds it. */
-const wasRestored = async (tx: LedgerTransaction) =>
-  (await tx.list(restorationType)).length > 0;
-
 /** Whether a record of this member's is waiting for the file. */
 export async function isClaimedBy(
   { trx, companyId }: LedgerTransaction,
@@ -61,12 +56,13 @@ export async function isClaimedBy(
 export async function noteFileClaims(
   tx: LedgerTransaction,
   claims: readonly FileClaim[],
+  seq = tx.firstSeq,
 ): Promise<void> {
-  const { trx, companyId, firstSeq: seq } = tx;
+  const { trx, companyId } = tx;
   const awaited: NotedClaim[] = [];
   for (const claim of claims) {
     if (!(await tx.get(fileType, claim.id))) {
-      if (claim.ownOnly && !(await wasRestored(tx))) {
+      if (claim.ownOnly) {
         await checkUnclaimed(tx, claim);
       }
       awaited.push({ ...claim, seq });
@@ -98,17 +94,12 @@ export async function settleFileClaims(
       .returning('claim')
       .execute(),
   );
-  if (claims.some(claim => !claimFits(claim, file))) {
+  const firsts = claims.filter(({ seq }) => seq === claims[0]?.seq);
+  const namedFirst = firsts.some(claim => claim.claimedBy === file.createdBy);
+  if (
+    claims.length > 0 &&
+    !(namedFirst && claims.every(claim => claimFits(claim, file)))
+  ) {
     throw misfit();
-  }
-  const place = claims.findIndex(claim => claim.claimedBy === file.createdBy);
-  if (claims.length === 0 || place === 0) {
-    return;
-  }
-  if (!(await wasRestored(tx))) {
-    throw misfit();
-  }
-  if (place < 0) {
-    throw refuse.waitingFor('the record that this file belongs to');
   }
 }

@@ -5,15 +5,16 @@ import {
   objectSchema,
   refuse,
   type FileAnnouncement,
+  type SiteFile,
 } from '@site-records/domain';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import Joi from 'joi';
 import { actorIn } from '../access/sessions';
 import type { ServerContext } from '../context';
 import { blobLink } from './blobRoutes';
 import { announceFile, completeFile, visibleFile } from './fileRecords';
 
-const body = objectSchema(fileType.fields).keys({
+export const announcementSchema = objectSchema(fileType.fields).keys({
   id: idSchema.required(),
   createdAt: instantSchema,
 });
@@ -22,16 +23,22 @@ const byId = { schema: { params: Joi.object({ id: idSchema }) } };
 
 type ById = { Params: { id: string } };
 
+export const uploadReply = (
+  context: ServerContext,
+  request: FastifyRequest,
+  file: SiteFile,
+) => ({
+  uploadUrl: blobLink(context, request, 'upload', file),
+  uploaded: file.uploaded,
+});
+
 export function fileRoutes(guarded: FastifyInstance, context: ServerContext) {
   guarded.post<{ Body: FileAnnouncement }>(
     '/files',
-    { schema: { body } },
+    { schema: { body: announcementSchema } },
     async request => {
       const file = await announceFile(context, actorIn(request), request.body);
-      return {
-        uploadUrl: blobLink(context, request, 'upload', file),
-        uploaded: file.uploaded,
-      };
+      return uploadReply(context, request, file);
     },
   );
 

@@ -2,8 +2,6 @@ import {
   chunked,
   fileType,
   missingPhotosType,
-  restorationsIn,
-  sealType,
   type MissingPhotos,
   type SiteFile,
 } from '@site-records/domain';
@@ -34,13 +32,6 @@ export const queueJobs =
       ...uploaded.map(file => file.id),
       ...jobs.map(job => job.recordId),
     ];
-    // After a restore, a PDF that a device uploads may be one that this server sealed.
-    const fromDevice = of(table => table === sealType.table).length === 0;
-    for (const { id, kind, projectId } of fromDevice ? uploaded : []) {
-      if (kind === 'pdf' && (await restorationsIn(tx)).length > 0) {
-        jobs.push({ recordId: id, tableName: fileType.table, projectId });
-      }
-    }
     const fresh = { companyId, dueAt, failures: 0, damagedIds: '[]' };
     for (const some of chunked(jobs)) {
       await trx

@@ -61,7 +61,12 @@ async function signAgain(
       reader: tx,
       at: record.signedAt ?? record.createdAt,
       server: {
-        receipt: { at: seal.sealedAt, device: '', clockSkewMs },
+        receipt: {
+          at: seal.sealedAt,
+          device: '',
+          clockSkewMs,
+          first: { at: record.receivedAt ?? seal.sealedAt },
+        },
         stamps: Object.fromEntries(stamps),
         seq: tx.firstSeq,
         deviceId: seal.id,

@@ -5,12 +5,13 @@ import {
   latestNow,
   refuseDatesAhead,
   type Actor,
+  type AppliedChange,
   type Change,
   type Receipt,
-  type Refusal,
 } from '@site-records/domain';
 import { findShare } from '../access/shares';
 import { noteFileClaims } from '../files/claims';
+import { applyResent, type Resending } from '../restores/resentWork';
 import type { LedgerTransaction } from '../storage/ledger';
 import { refuseErasedWork } from './erasedWork';
 import { deviceTimeOf } from './readChange';
@@ -20,6 +21,8 @@ export interface ItemOrigin {
   deviceId: string;
   at: string;
   receipt: Receipt;
+  /** Set where the push brings work from before a restore. */
+  resending?: Resending;
 }
 
 async function takenSinceSeen(
@@ -32,16 +35,16 @@ async function takenSinceSeen(
   return !!share && !share.held && baseSeq < share.seq;
 }
 
-/** Applies one item, and returns the refusal if it lost and was kept as a conflict. */
+/** Applies one item, or throws its refusal. */
 export async function applyItem(
   tx: LedgerTransaction,
   change: Change,
-  { actor, deviceId, at, receipt }: ItemOrigin,
-): Promise<Refusal | undefined> {
+  { actor, deviceId, at, receipt, resending }: ItemOrigin,
+): Promise<AppliedChange> {
   await refuseErasedWork(tx, change, actor);
   const { table, recordId } = change;
   const type = findRecordType(table);
-  const applied = await applyChange(change, {
+  const context = {
     actor,
     reader: tx,
     at,
@@ -52,7 +55,10 @@ export async function applyItem(
       deviceId,
       takenSinceSeen: await takenSinceSeen(tx, actor, change),
     },
-  });
+  };
+  const applied = await (resending
+    ? applyResent(resending, change, context)
+    : applyChange(change, context));
   if (type && !deviceTimeOf(change)) {
     const before = await tx.get(type, recordId);
     refuseDatesAhead(type.fields, change.payload, latestNow(at), before);
@@ -60,5 +66,5 @@ export async function applyItem(
   await noteFileClaims(tx, applied.fileClaims);
   applied.writes.forEach(write => tx.put(write.type, write.record));
   tx.putStamps(table, recordId, applied.stamps);
-  return applied.lost;
+  return applied;
 }

@@ -5,6 +5,7 @@ import {
   type Actor,
   type Change,
   type ChangeResult,
+  type PushRequest,
 } from '@site-records/domain';
 import { insertMany } from '../storage/database/insertMany';
 import type { Tables } from '../storage/database/schema';
@@ -12,7 +13,11 @@ import type { ServerContext } from '../context';
 import { isFullDisk } from '../http/errors';
 import type { LedgerTransaction } from '../storage/ledger';
 import { logFault } from '../logFault';
+import { ReceiptWriter } from '../restores/receipts';
+import { resendingIn } from '../restores/resentWork';
+import type { Installation } from '../storage/database/installation';
 import { applyItem } from './applyItem';
+import { countAnswers } from './deviceCounts';
 import { deviceTimeOf, readChange } from './readChange';
 
 /** An item as it came. Only its id has been checked, so that a bad item fails alone. */
@@ -20,9 +25,12 @@ export type RawItem = { id: string; recordId?: unknown };
 
 export interface Sender {
   actor: Actor;
-  device: { id: string; label: string };
+  /** Its `answered` is brought up to date as items are saved. */
+  device: Required<PushRequest>['device'];
   /** How far its clock is ahead now, if it said. */
   clockSkewMs: number | null;
+  /** Set for a sender that would resend its work after a restore. */
+  receiptsFrom?: Installation;
 }
 
 const WAITING = 424;
@@ -80,7 +88,7 @@ export async function applyInOrder(
   sender: Sender,
   held = new Set<unknown>(),
 ): Promise<ChangeResult[]> {
-  const { actor } = sender;
+  const { actor, receiptsFrom } = sender;
   const { companyId, memberId } = actor;
   const answers = await earlierAnswers(tx, memberId, items);
   const changes = new Map(items.map(item => [item, readChange(item)]));
@@ -93,6 +101,13 @@ export async function applyInOrder(
       some.map(change => change.recordId),
     );
   }
+
+  const repeats = valid.filter(one => !one.resent && answers.has(one.id));
+  const resending =
+    receiptsFrom && (await resendingIn(tx, receiptsFrom, valid, answers));
+  const receipts =
+    receiptsFrom && new ReceiptWriter(tx, receiptsFrom, memberId);
+  await receipts?.prefetch(valid.map(change => change.recordId));
 
   const receivedAt = new Date().toISOString();
   const log: Tables['changes'][] = [];
@@ -109,11 +124,19 @@ export async function applyInOrder(
     const clockSkewMs = worseSkew(change.clockSkewMs, sender.clockSkewMs);
     const device = sender.device.label;
     const receipt = { at: receivedAt, device, clockSkewMs };
-    const origin = { actor, deviceId: sender.device.id, at, receipt };
-    const result = resultOf(
-      id,
-      await applyItem(tx, change, origin).catch(onlyRefusal),
-    );
+    const deviceId = sender.device.id;
+    const origin = { actor, deviceId, at, receipt, resending };
+    const applied = await applyItem(tx, change, origin).catch(onlyRefusal);
+    const result =
+      applied instanceof Refusal
+        ? resultOf(id, applied)
+        : {
+            ...resultOf(id, applied.lost),
+            receipt: await receipts?.issue(change, applied, {
+              at: receivedAt,
+              device: deviceId,
+            }),
+          };
     if (result.status === WAITING) {
       held.add(recordId);
       return result;
@@ -146,6 +169,8 @@ export async function applyInOrder(
           : await answer(change)),
     );
   }
+  await countAnswers(tx, memberId, sender.device, repeats.length, log.length);
+  await receipts?.save();
   const { trx } = tx;
   await insertMany(trx, log, rows => trx.insertInto('changes').values(rows));
   return results;
@@ -173,7 +198,10 @@ export async function pushItems(
     holding.forEach(recordId => held.add(recordId));
     return results;
   } catch (error) {
-    if (isFullDisk(error)) {
+    if (
+      isFullDisk(error) ||
+      (error instanceof Refusal && error.code === 'device_copied')
+    ) {
       throw error;
     }
     if (items.length > 1) {

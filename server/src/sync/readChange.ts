@@ -1,6 +1,7 @@
 import {
   isId,
   isInstant,
+  LIMITS,
   refuse,
   storedInstant,
   type Change,
@@ -14,6 +15,36 @@ const ajv = new Ajv({
 
 const uuid = { type: 'string', format: 'lower-case UUID' };
 const instant = { type: 'string', format: 'ISO 8601 with an offset' };
+
+const key = { type: 'string', maxLength: 100 };
+const count = { type: 'integer', minimum: 0, maximum: 2 ** 31 - 1 };
+
+const objectOf = (required: string[], properties: object) => ({
+  type: 'object',
+  required,
+  additionalProperties: false,
+  properties,
+});
+
+const resent = objectOf(['epoch'], {
+  epoch: key,
+  ledTo: instant,
+  receipt: objectOf(['epoch', 'seq', 'at'], {
+    epoch: key,
+    seq: count,
+    at: instant,
+    device: { type: 'string' },
+    after: {
+      type: 'array',
+      maxItems: LIMITS.pushItems,
+      items: objectOf(['id', 'by'], { id: uuid, by: uuid }),
+    },
+    afterSigning: { type: 'boolean' },
+    afterStep: instant,
+    number: count,
+    mac: key,
+  }),
+});
 
 // No form shares this schema, and Joi would spend an eighth of a push on it. The payload is checked by its record type.
 const isChange = ajv.compile<Change>({
@@ -33,7 +64,7 @@ const isChange = ajv.compile<Change>({
       minimum: Number.MIN_SAFE_INTEGER,
       maximum: Number.MAX_SAFE_INTEGER,
     },
-    afterSigning: { type: 'boolean' },
+    resent,
   },
 });
 

@@ -13,7 +13,7 @@ import Joi from 'joi';
 import { actorIn } from '../access/sessions';
 import type { ServerContext } from '../context';
 import { pullPage } from './pull';
-import { pushItems, type RawItem } from './push';
+import { pushItems, type RawItem, type Sender } from './push';
 import { hasId } from './readChange';
 
 const pushBody = Joi.object({
@@ -28,6 +28,7 @@ const pushBody = Joi.object({
   device: Joi.object({
     id: keySchema.required(),
     label: textSchema.max(200).required(),
+    answered: Joi.number().integer().min(0),
   }),
   sentAt: instantSchema,
   epoch: keySchema,
@@ -49,15 +50,17 @@ export function syncRoutes(guarded: FastifyInstance, context: ServerContext) {
       if (epoch && epoch !== context.installation.epoch) {
         throw refuse.restored();
       }
-      const sender = {
+      const sender: Sender = {
         actor,
         device: device ?? {
           id: request.session.tokenHash.slice(0, 16),
           label: 'API client',
         },
         clockSkewMs: sentAt ? Date.parse(sentAt) - Date.now() : null,
+        receiptsFrom: epoch ? context.installation : undefined,
       };
-      return { results: await pushItems(context, items, sender) };
+      const results = await pushItems(context, items, sender);
+      return { results, answered: sender.device.answered };
     },
   );
 

@@ -73,9 +73,9 @@ export function apiClient(url, session = {}) {
       return (await client.all(table)).find(record => record.id === id);
     },
 
-    announce(projectId, kind, bytes, id = randomUUID()) {
+    announce(projectId, kind, bytes, id = randomUUID(), path = '/files') {
       const sha256 = createHash('sha256').update(bytes).digest('hex');
-      return client.post('/files', {
+      return client.post(path, {
         id,
         projectId,
         kind,

@@ -1,7 +1,10 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { memberType } from '@site-records/domain';
 import { admitByCode } from '../access/admission';
+import { backUp } from '../backup/backUp';
+import { restore } from '../backup/restore';
 import { readSettings } from '../settings';
 import { startServer } from '../startServer';
 import { apiClient } from './apiClient';
@@ -12,15 +15,12 @@ export const DIST = join(__dirname, '../../../dist');
 /** The real server on a free loopback port and a temp folder. Sign-in codes land in `codes`. */
 export async function testServer(env = {}, extend) {
   const dataDir = mkdtempSync(join(tmpdir(), 'site-records-test-'));
-  const codes = new Map();
+  const [codes, backups] = [new Map(), []];
   const storage = globalThis.ON_SHARED_STORAGE ? await sharedStorage() : {};
+  const settingsFor = port =>
+    readSettings({ PORT: port, DATA_DIR: dataDir, ...storage, ...env });
   const start = port => {
-    const settings = readSettings({
-      PORT: port,
-      DATA_DIR: dataDir,
-      ...storage,
-      ...env,
-    });
+    const settings = settingsFor(port);
     const admission = admitByCode(settings);
     if (!settings.smtpUrl) {
       admission.deliverCode = async (email, code) =>
@@ -41,10 +41,43 @@ export async function testServer(env = {}, extend) {
     );
   }
 
+  /** Gives a function that loses the server, restores that backup and returns the restore codes. */
+  async function backUpAgainstLoss() {
+    const settings = settingsFor(new URL(url).port);
+    const folder = mkdtempSync(`${dataDir}-backup-`);
+    backups.push(folder);
+    await backUp(settings, folder);
+    return async () => {
+      await running.stop();
+      rmSync(dataDir, { recursive: true });
+      const restored = await restore(settings, folder);
+      running = await start(new URL(url).port);
+      return restored.codes;
+    };
+  }
+
+  /** Does for each restored company what its admin would. */
+  async function confirmTeams(restored) {
+    for (const { companyId, code } of restored) {
+      const team = await running.context.ledger
+        .read(companyId)
+        .list(memberType);
+      const admin = await signIn(team.find(one => one.role === 'admin').email);
+      await admin.post('/restore/code', { code });
+      const { id } = (await admin.all('restoration')).find(
+        one => one.status === 'waiting',
+      );
+      await admin.update('restoration', id, { status: 'confirmed' });
+    }
+  }
+
   return {
     url,
     dataDir,
     codes,
+    codeFor: email => codes.get(email),
+    backUp: backUpAgainstLoss,
+    confirmTeams,
     signIn,
     get context() {
       return running.context;
@@ -76,7 +109,7 @@ export async function testServer(env = {}, extend) {
     },
     async stop() {
       await running.stop();
-      rmSync(dataDir, { recursive: true });
+      [dataDir, ...backups].forEach(one => rmSync(one, { recursive: true }));
     },
   };
 }

@@ -92,8 +92,11 @@ export const outboxItems = sqliteTable(
     baseSeq: integer().notNull(),
     at: text().notNull(),
     clockSkewMs: integer(),
-    /** It met a signature. If it is ever replayed, it must meet that signature again. */
-    afterSigning: integer({ mode: 'boolean' }).notNull().default(false),
+    /** The server's receipt, as JSON. */
+    receipt: text(),
+    /** These two are the `epoch` and `ledTo` of a change that was made before a restore. */
+    resentFrom: text(),
+    ledTo: text(),
     /** `sent` is acknowledged but not yet pulled back; `failed` was refused for good. */
     state: text({ enum: ['pending', 'sent', 'done', 'failed'] }).notNull(),
     ...tries(),
@@ -115,6 +118,8 @@ export const ownFiles = sqliteTable(
     sha256: text().notNull(),
     createdAt: text().notNull(),
     state: text({ enum: ['draft', 'pending', 'uploaded', 'failed'] }).notNull(),
+    /** It was made before a restore. */
+    resent: integer({ mode: 'boolean' }).notNull().default(false),
     ...tries(),
   },
   row => [index('filesByState').on(row.state, row.doneAt)],

@@ -7,3 +7,6 @@ export const deviceLabel = (): string =>
   `Browser (${system() ?? 'unknown system'}), app ${expo.version}`;
 
 export const fixedServerUrl: string | null = window.location.origin;
+
+/** A copy of a browser's profile holds all of its storage, so only the server can tell the two apart. */
+export const installId = async () => 'browser';

@@ -4,7 +4,7 @@ import { photoPicker } from '../camera/photoPicker';
 import { openSqlite } from '../database/openSqlite';
 import { watchConnection } from '../device/connection';
 import { eraseStorage } from '../device/eraseStorage';
-import { deviceLabel, fixedServerUrl } from '../device/identity';
+import { deviceLabel, fixedServerUrl, installId } from '../device/identity';
 import { secretStore } from '../device/secretStore';
 import { documentPicker } from '../files/documentPicker';
 import { openFileStorage } from '../files/fileStorage';
@@ -25,6 +25,7 @@ export const appPlatform: Platform = {
   startArchive,
   watchConnection,
   isInFront: () => AppState.currentState !== 'background',
+  installId,
   deviceLabel,
   serverUrl: fixedServerUrl,
   fetch: (url, init) => fetch(url, init),

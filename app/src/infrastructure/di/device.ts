@@ -1,12 +1,11 @@
 import 'reflect-metadata';
-import { derivedId, newId, type MemberActor } from '@site-records/domain';
+import { derivedId, type MemberActor } from '@site-records/domain';
 import {
   container as root,
   instanceCachingFactory,
   type InjectionToken,
 } from 'tsyringe';
 import { ServerApi } from '../api/serverApi';
-import { readSetting, writeSetting } from '../database/settings';
 import { LocalDatabase } from '../database/localDatabase';
 import { migrateDevice } from '../database/migrate';
 import { FileService } from '../files/fileService';
@@ -48,17 +47,6 @@ export interface Device extends Readonly<Services> {
 const tokenOf = <Name extends keyof Services>(name: Name) =>
   name as InjectionToken<Services[Name]>;
 
-function deviceIdOf(db: LocalDatabase): Promise<string> {
-  return db.write(async tx => {
-    const known = await readSetting<string>(tx.sql, 'deviceId');
-    const id = known ?? newId();
-    if (!known) {
-      await writeSetting(tx, 'deviceId', id);
-    }
-    return id;
-  });
-}
-
 export const storageNameOf = ({ installationId, memberId }: SignedIn) =>
   derivedId(installationId, memberId);
 
@@ -71,7 +59,7 @@ export async function openDevice(
   const db = new LocalDatabase(await platform.openSqlite(storageName));
   await migrateDevice(db);
   await reindexDevice(db);
-  const deviceId = await deviceIdOf(db);
+  const installId = await platform.installId();
   const storage = await platform.openFileStorage(storageName);
 
   const container = root.createChildContainer();
@@ -94,7 +82,7 @@ export async function openDevice(
         db,
         storage,
         platform,
-        deviceId,
+        installId,
         actor: account,
         api: get('api'),
         files: get('files'),

@@ -1,59 +1,74 @@
-import { conflictType, rfiType, type Bag } from '@site-records/domain';
-import { and, eq, inArray, like, not, or, sql, type SQL } from 'drizzle-orm';
+import { conflictType, restorationType } from '@site-records/domain';
+import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
 import type { Transaction } from '../database/localDatabase';
-import { outboxItems, recordRows } from '../database/schema';
-import { LocalRecords } from '../records/localRecords';
-import { itemsOf, settlementsOf, stepsIn, type HeldStep } from './heldSteps';
+import { outboxItems, ownFiles, recordRows } from '../database/schema';
+import { readSetting, writeSetting } from '../database/settings';
+import type { FileStorage } from '../platform';
+import { settleLostConflicts, settleLostFiles } from './lostByServer';
+import { NOT_YET_TRIED } from './outbox';
 
-const addToPayloads = (tx: Transaction, which: SQL | undefined, values: Bag) =>
-  tx.sql
-    .update(outboxItems)
-    .set({
-      payload: sql`json_patch(${outboxItems.payload}, ${JSON.stringify(values)})`,
-    })
-    .where(which);
+export const EPOCH_SETTING = 'epoch';
 
-/** The signature if it was made here, and the steps that led to it, unless one of them may be in a conflict. */
-async function signedWork(tx: Transaction, signed: Bag) {
-  const { payload, state, afterSigning } = outboxItems;
-  const contested = await new LocalRecords(tx.sql).count(conflictType, {
-    by: { recordId: String(signed.id) },
-  });
-  return or(
-    like(payload, `%${signed.signatureImageId}%`),
-    contested
-      ? undefined
-      : and(inArray(state, ['sent', 'done']), not(afterSigning)),
+/** Set from when a restore is noticed until all of the restored server's records are here. */
+const RESTORING_SETTING = 'restoring';
+
+const acknowledged = inArray(outboxItems.state, ['sent', 'done']);
+
+/** A sealed PDF may bring its signed record back first. The changes that this member had in it then have nothing to add. */
+const noteWhatLedToSignatures = (tx: Transaction, memberId: string) =>
+  tx.sql.run(
+    sql`update outbox
+      set ledTo = coalesce(server ->> 'firstReceivedAt', server ->> 'receivedAt')
+      from records
+      where records.tableName = outbox.tableName and records.id = recordId
+        and ${acknowledged} and lastError is null and server ->> 'locked'
+        and recordId not in (
+          select server ->> 'recordId' from records
+          where tableName = ${conflictType.table} and server ->> 'otherBy' = ${memberId}
+        )`,
   );
+
+/** After a restore, queues again all that the server had acknowledged, under the original ids. Says whether it did. */
+export async function noteEpoch(
+  tx: Transaction,
+  epoch: string,
+  memberId: string,
+): Promise<boolean> {
+  const known = await readSetting<string>(tx.sql, EPOCH_SETTING);
+  if (known === epoch) {
+    return false;
+  }
+  await writeSetting(tx, EPOCH_SETTING, epoch);
+  if (known === null) {
+    return false;
+  }
+  await writeSetting(tx, RESTORING_SETTING, true);
+  await noteWhatLedToSignatures(tx, memberId);
+  // Confirming the team after an earlier restore says nothing of this one.
+  await tx.sql
+    .delete(outboxItems)
+    .where(eq(outboxItems.table, restorationType.table));
+  // The old epoch's counts say nothing of what the restored server has since been sent.
+  await tx.sql.update(recordRows).set({ seq: 0 });
+  await tx.sql
+    .update(outboxItems)
+    .set({ resentFrom: known })
+    .where(isNull(outboxItems.resentFrom));
+  await tx.sql.update(outboxItems).set(NOT_YET_TRIED).where(acknowledged);
+  await tx.sql
+    .update(ownFiles)
+    .set({ ...NOT_YET_TRIED, resent: true })
+    .where(and(ne(ownFiles.state, 'draft'), ne(ownFiles.state, 'failed')));
+  tx.changed.add('outbox').add('files');
+  return true;
 }
 
-/** Adds to the outbox what only the lost server knew: each RFI's number, and when it received each signature. Returns the steps to hold. */
-export async function noteWhatWasIssued(tx: Transaction): Promise<HeldStep[]> {
-  const steps: HeldStep[] = [];
-  const { table, recordId } = outboxItems;
-  const changed = await tx.sql
-    .selectDistinct({ table, recordId })
-    .from(outboxItems);
-  for (const one of changed) {
-    const [row] = await tx.sql
-      .select({ server: recordRows.server })
-      .from(recordRows)
-      .where(
-        and(eq(recordRows.table, one.table), eq(recordRows.id, one.recordId)),
-      );
-    const held = JSON.parse(row?.server ?? '{}') as Bag;
-    const its = itemsOf(one);
-    if (one.table === rfiType.table && held.number) {
-      await addToPayloads(tx, its, { number: held.number });
-    } else if (held.locked && held.receivedAt) {
-      await addToPayloads(tx, and(its, await signedWork(tx, held)), {
-        firstReceivedAt: held.firstReceivedAt ?? held.receivedAt,
-      });
-    } else if (one.table === conflictType.table) {
-      steps.push(...(await settlementsOf(tx, one)));
-    } else if (held.history) {
-      steps.push(...(await stepsIn(tx, one, held)));
-    }
+/** Call it as a pull ends. After a restore, the records that still have no seq are those that the server lacks. */
+export async function finishRestore(tx: Transaction, storage: FileStorage) {
+  if (await readSetting<boolean>(tx.sql, RESTORING_SETTING)) {
+    await settleLostFiles(tx, storage);
+    await settleLostConflicts(tx);
+    await writeSetting(tx, RESTORING_SETTING, null);
+    tx.changed.add('files');
   }
-  return steps;
 }

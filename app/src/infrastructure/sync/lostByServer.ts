@@ -67,6 +67,7 @@ export async function settleLostFiles(
           size,
           sha256,
           createdAt,
+          resent: true,
           ...NOT_YET_TRIED,
         })
         .onConflictDoUpdate({ target: ownFiles.id, set: { attempts: 0 } });

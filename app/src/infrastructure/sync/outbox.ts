@@ -21,7 +21,13 @@ export function changeOf(row: OutboxRow): Change {
     at,
     payload: JSON.parse(row.payload),
     clockSkewMs: row.clockSkewMs ?? undefined,
-    afterSigning: row.afterSigning || undefined,
+    resent: row.resentFrom
+      ? {
+          epoch: row.resentFrom,
+          receipt: row.receipt ? JSON.parse(row.receipt) : undefined,
+          ledTo: row.ledTo ?? undefined,
+        }
+      : undefined,
   };
 }
 

@@ -9,12 +9,8 @@ import { followEarlierInvitations } from './doubleInvitations';
 import { forgetRemoved } from './forgetRemoved';
 import { newAssignments } from './newAssignments';
 import { countChangedHere, reapplyOutbox } from './reapplyOutbox';
-import {
-  finishRestore,
-  finishSentItems,
-  noteEpoch,
-  pruneAcknowledged,
-} from './replay';
+import { finishSentItems, pruneAcknowledged } from './acknowledged';
+import { finishRestore, noteEpoch } from './afterRestore';
 import type { SyncParts } from './syncParts';
 
 export const CURSOR_SETTING = 'cursor';
@@ -52,12 +48,12 @@ async function savePage(
   const news =
     caughtUp && (await newAssignments(tx, page.records, actor.memberId));
   const changedHere = await countChangedHere(tx);
-  const restored = await noteEpoch(tx, page.epoch);
+  const restored = await noteEpoch(tx, page.epoch, actor.memberId);
   await forgetRemoved(tx, page, storage);
   await saveServerRows(tx, page.records);
   await forgetErasedProjects(tx, page.records, storage);
   if (!page.more) {
-    await finishRestore(tx, serverNow, storage);
+    await finishRestore(tx, storage);
   }
   const finished = !page.more && (await finishSentItems(tx, serverNow));
   if (moved) {

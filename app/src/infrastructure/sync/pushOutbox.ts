@@ -2,20 +2,27 @@ import {
   grouped,
   LIMITS,
   MEGABYTE,
+  Refusal,
   type ChangeResult,
   type PushReply,
   type PushRequest,
 } from '@site-records/domain';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { messageOf } from '../api/serverApi';
-import { among } from '../database/among';
+import { among, listed } from '../database/among';
 import { readSetting } from '../database/settings';
 import type { Transaction } from '../database/localDatabase';
 import { outboxItems } from '../database/schema';
+import {
+  deviceIdOf,
+  identityIn,
+  noteAnswered,
+  renewIdentity,
+} from './deviceIdentity';
 import { refusalNews } from './notifier';
 import { changeOf, putOff, type OutboxRow } from './outbox';
 import { reapplyOutbox } from './reapplyOutbox';
-import { EPOCH_SETTING } from './replay';
+import { EPOCH_SETTING } from './afterRestore';
 import type { SyncParts } from './syncParts';
 
 /** Well under the server's limit, so that a push gets through a weak signal. */
@@ -29,14 +36,52 @@ const these = (rows: readonly Pick<OutboxRow, 'position'>[]) =>
 
 /** An item's columns once the server has answered it. */
 function afterAnswer(row: OutboxRow, answer: ChangeResult, now: Date) {
-  const { status, code, message: lastError = null } = answer;
+  const { status, message: lastError = null } = answer;
   if (status === 200 || status === 409) {
-    const afterSigning = code === 'already_signed';
-    return { state: 'sent', lastError, afterSigning } as const;
+    return { state: 'sent', lastError } as const;
   }
   return status === 424 || status >= 500
     ? ({ state: 'pending', lastError, ...putOff(row, now) } as const)
     : ({ state: 'failed', lastError } as const);
+}
+
+async function send(
+  parts: SyncParts,
+  batch: OutboxRow[],
+  identify = identityIn,
+): Promise<PushReply> {
+  const { db, api, platform, installId } = parts;
+  const identity = await db.write(identify);
+  const request: PushRequest = {
+    items: batch.map(changeOf),
+    device: {
+      id: deviceIdOf(identity, installId),
+      label: platform.deviceLabel(),
+      answered: identity.answered,
+    },
+    sentAt: platform.now().toISOString(),
+    epoch: (await readSetting<string>(db.sql, EPOCH_SETTING)) ?? undefined,
+  };
+  try {
+    return await api.post<PushReply>('/sync/push', request, 'results');
+  } catch (error) {
+    const copied = error instanceof Refusal && error.code === 'device_copied';
+    if (copied && identify !== renewIdentity) {
+      return send(parts, batch, renewIdentity);
+    }
+    throw error;
+  }
+}
+
+/** One statement for the whole batch, since each receipt differs. */
+function keepReceipts(tx: Transaction, results: readonly ChangeResult[]) {
+  const pairs = results.flatMap(({ id, receipt }) =>
+    receipt ? [[id, JSON.stringify(receipt)]] : [],
+  );
+  return tx.sql.run(
+    sql`update outbox set receipt = given.value ->> 1
+      from ${listed(pairs)} as given where outbox.id = given.value ->> 0`,
+  );
 }
 
 /** Sends one batch, and returns the rows that are still waiting. */
@@ -44,23 +89,17 @@ async function pushBatch(
   parts: SyncParts,
   batch: OutboxRow[],
 ): Promise<OutboxRow[]> {
-  const { db, api, platform, actor, deviceId, notifier } = parts;
-  const request: PushRequest = {
-    items: batch.map(changeOf),
-    device: { id: deviceId, label: platform.deviceLabel() },
-    sentAt: platform.now().toISOString(),
-    epoch: (await readSetting<string>(db.sql, EPOCH_SETTING)) ?? undefined,
-  };
-  const { results } = await api
-    .post<PushReply>('/sync/push', request, 'results')
-    .catch(async (error: unknown) => {
+  const { db, platform, actor, notifier } = parts;
+  const { results, answered: count } = await send(parts, batch).catch(
+    async (error: unknown) => {
       await db.write(async tx => {
         const lastError = messageOf(error);
         await tx.sql.update(outboxItems).set({ lastError }).where(these(batch));
         tx.changed.add('outbox');
       });
       throw error;
-    });
+    },
+  );
   // Only a result that names an item acknowledges it.
   const answers = new Map(results.map(result => [result.id, result]));
   const now = platform.now();
@@ -77,6 +116,10 @@ async function pushBatch(
     for (const [next, rows] of alike) {
       await tx.sql.update(outboxItems).set(JSON.parse(next)).where(these(rows));
     }
+    await keepReceipts(tx, results);
+    if (count !== undefined && answered.length > 0) {
+      await noteAnswered(tx, count);
+    }
     tx.changed.add('outbox');
     if (refused) {
       await reapplyOutbox(tx, actor);
@@ -84,6 +127,10 @@ async function pushBatch(
   });
   if (refused) {
     notifier.notify(actor.memberId, refusalNews(refused.next.lastError));
+  }
+  const inDeleted = results.find(({ code }) => code === 'project_deleted');
+  if (inDeleted?.status === 409 && inDeleted.message) {
+    notifier.notify(actor.memberId, inDeleted.message);
   }
   const settled = new Set(
     answered.filter(row => row.next.state !== 'pending').map(row => row.id),

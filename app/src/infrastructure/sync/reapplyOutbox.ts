@@ -1,4 +1,9 @@
-import { applyChange, RecordOverlay, type Actor } from '@site-records/domain';
+import {
+  applyChange,
+  RecordOverlay,
+  Refusal,
+  type Actor,
+} from '@site-records/domain';
 import { inArray, isNotNull } from 'drizzle-orm';
 import type { Transaction } from '../database/localDatabase';
 import { outboxItems, recordRows } from '../database/schema';
@@ -44,7 +49,11 @@ export async function reapplyOutbox(
       actor,
       reader,
       at: row.at,
-    }).catch(() => null);
+    }).catch((error: unknown) => {
+      if (!(error instanceof Refusal)) {
+        throw error;
+      }
+    });
     if (applied && !applied.lost) {
       applied.writes.forEach(write => reader.put(write.type, write.record));
     }

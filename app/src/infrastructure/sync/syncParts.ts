@@ -16,6 +16,5 @@ export interface SyncParts {
   platform: Platform;
   notifier: Notifier;
   actor: Actor;
-  /** Made once for each device database. */
-  deviceId: string;
+  installId: string;
 }

@@ -27,7 +27,7 @@ async function upload(
   const { uploadUrl, uploaded } = await api.post<{
     uploadUrl: string;
     uploaded: boolean;
-  }>('/files', announced, 'uploadUrl');
+  }>(file.resent ? '/files/resent' : '/files', announced, 'uploadUrl');
   if (uploaded) {
     return;
   }

@@ -233,16 +233,17 @@ describe('a file that a record names before it arrives', () => {
     expect((await subcontractor.get(`/files/${id}`)).status).toBe(404);
   });
 
-  test('still comes from its holder when a restore has devices replay out of order', async () => {
+  test('comes only from whoever named it first on a restored server too', async () => {
     await company.markRestored();
     const id = randomUUID();
     await creating(admin, 'sitePhoto', { photoIds: [id] });
+    expect(await addPhoto(subcontractor, id)).toBe(403);
+    expect(await addPhoto(member, id)).toBe(200);
     expect(
-      (await subcontractor.announce(job.projectId, 'photo', photo, id)).status,
-    ).toBe(424);
-    expect(await addPhoto(subcontractor, id)).toBe(200);
-    expect(
-      (await subcontractor.upload(job.projectId, 'photo', photo, id)).status,
-    ).toBe(200);
+      (await member.announce(job.projectId, 'photo', photo, id)).status,
+    ).toBe(403);
+    expect((await admin.upload(job.projectId, 'photo', photo, id)).status).toBe(
+      200,
+    );
   });
 });

@@ -4,6 +4,7 @@ import { SMTPServer } from 'smtp-server';
 import { eventually } from '../../../../e2e/support/eventually';
 import { apiClient } from '../../testing/apiClient';
 import { testServer } from '../../testing/testServer';
+import { setupCode } from '../consoleCodes';
 
 const inbox = [];
 const smtp = new SMTPServer({
@@ -58,6 +59,7 @@ const found = async (email, name = 'Sample Builders') =>
   (await signIn(email)).post('/companies', {
     name,
     displayName: 'Sample Admin',
+    setupCode: setupCode(server.context),
   });
 
 test('a code goes by mail and is never printed, and the reply does not say who is known', async () => {
@@ -71,6 +73,26 @@ test('a code goes by mail and is never printed, and the reply does not say who i
     await askFor('stranger@example.com'),
   );
   expect(printed).not.toHaveBeenCalled();
+});
+
+test('the first company takes the code that the server prints, unless sign-up is open', async () => {
+  await start();
+  const stranger = await signIn('stranger@example.com');
+  expect(stranger.needsSetupCode).toBe(true);
+  const company = { name: 'Squatters', displayName: 'Sam' };
+  for (const typed of [undefined, '', '1234 5678 9012']) {
+    expect(
+      await stranger.post('/companies', { ...company, setupCode: typed }),
+    ).toMatchObject({ status: 403, body: { code: 'wrong_console_code' } });
+  }
+  expect((await found('admin@example.com')).status).toBe(200);
+  expect((await signIn('other@example.com')).needsSetupCode).toBeUndefined();
+
+  await server.stop();
+  await start({ OPEN_SIGNUP: '1' });
+  const anyone = await signIn('anyone@example.com');
+  expect(anyone.needsSetupCode).toBeUndefined();
+  expect((await anyone.post('/companies', company)).status).toBe(200);
 });
 
 test.each([

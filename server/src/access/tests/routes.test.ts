@@ -50,6 +50,20 @@ const wrongSiteCode = route => [
   ),
 ];
 
+const ANNOUNCING = [
+  [200, 200, 200, 401, 424, 403, 401],
+  path => [
+    path,
+    {
+      id: randomUUID(),
+      projectId: project.id,
+      kind: 'photo',
+      size: 1,
+      sha256: '0'.repeat(64),
+    },
+  ],
+];
+
 /** Each route: the status for each of ROLES, and what gives the path and body to try. */
 const ROUTES = {
   'GET /*': [everyone(404), () => ['/records.sqlite']],
@@ -83,19 +97,8 @@ const ROUTES = {
 
   'GET /sync/pull': [OWN_COMPANY],
   'POST /sync/push': [OWN_COMPANY, path => [path, { items: [] }]],
-  'POST /files': [
-    [200, 200, 200, 401, 424, 403, 401],
-    path => [
-      path,
-      {
-        id: randomUUID(),
-        projectId: project.id,
-        kind: 'photo',
-        size: 1,
-        sha256: '0'.repeat(64),
-      },
-    ],
-  ],
+  'POST /files': ANNOUNCING,
+  'POST /files/resent': ANNOUNCING,
   'GET /files/:id': [THIS_COMPANY, () => [`/files/${job.photoId}`]],
   'GET /files/:id/thumbnail': [
     THIS_COMPANY,
@@ -141,7 +144,11 @@ const ROUTES = {
 };
 
 /** To a member without the project, what belongs to it is as another company's. These differ, being about the company. */
-const ELSEWHERE = { 'POST /auth/switch': 200, 'POST /files': 403 };
+const ELSEWHERE = {
+  'POST /auth/switch': 200,
+  'POST /files': 403,
+  'POST /files/resent': 403,
+};
 
 /** A row's statuses by role, with those that follow from it for the callers who are limited to a project. */
 function expectedOf(route, statuses) {

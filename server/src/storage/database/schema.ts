@@ -40,6 +40,20 @@ export interface Tables extends SealingTables {
     receivedAt: string;
     result: string;
   };
+  /** The last change to each record that came from a device, which could resend it. */
+  lastChanges: {
+    companyId: string;
+    recordId: string;
+    changeId: string;
+    memberId: string;
+  };
+  /** How many of each device's changes have had their final answer. */
+  devices: {
+    companyId: string;
+    memberId: string;
+    id: string;
+    answered: number;
+  };
   /** Uses of files that had not arrived, to check when they do. */
   fileClaims: { companyId: string; fileId: string; claim: string };
   /** The ids of erased projects' records. `hasBytes` is 1 until a file's bytes are gone too. */
@@ -96,6 +110,8 @@ export interface Tables extends SealingTables {
     companyId: string | null;
     memberId: string | null;
     expiresAt: string;
+    /** When removing its member ended it. */
+    removedAt: string | null;
   };
 }
 

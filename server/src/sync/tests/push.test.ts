@@ -73,7 +73,7 @@ test.each([
   [{ baseSeq: -1 }, 'baseSeq'],
   [{ at: '2027-02-30T00:00:00.000Z' }, '/at'],
   [{ clockSkewMs: 1e300 }, 'clockSkewMs'],
-  [{ afterSigning: 'yes' }, 'afterSigning'],
+  [{ resent: { epoch: 'a', receipt: {} } }, 'resent/receipt'],
   [{ colour: 'red' }, 'colour'],
 ])('an item with %j is refused alone, by that name', async (wrong, name) => {
   expect(

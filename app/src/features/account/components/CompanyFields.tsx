@@ -1,8 +1,9 @@
+import type { newCompanyFields, ValuesOf } from '@site-records/domain';
 import { FormField } from '../../../components/fields/FormField';
 import type { FieldsForm } from '../../../hooks/useFieldsForm';
 
 interface Props {
-  form: FieldsForm<{ name: string; displayName: string }>;
+  form: FieldsForm<ValuesOf<typeof newCompanyFields>>;
 }
 
 export function CompanyFields({ form }: Props) {

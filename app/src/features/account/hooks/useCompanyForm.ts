@@ -18,7 +18,7 @@ export function useCompanyForm(
   const [requestId] = useState(newId);
   return useFieldsForm({
     fields: newCompanyFields,
-    initial: { name: '', displayName: '' },
+    initial: { name: '', displayName: '', setupCode: '' },
     onSubmit: async company =>
       onCreated(
         await createCompany(platform, serverUrl, token, {

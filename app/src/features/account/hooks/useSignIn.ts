@@ -47,6 +47,7 @@ export function useSignIn() {
   return {
     step: sent ? afterEmail : 'email',
     email,
+    needsSetupCode: newcomer?.needsSetupCode,
     owner: newcomer && {
       installationId: newcomer.installationId,
       email: email.toLowerCase(),

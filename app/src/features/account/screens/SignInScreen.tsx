@@ -22,6 +22,14 @@ export function SignInScreen() {
         submitLabel="Create company"
       >
         {view.owner && <LeftWork {...view.owner} />}
+        {view.needsSetupCode && (
+          <FormField
+            form={companyForm}
+            name="setupCode"
+            hint="Twelve digits, which the server prints when it starts."
+            input={{ inputMode: 'numeric' }}
+          />
+        )}
         <CompanyFields form={companyForm} />
         <Words kind="small" ink="quiet">
           Joining a company that is already here? Ask its admin to invite this

@@ -3,6 +3,7 @@ import { records } from './001-records';
 import { access } from './002-access';
 import { sealing } from './003-sealing';
 import { indexesAndShares } from './004-indexes-and-shares';
+import { restores } from './006-restores';
 import { mail } from './007-mail';
 
 /** Applied in the order of their names. A released migration never changes. */
@@ -11,5 +12,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '002-access': access,
   '003-sealing': sealing,
   '004-indexes-and-shares': indexesAndShares,
+  '006-restores': restores,
   '007-mail': mail,
 };

@@ -1,0 +1,237 @@
+import {
+  applyChange,
+  asBag,
+  claimsOf,
+  conflictType,
+  findRecordType,
+  indexKeys,
+  linksOf,
+  memberName,
+  memberType,
+  refuse,
+  Refusal,
+  type AppliedChange,
+  type Change,
+  type ChangeContext,
+  type ChangeReceipt,
+  type EarlierChange,
+  type RecordType,
+  type Resent,
+  type ResentOrigin,
+} from '@site-records/domain';
+import { noteFileClaims } from '../files/claims';
+import type { Installation } from '../storage/database/installation';
+import type { LedgerTransaction } from '../storage/ledger';
+import { macOf } from './receipts';
+import { restoreWindow, type RestoreWindow } from './restoreWindow';
+
+type Context = Required<ChangeContext>;
+
+/** The push that a resent change came in. */
+export interface Resending {
+  tx: LedgerTransaction;
+  installation: Installation;
+  window: RestoreWindow;
+  /** The sender's changes in it that have their final answer. */
+  answered: Pick<Set<string>, 'has'>;
+  /** The records on which it also brings new work, which must not wait. */
+  withNewWork: ReadonlySet<string>;
+}
+
+/** Undefined unless the push has resent changes, for a company that was restored. */
+export async function resendingIn(
+  tx: LedgerTransaction,
+  installation: Installation,
+  changes: readonly Change[],
+  answered: Resending['answered'],
+): Promise<Resending | undefined> {
+  const window = changes.some(one => one.resent) && (await restoreWindow(tx));
+  const newWork = changes.filter(one => !one.resent).map(one => one.recordId);
+  return window
+    ? { tx, installation, window, answered, withNewWork: new Set(newWork) }
+    : undefined;
+}
+
+/** The receipt, if the lost server gave it for this very change. Release 0.1.0 gave none, so after its backups the device's word is taken. */
+function trustedReceipt(
+  { installation, window }: Resending,
+  change: Change,
+  memberId: string,
+) {
+  const receipt = change.resent?.receipt;
+  const trusted = receipt?.mac
+    ? receipt.mac === macOf(installation, memberId, change, receipt)
+    : !window.latest.signedReceipts;
+  return window.open && trusted ? receipt : undefined;
+}
+
+/** Compares the change with this server's stamps by the counts of the epoch that it was made in. */
+function originOf(
+  { latest, lastSeqOf }: RestoreWindow,
+  { epoch }: Resent,
+  baseSeq: number,
+  receipt?: ChangeReceipt,
+): ResentOrigin {
+  const place = receipt?.mac ? receipt : undefined;
+  return {
+    first: place && { epoch: place.epoch, seq: place.seq },
+    saw: ({ seq, device, first }) =>
+      device === place?.device ||
+      seq <= Math.min(baseSeq, lastSeqOf(epoch)) ||
+      (first?.epoch === epoch && first.seq <= baseSeq),
+    cameBefore: ({ seq, first }) =>
+      !!place &&
+      (first
+        ? first.epoch === place.epoch && first.seq > place.seq
+        : seq > (latest.lastSeq ?? Infinity)),
+  };
+}
+
+/** Whose device has yet to resend this change; undefined if it is here, or cannot come. */
+async function awaitedFrom(
+  { tx, answered }: Resending,
+  { id, by }: EarlierChange,
+) {
+  const here =
+    answered.has(id) ||
+    (await tx.trx
+      .selectFrom('changes')
+      .select('id')
+      .where(eb => eb.and({ companyId: tx.companyId, memberId: by, id }))
+      .executeTakeFirst());
+  if (here) {
+    return undefined;
+  }
+  const member = await tx.get(memberType, by);
+  if (member?.status !== 'removed') {
+    return member ? memberName(member) : 'a colleague';
+  }
+}
+
+/** Makes a change wait until what it first came after is back. */
+async function waitForTurn(
+  push: Resending,
+  type: RecordType,
+  { recordId }: Change,
+  { after = [], afterSigning, afterStep }: ChangeReceipt,
+): Promise<void> {
+  const record = await push.tx.get(type, recordId);
+  if (record && type.isLocked?.(record)) {
+    return;
+  }
+  const waitingFor = (whose: string) =>
+    refuse.waitingFor(
+      `${whose} to sign in, and so resend earlier work on this ${type.noun} that the restored server lacks`,
+    );
+  // Nobody else can resend until the team is right.
+  const urgent =
+    push.withNewWork.has(recordId) ||
+    (type === memberType && push.window.latest.status === 'waiting');
+  for (const earlier of urgent ? [] : after) {
+    const whose = await awaitedFrom(push, earlier);
+    if (whose) {
+      throw waitingFor(whose);
+    }
+  }
+  const steps = (record && asBag(record).history) as
+    { at: string }[] | undefined;
+  const stepMissing = afterStep && !steps?.some(({ at }) => at === afterStep);
+  if (afterSigning || (stepMissing && !urgent)) {
+    throw waitingFor(afterSigning ? 'the signer' : 'a colleague');
+  }
+}
+
+/** Whether the change has nothing left to do. */
+async function isMoot(
+  { tx, window }: Resending,
+  type: RecordType,
+  { recordId, resent }: Change,
+  receipt?: ChangeReceipt,
+) {
+  const record = await tx.get(type, recordId);
+  // The signature that it led to came back first, in its PDF.
+  if (record && resent?.ledTo && type.isLocked?.(record)) {
+    const { firstReceivedAt, receivedAt } = asBag(record);
+    return resent.ledTo === (firstReceivedAt ?? receivedAt);
+  }
+  // It settles a conflict that the resent work did not make again.
+  const canCome = window.patient && !receipt?.after;
+  return type === conflictType && !record && !canCome;
+}
+
+/** Gives the change its old place among those that name its files, since only the first may upload one. */
+async function claimFilesAsFirstSent(
+  tx: LedgerTransaction,
+  type: RecordType,
+  { recordId, payload }: Change,
+  { actor }: Context,
+  { writes }: AppliedChange,
+  { seq }: ChangeReceipt,
+) {
+  const record =
+    writes.find(write => write.record.id === recordId)?.record ??
+    (await tx.get(type, recordId));
+  const projectId = record ? indexKeys(type, record).projectId : null;
+  const claims = claimsOf(
+    linksOf(type.fields, payload).files,
+    projectId,
+    actor,
+  );
+  await noteFileClaims(
+    tx,
+    claims.map(claim => ({ ...claim, ownOnly: false })),
+    seq,
+  );
+}
+
+/** What the lost server allowed may rest on work that is not back yet, such as a role or an assignment. */
+export const waitingIfPatient = (patient: boolean) => (error: unknown) => {
+  throw patient && error instanceof Refusal && error.status < 424
+    ? new Refusal(
+        424,
+        'waiting',
+        `${error.message} That may change as others resend their work to the restored server.`,
+      )
+    : error;
+};
+
+/**
+ * Everything that is different for a change made before a restore. With its receipt, it waits for its turn,
+ * and applies as it first did.
+ */
+export async function applyResent(
+  push: Resending,
+  change: Change,
+  context: Context,
+): Promise<AppliedChange> {
+  const { tx, window } = push;
+  const { resent, table } = change;
+  const type = findRecordType(table);
+  if (!type || !resent) {
+    return applyChange(change, context);
+  }
+  const { actor, server } = context;
+  const baseSeq = change.baseSeq ?? 0;
+  const receipt = trustedReceipt(push, change, actor.memberId);
+  if (receipt && window.patient) {
+    await waitForTurn(push, type, change, receipt);
+  }
+  const restsOnLostWork = !!receipt || baseSeq > window.lastSeqOf(resent.epoch);
+  const applied = (await isMoot(push, type, change, receipt))
+    ? { writes: [], stamps: server.stamps, fileClaims: [] }
+    : await applyChange(change, {
+        ...context,
+        server: {
+          ...server,
+          resent: originOf(window, resent, baseSeq, receipt),
+          receipt: {
+            ...server.receipt,
+            first: receipt && { at: receipt.at, number: receipt.number },
+          },
+        },
+      }).catch(waitingIfPatient(window.patient && restsOnLostWork));
+  if (receipt) {
+    await claimFilesAsFirstSent(tx, type, change, context, applied, receipt);
+  }
+  return applied;
+}
