@@ -11,7 +11,7 @@ const HERMESC = {
 }[process.platform];
 
 const WEB_ONLY =
-  /\.web\.[jt]sx?$|node_modules\/(react-dom|react-native-web|signature_pad|jsqr|@zip.js|idb-keyval|pdfjs-dist)\//;
+  /\.web\.[jt]sx?$|node_modules\/(react-dom|react-native-web|signature_pad|jsqr|@zip.js|hash-wasm|idb-keyval|pdfjs-dist)\//;
 
 // Its native half is not linked on iOS, so importing it would crash the app.
 const ANDROID_ONLY = /vision-camera-barcode-scanner/;

@@ -9,19 +9,20 @@ const steps = {
     const folder = await root.getDirectoryHandle(folderName);
     handle = await (await folder.getFileHandle(name)).createSyncAccessHandle();
   },
-  append(bytes) {
-    if (handle.write(bytes) !== bytes.length) {
+  append(buffer, length) {
+    if (handle.write(new Uint8Array(buffer, 0, length)) !== length) {
       throw new DOMException('Part was not written.', 'QuotaExceededError');
     }
+    return buffer;
   },
   close: () => handle.close(),
 };
 
 self.onmessage = async ({ data: [step, ...args], ports: [reply] }) => {
   try {
-    await steps[step](...args);
-    reply.postMessage(null);
+    const buffer = await steps[step](...args);
+    reply.postMessage({ buffer }, buffer ? [buffer] : []);
   } catch (error) {
-    reply.postMessage({ name: error.name, message: error.message });
+    reply.postMessage({ fault: { name: error.name, message: error.message } });
   }
 };

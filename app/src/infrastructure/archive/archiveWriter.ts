@@ -1,3 +1,8 @@
+import { MEGABYTE } from '@site-records/domain';
+
+/** Only one file larger than this is held in memory at a time. */
+export const LARGE_FILE = 4 * MEGABYTE;
+
 type Pieces = Iterable<string> | AsyncIterable<string>;
 
 /** Where a file's bytes are: at a URI that the storage gave, or at the server's link. */

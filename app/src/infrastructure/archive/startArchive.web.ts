@@ -1,4 +1,4 @@
-import { newId } from '@site-records/domain';
+import { MEGABYTE, newId } from '@site-records/domain';
 import { archiveFolder, clearOldArchives } from './archiveFolder.web';
 import { NotEnoughSpace, type StartArchive } from './archiveWriter';
 import { streamedZip, type DiskFile } from './streamedZip.web';
@@ -15,30 +15,45 @@ async function openFile(): Promise<DiskFile> {
     .getFileHandle(name, { create: true })
     .catch(explained);
   const worker = new Worker('/archive-worker.js');
-  const ask = (...step: unknown[]) =>
-    new Promise<void>((resolve, reject) => {
+  const ask = (step: unknown[], ...lent: ArrayBuffer[]) =>
+    new Promise<ArrayBuffer>((resolve, reject) => {
       const { port1, port2 } = new MessageChannel();
-      port1.onmessage = ({ data: fault }) => {
+      port1.onmessage = ({ data: { fault, buffer } }) => {
         port1.close();
-        return fault ? reject(fault) : resolve();
+        return fault ? reject(fault) : resolve(buffer);
       };
       worker.onerror = () =>
         reject(new Error('Reload the page, and export again.'));
-      worker.postMessage(step, [port2]);
+      worker.postMessage(step, [port2, ...lent]);
     }).catch(explained);
-  await ask('open', folder.name, name);
+  await ask(['open', folder.name, name]);
 
-  let closing: Promise<void> | undefined;
+  let closing: Promise<unknown> | undefined;
   const close = () =>
-    (closing ??= ask('close').finally(() => worker.terminate()));
+    (closing ??= ask(['close']).finally(() => worker.terminate()));
+  // Each trip to the worker has a fixed cost, so one buffer fills, goes there and comes back.
+  let [buffer, filled] = [new ArrayBuffer(MEGABYTE), 0];
+  async function flush() {
+    buffer = await ask(['append', buffer, filled], buffer);
+    filled = 0;
+  }
   return {
     writable: new WritableStream({
-      // A view would take the whole of its buffer along.
-      write: bytes => ask('append', bytes.slice()),
-      close,
+      async write(bytes) {
+        for (let taken = 0; taken < bytes.length;) {
+          const part = bytes.subarray(taken, taken + MEGABYTE - filled);
+          new Uint8Array(buffer).set(part, filled);
+          taken += part.length;
+          if ((filled += part.length) === MEGABYTE) {
+            await flush();
+          }
+        }
+      },
+      close: async () => void (await flush().then(close)),
     }),
     uri: async () => URL.createObjectURL(await file.getFile()),
-    discard: () => close().finally(() => folder.removeEntry(name)),
+    discard: async () =>
+      void (await close().finally(() => folder.removeEntry(name))),
   };
 }
 

@@ -2,19 +2,20 @@ import {
   chunked,
   inLanes,
   LINKS_AT_ONCE,
-  MEGABYTE,
   ROOT_FILES,
   sumLine,
   type ArchivePlan,
   type Omission,
   type PlacedFile,
 } from '@site-records/domain';
-import type { ArchiveWriter } from '../../../infrastructure/archive/archiveWriter';
+import {
+  LARGE_FILE,
+  type ArchiveWriter,
+} from '../../../infrastructure/archive/archiveWriter';
 import type { FileGatherer } from './fileGatherer';
 
 /** Small files are fetched several at a time. Large ones go singly. */
 const AT_ONCE = 8;
-const LARGE_FILE = 4 * MEGABYTE;
 
 export interface ArchiveProgress {
   step: 'syncing' | 'reading' | 'files' | 'closing';
