@@ -110,6 +110,7 @@ test('a permit and an RFI go from new to closed', async () => {
   await phone.tap('Attach a file');
   await phone.pickFiles('Choose PDF', pdfFile(await drawSheet('Permit')));
   await phone.sees('PDF 1');
+  await phone.sees(/^plan\.pdf/);
   await phone.tap('Save permit');
   await phone.sees('Valid to must be later than Valid from.');
   await phone.fill('Valid to, date', '2090-01-31');

@@ -17,7 +17,10 @@ export function useAddPdf(
         size: picked.size,
         read: (start, length) => platform.documents.read(picked, length, start),
       });
-      await onAdded(await files.keep(projectId, kind, picked.uri), picked.name);
+      await onAdded(
+        await files.keep(projectId, kind, picked.uri, picked.name),
+        picked.name,
+      );
     }
   });
 }

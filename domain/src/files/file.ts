@@ -55,6 +55,8 @@ const fields = {
   }),
   size: field.count('Size'),
   sha256: field.data<string>('SHA-256', Joi.string().pattern(/^[0-9a-f]{64}$/)),
+  /** What a chosen PDF was called. */
+  name: field.text('Name').sparse(),
   uploaded: field.flag('Uploaded').serverSet(),
   /** Why the server would not take its bytes. They have a fixed hash, so it never will. */
   refused: field.text('Refused').serverSet().sparse(),

@@ -97,5 +97,6 @@ export interface FileAnnouncement {
   kind: FileKind;
   size: number;
   sha256: string;
+  name?: string;
   createdAt?: string;
 }

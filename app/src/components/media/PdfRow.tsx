@@ -1,4 +1,4 @@
-import { MEGABYTE } from '@site-records/domain';
+import { dotted, MEGABYTE } from '@site-records/domain';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useFileFacts } from '../../hooks/useFile';
@@ -25,7 +25,7 @@ export function PdfRow({
     <RowCard
       icon={FileText}
       title={title}
-      detail={detail ?? size}
+      detail={dotted(facts?.name, detail ?? size)}
       onPress={() => go.to('Pdf', { fileId: id, title })}
     >
       {facts !== undefined && !facts?.uploaded && (

@@ -116,6 +116,8 @@ export const ownFiles = sqliteTable(
     kind: text().$type<FileKind>().notNull(),
     size: integer().notNull(),
     sha256: text().notNull(),
+    /** What a chosen PDF was called. */
+    name: text(),
     createdAt: text().notNull(),
     state: text({ enum: ['draft', 'pending', 'uploaded', 'failed'] }).notNull(),
     /** It was made before a restore. */

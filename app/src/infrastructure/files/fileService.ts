@@ -35,7 +35,7 @@ export async function describeFile(records: LocalRecords, id: string) {
   }
   const { kind, size, sha256 } = file;
   const uploaded = 'state' in file ? file.state === 'uploaded' : file.uploaded;
-  return { id, kind, size, sha256, uploaded };
+  return { id, kind, size, sha256, uploaded, name: file.name };
 }
 
 /** Photos, signatures and PDFs: kept on the device, and fetched from the server when first wanted. */
@@ -55,6 +55,7 @@ export class FileService {
     projectId: string,
     kind: FileKind,
     sourceUri: string,
+    ownName?: string,
   ): Promise<string> {
     if (kind === 'signature') {
       checkSignature(sourceUri);
@@ -72,7 +73,15 @@ export class FileService {
     await this.db.write(async tx => {
       await tx.sql
         .insert(ownFiles)
-        .values({ id, projectId, kind, ...digest, createdAt, state: 'draft' });
+        .values({
+          id,
+          projectId,
+          kind,
+          ...digest,
+          name: ownName && sharedFileName(ownName),
+          createdAt,
+          state: 'draft',
+        });
       tx.changed.add('files');
     });
     return id;

@@ -23,6 +23,7 @@ async function upload(
     size,
     sha256,
     createdAt,
+    name: file.name ?? undefined,
   };
   const { uploadUrl, uploaded } = await api.post<{
     uploadUrl: string;
