@@ -172,11 +172,10 @@ test('a report finds a morning that is last month in UTC, and counts the hour th
     await admin.create('delay', { projectId, cause, from, to });
   }
   const { companyId } = admin.member;
-  const { ledger, db } = site.server.context;
+  const { ledger } = site.server.context;
   const report = await describeRange(
     { report: 'delays', first: '2026-04-01', last: '2026-04-30' },
     await documentSourceOf(ledger.read(companyId), { companyId, projectId }),
-    db,
   );
   expect(wordsOf(report)).toContain('Rain|6 h|2|Wind|1 h|1|All causes|7 h|3');
 });

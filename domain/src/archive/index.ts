@@ -6,4 +6,5 @@ export { rangeInWords } from './indexPage';
 export type { PlacedFile } from './layout';
 export * from './manifest';
 export * from './plan';
+export * from './sealStatement';
 export { isWithin, type ArchiveScope, type DateRange } from './selection';

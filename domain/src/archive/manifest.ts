@@ -1,3 +1,4 @@
+import type { SignedStatement } from './sealStatement';
 import type { DateRange } from './selection';
 
 /** What stands at the top of every archive, beside the folders. */
@@ -45,6 +46,8 @@ export interface ArchiveManifest extends DateRange {
     data: Record<string, string>;
   }[];
   omissions: Omission[];
+  /** Null where the server could not be asked. Release 0.1.0 left it out. */
+  lastSeals?: SignedStatement | null;
 }
 
 /** One line of SHA256SUMS. Paths hold no backslash or line break, so none needs escaping. */

@@ -24,6 +24,7 @@ export interface ArchiveRequest extends ArchiveScope {
   /** A person's name. */
   exportedBy: string;
   synced: boolean;
+  lastSeals?: ArchiveManifest['lastSeals'];
   /** For records that belong to no project. */
   timeZone: string;
   nameForm?: NameForm;
@@ -121,6 +122,7 @@ export async function planArchive(
       synced,
       projects: [],
       omissions,
+      lastSeals: request.lastSeals ?? null,
     };
     for (const project of [...projects, null]) {
       const projectId = project?.id ?? null;

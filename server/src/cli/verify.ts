@@ -17,7 +17,7 @@ const HELP = `
 Exit status:
   0  intact, and sealed by the certificate given, or else by the installation in DATA_DIR
   1  altered or unreadable
-  2  intact, but who sealed it is unconfirmed`;
+  2  intact, but who sealed it, or that an archive has all its seals, is unconfirmed`;
 
 /** Takes it as the PDF prints it, or with colons and capitals, as other programs do. */
 function readFingerprint(typed: string): string {

@@ -39,7 +39,7 @@ export const suppliedIdentity = (path: string): Promise<Identity> =>
   );
 
 /** The installation's own key, made by the first process to start. It lives in the database, so all share it. */
-export async function ownIdentity(
+async function ownIdentity(
   { db, installation }: ServerContext,
   printer: Printer,
 ): Promise<Identity> {
@@ -53,7 +53,7 @@ export async function ownIdentity(
 }
 
 /** Keeps the certificate for good, so that its PDFs are known as ours after the key has changed. */
-export async function rememberCertificate(
+async function rememberCertificate(
   { db }: ServerContext,
   { fingerprint, chain }: Identity,
 ): Promise<void> {
@@ -62,4 +62,17 @@ export async function rememberCertificate(
     .values({ fingerprint, pem: new X509Certificate(chain[0]).toString() })
     .onConflict(conflict => conflict.doNothing())
     .execute();
+}
+
+/** The key that this server seals with: the operator's if one is set, and otherwise its own. */
+export async function sealingIdentity(
+  context: ServerContext,
+  printer: Printer,
+): Promise<Identity> {
+  const { sealPem } = context.settings;
+  const identity = await (sealPem
+    ? suppliedIdentity(sealPem)
+    : ownIdentity(context, printer));
+  await rememberCertificate(context, identity);
+  return identity;
 }

@@ -4,7 +4,7 @@ import { logFault } from '../logFault';
 import { dropExpiredHandouts } from '../files/handouts';
 import { Printer } from '../pdf/printer';
 import { DamagedFiles } from './buildSeal';
-import { ownIdentity, rememberCertificate, suppliedIdentity } from './identity';
+import { sealingIdentity } from './identity';
 import {
   claimJob,
   LEASE_MS,
@@ -38,9 +38,8 @@ export class Sealer {
 
   async start(): Promise<void> {
     const { context } = this;
-    const { sealPem } = context.settings;
-    if (sealPem) {
-      await this.adopt(await suppliedIdentity(sealPem));
+    if (context.settings.sealPem) {
+      this.identity = await sealingIdentity(context, this.printer);
     }
     context.ledger.watch(queueJobs(context.sealables, this.nudge));
     this.timer = setInterval(this.nudge, POLL_MS);
@@ -61,15 +60,12 @@ export class Sealer {
       .finally(() => (this.working = undefined));
   };
 
-  private async adopt(identity: Identity): Promise<Identity> {
-    await rememberCertificate(this.context, identity);
-    return (this.identity = identity);
-  }
-
   private async work(): Promise<void> {
     const { context, printer } = this;
-    const identity =
-      this.identity ?? (await this.adopt(await ownIdentity(context, printer)));
+    const identity = (this.identity ??= await sealingIdentity(
+      context,
+      printer,
+    ));
     while (this.nudged && !this.stopped) {
       this.nudged = false;
       const claimed = await claimJob(context.db);

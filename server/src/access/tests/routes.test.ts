@@ -109,6 +109,10 @@ const ROUTES = {
     () => [`/files/${job.photoId}/complete`],
   ],
   'POST /archive/links': [OWN_STAFF, path => [path, { ids: [job.photoId] }]],
+  'POST /archive/last-seals': [
+    OWN_STAFF,
+    path => [path, { projectIds: [job.projectId] }],
+  ],
   'GET /sealing/:id': [OWN_STAFF, () => [`/sealing/${job.ids.diarySignoff}`]],
   'POST /itps/:id/bundle': [THIS_STAFF, () => [`/itps/${job.itpId}/bundle`]],
   'POST /projects/:projectId/diary-report': [

@@ -16,6 +16,7 @@ import { checkSealedPdf } from '../../pdf/signature/checkSealedPdf';
 import { restoreInWords } from '../../pdf/signature/restores';
 import type { Restore } from '../../pdf/signature/sealedRecord';
 import { lastKept, sealGaps, type ChainLink } from './sealGaps';
+import { openStatement, type OpenedStatement } from './sealStatement';
 import { checkSums, withZip, type ZipContents } from './zipContents';
 
 type ArchivedProject = ArchiveManifest['projects'][number];
@@ -27,6 +28,12 @@ export interface ArchiveCheck {
   sealers: string[];
   /** Each restore of the server that a seal tells of, in words. */
   restores: string[];
+  /** Sealed PDFs that the export says it had to leave out. */
+  leftOut: number;
+  /** The server's statement of the last seals, if it holds one that is intact. */
+  statement: OpenedStatement | undefined;
+  /** Whether any PDF is from a server that makes such statements. */
+  couldBeStated: boolean;
   /** Empty if the archive is intact. */
   problems: string[];
 }
@@ -67,6 +74,7 @@ async function sealedPdfsOf(zip: ZipContents, { data }: ArchivedProject) {
     }
   }
   return [...named].map(([id, what]) => ({
+    id,
     sha256: hashOf.get(id),
     what,
     seal: seals.get(id),
@@ -80,7 +88,7 @@ async function checkProject(
   check: ArchiveCheck,
 ): Promise<string[]> {
   const { manifest, sealers } = check;
-  const omitted = new Set(manifest.omissions.map(one => one.id));
+  const omitted = new Set<unknown>(manifest.omissions.map(one => one.id));
   const problems: string[] = [];
   const links: ChainLink[] = [];
   // Only what a seal states counts: the archive's own records are not signed.
@@ -100,6 +108,7 @@ async function checkProject(
       continue;
     }
     sealers.push(pdf.fingerprint);
+    check.couldBeStated ||= !!pdf.sealed.account;
     pdf.sealed.restores.forEach(one => stated.set(one.restoredAt, one));
     const date = siteDate(seal.sealedAt, project.timeZone);
     links.push({ ...seal, sha256: pdf.sha256, date });
@@ -120,17 +129,54 @@ async function checkProject(
   check.restores.push(
     ...restores.map(one => restoreInWords(one, project.timeZone)),
   );
-  for (const { sha256, what, seal } of named) {
+  for (const { id, sha256, what, seal } of named) {
     if (pathByHash.has(sha256)) {
       continue;
     }
     if (seal && seal.number > lastKept(seal, restores)) {
       check.restores.push(`The PDF of ${what} was lost in that restore.`);
+    } else if (omitted.has(id)) {
+      check.leftOut++;
+      if (seal) {
+        links.push({
+          ...seal,
+          date: siteDate(seal.sealedAt, project.timeZone),
+        });
+      }
     } else {
       problems.push(`the PDF of ${what} is missing or was altered`);
     }
   }
+  const ends = check.statement?.projects.find(
+    ({ id }) => id === project.id,
+  )?.ends;
+  for (const { number, sha256 } of ends ?? []) {
+    if (!links.some(link => link.sha256 === sha256)) {
+      problems.push(
+        `seal ${number}, which the server had made by then, is not here`,
+      );
+    }
+  }
   return [...problems, ...sealGaps(links, manifest, restores)];
+}
+
+/** How an archive's own account of its scope differs from what the server signed. */
+function scopeProblems(manifest: ArchiveManifest, statement?: OpenedStatement) {
+  if (!statement) {
+    return manifest.lastSeals
+      ? ['The server’s statement of the last seals was altered.']
+      : [];
+  }
+  const sameDates =
+    statement.from === manifest.from && statement.to === manifest.to;
+  return [
+    ...(sameDates
+      ? []
+      : ['Its dates are not those that it was exported with.']),
+    ...statement.projects
+      .filter(({ id }) => !manifest.projects.some(one => one.id === id))
+      .map(({ name }) => `The project ${name} was exported, and is not here.`),
+  ];
 }
 
 /** Checks every hash and seal of an archive, offline. Throws if it is not one that can be read. */
@@ -141,7 +187,14 @@ export const checkArchive = (file: string): Promise<ArchiveCheck> =>
       manifestSchema,
       await readJson(zip, ROOT_FILES.manifest),
     );
+    const statement = manifest.lastSeals
+      ? openStatement(manifest.lastSeals)
+      : undefined;
+    problems.push(...scopeProblems(manifest, statement));
     const check = {
+      statement,
+      leftOut: 0,
+      couldBeStated: false,
       manifest,
       problems,
       fileCount: zip.hashes.size,

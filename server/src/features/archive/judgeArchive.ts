@@ -5,6 +5,7 @@ import {
   rangeInWords,
   UNSYNCED_WARNING,
 } from '@site-records/domain';
+import { timeWithOffset } from '../../pdf/wording';
 import type { ArchiveCheck } from './checkArchive';
 
 const MOST_LISTED = 50;
@@ -36,30 +37,58 @@ function listed(lines: string[]): string[] {
   ];
 }
 
+/** Why the newest seals could be missing unnoticed. Empty where the server has said which they are. */
+function doubtOfLastSeals({ statement, manifest }: ArchiveCheck, trust: Trust) {
+  const isStated = ({ id }: { id: string }) =>
+    statement?.projects.some(one => one.id === id);
+  if (!statement || !manifest.projects.every(isStated)) {
+    return 'it holds no statement of them from the server';
+  }
+  return trust.fingerprints.includes(statement.fingerprint)
+    ? ''
+    : `the statement of them is signed by an unconfirmed certificate, ${statement.fingerprint}`;
+}
+
 function headline(
-  { problems, sealers }: ArchiveCheck,
+  check: ArchiveCheck,
   trust: Trust,
 ): [Judgement['verdict'], string] {
+  const { problems, sealers, leftOut } = check;
   if (problems.length > 0) {
     return ['altered', `NOT VERIFIED: ${counted(problems.length, 'problem')}.`];
   }
-  if (sealers.length === 0) {
-    return [
-      'unconfirmed',
-      'Intact, but it holds no sealed PDF, so who made it is UNCONFIRMED.',
-    ];
-  }
+  const unconfirmed = (why: string): ['unconfirmed', string] => [
+    'unconfirmed',
+    `Intact, but ${why}`,
+  ];
   const strangers = sealers.filter(one => !trust.fingerprints.includes(one));
-  return strangers.length === 0
-    ? ['confirmed', `Intact, and sealed by ${trust.name}.`]
-    : [
-        'unconfirmed',
-        `Intact, but the sealer of ${counted(strangers.length, 'PDF')} is UNCONFIRMED. Get the builder’s fingerprint from them, and pass it as --fingerprint.`,
-      ];
+  if (strangers.length > 0) {
+    return unconfirmed(
+      `the sealer of ${counted(strangers.length, 'PDF')} is UNCONFIRMED. Get the builder’s fingerprint from them, and pass it as --fingerprint.`,
+    );
+  }
+  if (leftOut > 0) {
+    return unconfirmed(
+      `INCOMPLETE: the export had to leave out ${counted(leftOut, 'sealed PDF')}. Ask for one made with a connection.`,
+    );
+  }
+  if (sealers.length === 0) {
+    return unconfirmed(
+      'it holds no sealed PDF, so who made it is UNCONFIRMED.',
+    );
+  }
+  // An archive from release 0.1.0 could hold no statement, and keeps its exit status.
+  if (check.couldBeStated && doubtOfLastSeals(check, trust)) {
+    return unconfirmed(
+      'that it is complete is UNCONFIRMED. Ask for an export made with a connection.',
+    );
+  }
+  return ['confirmed', `Intact, and sealed by ${trust.name}.`];
 }
 
 function judge(check: ArchiveCheck, trust: Trust): Judgement {
-  const { manifest, fileCount, sealers, problems } = check;
+  const { manifest, fileCount, sealers, problems, statement } = check;
+  const doubt = doubtOfLastSeals(check, trust);
   const [verdict, first] = headline(check, trust);
   const facts = [
     ...listed(problems),
@@ -68,6 +97,9 @@ function judge(check: ArchiveCheck, trust: Trust): Judgement {
     ...(manifest.synced ? [] : [UNSYNCED_WARNING]),
     `Files: ${fileCount}`,
     `Sealed PDFs: ${sealers.length}`,
+    doubt || !statement
+      ? `This check cannot tell whether it lacks the newest seals: ${doubt}.`
+      : `Last seals: checked against the server’s signed statement of ${timeWithOffset(statement.statedAt, manifest.projects[0]?.timeZone ?? 'UTC')}`,
     ...listed([...new Set(check.restores)]),
     ...[...new Set(sealers)].map(one => `Certificate fingerprint: ${one}`),
     ...listed(

@@ -11,6 +11,7 @@ import { pause } from '../../../infrastructure/pause';
 import type { SharedFile } from '../../../infrastructure/platform';
 import { CAUGHT_UP_SETTING } from '../../../infrastructure/sync/pullChanges';
 import { DownloadLinks } from './downloadLinks';
+import { fetchLastSeals } from './fetchLastSeals';
 import { FileGatherer } from './fileGatherer';
 import { fillArchive, stopIfCancelled, type Watch } from './fillArchive';
 import { orNull } from './orNull';
@@ -18,7 +19,7 @@ import { readForArchive } from './readForArchive';
 
 export interface ExportChoices extends Omit<
   ArchiveRequest,
-  'exportedAt' | 'exportedBy' | 'synced'
+  'exportedAt' | 'exportedBy' | 'synced' | 'lastSeals'
 > {
   /** Whether to take files that only this device holds. */
   localCopies: boolean;
@@ -52,6 +53,9 @@ async function planAndFill(
   const { records, account, platform } = device;
   const { signal } = watch;
   const synced = device.sync.contact === 'online';
+  const lastSeals = synced
+    ? await orNull(fetchLastSeals(device, choices), signal)
+    : null;
   const member = await records.get(memberType, account.memberId);
   const between = pauseFor(watch);
   // No pull comes between the tables, so that the archive shows one moment. Then sync goes on.
@@ -61,6 +65,7 @@ async function planAndFill(
   const request = {
     ...choices,
     synced,
+    lastSeals,
     exportedAt: platform.now().toISOString(),
     exportedBy: member ? memberName(member) : account.email,
   };
