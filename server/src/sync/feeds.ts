@@ -15,19 +15,18 @@ export interface FeedRow {
   data: string;
 }
 
-/** `rank` is the position again, for sorting by. */
-const recordsOf = (db: Database, companyId: string, rank = sql<number>`seq`) =>
+const recordsOf = (
+  db: Database,
+  companyId: string,
+  position = sql<number>`seq`,
+) =>
   db
     .selectFrom('records')
-    .select([
-      'seq as position',
-      rank.as('rank'),
-      'tableName',
-      'id',
-      'seq',
-      'data',
-    ])
+    .select([position.as('position'), 'tableName', 'id', 'seq', 'data'])
     .where('companyId', '=', companyId);
+
+/** Only the index by project holds this expression. Given plain `seq`, the database would walk the whole company's records. */
+const SEQ_IN_PROJECT = sql<number>`seq + 0`;
 
 const feedOf = (db: Database, rows: ReturnType<typeof recordsOf>) =>
   db.selectFrom(rows.as('feed'));
@@ -35,18 +34,19 @@ const feedOf = (db: Database, rows: ReturnType<typeof recordsOf>) =>
 /** Records that one index finds by position. */
 export type Feed = ReturnType<typeof feedOf>;
 
-export function projectsFeed(
+export const projectsFeed = (
   db: Database,
   companyId: string,
   projectIds: readonly string[],
-): Feed {
-  // Asked for several projects in order of seq, the database would walk the whole company's records.
-  const rank = projectIds.length > 1 ? sql<number>`seq + 0` : undefined;
-  return feedOf(
+): Feed =>
+  feedOf(
     db,
-    recordsOf(db, companyId, rank).where('projectId', 'in', projectIds),
+    recordsOf(db, companyId, SEQ_IN_PROJECT).where(
+      'projectId',
+      'in',
+      projectIds,
+    ),
   );
-}
 
 /** What staff read: every record, or those of no project and those of their own. */
 export const staffFeeds = (
@@ -55,7 +55,14 @@ export const staffFeeds = (
 ): Feed[] =>
   projectIds
     ? [
-        feedOf(db, recordsOf(db, companyId).where('projectId', 'is', null)),
+        feedOf(
+          db,
+          recordsOf(db, companyId, SEQ_IN_PROJECT).where(
+            'projectId',
+            'is',
+            null,
+          ),
+        ),
         projectsFeed(db, companyId, projectIds),
       ]
     : [feedOf(db, recordsOf(db, companyId))];
@@ -77,7 +84,6 @@ export const sharedFeed = (
       )
       .select(eb => [
         'shares.seq as position',
-        'shares.seq as rank',
         'shares.tableName',
         'shares.id',
         eb.fn.coalesce('records.seq', eb.lit(0)).as('seq'),
@@ -123,7 +129,7 @@ export async function pageOf(
             'position',
             eb.fn<number>('octet_length', ['data']).as('bytes'),
           ])
-          .orderBy('rank', order)
+          .orderBy('position', order)
           .limit(most + 1)
           .execute(),
       ),

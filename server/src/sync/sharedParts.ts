@@ -13,10 +13,15 @@ import type { FeedRow } from './feeds';
 /** Cuts each row of a shared feed down to the part that the policy shows, and sets apart those that are no longer shared. */
 export async function sharedParts(db: Database, actor: Actor, page: FeedRow[]) {
   const held = new Set<string>();
-  for (const ids of chunked(page.map(row => row.id))) {
+  for (const some of chunked(page)) {
     const shares = await heldShares(db, actor.companyId)
       .where('memberId', '=', actor.memberId)
-      .where('id', 'in', ids)
+      .where(
+        'id',
+        'in',
+        some.map(row => row.id),
+      )
+      .where('tableName', 'in', [...new Set(some.map(row => row.tableName))])
       .execute();
     shares.forEach(share => held.add(recordKey(share.tableName, share.id)));
   }

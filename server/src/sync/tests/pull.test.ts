@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { deliveryType, drawingType } from '@site-records/domain';
 import fc from 'fast-check';
-import { sql } from 'kysely';
 import { photoBytes } from '../../testing/sampleJob';
 import { testServer } from '../../testing/testServer';
 import { cursorText, parseCursor } from '../cursor';
-import { PAGE_RECORDS, sharedFeed, staffFeeds } from '../feeds';
+import { PAGE_RECORDS } from '../feeds';
 
 let server, admin;
 beforeAll(async () => {
@@ -155,35 +154,45 @@ test.each(['member', 'subcontractor'])(
 );
 
 if (!globalThis.ON_SHARED_STORAGE) {
-  test("each feed is read through an index of the actor's own records", async () => {
-    const { db } = server.context;
-    const actor = { companyId: 'c', memberId: 'm' };
-    const planOf = async feed => {
-      const query = feed
-        .select('position')
-        .where('position', '>', 1)
-        .where('position', '<=', 9)
-        .orderBy('rank')
-        .limit(9);
-      const { rows } =
-        await sql`explain query plan select * from ${query}`.execute(db);
-      return rows
-        .map(row => row.detail)
-        .find(step => /records|shares/.test(step));
-    };
-    for (const projectIds of [
-      ['a'],
-      ['a', 'b', 'c'],
-      [...'abcdefghijklmnopqrstuvwxyz'],
-    ]) {
-      for (const feed of staffFeeds(db, { ...actor, projectIds })) {
-        expect(await planOf(feed)).toMatch(/projectId=\? AND seq>\?/);
+  test.each([
+    ['member', 1],
+    ['member', 3],
+    ['subcontractor', 1],
+  ])(
+    "a %s with %i projects is served by indexes that pass over nobody else's records",
+    async (role, count) => {
+      const projectIds = await Promise.all(
+        Array.from({ length: count }, newProject),
+      );
+      await fill(projectIds[0]);
+      const member = await server.newMember(
+        admin,
+        role,
+        limitedTo(...projectIds),
+      );
+      const { db } = server.context;
+      const asked = jest.spyOn(db.getExecutor(), 'executeQuery');
+      await mirror(member, 'newest').sync();
+      const queries = asked.mock.calls.map(([query]) => query);
+      asked.mockRestore();
+
+      const steps = [];
+      for (const query of queries.filter(one =>
+        /"(records|shares)"/.test(one.sql),
+      )) {
+        const { rows } = await db.executeQuery({
+          ...query,
+          sql: `explain query plan ${query.sql}`,
+        });
+        steps.push(...rows.map(row => row.detail));
       }
-    }
-    expect(await planOf(sharedFeed(db, actor, 0))).toMatch(
-      /memberId=\? AND seq>\?/,
-    );
-  });
+      const reads = steps.filter(step => /^(SCAN|SEARCH)/.test(step));
+      const narrow =
+        / (projectId|id|key1)=\?| memberId=\? AND seq>|tableName=\?\)/;
+      expect(reads.length).toBeGreaterThan(4);
+      expect(reads.filter(step => !narrow.test(step))).toEqual([]);
+    },
+  );
 }
 
 test('after any changes of access, a client that keeps pulling holds just what is theirs', async () => {

@@ -1,5 +1,5 @@
 import { chunked } from '@site-records/domain';
-import type { Kysely, Migration } from 'kysely';
+import { sql, type Kysely, type Migration } from 'kysely';
 import { inSteps, required } from './steps';
 
 const KEYS = ['key2', 'key3'];
@@ -25,7 +25,8 @@ const newTables = inSteps(schema => [
   schema
     .createIndex('recordsByProjectSeq')
     .on('records')
-    .columns(['companyId', 'projectId', 'seq']),
+    .columns(['companyId', 'projectId'])
+    .expression(sql`(seq + 0)`),
   schema
     .createTable('projectAccess')
     .addColumn('companyId', 'text', required)
