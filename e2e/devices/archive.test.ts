@@ -90,6 +90,63 @@ test('results, history, conflicts and diary entries are rows, with names and sit
   );
 });
 
+test('edits are rows in words, and whatever was withdrawn is kept and marked', async () => {
+  const { projectId, stageItem } = job;
+  const docketId = await deliver('Wrong Concrete', '2027-01-06T00:00:00Z');
+  const [delivery] = await admin.all('delivery');
+  await admin.update('delivery', delivery.id, {
+    withdrawn: true,
+    withdrawnReason: 'Other site',
+  });
+  const { id: photoId } = await admin.upload(projectId, 'photo', photo);
+  const defectId = await admin.create('defect', {
+    projectId,
+    title: 'Crack',
+    photoIds: [photoId],
+  });
+  await admin.update('defect', defectId, { assigneeMemberId: admin.member.id });
+  await admin.update('defect', defectId, {
+    withdrawPart: { id: photoId, reason: 'Unit 4' },
+  });
+  for (const outcome of ['na', 'pass']) {
+    await admin.push(
+      stageItem('set-out', { results: [{ itemId: 'levels', outcome }] }),
+    );
+  }
+
+  const archive = await disk.exportFrom(await site.deviceOf(admin));
+
+  const [ofDefect, ofDelivery] = photosIn(archive).sort();
+  expect(ofDefect).toMatch(/Defects\/[^/]*Crack\/[\d-]{10} Withdrawn - /);
+  expect(ofDelivery).toMatch(
+    /Deliveries\/[\d-]{10} Withdrawn - Wrong Concrete\//,
+  );
+  expect(archive.text('index.html')).toContain('Withdrawn · Wrong Concrete');
+  expect(archive.sheet('Deliveries')).toMatchObject([
+    {
+      Delivery: 'Withdrawn · Wrong Concrete',
+      'Docket photo id': docketId,
+      Withdrawn: 'Yes',
+      'Reason for withdrawal': 'Other site',
+    },
+  ]);
+  expect(archive.text('Diary entries.csv')).not.toContain('Wrong Concrete');
+  expect(archive.sheet('Defects - Edits')).toMatchObject([
+    {
+      By: 'Sample Admin',
+      Field: 'Assignee',
+      'Old value': '',
+      'New value': 'Sample Admin',
+    },
+    { Field: 'Photos · withdrawn: Unit 4', 'Old value': ofDefect },
+  ]);
+  expect(archive.sheet('ITP stages - Edits').at(-1)).toMatchObject({
+    Field: 'Levels checked · Outcome',
+    'Old value': 'N/A',
+    'New value': 'Pass',
+  });
+});
+
 test("one project's archive holds nothing of another, nor people who had no part in it", async () => {
   const otherId = await admin.create('project', { name: 'Rival Tower' });
   await deliver('Rival Steel', '2027-01-06T00:00:00Z', otherId);

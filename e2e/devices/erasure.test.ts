@@ -73,6 +73,19 @@ test('only an admin who types the name deletes, and nobody can erase early', asy
   });
 });
 
+test("a project's history is erased with it", async () => {
+  const id = await admin.create('delivery', {
+    projectId,
+    supplier: 'Old Steel',
+    receivedAt,
+  });
+  await admin.update('delivery', id, { supplier: 'New Steel' });
+  await admin.update('project', projectId, { name: 'Wharf Flats' });
+  await remove();
+  await daysPass(31);
+  expect(await wholeDatabase()).not.toMatch(/Old Steel|Harbour Townhouses/);
+});
+
 test('a restored project has the work that synced while it was deleted, and is never erased', async () => {
   const device = await site.deviceOf(admin);
   const supplier = 'Late Concrete';

@@ -56,6 +56,7 @@ export const siteAttendanceType = defineRecord(fields, {
   noun: 'site attendance',
   title: visit => visit.personName,
   writers: STAFF,
+  withdrawable: true,
   grants: { visitor: { creates: true, changes: onlyFields('signOutAt') } },
   // The UTC date, so that a change of the site's time zone needs no new index.
   indexes: { utcDate: visit => visit.signInAt.slice(0, 10) },

@@ -10,7 +10,11 @@ import {
   type RecordReader,
 } from '../records';
 import { looseName } from './looseName';
-import { distinctAcknowledgements, placeVersion } from './swmsVersions';
+import {
+  afterWithdrawal,
+  distinctAcknowledgements,
+  placeVersion,
+} from './swmsVersions';
 
 export const SWMS_STATUSES = {
   current: 'Current',
@@ -77,6 +81,7 @@ export const swmsType = defineRecord(fields, {
   noun: 'SWMS',
   title: swms => `${swms.activity}, version ${swms.version}`,
   writers: STAFF,
+  withdrawable: true,
   grants: {
     subcontractor: {
       reads: (swms, { memberId }) => ({
@@ -114,7 +119,8 @@ export const swmsType = defineRecord(fields, {
       ...earlier,
       ...added.filter(one => distinct.includes(one)),
     ];
-    if (before && sameValue(before.supersedes, swms.supersedes)) {
+    const moved = !!before && !!before.withdrawn !== !!swms.withdrawn;
+    if (before && !moved && sameValue(before.supersedes, swms.supersedes)) {
       return { ...swms, acknowledgements };
     }
     const others = (
@@ -124,11 +130,9 @@ export const swmsType = defineRecord(fields, {
       )
     ).filter(({ id }) => id !== swms.id);
     const [sibling] = others;
-    const { placed, changed } = placeVersion(
-      { ...swms, acknowledgements },
-      others,
-      !before,
-    );
+    const { placed, changed } = moved
+      ? afterWithdrawal(swms, others)
+      : placeVersion({ ...swms, acknowledgements }, others, !before);
     changed.forEach(other => put(swmsType, other));
     return sibling && !before
       ? { ...placed, seriesId: seriesOf(sibling) }

@@ -42,6 +42,25 @@ export function placeVersion<V extends Version>(
   return { placed: { ...placed, version, acknowledgements: [] }, changed };
 }
 
+/** Settles a series when one version is withdrawn or put back, so that one that is left is always in force. */
+export function afterWithdrawal<V extends Version & { withdrawn?: boolean }>(
+  swms: V,
+  others: readonly V[],
+): { placed: V; changed: V[] } {
+  const live = others.filter(({ status }) => status !== 'superseded');
+  if (!swms.withdrawn) {
+    return swms.status === 'superseded' && live.length > 0
+      ? { placed: swms, changed: [] }
+      : placeVersion(swms, others, false);
+  }
+  const [heir] = live.length > 0 ? live : others;
+  const alone = heir && live.length < 2 && heir.status !== 'current';
+  return {
+    placed: swms,
+    changed: alone ? [{ ...heir, status: 'current' }] : [],
+  };
+}
+
 /** One for each person: a member by their account, and anyone else by their name. */
 export function distinctAcknowledgements<
   Entry extends { name: string; memberId: string | null },

@@ -3,6 +3,7 @@ import {
   type Bag,
   type Project,
   type RecordType,
+  type RecordWrite,
   type SiteRecord,
 } from '@site-records/domain';
 import type { ComponentProps, ReactNode } from 'react';
@@ -16,6 +17,7 @@ import type { Destination } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { FormField } from '../fields/FormField';
 import { FormScreen } from '../FormScreen';
+import { Notice } from '../Notice';
 import { WithRecord } from './WithRecord';
 
 interface FieldsProps<Values extends Bag> extends Pick<
@@ -114,6 +116,19 @@ interface EditProps<R extends InProject> extends RecordFormProps<R> {
   lead?(record: R): ReactNode;
 }
 
+/** For a form that was already open when its record was closed or withdrawn. */
+function NoChangesNotice({ type, record }: RecordWrite) {
+  const state = record.withdrawn
+    ? 'withdrawn'
+    : type.isClosed?.(record) && 'closed';
+  return state ? (
+    <Notice
+      tone="hold"
+      text={`This ${type.noun} is ${state}. What you have typed is kept as a draft.`}
+    />
+  ) : null;
+}
+
 function EditRecordForm<R extends InProject>(
   props: EditProps<R> & { record: Seen<R> },
 ) {
@@ -124,7 +139,12 @@ function EditRecordForm<R extends InProject>(
       submitLabel="Save changes"
       form={useEditForm(type, record, asked, useGo().back)}
       asked={asked}
-      lead={lead?.(record)}
+      lead={
+        <>
+          <NoChangesNotice type={type} record={record} />
+          {lead?.(record)}
+        </>
+      }
       projectId={record.projectId}
     />
   );

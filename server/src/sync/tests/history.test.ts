@@ -72,10 +72,7 @@ test.each(WITHDRAWABLE)(
   'a %s is withdrawn with its reason, leaves lists and the diary, and is put back',
   async table => {
     const type = recordTypeOf(table);
-    const record = await made(
-      table,
-      table === 'swms' && { acknowledgements: [] },
-    );
+    const record = await made(table);
     const listed = async () =>
       (
         await server.context.ledger.read(admin.member.companyId).list(type)
@@ -119,6 +116,18 @@ test('a withdrawn RFI keeps its number', async () => {
   await first.change({ withdrawn: true });
   const second = await made('rfi');
   expect((await second.read()).number).toBe((await first.read()).number + 1);
+});
+
+test('withdrawing a SWMS version brings back the one before, until it is put back', async () => {
+  const first = await made('swms', { activity: 'Roofing' });
+  const wrong = await made('swms', { activity: 'Roofing' });
+  await wrong.change({ withdrawn: true });
+  expect((await first.read()).status).toBe('current');
+  await wrong.change({ withdrawn: false });
+  expect([await first.read(), await wrong.read()]).toMatchObject([
+    { status: 'superseded' },
+    { status: 'current' },
+  ]);
 });
 
 test('a backdated permit keeps the time that it had', async () => {

@@ -1,5 +1,6 @@
 import {
   addendumDate,
+  diaryDayType,
   dotted,
   provenance,
   signoffTitle,
@@ -8,6 +9,7 @@ import {
   type Addendum,
 } from '@site-records/domain';
 import { View } from 'react-native';
+import { MarkConflict } from '../../../components/MarkConflict';
 import { SealCard } from '../../../components/media/SealCard';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { TimelineRow } from '../../../components/Timeline';
@@ -62,23 +64,28 @@ export function DayRowView({ row, view }: { row: DayRow; view: SiteDayView }) {
           when={timeOf(entry.at)}
           tone={inRun || gone ? 'quiet' : look.tone}
         >
-          <EntryCard
-            look={look}
-            title={gone ? `Removed: ${entry.title}` : entry.title}
-            detail={entry.detail}
-            byline={entry.byName}
-            warning={
-              correction
-                ? dotted(
-                    addendumDate(correction, timeZone),
-                    wasText(correction, timeZone),
-                  )
-                : provenance(entry, date, timeZone)
-            }
-            photoIds={entry.photoIds}
-            onPdf={view.pdfOpener(entry)}
-            onPress={view.opener(entry)}
-          />
+          <MarkConflict
+            recordId={entry.table === diaryDayType.table ? '' : entry.recordId}
+          >
+            <EntryCard
+              look={look}
+              title={gone ? `Removed: ${entry.title}` : entry.title}
+              detail={entry.detail}
+              byline={entry.byName}
+              warning={
+                correction
+                  ? dotted(
+                      addendumDate(correction, timeZone),
+                      wasText(correction, timeZone),
+                    )
+                  : provenance(entry, date, timeZone)
+              }
+              photoIds={entry.photoIds}
+              onPdf={view.pdfOpener(entry)}
+              onWithdraw={view.withdrawer(entry)}
+              onPress={view.opener(entry)}
+            />
+          </MarkConflict>
         </TimelineRow>
       );
     }

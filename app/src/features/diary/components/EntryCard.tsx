@@ -1,9 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import FileText from 'lucide-react-native/icons/file-text';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { useContext } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/Button';
-import { Card } from '../../../components/Card';
+import { Card, RowMark } from '../../../components/Card';
 import { Icon, type Glyph } from '../../../components/Icon';
 import { StoredImage } from '../../../components/media/StoredImage';
 import { Words } from '../../../components/Words';
@@ -44,6 +46,7 @@ interface CardProps {
   photoIds?: readonly string[];
   endIcon?: Glyph;
   onPdf?(): void;
+  onWithdraw?(): void;
   testID?: string;
   /** Without it there is no record to read the rest in, so the detail shows whole. */
   onPress?(): void;
@@ -59,12 +62,21 @@ export function EntryCard(props: CardProps) {
     photoIds = [],
     onPress,
   } = props;
-  const besideText = photoIds.length === 1 && !props.onPdf;
+  const mark = useContext(RowMark);
+  const action = props.onPdf
+    ? { icon: FileText, label: `PDF: ${title}`, onPress: props.onPdf }
+    : props.onWithdraw && {
+        icon: Undo,
+        ink: 'quiet' as const,
+        label: `Withdraw: ${title}`,
+        onPress: props.onWithdraw,
+      };
+  const besideText = photoIds.length === 1 && !action;
   const card = (
     <Card
       onPress={onPress}
       testID={props.testID}
-      className={`min-h-12 flex-row items-center gap-2 py-2.5 pl-3 ${props.onPdf ? 'pr-11' : 'pr-3'}`}
+      className={`min-h-12 flex-row items-center gap-2 py-2.5 pl-3 ${action ? 'pr-11' : 'pr-3'}`}
     >
       <View className="self-start pt-px">
         <Icon of={look.icon} ink={look.tone} size={18} />
@@ -96,6 +108,7 @@ export function EntryCard(props: CardProps) {
             {warning}
           </Words>
         )}
+        {mark && <View className="mt-1 flex-row">{mark}</View>}
         {!besideText && photoIds.length > 0 && <Thumbnails ids={photoIds} />}
       </View>
       {besideText && photoIds.map(id => <Thumbnail key={id} id={id} />)}
@@ -106,13 +119,9 @@ export function EntryCard(props: CardProps) {
   return (
     <View className="justify-center">
       {card}
-      {props.onPdf && (
+      {action && (
         <View className="absolute right-0">
-          <IconButton
-            icon={FileText}
-            label={`PDF: ${title}`}
-            onPress={props.onPdf}
-          />
+          <IconButton {...action} />
         </View>
       )}
     </View>

@@ -166,11 +166,11 @@ export function useSiteDay(project: Project) {
         date: picked === today ? undefined : picked,
         entry: undefined,
       }),
-    /** What a tap on an entry does. A note has no screen of its own, and can only be withdrawn. */
-    opener(entry: DiaryLine) {
-      if (entry.table !== diaryDayType.table) {
-        return () => open.run(entry);
-      }
+    /** What a tap on an entry does; nothing for a line that has no record but the day. */
+    opener: (entry: DiaryLine) =>
+      entry.table === diaryDayType.table ? undefined : () => open.run(entry),
+    /** A note has no screen of its own, so it is withdrawn from here. */
+    withdrawer(entry: DiaryLine) {
       const note = day?.written?.notes.find(
         ({ id }) => entry.key === `note/${id}`,
       );

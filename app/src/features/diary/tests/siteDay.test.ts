@@ -182,6 +182,51 @@ describe('signing off', () => {
     expect(addendaSignedBy(signoffs[1], signoffs)).toEqual(day.addenda);
   });
 
+  test("an addendum of any record is dated by the edit that made it, and not by the record's later ones", async () => {
+    const site = await diaryDevice();
+    const photo = () =>
+      site.device.files.keep(
+        site.projectId,
+        'photo',
+        'data:image/jpeg;base64,cGhvdG8=',
+      );
+    const photoIds = [await photo(), await photo()];
+    const retitled = await site.create(defectType, { title: 'Low cover' });
+    const pictured = await site.create(defectType, {
+      title: 'Crack',
+      photoIds,
+    });
+    const mistaken = await site.create(defectType, { title: 'Wrong site' });
+    await site.write({ note: 'Meant for tomorrow' });
+    await site.sign();
+
+    site.setClock(sydney('09:14', '07'));
+    const reason = 'A mistake';
+    const [note] = (await site.read()).written.notes;
+    await site.change(defectType, retitled, { title: 'Low cover at B2' });
+    await site.change(defectType, pictured, {
+      withdrawPart: { id: photoIds[0], reason },
+    });
+    await site.change(defectType, mistaken, { withdrawn: true });
+    await site.write({ withdrawPart: { id: note.id, reason } });
+    site.setClock(sydney('11:00', '08'));
+    for (const id of [retitled, pictured]) {
+      await site.change(defectType, id, { dueDate: '2027-02-01' });
+    }
+
+    const stamp = '7 Jan 2027, 9:14 am by Sample Admin';
+    const dated = (await site.read()).addenda.map(one => [
+      one.line.detail,
+      addendumDate(one, site.timeZone),
+    ]);
+    expect(Object.fromEntries(dated)).toEqual({
+      'Low cover at B2': `Changed ${stamp}`,
+      Crack: `Changed ${stamp}`,
+      'Wrong site': `Removed ${stamp}`,
+      'Meant for tomorrow': `Removed ${stamp}`,
+    });
+  });
+
   test('what arrives while the signer is drawing is an addendum', async () => {
     const site = await diaryDevice();
     const shown = await site.read();

@@ -1,3 +1,4 @@
+import { inductionType } from '@site-records/domain';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -9,6 +10,7 @@ import { ConflictNotice } from '../../../components/ConflictNotice';
 import { QrCode } from '../../../components/media/QrCode';
 import { NothingYet } from '../../../components/NothingYet';
 import { Notice } from '../../../components/Notice';
+import { FoldedHistory } from '../../../components/records/RecordFooter';
 import { Screen } from '../../../components/Screen';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Words } from '../../../components/Words';
@@ -91,6 +93,7 @@ function SiteInduction({ site }: { site: Site }) {
       <ConflictNotice recordId={induction.id} />
       <SectionLabel text={`Version ${induction.version}`} />
       <Wording induction={induction} />
+      <FoldedHistory type={inductionType} record={induction} />
       {sheet === 'guest' && (
         <HandOverSheet projectId={project.id} onClose={() => setSheet(null)} />
       )}

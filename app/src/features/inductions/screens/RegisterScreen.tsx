@@ -19,6 +19,7 @@ import { NothingYet } from '../../../components/NothingYet';
 import { Pill, type PillLook } from '../../../components/Pill';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { SyncBanner } from '../../../components/SyncBanner';
+import { MistakenVisits } from '../components/MistakenVisits';
 import { WithSite } from '../components/WithSite';
 import { useRegister } from '../hooks/useRegister';
 
@@ -76,6 +77,13 @@ function Register({ project }: { project: Project }) {
           icon={Users}
           title={isToday ? 'Nobody has signed in today' : 'Nobody signed in'}
           advice="Workers sign in with the site's QR code, or you can scan their pass."
+        />
+      }
+      footer={
+        <MistakenVisits
+          project={project}
+          date={date}
+          visits={people?.flatMap(one => one.visits) ?? []}
         />
       }
       bar={<Button icon={ScanLine} label="Scan pass" onPress={scan} />}

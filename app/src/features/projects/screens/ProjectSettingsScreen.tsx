@@ -2,6 +2,7 @@ import {
   dotted,
   formatDay,
   isListedProject,
+  projectType,
   RESTORE_DAYS,
 } from '@site-records/domain';
 import Archive from 'lucide-react-native/icons/archive';
@@ -13,6 +14,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
 import { ConflictNotice } from '../../../components/ConflictNotice';
+import { FoldedHistory } from '../../../components/records/RecordFooter';
 import { Screen } from '../../../components/Screen';
 import { WaitingScreen } from '../../../components/Waiting';
 import { DeleteProjectSheet } from '../components/DeleteProjectSheet';
@@ -91,6 +93,7 @@ export function ProjectSettingsScreen() {
           onPress={() => setSheet('delete')}
         />
       )}
+      <FoldedHistory type={projectType} record={project} />
       {sheet === 'edit' && (
         <EditProjectSheet project={project} onClose={close} />
       )}

@@ -2,6 +2,7 @@ import { companyType, type Company } from '@site-records/domain';
 import { ConflictNotice } from '../../../components/ConflictNotice';
 import { FormField } from '../../../components/fields/FormField';
 import { FormScreen } from '../../../components/FormScreen';
+import { FoldedHistory } from '../../../components/records/RecordFooter';
 import { WithRecord } from '../../../components/records/WithRecord';
 import { useDevice } from '../../../hooks/useDevice';
 import type { Seen } from '../../../infrastructure/records/localRecords';
@@ -22,6 +23,7 @@ function NameForm({ company }: { company: Seen<Company> }) {
         name="name"
         hint="PDFs that are already sealed keep the old name."
       />
+      <FoldedHistory type={companyType} record={company} />
     </FormScreen>
   );
 }

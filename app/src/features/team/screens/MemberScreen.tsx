@@ -5,6 +5,7 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { ConflictNotice } from '../../../components/ConflictNotice';
 import { FormScreen } from '../../../components/FormScreen';
 import { Notice } from '../../../components/Notice';
+import { FoldedHistory } from '../../../components/records/RecordFooter';
 import { WithRecord } from '../../../components/records/WithRecord';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useParams } from '../../../navigation/useGo';
@@ -44,6 +45,7 @@ function MemberForm({ member }: { member: Seen<Member> }) {
           onPress={() => view.setRemoving(true)}
         />
       )}
+      <FoldedHistory type={memberType} record={member} />
       {view.removing && (
         <ConfirmSheet
           title={`Remove ${name}?`}

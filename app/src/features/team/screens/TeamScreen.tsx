@@ -9,6 +9,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
 import { ListScreen } from '../../../components/ListScreen';
+import { MarkConflict } from '../../../components/MarkConflict';
 import { Pill } from '../../../components/Pill';
 import { MailPill } from '../components/Invitation';
 import { useInvitationMails } from '../hooks/useInvitation';
@@ -26,22 +27,24 @@ export function TeamScreen() {
       rows={members}
       keyOf={member => member.id}
       renderRow={member => (
-        <RowCard
-          icon={CircleUser}
-          tone={member.status === 'removed' ? 'quiet' : 'primary'}
-          title={dotted(memberName(member), member.id === ownId && 'you')}
-          detail={member.email}
-          onPress={open && (() => open(member.id))}
-        >
-          <Pill label={dotted(ROLES[member.role], scopeOf(member))} />
-          {member.status !== 'active' && (
-            <Pill
-              tone={member.status === 'invited' ? 'hold' : 'fail'}
-              label={MEMBER_STATUSES[member.status]}
-            />
-          )}
-          <MailPill mail={mails[member.id]} />
-        </RowCard>
+        <MarkConflict recordId={member.id}>
+          <RowCard
+            icon={CircleUser}
+            tone={member.status === 'removed' ? 'quiet' : 'primary'}
+            title={dotted(memberName(member), member.id === ownId && 'you')}
+            detail={member.email}
+            onPress={open && (() => open(member.id))}
+          >
+            <Pill label={dotted(ROLES[member.role], scopeOf(member))} />
+            {member.status !== 'active' && (
+              <Pill
+                tone={member.status === 'invited' ? 'hold' : 'fail'}
+                label={MEMBER_STATUSES[member.status]}
+              />
+            )}
+            <MailPill mail={mails[member.id]} />
+          </RowCard>
+        </MarkConflict>
       )}
       bar={invite && <Button icon={UserPlus} label="Invite" onPress={invite} />}
     />

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
 import { ListScreen } from '../../../components/ListScreen';
+import { MarkConflict } from '../../../components/MarkConflict';
 import { NothingYet } from '../../../components/NothingYet';
 import { OnceFetched } from '../../../components/OnceFetched';
 import { documentLine } from '../components/PlanSummary';
@@ -22,18 +23,20 @@ export function TemplatesScreen() {
       rows={read.data}
       keyOf={template => template.id}
       renderRow={({ id, name, stages, version, retired, ...numbered }) => (
-        <RowCard
-          icon={ListChecks}
-          tone={retired ? 'quiet' : 'primary'}
-          title={name}
-          detail={dotted(
-            retired && 'Retired',
-            documentLine(numbered),
-            counted(stages, 'stage'),
-            `version ${version}`,
-          )}
-          onPress={() => open(id)}
-        />
+        <MarkConflict recordId={id}>
+          <RowCard
+            icon={ListChecks}
+            tone={retired ? 'quiet' : 'primary'}
+            title={name}
+            detail={dotted(
+              retired && 'Retired',
+              documentLine(numbered),
+              counted(stages, 'stage'),
+              `version ${version}`,
+            )}
+            onPress={() => open(id)}
+          />
+        </MarkConflict>
       )}
       empty={
         <OnceFetched what="templates">
