@@ -169,7 +169,11 @@ function nothingLost(world, records, told) {
       one => one.value === value && shownAsLost(one),
     );
     if (!standing.includes(value) && !replaced.has(value) && !shown) {
-      world.violate(1, `${value} is gone, and its author was not told`);
+      const traces = records.filter(one => JSON.stringify(one).includes(value));
+      world.violate(
+        1,
+        `${value} is gone, and ${by} was not told: ${JSON.stringify(traces)}`,
+      );
     }
     if (isFile && !files.get(value)?.uploaded && !queued) {
       world.violate(1, `the photo ${value} never arrived`);

@@ -18,6 +18,7 @@ import {
   type RecordType,
   type Resent,
   type ResentOrigin,
+  type SiteRecord,
 } from '@site-records/domain';
 import { noteFileClaims } from '../files/claims';
 import type { Installation } from '../storage/database/installation';
@@ -113,12 +114,9 @@ async function waitForTurn(
   push: Resending,
   type: RecordType,
   { recordId }: Change,
+  record: SiteRecord | undefined,
   { after = [], afterSigning, afterStep }: ChangeReceipt,
 ): Promise<void> {
-  const record = await push.tx.get(type, recordId);
-  if (record && type.isLocked?.(record)) {
-    return;
-  }
   const waitingFor = (whose: string) =>
     refuse.waitingFor(
       `${whose} to sign in, and so resend earlier work on this ${type.noun} that the restored server lacks`,
@@ -133,30 +131,26 @@ async function waitForTurn(
       throw waitingFor(whose);
     }
   }
-  const steps = (record && asBag(record).history) as
-    { at: string }[] | undefined;
-  const stepMissing = afterStep && !steps?.some(({ at }) => at === afterStep);
-  if (afterSigning || (stepMissing && !urgent)) {
-    throw waitingFor(afterSigning ? 'the signer' : 'a colleague');
+  if (afterSigning && !(record && type.isLocked?.(record))) {
+    throw waitingFor('the signer');
+  }
+  const { history = [] } = (record ?? {}) as { history?: { at: string }[] };
+  if (afterStep && !urgent && !history.some(({ at }) => at === afterStep)) {
+    throw waitingFor('a colleague');
   }
 }
 
-/** Whether the change has nothing left to do. */
-async function isMoot(
-  { tx, window }: Resending,
+/** Whether the signature that the change led to came back first, in its PDF. */
+function isInSignature(
   type: RecordType,
-  { recordId, resent }: Change,
-  receipt?: ChangeReceipt,
+  { ledTo }: Resent,
+  record?: SiteRecord,
 ) {
-  const record = await tx.get(type, recordId);
-  // The signature that it led to came back first, in its PDF.
-  if (record && resent?.ledTo && type.isLocked?.(record)) {
-    const { firstReceivedAt, receivedAt } = asBag(record);
-    return resent.ledTo === (firstReceivedAt ?? receivedAt);
+  if (!ledTo || !record || !type.isLocked?.(record)) {
+    return false;
   }
-  // It settles a conflict that the resent work did not make again.
-  const canCome = window.patient && !receipt?.after;
-  return type === conflictType && !record && !canCome;
+  const { firstReceivedAt, receivedAt } = asBag(record);
+  return ledTo === (firstReceivedAt ?? receivedAt);
 }
 
 /** Gives the change its old place among those that name its files, since only the first may upload one. */
@@ -213,23 +207,29 @@ export async function applyResent(
   const { actor, server } = context;
   const baseSeq = change.baseSeq ?? 0;
   const receipt = trustedReceipt(push, change, actor.memberId);
-  if (receipt && window.patient) {
-    await waitForTurn(push, type, change, receipt);
+  const record = await tx.get(type, change.recordId);
+  const inSignature = isInSignature(type, resent, record);
+  if (receipt && window.patient && !inSignature) {
+    await waitForTurn(push, type, change, record, receipt);
   }
+  // It settles a conflict that the resent work did not make again.
+  const moot =
+    type === conflictType && !record && (!!receipt?.after || !window.patient);
   const restsOnLostWork = !!receipt || baseSeq > window.lastSeqOf(resent.epoch);
-  const applied = (await isMoot(push, type, change, receipt))
-    ? { writes: [], stamps: server.stamps, fileClaims: [] }
-    : await applyChange(change, {
-        ...context,
-        server: {
-          ...server,
-          resent: originOf(window, resent, baseSeq, receipt),
-          receipt: {
-            ...server.receipt,
-            first: receipt && { at: receipt.at, number: receipt.number },
+  const applied =
+    inSignature || moot
+      ? { writes: [], stamps: server.stamps, fileClaims: [] }
+      : await applyChange(change, {
+          ...context,
+          server: {
+            ...server,
+            resent: originOf(window, resent, baseSeq, receipt),
+            receipt: {
+              ...server.receipt,
+              first: receipt && { at: receipt.at, number: receipt.number },
+            },
           },
-        },
-      }).catch(waitingIfPatient(window.patient && restsOnLostWork));
+        }).catch(waitingIfPatient(window.patient && restsOnLostWork));
   if (receipt) {
     await claimFilesAsFirstSent(tx, type, change, context, applied, receipt);
   }

@@ -125,6 +125,23 @@ test('an offline edit of what the backup holds makes no conflict', async () => {
   expect(await admin.all('conflict')).toEqual([]);
 });
 
+test('an incident’s closing that is resent first waits for its investigation', async () => {
+  const reported = await sent(bob, 'incident', {
+    occurredAt: new Date().toISOString(),
+    type: 'near_miss',
+    description: 'Dropped load',
+  });
+  const step = (who, status) =>
+    sent(who, 'incident', { status }, reported.recordId);
+  const investigating = await step(ann, 'investigating');
+  const closing = await step(bob, 'closed');
+  await restore();
+  expect(await statusOf(bob, reported, closing)).toEqual([200, 424]);
+  await push(ann, investigating);
+  await push(bob, closing);
+  expect(await admin.all('incident')).toMatchObject([{ status: 'closed' }]);
+});
+
 describe('an RFI', () => {
   const rfi = { question: 'Which mesh?', requiredBy: '2027-02-01' };
   const withReceipt = (item, change) => ({
