@@ -55,6 +55,10 @@ export const oneLine = (text: string) => text.replace(/\n/g, ' ');
 
 export const filledCells = (row: GridRow) => row.cells.filter(Boolean);
 
+/** With the full-width letters, digits and brackets of a Chinese or Japanese keyboard as plain ones. */
+export const narrowed = (text: string) =>
+  text.replace(/[！-～]+/g, wide => wide.normalize('NFKC'));
+
 export const folded = (cell = '') => oneLine(cell).toLowerCase();
 
 /** A row's one text, where it has no other. Some programs save a merged cell's text in every column that it covers. */

@@ -1,5 +1,5 @@
 import { unitOfLabel } from '../../records';
-import type { GridRow } from '../files/grid';
+import { narrowed, type GridRow } from '../files/grid';
 import { roleOfCodes, settleParties } from './codeColumns';
 import { decoded, type CodeKey } from './codeKey';
 import { isMethod, isNumbering, isTick } from './codes';
@@ -110,6 +110,11 @@ function settleText(columns: Column[], sectioned: boolean): void {
         headed(one, /^(activity|item|description|task|check)\b/i),
     ) ??
     columns.filter(one => one.role === 'stage')[1] ??
+    columns.find(
+      one =>
+        one.role === 'stage' &&
+        headed(one, /\b(operation|activity|process|task|item)\b/i),
+    ) ??
     columns.find(one => one.role === 'criteria');
   if (!item) {
     return;
@@ -202,6 +207,6 @@ export function assignColumns(
     role,
     party,
     rates: hint === 'other',
-    unit: own.map(unitOfLabel).find(Boolean) ?? '',
+    unit: own.map(narrowed).map(unitOfLabel).find(Boolean) ?? '',
   }));
 }

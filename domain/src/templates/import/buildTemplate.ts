@@ -62,11 +62,11 @@ const columnsLeftOutOf = (
         role === 'ignore' && (example || !/^Column [A-Z]+$/.test(heading)),
     )
     .map(({ heading, example }) => ({
-      where,
+      where: where ? `${where}, a column` : 'A column',
       text: heading,
       reason: example
-        ? `A column with cells such as ${quoted(example)}`
-        : 'An empty column',
+        ? `Not imported. It has cells such as ${quoted(example)}`
+        : 'Not imported. It is empty',
     }));
 
 /** Reads a plan's rows as a template, or refuses with what to change. */

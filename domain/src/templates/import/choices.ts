@@ -1,6 +1,12 @@
-import { planOf, withoutPoints, withPoints, type Stage } from '../../itp';
+import {
+  planOf,
+  withoutPoints,
+  withPoints,
+  type ChecklistItem,
+  type Stage,
+} from '../../itp';
 import { LIMITS } from '../../records';
-import type { StagePoint, TemplateWording } from '../blanks';
+import { pointOfStage, type StagePoint, type TemplateWording } from '../blanks';
 import { joinedStages, splitStage } from '../editing';
 import { withChosenPoint } from '../points';
 import type { ImportedTemplate } from './buildTemplate';
@@ -26,6 +32,39 @@ export const NO_CHOICES: ImportChoices = {
   dropped: new Set(),
 };
 
+const stageIdAt = (item: ChecklistItem) => `stage-${item.id}`;
+
+/** A point that was chosen for the whole goes with the later part. */
+export function splitAt(
+  choices: ImportChoices,
+  stage: Stage,
+  item: ChecklistItem,
+): ImportChoices {
+  const { [stage.id]: chosen, ...points } = choices.points;
+  return {
+    ...choices,
+    starts: { ...choices.starts, [item.id]: true },
+    points: chosen ? { ...points, [stageIdAt(item)]: chosen } : points,
+  };
+}
+
+/** The whole is the stronger point of the two, whatever was chosen for either. */
+export const joinedTo = (
+  choices: ImportChoices,
+  above: Stage,
+  stage: Stage,
+): ImportChoices => ({
+  ...choices,
+  starts: { ...choices.starts, [stage.items[0]?.id ?? '']: false },
+  points:
+    (choices.points[above.id] ?? choices.points[stage.id])
+      ? {
+          ...choices.points,
+          [above.id]: pointOfStage(joinedStages(above, stage)),
+        }
+      : choices.points,
+});
+
 function recut(stages: Stage[], starts: ImportChoices['starts']): Stage[] {
   const cut: Stage[] = [];
   for (const whole of stages) {
@@ -42,7 +81,7 @@ function recut(stages: Stage[], starts: ImportChoices['starts']): Stage[] {
     for (const item of whole.items.slice(1).filter(one => starts[one.id])) {
       const [first, second] = splitStage(rest, rest.items.indexOf(item));
       cut.push(first);
-      rest = { ...second, id: `stage-${item.id}` };
+      rest = { ...second, id: stageIdAt(item) };
     }
     cut.push(rest);
   }

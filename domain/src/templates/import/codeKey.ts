@@ -3,19 +3,26 @@ import { filledCells, type Grid } from '../files/grid';
 import { codesOf } from './codes';
 
 /** A plan's own codes, such as "M" or "1", with what its key says that they mean. */
-export type CodeKey = ReadonlyMap<string, PointCode>;
+export type CodeKey = ReadonlyMap<string, PointCode | 'I'>;
 
 const ENTRY =
   /(?:^|[\s,;(:])([A-Z]{1,3}|\d|[^\w\s=:–-]) ?[=:–-] ?((?:[A-Za-z]+ )?(?:[Hh]old|HOLD|[Ww]itness|WITNESS|[Rr]eview|REVIEW|[Ss]urveillance|SURVEILLANCE))(?: (?:[Pp]oint|POINT))?(?= ?($|[\n,;.(=–-]| \S{1,3} ?[=:–-]))/g;
 
+/** Codes that might be a hold, until the key says that they are a plain inspection. */
+const PLAIN_ENTRY =
+  /\b([AX]) ?[=:–-] ?(self|inspect|execut|perform|action|audit)/gi;
+
 export function readKey(grids: readonly Grid[]): CodeKey {
-  const key = new Map<string, PointCode>();
+  const key = new Map<string, PointCode | 'I'>();
   for (const row of grids.flatMap(grid => grid.rows)) {
     const cells = filledCells(row);
     const line = cells.length === 2 ? cells.join(' = ') : cells.join('\n');
     const entries = /hold|witness|review|surveil/i.test(line)
       ? line.matchAll(ENTRY)
       : [];
+    for (const [, code = ''] of line.matchAll(PLAIN_ENTRY)) {
+      key.set(code, 'I');
+    }
     for (const [, code = '', meaning = ''] of entries) {
       const [means] = codesOf(meaning);
       if (means && codesOf(code).length === 0) {

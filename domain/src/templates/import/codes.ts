@@ -1,10 +1,11 @@
 import type { PointCode } from '../../itp';
 import type { StagePoint } from '../blanks';
+import { narrowed } from '../files/grid';
 import { ALL_CODES } from '../points';
 
 /** Lower-case words in Latin letters, with "H.P." as one. */
 export const wordsOf = (text: string) =>
-  text
+  narrowed(text)
     .toLowerCase()
     .replace(/\b([a-z])\.(?=[a-z]\b)/g, '$1')
     .replace(/['’]s\b/g, '')

@@ -1,4 +1,4 @@
-import { filledCells, type GridRow } from '../files/grid';
+import { filledCells, narrowed, type GridRow } from '../files/grid';
 import {
   isCodes,
   isLetterCodes,
@@ -144,7 +144,7 @@ function readHint(heading: string): Hint | undefined {
   if (/^((item|step) ?)?(#|№)$/i.test(heading)) {
     return 'number';
   }
-  const cell = inEnglish(heading);
+  const cell = inEnglish(narrowed(heading));
   const whole = hintOfWords(headingWords(cell).join(' '));
   return whole === 'point'
     ? whole

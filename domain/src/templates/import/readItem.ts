@@ -1,6 +1,6 @@
 import type { ChecklistItem } from '../../itp';
 import { readNumber, sameValue } from '../../records';
-import { oneLine } from '../files/grid';
+import { narrowed, oneLine } from '../files/grid';
 import { NOTE_NAMES } from '../tidying';
 import { asksForPhoto, isMethod, isNo, isYes } from './codes';
 import { quoted, type OnDoubt } from './remarks';
@@ -27,7 +27,7 @@ function measurementOf(row: RoleRow, onDoubt: OnDoubt) {
     const cell = row.all(role).find(one => !/^([-–—]|n\/?a)$/i.test(one)) ?? '';
     const [column = -1] = row.layout.with(role);
     unit ||= cell && (row.layout.columns[column]?.unit ?? '');
-    const [, digits = '', own = unit] = LIMIT.exec(cell) ?? [];
+    const [, digits = '', own = unit] = LIMIT.exec(narrowed(cell)) ?? [];
     const limit = readNumber(digits);
     if (typeof limit === 'string' || (unit && own !== unit)) {
       onDoubt(
@@ -63,7 +63,7 @@ function addNotes(item: ChecklistItem, row: RoleRow): ChecklistItem {
     const joint = long ? '\n' : '; ';
     if (cells.length > 0) {
       const lines = [item[note] ?? '', ...cells].flatMap(text =>
-        (long ? text : oneLine(text)).split(joint),
+        text.replace(/^• /gm, '').split(long ? joint : /\n|; /),
       );
       item[note] = [...new Set(lines)].filter(Boolean).join(joint);
     }

@@ -1,9 +1,9 @@
-import type { ItemPoint, PointCode } from '../../itp';
+import { partiesWith, type ItemPoint, type PointCode } from '../../itp';
 import { mergedPoints } from '../points';
 import { decoded, type CodeKey } from './codeKey';
 import { codesInText, codesOf, isCodes, isNo, isYes } from './codes';
 import type { ColumnRole } from './column';
-import { namesIn } from './partyNames';
+import { isOutsideRole, namesIn } from './partyNames';
 import { isHoldCode, quoted, type OnDoubt } from './remarks';
 import type { RoleRow } from './roleRow';
 
@@ -104,6 +104,14 @@ function doubtUnheld(row: RoleRow, onDoubt: OnDoubt): void {
   }
 }
 
+/** Where nobody is named for a hold, an outside party that is responsible for the row releases it. */
+function releasersOf(row: RoleRow, points: readonly ItemPoint[]): string[] {
+  const named = row.all('releaser').flatMap(namesIn);
+  return named.length > 0 || partiesWith('H', [{ points }]).some(Boolean)
+    ? named
+    : row.all('responsible').flatMap(namesIn).filter(isOutsideRole);
+}
+
 /** Each party's H, W, R and S on a row. */
 export function pointsOfRow(
   row: RoleRow,
@@ -129,14 +137,14 @@ export function pointsOfRow(
   const said = codesInWords(row, onDoubt).filter(
     code => !inColumns.some(point => point.codes.includes(code)),
   );
-  const releasers = row.all('releaser').flatMap(namesIn);
   const found = [...inColumns, { party: '', codes: said }];
   const held = found.some(point => point.codes.includes('H'));
   if (!held) {
     doubtUnheld(row, onDoubt);
   }
+  const releasers = held ? releasersOf(row, found) : [];
   return mergedPoints(
-    held && releasers.length > 0
+    releasers.length > 0
       ? [
           ...found.map(({ party, codes }) => ({
             party,

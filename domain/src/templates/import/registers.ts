@@ -2,6 +2,7 @@ import type { ColumnKind, TableColumn } from '../../itp';
 import { blankColumn } from '../blanks';
 import {
   filledCells,
+  narrowed,
   oneLine,
   onlyText,
   type Grid,
@@ -23,7 +24,7 @@ const TRAILING_UNIT = new RegExp(
 
 /** "Volume (m3)" is a volume, in m3. */
 export function labelAndUnit(heading: string) {
-  const text = oneLine(heading).replace(/ ?:$/, '');
+  const text = narrowed(oneLine(heading)).replace(/ ?:$/, '');
   const found = BRACKETED_UNIT.exec(text) ?? TRAILING_UNIT.exec(text);
   const label = found ? text.replace(found[0], '').trim() : text;
   return label ? { label, unit: found?.[1] ?? '' } : { label: text, unit: '' };
@@ -128,6 +129,10 @@ function registerAt(grid: Grid, at: number) {
     !isLabels(top) ||
     isSigningRow(top) ||
     headsSideList(rows, at) ||
+    (isChecklistHeadings(top) &&
+      cells.some(cell =>
+        ['hold', 'point', 'stage'].includes(hintOf(cell) ?? ''),
+      )) ||
     isNumbering(cells[0] ?? '') ||
     cells.some(cell => hintOf(cell) === 'money' || isRole(cell)) ||
     headings.some(row => row.cells.some(isLetterCodes))
@@ -165,7 +170,8 @@ export function splitRegisters(grid: Grid): RegisterGrid[] {
     const found = registerAt(grid, at);
     if (found) {
       const above = at > from ? onlyText(rows[at - 1]) : '';
-      const title = couldBeTitle(above, false) ? above : '';
+      const title =
+        /^\w[^=]+$/.test(above) && couldBeTitle(above, false) ? above : '';
       parts.push(
         { ...grid, rows: rows.slice(from, title ? at - 1 : at) },
         {

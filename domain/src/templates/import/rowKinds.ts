@@ -40,6 +40,8 @@ const NOTE =
 const TOTAL =
   /^((grand|sub)[ -]?)?totals?( items| rows)? ?(:.*)?$|^\(?\d+ (rows?|items|records)\b.{0,12}$/i;
 
+const RULE_OR_UNIT = /^([-–—:=]*|[([][^\s()]{2,5}[)\]]|mm|%)$/;
+
 const isTopLevel = (number: string) =>
   /^([a-z]|[ivx]+|\d+([.,]0+)?)[.):]?$/i.test(number);
 
@@ -269,6 +271,9 @@ export function kindsOf(rows: readonly RoleRow[]): RowKind[] {
   let item: RoleRow | undefined;
   const markersLead = isNumberedMarker(rows[0]?.lone?.text);
   return rows.map((row, at) => {
+    if (row.source.cells.every(cell => RULE_OR_UNIT.test(cell))) {
+      return 'stray';
+    }
     const merged = !row.item && row.all('item').length > 0;
     const own = kindOfAside(row);
     if (

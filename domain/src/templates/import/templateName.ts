@@ -1,4 +1,4 @@
-import { oneLine, onlyText } from '../files/grid';
+import { oneLine, onlyText, type GridRow } from '../files/grid';
 import type { ImportPlan, ImportTable } from './tables';
 import type { TitleBlock } from './titleBlock';
 import { isDocumentTitle } from './titles';
@@ -17,6 +17,25 @@ const isPlanTitle = (text: string) =>
     text,
   ) &&
   NAMES_A_PLAN.test(text);
+
+/** "Stormwater drainage", where it stands under "Inspection and test plan". */
+function underGenericTitle(rows: readonly GridRow[]): string | undefined {
+  return rows
+    .flatMap(({ cells }, at) => {
+      const column = cells.findIndex(
+        cell => /test plan/i.test(cell) && GENERIC.test(cell),
+      );
+      const below = rows[at + 1]?.cells ?? [];
+      return !below[column + 1] && !below[column - 1]
+        ? (below[column] ?? [])
+        : [];
+    })
+    .find(
+      text =>
+        /^[A-Z][^:\d\n]{5,80}$/.test(text) &&
+        !/\b(details|project|lot|documents)\b/i.test(text),
+    );
+}
 
 /** The plan's title: above the checklist, or alone on any row. Failing that, its subject or the file's name. */
 export function templateName(
@@ -47,6 +66,7 @@ export function templateName(
       .map(onlyText)
       .find(text => isDocumentTitle(text) && isName(text)) ??
     subject ??
+    underGenericTitle(near) ??
     (fileName
       .replace(/\.\w{2,4}$/, '')
       .replace(/_/g, ' ')

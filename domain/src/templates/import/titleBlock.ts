@@ -111,7 +111,13 @@ function entriesDown(rows: readonly GridRow[], at: number) {
 function entriesAcross(row: GridRow, among: boolean): Entry[] {
   const columns = row.cells.flatMap((cell, at) => (cell ? at : []));
   const entries: Entry[] = [];
-  const labelled = filledCells(row).some(isLabel);
+  // On a sheet, words that we don't know are a label only in a row of blanks.
+  const labelled =
+    filledCells(row).some(isLabel) &&
+    columns.every(
+      (at, nth) =>
+        columns[nth + 1] !== at + 1 && !/\d(?!\))/.test(row.cells[at] ?? ''),
+    );
   for (let nth = 0; nth < columns.length; nth++) {
     const [at = 0, nextAt = -1] = [columns[nth], columns[nth + 1]];
     const [cell = '', next = ''] = [row.cells[at], row.cells[nextAt]];
@@ -131,9 +137,12 @@ function entriesAcross(row: GridRow, among: boolean): Entry[] {
     } else if (
       cell.length <= 50 &&
       (box !== undefined ||
-        (columns.length > 1 ? labelled : /:$/.test(cell) || among)) &&
+        (columns.length > 1
+          ? labelled || isLabel(cell)
+          : /:$/.test(cell) || among)) &&
       (isLabel(cell) || !/\d/.test(cell)) &&
-      !SIDE_TITLE.test(cell)
+      !SIDE_TITLE.test(cell) &&
+      !/\b(pty|ltd|test plan|checklist)\b/i.test(cell)
     ) {
       entries.push(entry(cell));
     }

@@ -1,4 +1,10 @@
-import { buildTemplate, chosenWording, NO_CHOICES, planImport } from '..';
+import {
+  buildTemplate,
+  chosenWording,
+  joinedTo,
+  NO_CHOICES,
+  planImport,
+} from '..';
 import { wordDocument, workbook } from './officeFiles';
 import { csv, itemsOf, possibleHolds, read, terms } from './reading';
 
@@ -178,6 +184,18 @@ test.each([
     'Poured,S,Foreman',
   ],
   [
+    'responsible for the hold',
+    'Item,Point,Responsibility',
+    'Steel tied,HP,Site engineer / Engineer',
+    'Poured,S,Engineer',
+  ],
+  [
+    'the code is in full-width letters',
+    'Item,Engineer',
+    'Steel tied,Ｈ',
+    'Poured,',
+  ],
+  [
     'under a hold-point line',
     'Item,Yes,No',
     'Steel tied',
@@ -264,6 +282,12 @@ test.each([
   expect(possibleHolds(read(csv(...rows)))).toEqual([text]);
 });
 
+test('a code that the key explains is no possible hold', () => {
+  const rows = ['Item,Builder,Client', 'Dug,X,W', 'Filled,W,R'];
+  expect(possibleHolds(read(csv(...rows)))).toHaveLength(1);
+  expect(possibleHolds(read(csv('X = Self inspection', ...rows)))).toEqual([]);
+});
+
 test('a hidden sheet’s hold points are said, and a key, a definition or a high risk is none', () => {
   const rows = [
     ['Hold point: a point beyond which work must not go on'],
@@ -312,6 +336,13 @@ describe('the preview’s choices', () => {
       `Bedding placed | Pipes laid [H] ${FIRMS[1]}, ${FIRMS[2]}`,
       'Backfill placed [W]',
     ]);
+  });
+
+  test('joining a hold to a stage that was made standard keeps the hold', () => {
+    const plain = read(csv('Item,Point', 'Dug,H', 'Shored,H'));
+    const choices = { ...NO_CHOICES, points: { [plain.stages[0].id]: 'none' } };
+    const joined = joinedTo(choices, ...chosenWording(plain, choices).stages);
+    expect(terms(chosenWording(plain, joined))).toEqual(['Dug | Shored [H]']);
   });
 
   test('a party’s hold cannot be chosen away, and one that names nobody can', () => {

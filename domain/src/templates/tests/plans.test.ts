@@ -1,3 +1,4 @@
+import { strToU8, unzipSync, zipSync } from 'fflate';
 import { chosenWording, NO_CHOICES } from '..';
 import { limitsInText } from '../import/limitsInText';
 import { wordDocument, workbook } from './officeFiles';
@@ -255,6 +256,69 @@ test.each(
     expect(terms(imported)).toEqual(STEEL);
   },
 );
+
+test('a road authority’s layout: a banner, grouped headings, who releases, and a key at the foot', () => {
+  const imported = read(
+    csv(
+      ',SAMPLE CIVIL PTY LTD,,INSPECTION AND TEST PLAN,,,Doc No:,QF-021',
+      ',,,Stormwater drainage,,,Rev:,3',
+      'Contract No:,,,Lot No:,,Chainage:',
+      'Item No.,Task/Activity Description,Inspection/Test,,,,HP/WP/IP/TP,Responsibility',
+      ',,Frequency,Acceptance Criteria,Inspection/ Test Method,Record of conformity',
+      '-,-,-,-,-,-,-,-',
+      '1,Construction',
+      '1.1,Excavation,Each lot,600 mm min.,Survey,Survey report,HP,Superintendent',
+      '1.2,Bedding,Each layer,≥ 95%,Field gauge,Test report,TP,Site Engineer',
+      'Print Name:,,Position:,,Signature:,,Date:',
+      'Legend:',
+      'HP,Hold Point,Work stops until it is released,,IP,Inspection point',
+    ),
+  );
+  expect(imported).toMatchObject({
+    name: 'Stormwater drainage',
+    documentNumber: 'QF-021',
+    revision: '3',
+    details: [{ label: 'Contract No' }, { label: 'Chainage' }],
+    doubts: [],
+  });
+  expect(terms(imported)).toEqual(['Excavation [H] Superintendent', 'Bedding']);
+  expect(itemsOf(imported)[1]).toMatchObject({
+    frequency: 'Each layer',
+    method: 'Field gauge',
+    records: 'Test report',
+    responsible: 'Site Engineer',
+  });
+});
+
+test('“Operation or stage of work” holds the items where nothing else does', () => {
+  expect(
+    terms(read(csv('No,Operation or stage of work,Criteria,Point', ...BODY))),
+  ).toEqual(STEEL);
+});
+
+test('a Word page’s header gives the number and the revision', () => {
+  const parts = unzipSync(wordDocument(TABLE));
+  const bytes = zipSync({
+    ...parts,
+    'word/_rels/document.xml.rels': strToU8(
+      '<Relationships><Relationship Id="r" Type="urn:x/header" Target="header1.xml"/></Relationships>',
+    ),
+    'word/header1.xml': strToU8(
+      '<w:hdr><w:p><w:r><w:t>SB-ITP-12 Rev D</w:t></w:r></w:p></w:hdr>',
+    ),
+  });
+  expect(read(bytes)).toMatchObject({
+    documentNumber: 'SB-ITP-12',
+    revision: 'D',
+  });
+});
+
+test('text past the last column that is read is said', () => {
+  const { doubts } = read(csv(HEADINGS, `${BODY[0]}${','.repeat(200)}H`));
+  expect(doubts).toMatchObject([
+    { reason: expect.stringContaining('past column 200') },
+  ]);
+});
 
 const TESTS = [
   'Test no.',

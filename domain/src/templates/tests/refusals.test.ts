@@ -23,6 +23,11 @@ test.each([
   ['an empty file', new Uint8Array(), /is empty/],
   ['headings alone', rows(0, String), /no items under them/],
   [
+    'headings with limits, alone',
+    strToU8('Stage,Item,Min (mm),Max (mm),Hold point'),
+    /no items under them/,
+  ],
+  [
     'a price list',
     strToU8('Item,Description,Qty,Price\n1,Nails,4,9.50'),
     /No checklist was found/,

@@ -60,7 +60,7 @@ export function ImportColumns({ preview, frame }: TabProps) {
       {...frame}
       rows={columns}
       keyOf={({ layout, at }) => `${layout} ${at}`}
-      renderRow={({ heading, example, role, layout, at, where }) => (
+      renderRow={({ heading, example, role, party, layout, at, where }) => (
         <View className="gap-3">
           {at === 0 && layouts.length > 1 && !!where && (
             <Words role="heading" aria-level={2} kind="label" ink="quiet">
@@ -68,7 +68,7 @@ export function ImportColumns({ preview, frame }: TabProps) {
             </Words>
           )}
           <ChoiceField
-            label={heading}
+            label={role === 'party' ? party || heading : heading}
             hint={example ? `Such as “${example.slice(0, 80)}”` : undefined}
             choices={ROLES}
             value={role}

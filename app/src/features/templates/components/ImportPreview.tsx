@@ -4,6 +4,7 @@ import { Button, IconButton } from '../../../components/Button';
 import { Chips } from '../../../components/Chips';
 import { Notice } from '../../../components/Notice';
 import type { ScreenProps } from '../../../components/Screen';
+import { Words } from '../../../components/Words';
 import { useImportPreview, type PreviewTab } from '../hooks/useImportPreview';
 import { ImportColumns } from './ImportColumns';
 import { ImportLeftOut } from './ImportLeftOut';
@@ -53,12 +54,19 @@ export function ImportPreview({
     ),
     children: problem && <Notice tone="fail" text={problem} />,
     bar: (
-      <Button
-        kind={problem || !holds.seen ? 'blocked' : 'main'}
-        label="Save template"
-        busy={save.busy}
-        onPress={save.run}
-      />
+      <>
+        {!holds.seen && (
+          <Words kind="small" ink="fail-ink" className="text-center">
+            To save, first tap the warning about hold points.
+          </Words>
+        )}
+        <Button
+          kind={problem || !holds.seen ? 'blocked' : 'main'}
+          label="Save template"
+          busy={save.busy}
+          onPress={save.run}
+        />
+      </>
     ),
   };
   return <Tab preview={preview} frame={frame} />;

@@ -121,7 +121,7 @@ function Warnings({ preview }: Props) {
         <Notice
           tone={holds.seen ? 'hold' : 'fail'}
           icon={Hand}
-          text={`${counted(lost, 'row')} may have a hold point that is not in the template. ${holds.seen ? '' : 'Tap to check before you save.'}`.trim()}
+          text={`${counted(lost, 'row')} may have a hold point that is not in the template`}
           onPress={holds.see}
         />
       )}

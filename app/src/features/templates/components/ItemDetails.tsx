@@ -119,7 +119,7 @@ export function ItemDetails(props: Props) {
         />
       )}
       {parties &&
-        (more ? (
+        (more || problems.table ? (
           <PlanFields {...props} />
         ) : (
           <Button

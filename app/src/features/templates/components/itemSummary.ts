@@ -12,6 +12,9 @@ import {
   type TableColumn,
 } from '@site-records/domain';
 
+const inOneLine = (text: string) =>
+  text.replace(/^• /gm, '').replaceAll('\n', '; ');
+
 const limitsOrUnit = (limits: Measurement) =>
   limitsText(limits) || (limits.unit && `in ${limits.unit}`);
 
@@ -46,7 +49,7 @@ export const itemSummary = ({
 }: ChecklistItem) =>
   dotted(
     table && `Table of ${counted(table.columns.length, 'column')}`,
-    criteria,
+    inOneLine(criteria),
     reference,
     measurement && `Reading ${limitsOrUnit(measurement)}`.trim(),
     laterText(laterDays),
@@ -58,9 +61,7 @@ export const pointsSummary = ({ points = [] }: ChecklistItem) =>
 /** The rest of what a plan says of an item, a line each. */
 export const itemLines = (item: ChecklistItem): string[] => [
   ...NOTE_NAMES.flatMap(name =>
-    item[name]
-      ? `${ITEM_NOTES[name]}: ${item[name].replaceAll('\n', ', ')}`
-      : [],
+    item[name] ? `${ITEM_NOTES[name]}: ${inOneLine(item[name])}` : [],
   ),
   ...(item.table?.columns ?? []).map(
     (column, _, columns) =>

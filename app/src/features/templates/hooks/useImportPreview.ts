@@ -1,9 +1,11 @@
 import {
   buildTemplate,
   chosenWording,
+  joinedTo,
   LIMITS,
   NO_CHOICES,
   replacedAt,
+  splitAt,
   templateNameProblem,
   type ColumnRole,
   type ImportChoices,
@@ -13,7 +15,7 @@ import {
   type StagePoint,
 } from '@site-records/domain';
 import { useMemo, useState } from 'react';
-import { tell, useAction } from '../../../hooks/useAction';
+import { useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
 import { messageOf } from '../../../infrastructure/api/serverApi';
 import { useGo } from '../../../navigation/useGo';
@@ -46,8 +48,8 @@ export function useImportPreview(guessed: ImportPlan) {
   const { built, problem } = useMemo(() => attempt(plan), [plan]);
   const [tab, setTab] = useState<PreviewTab>(built ? 'stages' : 'columns');
   const [choices, setChoices] = useState(NO_CHOICES);
-  const choose = (part: Partial<ImportChoices>) =>
-    setChoices({ ...choices, ...part });
+  const choose = (part: (now: ImportChoices) => Partial<ImportChoices>) =>
+    setChoices(now => ({ ...now, ...part(now) }));
   const wording = useMemo(
     () => built && chosenWording(built, choices),
     [built, choices],
@@ -87,9 +89,6 @@ export function useImportPreview(guessed: ImportPlan) {
   const save = useAction(async () => {
     if (!wording || nameError || !holdsSeen) {
       outline.list.listRef.current?.scrollToOffset({ offset: 0 });
-      if (!holdsSeen) {
-        tell('First check what may be a hold point.');
-      }
       return setTab(built ? 'stages' : 'columns');
     }
     await saveTemplate(device, { ...wording, name: name.trim() });
@@ -98,16 +97,16 @@ export function useImportPreview(guessed: ImportPlan) {
 
   /** Joins a stage to the one above, or starts a stage at an item, where the limits allow. */
   function recutting(row: OutlineRow) {
-    const start = (id = '', on: boolean) =>
-      choose({ starts: { ...choices.starts, [id]: on } });
+    const { stage } = row;
     if (row.kind === 'item') {
       const room = row.itemAt > 0 && stages.length < LIMITS.stages;
-      return room ? () => start(row.item.id, true) : undefined;
+      return room
+        ? () => choose(now => splitAt(now, stage, row.item))
+        : undefined;
     }
     const above = stages[row.stageAt - 1];
-    const { items } = row.stage;
-    return above && above.items.length + items.length <= LIMITS.stageItems
-      ? () => start(items[0]?.id, false)
+    return above && above.items.length + stage.items.length <= LIMITS.stageItems
+      ? () => choose(now => joinedTo(now, above, stage))
       : undefined;
   }
 
@@ -133,7 +132,7 @@ export function useImportPreview(guessed: ImportPlan) {
     parties: {
       names: wording?.parties.map(party => party.name) ?? [],
       us: choices.us,
-      setUs: (us: string | null) => choose({ us }),
+      setUs: (us: string | null) => choose(() => ({ us })),
       worker: wording?.parties.find(party => party.doesWork)?.name ?? null,
       setWorker: (worker: string | null) => setPlan({ ...plan, worker }),
     },
@@ -141,17 +140,17 @@ export function useImportPreview(guessed: ImportPlan) {
       detail,
       value: !choices.dropped.has(detail.label),
       onChange: (on: boolean) =>
-        choose({ dropped: toggled(choices.dropped, [detail.label], !on) }),
+        choose(now => ({ dropped: toggled(now.dropped, [detail.label], !on) })),
     })),
     limits: {
       items: suggested,
       accepted: suggested.filter(one => one.on).length,
       accept: (ids: string[], on: boolean) =>
-        choose({ limits: toggled(choices.limits, ids, on) }),
+        choose(now => ({ limits: toggled(now.limits, ids, on) })),
     },
     recutting,
     setPoint: (stage: Stage, point: StagePoint) =>
-      choose({ points: { ...choices.points, [stage.id]: point } }),
+      choose(now => ({ points: { ...now.points, [stage.id]: point } })),
     setRole: (layout: number, column: number, role: ColumnRole) =>
       setPlan({
         ...plan,

@@ -1,10 +1,12 @@
-import { itpTemplateType } from '@site-records/domain';
+import { itpTemplateType, newId } from '@site-records/domain';
 import {
   fireEvent,
   screen,
   waitFor,
   within,
 } from '@testing-library/react-native';
+import { writeSetting } from '../../../infrastructure/database/settings';
+import { saveServerRows } from '../../../infrastructure/records/saveRows';
 import { offlineDevice } from '../../../testing/offlineDevice';
 import { press, type } from '../../../testing/gestures';
 import { renderApp } from '../../../testing/renderApp';
@@ -112,4 +114,146 @@ test('the largest template draws only what is in view, and its draft takes in ot
   expect(await screen.findByDisplayValue('Tower B')).toBeOnTheScreen();
   await press(/^1\. Level 0/);
   expect(await screen.findByDisplayValue('Their bay')).toBeOnTheScreen();
+});
+
+const PLAIN = {
+  name: 'Slab',
+  stages: [
+    { id: 's', title: 'Pour', items: [{ id: 'i', text: 'Each truck' }] },
+  ],
+};
+
+test('a plain checklist gains a party, a hold, a lot detail and a table, and its version says so', async () => {
+  const device = await offlineDevice();
+  const id = await device.writer.create(itpTemplateType, PLAIN);
+  renderApp(device, `template?templateId=${id}`);
+  await press('Details of item 1.1');
+  expect(screen.queryByText(/^(Points|Parties|Method)$/)).toBeNull();
+
+  await press('Parties, lot details and revision');
+  await type('Revision', 'B');
+  await press('Add a party');
+  await type('Party', 'Sample Consulting');
+  await press('Add party');
+  await press('Add a lot detail');
+  await type('Lot detail 1', 'Mix');
+  await press('Sample Consulting: Hold', 'checkbox');
+  await screen.findByText('Sample Consulting, for holding an item below');
+
+  await press('Table, later result, method and more');
+  await type('Frequency', 'Each load');
+  await press('Takes a table of rows, such as trucks', 'checkbox');
+  await press('Save template');
+  await screen.findByText('Column name is required');
+  await press(/^Name this column/);
+  await type('Column name', 'Level');
+  await press('Number', 'radio');
+  await type('Lowest', '−5 mm');
+  await type('Unit', 'mm');
+  await type('Highest', '+5mm');
+  await press('Done');
+  await press('Save template');
+
+  expect(await savedWithVersion(device, 2)).toMatchObject({
+    revision: 'B',
+    parties: [{ name: 'Sample Consulting' }],
+    details: [{ label: 'Mix' }],
+    stages: [
+      {
+        holdPoint: true,
+        countersigners: ['Sample Consulting'],
+        items: [
+          {
+            frequency: 'Each load',
+            table: {
+              columns: [{ kind: 'number', unit: 'mm', min: -5, max: 5 }],
+            },
+          },
+        ],
+      },
+    ],
+  });
+  screen.unmount();
+  renderApp(device, `template/${id}/versions/2`);
+  await screen.findByText('Added the party “Sample Consulting”: outside');
+  await press(/^1\. Pour/);
+  await screen.findByText('Level: Number · -5 to 5 mm');
+});
+
+test('a copy has the edits that were not saved, and the original is as it was', async () => {
+  const device = await offlineDevice();
+  const id = await device.writer.create(itpTemplateType, PLAIN);
+  renderApp(device, `template?templateId=${id}`);
+  await type('Item 1.1', 'Each pump');
+  await press('Copy as a new template');
+  await screen.findByDisplayValue('Slab (copy)');
+  await press('Save template');
+  await waitFor(async () =>
+    expect(await device.records.list(itpTemplateType)).toMatchObject([
+      {
+        name: 'Slab',
+        version: 1,
+        stages: [{ items: [{ text: 'Each truck' }] }],
+      },
+      { name: 'Slab (copy)', stages: [{ items: [{ text: 'Each pump' }] }] },
+    ]),
+  );
+});
+
+test('a template and a draft from before plans had parties open as they were', async () => {
+  const device = await offlineDevice();
+  const item = {
+    id: 'i',
+    text: 'Swept',
+    photoRequired: false,
+    criteria: '',
+    reference: '',
+    measurement: null,
+  };
+  const stage = {
+    id: 's',
+    title: 'Pour',
+    holdPoint: true,
+    witnessPoint: false,
+    countersigners: ['Engineer'],
+    items: [item],
+  };
+  const data = {
+    id: newId(),
+    name: 'Slab',
+    stages: [stage],
+    version: 1,
+    status: 'active',
+  };
+  await device.db.write(async tx => {
+    await saveServerRows(tx, [
+      { table: 'itpTemplate', id: data.id, seq: 2, data },
+    ]);
+    await writeSetting(tx, `draft template ${data.id} s`, stage);
+    await writeSetting(tx, `draft template ${data.id}`, {
+      name: 'Slab ',
+      base: { seq: 2, version: 1 },
+      stageIds: ['s'],
+    });
+  });
+  renderApp(device, `template?templateId=${data.id}`);
+  await screen.findByText('This is the draft that you left unsaved.');
+  await press('Save template');
+  expect(
+    await screen.findByText('Nothing changed, so there is no new version.'),
+  ).toBeOnTheScreen();
+});
+
+test('a template that is written with only its points gets its hold and its countersigner', async () => {
+  const device = await offlineDevice();
+  const points = [{ party: 'Engineer', codes: ['H'] }];
+  await device.writer.create(itpTemplateType, {
+    name: 'Slab',
+    stages: [
+      { id: 's', title: 'Steel', items: [{ id: 'i', text: 'Tied', points }] },
+    ],
+  });
+  expect((await savedWithVersion(device, 1)).stages).toMatchObject([
+    { holdPoint: true, countersigners: ['Engineer'] },
+  ]);
 });
