@@ -150,7 +150,7 @@ test('a week on site with no signal: a slab, its engineer, a failed item, 24 bat
   await countersignAsEngineer(site, { again: true });
   await signOpenStage(site);
   await site.tap('Done');
-  await site.sees(/^Re-inspected in ITP-\w{6} · Complete$/);
+  await site.sees(/^Re-inspected in ITP-\w{9} · Complete$/);
   await site.sees('Complete: every stage is signed.');
 
   await site.tap('Back');
@@ -171,7 +171,7 @@ test('a week on site with no signal: a slab, its engineer, a failed item, 24 bat
   const download = site.page.waitForEvent('download');
   await site.tap('Share register');
   expect(readFileSync(await (await download).path(), 'utf8')).toMatch(
-    /Unit 102,ITP-\w{6},,Stage 1 of 5: Substrate,1,Not started,Failed item,/,
+    /Unit 102,ITP-\w{9},,Stage 1 of 5: Substrate,1,Not started,Failed item,/,
   );
   await site.setOffline(false);
   await eventually(async () => {

@@ -97,7 +97,11 @@ export const itpSummaryType = defineRecord(fields, {
   noun: 'ITP register line',
   title: line => dotted(line.name, line.location),
   writers: [],
-  indexes: { place: line => line.place },
+  indexes: {
+    place: line => line.place,
+    // The statuses that 0.1.0 stored call other lots held.
+    heldIn: line => (line.stages.some(isHolding) ? line.projectId : null),
+  },
   diary: notInDiary,
 });
 

@@ -93,7 +93,7 @@ export class Field<Value = unknown, Input = Value> {
     return new Field({ ...this.is, bookkeeping: true });
   }
 
-  /** A code that lets someone in. Archives leave it out. */
+  /** Not for people to read, such as a code that lets someone in. Archives and descriptions leave it out. */
   secret(): Field<Value, Input> {
     return new Field({ ...this.is, secret: true });
   }

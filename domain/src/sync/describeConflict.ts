@@ -119,8 +119,8 @@ export async function describeConflict(
           { [conflict.path]: other },
         )
       : [
-          await wording.ofValue(declared, value),
-          await wording.ofValue(declared, other),
+          await wording.within(path[1]).ofValue(declared, value),
+          await wording.within(path[1]).ofValue(declared, other),
         ];
   const unchanged = sameValue(value, conflict.standing);
   return {

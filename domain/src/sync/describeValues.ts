@@ -82,13 +82,26 @@ export class ValueWording {
     return String(text ?? label ?? itemId);
   }
 
+  /** For the values of one item, since column ids are unique only within their table. */
+  within(itemId: unknown): ValueWording {
+    const { reader, timeZone, fields, record, checklist } = this;
+    const { table } = (!!itemId && rowWithId(checklist, itemId)) || {};
+    return table
+      ? new ValueWording(reader, timeZone, fields, record, table)
+      : this;
+  }
+
   /** The row or checklist item that a changed value belongs to. */
   ownerOf({ path, of = '' }: Pick<Difference, 'path' | 'of'>): string {
     const [name = '', key, inner, , , columnId] = path.split('/');
     const shape = this.fields[name]?.is.shape;
     const isResult = shape?.kind === 'group' && 'itemId' in shape.fields;
     return isResult && inner
-      ? dotted(this.itemText(key), columnId && this.itemText(columnId), of)
+      ? dotted(
+          this.itemText(key),
+          columnId && this.within(key).itemText(columnId),
+          of,
+        )
       : of;
   }
 
@@ -183,15 +196,29 @@ export class ValueWording {
   }
 
   private async ofRow(fields: Fields, row: Bag): Promise<DescribedValues> {
-    const { lines, photoIds } = await this.ofPatch(fields, row);
+    const { lines, photoIds } = await this.within(row.itemId).ofPatch(
+      fields,
+      row,
+    );
+    if (row.columnId !== undefined && !isBlank(row.value)) {
+      return {
+        lines: [`${this.itemText(row.columnId)}: ${row.value}`],
+        photoIds,
+      };
+    }
     const key = row.itemId ?? row.columnId;
     const item = key === undefined ? [] : [this.itemText(key)];
-    const { removedPhotoIds: gone } = row;
+    const { removedPhotoIds: gone, removedRowIds: rowsGone } = row;
     const removal =
       Array.isArray(gone) &&
       gone.length > 0 &&
       `${counted(gone.length, 'photo')} removed`;
-    return { lines: [dotted(...item, ...lines, removal)], photoIds };
+    const rowRemoval =
+      Array.isArray(rowsGone) && `${counted(rowsGone.length, 'row')} removed`;
+    return {
+      lines: [dotted(...item, ...lines, removal, rowRemoval)],
+      photoIds,
+    };
   }
 
   private async word(shape: Field['is']['shape'], value: unknown) {

@@ -16,7 +16,9 @@ import { ItpRunScreen } from './screens/ItpRunScreen';
 import { ReinspectScreen } from './screens/ReinspectScreen';
 import { StartItpScreen } from './screens/StartItpScreen';
 
+export { defectFor } from './application/defectFor';
 export { ChecklistBar } from './components/ChecklistBar';
+export { FailedItem } from './components/FailedItem';
 export { ItemCard } from './components/ItemCard';
 export { LockedItem } from './components/LockedItem';
 export { Tally } from './components/Tally';

@@ -5,7 +5,7 @@ import { useDefectUpdate, type UpdateInHand } from '../hooks/useDefectUpdate';
 
 /** Takes the note and photos that go with a step, or that stand alone. */
 export function DefectUpdateSheet(update: UpdateInHand) {
-  const { form, title, submitLabel } = useDefectUpdate(update);
+  const { form, hint, title, submitLabel } = useDefectUpdate(update);
   return (
     <Sheet
       title={title}
@@ -13,7 +13,7 @@ export function DefectUpdateSheet(update: UpdateInHand) {
       bar={<SubmitBar form={form} label={submitLabel} />}
     >
       <DraftNotice form={form} />
-      <FormField form={form} name="note" />
+      <FormField form={form} name="note" hint={hint} />
       <FormField
         form={form}
         name="photoIds"

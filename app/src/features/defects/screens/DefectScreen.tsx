@@ -29,15 +29,15 @@ const historyOf = ({ createdAt, createdBy, history }: Defect): HistoryRow[] => [
 
 function DefectDetails({ defect }: { defect: Seen<Defect> }) {
   const { mayEdit, steps, update, addNote, closeUpdate } = useDefect(defect);
-  const { sourceItpId, sourceStageId, sourceItemId } = defect;
+  const { sourceItpId, sourceStageId, sourceItemId, sourceWalkId } = defect;
   return (
     <RecordScreen
       type={defectType}
       record={defect}
       pills={<DefectPills defect={defect} />}
-      shown={['photoIds', 'location', 'assigneeMemberId', 'dueDate']}
+      shown={['photoIds', 'location', 'assigneeMemberId', 'dueDate', 'note']}
       details={
-        sourceItpId && (
+        sourceItpId ? (
           <LinkedRecord
             label="ITP"
             table="itp"
@@ -51,6 +51,15 @@ function DefectDetails({ defect }: { defect: Seen<Defect> }) {
               },
             ]}
           />
+        ) : (
+          sourceWalkId && (
+            <LinkedRecord
+              label="Safety walk"
+              table="safetyWalk"
+              id={sourceWalkId}
+              to={['Walk', { walkId: sourceWalkId }]}
+            />
+          )
         )
       }
       edit={mayEdit && ['EditDefect', { defectId: defect.id }]}

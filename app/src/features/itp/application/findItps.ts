@@ -31,7 +31,7 @@ const STATUSES = {
     'complete_failed',
   ],
   open: ['open', 'open_failed', 'held', 'held_failed'],
-  hold: ['held', 'held_failed'],
+  hold: ['open', 'open_failed', 'held', 'held_failed'],
   failed: ['open_failed', 'held_failed', 'complete_failed'],
   complete: ['complete', 'complete_failed'],
   withdrawn: ['withdrawn'],
@@ -48,7 +48,7 @@ export const ITP_FILTERS: Record<ItpFilter, string> = {
   withdrawn: 'Withdrawn',
 };
 
-type LineFilter = LocalFilter<'place'>;
+type LineFilter = LocalFilter<'place' | 'heldIn'>;
 
 function within({ projectId, templateId, search = '' }: ItpScope): LineFilter {
   const from =
@@ -64,10 +64,14 @@ function within({ projectId, templateId, search = '' }: ItpScope): LineFilter {
   };
 }
 
-const passing = (scope: ItpScope, filter: ItpFilter): LineFilter => ({
-  ...within(scope),
-  statuses: STATUSES[filter],
-});
+function passing(scope: ItpScope, filter: ItpFilter): LineFilter {
+  const { by, ...rest } = within(scope);
+  return {
+    ...rest,
+    by: filter === 'hold' ? { ...by, heldIn: scope.projectId } : by,
+    statuses: STATUSES[filter],
+  };
+}
 
 /** Register lines, and never the ITPs' wording or results. Lots that were started together go in lot order. */
 const readLines = (
@@ -136,7 +140,7 @@ export async function countItps(records: LocalRecords, scope: ItpScope) {
   return {
     all: itps('all'),
     open: itps('open'),
-    hold: itps('hold'),
+    hold: await records.count(itpSummaryType, passing(scope, 'hold')),
     complete: itps('complete'),
     withdrawn: itps('withdrawn'),
     lots: await lots('all'),

@@ -13,13 +13,17 @@ export function useItpDetails({ itp }: ItpInHand) {
   const go = useGo();
   const { id: itpId, projectId, templateId } = itp;
   const byline = useByline(projectId);
+  const attachments =
+    useRecordList(itpAttachmentType, { by: { itpId } }).data ?? [];
+  // A register line that 0.1.0 stored does not know of its attachments.
+  const untouched = useRead(mayWithdraw, itpId).data && !attachments[0];
   return {
-    attachments: useRecordList(itpAttachmentType, { by: { itpId } }).data ?? [],
+    attachments,
     whoAndWhen: (made: SiteRecord) => byline(made.createdBy, made.createdAt),
     withdrawnAttachments:
       useRecordList(itpAttachmentType, { by: { itpId }, withdrawn: 'only' })
         .data ?? [],
-    mayWithdraw: useRead(mayWithdraw, itpId).data,
+    mayWithdraw: untouched,
     attach: () => go.to('AttachToItp', { itpId }),
     reinspect: () => go.to('Reinspect', { itpId }),
     openItp: (id: string) => go.to('ItpRun', { itpId: id }),

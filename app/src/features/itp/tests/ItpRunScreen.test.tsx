@@ -4,6 +4,7 @@ import {
   projectType,
 } from '@site-records/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TRUCKS } from '../../../../../domain/src/testing/samplePlans';
 import { offlineDevice } from '../../../testing/offlineDevice';
 import { press, type } from '../../../testing/gestures';
 import { renderApp } from '../../../testing/renderApp';
@@ -178,6 +179,79 @@ test('a certificate stands in for a countersignature until a result is changed o
     await screen.findByText(/^The results changed after Sample Certifier/),
   ).toBeOnTheScreen();
   expect(screen.getByText('Certifier must countersign')).toBeOnTheScreen();
+});
+
+test('a five-item checklist with no parties is signed in three taps and a signature', async () => {
+  const { saved } = await openStage([{}, {}, {}, {}, {}]);
+  await press('Pass the rest');
+  await screen.findByText('5 of 5 done · saved');
+  expect(screen.queryByText(/Lot details|Show all|set aside/)).toBeNull();
+  await press('Sign stage');
+  await signAndLock();
+  expect((await saved()).locked).toBe(true);
+});
+
+test.each([
+  ['+5', 5],
+  ['−5', -5],
+  ['5 mm', 5],
+])('the reading %s is a number', async (typed, reading) => {
+  const { saved } = await openStage([{ measurement: { unit: 'mm' } }]);
+  await type('Reading for 1.1 · mm', typed);
+  await waitFor(async () =>
+    expect((await saved())?.results).toMatchObject([{ reading }]),
+  );
+});
+
+test('Raise defect starts with the Fail’s note', async () => {
+  await openStage([{}]);
+  await press('Fail 1.1', 'radio');
+  await press('Add note to 1.1');
+  await type('Note on 1.1', 'Chairs crushed');
+  await press('Raise defect on 1.1');
+  expect(await screen.findByLabelText('Note')).toHaveDisplayValue(
+    'Chairs crushed',
+  );
+});
+
+test('a truck is added, changed and removed, and one outside its limit suggests Fail', async () => {
+  const { saved } = await openStage([TRUCKS]);
+  await press('Add truck to 1.1');
+  await type('Docket', '44101');
+  await type('Slump (mm)', '110 mm');
+  await screen.findByText('Slump is outside its limit');
+  await press('Save truck');
+  await screen.findByText(/^A reading outside its limit suggests Fail/);
+  expect(screen.getByText(/28 day: awaited, due/)).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByTestId('truck 1'));
+  await type('Slump (mm)', '80');
+  await press('28 day: not tested', 'checkbox');
+  await press('Save truck');
+  await screen.findByText('28 day: Not tested');
+  expect(screen.queryByText(/suggests Fail/)).toBeNull();
+
+  fireEvent.press(screen.getByTestId('truck 1'));
+  await press('Remove this truck');
+  await press('Remove truck');
+  await waitFor(() => expect(screen.queryByTestId('truck 1')).toBeNull());
+  expect((await saved()).results[0].rows).toBeUndefined();
+});
+
+test('a countersigner who does not sign leaves no details for the next', async () => {
+  await openStage([{}], { countersigners: ['Engineer'] });
+  await press('Pass 1.1', 'radio');
+  await press('Engineer: sign on this phone');
+  await press('Countersign');
+  await type('Name', 'Sample Engineer');
+  await press('Close');
+  await press('Don’t sign');
+  await press(/^Continue as/);
+
+  await press('Engineer: sign on this phone');
+  await press('Countersign');
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('');
+  expect(screen.queryByText(/Sample Engineer|draft/)).toBeNull();
 });
 
 test('an ITP that was started by mistake is withdrawn from its details, and reopened by working on it', async () => {

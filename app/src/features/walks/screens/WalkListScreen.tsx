@@ -1,11 +1,17 @@
-import { dotted, safetyWalkType, tallyResults } from '@site-records/domain';
+import { dotted, safetyWalkType, type SafetyWalk } from '@site-records/domain';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Lock from 'lucide-react-native/icons/lock';
 import X from 'lucide-react-native/icons/x';
 import { RowCard } from '../../../components/Card';
 import { Pill } from '../../../components/Pill';
 import { RecordListScreen } from '../../../components/records/RecordListScreen';
+import { useWalkFails } from '../hooks/useWalkFails';
 import { useWalkList } from '../hooks/useWalks';
+
+function FailedPill({ walk }: { walk: SafetyWalk }) {
+  const { count } = useWalkFails(walk);
+  return count > 0 && <Pill tone="fail" icon={X} label={`${count} failed`} />;
+}
 
 export function WalkListScreen() {
   const { projectId, read, whenOf } = useWalkList();
@@ -15,23 +21,20 @@ export function WalkListScreen() {
       title="Safety walks"
       projectId={projectId}
       read={read}
-      renderRow={(walk, open) => {
-        const { fail } = tallyResults(walk.results);
-        return (
-          <RowCard
-            title={walk.name}
-            detail={dotted(whenOf(walk), walk.signerName)}
-            onPress={open}
-          >
-            {walk.locked ? (
-              <Pill tone="pass" icon={Lock} label="Signed" />
-            ) : (
-              <Pill tone="primary" label="In progress" />
-            )}
-            {fail > 0 && <Pill tone="fail" icon={X} label={`${fail} failed`} />}
-          </RowCard>
-        );
-      }}
+      renderRow={(walk, open) => (
+        <RowCard
+          title={walk.name}
+          detail={dotted(whenOf(walk), walk.signerName)}
+          onPress={open}
+        >
+          {walk.locked ? (
+            <Pill tone="pass" icon={Lock} label="Signed" />
+          ) : (
+            <Pill tone="primary" label="In progress" />
+          )}
+          <FailedPill walk={walk} />
+        </RowCard>
+      )}
       empty={{
         icon: Footprints,
         title: 'No safety walks yet',

@@ -14,11 +14,18 @@ import { WithdrawnNotice } from '../../../components/records/Withdrawal';
 import { WithRecord } from '../../../components/records/WithRecord';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useParams } from '../../../navigation/useGo';
-import { ChecklistBar, ItemCard, LockedItem, Tally } from '../../itp';
+import {
+  ChecklistBar,
+  FailedItem,
+  ItemCard,
+  LockedItem,
+  Tally,
+} from '../../itp';
 import { useWalk } from '../hooks/useWalk';
 
 function Walk({ walk }: { walk: Seen<SafetyWalk> }) {
-  const { checklist, timeZone, askToSign, signing, back } = useWalk(walk);
+  const { checklist, failureOn, timeZone, askToSign, signing, back } =
+    useWalk(walk);
   const { locked, projectId } = walk;
   const readOnly = locked || walk.withdrawn;
   const signed = resultsByItem(walk.results);
@@ -33,7 +40,11 @@ function Walk({ walk }: { walk: Seen<SafetyWalk> }) {
         rows={walk.items}
         keyOf={item => item.id}
         renderRow={(item, index) => {
-          const row = { projectId, item, number: `${index + 1}` };
+          const [number, failure] = [`${index + 1}`, failureOn(item)];
+          const children = failure && (
+            <FailedItem {...failure} number={number} />
+          );
+          const row = { projectId, item, number, children };
           return readOnly ? (
             <LockedItem {...row} result={signed.get(item.id)} />
           ) : (
