@@ -25,6 +25,7 @@ import { itpTitle, itpType, type Itp } from './itp';
 import { filledDetailsField, type FilledDetail } from './lotDetails';
 import { fitToWording } from './otherWording';
 import { readFailsKnown, readFamily } from './readLot';
+import { restsOnRefusedCertificate } from './refusedCertificates';
 import { photosOf, resultsByItem, resultsField } from './results';
 import { setAsideField } from './setAside';
 import { checkResults, stageInTheWay, tallyResults } from './signing';
@@ -115,6 +116,14 @@ async function admitSignature(
   const blocker = stageInTheWay(itp.stages, itp.stages.indexOf(stage), done);
   if (blocker) {
     throw refuse.waitingFor(`the stage “${blocker.title}” to be signed first`);
+  }
+  for (const held of itp.stages.slice(0, itp.stages.indexOf(stage))) {
+    const release = held.holdPoint && all.find(one => one.stageId === held.id);
+    if (release && (await restsOnRefusedCertificate(reader, held, release))) {
+      throw refuse.waitingFor(
+        `an admin to look at “${held.title}”, whose certificate would not open`,
+      );
+    }
   }
   const earlier = (await readEarlierHolds(reader, itp))[stage.id];
   if (earlier) {

@@ -85,7 +85,7 @@ export async function applyChange(
   const { record } = settled;
   const { projectId } = indexKeys(type, record);
   checkSameProject(edit, projectId, linked);
-  const fileClaims = await claimFiles(edit, links.files, projectId);
+  const fileClaims = await claimFiles(edit, links.files, record, projectId);
 
   if (settled.late) {
     const kept = await keepLateChange(edit, projectId, settled.late);

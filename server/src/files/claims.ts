@@ -16,6 +16,10 @@ const inOrder = (rows: readonly { claim: string }[]) =>
     .map(row => JSON.parse(row.claim) as NotedClaim)
     .sort((a, b) => a.seq - b.seq);
 
+const isNamedFirstBy = (claims: readonly NotedClaim[], memberId: string) =>
+  claims.length === 0 ||
+  claims.some(one => one.seq === claims[0]?.seq && one.claimedBy === memberId);
+
 const misfit = () =>
   refuse.notAllowed(
     'A record expects this file to be of another kind, project or owner.',
@@ -32,8 +36,7 @@ async function checkUnclaimed(
     .where('companyId', '=', companyId)
     .where('fileId', '=', id)
     .execute();
-  const claimants = inOrder(rows).map(claim => claim.claimedBy);
-  if (claimants.length > 0 && !claimants.includes(claimedBy)) {
+  if (!isNamedFirstBy(inOrder(rows), claimedBy)) {
     throw misfit();
   }
 }
@@ -65,7 +68,8 @@ export async function noteFileClaims(
       if (claim.ownOnly) {
         await checkUnclaimed(tx, claim);
       }
-      awaited.push({ ...claim, seq });
+      const { mayRepeat, ...noted } = claim;
+      awaited.push({ ...noted, ownOnly: claim.ownOnly && !mayRepeat, seq });
     }
   }
   const rows = awaited.map(claim => ({
@@ -94,11 +98,9 @@ export async function settleFileClaims(
       .returning('claim')
       .execute(),
   );
-  const firsts = claims.filter(({ seq }) => seq === claims[0]?.seq);
-  const namedFirst = firsts.some(claim => claim.claimedBy === file.createdBy);
   if (
-    claims.length > 0 &&
-    !(namedFirst && claims.every(claim => claimFits(claim, file)))
+    !isNamedFirstBy(claims, file.createdBy) ||
+    !claims.every(claim => claimFits(claim, file))
   ) {
     throw misfit();
   }

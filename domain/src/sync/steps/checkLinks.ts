@@ -8,9 +8,12 @@ import {
   type FileLink,
   type RecordLink,
   type RecordReader,
+  type SiteRecord,
 } from '../../records';
 import { recordTypeOf } from '../../registry';
+import { filesToSeal } from '../../seals';
 import type { Edit } from '../changeContext';
+import { mustBeOwn } from './ownSignatures';
 
 /** Checks that each linked record has arrived, and returns the projects that they belong to. */
 export async function linkedProjects(
@@ -48,6 +51,8 @@ export interface FileClaim extends Pick<FileLink, 'id' | 'fileKinds'> {
   claimedBy: string;
   /** Whether the file must be that member's own upload. */
   ownOnly: boolean;
+  /** Set for a countersignature that came with a signature: its signer may only be repeating what a restore has lost. */
+  mayRepeat?: boolean;
 }
 
 export const claimsOf = (
@@ -83,19 +88,48 @@ export async function checkClaims(
   }
 }
 
+/** So that a PDF which will not open supersedes nothing, and releases no hold point. */
+async function checkNotRefused(
+  links: readonly FileLink[],
+  reader: RecordReader,
+) {
+  for (const { id, label, fileKinds } of links) {
+    const file = fileKinds.includes('pdf') && (await reader.get(fileType, id));
+    if (file && file.refused) {
+      throw refuse.badFile(`${label}: ${file.refused}`);
+    }
+  }
+}
+
 /** The record's claims on the files that the change adds, checked against those that have arrived. */
 export async function claimFiles(
-  { type, before, actor, reader }: Edit,
+  edit: Edit,
   files: readonly FileLink[],
+  record: SiteRecord,
   projectId: string | null,
 ): Promise<FileClaim[]> {
+  const { type, before, patch, actor, reader, server } = edit;
   const had = new Set(
     before && files.length > 0
       ? linksOf(type.fields, before).files.map(file => file.id)
       : [],
   );
-  const added = files.filter(file => !had.has(file.id));
-  const claims = claimsOf(added, projectId, actor);
+  const own = mustBeOwn(edit, record);
+  const added = files.filter(({ id }) => !had.has(id) || own.has(id));
+  const signing = patch.locked === true && record !== before;
+  if (!server?.receipt.first) {
+    await checkNotRefused(signing ? filesToSeal(type, record) : added, reader);
+  }
+  const claims = claimsOf(added, projectId, actor).map(claim =>
+    own.has(claim.id)
+      ? {
+          ...claim,
+          ownOnly: true,
+          mayRepeat:
+            signing && !claim.ownOnly && claim.id !== patch.signatureImageId,
+        }
+      : claim,
+  );
   await checkClaims(claims, reader);
   return claims;
 }

@@ -11,6 +11,7 @@ import {
 import { everyRole } from '../../testing/everyRole';
 import { EVERY_TABLE } from '../../testing/everyTable';
 import { creationOf } from '../../testing/furnishedJob';
+import { signatureBytes } from '../../testing/sampleJob';
 import { sealOf } from '../../testing/sealing';
 import { testServer } from '../../testing/testServer';
 
@@ -228,8 +229,20 @@ test.each(ROWS)(
     expect((await admin.pull(cursor)).records).toEqual([]);
 
     for (const [role, status] of Object.entries(expected)) {
-      const created = await statusOf(callers[role], creationOf(table, job));
-      const updated = await statusOf(callers[role], update);
+      const caller = callers[role];
+      const { id: signatureId = job.signatureId } =
+        table === 'diarySignoff' && status === 200
+          ? await caller.upload(
+              job.projectId,
+              'signature',
+              await signatureBytes(),
+            )
+          : {};
+      const created = await statusOf(
+        caller,
+        creationOf(table, { ...job, signatureId }),
+      );
+      const updated = await statusOf(caller, update);
       expect({ role, updated }).toEqual({ role, updated: status });
       expect(create ? [status] : [401, 403, 422]).toContain(created);
       if (status !== 200) {
