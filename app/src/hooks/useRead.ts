@@ -23,17 +23,18 @@ export function queryClientFor({ db }: Device): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
+  const cache = client.getQueryCache();
+  // Otherwise the next screen to ask for one would open on the old rows. A form often closes just as its save outdates its read.
+  cache.subscribe(({ type, query }) => {
+    const unshown = query.getObserversCount() === 0;
+    if (type !== 'removed' && unshown && query.state.isInvalidated) {
+      cache.remove(query);
+    }
+  });
   db.onChange(async changed => {
     const touched = (query: Query) =>
       [...(topicsRead.get(query) ?? [])].some(topic => changed.has(topic));
-    const cache = client.getQueryCache();
     const stale = new Set(cache.findAll({ predicate: touched }));
-    // Otherwise the next screen to ask for one would open on the old rows.
-    for (const query of stale) {
-      if (query.getObserversCount() === 0) {
-        cache.remove(query);
-      }
-    }
     // Invalidating restarts neither a first load nor a covered screen's, which may have read the old rows.
     await client.cancelQueries({
       predicate: query =>

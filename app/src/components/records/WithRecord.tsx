@@ -3,7 +3,7 @@ import {
   type RecordType,
   type SiteRecord,
 } from '@site-records/domain';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useRecord } from '../../hooks/useRecords';
 import type { Seen } from '../../infrastructure/records/localRecords';
 import { useGo } from '../../navigation/useGo';
@@ -23,7 +23,10 @@ export function WithRecord<R extends SiteRecord>({
 }: Props<R>) {
   const read = useRecord(type, id);
   const { back } = useGo();
-  return read.data ? (
+  // Another screen's copy may be in the middle of being read again.
+  const wasFresh = useRef(false);
+  wasFresh.current ||= !read.isStale;
+  return read.data && wasFresh.current ? (
     children(read.data)
   ) : (
     <WaitingScreen title={capitalised(type.noun)} read={read} onBack={back} />

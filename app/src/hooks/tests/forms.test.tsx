@@ -11,6 +11,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addRevision } from '../../features/drawings/application/drawings';
 import { press, type } from '../../testing/gestures';
 import { offlineDevice } from '../../testing/offlineDevice';
 import { runApp } from '../../testing/renderApp';
@@ -56,14 +57,16 @@ describe('a form template', () => {
     await type(`Field ${number}`, label);
   }
 
-  test('keeps the field that was added the time before', async () => {
-    const { labels } = await openTemplates();
+  test('keeps a field that was added since it was last open', async () => {
+    const { change, labels } = await openTemplates();
     await addField(2, 'Operator');
     await press('Save template');
-    await addField(3, 'Hours');
+    await stopsSeeing('Edit form template');
+    await change({ fields: ['Machine', 'Operator', 'Date'].map(question) });
+    await addField(4, 'Hours');
     await press('Save template');
     await stopsSeeing('Edit form template');
-    expect(await labels()).toEqual(['Machine', 'Operator', 'Hours']);
+    expect(await labels()).toEqual(['Machine', 'Operator', 'Date', 'Hours']);
   });
 
   test('restores a draft on top of what was saved meanwhile', async () => {
@@ -109,15 +112,22 @@ test('rev B and then rev C, uploaded on one device, do not clash', async () => {
     number: 'A-101',
     revisions: [{ rev: 'A', fileId }],
   });
-  await runApp(device, `drawings/${id}`);
-  for (const rev of ['B', 'C']) {
-    await press('Upload new revision');
-    await type('Revision', rev);
-    await press('Choose PDF');
-    await sees('Choose another PDF');
-    await press('Save revision');
-    await sees(new RegExp(`^Rev ${rev} · last checked`));
-  }
+  const app = await runApp(device, `drawings/${id}`);
+  await press('Upload new revision');
+  await sees('Save revision');
+  await press('Back');
+  await addRevision(app.device, await device.records.get(drawingType, id), {
+    rev: 'B',
+    fileId,
+  });
+  await sees(/^Rev B · last checked/);
+
+  await press('Upload new revision');
+  await type('Revision', 'C');
+  await press('Choose PDF');
+  await sees('Choose another PDF');
+  await press('Save revision');
+  await sees(/^Rev C · last checked/);
   const drawing = await device.records.get(drawingType, id);
   expect(latestRevisions(drawing)).toMatchObject([{ rev: 'C' }]);
 });
