@@ -9,7 +9,6 @@ FROM json_each((SELECT value FROM facts WHERE name = 'heldSteps'));
 --> statement-breakpoint
 UPDATE outbox SET receipt = (
   SELECT json_patch('{}', json_object(
-    'epoch', '0.1.0',
     'seq', 0,
     'at', coalesce(
       payload ->> 'firstReceivedAt',

@@ -1,5 +1,6 @@
 import {
   canonicalJson,
+  isUnseenByAuthor,
   sameValue,
   type PulledRecord,
 } from '@site-records/domain';
@@ -139,7 +140,11 @@ async function toldOf(world, records) {
       ...dataOf(
         held.filter(one => !one.lost),
         'conflict',
-      ).filter(one => one.otherBy === person.id),
+      ).filter(
+        one =>
+          one.otherBy === person.id &&
+          (isUnseenByAuthor(one) || one.seenByAuthor),
+      ),
     );
     its.unsent.push(...(await unsentOn(device)));
     told.set(person.id, its);

@@ -170,13 +170,13 @@ export async function simulate(
   const picked = Object.keys(UPHEAVALS).filter(() => world.dice.chance(0.45));
   upheavals ??= server.backUp ? picked : [];
   // With a change of access, resent work may rightly be refused.
-  const replays =
+  world.replays =
     server.backUp && upheavals.every(name => name === 'copiedPhone');
   try {
     for (const person of people) {
       world.phones.push(await phoneOf(world, person));
     }
-    if (replays) {
+    if (world.replays) {
       await backUp(world);
     }
     await storm(world, upheavals);
@@ -186,7 +186,7 @@ export async function simulate(
     for (const { table, data } of records) {
       void (table === 'conflict' && world.count(data.reason));
     }
-    if (replays && violations.length === 0) {
+    if (world.replays && violations.length === 0) {
       await replay(world, records);
     }
   } finally {

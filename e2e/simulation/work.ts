@@ -52,6 +52,9 @@ async function someDefect({ dice, defectIds }, { records }) {
   return records.get(defectType, dice.pick(defectIds));
 }
 
+const someDelivery = async ({ dice }, { records }) =>
+  dice.pick(await records.list(deliveryType, { withdrawn: 'also' }));
+
 /** Puts an item in the outbox as a faulty or altered app might, past the device's own checks. */
 async function smuggle(world, { db }, expected, item) {
   const id = newId();
@@ -95,6 +98,39 @@ export const WORK = {
       receivedAt: device.platform.now().toISOString(),
     });
     saved(world, device, { value }, { value: photoId, isFile: true });
+  },
+
+  async correctDelivery(world, device) {
+    const delivery = await someDelivery(world, device);
+    if (delivery) {
+      const value = world.word();
+      await device.writer.update(deliveryType, delivery, { items: value });
+      saved(world, device, { value, saw: delivery.items });
+    }
+  },
+
+  async withdrawOrPutBack(world, device) {
+    const delivery = await someDelivery(world, device);
+    if (delivery) {
+      await device.writer.update(
+        deliveryType,
+        delivery,
+        delivery.withdrawn
+          ? { withdrawn: false }
+          : { withdrawn: true, withdrawnReason: 'Wrong site' },
+      );
+    }
+  },
+
+  async withdrawPhoto(world, device) {
+    const defect = await someDefect(world, device);
+    const id = world.dice.pick(
+      defect?.history.flatMap(one => one.photoIds) ?? [],
+    );
+    if (id) {
+      const withdrawPart = { id, reason: 'Blurred' };
+      await device.writer.update(defectType, defect, { withdrawPart });
+    }
   },
 
   async itemNote(world, device) {
@@ -217,9 +253,9 @@ export const WORK = {
     saved(world, device, { value });
   },
 
-  /** After a restore, the PDF may then bring its stage back before its signer does. */
-  async openPdf({ dice }, { records, files }) {
-    const seal = dice.pick(await records.list(sealType));
+  /** After a restore, the PDF may then bring its stage back before its signer does, with other conflicts than it first had. */
+  async openPdf({ dice, replays }, { records, files }) {
+    const seal = !replays && dice.pick(await records.list(sealType));
     await (seal && files.open(seal.pdfId).catch(() => {}));
   },
 
@@ -251,7 +287,10 @@ export const WORK = {
 const STAFF_WORK = {
   weather: 5,
   diaryNote: 2,
-  delivery: 1,
+  delivery: 2,
+  correctDelivery: 2,
+  withdrawOrPutBack: 1,
+  withdrawPhoto: 1,
   itemNote: 5,
   itemPhoto: 1,
   outcome: 6,

@@ -5,8 +5,8 @@ export interface Stamp {
   seq: number;
   by: string;
   device: string;
-  /** For a resent change, its place on the server that was lost. */
-  first?: { epoch: string; seq: number };
+  /** For a resent change, its seq on the server that was lost. */
+  first?: number;
   /** Another device that gave the same value, which this one had not seen. */
   also?: Omit<Stamp, 'also'>;
 }
@@ -52,6 +52,8 @@ export interface MergeOrigin {
   at: string;
   creating: boolean;
   resent?: ResentOrigin;
+  /** Told of each stamp that the change met and had seen. */
+  onSeen?(stamp: Stamp): void;
 }
 
 /** One value of a record, as a merge needs to know it. */
@@ -82,13 +84,17 @@ export class Merge {
   /** The stamp of a change that another device made and this one had not seen. */
   unseen(path: string): Stamp | undefined {
     const last = this.stamps[path];
-    const { stamp: own, baseSeq, resent } = this.origin;
-    return [last, last?.also].find(
-      stamp =>
-        stamp &&
-        (resent ? !resent.saw(stamp) : stamp.seq > (baseSeq ?? 0)) &&
-        (stamp.device !== own.device || stamp.by !== own.by),
-    );
+    const { stamp: own, baseSeq, resent, onSeen } = this.origin;
+    for (const stamp of [last ?? [], last?.also ?? []].flat()) {
+      const seen =
+        (stamp.device === own.device && stamp.by === own.by) ||
+        (resent ? resent.saw(stamp) : stamp.seq <= (baseSeq ?? 0));
+      if (!seen) {
+        return stamp;
+      }
+      onSeen?.(stamp);
+    }
+    return undefined;
   }
 
   touch(path: string): void {

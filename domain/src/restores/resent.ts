@@ -6,11 +6,11 @@ export interface EarlierChange {
 
 /** What the server notes of a change as it takes it. The device keeps it, and gives it back after a restore. */
 export interface ChangeReceipt {
-  epoch: string;
   seq: number;
   /** The server's time. */
   at: string;
-  device?: string;
+  /** The seqs of the values that it met and had seen, and so may replace with no conflict. */
+  seen?: number[];
   /** The last change before it on each record that it wrote. */
   after?: EarlierChange[];
   /** It met a signature. */

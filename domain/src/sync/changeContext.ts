@@ -1,10 +1,10 @@
 import type {
   Actor,
   Bag,
+  MergeOrigin,
   Receipt,
   RecordReader,
   RecordType,
-  ResentOrigin,
   SiteRecord,
   Stamps,
 } from '../records';
@@ -16,12 +16,11 @@ export interface ChangeContext {
   /** The device's time of the change. */
   at: string;
   /** Absent on the device, which therefore finds no conflicts. */
-  server?: {
+  server?: Pick<MergeOrigin, 'resent' | 'onSeen'> & {
     receipt: Receipt;
     stamps: Stamps;
     seq: number;
     deviceId: string;
-    resent?: ResentOrigin;
     /** Whether the record was taken from the actor after the version that they changed. */
     takenSinceSeen?: boolean;
   };

@@ -5,6 +5,7 @@ import {
   type Change,
   type ChangeReceipt,
   type EarlierChange,
+  type Stamp,
 } from '@site-records/domain';
 import { insertMany } from '../storage/database/insertMany';
 import type { Installation } from '../storage/database/installation';
@@ -12,6 +13,8 @@ import type { LedgerTransaction } from '../storage/ledger';
 
 /** 128 bits, as hex. */
 const MAC_LENGTH = 32;
+
+export const firstSeqOf = ({ first, seq }: Stamp) => first ?? seq;
 
 /** The key is in every backup, so a restored server knows the receipts of the one that was lost. */
 export function macOf(
@@ -71,7 +74,8 @@ export class ReceiptWriter {
   async issue(
     change: Change,
     applied: AppliedChange,
-    given: Pick<ChangeReceipt, 'at' | 'device'>,
+    at: string,
+    seen: readonly Stamp[],
   ): Promise<ChangeReceipt> {
     const { installation, memberId, tx } = this;
     const after = await this.follow(change, applied);
@@ -82,10 +86,10 @@ export class ReceiptWriter {
     const own = applied.writes.find(w => w.record.id === change.recordId);
     const number = own?.type.issuedNumber?.(own.record);
     const receipt: ChangeReceipt = {
-      ...given,
-      epoch: installation.epoch,
+      at,
       seq: tx.firstSeq,
       ...(after.length > 0 && { after }),
+      ...(seen.length > 0 && { seen: [...new Set(seen.map(firstSeqOf))] }),
       ...(number ? { number } : {}),
       ...(applied.lost?.code === 'already_signed' && { afterSigning: true }),
     };

@@ -19,11 +19,12 @@ import {
   type Resent,
   type ResentOrigin,
   type SiteRecord,
+  type Stamp,
 } from '@site-records/domain';
 import { noteFileClaims } from '../files/claims';
 import type { Installation } from '../storage/database/installation';
 import type { LedgerTransaction } from '../storage/ledger';
-import { macOf } from './receipts';
+import { firstSeqOf, macOf } from './receipts';
 import { restoreWindow, type RestoreWindow } from './restoreWindow';
 
 type Context = Required<ChangeContext>;
@@ -66,25 +67,25 @@ function trustedReceipt(
   return window.open && trusted ? receipt : undefined;
 }
 
-/** Compares the change with this server's stamps by the counts of the epoch that it was made in. */
+/** Says how the change stands to this server's values, since its own `baseSeq` counts in another epoch. */
 function originOf(
   { latest, lastSeqOf }: RestoreWindow,
   { epoch }: Resent,
   baseSeq: number,
   receipt?: ChangeReceipt,
 ): ResentOrigin {
-  const place = receipt?.mac ? receipt : undefined;
+  if (!receipt?.mac) {
+    // If its device had seen work that the backup lacks, it may never have seen the backup's values.
+    const known = baseSeq <= lastSeqOf(epoch) ? baseSeq : 0;
+    return { saw: ({ seq }) => seq <= known, cameBefore: () => false };
+  }
+  const seen = new Set(receipt.seen);
+  const isNewWork = ({ first, seq }: Stamp) =>
+    first === undefined && seq > (latest.lastSeq ?? 0);
   return {
-    first: place && { epoch: place.epoch, seq: place.seq },
-    saw: ({ seq, device, first }) =>
-      device === place?.device ||
-      seq <= Math.min(baseSeq, lastSeqOf(epoch)) ||
-      (first?.epoch === epoch && first.seq <= baseSeq),
-    cameBefore: ({ seq, first }) =>
-      !!place &&
-      (first
-        ? first.epoch === place.epoch && first.seq > place.seq
-        : seq > (latest.lastSeq ?? Infinity)),
+    first: receipt.seq,
+    saw: stamp => !isNewWork(stamp) && seen.has(firstSeqOf(stamp)),
+    cameBefore: stamp => isNewWork(stamp) || firstSeqOf(stamp) > receipt.seq,
   };
 }
 
@@ -223,6 +224,8 @@ export async function applyResent(
           ...context,
           server: {
             ...server,
+            // The lost server took it from them, so they did once hold the record.
+            takenSinceSeen: server.takenSinceSeen || !!receipt?.mac,
             resent: originOf(window, resent, baseSeq, receipt),
             receipt: {
               ...server.receipt,

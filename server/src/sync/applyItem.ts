@@ -8,6 +8,7 @@ import {
   type AppliedChange,
   type Change,
   type Receipt,
+  type Stamp,
 } from '@site-records/domain';
 import { findShare } from '../access/shares';
 import { noteFileClaims } from '../files/claims';
@@ -23,6 +24,7 @@ export interface ItemOrigin {
   receipt: Receipt;
   /** Set where the push brings work from before a restore. */
   resending?: Resending;
+  onSeen?(stamp: Stamp): void;
 }
 
 async function takenSinceSeen(
@@ -39,7 +41,7 @@ async function takenSinceSeen(
 export async function applyItem(
   tx: LedgerTransaction,
   change: Change,
-  { actor, deviceId, at, receipt, resending }: ItemOrigin,
+  { actor, deviceId, at, receipt, resending, onSeen }: ItemOrigin,
 ): Promise<AppliedChange> {
   await refuseErasedWork(tx, change, actor);
   const { table, recordId } = change;
@@ -53,6 +55,7 @@ export async function applyItem(
       stamps: await tx.stamps(table, recordId),
       seq: tx.firstSeq,
       deviceId,
+      onSeen,
       takenSinceSeen: await takenSinceSeen(tx, actor, change),
     },
   };

@@ -6,6 +6,7 @@ import {
   type Change,
   type ChangeResult,
   type PushRequest,
+  type Stamp,
 } from '@site-records/domain';
 import { insertMany } from '../storage/database/insertMany';
 import type { Tables } from '../storage/database/schema';
@@ -124,18 +125,21 @@ export async function applyInOrder(
     const clockSkewMs = worseSkew(change.clockSkewMs, sender.clockSkewMs);
     const device = sender.device.label;
     const receipt = { at: receivedAt, device, clockSkewMs };
-    const deviceId = sender.device.id;
-    const origin = { actor, deviceId, at, receipt, resending };
-    const applied = await applyItem(tx, change, origin).catch(onlyRefusal);
+    const seen: Stamp[] = [];
+    const applied = await applyItem(tx, change, {
+      actor,
+      deviceId: sender.device.id,
+      at,
+      receipt,
+      resending,
+      onSeen: stamp => seen.push(stamp),
+    }).catch(onlyRefusal);
     const result =
       applied instanceof Refusal
         ? resultOf(id, applied)
         : {
             ...resultOf(id, applied.lost),
-            receipt: await receipts?.issue(change, applied, {
-              at: receivedAt,
-              device: deviceId,
-            }),
+            receipt: await receipts?.issue(change, applied, receivedAt, seen),
           };
     if (result.status === WAITING) {
       held.add(recordId);

@@ -29,11 +29,10 @@ const objectOf = (required: string[], properties: object) => ({
 const resent = objectOf(['epoch'], {
   epoch: key,
   ledTo: instant,
-  receipt: objectOf(['epoch', 'seq', 'at'], {
-    epoch: key,
+  receipt: objectOf(['seq', 'at'], {
     seq: count,
     at: instant,
-    device: { type: 'string' },
+    seen: { type: 'array', items: count },
     after: {
       type: 'array',
       maxItems: LIMITS.pushItems,

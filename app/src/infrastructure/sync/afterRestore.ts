@@ -1,10 +1,18 @@
-import { conflictType, restorationType } from '@site-records/domain';
+import {
+  conflictType,
+  restorationType,
+  type Actor,
+} from '@site-records/domain';
 import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
 import type { Transaction } from '../database/localDatabase';
 import { outboxItems, ownFiles, recordRows } from '../database/schema';
 import { readSetting, writeSetting } from '../database/settings';
 import type { FileStorage } from '../platform';
-import { settleLostConflicts, settleLostFiles } from './lostByServer';
+import {
+  forgetLostUnlessReadable,
+  settleLostConflicts,
+  settleLostFiles,
+} from './lostByServer';
 import { NOT_YET_TRIED } from './outbox';
 
 export const EPOCH_SETTING = 'epoch';
@@ -64,10 +72,15 @@ export async function noteEpoch(
 }
 
 /** Call it as a pull ends. After a restore, the records that still have no seq are those that the server lacks. */
-export async function finishRestore(tx: Transaction, storage: FileStorage) {
+export async function finishRestore(
+  tx: Transaction,
+  actor: Actor,
+  storage: FileStorage,
+) {
   if (await readSetting<boolean>(tx.sql, RESTORING_SETTING)) {
     await settleLostFiles(tx, storage);
     await settleLostConflicts(tx);
+    await forgetLostUnlessReadable(tx, actor, storage);
     await writeSetting(tx, RESTORING_SETTING, null);
     tx.changed.add('files');
   }

@@ -1,7 +1,11 @@
 import {
   conflictType,
   fileType,
+  isStaff,
+  may,
+  RECORD_TYPES,
   sealType,
+  type Actor,
   type RecordType,
   type SiteRecord,
 } from '@site-records/domain';
@@ -10,7 +14,10 @@ import type { Transaction } from '../database/localDatabase';
 import { ownFiles, recordRows } from '../database/schema';
 import { storageName } from '../files/fileTransfers';
 import type { FileStorage } from '../platform';
+import { localActor } from '../records/localActor';
+import { LocalRecords } from '../records/localRecords';
 import { saveServerRows } from '../records/saveRows';
+import { forgetRemoved } from './forgetRemoved';
 import { NOT_YET_TRIED } from './outbox';
 
 async function lostByServer<R extends SiteRecord>(
@@ -38,6 +45,27 @@ async function markLost<R extends SiteRecord>(
     lost.map(one => ({ table, id: one.id, seq: 0, data: { ...one, ...mark } })),
   );
   return lost;
+}
+
+/**
+ * The server cannot take away a record that it lacks. So the device keeps only those that it would lose
+ * with their project: none of a subcontractor's, who is sent each again as it comes back.
+ */
+export async function forgetLostUnlessReadable(
+  tx: Transaction,
+  signedIn: Actor,
+  storage: FileStorage,
+): Promise<void> {
+  const actor = await localActor(new LocalRecords(tx.sql), signedIn);
+  const removed = [];
+  for (const type of RECORD_TYPES) {
+    for (const record of await lostByServer(tx, type)) {
+      if (!isStaff(actor) || !may(actor, 'read', type, record)) {
+        removed.push({ table: type.table, id: record.id });
+      }
+    }
+  }
+  await forgetRemoved(tx, { removed }, storage);
 }
 
 /** Nobody could settle a conflict that the server lacks. Its values stay here, and resent work that still clashes is flagged anew. */

@@ -53,7 +53,7 @@ async function savePage(
   await saveServerRows(tx, page.records);
   await forgetErasedProjects(tx, page.records, storage);
   if (!page.more) {
-    await finishRestore(tx, storage);
+    await finishRestore(tx, actor, storage);
   }
   const finished = !page.more && (await finishSentItems(tx, serverNow));
   if (moved) {

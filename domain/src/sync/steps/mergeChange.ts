@@ -70,12 +70,15 @@ export function mergeEdit(edit: Edit, onto: SiteRecord | undefined) {
         seq: server?.seq ?? 0,
         by: actor.memberId,
         device: server?.deviceId ?? '',
-        ...(server?.resent?.first && { first: server.resent.first }),
+        ...(server?.resent?.first !== undefined && {
+          first: server.resent.first,
+        }),
       },
       baseSeq: change.baseSeq ?? null,
       at,
       creating: change.op === 'create',
       resent: server?.resent,
+      onSeen: server?.onSeen,
     },
     server?.stamps ?? {},
   );

@@ -108,6 +108,23 @@ test('work done since the restore stands, and the resent value is kept as a conf
   expect(await outcome()).toEqual(['Unit 9', 'Unit 3']);
 });
 
+test('a value that lost to an unseen change is flagged, even if that change is overtaken', async () => {
+  const { recordId } = await sent(admin, 'defect', { title: 'Cracked tile' });
+  await sent(admin, 'defect', { location: 'Unit 2' }, recordId);
+  loseServer = await server.backUp();
+  const unaware = { op: 'update', table: 'defect', recordId, baseSeq: 1 };
+  await push(ann, {
+    ...unaware,
+    id: randomUUID(),
+    payload: { location: 'Unit 3' },
+  });
+  const last = await sent(bob, 'defect', { location: 'Unit 4' }, recordId);
+  await restore();
+  await letDaysPass(8);
+  await push(bob, last);
+  expect(await admin.all('conflict')).toMatchObject([{ other: 'Unit 2' }]);
+});
+
 test('an offline edit of what the backup holds makes no conflict', async () => {
   const { recordId } = await sent(admin, 'defect', { title: 'Cracked tile' });
   const edit = await sent(ann, 'defect', { location: 'Unit 3' }, recordId);
