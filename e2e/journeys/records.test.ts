@@ -84,7 +84,7 @@ test('a defect goes from a draft to closed, and an observation links to it', asy
   await step('Mark ready for check', 'Ready for check');
   await step('Close defect', 'Closed');
   expect(await phone.testId('standing').last().innerText()).toBe('Closed');
-  expect(await phone.testId('history row').count()).toBe(6);
+  expect(await phone.testId('history row').count()).toBe(7);
 
   const { id, projectId } = await synced('defect', {
     status: 'closed',

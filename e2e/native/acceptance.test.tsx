@@ -215,8 +215,8 @@ test("9: today's diary lists a delivery and a signed stage", async () => {
   await phone.tap('Save delivery');
   await phone.sees('Delivery: Sample Concrete');
   const [signed, delivered] = screen.getAllByTestId('diary entry');
-  expect(signed).toHaveTextContent(/^\d+:\d\dSet-out signed/);
-  expect(delivered).toHaveTextContent(/^\d+:\d\dDelivery/);
+  expect(signed).toHaveTextContent(/^\d+:\d\d [ap]mSet-out signed/);
+  expect(delivered).toHaveTextContent(/^\d+:\d\d [ap]mDelivery/);
 });
 
 test('10: the export holds PDFs, CSVs and photos, and goes to the share sheet', async () => {

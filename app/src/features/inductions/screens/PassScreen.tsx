@@ -6,6 +6,7 @@ import {
   type Project,
 } from '@site-records/domain';
 import { useState } from 'react';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { FieldValue } from '../../../components/records/FieldValue';
 import { WithRecord } from '../../../components/records/WithRecord';
@@ -23,6 +24,7 @@ import { useStanding } from '../hooks/usePass';
 const SHOWN = ['phone', 'inductedAt', 'signatureImageId'] as const;
 
 function Pass({ pass, project }: { pass: InductionPass; project: Project }) {
+  const go = useGo();
   const standing = useStanding(pass.id);
   const wording = useRecord(inductionWordingType, pass.wordingId).data;
   const [renewing, setRenewing] = useState(false);
@@ -30,7 +32,7 @@ function Pass({ pass, project }: { pass: InductionPass; project: Project }) {
     <Screen
       title="Induction pass"
       subtitle={project.name}
-      onBack={useGo().back}
+      onBack={go.back}
       bar={
         standing && (
           <PassAction
@@ -64,6 +66,11 @@ function Pass({ pass, project }: { pass: InductionPass; project: Project }) {
           <Wording induction={wording} />
         </>
       )}
+      <Button
+        kind="link"
+        label="Open the sign-in register"
+        onPress={() => go.to('SiteRegister', { projectId: project.id })}
+      />
       {renewing && (
         <HandOverSheet
           projectId={project.id}

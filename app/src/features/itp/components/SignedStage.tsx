@@ -71,7 +71,7 @@ export function SignedStage({
       <StageNotices view={view} />
       <SealCard
         signed={signed}
-        title={dotted(itpTitle(itp), stage.title)}
+        title={dotted(itpTitle(itp), stage.title, itp.reference)}
         timeZone={timeZone}
       />
       {itp.status === 'complete' && <ShareItpButton itpId={itp.id} />}
