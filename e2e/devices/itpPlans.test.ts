@@ -14,10 +14,12 @@ import { readLot } from '../../server/src/features/itp/itpLot';
 import { stageContext } from '../../server/src/features/itp/stageContext';
 import { lotBadge } from '../../server/src/features/itp/summaryDocument';
 import { photoBytes } from '../../server/src/testing/sampleJob';
+import { setArchives } from '../support/archives';
 import { dataUri, setDevices } from '../support/devices';
 import { syncInTurn, workOn } from '../support/inspector';
 
 const site = setDevices();
+const disk = setArchives();
 
 async function lot(plan) {
   const admin = await site.server.newCompany();
@@ -127,7 +129,11 @@ test('a stage is signed with its later results awaited, and the lot says so ever
   await a.record({
     itemId: 'trucks',
     outcome: 'pass',
-    rows: [rowOf('1', { slump: 80 }), rowOf('2', { day28: 'n/a' })],
+    note: 'Retarder added',
+    rows: [
+      rowOf('1', { batched: '07:00', placed: '08:40', slump: 80 }),
+      rowOf('2', { day28: 'n/a' }),
+    ],
   });
   await a.sign();
   await syncInTurn(a);
@@ -137,6 +143,17 @@ test('a stage is signed with its later results awaited, and the lot says so ever
     pill: 'Complete, 2 results awaited',
     tone: 'hold',
   });
+  const archive = await disk.exportFrom(a.device);
+  expect(archive.sheet('ITP status')).toMatchObject([
+    { Lot: 'Lot 4', Status: 'Complete, 2 results awaited' },
+  ]);
+  expect(archive.sheet('ITP tables').slice(3, 8)).toMatchObject([
+    { Column: 'Minutes', Value: '100', 'Outside limits': 'Yes' },
+    { Column: 'Slump', Value: '80', Limits: '65–95 mm' },
+    {},
+    {},
+    { Column: '28 day', 'Awaited, due': expect.stringMatching(/^20/) },
+  ]);
 });
 
 test('lot details merge one by one, are signed as they stood, and go on to a re-inspection', async () => {

@@ -291,6 +291,9 @@ test('no ITP is started on a retired template, but one started offline beforehan
   );
   await startItps(b.device, scope, ['Lot 6']);
   await syncInTurn(a, b);
+  await expect(
+    admin.create('itp', { ...scope, location: 'Lot 7' }),
+  ).rejects.toThrow('is retired');
 
   const itps = await admin.all('itp');
   expect(itps.map(itp => itp.location).sort()).toEqual(['Lot 4', 'Lot 6']);

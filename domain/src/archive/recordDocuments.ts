@@ -6,6 +6,7 @@ import { inBatches, type Pause } from './batches';
 import { isOfProject } from './catalogue';
 import type { RowContext } from './columns';
 import { csvHeading, csvLines, csvRows } from './csv';
+import { itpSheets } from './itpSheets';
 import type { Layout } from './layout';
 import type { DateRange } from './selection';
 import { DIARY_COLUMNS, sheetsOf } from './sheets';
@@ -48,6 +49,10 @@ export class RecordDocuments {
     }
     if (this.project) {
       yield this.sheet('Diary entries', await this.diary(this.project));
+      const { records, parts, project } = this;
+      for (const one of await itpSheets(records, parts, project)) {
+        yield this.sheet(one.name, csvLines(one.headings, one.rows));
+      }
     }
     this.sheets.sort((a, b) => a.name.localeCompare(b.name));
   }

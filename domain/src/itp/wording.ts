@@ -44,9 +44,15 @@ export async function wordingAsked(
   reader: RecordReader,
   { templateId, templateVersion, stages }: Asked,
 ): Promise<Wording> {
-  const number =
-    templateVersion ||
-    ((await reader.get(itpTemplateType, templateId))?.version ?? 0);
+  // A device sends the stages, and may have been offline when the template was retired.
+  const template =
+    stages[0] && templateVersion
+      ? undefined
+      : await reader.get(itpTemplateType, templateId);
+  if (template?.status === 'removed' && !stages[0]) {
+    throw refuse.invalid(`“${template.name}” is retired.`);
+  }
+  const number = templateVersion || (template?.version ?? 0);
   const named = await readVersion(reader, templateId, number);
   // Versions saved offline are renumbered in the order that they arrive.
   const kept =

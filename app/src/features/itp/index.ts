@@ -1,4 +1,9 @@
-import type { Itp, ItpAttachment, ItpStageResult } from '@site-records/domain';
+import type {
+  Itp,
+  ItpAttachment,
+  ItpMove,
+  ItpStageResult,
+} from '@site-records/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Paperclip from 'lucide-react-native/icons/paperclip';
@@ -131,6 +136,7 @@ export const itpFeature: Feature = {
   },
   opens: {
     itpAttachment: ({ itpId }: ItpAttachment) => ['ItpDetails', { itpId }],
+    itpMove: ({ itpId }: ItpMove) => ['ItpRun', { itpId }],
     itp: ({ id }: Itp) => ['ItpRun', { itpId: id }],
     itpStageResult: ({ itpId, stageId }: ItpStageResult) => [
       'ItpRun',
