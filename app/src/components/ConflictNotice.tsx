@@ -1,4 +1,4 @@
-import type { ConflictSide } from '@site-records/domain';
+import { isStaff, type ConflictSide } from '@site-records/domain';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,7 +7,7 @@ import {
   useSettling,
   type ShownConflict,
 } from '../hooks/useConflicts';
-import { useMemberNames, useRole } from '../hooks/useRecords';
+import { useMemberNames, useActor } from '../hooks/useRecords';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -37,7 +37,7 @@ export function ConflictCard({ shown }: { shown: ShownConflict }) {
   const { conflict, title, explanation, standing, other } = shown;
   const { maySettle, keep, restore, markSeen } = useSettling(shown);
   const nameOf = useMemberNames();
-  const decider = useRole() === 'subcontractor' ? 'The builder' : 'An admin';
+  const decider = isStaff(useActor()) ? 'An admin' : 'The builder';
   const choosing = maySettle && shown.restorable;
   return (
     <Card flagged testID="conflict">

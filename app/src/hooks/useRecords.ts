@@ -41,11 +41,6 @@ export const useRecordList = <R extends SiteRecord, Index extends string>(
   filter: LocalFilter<NoInfer<Index>> = {},
 ) => useRead(readList, type.table, filter) as UseQueryResult<Seen<R>[]>;
 
-export function useRole() {
-  const { account } = useDevice();
-  return useRecord(memberType, account.memberId).data?.role ?? account.role;
-}
-
 /** The signed-in member, as the access policy sees them. */
 export function useActor(): MemberActor {
   const { account } = useDevice();

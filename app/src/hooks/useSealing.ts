@@ -18,7 +18,7 @@ import type { LocalRecords } from '../infrastructure/records/localRecords';
 import { keyFor } from './queryKeys';
 import { useDevice } from './useDevice';
 import { useRead } from './useRead';
-import { useRecord, useRecordList, useRole } from './useRecords';
+import { useMay, useRecord, useRecordList } from './useRecords';
 
 export type Signed = SignOff & { id: string; projectId: string };
 
@@ -94,7 +94,7 @@ export function useSealing(signed: Signed) {
   const lost = [...awaited, ...damaged]
     .filter(file => !file.uploadingHere)
     .slice(0, MOST_DECLARED);
-  const admin = useRole() === 'admin';
+  const admin = useMay('create', missingPhotosType);
   const member = useRecord(memberType, signedBy ?? '').data;
   const account = member && memberName(member);
   return {

@@ -1,5 +1,8 @@
 import { isStaff, projectType, type Actor } from '@site-records/domain';
-import type { LocalDatabase } from '../database/localDatabase';
+import {
+  type LocalDatabase,
+  type Transaction,
+} from '../database/localDatabase';
 import { readSetting, writeSetting } from '../database/settings';
 import type { LocalRecords } from '../records/localRecords';
 
@@ -12,10 +15,18 @@ type Opened = Record<string, number>;
 
 const IN_USE_MS = 30 * 24 * 60 * 60_000;
 
+async function noteUse(tx: Transaction, id: string, now: Date) {
+  const opened = await readSetting<Opened>(tx.sql, OPENED_SETTING);
+  await writeSetting(tx, OPENED_SETTING, { ...opened, [id]: now.getTime() });
+}
+
+/** For a screen that shows a project without anyone choosing it, as the Diary tab does. */
+export const noteProjectShown = (db: LocalDatabase, id: string, now: Date) =>
+  db.write(tx => noteUse(tx, id, now));
+
 export const noteProjectOpened = (db: LocalDatabase, id: string, now: Date) =>
   db.write(async tx => {
-    const opened = await readSetting<Opened>(tx.sql, OPENED_SETTING);
-    await writeSetting(tx, OPENED_SETTING, { ...opened, [id]: now.getTime() });
+    await noteUse(tx, id, now);
     await writeSetting(tx, LAST_PROJECT_SETTING, id);
   });
 

@@ -1,7 +1,10 @@
-import { useEffect, useRef } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef } from 'react';
 import { tellError } from '../../../hooks/useAction';
+import { useDevice } from '../../../hooks/useDevice';
 import { useLastProjectId } from '../../../hooks/useSetting';
 import { useRead } from '../../../hooks/useRead';
+import { noteProjectShown } from '../../../infrastructure/projects/openedProjects';
 import { useGo, useParams } from '../../../navigation/useGo';
 import { readDiaryProject } from '../application/readSiteDay';
 
@@ -31,8 +34,19 @@ export function useDiaryProject() {
     shown.current = wanted;
   }, [go, projectId, wanted]);
 
+  const { db, platform } = useDevice();
+  const read = useRead(readDiaryProject, wanted ?? null);
+  const shownId = read.data?.id;
+  useFocusEffect(
+    useCallback(() => {
+      if (shownId) {
+        noteProjectShown(db, shownId, platform.now()).catch(tellError);
+      }
+    }, [db, platform, shownId]),
+  );
+
   return {
-    read: useRead(readDiaryProject, wanted ?? null),
+    read,
     openProjects: () => go.to('Projects'),
   };
 }
