@@ -29,6 +29,17 @@ test('a drawing is uploaded, revised elsewhere, and opened with and without sign
     pdfFile(Buffer.from('A word processor file')),
   );
   await phone.sees('The file is not a PDF.');
+  const sheet = await drawSheet('Plan rev A', 2);
+  await phone.pickFiles('Choose PDF', pdfFile(sheet.subarray(0, -200)));
+  await phone.sees(/^The PDF is cut short/);
+  await phone.pickFiles(
+    'Choose PDF',
+    join(
+      __dirname,
+      '../../domain/src/files/tests/samples/password-aes-256-r5.pdf',
+    ),
+  );
+  await phone.sees(/^The PDF needs a password/);
   const huge = join(folder, 'huge.pdf');
   writeFileSync(huge, '%PDF-1.7');
   truncateSync(huge, 100 * MEGABYTE + 1);
@@ -36,10 +47,7 @@ test('a drawing is uploaded, revised elsewhere, and opened with and without sign
   await phone.sees('A drawing is limited to 100 MB.');
   await phone.tap('Save drawing');
   await phone.sees('PDF is required');
-  await phone.pickFiles(
-    'Choose PDF',
-    pdfFile(await drawSheet('Plan rev A', 2)),
-  );
+  await phone.pickFiles('Choose PDF', pdfFile(sheet));
   await phone.sees('Choose another PDF');
   await phone.tap('Save drawing');
   await phone.testId('thumbnail').waitFor();

@@ -9,7 +9,7 @@ import {
   sealingJob,
   sealOf,
 } from '../../server/src/testing/sealing';
-import { ADMIN, setScene } from '../support/scene';
+import { setScene } from '../support/scene';
 
 const scene = setScene();
 
@@ -22,10 +22,10 @@ async function downloadFrom(phone, button) {
 }
 
 test('an admin seals a stage without a lost photo and shares it, and an auditor checks the copy', async () => {
-  const api = await scene.server.api(ADMIN);
+  const api = await scene.server.api(scene.admin);
   const job = await sealingJob(api, plainStages(1));
   const id = await job.sign('a', passedWith(randomUUID()));
-  const phone = await scene.phone(ADMIN);
+  const phone = await scene.phone(scene.admin);
   await phone.visit(`/projects/${job.projectId}/itp-register`);
   await phone.tap(/^Lot 4, Pour 1: /);
   await phone.sees(/Waiting for 1 photo to upload from another device/);
@@ -67,10 +67,10 @@ test('an admin seals a stage without a lost photo and shares it, and an auditor 
 });
 
 test('a swipe from the pad’s edge locks nothing, and a signature that is lost anyway can be declared missing', async () => {
-  const api = await scene.server.api(ADMIN);
+  const api = await scene.server.api(scene.admin);
   const job = await sealingJob(api, plainStages(1));
   await api.push(job.stageItem('a', passedWith()));
-  const phone = await scene.phone(ADMIN);
+  const phone = await scene.phone(scene.admin);
   await phone.visit(`/projects/${job.projectId}/itp-register`);
   await phone.tap(/^Lot 4, Pour 1: /);
   await phone.tap('Sign stage');

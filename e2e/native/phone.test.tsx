@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   appendFileSync,
   readdirSync,
+  readFileSync,
   rmSync,
   statSync,
   truncateSync,
@@ -18,7 +19,7 @@ import {
   ScrollView,
 } from 'react-native';
 import { renderApp } from '../../app/src/testing/renderApp';
-import { sampleJob } from '../../server/src/testing/sampleJob';
+import { sampleJob, signatureBytes } from '../../server/src/testing/sampleJob';
 import { hardware, newCachePath } from './fakes/hardware';
 import { setNativePhone } from './nativePhone';
 
@@ -183,6 +184,36 @@ test('a 100 MB drawing is hashed, uploaded and opened with only its ends read by
     expect(await api.all('file')).toMatchObject([{ size, uploaded: true }]),
   );
   expect(hardware.largestRead).toBe(128 * 1024);
+});
+
+test.each([
+  ['password-aes-256-r5.pdf', 0, /^The PDF needs a password/],
+  ['for-the-web.pdf', 200, /^The PDF is cut short/],
+  ['restricted-aes-256-for-the-web.pdf', 0, 'Choose another PDF'],
+])('choosing %s, less %i bytes, shows %s', async (name, less, shown) => {
+  await openJob(job => `projects/${job.projectId}/drawings`);
+  const bytes = readFileSync(
+    `${__dirname}/../../domain/src/files/tests/samples/${name}`,
+  );
+  hardware.document = newCachePath(name);
+  writeFileSync(hardware.document, bytes.subarray(0, bytes.length - less));
+  await phone.tap('New drawing');
+  await phone.tap('Choose PDF');
+  expect(await phone.sees(shown)).toBeOnTheScreen();
+});
+
+test('a dot on the pad locks nothing', async () => {
+  const { api } = await openJob(job => `itps/${job.itpId}`);
+  const dot = await signatureBytes('M50 50h3');
+  hardware.signature = `data:image/png;base64,${dot.toString('base64')}`;
+  await phone.tap('Pass 1.1', 'radio');
+  await phone.tap('Pass 1.2', 'radio');
+  await phone.sees(/^2 of 2 done/);
+  await phone.tap('Sign stage');
+  fireEvent.press(await phone.field('Signature pad'));
+  await phone.tap('Sign and lock');
+  await phone.sees(/^Draw your signature.* That mark/);
+  expect(await api.all('file')).toEqual([]);
 });
 
 test('the sheet holds still while a finger is on the signature pad', async () => {

@@ -5,8 +5,7 @@ import {
   sealPagePath,
 } from '@site-records/domain';
 import type { ServerContext } from '../context';
-import { logFault } from '../logFault';
-import { pictureIds, type MaybeBlock, type Pill } from '../pdf/document';
+import { pictureIds, type Pill } from '../pdf/document';
 import { loadPictures } from '../files/pictures';
 import type { Printer } from '../pdf/printer';
 import { nextInChain } from './chain';
@@ -22,13 +21,13 @@ import { sealedFiles, type Evidence } from './evidence';
 import type { Identity } from '../pdf/signature/sealingKey';
 import { restoreSince, restoresOf } from '../pdf/signature/restores';
 import { documentSourceOf } from './documentSource';
-import type { Job } from './jobs';
 import type { Sealable } from './sealable';
 import {
   RECORD_FORMAT,
   type SealedRecord,
   type SignedRecord,
 } from '../pdf/signature/sealedRecord';
+import { pagesFailed } from './withoutPages';
 import { sha256Of } from '../storage/sha256';
 
 export interface SealingTools {
@@ -49,17 +48,6 @@ export class DamagedFiles extends Error {
   }
 }
 
-/** After this many failed attempts, pages that still cannot be drawn are left out, so that the record has its seal. */
-const ATTEMPTS_IN_FULL = 3;
-
-const UNDRAWN: MaybeBlock = {
-  kind: 'notice',
-  tone: 'fail',
-  lines: [
-    'The server could not draw this record’s pages. The whole of what was signed is in the attached file.',
-  ],
-};
-
 const PROOF_MISSING: Pill = {
   pill: 'Signed, with proof missing',
   tone: 'hold',
@@ -69,7 +57,7 @@ const PROOF_MISSING: Pill = {
 export async function buildSeal(
   { context, printer, identity }: SealingTools,
   { sealable, record, evidence }: Subject,
-  { draftId: pdfId, failures }: Job,
+  pdfId: string,
 ) {
   const { ledger, blobs, db, installation, settings } = context;
   // Taken first, so that the PDF tells all that the server held at this time.
@@ -77,7 +65,9 @@ export async function buildSeal(
   const now = await documentSourceOf(ledger.read(record.companyId), record);
   const { reader, company } = now;
   const project = { ...now.project, ...record.projectAsSigned };
-  const described = await sealable.describe(record, { ...now, project });
+  const described = await sealable
+    .describe(record, { ...now, project })
+    .catch(pagesFailed);
   const account = await accountOf(reader, record);
   const signers = [
     { ...ownSigner(record, company, account), follows: described.follows },
@@ -140,8 +130,8 @@ export async function buildSeal(
   const link = settings.publicUrl && settings.publicUrl + sealPagePath(seal.id);
   const { badge } = described.document;
   const unsigned = files.some(file => file.missing && file.kind !== 'photo');
-  const print = (shown: MaybeBlock[]) =>
-    printer.run('seal', {
+  const pdf = await printer
+    .run('seal', {
       document: {
         ...described.document,
         badge: unsigned && badge?.tone === 'pass' ? PROOF_MISSING : badge,
@@ -150,7 +140,7 @@ export async function buildSeal(
           `Seal ${seal.number} in this project`,
         ),
         blocks: [
-          ...shown,
+          ...blocks,
           ...missing,
           ...sealBlocks(sealed, { ...proof, link }),
         ],
@@ -159,16 +149,7 @@ export async function buildSeal(
       recordJson,
       sealedAt,
       identity,
-    });
-  const pdf = await print(blocks).catch(error => {
-    if (failures < ATTEMPTS_IN_FULL) {
-      throw error;
-    }
-    logFault(`Drawing ${sealed.table} ${record.id}`, error);
-    const headlines = described.document.blocks
-      .filter(isServerNotice)
-      .map(notice => ({ ...notice, lines: [notice.headline] }));
-    return print([UNDRAWN, ...headlines, ...signatures]);
-  });
+    })
+    .catch(pagesFailed);
   return { pdf, sealed, proof, series };
 }

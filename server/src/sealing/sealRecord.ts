@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import type { ServerContext } from '../context';
+import { logFault } from '../logFault';
 import { buildSeal, type Subject, type SealingTools } from './buildSeal';
 import { nextInChain } from './chain';
 import { evidenceOf, stillToArrive } from './evidence';
@@ -7,6 +8,10 @@ import { enterSeal } from './issuedSeal';
 import { finishJob, releaseJob, waitForFile, type Job } from './jobs';
 import { sealableFor } from './sealable';
 import { sha256Of } from '../storage/sha256';
+import { PagesFailed, withoutPages } from './withoutPages';
+
+/** About half an hour of them. */
+const ATTEMPTS_IN_FULL = 10;
 
 /** The job's record, if its files are all here. It looks in a transaction, so that no arrival slips past. */
 function readySubject({ ledger, sealables }: ServerContext, job: Job) {
@@ -55,7 +60,17 @@ async function issue(
 export async function sealRecord(tools: SealingTools, job: Job): Promise<void> {
   const subject = await readySubject(tools.context, job);
   if (subject) {
-    const built = await buildSeal(tools, subject, job);
+    const built = await buildSeal(tools, subject, job.draftId).catch(error => {
+      if (!(error instanceof PagesFailed) || job.failures < ATTEMPTS_IN_FULL) {
+        throw error;
+      }
+      logFault(
+        `Sealing ${job.tableName} ${job.recordId} without its pages`,
+        error,
+      );
+      const sealable = withoutPages(subject.sealable);
+      return buildSeal(tools, { ...subject, sealable }, job.draftId);
+    });
     await issue(tools.context, job, subject, built);
   }
 }

@@ -179,3 +179,43 @@ describe.each(BAD_PDFS)('a PDF that %s', (problem, bytes) => {
     );
   });
 });
+
+test('after a restore, a signature may repeat a colleague’s countersignature that is still to be resent', async () => {
+  await job.sign('b');
+  const loseServer = await server.backUp();
+  const imageId = randomUUID();
+  const taken = engineers({ signatureImageId: imageId });
+  const item = { id: randomUUID(), ...countersigning('a', taken) };
+  const pushAs = async (api, one) =>
+    (
+      await api.post('/sync/push', {
+        items: [one],
+        epoch: server.context.installation.epoch,
+      })
+    ).body.results[0];
+  const { epoch } = server.context.installation;
+  const { receipt } = await pushAs(colleague, item);
+
+  await server.confirmTeams(await loseServer());
+  admin = await server.signIn(admin.member.email);
+  colleague = await server.signIn(colleague.member.email);
+  const own = await admin.upload(
+    projectId,
+    'signature',
+    await signatureBytes(),
+  );
+  const signing = job.signItem('a', {
+    signatureImageId: own.id,
+    countersignatures: [taken],
+  });
+  expect((await answerTo(admin, signing)).status).toBe(200);
+  await pushAs(colleague, { ...item, resent: { epoch, receipt } });
+  const sent = await colleague.upload(
+    projectId,
+    'signature',
+    await signatureBytes(),
+    imageId,
+  );
+  expect(sent.status).toBe(200);
+  expect((await sealedOf(admin, signing.recordId)).signers).toHaveLength(2);
+});
