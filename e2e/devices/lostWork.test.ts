@@ -8,6 +8,7 @@ import {
   itpType,
   projectType,
   resultsFingerprint,
+  rfiType,
   siteDate,
   stageResultId,
 } from '@site-records/domain';
@@ -305,6 +306,33 @@ describe('a defect', () => {
       ]);
     },
   );
+});
+
+test('someone who blanks the answer of an RFI that has been closed is told once, and shown what they did', async () => {
+  const id = await admin.create('rfi', {
+    projectId: job.projectId,
+    question: 'Which lintel?',
+    requiredBy: '2026-03-09',
+    response: 'The 150 PFC',
+  });
+  await syncing(bob);
+  const told = jest.fn();
+  bob.notifier.register(told);
+  await bob.writer.update(rfiType, await bob.records.get(rfiType, id), {
+    response: '',
+  });
+  await admin.update('rfi', id, { status: 'closed' });
+  await syncing(bob);
+  const [conflict] = await toldTo(bob);
+  await admin.update('conflict', conflict.id, { status: 'settled' });
+  await syncing(bob);
+
+  expect(told.mock.calls).toEqual([[expect.stringMatching(/did not apply/)]]);
+  expect((await bob.records.get(rfiType, id)).response).toBe('The 150 PFC');
+  expect(await describeConflict(bob.records, conflict)).toMatchObject({
+    other: { lines: ['Response: Empty'] },
+    restorable: false,
+  });
 });
 
 test('two people who each write something else on a new diary day have no conflict', async () => {

@@ -131,7 +131,7 @@ test('a wrong revision, a walk begun by mistake, a note and the weather on the w
   await phone.tap('Revisions');
   await withdraw('Withdraw rev B', 'That is A-102');
   await phone.tap('Withdrawn (1)');
-  await phone.sees('Revisions · B');
+  await phone.sees('Revision · B');
   await phone.tap('Close');
   await phone.sees('Rev A is current');
 
@@ -154,7 +154,7 @@ test('a wrong revision, a walk begun by mistake, a note and the weather on the w
   await phone.tap(/^Weather: Rain/);
   await phone.tap('Remove from this day');
   await phone.tap('Add');
-  await phone.tap(/^Note/);
+  await phone.tap(/^Add note/);
   await phone.fill('Note', 'Meant for yesterday');
   await phone.tap('Save');
   await phone.sees('Withdrawn (1)');

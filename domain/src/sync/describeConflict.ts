@@ -104,7 +104,9 @@ export async function describeConflict(
       standing: null,
       other: {
         caption: otherCaption,
-        ...(await wording.ofPatch(type.fields, patch)),
+        ...(await wording.ofPatch(type.fields, patch, {
+          cleared: conflict.restore !== null,
+        })),
       },
       restorable,
     };

@@ -105,12 +105,12 @@ export class ValueWording {
       : of;
   }
 
-  /** What a withdrawn file or row is called: "Photo", "Revisions · B". */
+  /** What a withdrawn file or row is called: "Photo", "Revision · B". */
   ofPart({ list, value }: Pick<WithdrawnPart, 'list' | 'value'>) {
     const { shape, label = '' } = declaredAt(this.fields, list)?.is ?? {};
     if (shape?.kind === 'group' && isBag(value)) {
       return {
-        name: dotted(label, rowCaption(shape.fields, value)),
+        name: dotted(label.replace(/s$/, ''), rowCaption(shape.fields, value)),
         photoIds: [],
       };
     }
@@ -175,15 +175,20 @@ export class ValueWording {
       : this.ofValue(declared, row);
   }
 
-  /** Each value that a change gives, with its label. */
-  async ofPatch(fields: Fields, patch: Bag): Promise<DescribedValues> {
+  /** Each value that a change gives, with its label. In an update, a blank is something being `cleared`. */
+  async ofPatch(
+    fields: Fields,
+    patch: Bag,
+    { cleared = false } = {},
+  ): Promise<DescribedValues> {
     const parts = [this.ofWithdrawals(patch)];
     for (const [name, declared] of Object.entries(fields)) {
-      const { label, shape, setBy, secret } = declared.is;
+      const { label, shape, many, setBy, secret } = declared.is;
       const value = patch[name];
       const isKey = shape.kind === 'data' && /^id$|Id$/.test(name);
       const unspoken = isKey || secret || setBy === 'server';
-      if (isBlank(value) || value === false || unspoken) {
+      const blank = cleared && !many ? value === undefined : isBlank(value);
+      if (blank || value === false || unspoken) {
         continue;
       }
       const { lines, photoIds } = await this.ofValue(declared, value);

@@ -80,6 +80,7 @@ export function RecordScreen<R extends SiteRecord & { projectId: string }>(
           />
         )
       }
+      pinned={withdrawn && <WithdrawnNotice type={type} record={record} />}
       bar={
         reopen ? (
           <Button
@@ -98,7 +99,6 @@ export function RecordScreen<R extends SiteRecord & { projectId: string }>(
           {heading}
         </Words>
       )}
-      <WithdrawnNotice type={type} record={record} />
       {!withdrawn && !!pills && (
         <View testID="standing" className="flex-row flex-wrap gap-2">
           {pills}

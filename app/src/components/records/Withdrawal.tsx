@@ -1,6 +1,12 @@
-import { dotted, indexKeys, withdrawalOf } from '@site-records/domain';
+import {
+  capitalised,
+  dotted,
+  indexKeys,
+  withdrawalOf,
+} from '@site-records/domain';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
+import { tell } from '../../hooks/useAction';
 import { useByline } from '../../hooks/useByline';
 import { useRecordState, type OfRecord } from '../../hooks/useRecordState';
 import { Button, IconButton } from '../Button';
@@ -58,7 +64,9 @@ export function WithdrawButton({
       {asking && (
         <WithdrawSheet
           what={what}
-          onWithdraw={withdraw}
+          onWithdraw={reason =>
+            withdraw(reason).then(() => tell(`${capitalised(noun)} withdrawn`))
+          }
           onClose={() => setAsking(false)}
         />
       )}

@@ -1,6 +1,7 @@
 import {
   asBag,
   dotted,
+  drawingType,
   findPart,
   indexKeys,
   recordTypeOf,
@@ -54,6 +55,8 @@ async function readParts(records: LocalRecords, table: string, id: string) {
   return (record?.withdrawnParts ?? []).map(part => ({
     ...part,
     name: wording.ofPart(part).name,
+    // A drawing opens only under a banner that says whether to build from it.
+    fileIds: type === drawingType ? [] : part.fileIds,
   }));
 }
 

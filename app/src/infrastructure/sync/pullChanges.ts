@@ -8,6 +8,7 @@ import { saveServerRows } from '../records/saveRows';
 import { followEarlierInvitations } from './doubleInvitations';
 import { forgetRemoved } from './forgetRemoved';
 import { newAssignments } from './newAssignments';
+import { newLosses } from './newLosses';
 import { countChangedHere, reapplyOutbox } from './reapplyOutbox';
 import { finishSentItems, pruneAcknowledged } from './acknowledged';
 import { finishRestore, noteEpoch } from './afterRestore';
@@ -46,7 +47,9 @@ async function savePage(
   const serverNow = Date.parse(page.serverTime);
   const caughtUp = await readSetting<boolean>(tx.sql, CAUGHT_UP_SETTING);
   const news =
-    caughtUp && (await newAssignments(tx, page.records, actor.memberId));
+    caughtUp &&
+    ((await newAssignments(tx, page.records, actor.memberId)) ??
+      (await newLosses(tx, page.records, actor.memberId)));
   const changedHere = await countChangedHere(tx);
   const restored = await noteEpoch(tx, page.epoch, actor.memberId);
   await forgetRemoved(tx, page, storage);

@@ -13,6 +13,7 @@ import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Pill } from '../../../components/Pill';
 import { Words } from '../../../components/Words';
+import { useIsConflicted } from '../../../hooks/useConflicts';
 import type { ItpStanding } from '../application/readItps';
 import { cellState } from '../application/register';
 import { CELL_LOOKS } from './cellLooks';
@@ -28,6 +29,8 @@ interface Props {
 /** An ITP in a list. The lot leads, since it is what tells one from the next. */
 export const ItpRow = memo(({ itp, lead, onOpen }: Props) => {
   const { line, outstanding, conflictedStageIds } = itp;
+  const conflicted =
+    useIsConflicted(line.itpId) || conflictedStageIds.length > 0;
   const stage = line.status !== 'withdrawn' && currentStage(line);
   const tone = outstandingTone(outstanding);
   return (
@@ -80,7 +83,7 @@ export const ItpRow = memo(({ itp, lead, onOpen }: Props) => {
         {!!line.previousItpId && (
           <Pill icon={RotateCcw} label="Re-inspection" />
         )}
-        {conflictedStageIds.length > 0 && (
+        {conflicted && (
           <Pill tone="hold" icon={TriangleAlert} label="Conflict" />
         )}
       </View>

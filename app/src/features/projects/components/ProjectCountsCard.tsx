@@ -2,6 +2,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
+import { useConflictPill } from '../../../components/MarkConflict';
 import { Words } from '../../../components/Words';
 import { OverdueDefectsPill } from '../../defects';
 import type { ProjectCounts } from '../application/readProjects';
@@ -24,6 +25,7 @@ export function ProjectCountsCard({
   showsItps,
   onPress,
 }: ProjectCounts & { showsItps: boolean; onPress(): void }) {
+  const conflictPill = useConflictPill(project.id);
   return (
     <Card onPress={onPress}>
       <View>
@@ -31,6 +33,7 @@ export function ProjectCountsCard({
           <Words kind="heading" numberOfLines={2} className="flex-1">
             {project.name}
           </Words>
+          {conflictPill}
           <OverdueDefectsPill projectId={project.id} />
         </View>
         {!!project.siteAddress && (

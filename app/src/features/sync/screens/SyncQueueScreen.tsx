@@ -70,7 +70,11 @@ export function SyncQueueScreen() {
           )}
         </RowCard>
       )}
-      empty={<NothingYet icon={CloudCheck} {...view.empty} />}
+      empty={
+        view.status.lost > 0 ? undefined : (
+          <NothingYet icon={CloudCheck} {...view.empty} />
+        )
+      }
       bar={<QueueBar view={view} />}
     >
       <Notice {...syncWording(view.status)} />

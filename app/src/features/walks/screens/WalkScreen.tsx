@@ -51,6 +51,11 @@ function Walk({ walk }: { walk: Seen<SafetyWalk> }) {
             <ItemCard {...row} checklist={checklist} />
           );
         }}
+        pinned={
+          walk.withdrawn && (
+            <WithdrawnNotice type={safetyWalkType} record={walk} />
+          )
+        }
         footer={<RecordFooter type={safetyWalkType} record={walk} />}
         bar={
           !readOnly && (
@@ -62,7 +67,6 @@ function Walk({ walk }: { walk: Seen<SafetyWalk> }) {
           )
         }
       >
-        <WithdrawnNotice type={safetyWalkType} record={walk} />
         <ConflictNotice recordId={walk.id} />
         {locked && !!timeZone && (
           <SealCard
