@@ -69,6 +69,10 @@ module.exports = {
       ['server/**/*.test.ts', 'e2e/postgres/*.test.ts'],
       onSharedStorage,
     ),
+    // The API tests again, just after a restore.
+    onNode('restored', ['server/**/*.test.ts'], {
+      globals: { ON_RESTORED_SERVER: true },
+    }),
     onNode('smoke', ['e2e/smoke/*.test.ts'], onSharedStorage),
     slower('release'),
   ],

@@ -39,7 +39,15 @@ const TASKS = {
   screenshots: script('e2e/screenshots/main.ts'),
   test: jest('node', 'screens', 'acceptance'),
   'test:smoke': jest('smoke'),
-  'test:full': jest('browser', 'ios', 'android', 'full', 'sweeps', 'postgres'),
+  'test:full': jest(
+    'browser',
+    'ios',
+    'android',
+    'full',
+    'sweeps',
+    'postgres',
+    'restored',
+  ),
   'test:release': jest('release'),
 };
 

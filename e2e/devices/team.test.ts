@@ -133,6 +133,8 @@ test("a removed member's device keeps only their unsent work, which is sent if t
   expect(await device.storage.uriOf(`${job.pdfId}.pdf`)).toBeNull();
 
   await changeMember(device, { status: 'invited' });
+  await device.sync.syncNow();
+  expect(device.sync.contact).toBe('broughtBack');
   expect(await tablesOn(await site.signInAgain(device))).toEqual(
     [...all, 'defect'].sort(),
   );

@@ -113,9 +113,14 @@ test('a supervisor is invited, settles a conflict, has work refused, switches co
   );
   await phone.setOffline(false);
   await phone.sees(/^This device holds 1 unsent item/);
+  await api.update('member', memberId, { status: 'invited' });
+  await phone.sees('You are back in this company');
+  await api.update('member', memberId, { status: 'removed' });
   await phone.tap('Sign out');
   await phone.signIn(SUPERVISOR);
   await phone.sees('Clinic');
+  await phone.tap('Account', 'tab');
+  await phone.sees('Unsent work for Sample Builders Pty Ltd');
   await phone.visit('/switch-company');
   const download = phone.page.waitForEvent('download');
   await phone.tap('Share unsent work');

@@ -37,7 +37,10 @@ async function openJob(pathOf) {
 const system = (event, detail) =>
   act(() => DeviceEventEmitter.emit(event, detail));
 
-const cached = () => readdirSync(join(hardware.home, 'Caches'));
+const cached = () =>
+  readdirSync(join(hardware.home, 'Caches')).filter(
+    name => name !== 'install-id',
+  );
 
 describe('signing in', () => {
   test('a server that does not answer is named', async () => {

@@ -1,4 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { UNASKED_RESTORES } from './restoredCompany';
 
 /** Calls the API as any program would. `session` is the reply of a sign-in. */
 export function apiClient(url, session = {}) {
@@ -55,7 +56,9 @@ export function apiClient(url, session = {}) {
       const all = { records: [], removed: [], cursor: since, more: true };
       while (all.more) {
         const { body } = await client.get(`/sync/pull?since=${all.cursor}`);
-        all.records.push(...body.records);
+        all.records.push(
+          ...body.records.filter(({ id }) => !UNASKED_RESTORES.has(id)),
+        );
         all.removed.push(...body.removed);
         Object.assign(all, { cursor: body.cursor, more: body.more });
       }

@@ -8,6 +8,7 @@ import { restore } from '../backup/restore';
 import { readSettings } from '../settings';
 import { startServer } from '../startServer';
 import { apiClient } from './apiClient';
+import { restoringEachCompany } from './restoredCompany';
 import { sharedStorage } from './sharedStorage';
 
 export const DIST = join(__dirname, '../../../dist');
@@ -16,7 +17,9 @@ export const DIST = join(__dirname, '../../../dist');
 export async function testServer(env = {}, extend) {
   const dataDir = mkdtempSync(join(tmpdir(), 'site-records-test-'));
   const [codes, backups] = [new Map(), []];
-  const storage = globalThis.ON_SHARED_STORAGE ? await sharedStorage() : {};
+  const newStorage = async () =>
+    globalThis.ON_SHARED_STORAGE ? sharedStorage() : {};
+  let storage = await newStorage();
   const settingsFor = port =>
     readSettings({ PORT: port, DATA_DIR: dataDir, ...storage, ...env });
   const start = port => {
@@ -43,14 +46,14 @@ export async function testServer(env = {}, extend) {
 
   /** Gives a function that loses the server, restores that backup and returns the restore codes. */
   async function backUpAgainstLoss() {
-    const settings = settingsFor(new URL(url).port);
     const folder = mkdtempSync(`${dataDir}-backup-`);
     backups.push(folder);
-    await backUp(settings, folder);
+    await backUp(settingsFor('0'), folder);
     return async () => {
       await running.stop();
       rmSync(dataDir, { recursive: true });
-      const restored = await restore(settings, folder);
+      storage = await newStorage();
+      const restored = await restore(settingsFor('0'), folder);
       running = await start(new URL(url).port);
       return restored.codes;
     };
@@ -71,7 +74,7 @@ export async function testServer(env = {}, extend) {
     }
   }
 
-  return {
+  const server = {
     url,
     dataDir,
     codes,
@@ -90,6 +93,9 @@ export async function testServer(env = {}, extend) {
         name: 'Sample Builders',
         displayName: 'Sample Admin',
       });
+      if (globalThis.ON_RESTORED_SERVER) {
+        await restoreCompany(reply.body.member);
+      }
       return apiClient(url, reply.body);
     },
     /** Invites someone to `admin`'s company and signs them in. */
@@ -112,4 +118,6 @@ export async function testServer(env = {}, extend) {
       [dataDir, ...backups].forEach(one => rmSync(one, { recursive: true }));
     },
   };
+  const restoreCompany = restoringEachCompany(server);
+  return server;
 }
