@@ -57,7 +57,10 @@ async function numbered(
   rfi: Rfi,
   { reader, receipt, put }: RuleContext<Rfi>,
 ): Promise<Rfi> {
-  const others = await reader.list(rfiType, { projectId: rfi.projectId });
+  const others = await reader.list(rfiType, {
+    projectId: rfi.projectId,
+    withdrawn: 'also',
+  });
   const last = others.reduce((most, one) => Math.max(most, one.number ?? 0), 0);
   const number = receipt?.first?.number ?? last + 1;
   const twins = others.filter(other => other.number === number);

@@ -151,7 +151,8 @@ const ROUTES = {
 const ELSEWHERE = {
   'POST /auth/switch': 200,
   'POST /files': 403,
-  'POST /files/resent': 403,
+  // Just after a restore, their access may be yet to come back.
+  'POST /files/resent': globalThis.ON_RESTORED_SERVER ? 424 : 403,
 };
 
 /** A row's statuses by role, with those that follow from it for the callers who are limited to a project. */
