@@ -55,15 +55,18 @@ export async function fillArchive(
     }
     watch.onProgress({ step: 'files', done: ++done, total });
   }
-  for (const page of chunked(plan.files, LINKS_AT_ONCE)) {
-    const [large, small] = [
-      page.filter(isLarge),
-      page.filter(one => !isLarge(one)),
-    ];
-    gatherer.links.expect([...large, ...small].map(one => one.id));
-    await inLanes(large, 1, add);
-    await inLanes(small, AT_ONCE, add);
+  async function addAll(files: PlacedFile[], lanes: number) {
+    for (const page of chunked(files, LINKS_AT_ONCE)) {
+      gatherer.links.expect(page.map(one => one.id));
+      await inLanes(page, lanes, add);
+    }
   }
+  // Large files go first, before the ZIP's directory takes up memory.
+  await addAll(plan.files.filter(isLarge), 1);
+  await addAll(
+    plan.files.filter(one => !isLarge(one)),
+    AT_ONCE,
+  );
 
   watch.onProgress({ step: 'closing', done, total });
   const omissions = [
