@@ -8,8 +8,8 @@ export interface UnseenFail extends Pick<
   'itemId' | 'reading' | 'note' | 'photoIds'
 > {
   by: string;
-  /** Its author's clock. */
-  at: string;
+  /** Its author's clock, to compare with what 0.1.0 stored. Null once arrivals were numbered. */
+  at: string | null;
   /** How often anyone turned the item to Fail after the signature arrived. */
   timesSince: number;
 }
@@ -40,7 +40,8 @@ export function unseenFails(conflicts: readonly Conflict[]): UnseenFail[] {
   const timesSince = new Map<string, number>();
   const lastWords = new Map<string, Omit<UnseenFail, 'timesSince'> & Said>();
   for (const conflict of [...conflicts].sort(inArrivalOrder)) {
-    const { otherBy: by, createdAt: at, reason } = conflict;
+    const { otherBy: by, reason } = conflict;
+    const at = conflict.arrival ? null : conflict.createdAt;
     for (const said of saidIn(conflict)) {
       const { itemId, outcome, photoIds = [] } = said;
       const key = `${by}/${itemId}`;

@@ -59,7 +59,8 @@ type Marked = Pick<Checklist, 'items' | 'results'>;
 export function outcomeText({ items, results }: Marked): string {
   const { pass, fail, na } = tallyResults(results);
   const caveats = caveatTexts(tallyCaveats(items, results));
-  return dotted(`${pass} pass`, `${fail} fail`, `${na} N/A`, ...caveats);
+  const outcomes = dotted(`${pass} pass`, `${fail} fail`, `${na} N/A`);
+  return [outcomes, ...caveats].join('\n');
 }
 
 export function outcomeBadge({ items, results }: Marked): Pill {
@@ -173,7 +174,7 @@ export async function checklistBlocks(
   const columns = [
     { label: 'No.', width: items.length > 9 ? 44 : 36 },
     { label: 'Item and acceptance criteria', width: 225 },
-    { label: 'Outcome', width: 68 },
+    { label: 'Outcome', width: items.some(item => item.laterDays) ? 86 : 68 },
     { label: 'Reading, note, photos', width: 194 },
   ];
   return [

@@ -31,8 +31,13 @@ export function ItemGuidance({ item, kind, needs }: Props) {
   const long =
     text.length > MOST_UNFOLDED.characters ||
     text.split('\n').length > MOST_UNFOLDED.lines;
-  const always = dotted(...(item.table ? tableLimits(item.table) : []), needs);
-  const shown = long ? always : dotted(text, always);
+  const shown = [
+    !long && text,
+    ...(item.table ? tableLimits(item.table) : []),
+    needs,
+  ]
+    .filter(Boolean)
+    .join(item.table || text.includes('\n') ? '\n' : ' · ');
   return (
     <>
       {long && (

@@ -1,6 +1,5 @@
 import {
   detailText,
-  dotted,
   field,
   itpType,
   type FilledDetail,
@@ -90,15 +89,13 @@ export function LotDetails({ details, editing }: Props) {
         <IconTile of={ClipboardList} />
         <View className="flex-1 gap-0.5">
           <Words kind="strong">Lot details</Words>
-          {blank.length < details.length && (
-            <Words kind="small" ink="quiet">
-              {dotted(
-                ...details.map(
-                  one => one.value && `${one.label}: ${detailText(one)}`,
-                ),
-              )}
-            </Words>
-          )}
+          {details
+            .filter(one => one.value)
+            .map(one => (
+              <Words key={one.id} kind="small" ink="quiet">
+                {`${one.label}: ${detailText(one)}`}
+              </Words>
+            ))}
           {blank.length > 0 && (
             <Words kind="small" ink={editing ? 'primary-ink' : 'quiet'}>
               {`${editing ? 'Fill in' : 'Left blank'}: ${blank.join(', ')}`}

@@ -33,7 +33,7 @@ function MoveSheet({ itpId, onClose }: { itpId: string; onClose(): void }) {
       {setAside.length > 0 && (
         <Notice
           tone="hold"
-          text="These items changed or were removed. Their results are set aside, and stay in the ITP’s details. A Fail also stays on an item that changed."
+          text="These items changed or are gone. Their results are set aside, and stay in the ITP’s details."
         />
       )}
       {setAside.map(({ item, outcome }, index) => (

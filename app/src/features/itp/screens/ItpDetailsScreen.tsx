@@ -136,8 +136,8 @@ function ItpDetails({ run }: { run: ItpInHand }) {
           </Card>
         ))}
       </FoldedWithdrawn>
-      <FoldedHistory type={itpType} record={itp} />
       <SetAsideResults itp={itp} />
+      <FoldedHistory type={itpType} record={itp} />
     </Screen>
   );
 }
