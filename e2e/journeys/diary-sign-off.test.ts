@@ -64,7 +64,9 @@ test('a day is written and signed offline, gains an addendum from a late sync, a
   expect(sealed).toMatch(
     /Wednesday 4 March 2026.*Storm.*4 people.*Sample Steel.*Delay: rain, 2\.5 h/s,
   );
-  expect(sealed).not.toContain('Sample Sand');
+  const [signed, held] = sealed.split('Held by the server, and not seen');
+  expect(signed).not.toContain('Sample Sand');
+  expect(held).toContain('Sample Sand');
   await phone.tap('Back');
 
   await phone.tap('Sign addendum');

@@ -40,6 +40,31 @@ function lacking(given: Bag, stands: Bag = {}): Bag {
   return Object.fromEntries(differing);
 }
 
+/** A table's cells, each with its row, by their place. A later one replaces an earlier. */
+const cellsIn = (rows: unknown) =>
+  new Map(
+    rowsIn(rows).flatMap(({ id, cells }) =>
+      rowsIn(cells).map(
+        cell => [`${id}/${cell.columnId}`, { id, cell }] as const,
+      ),
+    ),
+  );
+
+function rowsLacking(given: readonly Bag[], stands: unknown): Bag[] {
+  const held = cellsIn(stands);
+  const differing = [...cellsIn(given)].flatMap(([place, one]) =>
+    Object.keys(lacking(one.cell, held.get(place)?.cell)).some(
+      name => name !== 'columnId',
+    )
+      ? [one]
+      : [],
+  );
+  return [...grouped(differing, one => one.id)].map(([id, some]) => ({
+    id,
+    cells: some.map(one => one.cell),
+  }));
+}
+
 /** One member's changes that came after the signature, as one: their last word on each value, where it differs. */
 function lastWord(theirs: readonly Conflict[], signed: Bag): Bag {
   const patches = [...theirs]
@@ -50,12 +75,14 @@ function lastWord(theirs: readonly Conflict[], signed: Bag): Bag {
     rowKey,
   );
   const stands = new Map(rowsIn(signed.results).map(row => [rowKey(row), row]));
-  const results = [...byItem].flatMap(([itemId, rows]) => {
-    const { outcome, reading, note, photoIds } = Object.assign({}, ...rows);
-    const rest = lacking(
-      { outcome, reading, note, photoIds },
-      stands.get(itemId),
+  const results = [...byItem].flatMap(([itemId, said]) => {
+    const { outcome, reading, note, photoIds } = Object.assign({}, ...said);
+    const own = stands.get(itemId);
+    const rows = rowsLacking(
+      said.flatMap(one => rowsIn(one.rows)),
+      own?.rows,
     );
+    const rest = lacking({ outcome, reading, note, photoIds, rows }, own);
     return Object.keys(rest).length > 0 ? [{ itemId, ...rest }] : [];
   });
   const others = Object.entries(Object.assign({}, ...patches) as Bag).filter(

@@ -284,6 +284,44 @@ test('the next stages state an unseen Fail and an open defect, whatever their cl
   expect(words).toContain('Signed; the lot has 2 failed items');
 });
 
+test.each(['before', 'after'])(
+  'a table’s row that arrived %s the signature, unseen, is stated',
+  async when => {
+    const table = {
+      columns: [{ id: 'slump', label: 'Slump', kind: 'number' }],
+    };
+    const items = [{ id: '1', text: 'Trucks', table }];
+    job = await sealingJob(admin, [{ id: 'a', title: 'Pour', items }]);
+    const row = (id, value) => ({ id, cells: [{ columnId: 'slump', value }] });
+    const signatureImageId = randomUUID();
+    const steps = [
+      () =>
+        colleague.push(
+          job.stageItem('a', {
+            results: [{ itemId: '1', rows: [row('one', 80), row('two', 185)] }],
+          }),
+        ),
+      () =>
+        job.sign('a', {
+          signatureImageId,
+          results: [{ itemId: '1', outcome: 'pass', rows: [row('one', 80)] }],
+        }),
+    ];
+    for (const step of when === 'before' ? steps : steps.reverse()) {
+      await step();
+    }
+    await job.upload('signature', signatureBytes(), signatureImageId);
+    const { context } = await sealed(stageResultId(job.itpId, 'a'));
+    expect(context.keptApart).toEqual([
+      {
+        by: 'Sample member',
+        said: expect.stringMatching(/Trucks.*Slump.*185/),
+      },
+    ]);
+    expect(context.keptApart[0].said).not.toContain('80');
+  },
+);
+
 test('a stage dated before the hold point that released it says so', async () => {
   await job.sign('a', { signedAt: inHours(0.08) });
   const id = await job.sign('b', { signedAt: inHours(-0.05) });
