@@ -22,7 +22,7 @@ export const ALL_CODES = Object.keys(POINT_CODES) as PointCode[];
 export function mergedPoints(points: readonly ItemPoint[]): ItemPoint[] {
   const byParty = new Map<string, PointCode[]>();
   for (const { party, codes } of points) {
-    byParty.set(party, [...(byParty.get(party) ?? []), ...codes]);
+    byParty.set(party, [...new Set([...(byParty.get(party) ?? []), ...codes])]);
   }
   return [...byParty]
     .map(([party, codes]) => ({

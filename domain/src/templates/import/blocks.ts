@@ -102,8 +102,6 @@ function isTranslation(top: GridRow, row: GridRow, next?: GridRow): boolean {
     cell &&
     (folded(cell) === folded(top.cells[at]) ||
       /^(y|yes|n ?\/ ?a|ok|pass)$/i.test(top.cells[at] ?? '') ||
-      (['photo', 'hold'].includes(hintOf(top.cells[at] ?? '') ?? '') &&
-        /[^ -~]/.test(cell)) ||
       hintOf(top.cells[at] ?? '') === 'number');
   return (
     cells.length > 1 &&
@@ -147,6 +145,19 @@ export const finestRuling = (rows: readonly GridRow[]) =>
 const mainRowOf = ({ headings }: Block) =>
   headings.find(row => row.cells.some(namesText)) ?? headings[0];
 
+/** Whether a row has a code, even one in words such as "Hold", in a column where the items above have theirs. */
+export const hasCodesLike = ({ headings, body }: Block, { cells }: GridRow) =>
+  !cells.some(cell =>
+    /^(items?|checks?|activity|description|questions?|tasks?)$/i.test(cell),
+  ) &&
+  cells.some(
+    (cell, at) =>
+      isPointCodes(cell) &&
+      headings.every(row => folded(row.cells[at]) !== folded(cell)) &&
+      (isLetterCodes(cell) ||
+        body.slice(0, 50).some(row => isPointCodes(row.cells[at] ?? ''))),
+  );
+
 /** Among items, a row is headings only if it is set apart, or has one in common with those above. */
 function startsAnother(block: Block, row: GridRow): boolean {
   const above = block.body.at(-1);
@@ -155,6 +166,7 @@ function startsAnother(block: Block, row: GridRow): boolean {
   return (
     block.headings.some(one => one.cells.length > 0 && sameCells(one, row)) ||
     (isPlainlyHeadings(row) &&
+      !hasCodesLike(block, row) &&
       ((above ?? block.headings.at(-1))?.number !== row.number - 1 ||
         !!onlyText(above) ||
         block.headings.some(shares) ||
@@ -185,7 +197,7 @@ export function blocksOf(rows: readonly GridRow[], before?: Block): Block[] {
       isTranslation(main, row, rows[at + 1])
     ) {
       block.translation = row;
-    } else if (startsAnother(block, row)) {
+    } else if (startsAnother(block, row) && !(before && at === 0)) {
       blocks.push({ headings: [row], body: [] });
     } else {
       block.body.push(alignedTo(finestRuling(block.headings), row));

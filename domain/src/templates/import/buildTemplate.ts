@@ -97,10 +97,18 @@ export function buildTemplate(plan: ImportPlan): ImportedTemplate {
   const gatherer = new Gatherer(parties, worker, plan.key);
   const reading = new Set(used);
 
-  for (const table of tables) {
+  for (const [nth, table] of tables.entries()) {
     const own = columns[table.layout ?? -1];
     if (table.prose && captions.has(table.rows[0]?.cells[0] ?? '')) {
       continue;
+    }
+    // Further headings are a guess, and a wrong one would otherwise hide a row.
+    if (table.headings && table.layout !== used[0]?.layout) {
+      gatherer.leave(
+        table,
+        'Read as the headings of another table',
+        table.headings,
+      );
     }
     if (!reading.has(table)) {
       const unchosen = table.skipped || !isReadable(table);
@@ -115,10 +123,10 @@ export function buildTemplate(plan: ImportPlan): ImportedTemplate {
         ],
       );
     } else if (table.register) {
-      gatherer.readRegister(table, table.register, name);
+      gatherer.readRegister(table, `${nth}`, name);
     } else if (own) {
       const caption = captioned.has(table) ? table.caption : '';
-      gatherer.read(table, new Layout(own), caption);
+      gatherer.read(table, `${nth}`, new Layout(own), caption);
     }
   }
 

@@ -1,6 +1,7 @@
 import {
   codesOf,
   isCodes,
+  isLetterCodes,
   isMethod,
   isNumbering,
   isPointCodes,
@@ -50,6 +51,13 @@ export function roleOfCodes(column: Column): ColumnRole | undefined {
     }
     const asks = headed(column, /\b(points?|hold|hp?)\b/i);
     return (isTicks(column) ? asks : coded) ? 'point' : 'ignore';
+  }
+  if (
+    hint === 'party' &&
+    party &&
+    column.values.some(cell => isLetterCodes(cell) && stopsWork(cell))
+  ) {
+    return 'point';
   }
   // A firm's name may hold any word. H is also a high risk, and S1 a drawing.
   const plain = !hint || hint === 'party' || TEXT_HINTS.includes(hint);

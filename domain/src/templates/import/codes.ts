@@ -66,14 +66,18 @@ export const POINT_MARK =
 export const codesInText = (text: string): PointCode[] =>
   text.split('\n').flatMap(line => codesOf(POINT_MARK.exec(line)?.[0] ?? ''));
 
+/** The "Yes" of "是 Yes". */
+const afterOtherScript = (cell: string) =>
+  cell.replace(/^[\u0370-\u1dff\u3000-\ud7ff]+[ /]+/, '');
+
 export const isYes = (cell: string) =>
-  /^(y|yes|true|x|1|p|ü|required|req'?d|mandatory)(?![\w/])|^[✓✔☑☒✅√●•]/i.test(
-    cell,
+  /^(y|yes|是|true|x|1|p|ü|required|req'?d|mandatory)(?![\w/])|^[✓✔☑☒✅√●•]/i.test(
+    afterOtherScript(cell),
   );
 
 export const isNo = (cell: string) =>
-  /^(n|no|not|false|0|n\/?a|nil|none|optional|if)(?![\wà-ỿ])|^[-–—☐□✗✘]*$/i.test(
-    cell,
+  /^(n|no|否|not|false|0|n\/?a|nil|none|optional|if)(?![\wà-ỿ])|^[-–—☐□✗✘]*$/i.test(
+    afterOtherScript(cell),
   );
 
 /** A tick box, ticked or not, or a short yes or no. */

@@ -50,8 +50,6 @@ export class Gatherer {
   readonly columnsLeftOut: ImportRemark[] = [];
   /** The rows so far since a hold-point line are those of its signers. */
   private underHold = false;
-  /** Ids count up, so that a choice in the preview outlives a change of columns. */
-  private tables = 0;
 
   constructor(
     parties: readonly string[],
@@ -66,7 +64,8 @@ export class Gatherer {
     const point = pointOfCodes(points.flatMap(one => one.codes));
     this.stages.addPoints(points, ends);
     this.underHold = partiesWith('H', [{ points }]).length > 0;
-    return `Not an item: it makes “${this.stages.title || 'its stage'}” a ${point} point`;
+    const { title } = this.stages;
+    return `Not an item: it makes ${title ? `“${title}”` : 'its stage'} a ${point} point`;
   }
 
   /** Takes the names under a hold-point line. Returns what it did, if anything. */
@@ -82,7 +81,6 @@ export class Gatherer {
 
   /** Rows that are not read. A line between tables can still mark a hold point. */
   leave(table: ImportTable, reason: string, rows = table.rows): void {
-    this.tables++;
     for (const row of rows) {
       const [text = '', more] = filledCells(row);
       const marks =
@@ -96,9 +94,8 @@ export class Gatherer {
     }
   }
 
-  readRegister(table: ImportTable, headings: string[], name: string): void {
-    const id = `${++this.tables}`;
-    const all = headings.filter(Boolean);
+  readRegister(table: ImportTable, id: string, name: string): void {
+    const all = (table.register ?? []).filter(Boolean);
     const text = table.caption || name;
     const columns = all
       .slice(0, MOST_TABLE_COLUMNS)
@@ -129,15 +126,15 @@ export class Gatherer {
     this.leave(table, 'A row of the register, to be filled in on site');
   }
 
-  read(table: ImportTable, layout: Layout, caption: string): void {
-    const nth = ++this.tables;
+  /** Its items' ids follow from `id` and their rows, so that a choice in the preview outlives a change of columns. */
+  read(table: ImportTable, id: string, layout: Layout, caption: string): void {
     if (caption) {
       this.stages.startSection(caption);
     }
     const rows = table.rows.map(row => new RoleRow(row, layout));
     const kinds = kindsOf(rows);
     // Where the file has a Stage column, its stages stand.
-    const ends = layout.with('stage').length === 0;
+    const ends = !rows.some(row => row.stage);
     rows.forEach((row, at) => {
       const { source } = row;
       const onDoubt: OnDoubt = (doubt, mayBeHold) =>
@@ -149,7 +146,7 @@ export class Gatherer {
           ? this.mark(pointsOfRow(row, this.key, onDoubt), ends)
           : undefined);
       const reason =
-        used ?? this.readRow(table, row, kind, `${nth}.${at}`, ends, onDoubt);
+        used ?? this.readRow(table, row, kind, `${id}.${at}`, ends, onDoubt);
       if (reason) {
         const held = !used && kind !== 'legend' && mayHold(source);
         this.leftOut.push(remark(table, source, reason, held));
@@ -214,6 +211,7 @@ export class Gatherer {
       stages.addPoints(pointsOfRow(row, this.key, onDoubt));
       return NO_ITEM;
     }
+    this.underHold = /^hp/i.test(row.first) || isMarker(row.item);
     stages.point(items, pointsOfRow(row, this.key, onDoubt), ends);
     if (
       isTooLong(stages.title) ||

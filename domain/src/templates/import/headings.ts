@@ -119,6 +119,8 @@ const headingWords = (cell: string) =>
 
 const unbracketed = (cell: string) => cell.replace(/\([^()]*\)/g, ' ');
 
+const LONGEST_HEADING = 160;
+
 const isKnown = (text: string) =>
   headingWords(text).every(word => JOINING.has(word) || hintOfWords(word));
 
@@ -138,7 +140,7 @@ function inEnglish(cell: string): string {
 }
 
 function readHint(heading: string): Hint | undefined {
-  if (heading.length > 160) {
+  if (heading.length > LONGEST_HEADING) {
     return undefined;
   }
   if (/^((item|step) ?)?(#|№)$/i.test(heading)) {
@@ -166,6 +168,7 @@ export function hintOf(heading: string): Hint | undefined {
 
 /** "Acceptance criteria" is only a heading; "Check cover to steel" merely has a heading's word in it. */
 export const isOnlyHeading = (cell: string) =>
+  cell.length <= LONGEST_HEADING &&
   !/\d|:$/.test(unbracketed(cell).trim()) &&
   (isKnown(unbracketed(cell)) || isKnown(inEnglish(cell)));
 

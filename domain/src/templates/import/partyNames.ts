@@ -60,7 +60,7 @@ export function partyOfHeadings(stack: readonly string[]): string {
     const name = trimmed(oneLine(heading).replace(CODE_WORDS, ' '));
     const bare = trimmed(name.replace(KIND_WORDS, ' '));
     const [role] = /\(([^()]+)\)/.exec(heading)?.[1]?.match(ROLES) ?? [];
-    if (/[a-z]/i.test(bare) || role) {
+    if (/[a-z]/i.test(bare) || (bare && name === heading) || role) {
       // A firm may be called Sample Inspections.
       return isRole(bare) ? bare : (bare && name) || (role ?? '');
     }

@@ -106,8 +106,38 @@ const dividesColumns = (top: GridRow, row: GridRow | undefined) =>
           IS_UNIT.test(cell.replace(/[()]/g, '')),
         ))));
 
+/** Whether headings are of things to be noted down, and not of a checklist, a signature block or a list. */
+function headsRegister(grid: Grid, at: number, headings: GridRow[]): boolean {
+  const [top] = headings;
+  const cells = registerHeadings(headings).filter(Boolean);
+  if (
+    !top ||
+    cells.length < 3 ||
+    !isLabels(top) ||
+    isSigningRow(top) ||
+    headsSideList(grid.rows, at) ||
+    isNumbering(cells[0] ?? '') ||
+    cells.some(cell => hintOf(cell) === 'money') ||
+    headings.some(row => row.cells.some(isLetterCodes))
+  ) {
+    return false;
+  }
+  const typed = cells.filter(one => columnOfHeading(one).kind !== 'text');
+  const titled = [grid.caption, onlyText(grid.rows[at - 1])].some(title =>
+    /\b(register|record|log)\b/i.test(title),
+  );
+  if (isChecklistHeadings(top)) {
+    const pointed = cells.some(cell =>
+      /\b(hold|witness|h ?\/ ?w|stage)\b/i.test(cell),
+    );
+    return !pointed && (titled || typed.length > 1);
+  }
+  const ruled = grid.height !== undefined && !cells.some(isRole);
+  return ruled || typed.length + Number(titled) > 1;
+}
+
 /** The headings that start at this row and the unfilled rows under them, if they are those of an empty register. */
-function registerAt(grid: Grid, at: number) {
+function registerAt(grid: Grid, at: number, last: boolean) {
   const { rows, height } = grid;
   const [top, above] = [rows[at], rows[at - 1]];
   const apart = !above || !top || above.number < top.number - 1;
@@ -122,38 +152,25 @@ function registerAt(grid: Grid, at: number) {
   const next = rows[end];
   const lastHeading = headings.at(-1)?.number ?? 0;
   const empty = (next?.number ?? (height ?? Infinity) + 1) - lastHeading - 1;
-  const cells = registerHeadings(headings).filter(Boolean);
-  if (
-    empty < (next || height ? 2 : 0) ||
-    cells.length < 3 ||
-    !isLabels(top) ||
-    isSigningRow(top) ||
-    headsSideList(rows, at) ||
-    (isChecklistHeadings(top) &&
-      cells.some(cell =>
-        ['hold', 'point', 'stage'].includes(hintOf(cell) ?? ''),
-      )) ||
-    isNumbering(cells[0] ?? '') ||
-    cells.some(cell => hintOf(cell) === 'money' || isRole(cell)) ||
-    headings.some(row => row.cells.some(isLetterCodes))
-  ) {
+  // Labels over one row of boxes are a title block, if more is to come.
+  if ((empty < 2 && (next || !last)) || !headsRegister(grid, at, headings)) {
     return undefined;
   }
-  const typed = cells.filter(one => columnOfHeading(one).kind !== 'text');
-  const ruled = height !== undefined && !isChecklistHeadings(top);
   // On a sheet, nothing but words tells a register from a title block, or from the last item.
-  const headed = (some: GridRow[]) => some.slice(0, 100).some(headsSomething);
   const alone =
-    (apart || !!onlyText(above) || !headed(rows.slice(0, at))) &&
+    (apart ||
+      !!onlyText(above) ||
+      !rows.slice(0, 100).slice(0, at).some(headsSomething)) &&
     !rows.slice(end, end + 100).some(isChecklistHeadings) &&
     (!next ||
       !!onlyText(next) ||
       isLabels(next) ||
-      /:/.test(next.cells.join()));
-  const spaced = top.cells.length > cells.length * 1.5 && !top.spans;
-  return alone && !spaced && (ruled || typed.length > 1)
-    ? { headings, end }
-    : undefined;
+      next.cells.join().includes(':'));
+  const spaced =
+    top.cells.length > filledCells(top).length * 1.5 &&
+    !top.spans &&
+    !headings[1];
+  return alone && !spaced ? { headings, end } : undefined;
 }
 
 export interface RegisterGrid extends Grid {
@@ -161,13 +178,13 @@ export interface RegisterGrid extends Grid {
   registerHeadings?: GridRow[];
 }
 
-/** Takes each empty register out of a grid, as a grid of its own. */
-export function splitRegisters(grid: Grid): RegisterGrid[] {
+/** Takes each empty register out of a grid, as a grid of its own. `last` says that no table but signatures follows. */
+export function splitRegisters(grid: Grid, last: boolean): RegisterGrid[] {
   const parts: RegisterGrid[] = [];
   const { rows } = grid;
   let from = 0;
   for (let at = 0; at < rows.length && !grid.prose && !grid.margin; at++) {
-    const found = registerAt(grid, at);
+    const found = registerAt(grid, at, last);
     if (found) {
       const above = at > from ? onlyText(rows[at - 1]) : '';
       const title =

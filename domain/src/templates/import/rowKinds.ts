@@ -1,7 +1,7 @@
 import { filledCells, type GridRow } from '../files/grid';
 import { isKey } from './codeKey';
 import { codesInText, isNumbering } from './codes';
-import { ROLE } from './partyNames';
+import { ROLE, signersIn } from './partyNames';
 import type { RoleRow } from './roleRow';
 import { SIDE_TITLE } from './sideTables';
 
@@ -117,6 +117,7 @@ function isSignature(row: RoleRow): boolean {
     !named &&
     (labels[0] === first ||
       isSigningRow(row.source) ||
+      (isBlankLine(row.item) && signersIn(cells).length > 0 && !row.lone) ||
       (labels.length > 0 && (PARTY_LABEL.test(first) || !row.item)) ||
       (!!row.lone && /_{4}|\.{6}/.test(first) && row.lone.role !== 'item'))
   );

@@ -11,13 +11,14 @@ import {
   alignedTo,
   blocksOf,
   finestRuling,
+  hasCodesLike,
   headingOf,
   headingStacks,
   topOfHeadings,
   type Block,
 } from './blocks';
 import { readKey, type CodeKey } from './codeKey';
-import { isLetterCodes, isNumbering, isPointCodes } from './codes';
+import { isNumbering, isPointCodes } from './codes';
 import type { ColumnReading } from './column';
 import { assignColumns } from './assignColumns';
 import { findHeadings, headsSomething, isChecklistHeadings } from './headings';
@@ -38,6 +39,8 @@ export interface ImportColumn extends ColumnReading {
 export interface ImportTable extends Grid {
   /** Its position in `layouts`; undefined where no headings apply. */
   layout?: number;
+  /** The rows that were taken for its headings, where no earlier table has the same. */
+  headings?: GridRow[];
   /** The headings of an empty register, which becomes a table item. */
   register?: string[];
   /** Why its rows are left out, if they are. */
@@ -95,10 +98,7 @@ function carriedOn(grid: Grid, before: Block): GridRow[] | undefined {
         isTitleBlockRow(first) ||
         headsSideList([first], 0)) &&
       !/^\d/.test(filledCells(first)[0] ?? '') &&
-      !first.cells.some(
-        (cell, at) =>
-          isLetterCodes(cell) && cell !== before.headings.at(-1)?.cells[at],
-      ))
+      !hasCodesLike(before, alignedTo(finestRuling(before.headings), first)))
   ) {
     return undefined;
   }
@@ -201,11 +201,13 @@ class Planner {
     const { headings } = repeats && this.last ? this.last : block;
     const layout = this.byHeadings.get(keyOf(headings)) ?? this.layouts.length;
     this.byHeadings.set(keyOf(headings), layout);
+    const first = layout === this.layouts.length;
     const all = (this.layouts[layout] ??= { headings, body: [] });
     block.body.forEach(row => all.body.push(row));
     this.tables.push({
       ...grid,
       rows: block.body,
+      headings: first ? headings : undefined,
       layout,
       reason,
       skipped: !!reason,
@@ -245,7 +247,12 @@ class Planner {
 /** Finds the headings in each grid, and what their columns hold. */
 export function planTables(fileName: string, grids: Grid[]): ImportPlan {
   const planner = new Planner();
-  const parts = reshaped(grids.flatMap(splitRegisters));
+  const lastTable = grids
+    .filter(({ prose, rows }) => !prose && !rows.slice(0, 1).some(isSigningRow))
+    .at(-1);
+  const parts = reshaped(
+    grids.flatMap(grid => splitRegisters(grid, grid === lastTable)),
+  );
   const found = parts.map(grid =>
     findHeadings(
       grid.prose || grid.margin || grid.registerHeadings ? [] : grid.rows,
@@ -293,7 +300,9 @@ export function planTables(fileName: string, grids: Grid[]): ImportPlan {
   const key = readKey(grids);
   return {
     fileName,
-    tables: planner.tables.filter(table => table.rows[0] ?? table.register),
+    tables: planner.tables.filter(
+      table => table.rows[0] ?? table.register ?? table.headings?.[0],
+    ),
     layouts: planner.layouts.map(block => columnsOf(block, key)),
     key,
   };

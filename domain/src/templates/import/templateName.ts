@@ -65,6 +65,9 @@ export function templateName(
       .flatMap(table => table.rows)
       .map(onlyText)
       .find(text => isDocumentTitle(text) && isName(text)) ??
+    [onlyText(tables[above.length]?.rows[0])].find(
+      text => isName(text) && /check ?list$/i.test(text) && /^\D/.test(text),
+    ) ??
     subject ??
     underGenericTitle(near) ??
     (fileName

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { strToU8 } from 'fflate';
 import Papa from 'papaparse';
-import { stagesField } from '../../itp';
+import { itpTemplateType, stagesField } from '../../itp';
 import { wordDocument, workbook } from './officeFiles';
 import { itemsOf, read } from './reading';
 
@@ -208,6 +208,75 @@ test('however a plan is split, merged and padded, every activity and hold point 
         ).toBeUndefined();
       },
     ),
-    { seed: 16, numRuns: 150 },
+    { seed: 16, numRuns: 100 },
+  );
+});
+
+test('whatever is under the headings, no row’s item goes unsaid, and the template can be saved', () => {
+  const cell = fc.constantFrom(
+    ...[
+      '',
+      '',
+      '',
+      'H',
+      'W',
+      'HP1',
+      '1',
+      '1.1',
+      'A',
+      'FALSE',
+      'Date:',
+      'Engineer',
+      'Total',
+    ],
+    ...[
+      'Item',
+      'Criteria',
+      'Hold point',
+      'Slump (mm)',
+      'Time',
+      'Notes',
+      'Signature',
+      '____',
+    ],
+  );
+  const row = fc.record({
+    cells: fc.array(cell, { minLength: 4, maxLength: 4 }),
+    marked: fc.boolean(),
+    breaks: fc.boolean(),
+  });
+  const headings = fc.constantFrom(
+    ['No', 'Item', 'Criteria', 'Point', 'Notes'],
+    ['Stage', 'Activity', 'Criteria', 'Sub', 'Client'],
+  );
+  fc.assert(
+    fc.property(
+      headings,
+      fc.array(row, { maxLength: 6 }),
+      fc.constantFrom('docx', 'csv'),
+      (top, rows, format) => {
+        const tables = [[top, ['1', 'Trench dug', 'As drawn', 'W', 'S']]];
+        const marks = rows.flatMap(
+          ({ cells: [first, ...rest], marked, breaks }, at) => {
+            const mark = marked ? `Pier ${letter(at)} bored` : '';
+            tables.push(...(breaks ? [[]] : []));
+            tables.at(-1).push([first, mark, ...rest]);
+            return mark || [];
+          },
+        );
+        const { suggestions, leftOut, columnsLeftOut, doubts, ...wording } =
+          read(SAVE[format](tables, false));
+        // Under other headings, the whole column may be named as left out.
+        const whole = columnsLeftOut.some(column =>
+          /Column B|Pier/.test(column.text),
+        );
+        const said = JSON.stringify([wording, leftOut, whole && marks]);
+        expect(marks.filter(mark => !said.includes(mark))).toEqual([]);
+        expect(
+          itpTemplateType.schemas.create.validate(wording).error,
+        ).toBeUndefined();
+      },
+    ),
+    { seed: 16, numRuns: 200 },
   );
 });

@@ -129,6 +129,28 @@ describe('party columns named after firms', () => {
   });
 });
 
+test.each([
+  ['分包商', '总包', '监理'],
+  ['3D Civil', 'A1 Builders', 'Party 3'],
+])('parties may be called %s, %s and %s', (...names) => {
+  expect(terms(read(csv(...lines([[...TOP, ...names], ...ROWS]))))).toEqual(
+    drain(names[1], names[2]),
+  );
+});
+
+test('a table carries on even if its first row is all words that headings have', () => {
+  const imported = read(
+    wordDocument(
+      [
+        ['Activity', 'Specification', 'Records', 'Sub', 'Builder'],
+        ['Set out', 'C-1', 'Survey', 'W', 'R'],
+      ],
+      [['Final Inspection', 'Drawings', 'Checklist', 'Witness', 'Hold']],
+    ),
+  );
+  expect(terms(imported)).toEqual(['Set out | Final Inspection [H] Builder']);
+});
+
 test('a party with no codes at all still does the work, and one that only reviews is kept', () => {
   const imported = read(
     csv(
@@ -194,6 +216,25 @@ test.each([
     'Item,Engineer',
     'Steel tied,Ｈ',
     'Poured,',
+  ],
+  [
+    'the column also has words',
+    'Item,Sub,Engineer',
+    'Steel tied,Foreman to check,H',
+    'Poured,S,If asked',
+  ],
+  [
+    'under an item that is the hold',
+    'No,Item,Yes',
+    'HP1,Steel tied',
+    'Engineer,Name / sign / date:',
+    '2,Poured',
+  ],
+  [
+    'the Stage column is empty',
+    'Stage,Item,Sub,Engineer',
+    ',Steel tied,H,H',
+    ',Poured,S,',
   ],
   [
     'under a hold-point line',

@@ -379,6 +379,39 @@ test.each(
   expect([1, 3]).toContain(items.length);
 });
 
+test.each([
+  [
+    'a checklist’s words',
+    3,
+    ['Item', 'Description', 'Test type', 'Date', 'Pass / Fail'],
+  ],
+  ['a role', 3, ['Docket', 'Time', 'Slump (mm)', 'Supervisor']],
+  ['only text', 3, ['Weld ID', 'Welder', 'NDT report']],
+  ['one empty row', 1, ['Docket', 'Time batched', 'Slump (mm)']],
+])('a register with %s is a table item', (_, count, headings) => {
+  const rows = [
+    headings,
+    ...unfilled(
+      count,
+      headings.map(() => ''),
+    ),
+  ];
+  const [{ text, table }] = itemsOf(read(wordDocument('Test register', rows)));
+  expect([text, table.columns.length]).toEqual([
+    'Test register',
+    headings.length,
+  ]);
+});
+
+test('answers in two languages are read, and their row is no heading', () => {
+  const rows = [
+    '检查项 Check,停止点 Hold point',
+    'Steel tied,是 Yes',
+    'Poured,否 No',
+  ];
+  expect(terms(read(csv(...rows)))).toEqual(STEEL);
+});
+
 test('a register’s headings in two rows are joined, and its later results and totals are found', () => {
   const rows = [
     ['Docket', 'Time', '', 'Volume m3', 'Strength (MPa)', ''],
