@@ -16,3 +16,6 @@ export const type = (label, text) =>
 /** A finger's tap, `at` some millisecond. A bare `press` has no time or place, so it is never half of a double tap. */
 export const tapAt = (control, at, pageX = 195, pageY = 800) =>
   fireEvent.press(control, { nativeEvent: { timestamp: at, pageX, pageY } });
+
+export const sees = async text =>
+  expect(await screen.findByText(text)).toBeOnTheScreen();

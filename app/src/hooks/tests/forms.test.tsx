@@ -12,12 +12,10 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addRevision } from '../../features/drawings/application/drawings';
-import { press, type } from '../../testing/gestures';
+import { press, sees, type } from '../../testing/gestures';
 import { offlineDevice } from '../../testing/offlineDevice';
 import { runApp } from '../../testing/renderApp';
 
-const sees = async text =>
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 const stopsSeeing = text =>
   waitFor(() => expect(screen.queryByText(text)).toBeNull());
 const holds = (label, value) =>

@@ -4,12 +4,9 @@ import { tell, tellError } from '../../hooks/useAction';
 import { writeSetting } from '../../infrastructure/database/settings';
 import { saveServerRows } from '../../infrastructure/records/saveRows';
 import { CAUGHT_UP_SETTING } from '../../infrastructure/sync/pullChanges';
-import { press } from '../../testing/gestures';
+import { press, sees } from '../../testing/gestures';
 import { offlineDevice } from '../../testing/offlineDevice';
 import { runApp } from '../../testing/renderApp';
-
-const sees = async text =>
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 
 test('an error stays behind on its screen, and a confirmation comes along', async () => {
   await runApp(await offlineDevice(), 'team');

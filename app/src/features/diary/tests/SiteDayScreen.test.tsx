@@ -6,12 +6,9 @@ import {
 } from '@site-records/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { outboxItems } from '../../../infrastructure/database/schema';
-import { press, pressFound, type } from '../../../testing/gestures';
+import { press, sees, pressFound, type } from '../../../testing/gestures';
 import { renderApp } from '../../../testing/renderApp';
 import { diaryDevice, sydney } from './diaryDevice';
-
-const sees = async text =>
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 
 test('a sheet refuses bad numbers, and sends only what was changed', async () => {
   const site = await diaryDevice();

@@ -7,11 +7,8 @@ import {
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openSettings, request } from 'react-native-permissions';
 import { offlineDevice } from '../../../testing/offlineDevice';
-import { press, type } from '../../../testing/gestures';
+import { press, sees, type } from '../../../testing/gestures';
 import { runApp } from '../../../testing/renderApp';
-
-const sees = async text =>
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 
 async function openScanScreen() {
   const device = await offlineDevice();
