@@ -5,7 +5,7 @@ import { objectSchema, type Field, type Fields } from './field';
 import { field } from './fieldKinds';
 import { isBag, type Bag } from './json';
 
-export const reasonField = field.text('Reason', { long: true });
+const reasonField = field.text('Reason', { long: true });
 
 /** The fields of a record that can be withdrawn whole. */
 export const withdrawnFields = {

@@ -13,6 +13,9 @@ import { Button, IconButton } from '../Button';
 import { Notice } from '../Notice';
 import { WithdrawSheet } from './WithdrawSheet';
 
+/** The notice may be pinned, so a longer reason is read in the history. */
+const shortened = (reason: string) => reason.replace(/^(.{160}).+$/su, '$1…');
+
 /** Says that a record is withdrawn, why and by whom, and offers to put it back. For any other it shows nothing. */
 export function WithdrawnNotice(props: OfRecord) {
   const { type, record } = props;
@@ -26,7 +29,7 @@ export function WithdrawnNotice(props: OfRecord) {
       icon={Undo}
       text={dotted(
         'Withdrawn',
-        record.withdrawnReason,
+        shortened(record.withdrawnReason ?? ''),
         last && byline(last.by, last.at),
       )}
     >

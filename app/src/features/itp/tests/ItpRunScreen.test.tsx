@@ -181,6 +181,44 @@ test('a certificate stands in for a countersignature until a result is changed o
   expect(screen.getByText('Certifier must countersign')).toBeOnTheScreen();
 });
 
+test('a wrong certificate and a wrong attachment are withdrawn with a reason, and put back', async () => {
+  await openStage([{}], { countersigners: ['Certifier'] });
+  await press('Pass 1.1', 'radio');
+  await press('Certifier: attach their certificate');
+  await type('Name', 'Sample Certifier');
+  await type('Company', 'Sample Approvals');
+  await press('Take photo');
+  await screen.findByText('Not uploaded');
+  await press('Attach certificate');
+
+  await press("Withdraw Sample Certifier's certificate");
+  await press('Withdraw');
+  await screen.findByText('Reason is required');
+  await type('Reason', 'For Lot 5');
+  await press('Withdraw');
+  await screen.findByText('Certifier must countersign');
+  expect(screen.queryByText(/^The results changed after/)).toBeNull();
+  await press('Withdrawn (1)');
+  await press('Put back Countersignature · Certifier');
+  await screen.findByText('Certifier: Sample Certifier');
+
+  await press('Attachments and details');
+  await press('Attach');
+  await type('Title', 'Docket');
+  await press('Take photo');
+  await screen.findByText('Not uploaded');
+  await press('Attach');
+  await press('Withdraw Docket');
+  await type('Reason', 'Another pour');
+  await press('Withdraw');
+  await screen.findByText(/^Attach test results/);
+  await press('Withdrawn (1)');
+  await press('Put back');
+  expect(
+    await screen.findByRole('button', { name: 'Withdraw Docket' }),
+  ).toBeOnTheScreen();
+});
+
 test('a five-item checklist with no parties is signed in three taps and a signature', async () => {
   const { saved } = await openStage([{}, {}, {}, {}, {}]);
   await press('Pass the rest');
