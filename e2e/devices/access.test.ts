@@ -114,6 +114,22 @@ describe('a member who is limited to projects', () => {
     expect(await admin.one('file', photoId)).toMatchObject({ uploaded: true });
   });
 
+  test('who is brought back without a project loses what their device kept of it for unsent work', async () => {
+    const id = await raise(null);
+    const removed = await deviceAs('member');
+    await rectify(removed, id);
+    await setAccess(removed, { status: 'removed' });
+    await removed.sync.syncNow();
+
+    await setAccess(removed, { status: 'invited', ...limitedTo() });
+    const device = await site.signInAgain(removed);
+    await device.sync.syncNow();
+    expect(await heldOf(device, projectId)).toEqual([]);
+    expect((await readQueue(device.records))[0].title).toBe(
+      'Change to defect: Cracked tile',
+    );
+  });
+
   test('can still send the photo of a record that arrived before the project was taken', async () => {
     const id = await raise(null);
     let uploads = false;

@@ -89,7 +89,7 @@ const asSigned = ({ counts }, stage) =>
       : { ...stage, pdfId: null },
   );
 
-function isHiddenFrom(
+export function isHiddenFrom(
   { id: memberId, role, allProjects, projectIds },
   { table, id, data },
 ) {

@@ -5,6 +5,7 @@ import {
   restorationType,
 } from '@site-records/domain';
 import { phoneOf, unlessRefused } from './phone';
+import { checkShutOut } from './shutOut';
 
 const DAY_MS = 24 * 60 * 60_000;
 
@@ -72,6 +73,10 @@ export const UPHEAVALS = {
       ]);
       await changeAccess(world, change);
       await world.phones[0].sync();
+      await checkShutOut(
+        world,
+        world.phones.find(({ person }) => person.id === world.moverId),
+      );
     },
   ],
 };

@@ -52,7 +52,10 @@ async function savePage(
       (await newLosses(tx, page.records, actor.memberId)));
   const changedHere = await countChangedHere(tx);
   const restored = await noteEpoch(tx, page.epoch, actor.memberId);
-  await forgetRemoved(tx, page, storage);
+  // A first pull names no removals, and a member who was brought back may hold what is no longer theirs.
+  const isFirst = !(await readSetting(tx.sql, CURSOR_SETTING));
+  const removeAll = page.removeAll || isFirst;
+  await forgetRemoved(tx, { ...page, removeAll }, storage);
   await saveServerRows(tx, page.records);
   await forgetErasedProjects(tx, page.records, storage);
   if (!page.more) {
