@@ -23,6 +23,7 @@ export const keyFor = {
     available,
   ],
   workLeftElsewhere: ['workLeftElsewhere'],
+  thumbnail: (fileId: string) => ['thumbnail', fileId],
   storagePersists: ['storagePersists'],
   server: (path: string) => ['server', path],
 };

@@ -27,7 +27,7 @@ export function useThumbnail(fileId: string) {
   const { storage } = useDevice();
   const pdfUri = useFileUri(fileId).data;
   return useQuery({
-    queryKey: keyFor.read(thumbnailOf, [fileId]),
+    queryKey: keyFor.thumbnail(fileId),
     queryFn: () => thumbnailOf(storage, fileId, pdfUri ?? ''),
     enabled: !!pdfUri,
   }).data;
