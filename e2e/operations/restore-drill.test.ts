@@ -203,11 +203,12 @@ const raiseRfi = async (phone, question) => {
   await phone.sync();
 };
 
-/** Every record on the server, as comparable lines. */
+/** Every record on the server, as comparable lines. Invitations are mailed anew, and a PDF does not say how often an item had failed. */
 const onServer = async () =>
   (await admin.api.pull()).records
-    .filter(({ table }) => table !== 'restoration')
+    .filter(({ table }) => table !== 'restoration' && table !== 'mail')
     .map(({ table, data }) => `${table} ${canonicalJson(data)}`)
+    .map(line => line.replaceAll(/"timesFailed":{.*?},/g, ''))
     .sort();
 
 async function unsent() {
@@ -367,7 +368,9 @@ test('work done meanwhile meets the resent work, and nothing is overwritten', as
   expect(await steps()).toHaveLength(1);
 
   // The same backup again: the team must be confirmed afresh, and the conflict is made the other way round.
-  const [conflict] = await admin.device.records.list(conflictType);
+  const conflict = (await admin.device.records.list(conflictType)).find(
+    one => one.path === 'weather',
+  );
   await admin.device.writer.update(conflictType, conflict, {
     status: 'settled',
   });

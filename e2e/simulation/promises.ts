@@ -246,6 +246,8 @@ function onlyBadItemsLeft(world, told) {
         (memberId === world.subcontractorId &&
           state === 'failed' &&
           /^(You do not have access|Your role cannot)/.test(lastError)) ||
+        // The photo to withdraw came with a step that was kept as a conflict.
+        lastError?.startsWith('That is no longer on') ||
         ((moved || mayLackRecords(world)) && !!lastError);
       if (world.bad.get(id) !== state && !excused) {
         world.violate(4, `${id} is still ${state}: ${lastError}`);

@@ -14,7 +14,7 @@ const OUT_OF_TOUCH = {
   failing: 'Server cannot sync now',
   signedOut: 'Sign in again to sync',
   removed: 'You are no longer in this company',
-  broughtBack: 'Sign in again to sync',
+  broughtBack: 'You are back in this company. Sign in again',
   teamUnconfirmed: 'Server restored: waiting for an admin',
   outdated: 'Update the app to sync',
 };
