@@ -3,7 +3,7 @@ import type { ChangeReceipt, Resent } from '../restores';
 import type { Member } from '../team';
 
 /** Sent as the `x-protocol` header, so that a server can tell an app that it is too old. */
-export const PROTOCOL_VERSION = 1;
+export const PROTOCOL_VERSION = 2;
 
 /** One outbox item. */
 export interface Change {
