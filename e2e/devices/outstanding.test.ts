@@ -134,6 +134,18 @@ test('a pass made offline does not clear a Fail that it never knew of, though it
   expect(await b.standing()).toBe(OUTSTANDING);
 });
 
+test('a pass clears a Fail that its author had changed, and that a signature then brought back', async () => {
+  const { a, b } = await lot();
+  await b.mark({ cover: 'fail' });
+  await syncInTurn(b, a);
+  await a.sign();
+  await b.mark({ cover: 'pass' });
+  await inspect(await b.reinspect('all'), 'pass');
+  await syncInTurn(a, b, a);
+
+  expect(await a.standing()).toBe('Complete');
+});
+
 test('a program that does not say what it knew clears what the server held', async () => {
   const { admin, job, a } = await lot();
   await inspect(a, 'fail');

@@ -211,7 +211,7 @@ test('a week on site with no signal: a slab, its engineer, a failed item, 24 bat
 
   await site.visit(`/itps/${slab.id}/details`);
   await site.sees('28-day cylinder results');
-  await site.sees(/^Sample Admin · \d/);
+  await site.sees(/^results\.pdf · Sample Admin · \d/);
   expect(await api.all('itpStageResult')).toEqual(signedBefore);
   expect(
     signedBefore.filter(

@@ -25,7 +25,7 @@ export function workOn(device, itpId, stageId) {
     itp: await records.get(itpType, itpId),
     stageId,
     seen: await records.get(itpStageResultType, stageResultId(itpId, stageId)),
-    lotFailures: (await readStanding(records, itpId)).lotFailures,
+    failsKnown: (await readStanding(records, itpId)).failsKnown,
   });
   const record = async (...patches) =>
     recordResults(device, await inHand(), patches);

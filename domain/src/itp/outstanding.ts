@@ -67,6 +67,8 @@ export interface LotStanding {
   failures: Failure[];
   /** With those of the ITPs that it follows from, and their other re-inspections. */
   lotFailures: Failure[];
+  /** What someone who is shown this lot knows, by `itemKey`. */
+  failsKnown: Record<string, FailsKnown>;
 }
 
 /** Whether a defect has a photo of its repair or a note of it, since it was last reopened. */
@@ -83,9 +85,27 @@ export function showsRepair(history: readonly DefectStep[]): boolean {
     );
 }
 
-/** What someone who is shown this failure knows. */
-export const failsKnownOf = (failure: Failure | undefined): FailsKnown =>
-  Object.fromEntries(failure?.fails.map(one => [one.itpId, one.times]) ?? []);
+/** A Fail that was changed to Pass counts too, since a signature that never saw the change brings it back. */
+function failsKnownOn(
+  lines: readonly ItpSummary[],
+  failures: readonly Failure[],
+) {
+  const known: Record<string, FailsKnown> = {};
+  const note = (item: ItemAddress, itpId: string, times: number) => {
+    known[itemKey(item)] = { ...known[itemKey(item)], [itpId]: times };
+  };
+  for (const { itpId, stages } of lines) {
+    for (const { id: stageId, timesFailed = {} } of stages) {
+      Object.entries(timesFailed).forEach(([itemId, times]) =>
+        note({ stageId, itemId }, itpId, times),
+      );
+    }
+  }
+  for (const failure of failures) {
+    failure.fails.forEach(({ itpId, times }) => note(failure, itpId, times));
+  }
+  return known;
+}
 
 const knew = (known: FailsKnown, { itpId, times }: StandingFail) =>
   (known[itpId] ?? 0) >= times;
@@ -198,6 +218,7 @@ export function lotStandings(facts: LotFacts): Map<string, LotStanding> {
       defects: lines.flatMap(line => defectsOf.get(line.itpId) ?? []),
       unseenFails: lines.flatMap(line => unseenOf.get(line.itpId) ?? []),
     });
+    const failsKnown = failsKnownOn(lines, lotFailures);
     for (const line of lines) {
       const span = withLater(line);
       const failures = lotFailures.filter(({ fails }) =>
@@ -207,7 +228,12 @@ export function lotStandings(facts: LotFacts): Map<string, LotStanding> {
         ...failures.filter(failure => failure.clearedBy === null),
         ...span.flatMap(awaitedIn),
       ];
-      standings.set(line.itpId, { outstanding, failures, lotFailures });
+      standings.set(line.itpId, {
+        outstanding,
+        failures,
+        lotFailures,
+        failsKnown,
+      });
     }
   }
   return standings;
@@ -217,6 +243,7 @@ export const NOTHING_OUTSTANDING: LotStanding = {
   outstanding: [],
   failures: [],
   lotFailures: [],
+  failsKnown: {},
 };
 
 export const failedItems = (outstanding: readonly Outstanding[]): Failure[] =>

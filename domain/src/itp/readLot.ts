@@ -1,7 +1,7 @@
 import type { RecordReader } from '../records';
 import { conflictType } from '../sync/conflict';
 import { knownOf, type FailsKnown } from './failsKnown';
-import { failsKnownOf, lotStandings, type LotFacts } from './outstanding';
+import { lotStandings, type LotFacts } from './outstanding';
 import { itemKey, type ItemAddress } from './reinspection';
 import { stageResultId } from './stageResultId';
 import { itpSummaryId, itpSummaryType, type ItpSummary } from './summary';
@@ -61,7 +61,6 @@ export async function readFailsKnown(
     defects: [],
     unseenFails: await readUnseenFails(reader, family),
   }).values();
-  const held = new Map(standing?.lotFailures.map(one => [itemKey(one), one]));
   return (item: ItemAddress, claimed?: FailsKnown): FailsKnown =>
-    knownOf(failsKnownOf(held.get(itemKey(item))), claimed);
+    knownOf(standing?.failsKnown[itemKey(item)] ?? {}, claimed);
 }

@@ -155,11 +155,13 @@ async function newPassesOf(
   const turned = results.filter(
     one => one.outcome === 'pass' && was.get(one.itemId)?.outcome !== 'pass',
   );
-  const family = turned.length > 0 ? await readFamily(reader, itpId) : [];
-  const known = await readFailsKnown(reader, family.length > 1 ? family : []);
   const claims = new Map(
     (patch as ItpStagePatch).results?.map(one => [one.itemId, one.failsKnown]),
   );
+  // Most passes say that they knew of no Fail, and need nothing read.
+  const mayKnow = turned.some(one => !sameValue(claims.get(one.itemId), {}));
+  const family = mayKnow ? await readFamily(reader, itpId) : [];
+  const known = await readFailsKnown(reader, family.length > 1 ? family : []);
   return new Map(
     turned.map(({ itemId }) => [
       itemId,

@@ -92,7 +92,7 @@ async function countersigner(
   const file = certificateId && sent;
   const sender = await nameOfMember(reader, sent?.createdBy);
   const details = [
-    [one.role, ', ', one.company],
+    one.role === one.company ? one.company : [one.role, ', ', one.company],
     one.party !== one.role && ['Signing as ', one.party],
     !!one.registration && ['Registration ', one.registration],
     !!sender && [certificateId ? 'Attached by ' : 'On the device of ', sender],

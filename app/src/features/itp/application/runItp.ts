@@ -1,15 +1,15 @@
 import {
-  failsKnownOf,
+  itemKey,
   itpAttachmentType,
   itpStageResultType,
   newId,
   stageResultId,
   type Countersignature,
-  type Failure,
   type ItemResultPatch,
   type Itp,
   type ItpStagePatch,
   type ItpStageResult,
+  type LotStanding,
   type Witness,
 } from '@site-records/domain';
 import type { Device } from '../../../infrastructure/di/device';
@@ -43,22 +43,18 @@ export interface StageInHand {
   stageId: string;
   seen?: StageAsSeen | null;
   /** As the device shows them. A pass answers only these. */
-  lotFailures?: readonly Failure[];
+  failsKnown?: LotStanding['failsKnown'];
 }
 
 const knowing = (
-  { stageId, lotFailures }: StageInHand,
+  { stageId, failsKnown }: StageInHand,
   results: readonly ItemResultPatch[],
 ): ItemResultPatch[] =>
   results.map(result =>
-    lotFailures && result.outcome === 'pass'
+    failsKnown && result.outcome === 'pass'
       ? {
           ...result,
-          failsKnown: failsKnownOf(
-            lotFailures.find(
-              one => one.stageId === stageId && one.itemId === result.itemId,
-            ),
-          ),
+          failsKnown: failsKnown[itemKey({ ...result, stageId })] ?? {},
         }
       : result,
   );

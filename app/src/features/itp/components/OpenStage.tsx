@@ -91,7 +91,10 @@ export function OpenStage({
           />
         )}
         <StageNotices view={view} />
-        <LotDetails details={view.itp.details} editing={view.itp} />
+        <LotDetails
+          details={view.itp.details}
+          editing={guarded ? undefined : view.itp}
+        />
         {view.stage.witnessPoint && (
           <WitnessCard
             view={view}

@@ -28,7 +28,7 @@ export function useOpenStage(
   view: StageView,
   saved: Seen<ItpStageResult> | null,
 ) {
-  const { itp, stage, index, signedIds, lotFailures } = view;
+  const { itp, stage, index, signedIds, failsKnown } = view;
   const device = useDevice();
   const go = useGo();
   const { witness = null, countersignatures = [] } = saved ?? {};
@@ -36,7 +36,7 @@ export function useOpenStage(
     itp,
     stageId: stage.id,
     seen,
-    lotFailures,
+    failsKnown,
   });
 
   const checklist = useChecklist({
