@@ -71,17 +71,15 @@ export class FileService {
     }
     const createdAt = this.platform.now().toISOString();
     await this.db.write(async tx => {
-      await tx.sql
-        .insert(ownFiles)
-        .values({
-          id,
-          projectId,
-          kind,
-          ...digest,
-          name: ownName && sharedFileName(ownName),
-          createdAt,
-          state: 'draft',
-        });
+      await tx.sql.insert(ownFiles).values({
+        id,
+        projectId,
+        kind,
+        ...digest,
+        name: ownName && sharedFileName(ownName),
+        createdAt,
+        state: 'draft',
+      });
       tx.changed.add('files');
     });
     return id;
