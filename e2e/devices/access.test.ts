@@ -114,6 +114,42 @@ describe('a member who is limited to projects', () => {
     expect(await admin.one('file', photoId)).toMatchObject({ uploaded: true });
   });
 
+  describe('whose changes were refused until they got the project back', () => {
+    let device, id, refused;
+    const locate = async location =>
+      device.writer.update(
+        defectType,
+        await device.records.get(defectType, id),
+        { location },
+      );
+    beforeEach(async () => {
+      id = await raise(null);
+      device = await deviceAs('member');
+      await locate('Unit 3');
+      await locate('Unit 4');
+      await setAccess(device, limitedTo());
+      await device.sync.syncNow();
+      await setAccess(device, limitedTo(projectId));
+      await device.sync.syncNow();
+      refused = await readQueue(device.records);
+      expect(refused).toHaveLength(2);
+    });
+
+    test('sends them in the order that they were made, whichever is tried first', async () => {
+      await retryEntry(device, refused[1].id);
+      await retryEntry(device, refused[0].id);
+      expect((await admin.one('defect', id)).location).toBe('Unit 4');
+      expect(await admin.all('conflict')).toEqual([]);
+    });
+
+    test('gets a conflict where they meet their own later work', async () => {
+      await locate('Unit 5');
+      await device.sync.syncNow();
+      await retryEntry(device, refused[0].id);
+      expect(await admin.all('conflict')).toMatchObject([{ other: 'Unit 5' }]);
+    });
+  });
+
   test('who is brought back without a project loses what their device kept of it for unsent work', async () => {
     const id = await raise(null);
     const removed = await deviceAs('member');
@@ -147,6 +183,30 @@ describe('a member who is limited to projects', () => {
     await device.sync.syncNow();
     expect(await admin.one('file', photoId)).toMatchObject({ uploaded: true });
   });
+});
+
+test('a withdrawn defect is taken from its subcontractor with the project that it opened, and their note is kept', async () => {
+  const tiler = await deviceAs('subcontractor');
+  const id = await raise(tiler.account.memberId);
+  await tiler.sync.syncNow();
+  await rectify(tiler, id);
+
+  await admin.update('defect', id, { withdrawn: true });
+  await tiler.sync.syncNow();
+  expect(await tiler.records.list(projectType)).toEqual([]);
+  expect(await tiler.records.get(defectType, id)).toBeUndefined();
+  expect(await readQueue(tiler.records)).toEqual([]);
+  expect(await tiler.records.list(conflictType)).toMatchObject([
+    {
+      reason: 'after_withdrawal',
+      other: { history: [{ note: 'Tile replaced' }] },
+    },
+  ]);
+
+  await admin.update('defect', id, { withdrawn: false });
+  await tiler.sync.syncNow();
+  expect(await tiler.records.list(projectType)).toHaveLength(1);
+  expect(await tiler.records.list(defectType)).toMatchObject([{ id }]);
 });
 
 describe('a defect that is reassigned while its subcontractor is offline', () => {

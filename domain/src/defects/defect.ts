@@ -187,6 +187,10 @@ function defectEvents(defect: Defect): DiaryEvent[] {
   return [raised, ...moves];
 }
 
+/** One that was raised by mistake is nobody's, and so opens its project to nobody. */
+const assignee = ({ withdrawn, assigneeMemberId }: Defect) =>
+  withdrawn ? null : assigneeMemberId;
+
 export const defectType = defineRecord(fields, {
   table: 'defect',
   noun: 'defect',
@@ -194,12 +198,12 @@ export const defectType = defineRecord(fields, {
   writers: STAFF,
   grants: {
     subcontractor: {
-      onlyFor: defect => defect.assigneeMemberId,
+      onlyFor: assignee,
       reads: whole,
       changes: onlyFields('history', 'photoIds', 'withdrawPart', 'putBackPart'),
     },
   },
-  assignee: defect => defect.assigneeMemberId,
+  assignee,
   indexes: {
     sourceItpId: defect => defect.sourceItpId,
     sourceWalkId: defect => defect.sourceWalkId,

@@ -4,6 +4,7 @@ import type { Transaction } from '../database/localDatabase';
 import { outboxItems, ownFiles } from '../database/schema';
 import type { Device } from '../di/device';
 import { storageName } from '../files/fileTransfers';
+import { renewIdentity } from './deviceIdentity';
 import { NOT_YET_TRIED, UNSENT, type OutboxRow } from './outbox';
 import { reapplyOutbox } from './reapplyOutbox';
 
@@ -15,15 +16,41 @@ function filesOf({ table, payload }: OutboxRow): string[] {
 const isMentioned = async ({ sql }: Transaction, fileId: string) =>
   (await sql.$count(outboxItems, like(outboxItems.payload, `%${fileId}%`))) > 0;
 
+/** Queues again each refused change to the same record as this one, so that they keep their order. */
+async function requeueRefused(tx: Transaction, id: string) {
+  const { recordId, position } = outboxItems;
+  const its = tx.sql
+    .select({ recordId })
+    .from(outboxItems)
+    .where(eq(outboxItems.id, id));
+  const changes = await tx.sql
+    .select()
+    .from(outboxItems)
+    .where(inArray(recordId, its))
+    .orderBy(position);
+  const refused = changes.filter(({ state }) => state === 'failed');
+  for (const change of refused) {
+    // The server would answer the old id with its first refusal.
+    await tx.sql
+      .update(outboxItems)
+      .set({ ...NOT_YET_TRIED, id: newId() })
+      .where(eq(position, change.position));
+  }
+  const [first] = refused;
+  const taken = changes.filter(
+    ({ state }) => state === 'sent' || state === 'done',
+  );
+  // One device's changes never conflict, so these would replace its later work unseen.
+  if (first && taken.some(one => one.position > first.position)) {
+    await renewIdentity(tx);
+  }
+  return refused;
+}
+
 /** Sends a refused change, with its files, or a refused file, again. */
 export async function retryEntry({ db, account, sync }: Device, id: string) {
   await db.write(async tx => {
-    // The server would answer the old id with its first refusal.
-    const items = await tx.sql
-      .update(outboxItems)
-      .set({ ...NOT_YET_TRIED, id: newId() })
-      .where(and(eq(outboxItems.id, id), eq(outboxItems.state, 'failed')))
-      .returning();
+    const items = await requeueRefused(tx, id);
     const fileIds = [id, ...items.flatMap(filesOf)];
     await tx.sql
       .update(ownFiles)

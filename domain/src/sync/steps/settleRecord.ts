@@ -35,7 +35,10 @@ export async function settleRecord(
 ): Promise<Settled> {
   const { type, before = merged } = edit;
   if (meetsReassignment(edit)) {
-    return leftAsItWas(before, 'after_reassignment');
+    return leftAsItWas(
+      before,
+      before.withdrawn ? 'after_withdrawal' : 'after_reassignment',
+    );
   }
   if (meetsSignature(edit)) {
     return leftAsItWas(before, 'after_signing');

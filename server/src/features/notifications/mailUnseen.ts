@@ -16,7 +16,7 @@ import { keepUnseenMessages } from './unseenMessages';
 const UNSEEN_MS = 10 * 60_000;
 const MOST_LINES = 50;
 
-/** Takes a member's messages off the list, and gives those whose records are still theirs. */
+/** Takes a member's messages off the list, and gives those whose records are still theirs, and not closed. */
 async function takeMessages(tx: LedgerTransaction, memberId: string) {
   const member = await tx.get(memberType, memberId);
   const actor = member && (await currentActor(tx.trx, member));
@@ -29,7 +29,10 @@ async function takeMessages(tx: LedgerTransaction, memberId: string) {
   for (const row of rows.sort((a, b) => a.id.localeCompare(b.id))) {
     const type = recordTypeOf(row.tableName);
     const record = await tx.get(type, row.recordId);
-    const theirs = record && type.assignee?.(record) === memberId;
+    const theirs =
+      record &&
+      type.assignee?.(record) === memberId &&
+      !type.isClosed?.(record);
     if (theirs && actor && may(actor, 'read', type, record)) {
       lines.set(row.recordId, row.text);
     }

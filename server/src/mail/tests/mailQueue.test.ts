@@ -165,6 +165,12 @@ test('a member who does not open the app gets one mail of what is still theirs',
   await assign('Loose rail', ann);
   const moved = await assign('Wrong door', ann);
   await admin.update('defect', moved, { assigneeMemberId: bob });
+  const mistake = await assign('Wrong job', ann);
+  await admin.update('defect', mistake, { withdrawn: true });
+  const done = await assign('Already mended', ann);
+  for (const status of ['in_progress', 'ready_for_check', 'closed']) {
+    expect((await admin.update('defect', done, { status })).status).toBe(200);
+  }
 
   const { db } = server.context;
   await db.updateTable('unseenMessages').set({ raisedAt: LONG_AGO }).execute();

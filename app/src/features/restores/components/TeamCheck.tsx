@@ -58,7 +58,7 @@ export function TeamCheck() {
           }
         >
           <Words>
-            {`The server went back to its backup of ${check.backupTime}. Anyone removed since then may be back, so remove them again before you confirm.`}
+            {`The server went back to its backup of ${check.backupTime}. Anyone removed or limited since then may have their old access, so change that again before you confirm.`}
           </Words>
           {check.members.map(member => (
             <View key={member.id}>
