@@ -17,6 +17,7 @@ import {
   standingText,
   type Failure,
   type ItemAddress,
+  type SignOff,
 } from '@site-records/domain';
 import {
   mono,
@@ -55,7 +56,19 @@ const table = (
   rows,
 });
 
-const stagesTable = ({ stages }: Inspection, { time, enclosed }: Telling) =>
+/** The name that was typed, with the account's where that is another. */
+function signerOf(
+  { signerName, signedBy }: SignOff,
+  nameOf: Telling['nameOf'],
+) {
+  const [typed, account] = [signerName ?? '', nameOf(signedBy)];
+  return typed === account ? [typed] : [typed, ' (account: ', account, ')'];
+}
+
+const stagesTable = (
+  { stages }: Inspection,
+  { time, nameOf, enclosed }: Telling,
+) =>
   table(
     { Stage: 135, 'Signed by': 180, 'Sealed PDF and its SHA-256': 208 },
     stages.map(({ stage, number, result }) => {
@@ -64,7 +77,7 @@ const stagesTable = ({ stages }: Inspection, { time, enclosed }: Telling) =>
         return [[name], [{ pill: 'Not signed', tone: 'hold' }], []];
       }
       const signers = [
-        result.signerName,
+        signerOf(result, nameOf),
         quiet(time(result.signedAt)),
         ...result.countersignatures.flatMap(one => [
           [one.name, ', ', one.company],
@@ -98,7 +111,7 @@ function findings(
       ...(signed?.signedAt
         ? [
             ', signed by ',
-            signed.signerName ?? '',
+            ...signerOf(signed, nameOf),
             `, ${time(signed.signedAt)}`,
           ]
         : [', not signed']),

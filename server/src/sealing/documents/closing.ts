@@ -59,12 +59,16 @@ export function ownSigner(
   const name = record.signerName ?? '';
   const other = account && looseName(account.name) !== looseName(name);
   return {
-    role: other ? 'Signed by (name as typed)' : 'Signed by',
+    role: 'Signed by',
     name,
     signedAt: record.signedAt ?? record.createdAt,
     signatureImageId: record.signatureImageId,
     details: [
-      other && [strong('Account: '), strong(account.name)],
+      other && [
+        quiet('Name as typed. '),
+        strong('Account: '),
+        strong(account.name),
+      ],
       company.name,
     ],
   };

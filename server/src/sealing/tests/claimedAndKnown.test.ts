@@ -118,7 +118,7 @@ describe.each(['stage', 'walk', 'day'])('a %s', kind => {
     await record.sign({ signerName: 'Sample member' });
     const { words, account } = await record.release();
     expect(words).toContain(
-      'Signed by (name as typed)\nSample member\nAccount: Sample Admin',
+      'Signed by\nSample member\nName as typed. Account: Sample Admin',
     );
     expect(words).toContain(admin.member.email);
     expect(account.name).toBe('Sample Admin');
