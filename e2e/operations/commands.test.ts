@@ -52,3 +52,11 @@ test('SIGTERM stops the server cleanly', async () => {
   expect(await server.halt('SIGTERM')).toBe(0);
   await server.stop();
 });
+
+test('with mail and no company, serve prints the setup code', async () => {
+  const server = await serve('serve', { SMTP_URL: 'smtp://mail.invalid' });
+  const code = await server
+    .nextPrinted(/Setup code, to create the first company: (.*)\n/)
+    .finally(server.stop);
+  expect(code).toMatch(/^\d{4} \d{4} \d{4}$/);
+});

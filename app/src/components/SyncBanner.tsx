@@ -15,7 +15,7 @@ const OUT_OF_TOUCH = {
   signedOut: 'Sign in again to sync',
   removed: 'You are no longer in this company',
   broughtBack: 'You are back in this company. Sign in again',
-  teamUnconfirmed: 'Server restored: waiting for an admin',
+  teamUnconfirmed: 'Server restored: team not confirmed',
   outdated: 'Update the app to sync',
 };
 

@@ -43,6 +43,8 @@ export interface ChangeResult {
 export interface PushReply {
   results: ChangeResult[];
   answered?: number;
+  /** The request's. */
+  epoch?: string;
 }
 
 export interface PullQuery {

@@ -56,14 +56,14 @@ export class ReceiptWriter {
     }
   }
 
-  /** Makes the change the last on each record that it wrote, and returns those that were. */
+  /** Makes the change the last on its record and any that it wrote, and returns those that were. Even one that did nothing might, if it came later. */
   private async follow({ id, recordId }: Change, { writes }: AppliedChange) {
     const pushable = writes.filter(({ type }) => type.writers.length > 0);
     const ids = [...new Set([recordId, ...pushable.map(w => w.record.id)])];
     await this.prefetch(ids);
     const after = ids.flatMap(one => this.last.get(one) ?? []);
     const own = { id, by: this.memberId };
-    for (const one of writes.length > 0 ? ids : []) {
+    for (const one of ids) {
       this.last.set(one, own);
       this.moved.set(one, own);
     }

@@ -60,7 +60,7 @@ export function syncRoutes(guarded: FastifyInstance, context: ServerContext) {
         receiptsFrom: epoch ? context.installation : undefined,
       };
       const results = await pushItems(context, items, sender);
-      return { results, answered: sender.device.answered };
+      return { results, answered: sender.device.answered, epoch };
     },
   );
 

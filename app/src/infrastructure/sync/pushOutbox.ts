@@ -8,7 +8,7 @@ import {
   type PushRequest,
 } from '@site-records/domain';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { messageOf } from '../api/serverApi';
+import { messageOf, Unreachable } from '../api/serverApi';
 import { among, listed } from '../database/among';
 import { readSetting } from '../database/settings';
 import type { Transaction } from '../database/localDatabase';
@@ -63,7 +63,12 @@ async function send(
     epoch: (await readSetting<string>(db.sql, EPOCH_SETTING)) ?? undefined,
   };
   try {
-    return await api.post<PushReply>('/sync/push', request, 'results');
+    const reply = await api.post<PushReply>('/sync/push', request, 'results');
+    // Resent items keep their ids, so a stale reply from the lost server would seem to acknowledge them.
+    if (reply.epoch && reply.epoch !== request.epoch) {
+      throw new Unreachable();
+    }
+    return reply;
   } catch (error) {
     const copied = error instanceof Refusal && error.code === 'device_copied';
     if (copied && identify !== renewIdentity) {

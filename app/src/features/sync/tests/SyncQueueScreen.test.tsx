@@ -48,7 +48,7 @@ test('an empty queue says that the server has the work, once the server has answ
 
 test.each([
   [401, 'signed_out', 'Sign in again to sync'],
-  [503, 'team_unconfirmed', 'Server restored: waiting for an admin'],
+  [503, 'team_unconfirmed', 'Server restored: team not confirmed'],
 ])('it does not just after a restore: %i %s', async (status, code, banner) => {
   await openQueue(await offlineDevice(answering(status, { code })));
   await screen.findByText(banner);
