@@ -103,6 +103,7 @@ export async function buildSeal(
     sealedAt,
   };
   const { name, siteAddress, timeZone } = project;
+  const { edits: _edits, withdrawnParts: _parts, ...signed } = record;
   const sealed: SealedRecord = {
     format: RECORD_FORMAT,
     seal,
@@ -111,7 +112,7 @@ export async function buildSeal(
     project: { id: project.id, name, siteAddress, timeZone },
     title: described.title ?? sealable.type.title(record),
     table: sealable.type.table,
-    record,
+    record: signed,
     account,
     notices: notices.map(notice => notice.headline),
     signers: signers.map(one => ({
@@ -129,7 +130,10 @@ export async function buildSeal(
   };
   const link = settings.publicUrl && settings.publicUrl + sealPagePath(seal.id);
   const { badge } = described.document;
-  const unsigned = files.some(file => file.missing && file.kind !== 'photo');
+  // A certificate may be a photo, so what counts is what the record takes the file for.
+  const unsigned = files.some(
+    (file, index) => file.missing && evidence[index]?.kind !== 'photo',
+  );
   const pdf = await printer
     .run('seal', {
       document: {

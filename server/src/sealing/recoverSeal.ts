@@ -76,7 +76,7 @@ async function signAgain(
   writes.forEach(write => tx.put(write.type, write.record));
 }
 
-/** Puts the record back exactly as it was sealed, unless another signature or an earlier PDF stands. */
+/** Puts the record back exactly as it was sealed, with the history that is held, unless another signature or an earlier PDF stands. */
 async function reinstate(
   tx: LedgerTransaction,
   type: RecordType<SignedRecord>,
@@ -96,7 +96,13 @@ async function reinstate(
   } else {
     await signAgain(tx, sealed, current ? 'update' : 'create');
   }
-  tx.put(type, { ...record, pdfId: seal.pdfId });
+  const { edits, withdrawnParts } = (await tx.get(type, record.id)) ?? {};
+  tx.put(type, {
+    ...record,
+    ...(edits && { edits }),
+    ...(withdrawnParts && { withdrawnParts }),
+    pdfId: seal.pdfId,
+  });
 }
 
 /**

@@ -31,7 +31,9 @@ async function readInspection(reader: RecordReader, line: ItpSummary) {
       number: index + 1,
       result: results.find(one => one.stageId === stage.id),
     })),
-    setAside: results.flatMap(one => one.setAside),
+    setAside: results.flatMap(({ stageId, stageTitle, setAside }) =>
+      setAside.map(one => ({ ...one, stageId, stageTitle })),
+    ),
     defects: oldestFirst(
       await reader.list(defectType, { by: { sourceItpId: itp.id } }),
     ),

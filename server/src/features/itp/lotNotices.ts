@@ -1,5 +1,6 @@
 import { counted, DEFECT_STATUSES } from '@site-records/domain';
 import type { MaybeBlock, Pill } from '../../pdf/document';
+import { WITH_DIFFERENCES } from '../../sealing/documents/heldAgainst';
 import { serverNotice } from '../../sealing/documents/serverNotice';
 import type { StageContext } from './stageContext';
 
@@ -43,19 +44,56 @@ function stillOpen({ itp, openOnLot }: StageContext): MaybeBlock {
   );
 }
 
+const signedInOtherVersion = ({ itp, versionHeld: held }: StageContext) =>
+  !!held &&
+  serverNotice(
+    held.parties.length > 0 ? 'fail' : 'hold',
+    `This was signed in version ${itp.templateVersion}, and the server had the ITP in version ${held.version}.`,
+    [
+      !held.hasStage && 'That version has no such stage.',
+      held.addsHold && 'That version makes this stage a hold point.',
+      ...held.parties.map(party => [
+        'That version asks for a countersignature that this lacks: ',
+        party,
+      ]),
+      ...held.items.map(item => [
+        'That version has an item that this lacks, or words differently: ',
+        item,
+      ]),
+    ],
+  );
+
+const setAside = ({ failsSetAside }: StageContext) =>
+  serverNotice(
+    'hold',
+    'These failed in another version of the plan, and were set aside.',
+    failsSetAside.map(({ version, stage, item }) => [
+      `Fail in version ${version}, `,
+      stage,
+      ': ',
+      item,
+    ]),
+  );
+
+const versionNotices = (context: StageContext) =>
+  [signedInOtherVersion(context), setAside(context)].filter(Boolean);
+
 /** What the server holds against the rest of a stage's lot. */
 export const lotNotices = (context: StageContext) => [
+  ...versionNotices(context),
   earlierReleases(context),
   stillOpen(context),
 ];
 
-/** A stage that passed does not show green while its lot has a Fail. */
-export function withLotInView(badge: Pill, { openOnLot }: StageContext): Pill {
-  const { length } = openOnLot.failures;
-  return badge.tone === 'pass' && length > 0
-    ? {
-        pill: `Signed; the lot has ${counted(length, 'failed item')}`,
-        tone: 'hold',
-      }
-    : badge;
+/** A stage that passed does not show green while its lot has a Fail, or another version asks more. */
+export function withLotInView(badge: Pill, context: StageContext): Pill {
+  const { length } = context.openOnLot.failures;
+  if (badge.tone !== 'pass') {
+    return badge;
+  }
+  if (length > 0) {
+    const pill = `Signed; the lot has ${counted(length, 'failed item')}`;
+    return { pill, tone: 'hold' };
+  }
+  return versionNotices(context).length > 0 ? WITH_DIFFERENCES : badge;
 }

@@ -8,12 +8,13 @@ import {
   type RecordReader,
 } from '@site-records/domain';
 import {
-  linkedDefect,
+  readDefectsOn,
   readHeldAgainst,
   readUnseenFails,
   signersOwnWork,
 } from '../../sealing/documents/heldAgainst';
 import { readLot, type Inspection, type Lot } from './itpLot';
+import { failsSetAside, readVersionHeld } from './otherVersions';
 
 async function earlierStage(
   { stage, result }: Inspection['stages'][number],
@@ -65,7 +66,6 @@ function openOnLot({ family, lotFailures }: Lot, signed: ItpStageResult) {
     .flatMap(one => one.defects)
     .filter(one => one.status !== 'closed')
     .filter(one => !isOwn(one.sourceItpId, one.sourceStageId))
-    .map(linkedDefect)
     .map(({ id, title, status }) => ({ id, title, status }));
   return { failures, defects };
 }
@@ -85,7 +85,7 @@ export async function stageContext(
   const earlierStages = await Promise.all(
     stages.slice(0, index).map(one => earlierStage(one, reader)),
   );
-  const defects = lot.first.defects.filter(
+  const defects = (await readDefectsOn(reader, { sourceItpId: itp.id })).filter(
     one => one.sourceStageId === stage.id,
   );
   const previous = lot.family.find(
@@ -116,6 +116,8 @@ export async function stageContext(
     earlierStages,
     ...(await readHeldAgainst(reader, itpStageResultType, signed, defects)),
     openOnLot: openOnLot(lot, signed),
+    versionHeld: await readVersionHeld(reader, itp, stage, signed),
+    failsSetAside: failsSetAside(lot.first),
     reinspectionOf: previous
       ? {
           id: previous.id,

@@ -145,7 +145,7 @@ export const sealableStage: Sealable<ItpStageResult> = {
         title,
         subtitle,
         badge: withLotInView(
-          heldBadge(context, results) ?? outcomeBadge({ ...stage, results }),
+          heldBadge(context, results, outcomeBadge({ ...stage, results })),
           context,
         ),
         footer: dotted(source.project.name, title, `Stage ${stageNumber}`),

@@ -1,5 +1,4 @@
 import {
-  defectType,
   dotted,
   formatAtSite,
   safetyWalkType,
@@ -15,6 +14,7 @@ import {
 import {
   heldBadge,
   heldNotices,
+  readDefectsOn,
   readHeldAgainst,
   signersOwnWork,
 } from '../../sealing/documents/heldAgainst';
@@ -25,9 +25,7 @@ export const sealableWalk: Sealable<SafetyWalk> = {
     const { name, items, results, createdAt } = walk;
     const { reader, company, project } = source;
     const day = formatAtSite(createdAt, project.timeZone, 'D MMMM YYYY');
-    const defects = await reader.list(defectType, {
-      by: { sourceWalkId: walk.id },
-    });
+    const defects = await readDefectsOn(reader, { sourceWalkId: walk.id });
     const held = await readHeldAgainst(reader, safetyWalkType, walk, defects);
     return {
       context: held,
@@ -40,7 +38,7 @@ export const sealableWalk: Sealable<SafetyWalk> = {
         eyebrow: dotted(company.name, 'Safety walk'),
         title: name,
         subtitle: day,
-        badge: heldBadge(held, results) ?? outcomeBadge(walk),
+        badge: heldBadge(held, results, outcomeBadge(walk)),
         footer: dotted(project.name, name, day),
         blocks: [
           {

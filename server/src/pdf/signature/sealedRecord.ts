@@ -54,6 +54,7 @@ export interface SealedRecord {
   project: { id: string; name: string; siteAddress: string; timeZone: string };
   title: string;
   table: string;
+  /** Without its history and withdrawn parts, which were not signed and are not the reader's to see. */
   record: SignedRecord;
   /** The member who sent the signature, whatever name they typed. Release 0.1.0 left it out. */
   account?: Account;

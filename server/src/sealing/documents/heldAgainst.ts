@@ -1,6 +1,7 @@
 import {
   counted,
   DEFECT_STATUSES,
+  defectType,
   dotted,
   nameOfMember,
   readingText,
@@ -33,7 +34,7 @@ export interface LinkedDefect {
   itemId: string | null;
   title: string;
   /** When the PDF was sealed. */
-  status: DefectStatus;
+  status: DefectStatus | 'withdrawn';
   /** When the server received the signature. Null if it was raised since. */
   statusAtReceipt: DefectStatus | null;
 }
@@ -44,13 +45,28 @@ export function linkedDefect(defect: Defect): LinkedDefect {
     id,
     itemId: sourceItemId,
     title,
-    status,
+    status: defect.withdrawn ? 'withdrawn' : status,
     statusAtReceipt: statusAtReceipt === 'unraised' ? null : statusAtReceipt,
   };
 }
 
+/** A checklist's defects, oldest first. One that was withdrawn is among them only if it stood when the signature arrived. */
+export async function readDefectsOn(
+  reader: RecordReader,
+  by: { sourceItpId: string } | { sourceWalkId: string },
+) {
+  const all = await reader.list(defectType, { by, withdrawn: 'also' });
+  return all
+    .filter(
+      ({ withdrawn, statusAtReceipt = 'unraised' }) =>
+        !withdrawn || statusAtReceipt !== 'unraised',
+    )
+    .sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+}
+
 export function defectLine({ status, statusAtReceipt, title }: LinkedDefect) {
-  const inWords = (one: DefectStatus) => DEFECT_STATUSES[one].toLowerCase();
+  const inWords = (one: LinkedDefect['status']) =>
+    one === 'withdrawn' ? one : DEFECT_STATUSES[one].toLowerCase();
   const before = statusAtReceipt
     ? `${inWords(statusAtReceipt)} when the signature arrived, `
     : 'raised after the signature arrived, ';
@@ -104,11 +120,17 @@ export const remarksOn = (held: HeldAgainst, itemId: string): Paragraph[] => [
   ...held.defects.filter(one => one.itemId === itemId).map(defectLine),
 ];
 
-/** Takes the place of a badge that would say that all is well. */
+export const WITH_DIFFERENCES: Pill = {
+  pill: 'Signed, with differences',
+  tone: 'hold',
+};
+
+/** The badge of what was `signed`, or one in its place where that would say too little. */
 export function heldBadge(
-  { unseenFails: fails, defects }: HeldAgainst,
+  { unseenFails: fails, defects, keptApart }: HeldAgainst,
   results: readonly ItemResult[],
-): Pill | undefined {
+  signed: Pill,
+): Pill {
   const signedFails = tallyResults(results).fail;
   if (fails.length > 0) {
     const all = counted(signedFails + fails.length, 'failed item');
@@ -118,9 +140,15 @@ export function heldBadge(
   const open = defects.filter(({ status, statusAtReceipt }) =>
     [status, statusAtReceipt ?? 'closed'].some(one => one !== 'closed'),
   );
-  return signedFails === 0 && open.length > 0
-    ? { pill: `Signed; see ${counted(open.length, 'defect')}`, tone: 'hold' }
-    : undefined;
+  if (signedFails === 0 && open.length > 0) {
+    return {
+      pill: `Signed; see ${counted(open.length, 'defect')}`,
+      tone: 'hold',
+    };
+  }
+  return signed.tone === 'pass' && keptApart.length > 0
+    ? WITH_DIFFERENCES
+    : signed;
 }
 
 /** `prefix` goes before each item's number, as in the checklist. */

@@ -6,16 +6,17 @@ import {
   grouped,
   isBlank,
   nameOfMember,
+  PART_KEYS,
   rowKey,
   rowsIn,
   sameValue,
   signOffFields,
   ValueWording,
   type Bag,
-  type Conflict,
   type RecordReader,
   type RecordType,
   type SiteRecord,
+  type Withdrawals,
 } from '@site-records/domain';
 import { serverNotice } from './serverNotice';
 
@@ -65,11 +66,19 @@ function rowsLacking(given: readonly Bag[], stands: unknown): Bag[] {
   }));
 }
 
+/** The last of those that share a key. */
+const lastOfEach = <T>(all: readonly T[], keyOf: (one: T) => unknown) => [
+  ...new Map(all.map(one => [keyOf(one), one])).values(),
+];
+
+/** The parts that these changes leave withdrawn, each as a change of its own. */
+const withdrawalsIn = (patches: readonly Withdrawals[]) =>
+  lastOfEach(patches, one => one.withdrawPart?.id ?? one.putBackPart).flatMap(
+    ({ withdrawPart }) => (withdrawPart ? [{ withdrawPart }] : []),
+  );
+
 /** One member's changes that came after the signature, as one: their last word on each value, where it differs. */
-function lastWord(theirs: readonly Conflict[], signed: Bag): Bag {
-  const patches = [...theirs]
-    .sort((a, b) => a.arrival - b.arrival)
-    .map(({ other }) => asBag(other as object));
+function lastWord(patches: readonly Bag[], signed: Bag): Bag {
   const byItem = grouped(
     patches.flatMap(patch => rowsIn(patch.results)),
     rowKey,
@@ -85,9 +94,13 @@ function lastWord(theirs: readonly Conflict[], signed: Bag): Bag {
     const rest = lacking({ outcome, reading, note, photoIds, rows }, own);
     return Object.keys(rest).length > 0 ? [{ itemId, ...rest }] : [];
   });
-  const others = Object.entries(Object.assign({}, ...patches) as Bag).filter(
-    ([name]) => !(name in signOffFields),
+  const countersignatures = lastOfEach(
+    patches.flatMap(patch => rowsIn(patch.countersignatures)),
+    rowKey,
   );
+  const others = Object.entries(
+    Object.assign({}, ...patches, { countersignatures }) as Bag,
+  ).filter(([name]) => !(name in signOffFields || name in PART_KEYS));
   return { ...lacking(Object.fromEntries(others), signed), results };
 }
 
@@ -127,13 +140,17 @@ export async function readKeptApart(
     }
   }
   for (const [memberId, theirs] of grouped(late, one => one.otherBy)) {
-    const word = lastWord(theirs, asBag(record));
+    const patches = [...theirs]
+      .sort((a, b) => a.arrival - b.arrival)
+      .map(({ other }) => asBag(other as object));
+    const word = lastWord(patches, asBag(record));
     const results = rowsIn(word.results).filter(
       ({ itemId }) => !toldElsewhere.includes(itemId),
     );
     const wording = await ValueWording.for(reader, type, asBag(record));
-    const { lines } = await wording.ofPatch(type.fields, { ...word, results });
-    await keep(memberId, lines);
+    for (const patch of [...withdrawalsIn(patches), { ...word, results }]) {
+      await keep(memberId, (await wording.ofPatch(type.fields, patch)).lines);
+    }
   }
   return kept;
 }
