@@ -7,13 +7,13 @@ const OUTSIDERS =
   'engineer|geotech|client|superintendent|supt|certifier|pca|principal|council|authority|architect|consultant|designer|owner|developer|third party';
 
 /** The roles that sign on a site, as a pattern. */
-export const ROLE = `((site|project|head|main|principal|building|structural|geotechnical|civil|design|hydraulic|independent|private|qa|quality) )?((sub-? ?)?contractor|subbie|builder|supervisor|foreman|surveyor|inspector|manager|installer|verifier|${OUTSIDERS})${REP}`;
+export const ROLE = `((site|project|head|main|principal|building|structural|geotech|geotechnical|civil|design|hydraulic|independent|private|qa|quality) )?((sub-? ?)?contractor|subbie|builder|supervisor|foreman|surveyor|inspector|manager|installer|verifier|${OUTSIDERS})${REP}`;
 
 const IS_ROLE = new RegExp(`^${ROLE}$`, 'i');
 const ROLES = new RegExp(`\\b${ROLE}(?![\\w-])`, 'gi');
 
 const OUTSIDE = new RegExp(
-  `^((structural|geotechnical|civil|design|hydraulic|independent|private) )?(${OUTSIDERS}|building surveyor)${REP}$`,
+  `^((structural|geotech|geotechnical|civil|design|hydraulic|independent|private) )?(${OUTSIDERS}|building surveyor)${REP}$`,
   'i',
 );
 

@@ -395,3 +395,10 @@ describe('the preview’s choices', () => {
     ).toEqual(['Dug']);
   });
 });
+
+test('a geotech engineer is one party', () => {
+  const plan = read(
+    csv('Check,Hold point,Released by', 'Subgrade,Yes,Geotech engineer'),
+  );
+  expect(terms(plan)).toEqual(['Subgrade [H] Geotech engineer']);
+});
