@@ -16,7 +16,7 @@ import {
 } from '../../app/src/features/projects/application/manageProject';
 import { outboxItems } from '../../app/src/infrastructure/database/schema';
 import { countUnsent } from '../../app/src/infrastructure/sync/outbox';
-import { eraseDueProjects } from '../../server/src/features/projects/eraseProjects';
+import { eraseDueProjects } from '../../server/src/storage/eraseProjects';
 import { photoBytes, sampleJob } from '../../server/src/testing/sampleJob';
 import { signAndSeal } from '../support/archives';
 import { dataUri, setDevices } from '../support/devices';

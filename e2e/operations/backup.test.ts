@@ -6,7 +6,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { join } from 'node:path';
-import { eraseDueProjects } from '../../server/src/features/projects/eraseProjects';
+import { eraseDueProjects } from '../../server/src/storage/eraseProjects';
 import { photoBytes, sampleJob } from '../../server/src/testing/sampleJob';
 import { testServer } from '../../server/src/testing/testServer';
 import { restoreCodeIn } from '../support/backups';

@@ -10,6 +10,7 @@ import type { ServerContext } from '../../context';
 import { fromNow } from '../../mail/mailRows';
 import { repeatEvery } from '../../repeatEvery';
 import type { LedgerTransaction } from '../../storage/ledger';
+import { membersWithUnseen, takeUnseen } from '../../storage/unseenMessages';
 import { keepUnseenMessages } from './unseenMessages';
 
 /** How long a message waits to be seen in the app. */
@@ -20,11 +21,7 @@ const MOST_LINES = 50;
 async function takeMessages(tx: LedgerTransaction, memberId: string) {
   const member = await tx.get(memberType, memberId);
   const actor = member && (await currentActor(tx.trx, member));
-  const rows = await tx.trx
-    .deleteFrom('unseenMessages')
-    .where('memberId', '=', memberId)
-    .returningAll()
-    .execute();
+  const rows = await takeUnseen(tx.trx, memberId);
   const lines = new Map<string, string>();
   for (const row of rows.sort((a, b) => a.id.localeCompare(b.id))) {
     const type = recordTypeOf(row.tableName);
@@ -43,12 +40,7 @@ async function takeMessages(tx: LedgerTransaction, memberId: string) {
 /** Sends each member who has not opened the app one mail, with all that they have missed. */
 export async function mailUnseenMessages(context: ServerContext) {
   const { db, ledger, mail, settings } = context;
-  const due = await db
-    .selectFrom('unseenMessages')
-    .select(['companyId', 'memberId'])
-    .distinct()
-    .where('raisedAt', '<', fromNow(-UNSEEN_MS))
-    .execute();
+  const due = await membersWithUnseen(db, fromNow(-UNSEEN_MS));
   for (const { companyId, memberId } of due) {
     await ledger.write(companyId, async tx => {
       const lines = await takeMessages(tx, memberId);

@@ -1,9 +1,10 @@
-import { chunked, newsOf, nextId } from '@site-records/domain';
+import { newsOf, nextId } from '@site-records/domain';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../../context';
 import { logFault } from '../../logFault';
 import { fromNow } from '../../mail/mailRows';
 import type { LedgerWatcher } from '../../storage/ledger';
+import { addUnseen, markSeen } from '../../storage/unseenMessages';
 
 /** Longer than a write takes to commit, so that a pull which missed a message never counts as seeing it. */
 const COMMIT_MS = 2000;
@@ -25,23 +26,8 @@ export const keepUnseenMessages: LedgerWatcher = async (writes, tx) => {
       });
     }
   }
-  for (const some of chunked(rows)) {
-    await trx.insertInto('unseenMessages').values(some).execute();
-  }
+  await addUnseen(trx, rows);
 };
-
-async function markSeen({ db }: ServerContext, memberId: string, at: string) {
-  const seen = await db
-    .selectFrom('unseenMessages')
-    .select('id')
-    .where('memberId', '=', memberId)
-    .where('raisedAt', '<', at)
-    .execute();
-  // Most pulls find none, and so write nothing.
-  for (const some of chunked(seen.map(({ id }) => id))) {
-    await db.deleteFrom('unseenMessages').where('id', 'in', some).execute();
-  }
-}
 
 /** The app pulls only while it is open, and shows what it pulls. */
 export function seePulledMessages(
@@ -53,8 +39,8 @@ export function seePulledMessages(
       request.routeOptions.url === '/sync/pull' && reply.statusCode === 200;
     if (context.mail.send && pulled && request.session.member) {
       const began = fromNow(-reply.elapsedTime - COMMIT_MS);
-      await markSeen(context, request.session.member.id, began).catch(error =>
-        logFault('Marking messages as seen', error),
+      await markSeen(context.db, request.session.member.id, began).catch(
+        error => logFault('Marking messages as seen', error),
       );
     }
   });

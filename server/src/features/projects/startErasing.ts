@@ -1,7 +1,7 @@
 import type { ServerContext } from '../../context';
 import { repeatEvery } from '../../repeatEvery';
 import { keepErasedProjectsEmpty } from '../../sync/erasedWork';
-import { eraseDueProjects } from './eraseProjects';
+import { eraseDueProjects } from '../../storage/eraseProjects';
 
 const HOUR_MS = 60 * 60_000;
 

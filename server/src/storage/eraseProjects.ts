@@ -7,9 +7,9 @@ import {
   restorationsIn,
   type Project,
 } from '@site-records/domain';
-import type { ServerContext } from '../../context';
-import { emptyLog } from '../../storage/database/openDatabase';
-import type { LedgerTransaction } from '../../storage/ledger';
+import type { ServerContext } from '../context';
+import { emptyLog } from './database/openDatabase';
+import type { LedgerTransaction } from './ledger';
 
 const isDue = (project: Project, now: string) =>
   (erasureTime(project) ?? now) < now;
