@@ -21,7 +21,7 @@ import {
   type ImportRemark,
   type OnDoubt,
 } from './remarks';
-import { RoleRow, type Layout } from './roleRow';
+import { roleRows, type Layout, type RoleRow } from './roleRow';
 import { isMarker, isSigningRow, kindsOf, type RowKind } from './rowKinds';
 import { StageList } from './stageList';
 import type { ImportTable } from './tables';
@@ -131,7 +131,7 @@ export class Gatherer {
     if (caption) {
       this.stages.startSection(caption);
     }
-    const rows = table.rows.map(row => new RoleRow(row, layout));
+    const rows = roleRows(table.rows, layout);
     const kinds = kindsOf(rows);
     // Where the file has a Stage column, its stages stand.
     const ends = !rows.some(row => row.stage);

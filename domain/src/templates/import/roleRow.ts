@@ -132,3 +132,21 @@ export class RoleRow {
     );
   }
 }
+
+/** A table's rows. A ditto mark in a column of points stands for the last that was written above it. */
+export function roleRows(rows: readonly GridRow[], layout: Layout): RoleRow[] {
+  const above = new Map<number, string>();
+  const columns = [...POINT_ROLES, 'releaser' as const].flatMap(role =>
+    layout.with(role),
+  );
+  return rows.map(row => {
+    const cells = [...row.cells];
+    for (const at of columns.filter(one => cells[one])) {
+      const cell = cells[at] ?? '';
+      const said = (DITTO.test(cell) && above.get(at)) || cell;
+      cells[at] = said;
+      above.set(at, said);
+    }
+    return new RoleRow({ ...row, cells }, layout);
+  });
+}

@@ -402,3 +402,23 @@ test('a geotech engineer is one party', () => {
   );
   expect(terms(plan)).toEqual(['Subgrade [H] Geotech engineer']);
 });
+
+test.each(['〃', '""""', 'Ditto'])(
+  'a ditto mark, %s, repeats the hold above it',
+  mark => {
+    const plan = read(
+      csv(
+        'No.,Activity,Contractor,Engineer',
+        '1,Trench dug,W,H',
+        `2,Bedding placed,W,${mark}`,
+        '3,Pipes laid,W,W',
+        `4,Backfill placed,W,${mark}`,
+      ),
+    );
+    expect(terms(plan)).toEqual([
+      'Trench dug [H] Engineer',
+      'Bedding placed [H] Engineer',
+      'Pipes laid | Backfill placed [W]',
+    ]);
+  },
+);
