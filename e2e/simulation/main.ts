@@ -26,7 +26,7 @@ async function main(
   let [next, done, violations] = [first, 0, 0];
   async function keepBusy() {
     const worker = fork(process.argv[1], { execArgv: process.execArgv });
-    worker.on('exit', code => code && process.exit(code));
+    worker.on('exit', code => code === 0 || process.exit(1));
     while (next < first + seeds) {
       worker.send(next++);
       const [run] = await once(worker, 'message');

@@ -5,6 +5,9 @@ import type { PrinterTasks } from './worker/printerTasks';
 
 const TASK_LIMIT_MS = 5 * 60_000;
 
+/** How long stopping waits for the task in hand. Ending a thread as it starts to compress aborts the whole process, on Node 20. */
+const STOP_MS = 10_000;
+
 /** Room for a whole PDF's garbage, so that its layout is not copied by a collection midway. */
 const resourceLimits = { maxYoungGenerationSizeMb: 128 };
 
@@ -15,6 +18,7 @@ const resourceLimits = { maxYoungGenerationSizeMb: 128 };
 export class Printer {
   private worker: Worker | undefined;
   private last: Promise<unknown> = Promise.resolve();
+  private stopped = false;
   private readonly stopping = new AbortController();
 
   constructor(private readonly assetsDir: string) {}
@@ -29,13 +33,17 @@ export class Printer {
   }
 
   async stop(): Promise<void> {
-    this.stopping.abort();
+    this.stopped = true;
+    const timer = setTimeout(() => this.stopping.abort(), STOP_MS);
     await this.last;
+    clearTimeout(timer);
     await this.worker?.terminate();
   }
 
   private async ask(task: object): Promise<unknown> {
-    this.stopping.signal.throwIfAborted();
+    if (this.stopped) {
+      throw new Error('The printer has stopped.');
+    }
     const worker = (this.worker ??= new Worker(
       join(this.assetsDir, 'pdfWorker.mjs'),
       { workerData: join(this.assetsDir, 'fonts'), resourceLimits },
