@@ -280,6 +280,58 @@ describe('moving to a newer version', () => {
     expect(await a.standing()).toBe('Stage 2 of 2: Cure');
   });
 
+  async function passAgain(work, passes) {
+    const again = await work.reinspect();
+    await again.mark(passes);
+    await again.sign();
+    await syncInTurn(again);
+  }
+  const outstanding = async ({ ledger, itpId }) =>
+    (await readLot(ledger, itpId)).outstanding.map(one => one.itemId);
+
+  test('does not happen while it would take a failed item away', async () => {
+    const made = await revised();
+    const { admin, a, b, move } = made;
+    await b.mark({ gone: 'fail' });
+    await expect(move(b)).rejects.toThrow('“gone” has failed');
+    await move(a);
+    await syncInTurn(b, a);
+
+    expect(await a.itp()).toMatchObject({ templateVersion: 1 });
+    expect(await outstanding(made)).toEqual(['gone']);
+    expect(await admin.all('conflict')).toMatchObject([{ table: 'itpMove' }]);
+  });
+
+  test('leaves a late Fail on an item that it took away outstanding, until that is re-inspected', async () => {
+    const made = await revised();
+    const { a, b, move } = made;
+    await b.mark({ gone: 'fail' });
+    await move(a);
+    await syncInTurn(a, b, a);
+    await a.mark({ same: 'pass', reworded: 'pass', new: 'pass' });
+    await a.sign();
+    await syncInTurn(a);
+    expect(await outstanding(made)).toEqual(['gone']);
+    expect(await a.standing()).toBe('Stage 2 of 2: Cure');
+
+    await passAgain(a, { gone: 'pass' });
+    expect(await outstanding(made)).toEqual([]);
+  });
+
+  test('lets a Fail on a new item be re-inspected, though its stage was signed in the old wording', async () => {
+    const made = await revised();
+    const { a, b, move } = made;
+    await b.mark(ALL);
+    await b.sign();
+    await move(a);
+    await a.mark({ new: 'fail' });
+    await syncInTurn(a, b, a);
+    expect(await outstanding(made)).toEqual(['new']);
+
+    await passAgain(a, { new: 'pass' });
+    expect(await outstanding(made)).toEqual([]);
+  });
+
   test('gives way to a signature that arrived first, and its author is told', async () => {
     const { admin, a, b, move } = await revised();
     await b.mark(ALL);
@@ -295,5 +347,66 @@ describe('moving to a newer version', () => {
     expect(await admin.all('conflict')).toMatchObject([
       { table: 'itpMove', otherBy: a.device.account.memberId },
     ]);
+  });
+});
+
+describe('a re-inspection in other wording', () => {
+  const cover = { id: 'cover', text: 'Cover' };
+  const held = {
+    ...pour(cover),
+    holdPoint: true,
+    countersigners: ['Engineer'],
+  };
+
+  async function failed() {
+    const made = await lot({ stages: [pour(cover)] });
+    const { admin, templateId, itpId, a } = made;
+    await admin.update('itpTemplate', templateId, { stages: [held] });
+    await admin.create('itpMove', { itpId });
+    await syncInTurn(a);
+    await a.mark({ cover: 'fail' });
+    await a.countersign();
+    await a.sign();
+    await syncInTurn(a);
+    return made;
+  }
+
+  const template = async (admin, stage) => ({
+    templateId: await admin.create('itpTemplate', {
+      name: 'Other',
+      stages: [stage],
+    }),
+  });
+
+  test.each([
+    ['an older version', async () => ({ templateVersion: 1 })],
+    ['a template with no countersigner', admin => template(admin, pour(cover))],
+    [
+      'a template with another item of that id',
+      admin =>
+        template(admin, { ...held, items: [{ ...cover, text: 'Swept' }] }),
+    ],
+  ])('clears nothing if it follows %s', async (_, wording) => {
+    const { admin, ledger, projectId, templateId, itpId, a } = await failed();
+    const id = await admin.create('itp', {
+      projectId,
+      templateId,
+      location: 'Lot 4',
+      previousItpId: itpId,
+      ...(await wording(admin)),
+    });
+    await syncInTurn(a);
+    const pass = async work => {
+      await work.mark({ cover: 'pass' });
+      if ((await work.itp()).stages[0].countersigners[0]) {
+        await work.countersign();
+      }
+      await work.sign();
+      await syncInTurn(work);
+      return (await readLot(ledger, itpId)).outstanding.length;
+    };
+    expect(await pass(workOn(a.device, id, 'pour'))).toBe(1);
+    expect(await a.standing()).toBe('Complete, 1 failed item outstanding');
+    expect(await pass(await a.reinspect())).toBe(0);
   });
 });

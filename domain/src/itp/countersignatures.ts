@@ -3,10 +3,13 @@ import {
   canonicalJson,
   derivedId,
   field,
+  type Field,
   type SiteRecord,
+  type Sparse,
   type ValuesOf,
 } from '../records';
 import type { Stage } from './checklist';
+import { filledDetailsField, type FilledDetail } from './lotDetails';
 import { isRecorded, type ItemResult } from './results';
 
 export const countersignatureFields = {
@@ -22,15 +25,21 @@ export const countersignatureFields = {
   /** In place of a signature. */
   certificateId: field.file('Certificate', 'pdf', 'photo').optional(),
   /** The `resultsFingerprint` of what they were shown. */
-  covers: field.key('Results fingerprint').optional(),
+  covers: field.key('Results fingerprint').optional().bookkeeping(),
+  /** The lot details that they were shown or, if none are given, that the ITP had when this arrived. */
+  details: filledDetailsField.sparse().bookkeeping(),
 };
 
-export type Countersignature = ValuesOf<typeof countersignatureFields>;
+export type Countersignature = Sparse<ValuesOf<typeof countersignatureFields>>;
 
-export const countersignatureList = field.list(
-  field.group('Countersignatures', countersignatureFields),
-  { max: 20 },
+const countersignatureField: Field<Countersignature> = field.group(
+  'Countersignatures',
+  countersignatureFields,
 );
+
+export const countersignatureList = field.list(countersignatureField, {
+  max: 20,
+});
 
 /** They add up, even under a signature that had not seen one. One person's newer replaces their older. */
 export const countersignaturesField = countersignatureList
@@ -84,6 +93,23 @@ export interface Countersigned extends Pick<
   results: ItemResult[];
   countersignatures: Countersignature[];
   clearedCountersignatures: Countersignature[];
+}
+
+/** Fixes each countersignature's lot details when it first arrives. Sending it again does not change them. */
+export function withDetailsShown(
+  countersignatures: readonly Countersignature[],
+  before: Countersigned | undefined,
+  current: FilledDetail[],
+): Countersignature[] {
+  const held = [
+    ...(before?.countersignatures ?? []),
+    ...(before?.clearedCountersignatures ?? []),
+  ];
+  return countersignatures.map(({ details: sent, ...one }) => {
+    const first = held.find(({ id }) => id === one.id);
+    const details = first ? first.details : (sent ?? current);
+    return details?.[0] ? { ...one, details } : one;
+  });
 }
 
 /** Leaves standing only the countersignatures given for these very results, and sets the rest aside. */

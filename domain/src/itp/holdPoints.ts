@@ -3,6 +3,7 @@ import type { Stage } from './checklist';
 import { itpType, type Itp } from './itp';
 import { readFamily } from './readLot';
 import { stageInTheWay } from './signing';
+import { asksAsMuch } from './wording';
 
 /** An unsigned stage that keeps another from being signed, and the ITP that it is in. */
 export interface StageInTheWay {
@@ -13,7 +14,7 @@ export interface StageInTheWay {
 
 /**
  * For each stage of a re-inspection, by its id, what stands in its way in the ITPs that it follows from.
- * Their hold points bind it until they are signed there, or with all their items in another ITP of the lot.
+ * Their hold points bind it until they are signed there, or with all their items and countersigners in another ITP of the lot.
  */
 export async function readEarlierHolds(
   reader: RecordReader,
@@ -31,12 +32,8 @@ export async function readEarlierHolds(
       ),
     );
   }
-  const signedWhole = ({ id, items }: Stage) =>
-    signed.some(
-      one =>
-        one.id === id &&
-        items.every(item => one.items.some(its => its.id === item.id)),
-    );
+  const signedWhole = (stage: Stage) =>
+    signed.some(one => one.id === stage.id && asksAsMuch(one, stage));
   const holds: Record<string, StageInTheWay> = {};
   let earlier = itps.get(itp.previousItpId);
   for (; earlier; earlier = itps.get(earlier.previousItpId)) {

@@ -11,8 +11,12 @@ import { stagesField } from './checklist';
 import { settleCountersignatures } from './countersignatures';
 import { itpType, type Itp } from './itp';
 import { fillDetails } from './lotDetails';
-import { carryResults } from './setAside';
-import { blankStageResult, itpStageResultType } from './stageResult';
+import { carryResults, withStrandedFails, type Carried } from './setAside';
+import {
+  blankStageResult,
+  itpStageResultType,
+  type ItpStageResult,
+} from './stageResult';
 import {
   itpSummaryId,
   itpSummaryType,
@@ -49,15 +53,19 @@ export function whyNotMove(line: ItpSummary): string | null {
     : null;
 }
 
-async function moveResults(
+/** A move must not do away with a Fail. */
+const whyFailStays = ({ failsLeft: [item] }: Carried): string | null =>
+  item
+    ? `“${item.text}” has failed, and the newer version lacks it. The ITP keeps its version while that item is a Fail.`
+    : null;
+
+function moveResults(
   itp: Itp,
   line: ItpSummary,
   to: Wording,
-  { reader, put, actor, at }: RuleContext<ItpMove>,
+  recorded: ItpStageResult[],
+  { put, actor, at }: RuleContext<ItpMove>,
 ) {
-  const recorded = await reader.list(itpStageResultType, {
-    by: { itpId: itp.id },
-  });
   const { kept, setAside } = carryResults(itp, to.stages, recorded);
   const records = new Map(recorded.map(one => [one.stageId, one]));
   for (const stageId of new Set([...records.keys(), ...kept.keys()])) {
@@ -82,7 +90,12 @@ async function moveResults(
     const before = line.stages.find(({ id }) => id === stage.id);
     const passes = new Map(stage.items.map(({ id }) => [id, {}]));
     return record
-      ? summariseStage(stage, record, before, passes)
+      ? summariseStage(
+          stage,
+          withStrandedFails(record, stage, to.templateVersion),
+          before,
+          passes,
+        )
       : unstartedStage(stage);
   });
   put(itpSummaryType, { ...line, name: to.name, ...withStatus(stages) });
@@ -104,7 +117,11 @@ export const itpMoveType = defineRecord(fields, {
     }
     const to = await wordingAsked(reader, { ...itp, ...asked });
     const [from, version] = [itp.templateVersion, to.templateVersion];
-    const obstacle = whyNotMove(line);
+    const recorded = await reader.list(itpStageResultType, {
+      by: { itpId: itp.id },
+    });
+    const obstacle =
+      whyNotMove(line) ?? whyFailStays(carryResults(itp, to.stages, recorded));
     if (obstacle && !receipt) {
       throw refuse.invalid(obstacle);
     }
@@ -113,7 +130,7 @@ export const itpMoveType = defineRecord(fields, {
       ...new Set([...itp.otherVersions, from, version]),
     ].filter(one => one !== (applied ? version : from));
     if (applied) {
-      await moveResults(itp, line, to, context);
+      moveResults(itp, line, to, recorded, context);
     } else if (obstacle && version > from) {
       lose({
         reason: 'moved_on',

@@ -1,6 +1,11 @@
 import { canonicalJson, Field, field, grouped } from '../records';
 import { stageItemsField, type ChecklistItem, type Stage } from './checklist';
-import { isRecorded, resultFields, type ItemResult } from './results';
+import {
+  isRecorded,
+  resultFields,
+  resultsByItem,
+  type ItemResult,
+} from './results';
 
 /** A result that was given for wording which the ITP no longer has. It counts for nothing, and is kept. */
 export interface SetAsideResult extends ItemResult {
@@ -25,11 +30,28 @@ const wordsOf = ({ id: _id, ...item }: ChecklistItem) => canonicalJson(item);
 export const sameItem = (a: ChecklistItem, b: ChecklistItem | undefined) =>
   !!b && wordsOf(a) === wordsOf(b);
 
+/** A stage's results, with the Fails that were made in another version on items that it lacks. They count until something clears them. */
+export function withStrandedFails<
+  R extends { results: ItemResult[]; setAside: SetAsideResult[] },
+>(record: R, stage: Stage, version: number): R {
+  const stranded = record.setAside.filter(
+    ({ outcome, itemId, templateVersion }) =>
+      outcome === 'fail' &&
+      // One that a signature displaced is counted through its conflict.
+      templateVersion !== version &&
+      !stage.items.some(({ id }) => id === itemId),
+  );
+  const each = resultsByItem(stranded).values();
+  return { ...record, results: [...record.results, ...each] };
+}
+
 export interface Carried {
   /** By the id of the stage that they are now in. */
   kept: Map<string, ItemResult[]>;
   /** By the id of the stage that they were in. */
   setAside: Map<string, SetAsideResult[]>;
+  /** Failed items that the other stages lack. */
+  failsLeft: ChecklistItem[];
 }
 
 const placesIn = (stages: readonly Stage[]) =>
@@ -59,7 +81,11 @@ export function carryResults(
     now.filter(one => !wasAt.has(addressOf(one))),
     one => one.words,
   );
-  const carried: Carried = { kept: new Map(), setAside: new Map() };
+  const carried: Carried = {
+    kept: new Map(),
+    setAside: new Map(),
+    failsLeft: [],
+  };
   const add = <T>(lists: Map<string, T[]>, stageId: string, one: T) =>
     lists.set(stageId, [...(lists.get(stageId) ?? []), one]);
 
@@ -86,6 +112,8 @@ export function carryResults(
       if (next && result.outcome === 'fail') {
         const { rows: _rows, ...failed } = result;
         add(carried.kept, stageId, { ...failed, reading: null });
+      } else if (result.outcome === 'fail') {
+        carried.failsLeft.push(old.item);
       }
     }
   }

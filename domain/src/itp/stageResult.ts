@@ -19,7 +19,9 @@ import {
   countersignaturesField,
   missingCountersigners,
   settleCountersignatures,
+  withDetailsShown,
 } from './countersignatures';
+import type { FailsKnown } from './failsKnown';
 import { readEarlierHolds } from './holdPoints';
 import { itpTitle, itpType, type Itp } from './itp';
 import { filledDetailsField, type FilledDetail } from './lotDetails';
@@ -27,7 +29,7 @@ import { fitToWording } from './otherWording';
 import { readFailsKnown, readFamily } from './readLot';
 import { restsOnRefusedCertificate } from './refusedCertificates';
 import { photosOf, resultsByItem, resultsField } from './results';
-import { setAsideField } from './setAside';
+import { setAsideField, withStrandedFails } from './setAside';
 import { checkResults, stageInTheWay, tallyResults } from './signing';
 import { signOffFields, witnessSignOff } from './signOff';
 import { stageResultId } from './stageResultId';
@@ -39,6 +41,7 @@ import {
   withStatus,
 } from './summary';
 import { witnessField } from './witness';
+import { asksAsMuch, readWordings, stageWith, type Wording } from './wording';
 
 const fields = {
   projectId: field.project().serverSet(),
@@ -146,8 +149,9 @@ async function admitSignature(
   }
 }
 
-/** For each item that the change turns to Pass, the Fails in the lot's other ITPs that it knew of. */
+/** For each item that the change turns to Pass, the Fails in the lot's other ITPs that it knew of, and is fit to answer. */
 async function newPassesOf(
+  stage: Stage,
   { itpId, stageId, results }: ItpStageResult,
   { before, patch, reader }: RuleContext<ItpStageResult>,
 ) {
@@ -162,12 +166,26 @@ async function newPassesOf(
   const mayKnow = turned.some(one => !sameValue(claims.get(one.itemId), {}));
   const family = mayKnow ? await readFamily(reader, itpId) : [];
   const known = await readFailsKnown(reader, family.length > 1 ? family : []);
-  return new Map(
-    turned.map(({ itemId }) => [
-      itemId,
-      known({ stageId, itemId }, claims.get(itemId)),
-    ]),
-  );
+  const wordings = new Map<string, Wording[]>();
+  const passes = new Map<string, FailsKnown>();
+  for (const { itemId } of turned) {
+    const item = { stageId, itemId };
+    const answered: Record<string, number> = {};
+    for (const [id, times] of Object.entries(known(item, claims.get(itemId)))) {
+      const other = wordings.has(id)
+        ? undefined
+        : await reader.get(itpType, id);
+      if (other) {
+        wordings.set(id, await readWordings(reader, other));
+      }
+      const failedIn = stageWith(wordings.get(id) ?? [], item);
+      if (!failedIn || asksAsMuch(stage, failedIn)) {
+        answered[id] = times;
+      }
+    }
+    passes.set(itemId, answered);
+  }
+  return passes;
 }
 
 async function updateSummary(
@@ -181,11 +199,16 @@ async function updateSummary(
   if (!line) {
     return;
   }
-  const newPasses = await newPassesOf(recorded, context);
+  const newPasses = await newPassesOf(stage, recorded, context);
   const were = new Map(line.stages.map(one => [one.id, one]));
   const stages = itp.stages.map(one =>
     one === stage
-      ? summariseStage(stage, recorded, were.get(one.id), newPasses)
+      ? summariseStage(
+          stage,
+          withStrandedFails(recorded, stage, itp.templateVersion),
+          were.get(one.id),
+          newPasses,
+        )
       : (were.get(one.id) ?? unstartedStage(one)),
   );
   const next = { ...line, ...withStatus(stages) };
@@ -221,15 +244,22 @@ export const itpStageResultType = defineRecord(fields, {
     }
     const { itp, stage, record } = fitted;
     checkResults(stage.items, record.results, record.locked);
+    const details =
+      record.locked && context.patch.details ? record.details : itp.details;
+    const countersignatures = withDetailsShown(
+      record.countersignatures,
+      context.before,
+      details,
+    );
     const next = await witnessSignOff(
       {
-        ...settleCountersignatures(record, context.before),
+        ...settleCountersignatures(
+          { ...record, countersignatures },
+          context.before,
+        ),
         projectId: itp.projectId,
         stageTitle: stage.title,
-        details:
-          record.locked && !context.patch.details
-            ? itp.details
-            : record.details,
+        details: record.locked ? details : record.details,
       },
       context,
     );

@@ -1,7 +1,8 @@
 import { refuse } from '../errors';
 import { sameValue, type RecordReader } from '../records';
 import type { Stage } from './checklist';
-import { isPartOf } from './reinspection';
+import { isPartOf, onlyItems, type ItemAddress } from './reinspection';
+import { sameItem } from './setAside';
 import {
   itpTemplateType,
   itpTemplateVersionType,
@@ -67,21 +68,52 @@ export async function wordingAsked(
   return wordingOf(kept);
 }
 
-/** A re-inspection's wording, if its stages are all or part of the earlier ITP's, as that is or as it was before a move. */
+type Followed = Wording & { templateId: string; otherVersions: number[] };
+
+/** An ITP's own wording, then that of each version in which work on it may have been recorded. */
+export async function readWordings(
+  reader: RecordReader,
+  itp: Followed,
+): Promise<Wording[]> {
+  const { templateId, templateVersion, otherVersions } = itp;
+  const wordings: Wording[] = [itp];
+  for (const version of otherVersions[0]
+    ? [templateVersion, ...otherVersions]
+    : []) {
+    const kept = await readVersion(reader, templateId, version);
+    wordings.push(...(kept ? [wordingOf(kept)] : []));
+  }
+  return wordings;
+}
+
+/** An item's stage, cut down to that item, in the first of these wordings that has it. */
+export const stageWith = (
+  wordings: readonly Wording[],
+  item: ItemAddress,
+): Stage | undefined =>
+  wordings.flatMap(({ stages }) => onlyItems(stages, [item]))[0];
+
+/** Whether signing `stage` can stand for `other`: it has each of its items, word for word, and its countersigners. */
+export const asksAsMuch = (stage: Stage, other: Stage): boolean =>
+  other.countersigners.every(party => stage.countersigners.includes(party)) &&
+  other.items.every(item =>
+    sameItem(
+      item,
+      stage.items.find(({ id }) => id === item.id),
+    ),
+  );
+
+/** A re-inspection's wording, if its stages are all or part of one of the earlier ITP's. */
 export async function wordingRepeated(
   reader: RecordReader,
   { templateId, stages }: Asked,
-  previous: Wording & { templateId: string; otherVersions: number[] },
+  previous: Followed,
 ): Promise<Wording | undefined> {
-  const candidates = previous.templateId === templateId ? [previous] : [];
-  const others: Wording[] = [];
-  for (const version of candidates.flatMap(one => one.otherVersions)) {
-    const kept = await readVersion(reader, templateId, version);
-    others.push(...(kept ? [wordingOf(kept)] : []));
-  }
-  const whole = [...candidates, ...others].find(one =>
-    isPartOf(stages, one.stages),
-  );
+  const candidates =
+    previous.templateId === templateId
+      ? await readWordings(reader, previous)
+      : [];
+  const whole = candidates.find(one => isPartOf(stages, one.stages));
   return (
     whole && {
       ...planOf(whole),

@@ -183,10 +183,10 @@ export class ValueWording {
   ): Promise<DescribedValues> {
     const parts = [this.ofWithdrawals(patch)];
     for (const [name, declared] of Object.entries(fields)) {
-      const { label, shape, many, setBy, secret } = declared.is;
+      const { label, shape, many, setBy, secret, bookkeeping } = declared.is;
       const value = patch[name];
       const isKey = shape.kind === 'data' && /^id$|Id$/.test(name);
-      const unspoken = isKey || secret || setBy === 'server';
+      const unspoken = isKey || secret || bookkeeping || setBy === 'server';
       const blank = cleared && !many ? value === undefined : isBlank(value);
       if (blank || value === false || unspoken) {
         continue;

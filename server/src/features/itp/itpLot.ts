@@ -7,6 +7,7 @@ import {
   NOTHING_OUTSTANDING,
   readFamily,
   readUnseenFails,
+  readWordings,
   refuse,
   type ItpSummary,
   type RecordReader,
@@ -26,6 +27,7 @@ async function readInspection(reader: RecordReader, line: ItpSummary) {
   return {
     itp,
     line,
+    wordings: await readWordings(reader, itp),
     stages: itp.stages.map((stage, index) => ({
       stage,
       number: index + 1,

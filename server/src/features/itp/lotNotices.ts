@@ -14,10 +14,14 @@ function earlierReleases({ earlierStages }: StageContext): MaybeBlock {
       one.unseenFails > 0 && [
         `the server holds ${counted(one.unseenFails, 'Fail')} on this earlier hold point that its signer did not see.`,
       ],
-      ...one.refusedCertificates.map(party => [
-        'the server could not open the certificate given for ',
+      ...one.certificatesLacking.map(({ party, refused, declaredMissing }) => [
+        `the server ${refused ? 'could not open' : 'had not received'} the certificate given for `,
         party,
-        '.',
+        declaredMissing ? '. An admin declared it missing.' : '.',
+      ]),
+      ...(one.versionHeld?.parties ?? []).map(party => [
+        `signed in another version, without the countersignature that version ${one.versionHeld?.version} asks for: `,
+        party,
       ]),
     ].map(said => said && [`Stage ${index + 1}, `, one.title, ': ', ...said]),
   );
@@ -75,17 +79,42 @@ const setAside = ({ failsSetAside }: StageContext) =>
     ]),
   );
 
-const versionNotices = (context: StageContext) =>
-  [signedInOtherVersion(context), setAside(context)].filter(Boolean);
+const changedSinceCountersigned = ({ detailsChanged }: StageContext) =>
+  serverNotice(
+    'hold',
+    'A lot detail changed after this stage was countersigned.',
+    detailsChanged.map(({ name, label, was, now }) => [
+      label,
+      ': ',
+      was || 'blank',
+      ' when countersigned by ',
+      name,
+      ', and ',
+      now || 'blank',
+      ' when signed.',
+    ]),
+  );
+
+const differences = (context: StageContext) =>
+  [
+    changedSinceCountersigned(context),
+    signedInOtherVersion(context),
+    setAside(context),
+  ].filter(Boolean);
+
+const followsDoubtfulRelease = ({ earlierStages }: StageContext) =>
+  earlierStages.some(
+    one => one.versionHeld?.parties[0] || one.certificatesLacking[0],
+  );
 
 /** What the server holds against the rest of a stage's lot. */
 export const lotNotices = (context: StageContext) => [
-  ...versionNotices(context),
+  ...differences(context),
   earlierReleases(context),
   stillOpen(context),
 ];
 
-/** A stage that passed does not show green while its lot has a Fail, or another version asks more. */
+/** A stage that passed does not show green while its lot has a Fail, another version asks more, or a countersignature is in doubt. */
 export function withLotInView(badge: Pill, context: StageContext): Pill {
   const { length } = context.openOnLot.failures;
   if (badge.tone !== 'pass') {
@@ -95,5 +124,7 @@ export function withLotInView(badge: Pill, context: StageContext): Pill {
     const pill = `Signed; the lot has ${counted(length, 'failed item')}`;
     return { pill, tone: 'hold' };
   }
-  return versionNotices(context).length > 0 ? WITH_DIFFERENCES : badge;
+  return differences(context).length > 0 || followsDoubtfulRelease(context)
+    ? WITH_DIFFERENCES
+    : badge;
 }

@@ -1,9 +1,12 @@
 import {
   fileType,
   itpStageResultType,
+  missingPhotosType,
   readVersion,
+  stageWith,
   tallyResults,
   wordingOf,
+  type Itp,
   type ItpStageResult,
   type RecordReader,
 } from '@site-records/domain';
@@ -13,20 +16,38 @@ import {
   readUnseenFails,
   signersOwnWork,
 } from '../../sealing/documents/heldAgainst';
+import { detailsChanged } from './detailsChanged';
 import { readLot, type Inspection, type Lot } from './itpLot';
 import { failsSetAside, readVersionHeld } from './otherVersions';
 
+/** The certificates on a signed stage that the server does not hold, and why. */
+async function certificatesLacking(
+  { id: recordId, countersignatures }: ItpStageResult,
+  reader: RecordReader,
+) {
+  const lacking = [];
+  for (const { party, certificateId: id } of countersignatures) {
+    const file = id ? await reader.get(fileType, id) : undefined;
+    if (id && (file?.refused || !file?.uploaded)) {
+      const declared = await reader.list(missingPhotosType, {
+        by: { recordId },
+      });
+      lacking.push({
+        party,
+        refused: !!file?.refused,
+        declaredMissing: declared.some(one => one.fileIds.includes(id)),
+      });
+    }
+  }
+  return lacking;
+}
+
 async function earlierStage(
+  itp: Itp,
   { stage, result }: Inspection['stages'][number],
   reader: RecordReader,
 ) {
   const done = result?.locked ? result : undefined;
-  const refusedCertificates = [];
-  for (const { party, certificateId } of done?.countersignatures ?? []) {
-    if (certificateId && (await reader.get(fileType, certificateId))?.refused) {
-      refusedCertificates.push(party);
-    }
-  }
   return {
     title: stage.title,
     holdPoint: stage.holdPoint,
@@ -36,7 +57,8 @@ async function earlierStage(
       done && stage.holdPoint
         ? (await readUnseenFails(reader, done)).length
         : 0,
-    refusedCertificates,
+    certificatesLacking: done ? await certificatesLacking(done, reader) : [],
+    versionHeld: done ? await readVersionHeld(reader, itp, stage, done) : null,
   };
 }
 
@@ -48,9 +70,10 @@ function openOnLot({ family, lotFailures }: Lot, signed: ItpStageResult) {
     const fail = fails.find(
       one => !one.clearedBy && !isOwn(one.itpId, stageId),
     );
-    const { itp } = family.find(one => one.itp.id === fail?.itpId) ?? {};
-    const stage = itp?.stages.find(({ id }) => id === stageId);
-    const item = stage?.items.find(({ id }) => id === itemId);
+    const { itp, wordings = [] } =
+      family.find(one => one.itp.id === fail?.itpId) ?? {};
+    const stage = stageWith(wordings, { stageId, itemId });
+    const item = stage?.items[0];
     return itp && stage && item
       ? [
           {
@@ -83,7 +106,7 @@ export async function stageContext(
     throw new Error(`The ITP of stage ${signed.id} has no such stage.`);
   }
   const earlierStages = await Promise.all(
-    stages.slice(0, index).map(one => earlierStage(one, reader)),
+    stages.slice(0, index).map(one => earlierStage(itp, one, reader)),
   );
   const defects = (await readDefectsOn(reader, { sourceItpId: itp.id })).filter(
     one => one.sourceStageId === stage.id,
@@ -115,6 +138,7 @@ export async function stageContext(
     stageCount: itp.stages.length,
     earlierStages,
     ...(await readHeldAgainst(reader, itpStageResultType, signed, defects)),
+    detailsChanged: detailsChanged(signed),
     openOnLot: openOnLot(lot, signed),
     versionHeld: await readVersionHeld(reader, itp, stage, signed),
     failsSetAside: failsSetAside(lot.first),

@@ -16,6 +16,7 @@ import {
   spacedHash,
   standingText,
   type Failure,
+  stageWith,
   type ItemAddress,
   type SignOff,
 } from '@site-records/domain';
@@ -144,7 +145,9 @@ function itemIn({ inspections }: Lot, { stageId, itemId }: ItemAddress) {
       ];
     }
   }
-  return [[], [itemId]];
+  const wordings = inspections.flatMap(one => one.wordings);
+  const [item] = stageWith(wordings, { stageId, itemId })?.items ?? [];
+  return [[], [strong(item?.text ?? itemId)]];
 }
 
 /** Each item once, however often it failed. */

@@ -127,6 +127,79 @@ describe('a certificate', () => {
     expect(words).toMatch(/Sample three.*Sample four/s);
   });
 
+  test('that comes late is stated without the fingerprint of its results', async () => {
+    const countersignatures = [{ ...(await certified('one')), covers: 'abc' }];
+    const { words } = await sealed({}, () =>
+      colleague.push(job.stageItem('a', { countersignatures })),
+    );
+    expect(words).toContain('Sample one');
+    expect(words).not.toContain('Results fingerprint');
+  });
+
+  test('that has not come, or is declared missing, is stated in the later stages', async () => {
+    const { projectId } = job;
+    const certificateId = randomUUID();
+    await admin.announce(projectId, 'photo', await photoBytes(), certificateId);
+    const countersignatures = [await certified('one', certificateId)];
+    const recordId = await job.sign('a', { countersignatures });
+    const said =
+      'Stage 1, Pour 1: the server had not received the certificate given for Engineer one.';
+    const next = await sealedOf(admin, await job.sign('b'));
+    expect(next.words).toContain(`${said}\n`);
+    expect(next.words).not.toContain('no failed items');
+    await admin.create('missingPhotos', {
+      projectId,
+      recordId,
+      fileIds: [certificateId],
+      reason: 'The phone was stolen',
+    });
+    const { words } = await sealedOf(admin, await job.sign('c'));
+    expect(words).toContain(`${said} An admin declared it missing.`);
+  });
+
+  describe('on a lot with details', () => {
+    const setMix = value =>
+      admin.update('itp', job.itpId, { details: [{ id: 'mix', value }] });
+    const mix = value => [{ id: 'mix', label: 'Mix', value }];
+    const countersign = async more => {
+      const one = { ...(await certified('one')), ...more };
+      await admin.push(
+        job.stageItem('a', { ...passedWith(), countersignatures: [one] }),
+      );
+      return one;
+    };
+    const CHANGED =
+      'Mix: N40 when countersigned by Sample one, and N25 when signed.';
+    beforeEach(async () => {
+      const details = [{ id: 'mix', label: 'Mix' }];
+      await admin.update('itpTemplate', job.templateId, { details });
+      await admin.create('itpMove', { itpId: job.itpId });
+      await setMix('N40');
+    });
+
+    test('does not vouch for one that changed after it, whatever the signer sends', async () => {
+      const one = await countersign();
+      await setMix('N25');
+      const { words } = await sealed({
+        countersignatures: [{ ...one, details: mix('N25') }],
+      });
+      expect(words).toContain(CHANGED);
+      expect(words).not.toContain('no failed items');
+    });
+
+    test('does not vouch for a change that its device had not seen', async () => {
+      await setMix('N25');
+      const one = await countersign({ details: mix('N40') });
+      const { words } = await sealed({ countersignatures: [one] });
+      expect(words).toContain(CHANGED);
+    });
+
+    test('adds no notice where they stayed the same', async () => {
+      const countersignatures = [await countersign()];
+      expect((await sealed({ countersignatures })).notices).toEqual([]);
+    });
+  });
+
   test('that is a photo, and never comes, leaves the stage with proof missing', async () => {
     const { projectId } = job;
     const certificateId = randomUUID();
@@ -167,14 +240,30 @@ describe('an ITP that has moved to another version', () => {
     expect(words).not.toContain('no failed items');
   });
 
-  test('states a Fail on an item that the move took away', async () => {
-    await colleague.push(
-      job.stageItem('b', { results: [{ itemId: '1', outcome: 'fail' }] }),
-    );
+  test('states a Fail that arrives for an item that the move took away', async () => {
     await moveTo([first, third]);
+    await colleague.push(
+      job.stageItem('b', {
+        templateVersion: 1,
+        results: [{ itemId: '1', outcome: 'fail' }],
+      }),
+    );
     const { words } = await sealed();
     expect(words).toContain('Fail in version 1, Pour 2: Formwork is clean');
     expect(words).not.toContain('no failed items');
+  });
+
+  test('says in each later stage that a hold was signed without its engineer', async () => {
+    const held = { ...first, holdPoint: true, countersigners: ['Engineer'] };
+    await moveTo([held, second, third]);
+    await job.sign('a', { templateVersion: 1 });
+    for (const stageId of ['b', 'c']) {
+      const { words } = await sealedOf(admin, await job.sign(stageId));
+      expect(words).toContain(
+        'Stage 1, Pour 1: signed in another version, without the countersignature that version 2 asks for: Engineer',
+      );
+      expect(words).not.toContain('no failed items');
+    }
   });
 
   test('gains no notice where all was done in the new one', async () => {

@@ -100,6 +100,7 @@ export async function countersign(
   const drawn = 'png' in proof;
   const countersignature = {
     ...who,
+    ...(stage.itp.details?.[0] && { details: stage.itp.details }),
     id: newId(),
     signedAt: platform.now().toISOString(),
     signatureImageId: drawn

@@ -2,6 +2,7 @@ import {
   itpTemplateType,
   itpType,
   onlyItems,
+  readWordings,
   refuse,
   type ItemAddress,
   type Itp,
@@ -48,9 +49,20 @@ export async function readLikelyTemplate(
   return { none: offered.length === 0, likelyId: likely?.id ?? '' };
 }
 
+/** The failed items in the ITP's own wording or, once none of those is left, in the version that has them. */
+async function failedStages(
+  records: LocalRecords,
+  itp: Itp,
+  failed: readonly ItemAddress[],
+) {
+  const wordings = await readWordings(records, itp);
+  const parts = wordings.map(({ stages }) => onlyItems(stages, failed));
+  return parts.find(stages => stages.length > 0) ?? [];
+}
+
 /** Starts a new ITP that refers to this one, for the failed items given or else for all. Returns its id. */
-export const reinspect = (
-  { writer }: Device,
+export const reinspect = async (
+  { records, writer }: Device,
   itp: Itp,
   reason: string,
   failed?: readonly ItemAddress[],
@@ -62,5 +74,5 @@ export const reinspect = (
     previousItpId: itp.id,
     reinspectionReason: reason,
     reinspectionScope: failed ? 'failed' : 'all',
-    stages: failed ? onlyItems(itp.stages, failed) : itp.stages,
+    stages: failed ? await failedStages(records, itp, failed) : itp.stages,
   });
