@@ -75,6 +75,17 @@ test('an honest day and its addendum carry no notice, though the project changes
   expect((await sealed(await sign(await shownDay()))).notices).toEqual([]);
 });
 
+test('a line that is withdrawn between signing and sealing is marked as removed', async () => {
+  await device.sync.syncNow();
+  const day = await shownDay();
+  const id = await sign(day);
+  await admin.update('delay', day.entries[0].recordId, { withdrawn: true });
+  const { words } = await sealed(id);
+  expect(words).toMatch(/8:00 am to 10:00 am\nRemoved .* by Sample Admin/);
+  expect(words).toContain('It holds the removal of 1 signed line');
+  expect(words).not.toContain('no record');
+});
+
 test('a day with invented lines and totals, and without a real incident, is sealed as the server knows it', async () => {
   await reportIncident();
   const day = await shownDay();

@@ -59,11 +59,19 @@ async function otherAccount(line: DiaryLine, reader: RecordReader) {
   return name && name !== line.byName && quiet(`Account: ${name}`);
 }
 
+/** When, and by whom, each line that has left the day was removed, by its key. */
+const removalsOn = ({ addenda, timeZone }: SiteDay) =>
+  new Map(
+    addenda
+      .filter(({ change, at }) => change === 'removed' && at)
+      .map(one => [one.line.key, addendumDate(one, timeZone)]),
+  );
+
 /** The server's remark on each signed line that needs one. */
 async function marksOf(
   signoff: DiarySignoff,
   check: DayCheck,
-  { addenda, timeZone }: SiteDay,
+  removals: ReadonlyMap<string, string>,
   reader: RecordReader,
 ) {
   const marks = new Map<DiaryLine, Paragraph[]>();
@@ -73,15 +81,11 @@ async function marksOf(
   for (const line of check.differing) {
     marks.set(line, [warning('The server’s record differs: see below.')]);
   }
-  const gone = new Map(
-    addenda
-      .filter(({ change, at }) => change === 'removed' && at)
-      .map(one => [one.line.key, addendumDate(one, timeZone)]),
-  );
   for (const line of check.unrecorded) {
     marks.set(line, [
-      warning('The server holds no record for this line.'),
-      quiet(gone.get(line.key) ?? ''),
+      warning(
+        removals.get(line.key) ?? 'The server holds no record for this line.',
+      ),
     ]);
   }
   return marks;
@@ -107,9 +111,12 @@ function differences(
   signoff: DiarySignoff,
   check: DayCheck,
   printed: ReadonlySet<DiaryLine>,
+  removals: ReadonlyMap<string, string>,
   apart: readonly Paragraph[],
 ) {
-  const unrecorded = check.unrecorded.filter(line => printed.has(line)).length;
+  const lacking = check.unrecorded.filter(line => printed.has(line));
+  const removed = lacking.filter(line => removals.has(line.key)).length;
+  const unrecorded = lacking.length - removed;
   const totalsDiffer =
     signoff.follows.length === 0 &&
     (signoff.workforce !== check.workforce ||
@@ -120,6 +127,8 @@ function differences(
     [
       unrecorded > 0 &&
         `It holds no record for ${counted(unrecorded, 'signed line')}, marked below.`,
+      removed > 0 &&
+        `It holds the removal of ${counted(removed, 'signed line')}, marked below.`,
       check.unseen.length > 0 &&
         `It holds ${counted(check.unseen.length, 'line')} that the signer did not see, listed before the signature.`,
       totalsDiffer && 'The totals are the server’s, from its own records.',
@@ -156,7 +165,8 @@ export const sealableDay: Sealable<DiarySignoff> = {
     const day = await readDay(date, source);
     const check = await checkSignedDay(signoff, day, reader);
     const { timeZone } = day;
-    const marks = await marksOf(signoff, check, day, reader);
+    const removals = removalsOn(day);
+    const marks = await marksOf(signoff, check, removals, reader);
     const page = { date, timeZone, marks };
 
     const others = day.signoffs.filter(one => one.id !== id).sort(byReceipt);
@@ -170,7 +180,7 @@ export const sealableDay: Sealable<DiarySignoff> = {
       isAddendum ? addenda.map(({ line }) => line) : linesOf(signoff),
     );
     const notices = [
-      differences(signoff, check, printed, apart),
+      differences(signoff, check, printed, removals, apart),
       keptApartNotice(check.keptApart),
     ];
     const where = siteFact(project.siteAddress, page);
