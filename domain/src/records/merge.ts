@@ -7,6 +7,8 @@ export interface Stamp {
   device: string;
   /** For a resent change, its seq on the server that was lost. */
   first?: number;
+  /** And the device that sent it there. */
+  firstDevice?: string;
   /** Another device that gave the same value, which this one had not seen. */
   also?: Omit<Stamp, 'also'>;
 }
@@ -39,7 +41,7 @@ export interface Clash {
 }
 
 /** Stands in for `baseSeq` where a change was made before a restore, when the server counted differently. */
-export interface ResentOrigin extends Pick<Stamp, 'first'> {
+export interface ResentOrigin extends Pick<Stamp, 'first' | 'firstDevice'> {
   saw(stamp: Stamp): boolean;
   cameBefore(stamp: Stamp): boolean;
 }
@@ -65,6 +67,13 @@ export interface Slot<V> {
   holds?(value: V): boolean;
 }
 
+/** Resent changes compare as they first did, whichever copy of a phone brings them back. */
+const isSameDevice = (stamp: Stamp, own: Stamp) =>
+  stamp.by === own.by &&
+  (own.firstDevice
+    ? own.firstDevice === (stamp.firstDevice ?? stamp.device)
+    : own.device === stamp.device);
+
 /** The working state of merging one change into one record. */
 export class Merge {
   readonly stamps: Stamps;
@@ -87,7 +96,7 @@ export class Merge {
     const { stamp: own, baseSeq, resent, onSeen } = this.origin;
     for (const stamp of [last ?? [], last?.also ?? []].flat()) {
       const seen =
-        (stamp.device === own.device && stamp.by === own.by) ||
+        isSameDevice(stamp, own) ||
         (resent ? resent.saw(stamp) : stamp.seq <= (baseSeq ?? 0));
       if (!seen) {
         return stamp;

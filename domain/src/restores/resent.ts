@@ -9,6 +9,8 @@ export interface ChangeReceipt {
   seq: number;
   /** The server's time. */
   at: string;
+  /** The device that sent it. A copy of that phone may be the one to resend it. */
+  device?: string;
   /** The seqs of the values that it met and had seen, and so may replace with no conflict. */
   seen?: number[];
   /** The last change before it on each record that it wrote. */

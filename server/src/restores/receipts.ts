@@ -74,7 +74,7 @@ export class ReceiptWriter {
   async issue(
     change: Change,
     applied: AppliedChange,
-    at: string,
+    sent: Pick<ChangeReceipt, 'at' | 'device'>,
     seen: readonly Stamp[],
   ): Promise<ChangeReceipt> {
     const { installation, memberId, tx } = this;
@@ -86,7 +86,7 @@ export class ReceiptWriter {
     const own = applied.writes.find(w => w.record.id === change.recordId);
     const number = own?.type.issuedNumber?.(own.record);
     const receipt: ChangeReceipt = {
-      at,
+      ...sent,
       seq: tx.firstSeq,
       ...(after.length > 0 && { after }),
       ...(seen.length > 0 && { seen: [...new Set(seen.map(firstSeqOf))] }),

@@ -84,6 +84,7 @@ function originOf(
     first === undefined && seq > (latest.lastSeq ?? 0);
   return {
     first: receipt.seq,
+    firstDevice: receipt.device,
     saw: stamp => !isNewWork(stamp) && seen.has(firstSeqOf(stamp)),
     cameBefore: stamp => isNewWork(stamp) || firstSeqOf(stamp) > receipt.seq,
   };

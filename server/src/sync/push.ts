@@ -139,7 +139,12 @@ export async function applyInOrder(
         ? resultOf(id, applied)
         : {
             ...resultOf(id, applied.lost),
-            receipt: await receipts?.issue(change, applied, receivedAt, seen),
+            receipt: await receipts?.issue(
+              change,
+              applied,
+              { at: receivedAt, device: sender.device.id },
+              seen,
+            ),
           };
     if (result.status === WAITING) {
       held.add(recordId);

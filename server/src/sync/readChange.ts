@@ -38,6 +38,7 @@ const resent = objectOf(['epoch'], {
       maxItems: LIMITS.pushItems,
       items: objectOf(['id', 'by'], { id: uuid, by: uuid }),
     },
+    device: key,
     afterSigning: { type: 'boolean' },
     afterStep: instant,
     number: count,

@@ -72,6 +72,7 @@ export function mergeEdit(edit: Edit, onto: SiteRecord | undefined) {
         device: server?.deviceId ?? '',
         ...(server?.resent?.first !== undefined && {
           first: server.resent.first,
+          firstDevice: server.resent.firstDevice,
         }),
       },
       baseSeq: change.baseSeq ?? null,
