@@ -28,6 +28,15 @@ test.each([
   },
 );
 
+test.each([537, 583])(
+  'after storm %i, with copied phones, a restored server ends with the same conflicts',
+  async seed => {
+    const { violations, counts } = await simulate(server, seed);
+    expect(violations).toEqual([]);
+    expect(counts).toMatchObject({ replay: 1, copiedPhone: 2 });
+  },
+);
+
 test('the storms met every fault and every kind of conflict', () => {
   expect([...met]).toEqual(
     expect.arrayContaining([

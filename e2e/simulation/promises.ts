@@ -152,6 +152,17 @@ async function toldOf(world, records) {
   return told;
 }
 
+/**
+ * Ann gives X, Bob replaces it with Y, and Ann replaces that with Z. After a restore, her Z may arrive before his Y.
+ * It then replaces her own X, which the record's history must show.
+ */
+const replacedByAuthor = (world, record, by, value, path) =>
+  world.counts.restore &&
+  record?.edits?.some(
+    edit =>
+      edit.by === by && edit.was === value && (!path || edit.path === path),
+  );
+
 /** Every change that a device saved stands, was replaced by someone who saw it, or is shown to its author. */
 function nothingLost(world, records, told) {
   // A record's history keeps what was overwritten, but tells nobody.
@@ -173,7 +184,10 @@ function nothingLost(world, records, told) {
     const shown = world.saved.some(
       one => one.value === value && shownAsLost(one),
     );
-    if (!standing.includes(value) && !replaced.has(value) && !shown) {
+    const superseded =
+      replaced.has(value) ||
+      records.some(({ data }) => replacedByAuthor(world, data, by, value));
+    if (!standing.includes(value) && !superseded && !shown) {
       const traces = records.filter(one => JSON.stringify(one).includes(value));
       world.violate(
         1,
@@ -214,6 +228,13 @@ function outcomesKept(world, records, told) {
     const kept =
       stage?.results.some(isIt) ||
       others.some(one => one.saw === outcome) ||
+      replacedByAuthor(
+        world,
+        stage,
+        by,
+        outcome,
+        `results/${itemId}/outcome`,
+      ) ||
       told.get(by).unsent.some(row => row.recordId === id) ||
       (flagged && (outcome !== 'fail' || stage?.locked));
     if (!kept) {

@@ -147,8 +147,13 @@ function isInSignature(
   type: RecordType,
   { ledTo }: Resent,
   record?: SiteRecord,
+  receipt?: ChangeReceipt,
 ) {
   if (!ledTo || !record || !type.isLocked?.(record)) {
+    return false;
+  }
+  // One that came after the signature, and changed nothing, still keeps its turn.
+  if (receipt?.mac && receipt.at > ledTo) {
     return false;
   }
   const { firstReceivedAt, receivedAt } = asBag(record);
@@ -210,7 +215,7 @@ export async function applyResent(
   const baseSeq = change.baseSeq ?? 0;
   const receipt = trustedReceipt(push, change, actor.memberId);
   const record = await tx.get(type, change.recordId);
-  const inSignature = isInSignature(type, resent, record);
+  const inSignature = isInSignature(type, resent, record, receipt);
   if (receipt && window.patient && !inSignature) {
     await waitForTurn(push, type, change, record, receipt);
   }
