@@ -1,4 +1,4 @@
-// Makes the iOS and Android release bundles and compiles them for Hermes. It needs neither SDK. Name a platform to make only that.
+// Makes the iOS and Android release bundles and compiles them for Hermes. It needs neither SDK.
 import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -17,8 +17,7 @@ const WEB_ONLY =
 const ANDROID_ONLY = /vision-camera-barcode-scanner/;
 
 const folder = await mkdtemp(join(tmpdir(), 'site-records-bundles-'));
-const asked = process.argv.slice(2);
-for (const platform of asked.length > 0 ? asked : ['ios', 'android']) {
+for (const platform of ['ios', 'android']) {
   const bundle = join(folder, `${platform}.js`);
   const bytecode = join(folder, `${platform}.hbc`);
   await runExpo([
