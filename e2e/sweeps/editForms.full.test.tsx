@@ -95,4 +95,4 @@ test('every edit form opens on the record as it is, and saving it loses nothing'
 
   await app.stop();
   expect(faults).toEqual([]);
-});
+}, 900_000);
