@@ -1,5 +1,7 @@
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { browserDevice } from './browser';
+import { eventually } from './eventually';
 
 export const samplePhoto = (name = 'orientation-6.jpg') =>
   join(__dirname, '../samples/photos', name);
@@ -44,11 +46,14 @@ export async function openPhone(server, options = {}) {
       const control = phone.role(role, name);
       await control.click({ trial: true });
       const { x, y, width, height } = await control.boundingBox();
+      // Either tap may load another page, so nothing is run in the page between them.
+      await page.evaluate(
+        "addEventListener('click', () => (globalThis.atOwnPace = true), { once: true, capture: true })",
+      );
       await page.mouse.click(x + width / 2, y + height / 2);
-      await phone.atOwnPace(async () => {
-        await page.waitForTimeout(gapMs);
-        await page.mouse.click(x + width / 2 + 3, y + height / 2 - 2);
-      });
+      await sleep(gapMs);
+      await page.mouse.click(x + width / 2 + 3, y + height / 2 - 2);
+      await eventually(() => page.evaluate('globalThis.atOwnPace = false'));
     },
 
     /** Runs taps as quickly as they really come, with no second added to each. */
