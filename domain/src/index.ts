@@ -22,3 +22,4 @@ export * from './sync';
 export * from './team';
 export * from './templates';
 export * from './time';
+export * from './today';

@@ -39,6 +39,7 @@ export async function startServer(
   const mail = new MailQueue(
     db,
     ledger,
+    blobs,
     settings.mailDailyLimit,
     smtpSender(settings),
   );

@@ -5,6 +5,8 @@ import {
   type Actor,
   type RecordType,
   type SiteRecord,
+  type TodayLine,
+  type TodaySource,
 } from '@site-records/domain';
 import { createContext, useContext, type ComponentType } from 'react';
 import type { Glyph } from '../components/Icon';
@@ -63,6 +65,15 @@ export interface DiaryLook {
   foldsWith?: string;
 }
 
+/** How Today draws one kind of line. */
+export interface TodayLook {
+  source: TodaySource;
+  icon: Glyph;
+  tone: Tone;
+  /** Where a line leads, if not to its record's screen. */
+  to?(line: TodayLine): Destination;
+}
+
 /** What a feature adds to the app. Each exports one from its `index.ts`. */
 export interface Feature {
   screens: readonly ScreenEntry[];
@@ -73,6 +84,7 @@ export interface Feature {
   homeCards?: readonly ComponentType<{ projectId: string }>[];
   /** By the kind of diary entry. */
   diaryLooks?: Record<string, DiaryLook>;
+  today?: readonly TodayLook[];
   /** Starts work that goes on behind the screens. Returns a function that stops it. */
   watch?(device: Device): () => void;
   /** By table: the screen that shows a record. */

@@ -8,6 +8,7 @@ export const MAIL_STATUSES = {
 };
 
 const fields = {
+  projectId: field.project().optional(),
   to: field.email('To'),
   subject: field.text('Subject'),
   /** The record that it is about, whose screen shows how it went. */

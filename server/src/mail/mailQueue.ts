@@ -1,5 +1,7 @@
+import { buffer } from 'node:stream/consumers';
 import { mailType, nextId, type Mail } from '@site-records/domain';
 import { logFault } from '../logFault';
+import type { BlobStore } from '../storage/blobStore';
 import type { Database } from '../storage/database/schema';
 import type { Ledger, LedgerTransaction } from '../storage/ledger';
 import {
@@ -11,9 +13,28 @@ import {
   sentOutsideToday,
   type MailRow,
 } from './mailRows';
-import { isFinal, replyIn, type Message, type SendMail } from './smtp';
+import {
+  isFinal,
+  replyIn,
+  type Attachment,
+  type Message,
+  type SendMail,
+} from './smtp';
 
-export interface OutgoingMail extends Omit<Message, 'id'> {
+/** The most that a mail's files should add up to. Encoded, they stay under the 10 MB that mail servers commonly take. */
+export const MAIL_FILE_BYTES = 7_000_000;
+
+/** Text, or a stored file, which is read when the mail goes. */
+export type QueuedAttachment = Omit<Attachment, 'content'> &
+  ({ content: string } | { fileId: string });
+
+interface QueuedMessage extends Omit<Message, 'attachments'> {
+  attachments?: QueuedAttachment[];
+}
+
+export interface OutgoingMail extends Omit<QueuedMessage, 'id'> {
+  /** Only staff who reach this project see how it went. With null, all staff do. */
+  projectId: string | null;
   /** The record whose screen shows how it went. */
   aboutId: string;
   /** The member on whose behalf it goes. */
@@ -63,6 +84,7 @@ export class MailQueue {
   constructor(
     private readonly db: Database,
     private readonly ledger: Ledger,
+    private readonly blobs: BlobStore,
     private readonly dailyLimit: number,
     /** Undefined where the server has no mail. */
     readonly send: SendMail | undefined,
@@ -70,7 +92,7 @@ export class MailQueue {
 
   /** Queues a mail with the write that causes it. A `mail` record tells the sender how it goes. */
   async add(tx: LedgerTransaction, mail: OutgoingMail): Promise<void> {
-    const { to, subject, text, aboutId, senderId, toOutsider } = mail;
+    const { projectId, aboutId, senderId, toOutsider, ...message } = mail;
     const { companyId, trx } = tx;
     const [id, now] = [nextId(), fromNow(0)];
     const outcome = await this.admit(tx, toOutsider);
@@ -81,8 +103,9 @@ export class MailQueue {
       companyId,
       createdBy: senderId,
       createdAt: now,
-      to,
-      subject,
+      projectId,
+      to: message.to,
+      subject: message.subject,
       aboutId,
       settledAt: waits ? null : now,
     });
@@ -93,7 +116,7 @@ export class MailQueue {
         .values({
           id,
           companyId,
-          message: JSON.stringify({ id, to, subject, text } satisfies Message),
+          message: JSON.stringify({ ...message, id } satisfies QueuedMessage),
           toOutsider: Number(toOutsider),
           queuedAt: now,
           dueAt: now,
@@ -161,9 +184,22 @@ export class MailQueue {
     }
   }
 
+  private async withFiles({ companyId, message }: MailRow): Promise<Message> {
+    const { attachments = [], ...rest }: QueuedMessage = JSON.parse(message);
+    const filled = attachments.map(async one => ({
+      filename: one.filename,
+      contentType: one.contentType,
+      content:
+        'content' in one
+          ? one.content
+          : await buffer(await this.blobs.read({ companyId, id: one.fileId })),
+    }));
+    return { ...rest, attachments: await Promise.all(filled) };
+  }
+
   private async attempt(row: MailRow, signal: AbortSignal): Promise<Outcome> {
     try {
-      await this.send?.(JSON.parse(row.message), signal);
+      await this.send?.(await this.withFiles(row), signal);
       return { status: 'accepted', reason: '' };
     } catch (error) {
       return outcomeOf(error, row);

@@ -2,10 +2,17 @@ import { Socket } from 'node:net';
 import { createTransport } from 'nodemailer';
 import type { Settings } from '../settings';
 
+export interface Attachment {
+  filename: string;
+  contentType: string;
+  content: string | Buffer;
+}
+
 export interface Message {
   to: string;
   subject: string;
   text: string;
+  attachments?: Attachment[];
   /** The same at every try, so that a mailbox can tell a repeat. */
   id?: string;
 }
@@ -40,7 +47,7 @@ export function smtpSender(settings: Settings): SendMail | undefined {
     name: 'Site Records',
     address: mailFrom ?? `no-reply@${host}`,
   };
-  return ({ to, subject, text, id }, signal) =>
+  return ({ to, subject, text, attachments, id }, signal) =>
     new Promise((resolve, reject) => {
       const socket = new Socket({ signal }).on('error', reject);
       createTransport({ url, socket })
@@ -49,6 +56,7 @@ export function smtpSender(settings: Settings): SendMail | undefined {
           to: { name: '', address: to },
           subject,
           text,
+          attachments,
           messageId: id && `<${id}@${host}>`,
         })
         .then(() => resolve(), reject);

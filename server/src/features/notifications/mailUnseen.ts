@@ -57,6 +57,7 @@ export async function mailUnseenMessages(context: ServerContext) {
             ...(more > 0 ? [`And ${more} more`] : []),
             `\nOpen ${settings.publicUrl ?? 'Site Records'} to see more.`,
           ].join('\n'),
+          projectId: null,
           aboutId: company.id,
           senderId: memberId,
           toOutsider: member.status === 'invited',

@@ -34,6 +34,7 @@ export const mailInvitations =
             address: settings.publicUrl,
             email: member.email,
           }),
+          projectId: null,
           aboutId: member.id,
           senderId: member.createdBy,
           toOutsider: true,
