@@ -5,6 +5,7 @@ import {
   siteOffset,
 } from '@site-records/domain';
 import Lock from 'lucide-react-native/icons/lock';
+import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '../../hooks/useDevice';
 import { useFieldsForm } from '../../hooks/useFieldsForm';
@@ -25,6 +26,8 @@ interface Props {
   /** What signing does, such as "Once signed, this stage cannot be changed." */
   consequence: string;
   timeZone: string;
+  /** Whether signing also sends it. */
+  sends?: boolean;
   onSign(signature: Signature): Promise<unknown>;
   onClose(): void;
   /** What is being signed, above the name. */
@@ -36,6 +39,7 @@ function SignForm({
   title,
   consequence,
   timeZone,
+  sends,
   onSign,
   onClose,
   children,
@@ -63,8 +67,8 @@ function SignForm({
         <>
           {!!form.failure && <Notice tone="fail" text={form.failure} />}
           <Button
-            icon={Lock}
-            label="Sign and lock"
+            icon={sends ? Send : Lock}
+            label={sends ? 'Sign and send' : 'Sign and lock'}
             busy={form.busy}
             onPress={form.submit}
           />

@@ -1,15 +1,5 @@
-import {
-  counted,
-  dotted,
-  formatDay,
-  hoursText,
-  peopleText,
-  signsOfWork,
-  type SiteDay,
-} from '@site-records/domain';
+import { signsOfWork } from '@site-records/domain';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { SignSheet } from '../../../components/media/SignSheet';
-import { Notice } from '../../../components/Notice';
 import { WithdrawSheet } from '../../../components/records/WithdrawSheet';
 import type { SiteDayView } from '../hooks/useSiteDay';
 import { AddSheet } from './AddSheet';
@@ -17,26 +7,12 @@ import { DateSheet } from './DateSheet';
 import { DelaysSheet } from './DelaysSheet';
 import { CopySheet, CrewSheet, PlantSheet } from './ResourceSheets';
 import { ShareSheet } from './ShareSheet';
+import { SignDaySheet } from './SignDaySheet';
 import { NoteSheet, WeatherSheet, WorkforceSheet } from './WritingSheets';
-
-function whatIsSigned(day: SiteDay): string {
-  const { written, workforce, delayMinutes, entries, signoffs, addenda } = day;
-  if (signoffs.length > 0) {
-    return `${counted(addenda.length, 'change')} since the day was last signed`;
-  }
-  return dotted(
-    written?.status === 'no_work' && 'No work on site',
-    counted(entries.length, 'entry', 'entries'),
-    day.facts.find(({ kind }) => kind === 'weather')?.detail ??
-      'no weather entered',
-    workforce.total !== null && peopleText(workforce.total),
-    delayMinutes > 0 && `${hoursText(delayMinutes)} delay`,
-  );
-}
 
 /** Whichever sheet is open over the day. */
 export function DaySheets({ view }: { view: SiteDayView }) {
-  const { sheet, day, project } = view;
+  const { sheet, day } = view;
   const onClose = () => view.setSheet(null);
   if (sheet?.is === 'date') {
     return <DateSheet view={view} onClose={onClose} />;
@@ -93,20 +69,7 @@ export function DaySheets({ view }: { view: SiteDayView }) {
       );
     case 'share':
       return <ShareSheet {...props} today={view.today} />;
-    case 'sign': {
-      const { shown } = sheet;
-      const verb = shown.signoffs.length > 0 ? 'Sign addendum to' : 'Sign off';
-      return (
-        <SignSheet
-          title={`${verb} ${formatDay(shown.date, 'ddd D MMMM')}`}
-          consequence="This freezes the day as you see it. Anything later shows as a dated addendum."
-          timeZone={project.timeZone}
-          onSign={signature => view.sign(shown, signature)}
-          onClose={onClose}
-        >
-          <Notice text={whatIsSigned(shown)} />
-        </SignSheet>
-      );
-    }
+    case 'sign':
+      return <SignDaySheet view={view} shown={sheet.shown} onClose={onClose} />;
   }
 }

@@ -1,0 +1,48 @@
+import {
+  counted,
+  dotted,
+  formatDay,
+  hoursText,
+  peopleText,
+  type SiteDay,
+} from '@site-records/domain';
+import { SignSheet } from '../../../components/media/SignSheet';
+import { Notice } from '../../../components/Notice';
+import type { SiteDayView } from '../hooks/useSiteDay';
+
+function whatIsSigned(day: SiteDay): string {
+  const { written, workforce, delayMinutes, entries, signoffs, addenda } = day;
+  if (signoffs.length > 0) {
+    return `${counted(addenda.length, 'change')} since the day was last signed`;
+  }
+  return dotted(
+    written?.status === 'no_work' && 'No work on site',
+    counted(entries.length, 'entry', 'entries'),
+    day.facts.find(({ kind }) => kind === 'weather')?.detail ??
+      'no weather entered',
+    workforce.total !== null && peopleText(workforce.total),
+    delayMinutes > 0 && `${hoursText(delayMinutes)} delay`,
+  );
+}
+
+interface Props {
+  view: SiteDayView;
+  /** The day as it will be signed. */
+  shown: SiteDay;
+  onClose(): void;
+}
+
+export function SignDaySheet({ view, shown, onClose }: Props) {
+  const verb = shown.signoffs.length > 0 ? 'Sign addendum to' : 'Sign off';
+  return (
+    <SignSheet
+      title={`${verb} ${formatDay(shown.date, 'ddd D MMMM')}`}
+      consequence="This freezes the day as you see it. Anything later shows as a dated addendum."
+      timeZone={view.project.timeZone}
+      onSign={signature => view.sign(shown, signature)}
+      onClose={onClose}
+    >
+      <Notice text={whatIsSigned(shown)} />
+    </SignSheet>
+  );
+}
