@@ -99,6 +99,7 @@ export function nodePlatform(
     startArchive: needsAPerson,
     watchConnection: () => () => {},
     isInFront: () => true,
+    whileAwake: work => work(),
     installId: async () => 'headless',
     deviceLabel: () => 'Headless device',
     serverUrl: null,

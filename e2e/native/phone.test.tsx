@@ -20,6 +20,7 @@ import {
 } from 'react-native';
 import { renderApp } from '../../app/src/testing/renderApp';
 import { sampleJob, signatureBytes } from '../../server/src/testing/sampleJob';
+import { turnPicker } from './fakes/datePicker';
 import { hardware, newCachePath } from './fakes/hardware';
 import { setNativePhone } from './nativePhone';
 
@@ -147,18 +148,34 @@ test('a photo is still in its form after the system ends the app, and leaves no 
   );
 });
 
-test("a date is chosen with the system's picker", async () => {
-  await openJob(() => 'new-project');
-  hardware.date = new Date(2027, 2, 9, 23, 30);
-  await phone.tap(/^Start date/);
-  if (Platform.OS === 'ios') {
-    const picker = await waitFor(() =>
-      screen.UNSAFE_getByType('DateTimePicker'),
-    );
-    fireEvent(picker, 'valueChange', {}, hardware.date);
-    await phone.tap('Done');
+describe("the system's picker", () => {
+  async function pick(name, digits) {
+    hardware.picks = digits;
+    await phone.tap(name);
+    if (Platform.OS === 'ios') {
+      const picker = await waitFor(() =>
+        screen.UNSAFE_getByType('DateTimePicker'),
+      );
+      fireEvent(picker, 'valueChange', {}, turnPicker(picker.props));
+      await phone.tap('Done');
+    }
   }
-  expect(await phone.sees('9 Mar 2027')).toBeOnTheScreen();
+
+  test('gives the date that was chosen, and opens at it', async () => {
+    await openJob(() => 'new-project');
+    await pick(/^Start date/, '2027-03-09');
+    await phone.sees('9 Mar 2027');
+    await pick(/^Start date/, '2027-03-10');
+    expect(hardware.pickerShowed).toBe('2027-03-09');
+  });
+
+  test("gives the time that was chosen, though the zone's offset has changed", async () => {
+    await openJob(job => `projects/${job.projectId}/log/delivery`);
+    await pick(/^Time received, time/, '00:05');
+    await phone.sees('12:05 am');
+    await pick(/^Time received, time/, '00:10');
+    expect(hardware.pickerShowed).toBe('00:05');
+  });
 });
 
 test('a 100 MB drawing is hashed, uploaded and opened with only its ends read by JavaScript', async () => {
@@ -231,6 +248,16 @@ test('the sheet holds still while a finger is on the signature pad', async () =>
   fireEvent(pad, 'pressIn');
   expect(scrolls()).toBe(false);
   fireEvent.press(pad);
+  expect(scrolls()).toBe(true);
+
+  // A call, or a swipe from the edge, takes the touch.
+  fireEvent(pad, 'pressIn');
+  expect(scrolls()).toBe(false);
+  fireEvent(pad, 'pointerCancel');
+  expect(scrolls()).toBe(true);
+
+  fireEvent(pad, 'pressIn');
+  await phone.tap('Clear');
   expect(scrolls()).toBe(true);
 });
 

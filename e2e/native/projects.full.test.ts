@@ -46,6 +46,7 @@ test.each([
     expect(NATIVE_LIBRARIES.filter(name => !linked.includes(name))).toEqual(
       leftOut,
     );
+    expect(linked).toContain('force-to-disk');
   },
 );
 
@@ -148,6 +149,8 @@ describe('permissions', () => {
       'Camera',
       'LocalNetwork',
       'PhotoLibrary',
+      // The share sheet's Save Image ends an app that lacks it.
+      'PhotoLibraryAdd',
     ]);
   });
 

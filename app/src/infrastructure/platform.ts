@@ -21,7 +21,7 @@ export interface TransferWatch {
 
 /** Durable storage for files, by name. Names are relative, because an update can move the app's folder. */
 export interface FileStorage {
-  /** Takes in the file at a `file:`, `blob:` or `data:` URI. A phone moves it, so it must be a temporary one. */
+  /** Takes in the file at a `file:`, `blob:` or `data:` URI. A phone moves it, so it must be a temporary one. Once kept, it outlasts a power cut. */
   keep(name: string, sourceUri: string): Promise<FileDigest>;
   /** A URI that this platform can show or share; null if the file is not held. */
   uriOf(name: string): Promise<string | null>;
@@ -96,6 +96,8 @@ export interface Platform {
   watchConnection(onChange: () => void): () => void;
   /** Whether someone is looking at the app. */
   isInFront(): boolean;
+  /** Keeps the screen on until `work` ends, since auto-lock stops the app. Calls may overlap. */
+  whileAwake<T>(work: () => Promise<T>): Promise<T>;
   /** Tells this install from any copy of it. It is kept where no backup reaches, and may change between launches. */
   installId(): Promise<string>;
   /** For the audit trail, such as "Pixel 8, Android 15, app 1.0". */

@@ -1,4 +1,5 @@
 import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
+import { Mutex } from 'async-mutex';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Waiting } from '../components/Waiting';
 import {
@@ -22,6 +23,9 @@ import { Navigation } from './Navigation';
 
 const ACCOUNT_SECRET = 'account';
 
+/** Android can recreate the activity, and so mount a second Entrance, while the first is still opening or closing its device. */
+const turn = new Mutex();
+
 type Stage =
   | { at: 'opening'; error: Error | null }
   | { at: 'signIn' }
@@ -41,31 +45,33 @@ export function Entrance({ platform }: { platform: Platform }) {
   }, []);
 
   const reopen = useCallback(
-    async (between?: () => Promise<void>) => {
+    (between?: () => Promise<void>) => {
       setStage({ at: 'opening', error: null });
-      try {
-        await close();
-        await between?.();
-        const saved = await platform.secrets.read(ACCOUNT_SECRET);
-        if (saved) {
-          const device = await openDevice(platform, JSON.parse(saved));
-          open.current = device;
-          setStage({ at: 'inside', device, queries: queryClientFor(device) });
-          device.notifier.register(tellNews);
-          device.sync.start();
-        } else {
-          setStage({ at: 'signIn' });
+      return turn.runExclusive(async () => {
+        try {
+          await close();
+          await between?.();
+          const saved = await platform.secrets.read(ACCOUNT_SECRET);
+          if (saved) {
+            const device = await openDevice(platform, JSON.parse(saved));
+            open.current = device;
+            setStage({ at: 'inside', device, queries: queryClientFor(device) });
+            device.notifier.register(tellNews);
+            device.sync.start();
+          } else {
+            setStage({ at: 'signIn' });
+          }
+        } catch (error) {
+          setStage({ at: 'opening', error: error as Error });
         }
-      } catch (error) {
-        setStage({ at: 'opening', error: error as Error });
-      }
+      });
     },
     [platform, close],
   );
 
   useEffect(() => {
     void reopen();
-    return () => void close();
+    return () => void turn.runExclusive(close);
   }, [reopen, close]);
 
   const session = useMemo(

@@ -10,9 +10,20 @@ export const hardware = {
   /** What the camera sees, and the pickers offer, by path. */
   photo: '',
   document: '',
-  /** What the signature pad and the date picker give. */
+  /** What the signature pad gives. */
   signature: '',
-  date: new Date(0),
+  /** The system's zone. Its offset has changed since 2000. */
+  timeZone: 'Pacific/Norfolk',
+  /** The digits, as YYYY-MM-DD or HH:mm, that the date picker opened at, and those that the person chooses. */
+  pickerShowed: '',
+  picks: '',
+  /** Whether the screen is being kept on. */
+  awake: false,
+  timesWoken: 0,
+  /** Statements that the disk fails. */
+  failingSql: null as RegExp | null,
+  /** The most handles on a database that were open at once. */
+  mostConnections: 0,
   /** The most bytes of a file that JavaScript has been handed at once. */
   largestRead: 0,
   /** Whether the person backs out of a picker. */
@@ -32,6 +43,8 @@ export function installAfresh(): void {
   hardware.cancels = false;
   hardware.largestRead = 0;
   hardware.shared = [];
+  hardware.failingSql = null;
+  hardware.mostConnections = 0;
 }
 
 let made = 0;

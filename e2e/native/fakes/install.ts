@@ -34,7 +34,12 @@ jest.mock(
   'react-native-vision-camera-barcode-scanner',
   () => require('./pictures').barcodeScanner,
 );
-jest.mock('expo-sqlite', () => require('./system').sqlite);
+jest.mock('expo-sqlite', () => require('./sqlite').sqlite);
+jest.mock('expo', () => ({
+  requireNativeModule: (name: string) =>
+    ({ ForceToDisk: require('./disk').forceToDisk })[name],
+}));
+jest.mock('expo-keep-awake', () => require('./system').keepAwake);
 jest.mock('expo-secure-store', () => require('./system').secureStore);
 jest.mock('@react-native-community/netinfo', () =>
   mockDefault(require('./system').netInfo),
@@ -50,5 +55,5 @@ jest.mock('react-native-webview', () => ({
 }));
 jest.mock('@react-native-community/datetimepicker', () => ({
   ...mockDefault('DateTimePicker'),
-  DateTimePickerAndroid: require('./views').androidDatePicker,
+  DateTimePickerAndroid: require('./datePicker').androidDatePicker,
 }));

@@ -1,37 +1,10 @@
-import { join } from 'node:path';
 import type NetInfo from '@react-native-community/netinfo';
 import type { NetInfoState } from '@react-native-community/netinfo';
-import Sqlite from 'better-sqlite3';
+import type * as KeepAwake from 'expo-keep-awake';
 import type * as SecureStore from 'expo-secure-store';
-import type * as ExpoSqlite from 'expo-sqlite';
 import type * as DeviceInfo from 'react-native-device-info';
 import type * as Permissions from 'react-native-permissions';
 import { hardware } from './hardware';
-
-function statementOn(db: Sqlite.Database, sql: string) {
-  const statement = db.prepare(sql);
-  return {
-    async executeForRawResultAsync(params: ExpoSqlite.SQLiteBindParams) {
-      const rows = statement.reader
-        ? statement.raw().all(params)
-        : (statement.run(params), []);
-      return { getAllAsync: async () => rows };
-    },
-    async finalizeAsync() {},
-  } satisfies Partial<Record<keyof ExpoSqlite.SQLiteStatement, unknown>>;
-}
-
-/** Real SQLite, behind the few calls of expo-sqlite that the app makes. */
-export const sqlite = {
-  async openDatabaseAsync(name) {
-    const db = new Sqlite(join(hardware.home, 'Documents', name));
-    return {
-      prepareAsync: async sql =>
-        statementOn(db, sql) as unknown as ExpoSqlite.SQLiteStatement,
-      closeAsync: async () => void db.close(),
-    } satisfies Partial<ExpoSqlite.SQLiteDatabase> as ExpoSqlite.SQLiteDatabase;
-  },
-} satisfies Partial<typeof ExpoSqlite>;
 
 /** The library accepts only these characters in a key. */
 function keyOf(name: string, options?: SecureStore.SecureStoreOptions): string {
@@ -58,6 +31,16 @@ export const netInfo = {
     return () => void hardware.connectionListeners.delete(tell);
   },
 } satisfies Partial<typeof NetInfo>;
+
+export const keepAwake = {
+  async activateKeepAwakeAsync() {
+    hardware.awake = true;
+    hardware.timesWoken++;
+  },
+  async deactivateKeepAwake() {
+    hardware.awake = false;
+  },
+} satisfies Partial<typeof KeepAwake>;
 
 export const deviceInfo = {
   getModel: () => 'Sample phone',

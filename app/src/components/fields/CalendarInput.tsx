@@ -2,6 +2,7 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
@@ -12,22 +13,24 @@ import { Sheet } from '../Sheet';
 import type { CalendarInputProps } from './calendarProps';
 import { PickerBox } from './PickerBox';
 
+dayjs.extend(utc);
+
 const MODES = {
   date: {
     icon: Calendar,
     stored: 'YYYY-MM-DD',
     shown: 'D MMM YYYY',
-    local: (date: string) => `${date}T12:00`,
+    digits: (date: string) => `${date}T12:00`,
   },
   time: {
     icon: Clock,
     stored: 'HH:mm',
     shown: 'h:mm a',
-    local: (time: string) => `2000-01-15T${time}`,
+    digits: (time: string) => `2000-01-15T${time}`,
   },
 };
 
-/** The system's picker. It works in the phone's zone, so only the digits that it shows are used. */
+/** The system's picker. Only the digits that it shows are used. It works in UTC, the one zone on which it and JavaScript agree at every date. */
 export function CalendarInput({
   label,
   mode,
@@ -35,18 +38,19 @@ export function CalendarInput({
   onChange,
   error,
 }: CalendarInputProps) {
-  const { icon, stored, shown, local } = MODES[mode];
+  const { icon, stored, shown, digits } = MODES[mode];
   const { scheme } = useLook();
   const [picking, setPicking] = useState<Date | null>(null);
-  const current = value ? dayjs(local(value)) : dayjs();
+  const current = dayjs.utc(digits(value || dayjs().format(stored)));
   const choose = (picked: Date) => {
     setPicking(null);
-    onChange(dayjs(picked).format(stored));
+    onChange(dayjs.utc(picked).format(stored));
   };
   const open = () =>
     Platform.OS === 'android'
       ? DateTimePickerAndroid.open({
           mode,
+          timeZoneName: 'UTC',
           value: current.toDate(),
           onValueChange: (_event, picked) => choose(picked),
         })
@@ -69,6 +73,7 @@ export function CalendarInput({
           <DateTimePicker
             mode={mode}
             display={mode === 'date' ? 'inline' : 'spinner'}
+            timeZoneName="UTC"
             themeVariant={scheme}
             value={picking}
             onValueChange={(_event, picked) => setPicking(picked)}

@@ -11,6 +11,11 @@ const BARE_CANVAS = `
   .m-signature-pad--body { border: none; }
   .m-signature-pad--footer { display: none; }`;
 
+/** The library's page ends a stroke only when the finger lifts, and not when a call or a system gesture takes the touch. */
+const ENDS_CANCELLED_STROKES = {
+  injectedJavaScript: `document.addEventListener('pointercancel', () => window.ReactNativeWebView.postMessage('END')); true;`,
+};
+
 export function InkPad({ onBegin, onEnd }: InkPadProps) {
   const pad = useRef<SignatureViewRef>(null);
   return (
@@ -23,6 +28,7 @@ export function InkPad({ onBegin, onEnd }: InkPadProps) {
       minWidth={1}
       // Android then keeps a stroke from the scroll view at once, before `onBegin` has arrived.
       nestedScrollEnabled
+      webviewProps={ENDS_CANCELLED_STROKES}
       onBegin={onBegin}
       onEnd={() => pad.current?.readSignature()}
       onOK={onEnd}

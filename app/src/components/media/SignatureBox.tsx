@@ -41,6 +41,8 @@ export function SignatureBox({ onChange, onDrawing, error }: Props) {
           className="absolute right-2 top-0"
           onPress={() => {
             setAttempt(attempt + 1);
+            // A second finger may be mid-stroke on the pad that goes.
+            onDrawing?.(false);
             onChange(null);
           }}
         />

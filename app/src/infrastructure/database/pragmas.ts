@@ -4,15 +4,22 @@ import type { SqliteDriver } from '../platform';
 const IN_MEMORY = ['cache_size = -16000', 'temp_store = MEMORY'];
 
 const setting = (pragmas: string[]) => async (driver: SqliteDriver) => {
-  for (const pragma of pragmas) {
-    await driver.query(`PRAGMA ${pragma}`, []);
+  try {
+    for (const pragma of pragmas) {
+      await driver.query(`PRAGMA ${pragma}`, []);
+    }
+    return driver;
+  } catch (error) {
+    await driver.close();
+    throw error;
   }
-  return driver;
 };
 
 export const setUpForPhone = setting([
   'journal_mode = WAL',
   'synchronous = FULL',
+  // On iOS a commit would otherwise wait in the drive's cache.
+  'fullfsync = ON',
   // 32 MB. By default, the log would be copied back after every page of a first sync.
   'wal_autocheckpoint = 8000',
   ...IN_MEMORY,

@@ -6,6 +6,7 @@ import { watchConnection } from '../device/connection';
 import { eraseStorage } from '../device/eraseStorage';
 import { deviceLabel, fixedServerUrl, installId } from '../device/identity';
 import { secretStore } from '../device/secretStore';
+import { whileAwake } from '../device/whileAwake';
 import { documentPicker } from '../files/documentPicker';
 import { openFileStorage } from '../files/fileStorage';
 import type { Platform } from '../platform';
@@ -25,6 +26,7 @@ export const appPlatform: Platform = {
   startArchive,
   watchConnection,
   isInFront: () => AppState.currentState !== 'background',
+  whileAwake,
   installId,
   deviceLabel,
   serverUrl: fixedServerUrl,

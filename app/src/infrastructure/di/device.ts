@@ -50,17 +50,32 @@ const tokenOf = <Name extends keyof Services>(name: Name) =>
 export const storageNameOf = ({ installationId, memberId }: SignedIn) =>
   derivedId(installationId, memberId);
 
-/** Builds the device's own container. Its database and files belong to one installation and member. */
+/** Its database and files belong to one installation and member. If it fails, nothing is left open. */
 export async function openDevice(
   platform: Platform,
   account: SignedIn,
 ): Promise<Device> {
-  const storageName = storageNameOf(account);
-  const db = new LocalDatabase(await platform.openSqlite(storageName));
+  const db = new LocalDatabase(
+    await platform.openSqlite(storageNameOf(account)),
+  );
+  try {
+    return await deviceOn(db, platform, account);
+  } catch (error) {
+    await db.close();
+    throw error;
+  }
+}
+
+/** Builds the device's own container. */
+async function deviceOn(
+  db: LocalDatabase,
+  platform: Platform,
+  account: SignedIn,
+): Promise<Device> {
   await migrateDevice(db);
   await reindexDevice(db);
   const installId = await platform.installId();
-  const storage = await platform.openFileStorage(storageName);
+  const storage = await platform.openFileStorage(storageNameOf(account));
 
   const container = root.createChildContainer();
   const get = <Name extends keyof Services>(name: Name) =>

@@ -1,6 +1,7 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import BlobUtil from 'react-native-blob-util';
 import type { FileStorage } from '../platform';
+import { forceToDisk } from './forceToDisk';
 import { pathOfUri, uriOfPath } from './paths';
 import { removeIfThere } from './removeIfThere';
 
@@ -8,26 +9,29 @@ import { removeIfThere } from './removeIfThere';
 export async function openFileStorage(
   storageName: string,
 ): Promise<FileStorage> {
-  const folder = `${fs.DocumentDirectoryPath}/files/${storageName}`;
+  const parent = `${fs.DocumentDirectoryPath}/files`;
+  const folder = `${parent}/${storageName}`;
   await fs.mkdir(folder);
+  await forceToDisk(parent, fs.DocumentDirectoryPath);
   const pathOf = (name: string) => `${folder}/${name}`;
 
   // iOS refuses to move onto a file.
   async function moveIn(from: string, name: string) {
     await removeIfThere(pathOf(name));
     await fs.moveFile(from, pathOf(name));
+    await forceToDisk(pathOf(name), folder);
   }
 
   return {
     async keep(name, sourceUri) {
       const path = pathOf(name);
-      await (sourceUri.startsWith('data:')
-        ? fs.writeFile(
-            path,
-            sourceUri.slice(sourceUri.indexOf(',') + 1),
-            'base64',
-          )
-        : moveIn(pathOfUri(sourceUri), name));
+      if (sourceUri.startsWith('data:')) {
+        const base64 = sourceUri.slice(sourceUri.indexOf(',') + 1);
+        await fs.writeFile(path, base64, 'base64');
+        await forceToDisk(path, folder);
+      } else {
+        await moveIn(pathOfUri(sourceUri), name);
+      }
       const { size } = await fs.stat(path);
       return { size, sha256: await fs.hash(path, 'sha256') };
     },

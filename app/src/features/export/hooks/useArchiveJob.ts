@@ -32,10 +32,14 @@ export function useArchiveJob() {
       }
     };
     const { signal } = job.current;
-    const archive = await buildArchive(device, choices, {
-      signal,
-      onProgress,
-    }).finally(() => setProgress(null));
+    const archive = await device.platform
+      .whileAwake(() =>
+        buildArchive(device, choices, {
+          signal,
+          onProgress,
+        }),
+      )
+      .finally(() => setProgress(null));
     setBuilt(archive);
     if (archive) {
       await share.run(archive);

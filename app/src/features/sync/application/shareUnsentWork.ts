@@ -23,8 +23,7 @@ async function inWords({ records, account }: Device): Promise<string[]> {
   return text;
 }
 
-/** Shares a ZIP of all that the server does not have: the changes in words and as JSON, and their files. */
-export async function shareUnsentWork(device: Device): Promise<void> {
+async function zipAndShare(device: Device): Promise<void> {
   const { records, storage, platform } = device;
   const items = (await readUnsentChanges(records)).map(({ item }) =>
     changeOf(item),
@@ -66,3 +65,7 @@ export async function shareUnsentWork(device: Device): Promise<void> {
     throw error;
   }
 }
+
+/** Shares a ZIP of all that the server does not have: the changes in words and as JSON, and their files. */
+export const shareUnsentWork = (device: Device): Promise<void> =>
+  device.platform.whileAwake(() => zipAndShare(device));
