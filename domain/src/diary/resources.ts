@@ -30,7 +30,7 @@ export type Crew = ValuesOf<typeof crewFields>;
 export type Plant = ValuesOf<typeof plantFields>;
 
 /** Whole rows that merge by id: two devices' rows both stay, and two versions of one row are a clash. */
-const rowsOf = <Row extends { id: string }, Input>(
+export const rowsOf = <Row extends { id: string }, Input>(
   name: string,
   row: Field<Row, Input>,
 ) =>

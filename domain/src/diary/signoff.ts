@@ -7,6 +7,7 @@ import {
   field,
   LIMITS,
   notInDiary,
+  plainString,
   STAFF,
   timeZoneSchema,
   type RecordOf,
@@ -37,6 +38,10 @@ const fields = {
     }),
     MANY,
   ),
+  /** Which of its lines were marked internal when it was signed. */
+  internal: field
+    .list(field.data<string>('Internal', plainString.max(300)), MANY)
+    .sparse(),
   workforce: field.count('Workforce').optional(),
   delayMinutes: field
     .number('Delay (minutes)', Joi.number().min(0))
@@ -54,7 +59,10 @@ const fields = {
 
 export type DiarySignoff = RecordOf<typeof fields>;
 
-export const signoffTitle = ({ date, follows }: DiarySignoff) =>
+export const signoffTitle = ({
+  date,
+  follows,
+}: Pick<DiarySignoff, 'date' | 'follows'>) =>
   `Site diary ${follows.length > 0 ? 'addendum ' : ''}${formatDay(date)}`;
 
 async function checkSignable(

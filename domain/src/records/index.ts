@@ -11,6 +11,7 @@ export * from './limits';
 export * from './links';
 export * from './lists';
 export * from './merge';
+export * from './numbering';
 export * from './overlay';
 export * from './recordType';
 export * from './schemas';

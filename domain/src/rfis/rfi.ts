@@ -3,11 +3,12 @@ import {
   defineRecord,
   field,
   logStatus,
+  numbered,
+  numberFields,
   STAFF,
   statusEvents,
   statusLogField,
   type RecordOf,
-  type RuleContext,
 } from '../records';
 
 export const RFI_STATUSES = {
@@ -20,10 +21,7 @@ export type RfiStatus = keyof typeof RFI_STATUSES;
 
 const fields = {
   projectId: field.project(),
-  /** Null until the server has it. */
-  number: field.count('Number').optional().serverSet(),
-  /** The server gave this number out again before the RFI that first had it was resent. */
-  duplicateNumber: field.flag('Duplicate number').serverSet(),
+  ...numberFields,
   question: field.text('Question', { long: true }),
   requiredBy: field.date('Required by'),
   response: field.note('Response').optional(),
@@ -53,21 +51,6 @@ function statusOf({ status, response }: Rfi, before?: Rfi): RfiStatus {
   return answered ? 'answered' : 'open';
 }
 
-async function numbered(
-  rfi: Rfi,
-  { reader, receipt, put }: RuleContext<Rfi>,
-): Promise<Rfi> {
-  const others = await reader.list(rfiType, {
-    projectId: rfi.projectId,
-    withdrawn: 'also',
-  });
-  const last = others.reduce((most, one) => Math.max(most, one.number ?? 0), 0);
-  const number = receipt?.first?.number ?? last + 1;
-  const twins = others.filter(other => other.number === number);
-  twins.forEach(twin => put(rfiType, { ...twin, duplicateNumber: true }));
-  return { ...rfi, number, duplicateNumber: twins.length > 0 };
-}
-
 // They leave out the number, so that a diary signed offline does not differ once it arrives.
 const DIARY_TITLES = {
   open: 'RFI raised',
@@ -84,8 +67,8 @@ export const rfiType = defineRecord(fields, {
   isClosed: rfi => rfi.status === 'closed',
   issuedNumber: rfi => rfi.number,
   async rules(merged, context): Promise<Rfi> {
-    const { before, receipt, at } = context;
-    const rfi = receipt && !before ? await numbered(merged, context) : merged;
+    const { before, at } = context;
+    const rfi = await numbered(rfiType, merged, context);
     const status = statusOf(rfi, before);
     const reopened = before && before.status !== 'open' && status === 'open';
     const noted = reopened
