@@ -81,7 +81,7 @@ test('a builder’s own plan is imported and run to sealed PDFs, and only the en
       await phone.tap('Sign stage');
       await phone.sees('Needs their signature or certificate');
       expect(await phone.role('button', 'Sign and lock').count()).toBe(0);
-      await phone.tap('Sample Consulting: sign on this phone');
+      await phone.tap('Sample Consulting: sign here');
       await phone.tap('Countersign');
       await phone.fill('Name', 'Sample Engineer');
       await phone.fill('Company', 'Sample Consulting');

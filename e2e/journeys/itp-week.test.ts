@@ -57,7 +57,7 @@ const WET_AREA = [
 }));
 
 async function countersignAsEngineer(phone, { again = false } = {}) {
-  await phone.tap('Engineer: sign on this phone');
+  await phone.tap('Engineer: sign here');
   await phone.sees('Check these results, then countersign as Engineer.');
   expect(await phone.role('tab', /^Stage/).count()).toBe(0);
   expect(await phone.role('button', 'Back').count()).toBe(0);

@@ -70,7 +70,11 @@ export const fileType: RecordType<SiteFile> = defineRecord(fields, {
   noun: 'file',
   title: file => FILE_FORMATS[file.kind].noun,
   writers: [],
-  grants: { subcontractor: { uploads: file => file.kind === 'photo' } },
+  grants: {
+    subcontractor: {
+      uploads: ({ kind }) => kind === 'photo' || kind === 'signature',
+    },
+  },
   whenNamed: whole,
   indexes: { uploaded: file => String(file.uploaded) },
   diary: notInDiary,

@@ -1,13 +1,7 @@
 import { defectType, type Defect } from '../defects';
-import type { RecordType, SiteRecord } from '../records';
+import type { News, RecordType, SiteRecord } from '../records';
 
 const TITLE_LENGTH = 80;
-
-/** Something that one member should hear of: in the app or, if they do not open it, by mail. */
-export interface News {
-  memberId: string;
-  text: string;
-}
 
 /** Whether somebody else has sent a defect back since it stood as `before`. */
 const reopenedFor = (memberId: string, { history }: Defect, before: Defect) =>
@@ -26,7 +20,7 @@ export function newsOf(
 ): News | null {
   const memberId = type.assignee?.(record);
   if (!memberId) {
-    return null;
+    return type.news?.(record, before) ?? null;
   }
   const title = [...type.title(record)].slice(0, TITLE_LENGTH).join('');
   if (!before || type.assignee?.(before) !== memberId) {
@@ -35,5 +29,5 @@ export function newsOf(
   return type === defectType &&
     reopenedFor(memberId, record as Defect, before as Defect)
     ? { memberId, text: `Defect reopened: ${title}` }
-    : null;
+    : (type.news?.(record, before) ?? null);
 }

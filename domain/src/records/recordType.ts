@@ -101,6 +101,12 @@ export interface DiaryEvent {
   describe(reader: RecordReader): DiaryText | Promise<DiaryText>;
 }
 
+/** Something that one member should hear of: in the app or, if they do not open it, by mail. */
+export interface News {
+  memberId: string;
+  text: string;
+}
+
 /** Written as a method's type, so that one type's declaration can stand for any. */
 type KeyOf<R> = { key(record: R): string | null }['key'];
 
@@ -120,6 +126,8 @@ interface Behaviour<R, Patch, Index extends string> {
   whenNamed?(record: R): Partial<R>;
   /** A member to whom the record opens its project. */
   assignee?(record: R): string | null;
+  /** What a member should hear of a change, besides that it was assigned to them. */
+  news?(record: R, before: R | undefined): News | null;
   /** For records that two devices may both create: the id that both must give it. */
   derivedId?(record: R): string;
   /** What it can be found by, besides its id, project and status: up to three keys, by name. */

@@ -6,7 +6,7 @@ import {
 import type { Transaction } from '../database/localDatabase';
 import { LocalRecords } from '../records/localRecords';
 
-/** A message about the records that newly name this member as their assignee. Call it before they are saved. */
+/** A message about the records that are news to this member. Call it before they are saved. */
 export async function newAssignments(
   tx: Transaction,
   pulled: readonly PulledRecord[],
@@ -16,9 +16,9 @@ export async function newAssignments(
   const news: string[] = [];
   for (const { table, id, data } of pulled) {
     const type = findRecordType(table);
-    if (type?.assignee?.(data) === memberId) {
+    if (type && (type.news || type.assignee?.(data) === memberId)) {
       const one = newsOf(type, data, await held.get(type, id));
-      news.push(...(one ? [one.text] : []));
+      news.push(...(one?.memberId === memberId ? [one.text] : []));
     }
   }
   const [first = null, ...more] = news;

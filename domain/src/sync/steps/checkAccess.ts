@@ -57,7 +57,9 @@ export async function checkProject(
 ): Promise<Refusal | undefined> {
   const projectIds = before ? [projectOf(type, before)] : [...linked];
   for (const projectId of 'projectId' in type.fields ? projectIds : []) {
-    if (!before && !reachesProject(actor, projectId)) {
+    // What is only for its author needs no project, which they may have lost while offline.
+    const own = grantOf(actor, type)?.onlyFor;
+    if (!before && !own && !reachesProject(actor, projectId)) {
       throw outOfReach(projectType);
     }
     const project = projectId && (await reader.get(projectType, projectId));

@@ -28,7 +28,7 @@ async function takeMessages(tx: LedgerTransaction, memberId: string) {
     const record = await tx.get(type, row.recordId);
     const theirs =
       record &&
-      type.assignee?.(record) === memberId &&
+      (!type.assignee || type.assignee(record) === memberId) &&
       !type.isClosed?.(record);
     if (theirs && actor && may(actor, 'read', type, record)) {
       lines.set(row.recordId, row.text);

@@ -13,7 +13,9 @@ const COMMIT_MS = 2000;
 export const keepUnseenMessages: LedgerWatcher = async (writes, tx) => {
   const { companyId, trx } = tx;
   const rows = [];
-  for (const { type, record } of writes.filter(one => one.type.assignee)) {
+  for (const { type, record } of writes.filter(
+    one => one.type.assignee || one.type.news,
+  )) {
     const news = newsOf(type, record, await tx.stored.get(type, record.id));
     if (news) {
       rows.push({

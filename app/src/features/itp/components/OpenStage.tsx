@@ -8,7 +8,6 @@ import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useOpenStage } from '../hooks/useOpenStage';
 import type { StageView } from '../hooks/useStage';
 import { ChecklistBar } from './ChecklistBar';
-import { Countersignatures } from './Countersignatures';
 import { ItemCard } from './ItemCard';
 import { itemFailure } from './itemFailure';
 import { LockedItem } from './LockedItem';
@@ -16,6 +15,7 @@ import { LotDetails } from './LotDetails';
 import { SignStageSheet } from './SignStageSheet';
 import { StageFrame } from './StageFrame';
 import { StageNotices } from './StageNotices';
+import { OpenSignOff } from './StageSignOff';
 import { TableRowSheet } from './TableRowSheet';
 import { WitnessCard } from './WitnessCard';
 
@@ -28,9 +28,7 @@ export function OpenStage({
 }) {
   const open = useOpenStage(view, saved);
   const { checklist, blocker, guarded } = open;
-  const countersigning = (
-    <Countersignatures open={open} timeZone={view.timeZone} />
-  );
+  const countersigning = <OpenSignOff view={view} open={open} />;
   return (
     <>
       <StageFrame

@@ -11,12 +11,12 @@ import type { Seen } from '../../../infrastructure/records/localRecords';
 import { ShareItpButton } from '../../seals';
 import type { StageView } from '../hooks/useStage';
 import { BarButtons } from './BarButtons';
-import { CountersignatureCard } from './Countersignatures';
 import { itemFailure } from './itemFailure';
 import { LockedItem } from './LockedItem';
 import { LotDetails } from './LotDetails';
 import { StageFrame } from './StageFrame';
 import { StageNotices } from './StageNotices';
+import { SignedSignOff } from './StageSignOff';
 import { WitnessCard } from './WitnessCard';
 
 export function SignedStage({
@@ -35,13 +35,7 @@ export function SignedStage({
       rows={stage.items}
       footer={
         <>
-          {signed.countersignatures.map(given => (
-            <CountersignatureCard
-              key={given.id}
-              given={given}
-              timeZone={timeZone}
-            />
-          ))}
+          <SignedSignOff view={view} signed={signed} />
           <RecordFooter type={itpStageResultType} record={signed} />
         </>
       }

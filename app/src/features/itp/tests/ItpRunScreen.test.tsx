@@ -178,7 +178,7 @@ test('a certificate stands in for a countersignature until a result is changed o
   expect(
     await screen.findByText(/^The results changed after Sample Certifier/),
   ).toBeOnTheScreen();
-  expect(screen.getByText('Certifier must countersign')).toBeOnTheScreen();
+  expect(screen.getByText('Certifier to countersign')).toBeOnTheScreen();
 });
 
 test('a wrong certificate and a wrong attachment are withdrawn with a reason, and put back', async () => {
@@ -196,7 +196,7 @@ test('a wrong certificate and a wrong attachment are withdrawn with a reason, an
   await screen.findByText('Reason is required');
   await type('Reason', 'For Lot 5');
   await press('Withdraw');
-  await screen.findByText('Certifier must countersign');
+  await screen.findByText('Certifier to countersign');
   expect(screen.queryByText(/^The results changed after/)).toBeNull();
   await press('Withdrawn (1)');
   await press('Put back Countersignature · Certifier');
@@ -279,14 +279,14 @@ test('a truck is added, changed and removed, and one outside its limit suggests 
 test('a countersigner who does not sign leaves no details for the next', async () => {
   await openStage([{}], { countersigners: ['Engineer'] });
   await press('Pass 1.1', 'radio');
-  await press('Engineer: sign on this phone');
+  await press('Engineer: sign here');
   await press('Countersign');
   await type('Name', 'Sample Engineer');
   await press('Close');
   await press('Don’t sign');
   await press(/^Continue as/);
 
-  await press('Engineer: sign on this phone');
+  await press('Engineer: sign here');
   await press('Countersign');
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('');
   expect(screen.queryByText(/Sample Engineer|draft/)).toBeNull();
