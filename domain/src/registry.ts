@@ -18,6 +18,7 @@ import {
   itpTemplateVersionType,
   itpType,
 } from './itp';
+import { locationType } from './locations';
 import { mailType } from './mail';
 import { observationType } from './observations';
 import { permitType } from './permits';
@@ -62,6 +63,7 @@ export const RECORD_TYPES: readonly RecordType[] = [
   itpTemplateType,
   itpTemplateVersionType,
   itpType,
+  locationType,
   mailType,
   memberType,
   missingPhotosType,

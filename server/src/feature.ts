@@ -13,6 +13,8 @@ export interface ServerFeature {
   openRoutes?: Routes[];
   sealables?: Sealable[];
   watchers?: ((context: ServerContext) => LedgerWatcher)[];
+  /** Brings what an earlier release stored up to date, before any request is served. */
+  upgrade?(context: ServerContext): Promise<void>;
   /** Starts its background work, and returns a function that stops it. */
   start?(context: ServerContext): () => Promise<void>;
 }

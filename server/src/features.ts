@@ -7,6 +7,7 @@ import { posterRoutes } from './features/inductions/poster';
 import { inductionRoutes } from './features/inductions/routes';
 import { itpRoutes } from './features/itp/routes';
 import { sealableStage } from './features/itp/stageDocument';
+import { addEarlierLots } from './features/locations/addEarlierLots';
 import { startMailingUnseen } from './features/notifications/mailUnseen';
 import { seePulledMessages } from './features/notifications/unseenMessages';
 import { startErasing } from './features/projects/startErasing';
@@ -19,6 +20,7 @@ const features: Record<string, ServerFeature> = {
   drawings: { watchers: [() => confirmRevisions] },
   inductions: { routes: [posterRoutes], openRoutes: [inductionRoutes] },
   itp: { routes: [itpRoutes], sealables: [sealableStage] },
+  locations: { upgrade: addEarlierLots },
   notifications: { routes: [seePulledMessages], start: startMailingUnseen },
   projects: { start: startErasing },
   team: { watchers: [mailInvitations] },

@@ -61,6 +61,9 @@ export async function startServer(
   for (const watcher of FEATURES.flatMap(one => one.watchers ?? [])) {
     ledger.watch(watcher(context));
   }
+  for (const feature of FEATURES) {
+    await feature.upgrade?.(context);
+  }
   const http = await buildHttp(context, options.extend);
   const stoppers = FEATURES.map(feature => feature.start?.(context));
   const sealer = new Sealer(context);

@@ -5,6 +5,7 @@ import {
   readFamily,
   type FailsKnown,
 } from '../itp';
+import { followLocation, locatedFields } from '../locations';
 import {
   defineRecord,
   dotted,
@@ -36,7 +37,7 @@ export const defectUpdateFields = {
 const fields = {
   projectId: field.project(),
   title: field.text('Title'),
-  location: field.note('Location', { long: false }),
+  ...locatedFields,
   note: field.note('Note').addedLater(),
   photoIds: field.files('Photos', 'photo'),
   assigneeMemberId: field.member('Assignee').optional(),
@@ -219,7 +220,7 @@ export const defectType = defineRecord(fields, {
     const moved = defect.history
       .slice(settled.length)
       .reduce<Defect>((next, entry) => step(next, entry, context), {
-        ...defect,
+        ...(await followLocation(defect, context)),
         history: settled,
       });
     if (!moved.statusAtReceipt && (await isSourceSigned(reader, moved))) {

@@ -1,4 +1,12 @@
-import { counted, defineRecord, field, LIMITS, STAFF } from '../records';
+import { followLocation, locatedFields } from '../locations';
+import {
+  counted,
+  defineRecord,
+  dotted,
+  field,
+  LIMITS,
+  STAFF,
+} from '../records';
 import { correctableFields, loggedEvents } from './correctable';
 
 const fields = {
@@ -7,6 +15,7 @@ const fields = {
     .withdrawable()
     .fixed(),
   caption: field.note('Caption'),
+  ...locatedFields,
   takenAt: field.instant('Time taken', { happened: true }),
   ...correctableFields,
 };
@@ -19,6 +28,7 @@ export const sitePhotoType = defineRecord(fields, {
     caption || counted(photoIds.length, 'photo'),
   writers: STAFF,
   withdrawable: true,
+  rules: followLocation,
   diary: photos =>
     loggedEvents(photos, {
       key: 'taken',
@@ -27,7 +37,7 @@ export const sitePhotoType = defineRecord(fields, {
       photoIds: photos.photoIds,
       describe: () => ({
         title: counted(photos.photoIds.length, 'photo'),
-        detail: photos.caption,
+        detail: dotted(photos.caption, photos.location),
       }),
     }),
 });

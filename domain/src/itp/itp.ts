@@ -1,4 +1,5 @@
 import { refuse } from '../errors';
+import { locateLot, locationIdField, locationOf } from '../locations';
 import {
   defineRecord,
   derivedId,
@@ -44,7 +45,9 @@ const fields = {
     .serverSet()
     .addedLater(),
   details: lotDetailsField.addedLater(),
+  /** Its location's name when it was started. */
   location: field.text('Location or lot').fixed(),
+  locationId: locationIdField.fixed().addedLater(),
   previousItpId: field.ref('Re-inspection of', 'itp').optional().fixed(),
   reinspectionReason: field.note('Reason for re-inspection').fixed(),
   reinspectionScope: field
@@ -144,13 +147,16 @@ export const itpType = defineRecord(fields, {
   writers: STAFF,
   // Any work that is recorded on it puts it back.
   withdrawable: true,
-  indexes: { templateId: itp => itp.templateId },
+  indexes: { templateId: itp => itp.templateId, locationId: locationOf },
   async rules(itp, context): Promise<Itp> {
     const { before, reader, put } = context;
     if (before) {
       const unnamed = itp.details.find(one => !one.label);
       if (unnamed) {
         throw refuse.invalid(`This plan has no lot detail ${unnamed.id}.`);
+      }
+      if (before.withdrawn && !itp.withdrawn) {
+        await locateLot({ ...itp, locationId: locationOf(itp) }, context);
       }
       return itp.withdrawn === before.withdrawn
         ? itp
@@ -163,6 +169,10 @@ export const itpType = defineRecord(fields, {
       ...itp,
       ...(await wordingFor(itp, reader)),
       reference: referenceOf(itp.id),
+      locationId: await locateLot(
+        previous ? { ...itp, locationId: locationOf(previous) } : itp,
+        context,
+      ),
       withdrawn: false,
     };
     put(itpSummaryType, {
@@ -177,6 +187,7 @@ export const itpType = defineRecord(fields, {
       reference: started.reference,
       name: started.name,
       location: itp.location,
+      locationId: started.locationId,
       attached: false,
       place: previous ? previous.place : registerPlace(itp),
       ...withStatus(started.stages.map(unstartedStage)),

@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { locationIdField } from '../locations/names';
 import {
   defineRecord,
   derivedId,
@@ -65,6 +66,7 @@ const fields = {
   reference: field.text('Reference'),
   name: field.text('Name'),
   location: field.text('Location or lot'),
+  locationId: locationIdField.addedLater(),
   /** Its `registerPlace`. A re-inspection takes that of the ITP that it repeats. */
   place: field.text('Place in the register'),
   attached: field.flag('Has attachments').addedLater(),

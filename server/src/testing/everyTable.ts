@@ -185,6 +185,11 @@ export const EVERY_TABLE = {
     change: { name: 'Strip footings' },
   },
   itpTemplateVersion: { writers: 'server' },
+  location: {
+    writers: 'staff',
+    create: ({ projectId }) => ({ projectId, name: 'Block A' }),
+    change: { name: 'Block B' },
+  },
   mail: { writers: 'server' },
   member: {
     writers: 'admins',

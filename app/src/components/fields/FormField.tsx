@@ -3,6 +3,8 @@ import {
   latestNow,
   type Bag,
   type Field,
+  type NamedLocation,
+  namedLocationsField,
 } from '@site-records/domain';
 import { getIn } from 'formik';
 import type { FieldsForm } from '../../hooks/useFieldsForm';
@@ -16,6 +18,7 @@ import { ChoiceField } from './ChoiceField';
 import { DateField, InstantField } from './DateField';
 import { FilesField } from './FilesField';
 import type { FieldProps } from './Labelled';
+import { LocationField, LocationsField } from './LocationField';
 import { NumberField, type TypedNumber } from './NumberField';
 import { PdfField } from './PdfField';
 import { PhotosField } from './PhotosField';
@@ -82,6 +85,30 @@ export function FormField<Values extends Bag>({
   const props = <Value,>() => ({ label, hint, ...bound<Value>(form, name) });
   const clearable = initial?.() === null;
 
+  if (projectId && name === 'location' && form.fields.locationId) {
+    return (
+      <LocationField
+        projectId={projectId}
+        onPick={id => form.set('locationId', id)}
+        {...props<string>()}
+        {...input}
+      />
+    );
+  }
+  // Its input is that of `location`.
+  if (name === 'locationId') {
+    return null;
+  }
+  if (projectId && shape === namedLocationsField.is.shape) {
+    const named = props<NamedLocation[] | undefined>();
+    return (
+      <LocationsField
+        {...named}
+        projectId={projectId}
+        value={named.value ?? []}
+      />
+    );
+  }
   switch (shape.kind) {
     case 'text':
       return (

@@ -20,6 +20,7 @@ declare module '../../navigation/routes' {
       projectId: string;
       title?: string;
       location?: string;
+      locationId?: string;
       note?: string;
       /** Joined by commas. */
       photoIds?: string;

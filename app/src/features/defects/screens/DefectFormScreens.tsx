@@ -8,6 +8,7 @@ import { useParams } from '../../../navigation/useGo';
 const DETAILS = [
   'title',
   'location',
+  'locationId',
   'assigneeMemberId',
   'dueDate',
   'note',
@@ -25,6 +26,7 @@ export function NewDefectScreen() {
     projectId,
     title = '',
     location = '',
+    locationId = null,
     note = '',
     photoIds,
     ...from
@@ -40,6 +42,7 @@ export function NewDefectScreen() {
       prefill={() => ({
         title,
         location,
+        locationId,
         note,
         photoIds: photoIds ? photoIds.split(',') : [],
         ...source,

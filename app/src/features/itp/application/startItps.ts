@@ -9,6 +9,7 @@ import {
 } from '@site-records/domain';
 import type { Device } from '../../../infrastructure/di/device';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
+import { planLocations } from '../../../infrastructure/records/locations';
 import { creating } from '../../../infrastructure/records/recordWriter';
 import { readLastTemplateId } from './register';
 
@@ -29,10 +30,19 @@ export async function startItps(
     );
   }
   const { version: templateVersion, stages } = template;
-  const edits = locations.map(location =>
-    creating(itpType, { ...start, location, templateVersion, stages }),
+  const lots = await planLocations(records, start.projectId, plan =>
+    locations.map(text => plan.lot(text)),
   );
-  await writer.commit(edits);
+  const edits = lots.chosen.map(({ id: locationId, fullName: location }) =>
+    creating(itpType, {
+      ...start,
+      location,
+      locationId,
+      templateVersion,
+      stages,
+    }),
+  );
+  await writer.commit([...lots.edits, ...edits]);
   return edits.map(edit => edit.recordId);
 }
 
