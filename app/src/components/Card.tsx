@@ -15,6 +15,11 @@ interface Props {
   className?: string;
 }
 
+/** Given by a list to each row: whether its record is the one open beside the list, and who to tell of a tap. */
+export const ListRow = createContext<{ open: boolean; tapped(): void } | null>(
+  null,
+);
+
 export function Card({
   children,
   onPress,
@@ -22,13 +27,18 @@ export function Card({
   testID,
   className = 'gap-3 p-4',
 }: Props) {
-  const edge = flagged ? 'border-2 border-hold' : 'border border-border';
+  const row = useContext(ListRow);
+  const usual = onPress && row?.open ? 'border-primary' : 'border-border';
+  const edge = flagged ? 'border-2 border-hold' : `border ${usual}`;
   const look = `rounded-2xl bg-card ${edge} ${className}`;
   return onPress ? (
     <Tappable
       role="button"
       testID={testID}
-      onPress={onPress}
+      onPress={() => {
+        row?.tapped();
+        onPress();
+      }}
       className={`${look} active:opacity-70`}
     >
       {children}

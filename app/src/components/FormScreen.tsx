@@ -2,6 +2,7 @@ import type { Bag } from '@site-records/domain';
 import type { ReactNode } from 'react';
 import type { FieldsForm } from '../hooks/useFieldsForm';
 import { Button } from './Button';
+import { useSubmitsOnEnter } from './fields/enterKey';
 import { Notice } from './Notice';
 import { Screen, type ScreenProps } from './Screen';
 
@@ -13,6 +14,7 @@ type Form = Pick<FieldsForm<Bag>, 'failure' | 'busy' | 'submit'> & {
 
 /** The button that submits a form, under whatever stopped it last time. */
 export function SubmitBar({ form, label }: { form: Form; label: string }) {
+  useSubmitsOnEnter(form.submit);
   const [first, ...others] = Object.values(form.errors);
   // The field may have scrolled out of sight.
   const invalid =

@@ -1,6 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  type RefObject,
+} from 'react';
 import { View } from 'react-native';
+import { usePane } from '../navigation/panes';
+import { ListRow } from './Card';
 import { ScreenFrame, type ScreenProps } from './Screen';
 import { Scroller } from './Scroller';
 import { StillArriving } from './StillArriving';
@@ -24,6 +33,21 @@ interface Props<Row> extends ScreenProps {
 
 const STAY_AT_TOP = { disabled: true };
 
+interface RowProps {
+  id: string;
+  lastTapped: RefObject<string | null>;
+  children: ReactNode;
+}
+
+function MarkedRow({ id, lastTapped, children }: RowProps) {
+  const open = !!usePane().record && lastTapped.current === id;
+  const row = useMemo(
+    () => ({ open, tapped: () => void (lastTapped.current = id) }),
+    [open, id, lastTapped],
+  );
+  return <ListRow value={row}>{children}</ListRow>;
+}
+
 /** A screen of virtualised rows. Its children scroll away above them. */
 export function ListScreen<Row>(props: Props<Row>) {
   const {
@@ -39,6 +63,7 @@ export function ListScreen<Row>(props: Props<Row>) {
     children,
     ...frame
   } = props;
+  const lastTapped = useRef<string>(null);
   return (
     <ScreenFrame {...frame}>
       <FlashList
@@ -57,7 +82,9 @@ export function ListScreen<Row>(props: Props<Row>) {
             testID="list-row"
             className={joined ? 'px-6' : 'px-6 pb-3'}
           >
-            {renderRow(item, index)}
+            <MarkedRow id={keyOf(item)} lastTapped={lastTapped}>
+              {renderRow(item, index)}
+            </MarkedRow>
           </View>
         )}
         ListHeaderComponent={

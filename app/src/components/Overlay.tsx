@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { useLook } from '../hooks/useLook';
+import { FormSubmit, type Submit } from './fields/enterKey';
 import { MOST_TEXT_SCALE, MostTextScale } from './textScale';
 import { useTurnToOpen } from './useTurnToOpen';
 
@@ -17,6 +18,7 @@ interface Props {
 export function Overlay({ label, onClose, className, children }: Props) {
   // A modal is outside the root view, so it needs tokens of its own.
   const { tokens } = useLook();
+  const submit = useRef<Submit>(null);
   return (
     useTurnToOpen() && (
       <Modal
@@ -32,7 +34,9 @@ export function Overlay({ label, onClose, className, children }: Props) {
         onRequestClose={onClose}
       >
         <View style={tokens} className={`flex-1 ${className}`}>
-          <MostTextScale value={MOST_TEXT_SCALE}>{children}</MostTextScale>
+          <MostTextScale value={MOST_TEXT_SCALE}>
+            <FormSubmit value={submit}>{children}</FormSubmit>
+          </MostTextScale>
         </View>
       </Modal>
     )

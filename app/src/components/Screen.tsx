@@ -1,10 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useContext, type ReactNode } from 'react';
+import X from 'lucide-react-native/icons/x';
+import { useContext, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCrampedByKeyboard } from '../hooks/useCrampedByKeyboard';
+import { usePane, usePaneWidth, useWide } from '../navigation/panes';
 import { IconButton } from './Button';
+import { FormSubmit, type Submit } from './fields/enterKey';
 import { ScreenMessages } from './Messages';
 import { Scroller } from './Scroller';
 import { FIXED_TEXT_SCALE, MostTextScale } from './textScale';
@@ -36,7 +39,9 @@ export interface ScreenProps {
 const LETTER_EMS = 0.56;
 
 function Header({ title, subtitle, onBack, actions }: ScreenProps) {
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const width = usePaneWidth();
+  const { closes } = usePane();
   const room = Math.min(width, 672) - (onBack ? 62 : 24) - (actions ? 64 : 12);
   // The largest size at which the title stays on one line.
   const fits =
@@ -44,9 +49,9 @@ function Header({ title, subtitle, onBack, actions }: ScreenProps) {
   const smaller = fits >= 20 ? 'longTitle' : 'heading';
   return (
     <View
-      className={`flex-row items-center gap-1 pb-3 pr-3 pt-5 ${onBack ? 'pl-2.5' : 'pl-6'}`}
+      className={`flex-row items-center gap-1 pb-3 pr-3 pt-5 ${onBack && !closes ? 'pl-2.5' : 'pl-6'}`}
     >
-      {onBack && (
+      {onBack && !closes && (
         <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
       )}
       <View className="flex-1">
@@ -65,6 +70,9 @@ function Header({ title, subtitle, onBack, actions }: ScreenProps) {
         )}
       </View>
       {actions}
+      {onBack && closes && (
+        <IconButton icon={X} label="Back" onPress={onBack} />
+      )}
     </View>
   );
 }
@@ -74,8 +82,9 @@ export function ScreenFrame(props: ScreenProps) {
   const { pinned, bar, floating, children } = props;
   const insets = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottom = aboveTabs ? 0 : insets.bottom;
+  const bottom = !useWide() && aboveTabs ? 0 : insets.bottom;
   const cramped = useCrampedByKeyboard();
+  const submit = useRef<Submit>(null);
   const width = props.wide ? 'w-full' : READABLE;
   return (
     <View
@@ -87,41 +96,43 @@ export function ScreenFrame(props: ScreenProps) {
         paddingRight: insets.right,
       }}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-bottom}
-        className="flex-1"
-      >
-        <MostTextScale value={FIXED_TEXT_SCALE}>
-          {/* It stays mounted, as the keyboard may belong to a sheet that one of its actions opened. */}
-          <View
-            aria-hidden={cramped}
-            className={cramped ? 'h-0 overflow-hidden' : width}
-          >
-            <Header {...props} />
-          </View>
-          {!!pinned && (
-            <View className={`${width} gap-3 px-6 pb-3`}>{pinned}</View>
-          )}
-        </MostTextScale>
-        <View className={`${width} flex-1`}>
-          {children}
-          {!!floating && (
-            <View className="absolute bottom-5 right-6">{floating}</View>
-          )}
-          <ScreenMessages />
-        </View>
-        <View
-          className={bar ? 'border-t border-border bg-card' : ''}
-          style={{ paddingBottom: bottom }}
+      <FormSubmit value={submit}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottom}
+          className="flex-1"
         >
-          {!!bar && (
-            <View testID="bar" className={`${READABLE} gap-2 px-6 py-3`}>
-              <MostTextScale value={FIXED_TEXT_SCALE}>{bar}</MostTextScale>
+          <MostTextScale value={FIXED_TEXT_SCALE}>
+            {/* It stays mounted, as the keyboard may belong to a sheet that one of its actions opened. */}
+            <View
+              aria-hidden={cramped}
+              className={cramped ? 'h-0 overflow-hidden' : width}
+            >
+              <Header {...props} />
             </View>
-          )}
-        </View>
-      </KeyboardAvoidingView>
+            {!!pinned && (
+              <View className={`${width} gap-3 px-6 pb-3`}>{pinned}</View>
+            )}
+          </MostTextScale>
+          <View className={`${width} flex-1`}>
+            {children}
+            {!!floating && (
+              <View className="absolute bottom-5 right-6">{floating}</View>
+            )}
+            <ScreenMessages />
+          </View>
+          <View
+            className={bar ? 'border-t border-border bg-card' : ''}
+            style={{ paddingBottom: bottom }}
+          >
+            {!!bar && (
+              <View testID="bar" className={`${READABLE} gap-2 px-6 py-3`}>
+                <MostTextScale value={FIXED_TEXT_SCALE}>{bar}</MostTextScale>
+              </View>
+            )}
+          </View>
+        </KeyboardAvoidingView>
+      </FormSubmit>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCrampedByKeyboard } from '../hooks/useCrampedByKeyboard';
+import { useWide } from '../navigation/panes';
 import { IconButton } from './Button';
 import { Viewfinder } from './media/Viewfinder';
 import { Messages } from './Messages';
@@ -22,31 +23,34 @@ interface Props {
   still?: boolean;
 }
 
-/** A bottom sheet. Render it only while it is open. */
+/** A bottom sheet, or in a wide window a dialog. Render it only while it is open. */
 export function Sheet({ title, onClose, children, bar, still }: Props) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const cramped = useCrampedByKeyboard();
+  const dialog = useWide();
   return (
     <Overlay label={title} onClose={onClose} className="bg-black/50">
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-bottom}
-        className="flex-1"
+        className={`flex-1 ${dialog ? 'justify-center' : 'justify-end'}`}
       >
         <Tappable
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
-          className={cramped ? 'grow' : 'min-h-8 grow'}
-          style={{ marginTop: top }}
+          className="absolute inset-0"
         />
         <View
-          className={`${READABLE} shrink rounded-t-3xl bg-card pt-3`}
-          style={{
-            paddingBottom: bottom,
-            paddingLeft: left,
-            paddingRight: right,
-          }}
+          className={`shrink bg-card pt-3 ${dialog ? 'my-8 w-full max-w-xl self-center rounded-3xl pb-2' : `${READABLE} rounded-t-3xl`}`}
+          style={
+            !dialog && {
+              marginTop: top + (cramped ? 0 : 32),
+              paddingBottom: bottom,
+              paddingLeft: left,
+              paddingRight: right,
+            }
+          }
         >
           {!cramped && (
             <View className="flex-row items-center pb-1 pl-6 pr-3">

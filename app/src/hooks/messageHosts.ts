@@ -1,4 +1,4 @@
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useSyncExternalStore } from 'react';
 import type FlashMessage from 'react-native-flash-message';
 
 /** News is what the user did not bring about. */
@@ -15,6 +15,7 @@ let current: { text: string; kind: MessageKind; until: number } | null = null;
 let shownOn: FlashMessage | undefined;
 
 let outsiders = 0;
+const handOverListeners = new Set<() => void>();
 const waitingNews = new Set<string>();
 
 const unread = () => (current && current.until > Date.now() ? current : null);
@@ -66,17 +67,31 @@ export function hostMessages(host: FlashMessage, layer: Layer) {
   };
 }
 
-/** For a screen that is handed to someone else. The member's news waits until they have the phone back. */
+function countOutsiders(change: number) {
+  outsiders += change;
+  handOverListeners.forEach(listener => listener());
+}
+
+function onHandOver(listener: () => void) {
+  handOverListeners.add(listener);
+  return () => void handOverListeners.delete(listener);
+}
+
+export const useHandedOver = () =>
+  useSyncExternalStore(onHandOver, () => outsiders > 0);
+
+/** For a screen that is handed to someone else. The member's news, and a wide window's other panes, wait until they have the device back. */
 export function useNewsWaits(): void {
   useLayoutEffect(() => {
     const showing = unread();
-    outsiders++;
+    countOutsiders(1);
     dismissMessage();
     if (showing?.kind === 'news') {
       waitingNews.add(showing.text);
     }
     return () => {
-      if (--outsiders === 0 && waitingNews.size > 0) {
+      countOutsiders(-1);
+      if (outsiders === 0 && waitingNews.size > 0) {
         showMessage([...waitingNews].join('\n'), 'news');
         waitingNews.clear();
       }

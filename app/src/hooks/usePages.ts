@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
   recordTypeOf,
   type RecordType,
@@ -8,6 +7,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { type LocalFilter } from '../infrastructure/records/localFilter';
 import type { LocalRecords } from '../infrastructure/records/localRecords';
+import { useIsShown } from '../navigation/panes';
 import { useReadWith, type Read } from './useRead';
 
 /** More than fill a phone. In a taller window the list asks for more at once. */
@@ -23,7 +23,7 @@ export function usePages<Args extends unknown[], Data>(
 ) {
   const [limit, setLimit] = useState(FIRST_ROWS);
   const { data, error, refetch } = useReadWith(read, [limit, ...args], {
-    enabled: useIsFocused(),
+    enabled: useIsShown(),
     placeholderData: keepPreviousData,
   });
   const showMore = (shown: number) =>

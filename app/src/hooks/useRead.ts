@@ -1,14 +1,15 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
   hashKey,
   QueryClient,
   useQuery,
   type keepPreviousData,
   type Query,
+  type QueryFunctionContext,
 } from '@tanstack/react-query';
 import type { Topic } from '../infrastructure/database/localDatabase';
 import type { Device } from '../infrastructure/di/device';
 import { LocalRecords } from '../infrastructure/records/localRecords';
+import { useIsShown } from '../navigation/panes';
 import { keyFor } from './queryKeys';
 import { useDevice } from './useDevice';
 
@@ -51,6 +52,16 @@ export type Read<Args extends unknown[], Data> = (
   ...args: Args
 ) => Promise<Data>;
 
+/** A query function that notes the topics that it reads, so that a write to any of them runs it again. */
+export const trackedRead =
+  <Data>(db: Device['db'], read: (records: LocalRecords) => Promise<Data>) =>
+  async ({ client, queryKey }: QueryFunctionContext) => {
+    const topics = new Set<Topic>();
+    topicsRead.set(client.getQueryCache().get(hashKey(queryKey)) ?? {}, topics);
+    const records = new LocalRecords(db.sql, topic => topics.add(topic));
+    return (await read(records)) ?? null;
+  };
+
 export function useReadWith<Args extends unknown[], Data>(
   read: Read<Args, Data>,
   args: Args,
@@ -59,15 +70,7 @@ export function useReadWith<Args extends unknown[], Data>(
   const { db } = useDevice();
   return useQuery({
     queryKey: keyFor.read(read, args),
-    async queryFn({ client, queryKey }) {
-      const topics = new Set<Topic>();
-      topicsRead.set(
-        client.getQueryCache().get(hashKey(queryKey)) ?? {},
-        topics,
-      );
-      const records = new LocalRecords(db.sql, topic => topics.add(topic));
-      return (await read(records, ...args)) ?? null;
-    },
+    queryFn: trackedRead(db, records => read(records, ...args)),
     ...options,
   });
 }
@@ -82,4 +85,4 @@ export const useRead = <Args extends unknown[], Data>(
 export const useReadWhileShown = <Args extends unknown[], Data>(
   read: Read<Args, Data>,
   ...args: Args
-) => useReadWith(read, args, { enabled: useIsFocused() });
+) => useReadWith(read, args, { enabled: useIsShown() });

@@ -23,6 +23,11 @@ export interface ScreenEntry {
   title: string;
   /** The tab whose stack holds it; the first such screen is the tab's root. Without one it covers the tabs. */
   tab?: TabName;
+  /**
+   * In a wide window a `list` stays beside the screens that it opens, and a `whole` screen never stands beside one.
+   * A screen that a section link leads to is a list unless it says otherwise.
+   */
+  wide?: 'list' | 'whole';
 }
 
 interface Offer {
@@ -50,6 +55,7 @@ export interface Addition extends Offer {
 }
 
 export interface AccountLink extends Offer {
+  inSidebar?: boolean;
   to: Destination;
 }
 

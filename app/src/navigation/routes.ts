@@ -11,4 +11,9 @@ export type Destination = {
 }[RouteName];
 
 export type TabName =
-  'DefectsTab' | 'ProjectsTab' | 'DiaryTab' | 'TemplatesTab' | 'AccountTab';
+  | 'DefectsTab'
+  | 'ProjectsTab'
+  | 'TodayTab'
+  | 'DiaryTab'
+  | 'TemplatesTab'
+  | 'AccountTab';

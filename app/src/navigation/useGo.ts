@@ -6,8 +6,9 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import type { SiteRecord } from '@site-records/domain';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useFeatures } from './feature';
+import { usePane, type Pane } from './panes';
 import type { Destination, RouteName, Routes } from './routes';
 
 export const useParams = <Name extends RouteName>() =>
@@ -20,10 +21,15 @@ export const useParams = <Name extends RouteName>() =>
 export function useGo() {
   const navigation = useNavigation();
   const features = useFeatures();
+  // Read when it is needed, so that a list's rows are not drawn again for each record that opens.
+  const pane = useRef<Pane>({});
+  pane.current = usePane();
   return useMemo(() => {
     const screens = features.flatMap(feature => feature.screens);
 
     const move = (action: NavigationAction) => {
+      // A list moves from where it stands, so the record beside it gives way.
+      pane.current.record?.close();
       if (navigation.isFocused()) {
         navigation.dispatch(action);
       }

@@ -6,15 +6,18 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, type ComponentProps } from 'react';
 import { guarded } from '../components/ScreenGuard';
 import { dismissError } from '../hooks/messageHosts';
 import { useDevice } from '../hooks/useDevice';
 import { useLook } from '../hooks/useLook';
 import { FeaturesContext } from '../navigation/feature';
+import { CAN_BE_WIDE } from '../navigation/panes';
 import type { TabName } from '../navigation/routes';
 import { FEATURES, screensIn } from './features';
-import { MainTabs, TABS } from './tabs';
+import { MainTabs } from './tabs';
+import { TABS } from './tabs/tabList';
+import { Panes } from './wide/Panes';
 
 const Root = createNativeStackNavigator();
 
@@ -44,6 +47,10 @@ const screenOptions = {
   // From iOS 26 a swipe anywhere goes back, which would take a signature's stroke or a drawing's pan.
   fullScreenGestureEnabled: false,
 };
+
+const layout = CAN_BE_WIDE
+  ? (stack: ComponentProps<typeof Panes>) => <Panes {...stack} />
+  : undefined;
 
 /** Props for the container, so that an error does not follow the user to another screen. */
 function useErrorsStayBehind() {
@@ -80,7 +87,11 @@ export function Navigation() {
         theme={theme}
         documentTitle={documentTitle}
       >
-        <Root.Navigator screenLayout={guarded} screenOptions={screenOptions}>
+        <Root.Navigator
+          layout={layout}
+          screenLayout={guarded}
+          screenOptions={screenOptions}
+        >
           <Root.Screen name="Tabs" component={MainTabs} />
           {screensIn().map(({ name, component, title }) => (
             <Root.Screen

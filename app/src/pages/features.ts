@@ -16,6 +16,7 @@ import { swmsFeature } from '../features/swms';
 import { syncFeature } from '../features/sync';
 import { teamFeature } from '../features/team';
 import { templatesFeature } from '../features/templates';
+import { todayFeature } from '../features/today';
 import { viewerFeature } from '../features/viewer';
 import { walksFeature } from '../features/walks';
 import type { Feature } from '../navigation/feature';
@@ -40,6 +41,7 @@ export const FEATURES: readonly Feature[] = [
   syncFeature,
   teamFeature,
   templatesFeature,
+  todayFeature,
   viewerFeature,
   walksFeature,
 ];
@@ -49,3 +51,15 @@ export const screensIn = (tab?: TabName) =>
   FEATURES.flatMap(feature => feature.screens).filter(
     screen => screen.tab === tab,
   );
+
+export const screenNamed = (name: string | undefined) =>
+  FEATURES.flatMap(feature => feature.screens).find(one => one.name === name);
+
+const SECTION_SCREENS = FEATURES.flatMap(one => one.sectionLinks ?? []).map(
+  link => link.to('')[0],
+);
+
+/** How a screen stands in a wide window. */
+export const placeOf = (name: string | undefined) =>
+  screenNamed(name)?.wide ??
+  (SECTION_SCREENS.some(one => one === name) ? 'list' : undefined);

@@ -1,5 +1,6 @@
 import { projectOf } from './indexes';
 import {
+  asBag,
   type RecordFilter,
   type RecordReader,
   type RecordType,
@@ -52,10 +53,12 @@ export class RecordOverlay implements RecordReader {
   }
 }
 
-export const matchesWithdrawn = (
+export const matchesStatus = (
   record: SiteRecord,
-  { withdrawn }: Pick<RecordFilter, 'withdrawn'>,
-) => withdrawn === 'also' || !!record.withdrawn === (withdrawn === 'only');
+  { withdrawn, statuses }: Pick<RecordFilter, 'withdrawn' | 'statuses'>,
+) =>
+  (withdrawn === 'also' || !!record.withdrawn === (withdrawn === 'only')) &&
+  (!statuses || statuses.some(status => status === asBag(record).status));
 
 export function matchesFilter(
   { type, record }: RecordWrite,
@@ -63,7 +66,7 @@ export function matchesFilter(
 ) {
   const { projectId, by = {} } = filter;
   return (
-    matchesWithdrawn(record, filter) &&
+    matchesStatus(record, filter) &&
     (projectId === undefined || projectId === projectOf(type, record)) &&
     Object.entries(by).every(
       ([index, key]) =>

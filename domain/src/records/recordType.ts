@@ -39,6 +39,8 @@ export interface RecordFilter<Index extends string = string> {
   projectId?: string;
   /** A key in each of some of the type's `indexes`. */
   by?: { [Name in Index]?: string };
+  /** Only a device has an index for this. */
+  statuses?: readonly string[];
   /** Withdrawn records are left out, unless this asks for them. */
   withdrawn?: 'only' | 'also';
 }

@@ -1,2 +1,7 @@
+export * from './daysToSign';
+export * from './lostChanges';
+export * from './openDefects';
+export * from './openRfis';
+export * from './readToday';
 export * from './sources';
 export * from './todayLine';

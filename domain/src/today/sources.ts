@@ -1,4 +1,15 @@
+import { daysToSign } from './daysToSign';
+import { lostChanges } from './lostChanges';
+import { defectsToCheck, defectsToFix, defectsWithOthers } from './openDefects';
+import { rfisUnanswered } from './openRfis';
 import type { TodaySource } from './todayLine';
 
 /** Every kind of line, the most pressing first. */
-export const TODAY_SOURCES: readonly TodaySource[] = [];
+export const TODAY_SOURCES: readonly TodaySource[] = [
+  lostChanges,
+  daysToSign,
+  defectsToCheck,
+  defectsToFix,
+  defectsWithOthers,
+  rfisUnanswered,
+];

@@ -1,5 +1,11 @@
 import type { Project } from '../projects';
-import type { MemberActor, RecordReader, SiteRecord } from '../records';
+import type {
+  MemberActor,
+  RecordReader,
+  RecordWrite,
+  SiteRecord,
+} from '../records';
+import type { Span } from '../time';
 
 /** Something that waits for a member, or that they are waiting for. */
 export interface TodayLine {
@@ -20,6 +26,13 @@ export interface TodayLine {
   /** What it opens. */
   table: string;
   record: SiteRecord;
+  /** Where it is about one day of the diary. */
+  date?: string;
+}
+
+export interface TodayReader extends RecordReader {
+  /** At least the records that have a diary entry within `span`. */
+  inDiary(projectId: string, span: Span): Promise<RecordWrite[]>;
 }
 
 export interface TodayContext {
@@ -40,5 +53,13 @@ export interface TodaySource {
   many: string;
   /** Staff alone, unless given. */
   isFor?(actor: MemberActor): boolean;
-  lines(reader: RecordReader, context: TodayContext): Promise<TodayLine[]>;
+  lines(reader: TodayReader, context: TodayContext): Promise<TodayLine[]>;
+  /** Those of no project. */
+  companyLines?(reader: RecordReader, actor: MemberActor): Promise<TodayLine[]>;
+}
+
+export interface MorningMailReply {
+  /** Whether the server sends mail at all. */
+  offered: boolean;
+  wanted: boolean;
 }

@@ -35,8 +35,8 @@ interface QueuedMessage extends Omit<Message, 'attachments'> {
 export interface OutgoingMail extends Omit<QueuedMessage, 'id'> {
   /** Only staff who reach this project see how it went. With null, all staff do. */
   projectId: string | null;
-  /** The record whose screen shows how it went. */
-  aboutId: string;
+  /** The record whose screen shows how it went. With null, no record of the mail is kept. */
+  aboutId: string | null;
   /** The member on whose behalf it goes. */
   senderId: string;
   /** Mail to someone who has not joined the company counts against its daily limit. */
@@ -97,18 +97,20 @@ export class MailQueue {
     const [id, now] = [nextId(), fromNow(0)];
     const outcome = await this.admit(tx, toOutsider);
     const waits = outcome.status === 'waiting';
-    tx.put(mailType, {
-      ...outcome,
-      id,
-      companyId,
-      createdBy: senderId,
-      createdAt: now,
-      projectId,
-      to: message.to,
-      subject: message.subject,
-      aboutId,
-      settledAt: waits ? null : now,
-    });
+    if (aboutId) {
+      tx.put(mailType, {
+        ...outcome,
+        id,
+        companyId,
+        createdBy: senderId,
+        createdAt: now,
+        projectId,
+        to: message.to,
+        subject: message.subject,
+        aboutId,
+        settledAt: waits ? null : now,
+      });
+    }
     if (waits) {
       await dropOldMail(trx, companyId);
       await trx

@@ -1,6 +1,6 @@
 import {
   keyColumn,
-  matchesWithdrawn,
+  matchesStatus,
   parseRecord,
   recordKey,
   recordTypeOf,
@@ -81,7 +81,7 @@ export class StoredRecords implements RecordReader {
       .execute();
     return rows
       .map(row => parseRecord(type, row.data))
-      .filter(record => matchesWithdrawn(record, filter));
+      .filter(record => matchesStatus(record, filter));
   }
 
   /** A project's records, of any type, whose diary entries start before the span ends and end after it starts. */

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useAddPdf } from '../../hooks/useAddPdf';
 import { useAddPhotos } from '../../hooks/useAddPhotos';
 import { Button } from '../Button';
+import { DropTarget } from '../DropTarget';
 import { StoredFiles } from '../media/StoredFiles';
 import { MenuSheet } from '../MenuSheet';
 import { Labelled, type FieldProps } from './Labelled';
@@ -20,36 +21,42 @@ export function FilesField(
     onChange([...value, ...ids]),
   );
   return (
-    <Labelled label={label} error={error} hint={hint}>
-      <StoredFiles
-        label={label}
-        ids={value}
-        kinds={['pdf', 'photo']}
-        onRemove={id => onChange(value.filter(other => other !== id))}
-      />
-      {room > 0 && (
-        <Button
-          kind="plain"
-          icon={Paperclip}
-          label="Attach a file"
-          busy={pdf.busy || photos.busy}
-          onPress={() => setChoosing(true)}
+    <DropTarget
+      onDrop={dropped =>
+        dropped.pdf && room > 0 ? pdf.run() : photos.run('library')
+      }
+    >
+      <Labelled label={label} error={error} hint={hint}>
+        <StoredFiles
+          label={label}
+          ids={value}
+          kinds={['pdf', 'photo']}
+          onRemove={id => onChange(value.filter(other => other !== id))}
         />
-      )}
-      {choosing && (
-        <MenuSheet
-          title="Attach a file"
-          onClose={() => setChoosing(false)}
-          options={[
-            { title: 'Choose PDF', onPress: pdf.run },
-            { title: 'Take photo', onPress: () => photos.run('camera') },
-            {
-              title: 'Choose from library',
-              onPress: () => photos.run('library'),
-            },
-          ]}
-        />
-      )}
-    </Labelled>
+        {room > 0 && (
+          <Button
+            kind="plain"
+            icon={Paperclip}
+            label="Attach a file"
+            busy={pdf.busy || photos.busy}
+            onPress={() => setChoosing(true)}
+          />
+        )}
+        {choosing && (
+          <MenuSheet
+            title="Attach a file"
+            onClose={() => setChoosing(false)}
+            options={[
+              { title: 'Choose PDF', onPress: pdf.run },
+              { title: 'Take photo', onPress: () => photos.run('camera') },
+              {
+                title: 'Choose from library',
+                onPress: () => photos.run('library'),
+              },
+            ]}
+          />
+        )}
+      </Labelled>
+    </DropTarget>
   );
 }

@@ -2,6 +2,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { useLook } from '../../hooks/useLook';
 import { forgetTap } from '../secondTap';
 import { MOST_TEXT_SCALE } from '../textScale';
+import { useEnterKey } from './enterKey';
 import { boxOf, Labelled, type FieldProps } from './Labelled';
 
 export interface TextFieldProps
@@ -22,6 +23,8 @@ export function TextField({
   flagged,
   ...input
 }: TextFieldProps) {
+  const onEnter = useEnterKey();
+  const submits = !input.multiline && input.inputMode !== 'search';
   return (
     <Labelled label={unlabelled ? undefined : label} error={error} hint={hint}>
       <TextInput
@@ -31,6 +34,7 @@ export function TextField({
           forgetTap();
           onChange(text.replaceAll('\0', ''));
         }}
+        onSubmitEditing={submits ? onEnter : undefined}
         placeholderTextColor={useLook().colours.quiet}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         maxFontSizeMultiplier={MOST_TEXT_SCALE}

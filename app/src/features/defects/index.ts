@@ -1,4 +1,10 @@
-import { defectType, type Defect } from '@site-records/domain';
+import {
+  defectsToCheck,
+  defectsToFix,
+  defectsWithOthers,
+  defectType,
+  type Defect,
+} from '@site-records/domain';
 import Camera from 'lucide-react-native/icons/camera';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Eye from 'lucide-react-native/icons/eye';
@@ -41,6 +47,7 @@ export const defectsFeature: Feature = {
       component: MyDefectsScreen,
       path: 'my-defects',
       title: 'My defects',
+      wide: 'list',
       tab: 'DefectsTab',
     },
     {
@@ -99,4 +106,9 @@ export const defectsFeature: Feature = {
     defectReopened: { icon: RotateCcw, tone: 'fail', many: 'defects reopened' },
   },
   opens: { defect: ({ id }: Defect) => ['Defect', { defectId: id }] },
+  today: [
+    { source: defectsToFix, icon: Wrench, tone: 'hold' },
+    { source: defectsToCheck, icon: Eye, tone: 'primary' },
+    { source: defectsWithOthers, icon: Wrench, tone: 'quiet' },
+  ],
 };

@@ -1,4 +1,5 @@
 import {
+  daysToSign,
   LOGGED_TYPES,
   type DiaryDay,
   type DiarySignoff,
@@ -66,18 +67,21 @@ export const diaryFeature: Feature = {
       component: DiaryDayScreen,
       path: 'projects/:projectId/diary',
       title: 'Diary',
+      wide: 'list',
     },
     {
       name: 'DiarySearch',
       component: DiarySearchScreen,
       path: 'projects/:projectId/diary/search',
       title: 'Search diary',
+      wide: 'list',
     },
     {
       name: 'UnsignedDays',
       component: UnsignedDaysScreen,
       path: 'projects/:projectId/diary/unsigned',
       title: 'Unsigned days',
+      wide: 'list',
     },
     {
       name: 'LogOnSite',
@@ -140,4 +144,12 @@ export const diaryFeature: Feature = {
       ]),
     ),
   },
+  today: [
+    {
+      source: daysToSign,
+      icon: BookOpen,
+      tone: 'primary',
+      to: ({ record, date }) => ['DiaryDay', { projectId: record.id, date }],
+    },
+  ],
 };

@@ -40,6 +40,7 @@ export const drawingsFeature: Feature = {
       component: DrawingScreen,
       path: 'drawings/:drawingId',
       title: 'Drawing',
+      wide: 'whole',
     },
     {
       name: 'NewRevision',

@@ -74,6 +74,7 @@ export const itpFeature: Feature = {
       component: ItpRegisterScreen,
       path: 'projects/:projectId/itp-register',
       title: 'ITP register',
+      wide: 'list',
     },
     {
       name: 'ItpDetails',

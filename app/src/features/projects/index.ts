@@ -6,6 +6,8 @@ import { ProjectSectionScreen } from './screens/ProjectSectionScreen';
 import { ProjectSettingsScreen } from './screens/ProjectSettingsScreen';
 import { ProjectsScreen } from './screens/ProjectsScreen';
 
+export { useSections } from './hooks/useSections';
+
 declare module '../../navigation/routes' {
   interface Routes {
     Projects: undefined;

@@ -1,4 +1,9 @@
-import { counted, rfiType, type Rfi } from '@site-records/domain';
+import {
+  rfisUnanswered,
+  counted,
+  rfiType,
+  type Rfi,
+} from '@site-records/domain';
 import MessageCircleQuestion from 'lucide-react-native/icons/message-circle-question-mark';
 import type { Feature } from '../../navigation/feature';
 import {
@@ -65,4 +70,7 @@ export const rfisFeature: Feature = {
     rfi: { icon: MessageCircleQuestion, tone: 'primary', many: 'RFI updates' },
   },
   opens: { rfi: ({ id }: Rfi) => ['Rfi', { rfiId: id }] },
+  today: [
+    { source: rfisUnanswered, icon: MessageCircleQuestion, tone: 'quiet' },
+  ],
 };

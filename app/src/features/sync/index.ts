@@ -1,3 +1,5 @@
+import { lostChanges } from '@site-records/domain';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { Feature } from '../../navigation/feature';
 import { SyncQueueScreen } from './screens/SyncQueueScreen';
 
@@ -16,6 +18,15 @@ export const syncFeature: Feature = {
       component: SyncQueueScreen,
       path: 'queue',
       title: 'Sync queue',
+      wide: 'whole',
+    },
+  ],
+  today: [
+    {
+      source: lostChanges,
+      icon: CircleAlert,
+      tone: 'hold',
+      to: () => ['SyncQueue'],
     },
   ],
 };

@@ -51,7 +51,7 @@ export const teamFeature: Feature = {
     },
   ],
   accountLinks: [
-    { ...link, to: ['Team'] },
+    { ...link, to: ['Team'], inSidebar: true },
     {
       title: 'Rename company',
       icon: Pencil,

@@ -35,6 +35,7 @@ export const templatesFeature: Feature = {
       component: TemplateEditorScreen,
       path: 'template',
       title: 'Template',
+      wide: 'whole',
     },
     {
       name: 'TemplateStarters',
@@ -47,6 +48,7 @@ export const templatesFeature: Feature = {
       component: TemplateImportScreen,
       path: 'template/import',
       title: 'Import a template',
+      wide: 'whole',
     },
     {
       name: 'TemplateVersions',

@@ -9,6 +9,12 @@ declare module '../../navigation/routes' {
 
 export const viewerFeature: Feature = {
   screens: [
-    { name: 'Pdf', component: PdfScreen, path: 'pdf/:fileId', title: 'PDF' },
+    {
+      name: 'Pdf',
+      component: PdfScreen,
+      path: 'pdf/:fileId',
+      title: 'PDF',
+      wide: 'whole',
+    },
   ],
 };

@@ -26,7 +26,6 @@ export interface LocalFilter<Index extends string = string> extends Omit<
 > {
   by?: { [Name in Index]?: KeyMatch };
   ids?: readonly string[];
-  statuses?: readonly string[];
   /** No index serves this, so each record that the rest of the filter lets through is looked into. */
   search?: TextSearch;
 }

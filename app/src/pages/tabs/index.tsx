@@ -3,38 +3,30 @@ import {
   type BottomTabBarButtonProps,
 } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import {
-  may,
-  isStaff,
-  diaryDayType,
-  itpTemplateType,
-  type Actor,
-} from '@site-records/domain';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Building from 'lucide-react-native/icons/building-2';
-import CircleUser from 'lucide-react-native/icons/circle-user';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Wrench from 'lucide-react-native/icons/wrench';
+import { useIsFocused } from '@react-navigation/native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Glyph } from '../../components/Icon';
 import { guarded } from '../../components/ScreenGuard';
 import { Tappable } from '../../components/Tappable';
 import { useLook } from '../../hooks/useLook';
 import { useActor } from '../../hooks/useRecords';
-import type { TabName } from '../../navigation/routes';
+import { useWide } from '../../navigation/panes';
 import { screensIn } from '../features';
+import { TABS } from './tabList';
+import { TodayCount } from './TodayCount';
 
 const Tabs = createBottomTabNavigator();
 
 // Any lower, and the labels clip.
 const BAR_HEIGHT = 58;
 
-function tab(
-  name: TabName,
-  title: string,
-  Drawn: Glyph,
-  isFor: (actor: Actor) => boolean = () => true,
-) {
+const TodayBadge = () => (
+  <View className="absolute -top-1 left-4 w-10 items-start">
+    <TodayCount shown={useIsFocused()} />
+  </View>
+);
+
+function tabScreen({ name, title, icon: Drawn, isFor }: (typeof TABS)[number]) {
   const Stack = createNativeStackNavigator();
   const TabStack = () => (
     <Stack.Navigator
@@ -52,7 +44,10 @@ function tab(
     </Stack.Navigator>
   );
   const tabBarIcon = ({ color }: { color: string }) => (
-    <Drawn color={color} size={24} />
+    <View>
+      <Drawn color={color} size={24} />
+      {name === 'TodayTab' && <TodayBadge />}
+    </View>
   );
   return {
     name,
@@ -62,16 +57,9 @@ function tab(
   };
 }
 
-/** The app opens on the first tab that the member's role is shown. */
-export const TABS = [
-  tab('DefectsTab', 'My defects', Wrench, actor => !isStaff(actor)),
-  tab('ProjectsTab', 'Projects', Building),
-  tab('DiaryTab', 'Diary', BookOpen, actor => may(actor, 'read', diaryDayType)),
-  tab('TemplatesTab', 'Templates', ListChecks, actor =>
-    may(actor, 'edit', itpTemplateType),
-  ),
-  tab('AccountTab', 'Account', CircleUser),
-];
+const TAB_SCREENS = TABS.map(tabScreen);
+
+const noBar = () => null;
 
 /** The tabs come under the finger when a form that covered them is saved. */
 const tabBarButton = (props: BottomTabBarButtonProps) => (
@@ -94,6 +82,9 @@ export function MainTabs() {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
+      // A browser's Back goes to the page that was last seen.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+      tabBar={useWide() ? noBar : undefined}
       screenOptions={{
         headerShown: false,
         tabBarButton,
@@ -107,7 +98,7 @@ export function MainTabs() {
         },
       }}
     >
-      {TABS.filter(({ isFor }) => isFor(actor)).map(
+      {TAB_SCREENS.filter(({ isFor }) => isFor(actor)).map(
         ({ name, component, options }) => (
           <Tabs.Screen
             key={name}

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsShown } from '../../../navigation/panes';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useReadWith } from '../../../hooks/useRead';
 import {
@@ -11,7 +11,7 @@ import {
 /** Counts look at the whole job, so they wait until the first rows are `shown`. */
 export function useItpCounts(scope: ItpScope, shown: boolean) {
   const counts = useReadWith(countItps, [scope], {
-    enabled: useIsFocused() && shown,
+    enabled: useIsShown() && shown,
     placeholderData: keepPreviousData,
   }).data;
   return {

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { usePaneWidth } from '../../../navigation/panes';
 import type { RegisterColumn } from '../application/register';
 
 /** The screen's margins and the card's padding. */
@@ -16,8 +16,7 @@ export function useRegisterLayout(
 ) {
   const [wanted, setWanted] = useState(0);
   const count = columns?.length ?? 0;
-  const room =
-    useWindowDimensions().width - EDGES - LOT[longLots ? 'long' : 'short'];
+  const room = usePaneWidth() - EDGES - LOT[longLots ? 'long' : 'short'];
   const titled = count * CELL.titled <= room;
   const fitting = Math.max(1, Math.floor(room / CELL.numbered));
   const first = Math.max(0, Math.min(wanted, count - fitting));

@@ -1,5 +1,6 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import { Button } from '../../../components/Button';
+import { DropTarget } from '../../../components/DropTarget';
 import { NothingYet } from '../../../components/NothingYet';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
@@ -31,11 +32,14 @@ export function TemplateImportScreen() {
       }
     >
       {!!refusal && <Notice tone="fail" text={refusal} />}
-      <NothingYet
-        icon={FileUp}
-        title="Bring the ITP that you already use"
-        advice="Choose an Excel, Word, CSV or tab-separated file of up to 10 MB, as it is. You will see how it was read before anything is saved."
-      />
+      <DropTarget onDrop={() => choose.run()}>
+        {' '}
+        <NothingYet
+          icon={FileUp}
+          title="Bring the ITP that you already use"
+          advice="Choose an Excel, Word, CSV or tab-separated file of up to 10 MB, as it is. You will see how it was read before anything is saved."
+        />
+      </DropTarget>
     </Screen>
   );
 }

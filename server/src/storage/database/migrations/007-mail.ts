@@ -25,4 +25,11 @@ export const mail = inSteps(schema => [
     .addColumn('text', 'text', required)
     .addColumn('raisedAt', 'text', required),
   schema.createIndex('unseenByMember').on('unseenMessages').column('memberId'),
+  schema
+    .createTable('mornings')
+    .addColumn('memberId', 'text', required)
+    .addColumn('timeZone', 'text', required)
+    .addColumn('date', 'text', required)
+    .addPrimaryKeyConstraint('morningsKey', ['memberId', 'timeZone']),
+  schema.createTable('noMorningMail').addColumn('memberId', 'text', key),
 ]);
