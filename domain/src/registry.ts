@@ -17,6 +17,8 @@ import {
   itpTemplateType,
   itpTemplateVersionType,
   itpType,
+  ncrType,
+  testResultType,
 } from './itp';
 import { locationType } from './locations';
 import { mailType } from './mail';
@@ -67,6 +69,7 @@ export const RECORD_TYPES: readonly RecordType[] = [
   mailType,
   memberType,
   missingPhotosType,
+  ncrType,
   observationType,
   permitType,
   projectType,
@@ -78,6 +81,7 @@ export const RECORD_TYPES: readonly RecordType[] = [
   siteInstructionType,
   sitePhotoType,
   swmsType,
+  testResultType,
   walkTemplateType,
 ];
 

@@ -110,7 +110,7 @@ function referenceOf(itpId: string): string {
   return `ITP-${Array.from({ length: 9 }, letter).join('')}`;
 }
 
-/** Withdrawing must never hide work, whoever recorded it: a result, an attachment or a re-inspection. */
+/** Withdrawing must never hide work, whoever recorded it: a result, an attachment, an NCR or a re-inspection. */
 export async function mayWithdraw(
   reader: RecordReader,
   itpId: string,
@@ -118,7 +118,9 @@ export async function mayWithdraw(
   const family = await readFamily(reader, itpId);
   return family.every(line =>
     line.itpId === itpId
-      ? !line.attached && line.stages.every(one => one.progress === 'blank')
+      ? !line.attached &&
+        !line.ncrs?.[0] &&
+        line.stages.every(one => one.progress === 'blank')
       : line.previousItpId !== itpId || line.status === 'withdrawn',
   );
 }
@@ -189,6 +191,7 @@ export const itpType = defineRecord(fields, {
       location: itp.location,
       locationId: started.locationId,
       attached: false,
+      ncrs: undefined,
       place: previous ? previous.place : registerPlace(itp),
       ...withStatus(started.stages.map(unstartedStage)),
     });

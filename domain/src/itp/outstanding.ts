@@ -1,7 +1,14 @@
 import { grouped } from '../records';
 import type { FailsKnown } from './failsKnown';
+import {
+  awaitedIn,
+  clearPasses,
+  standingTestsOn,
+  type AwaitedResult,
+  type LotTest,
+} from './lotTests';
 import { itemKey, type ItemAddress } from './reinspection';
-import type { ItpSummary, StageSummary } from './summary';
+import type { ItpSummary, NcrSummary, StageSummary } from './summary';
 import type { UnseenFail } from './unseenFails';
 
 interface StandingFail {
@@ -11,11 +18,16 @@ interface StandingFail {
   /** Only to compare with a pass or a closing that 0.1.0 stored, which kept no `failsKnown`. */
   at: string | null;
   unseen: UnseenFail | null;
+  /** Set where the Fail is a test result's, and not the checklist's. */
+  test?: LotTest;
 }
 
-type ClearedBy = 'defect' | 'reinspection' | null;
+type ClearedBy = 'ncr' | 'defect' | 'reinspection' | null;
 
-/** An item's Fail in one ITP. */
+/** An item whose Fails were cleared in several ways goes by the first of these. */
+const WAYS: ClearedBy[] = [null, 'ncr', 'defect', 'reinspection'];
+
+/** An item's Fail in one ITP, or one of its failed test results. */
 export interface Fail extends StandingFail {
   clearedBy: ClearedBy;
 }
@@ -28,14 +40,14 @@ export interface Failure extends ItemAddress {
   clearedBy: ClearedBy;
 }
 
-/** One value that a signed stage went without, because it comes later. */
-export interface AwaitedResult extends ItemAddress {
-  kind: 'result';
+/** An NCR that is not closed. */
+export interface OpenNcr extends NcrSummary {
+  kind: 'ncr';
   itpId: string;
 }
 
 /** Something that keeps a lot from conforming. */
-export type Outstanding = Failure | AwaitedResult;
+export type Outstanding = Failure | OpenNcr | AwaitedResult;
 
 interface DefectStep {
   from: string;
@@ -85,6 +97,9 @@ export function showsRepair(history: readonly DefectStep[]): boolean {
     );
 }
 
+/** What a `FailsKnown` counts it under. */
+const idOf = ({ test, itpId }: StandingFail) => test?.id ?? itpId;
+
 /** A Fail that was changed to Pass counts too, since a signature that never saw the change brings it back. */
 function failsKnownOn(
   lines: readonly ItpSummary[],
@@ -102,13 +117,16 @@ function failsKnownOn(
     }
   }
   for (const failure of failures) {
-    failure.fails.forEach(({ itpId, times }) => note(failure, itpId, times));
+    failure.fails.forEach(fail => note(failure, idOf(fail), fail.times));
   }
   return known;
 }
 
-const knew = (known: FailsKnown, { itpId, times }: StandingFail) =>
-  (known[itpId] ?? 0) >= times;
+/** Whether a pass, a closing or an NCR that keeps `known` is about this Fail. */
+export const knewOf = (
+  known: FailsKnown | null | undefined,
+  fail: StandingFail,
+): boolean => (known?.[idOf(fail)] ?? 0) >= fail.times;
 
 /** Whether the stage's pass of this item, signed or not, was given knowing of the Fail. */
 export const passAnswers = (
@@ -120,13 +138,13 @@ export const passAnswers = (
     pass =>
       pass.itemId === itemId &&
       (pass.failsKnown
-        ? knew(pass.failsKnown, fail)
+        ? knewOf(pass.failsKnown, fail)
         : !!pass.at && !!fail.at && pass.at >= fail.at),
   );
 
 const closingAnswers = (defect: ItemDefect, fail: StandingFail) =>
   defect.failsKnown
-    ? knew(defect.failsKnown, fail) && showsRepair(defect.history)
+    ? knewOf(defect.failsKnown, fail) && showsRepair(defect.history)
     : defect.sourceItpId === fail.itpId && fail.at !== null;
 
 /** The item and the Fail, for each that stands in one ITP. */
@@ -151,18 +169,40 @@ const failsIn = (
     ];
   });
 
+const failOfTest = (test: LotTest) => ({
+  item: { stageId: test.stageId, itemId: test.itemId },
+  fail: { itpId: test.itpId, times: 1, at: null, unseen: null, test },
+});
+
 /** One lot's failed items, in the order of its stages. */
-function failuresOn({ lines, defects, unseenFails }: LotFacts): Failure[] {
+function failuresOn(
+  { lines, defects, unseenFails }: LotFacts,
+  tests: readonly LotTest[],
+): Failure[] {
   const unseenIn = grouped(unseenFails, one => one.itpId);
   const defectsOn = grouped(
     defects,
     one => `${one.sourceStageId}/${one.sourceItemId}`,
   );
-  const found = lines.flatMap(line =>
-    failsIn(line, unseenIn.get(line.itpId) ?? []),
-  );
+  const found = [
+    ...lines.flatMap(line => failsIn(line, unseenIn.get(line.itpId) ?? [])),
+    ...tests.filter(test => test.failed).map(failOfTest),
+  ];
+  const passes = clearPasses(tests);
+  const closedNcrs = lines
+    .flatMap(line => line.ncrs ?? [])
+    .filter(ncr => ncr.status === 'closed');
   return [...grouped(found, one => itemKey(one.item)).values()].flatMap(all =>
     all.slice(0, 1).map(({ item }): Failure => {
+      const answers = (
+        one: Pick<NcrSummary, 'stageId' | 'itemId'> & {
+          failsKnown?: FailsKnown | null;
+        },
+        fail: StandingFail,
+      ) =>
+        one.stageId === item.stageId &&
+        one.itemId === item.itemId &&
+        knewOf(one.failsKnown, fail);
       const passed = (fail: StandingFail) =>
         lines.some(({ itpId, stages }) => {
           const stage = stages.find(({ id }) => id === item.stageId);
@@ -171,32 +211,42 @@ function failuresOn({ lines, defects, unseenFails }: LotFacts): Failure[] {
             stage?.progress === 'signed' &&
             passAnswers(stage, item.itemId, fail)
           );
-        });
+        }) ||
+        passes.some(test => test.itpId !== fail.itpId && answers(test, fail));
       const raised = defectsOn.get(itemKey(item)) ?? [];
       const repaired = (fail: StandingFail) =>
         raised.every(defect => defect.status === 'closed') &&
         raised.some(defect => closingAnswers(defect, fail));
-      const fails = all.map(({ fail }): Fail => {
-        const byDefect = repaired(fail) ? 'defect' : null;
-        return { ...fail, clearedBy: passed(fail) ? 'reinspection' : byDefect };
-      });
-      const ways = fails.map(fail => fail.clearedBy);
-      const way = ways.includes('defect') ? 'defect' : 'reinspection';
-      const clearedBy = ways.includes(null) ? null : way;
+      const wayOf = (fail: StandingFail): ClearedBy => {
+        if (closedNcrs.some(ncr => answers(ncr, fail))) {
+          return 'ncr';
+        }
+        // Inspecting again says nothing of what one row's sample was taken from.
+        if (!fail.test?.rowId && passed(fail)) {
+          return 'reinspection';
+        }
+        return !fail.test && repaired(fail) ? 'defect' : null;
+      };
+      const fails = all.map(({ fail }) => ({
+        ...fail,
+        clearedBy: wayOf(fail),
+      }));
+      const clearedBy =
+        WAYS.find(way => fails.some(fail => fail.clearedBy === way)) ?? null;
       return { kind: 'failure', ...item, fails, clearedBy };
     }),
   );
 }
 
-const awaitedIn = ({ itpId, stages }: ItpSummary): AwaitedResult[] =>
-  stages.flatMap(({ id: stageId, awaited = [] }) =>
-    awaited.map(itemId => ({ kind: 'result', itpId, stageId, itemId })),
-  );
+const openNcrsIn = ({ itpId, ncrs = [] }: ItpSummary): OpenNcr[] =>
+  ncrs
+    .filter(ncr => ncr.status !== 'closed')
+    .map(ncr => ({ ...ncr, kind: 'ncr', itpId }));
 
 /**
  * What is outstanding on each ITP in `facts`, by its id. Every screen, count, CSV and PDF asks this.
- * A Fail is cleared only by something that knew of it: a signed pass in any ITP of the lot, or
- * the item's defects all being closed, with a note or photo.
+ * A Fail is cleared only by something that knew of it: a signed pass in any ITP of the lot, its NCR being closed, or
+ * the item's defects all being closed, with a note or photo. No defect clears a test result.
  */
 export function lotStandings(facts: LotFacts): Map<string, LotStanding> {
   const ids = new Set(facts.lines.map(line => line.itpId));
@@ -213,11 +263,15 @@ export function lotStandings(facts: LotFacts): Map<string, LotStanding> {
       continue;
     }
     const lines = withLater(first);
-    const lotFailures = failuresOn({
-      lines,
-      defects: lines.flatMap(line => defectsOf.get(line.itpId) ?? []),
-      unseenFails: lines.flatMap(line => unseenOf.get(line.itpId) ?? []),
-    });
+    const tests = standingTestsOn(lines);
+    const lotFailures = failuresOn(
+      {
+        lines,
+        defects: lines.flatMap(line => defectsOf.get(line.itpId) ?? []),
+        unseenFails: lines.flatMap(line => unseenOf.get(line.itpId) ?? []),
+      },
+      tests,
+    );
     const failsKnown = failsKnownOn(lines, lotFailures);
     for (const line of lines) {
       const span = withLater(line);
@@ -226,7 +280,8 @@ export function lotStandings(facts: LotFacts): Map<string, LotStanding> {
       );
       const outstanding = [
         ...failures.filter(failure => failure.clearedBy === null),
-        ...span.flatMap(awaitedIn),
+        ...span.flatMap(openNcrsIn),
+        ...span.flatMap(one => awaitedIn(one, tests)),
       ];
       standings.set(line.itpId, {
         outstanding,
@@ -248,3 +303,10 @@ export const NOTHING_OUTSTANDING: LotStanding = {
 
 export const failedItems = (outstanding: readonly Outstanding[]): Failure[] =>
   outstanding.filter(one => one.kind === 'failure');
+
+export const awaitedResults = (
+  outstanding: readonly Outstanding[],
+): AwaitedResult[] => outstanding.filter(one => one.kind === 'result');
+
+export const openNcrs = (outstanding: readonly Outstanding[]): OpenNcr[] =>
+  outstanding.filter(one => one.kind === 'ncr');

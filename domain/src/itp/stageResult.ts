@@ -25,6 +25,7 @@ import type { FailsKnown } from './failsKnown';
 import { readEarlierHolds } from './holdPoints';
 import { itpTitle, itpType, type Itp } from './itp';
 import { filledDetailsField, type FilledDetail } from './lotDetails';
+import { ncrsReleasedField, passNcrs } from './ncrRelease';
 import { fitToWording } from './otherWording';
 import { readFailsKnown, readFamily } from './readLot';
 import { restsOnRefusedCertificate } from './refusedCertificates';
@@ -70,6 +71,7 @@ const fields = {
     ...countersignatureList.is,
     label: 'Cleared countersignatures',
   }).serverSet(),
+  ncrsReleased: ncrsReleasedField,
   ...signOffFields,
 };
 
@@ -242,7 +244,8 @@ export const itpStageResultType = defineRecord(fields, {
     if (!fitted?.stage) {
       throw refuse.invalid(`This ITP has no stageId ${merged.stageId}.`);
     }
-    const { itp, stage, record } = fitted;
+    const { itp, stage } = fitted;
+    const record = await passNcrs(fitted.record, context);
     checkResults(stage.items, record.results, record.locked);
     const details =
       record.locked && context.patch.details ? record.details : itp.details;

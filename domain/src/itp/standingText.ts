@@ -5,6 +5,7 @@ import { currentStage, type ItpSummary } from './summary';
 /** The most serious first. */
 const WORDS: Record<Outstanding['kind'], (count: number) => string> = {
   failure: count => `${counted(count, 'failed item')} outstanding`,
+  ncr: count => `${counted(count, 'NCR')} open`,
   result: count => `${counted(count, 'result')} awaited`,
 };
 
@@ -17,9 +18,9 @@ export const outstandingText = (outstanding: readonly Outstanding[]): string =>
     })
     .join(', ');
 
-/** Red for a failed item, amber for anything else outstanding, and green only for nothing. */
+/** Red for a failed item or an NCR, amber for anything else outstanding, and green only for nothing. */
 export function outstandingTone(outstanding: readonly Outstanding[]) {
-  if (outstanding.some(one => one.kind === 'failure')) {
+  if (outstanding.some(one => one.kind === 'failure' || one.kind === 'ncr')) {
     return 'fail';
   }
   return outstanding.length > 0 ? 'hold' : 'pass';

@@ -14,9 +14,10 @@ import {
 } from '../records';
 import type { Stage } from './checklist';
 import { failsKnownSchema, type FailsKnown } from './failsKnown';
-import { awaitedCount } from './laterResults';
+import { awaitedValues, type AwaitedValue } from './laterResults';
 import { lotKey } from './lots';
 import { isRecorded, resultsByItem, type ItemResult } from './results';
+import { sameValueAddress, type ValueAddress } from './samples';
 import type { Witness } from './witness';
 
 const ITEMS = { max: LIMITS.stageItems };
@@ -26,6 +27,32 @@ const outcomeFields = {
   /** Only where 0.1.0 recorded it. */
   at: field.instant('Recorded').optional(),
 };
+
+/** A test result, as its ITP's line holds it. */
+export interface TestSummary extends ValueAddress {
+  id: string;
+  failed: boolean;
+  correctsIds?: string[];
+  failsKnown?: FailsKnown;
+}
+
+export const NCR_STATUSES = {
+  open: 'Not approved',
+  approved: 'Approved',
+  closed: 'Closed',
+};
+
+export type NcrStatus = keyof typeof NCR_STATUSES;
+
+/** The same for an NCR. */
+export interface NcrSummary {
+  id: string;
+  stageId: string | null;
+  itemId: string | null;
+  status: NcrStatus;
+  failsKnown: FailsKnown | null;
+  signedStageIds: string[];
+}
 
 const stageFields = {
   id: field.key(),
@@ -52,8 +79,12 @@ const stageFields = {
   timesFailed: field
     .data<Record<string, number>>('Times failed', Joi.object())
     .sparse(),
-  /** Once it is signed: an item's id for each of its values that comes later. */
-  awaited: field.data<string[]>('Results awaited', Joi.array()).sparse(),
+  /** The values that it lacks because they come later, whether or not they have come since. */
+  awaited: field.data<AwaitedValue[]>('Results to come', Joi.array()).sparse(),
+  tests: field.data<TestSummary[]>('Test results', Joi.array()).sparse(),
+  ncrsReleased: field
+    .data<string[]>('NCRs seen approved', Joi.array())
+    .sparse(),
 };
 
 export type StageSummary = Sparse<ValuesOf<typeof stageFields>>;
@@ -86,9 +117,13 @@ const fields = {
       max: LIMITS.stages,
     },
   ),
+  ncrs: field.data<NcrSummary[]>('NCRs', Joi.array()).sparse(),
 };
 
 export type ItpSummary = RecordOf<typeof fields>;
+
+const awaitsResults = ({ awaited = [], tests = [] }: StageSummary) =>
+  awaited.some(value => !tests.some(test => sameValueAddress(test, value)));
 
 export const itpSummaryId = (itpId: string) =>
   derivedId(itpId, 'summary of ITP');
@@ -103,6 +138,8 @@ export const itpSummaryType = defineRecord(fields, {
     place: line => line.place,
     // The statuses that 0.1.0 stored call other lots held.
     heldIn: line => (line.stages.some(isHolding) ? line.projectId : null),
+    awaitingIn: line =>
+      line.stages.some(awaitsResults) ? line.projectId : null,
   },
   diary: notInDiary,
 });
@@ -136,10 +173,10 @@ export function withStatus(
 ): Pick<ItpSummary, 'stages' | 'status'> {
   const unfinished = stages.some(isHolding) ? 'held' : 'open';
   const status = currentStage({ stages }) ? unfinished : 'complete';
-  return {
-    stages,
-    status: stages.some(stage => stage.failed[0]) ? `${status}_failed` : status,
-  };
+  const failed = stages.some(
+    stage => stage.failed[0] || stage.tests?.some(test => test.failed),
+  );
+  return { stages, status: failed ? `${status}_failed` : status };
 }
 
 export const unstartedStage = ({
@@ -159,6 +196,8 @@ export const unstartedStage = ({
 
 interface Recorded {
   locked: boolean;
+  signedAt: string | null;
+  ncrsReleased?: string[];
   results: readonly ItemResult[];
   witness: Witness | null;
 }
@@ -166,7 +205,7 @@ interface Recorded {
 /** A stage's summary after a change. `newPasses` holds what was known of each item that the change turned to Pass. */
 export function summariseStage(
   stage: Stage,
-  { locked, results, witness }: Recorded,
+  { locked, signedAt, ncrsReleased, results, witness }: Recorded,
   before: StageSummary | undefined,
   newPasses: ReadonlyMap<string, FailsKnown>,
 ): StageSummary {
@@ -195,8 +234,8 @@ export function summariseStage(
     return wasPassed.get(itemId) ?? (before?.timesFailed ? [] : unlisted);
   });
   const byItem = resultsByItem(results);
-  const awaited = (locked ? stage.items : []).flatMap(item =>
-    Array<string>(awaitedCount(item, byItem.get(item.id))).fill(item.id),
+  const awaited = stage.items.flatMap(item =>
+    awaitedValues(item, byItem.get(item.id), signedAt),
   );
   const unsigned = results.some(isRecorded) || witness ? 'started' : 'blank';
   return {
@@ -206,5 +245,6 @@ export function summariseStage(
     passed,
     timesFailed: Object.fromEntries(timesFailed),
     ...(awaited.length > 0 && { awaited }),
+    ...(ncrsReleased && { ncrsReleased }),
   };
 }

@@ -29,6 +29,8 @@ export async function numbered<R extends Numbered>(
   });
   const number = receipt.first?.number ?? lastNumberOf(others) + 1;
   const twins = others.filter(other => other.number === number);
-  twins.forEach(twin => put(type, { ...twin, duplicateNumber: true }));
+  twins
+    .filter(twin => !type.isLocked?.(twin))
+    .forEach(twin => put(type, { ...twin, duplicateNumber: true }));
   return { ...record, number, duplicateNumber: twins.length > 0 };
 }

@@ -1,16 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { newPassCode } from '@site-records/domain';
 import { SLAB_STAGES } from '../../../domain/src/testing/sampleRecords';
-
-const AT = '2026-03-02T09:05:00+11:00';
-const LATER = '2026-03-02T11:05:00+11:00';
-
-const signature = ({ signatureId }) => ({
-  locked: true,
-  signerName: 'Sample Supervisor',
-  signedAt: LATER,
-  signatureImageId: signatureId,
-});
+import { LOT_TABLES } from './lotTables';
+import { AT, LATER, signature } from './sampleSigning';
 
 const visitor = ({ projectId, inductionId, wordingId, signatureId }) => ({
   projectId,
@@ -33,6 +25,7 @@ const QUESTIONS = [{ label: 'Slump', kind: 'text' }];
  * `change`: a valid update. Left out where there is nothing to change.
  */
 export const EVERY_TABLE = {
+  ...LOT_TABLES,
   company: { writers: 'admins', shared: true, change: { name: 'Renamed' } },
   conflict: { writers: 'staff', change: { status: 'settled' } },
   defect: {

@@ -1,7 +1,27 @@
 import { randomUUID } from 'node:crypto';
-import { recordTypeOf } from '@site-records/domain';
+import { recordTypeOf, stageResultId } from '@site-records/domain';
+import { STRENGTH } from '../../../domain/src/testing/samplePlans';
 import { EVERY_TABLE } from './everyTable';
 import { photoBytes, sampleJob, signatureBytes } from './sampleJob';
+
+/** An ITP whose one stage is signed with its result awaited. */
+async function awaitingItp(admin, projectId) {
+  const templateId = await admin.create('itpTemplate', {
+    name: 'Cores',
+    stages: [{ id: 'cores', title: 'Cores', items: [STRENGTH] }],
+  });
+  const location = 'Lot 9';
+  const itpId = await admin.create('itp', { projectId, templateId, location });
+  await admin.update('itpStageResult', stageResultId(itpId, 'cores'), {
+    itpId,
+    stageId: 'cores',
+    locked: true,
+    signerName: 'Sample Supervisor',
+    signedAt: '2026-03-01T09:05:00+11:00',
+    signatureImageId: randomUUID(),
+  });
+  return itpId;
+}
 
 /** A sample job with all that the rows' payloads refer to. Its defects go to `assigneeId`. */
 export async function furnishedJob(admin, assigneeId = null) {
@@ -17,6 +37,7 @@ export async function furnishedJob(admin, assigneeId = null) {
     ...job,
     assigneeId,
     inductionId,
+    testedItpId: await awaitingItp(admin, job.projectId),
     wordingId: wordings.find(one => one.projectId === job.projectId).id,
     photoId: await upload('photo', photoBytes()),
     signatureId: await upload('signature', signatureBytes()),

@@ -231,7 +231,7 @@ test.each(ROWS)(
     for (const [role, status] of Object.entries(expected)) {
       const caller = callers[role];
       const { id: signatureId = job.signatureId } =
-        table === 'diarySignoff' && status === 200
+        create?.(job).locked && status === 200
           ? await caller.upload(
               job.projectId,
               'signature',

@@ -1,9 +1,11 @@
 import {
+  awaitedResults,
   failedItems,
   isHolding,
   itpSummaryType,
   itpTemplateType,
   itpType,
+  openNcrs,
   type StageSummary,
 } from '@site-records/domain';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
@@ -77,6 +79,7 @@ export async function readRegister(
 export const CELL_STATES = {
   signed: 'Signed',
   failed: 'Failed item',
+  ncr: 'NCR open',
   awaited: 'Result awaited',
   hold: 'Hold',
   started: 'Started',
@@ -94,7 +97,14 @@ export function cellState(
   if (failedItems(outstanding).some(failure => failure.stageId === stageId)) {
     return 'failed';
   }
-  if (outstanding.some(one => one.stageId === stageId)) {
+  if (openNcrs(outstanding).some(ncr => ncr.stageId === stageId)) {
+    return 'ncr';
+  }
+  if (
+    awaitedResults(outstanding).some(
+      one => one.stageId === stageId && one.stageSigned,
+    )
+  ) {
     return 'awaited';
   }
   return stage && isHolding(stage) ? 'hold' : stage?.progress;

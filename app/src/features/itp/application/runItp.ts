@@ -2,7 +2,11 @@ import {
   itemKey,
   itpAttachmentType,
   itpStageResultType,
+  ncrsHolding,
+  ncrsReleasing,
   newId,
+  readFamily,
+  refuse,
   stageResultId,
   type Countersignature,
   type ItemResultPatch,
@@ -113,6 +117,17 @@ export async function countersign(
   ]);
 }
 
+/** What a signature says of the lot's NCRs. It refuses while one of them holds the stage. */
+async function ncrsSeen({ records }: Device, { itp, stageId }: StageInHand) {
+  const family = await readFamily(records, itp.id);
+  if (ncrsHolding(family, stageId)[0]) {
+    throw refuse.notReadyToSign(
+      'An NCR on this lot must be approved before this stage can be signed.',
+    );
+  }
+  return { ncrsReleased: ncrsReleasing(family, stageId) };
+}
+
 /** Locks the stage exactly as the signer saw it. */
 export async function signStage(
   device: Device,
@@ -132,6 +147,7 @@ export async function signStage(
       witness,
       countersignatures,
       ...(details?.[0] && { details }),
+      ...(await ncrsSeen(device, stage)),
       ...signed,
     }),
   ]);

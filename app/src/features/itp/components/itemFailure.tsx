@@ -36,8 +36,11 @@ export function itemFailure(
 ) {
   const defects = view.defectsOn(item);
   const failure = view.failureOn(item);
-  const own = failure?.fails.find(fail => fail.itpId === view.itp.id);
-  const other = failure?.fails.find(fail => fail !== own && !fail.clearedBy);
+  const fails = failure?.fails ?? [];
+  const own = fails.find(fail => fail.itpId === view.itp.id && !fail.test);
+  const other = fails.find(
+    fail => fail.itpId !== view.itp.id && !fail.clearedBy,
+  );
   const failed = result?.outcome === 'fail' || !!own?.unseen;
   if (!failed && !other && defects.length === 0) {
     return null;

@@ -3,6 +3,7 @@ import {
   defectType,
   failedItems,
   grouped,
+  ncrType,
   type ChecklistItem,
   type Outstanding,
   type Stage,
@@ -66,6 +67,10 @@ export function useStage(run: ItpInHand, stage: Stage) {
     openItp,
     /** Opens it in the ITP where it is outstanding. */
     openItem(one: Outstanding) {
+      if (one.kind === 'ncr') {
+        go.toRecord(ncrType.table, { ...itp, id: one.id });
+        return;
+      }
       const where =
         one.kind === 'failure' ? one.fails.find(fail => !fail.clearedBy) : one;
       if (where && where.itpId !== itp.id) {

@@ -1,0 +1,25 @@
+import { signature } from './sampleSigning';
+
+/** The rows of `EVERY_TABLE` for what follows a lot's inspection. */
+export const LOT_TABLES = {
+  ncr: {
+    writers: 'staff',
+    create: ({ testedItpId, photoId }) => ({
+      itpId: testedItpId,
+      description: 'Low cover',
+      photoIds: [photoId],
+    }),
+    change: { cause: 'Chairs were trodden down' },
+  },
+  testResult: {
+    writers: 'staff',
+    create: job => ({
+      itpId: job.testedItpId,
+      stageId: 'cores',
+      itemId: 'strength',
+      reading: 36,
+      reportId: job.pdfId,
+      ...signature(job),
+    }),
+  },
+};
