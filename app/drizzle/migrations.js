@@ -5,6 +5,7 @@ import m0000 from './0000_device.sql';
 import m0001 from './0001_named_indexes.sql';
 import m0002 from './0002_resent_work.sql';
 import m0003 from './0003_file_names.sql';
+import m0004 from './0004_urgent_files.sql';
 
   export default {
     journal,
@@ -12,7 +13,8 @@ import m0003 from './0003_file_names.sql';
       m0000,
 m0001,
 m0002,
-m0003
+m0003,
+m0004
     }
   }
   

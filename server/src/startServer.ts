@@ -6,6 +6,7 @@ import { loadInstallation } from './storage/database/installation';
 import { buildHttp } from './buildHttp';
 import type { Routes } from './feature';
 import { FEATURES } from './features';
+import { startSweepingParts } from './files/uploadParts';
 import { MailQueue } from './mail/mailQueue';
 import { smtpSender } from './mail/smtp';
 import { Printer } from './pdf/printer';
@@ -65,7 +66,10 @@ export async function startServer(
     await feature.upgrade?.(context);
   }
   const http = await buildHttp(context, options.extend);
-  const stoppers = FEATURES.map(feature => feature.start?.(context));
+  const stoppers = [
+    startSweepingParts(context),
+    ...FEATURES.map(feature => feature.start?.(context)),
+  ];
   const sealer = new Sealer(context);
   const stop = async () => {
     await http.close();

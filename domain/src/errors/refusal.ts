@@ -75,6 +75,7 @@ export const refuse = {
     'This device does not know all that was sent under its id. Push again under a new one.',
   ),
   tooLarge: explained(413, 'too_large'),
+  badRange: fixed(416, 'bad_range', 'The file has no such range of bytes.'),
   invalid: explained(422, 'invalid'),
   notReadyToSign: explained(422, 'not_ready_to_sign'),
   badFile: explained(422, 'bad_file'),

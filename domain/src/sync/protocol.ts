@@ -51,6 +51,8 @@ export interface PullQuery {
   since: string;
   /** Which records come first when `since` is empty. The default is `oldest`. */
   order?: 'oldest' | 'newest';
+  /** About the most JSON that a page is to hold, for a weak link. */
+  pageBytes?: number;
 }
 
 export interface PulledRecord {
@@ -101,4 +103,11 @@ export interface FileAnnouncement {
   sha256: string;
   name?: string;
   createdAt?: string;
+}
+
+export interface UploadReply {
+  uploadUrl: string;
+  uploaded: boolean;
+  /** How many of its bytes the server holds. */
+  offset: number;
 }

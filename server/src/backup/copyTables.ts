@@ -6,8 +6,8 @@ import type { Database } from '../storage/database/schema';
 
 type AnyDatabase = Kysely<Record<string, Bag>>;
 
-/** A restore revokes every token and code, so a backup holds none. */
-const NOT_COPIED = ['sessions', 'signInCodes', 'rateLimits'];
+/** A restore revokes every token and code, so a backup holds none. Nor does it hold unfinished uploads. */
+const NOT_COPIED = ['sessions', 'signInCodes', 'rateLimits', 'uploadParts'];
 
 const BATCH = 200;
 

@@ -1,18 +1,31 @@
 import { timingSafeEqual } from 'node:crypto';
 import {
+  checked,
   FILE_FORMATS,
   fileType,
   idSchema,
   refuse,
   type SiteFile,
 } from '@site-records/domain';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import Joi from 'joi';
 import type { ServerContext } from '../context';
 import { originOf } from '../http/origin';
 import type { BlobKey } from '../storage/blobStore';
+import { appendBytes, resumeOffset } from './resumedUploads';
+import { sendBlob } from './sendBlob';
+import { dropParts } from './uploadParts';
 
 const LINK_LIFETIME_MS = 10 * 60_000;
+
+const PATH = '/blobs/:companyId/:id';
+
+const TUS_HEADERS = { 'tus-resumable': '1.0.0', 'cache-control': 'no-store' };
+
+const offsetSchema = Joi.string()
+  .pattern(/^\d{1,12}$/)
+  .required()
+  .label('Upload-Offset');
 
 type Use = 'upload' | 'download';
 
@@ -43,59 +56,97 @@ export function blobLink(
 }
 
 export function blobRoutes(open: FastifyInstance, context: ServerContext) {
+  const isFor = (use: Use, { params, query }: FastifyRequest<SignedLink>) =>
+    timingSafeEqual(
+      Buffer.from(
+        context.installation.mac(
+          use,
+          params.companyId,
+          params.id,
+          query.expires,
+        ),
+      ),
+      Buffer.from(query.signature),
+    ) && Number(query.expires) > Date.now();
+
   async function linkedFile(
     use: Use,
-    { params, query }: FastifyRequest<SignedLink>,
+    request: FastifyRequest<SignedLink>,
   ): Promise<SiteFile> {
-    const { companyId, id } = params;
-    const expected = context.installation.mac(
-      use,
-      companyId,
-      id,
-      query.expires,
-    );
-    const live =
-      timingSafeEqual(Buffer.from(expected), Buffer.from(query.signature)) &&
-      Number(query.expires) > Date.now();
+    const { companyId, id } = request.params;
     const file =
-      live && (await context.ledger.read(companyId).get(fileType, id));
+      isFor(use, request) &&
+      (await context.ledger.read(companyId).get(fileType, id));
     if (!file) {
       throw refuse.linkExpired();
     }
     return file;
   }
 
+  async function download(
+    request: FastifyRequest<SignedLink>,
+    reply: FastifyReply,
+  ) {
+    const file = await linkedFile('download', request);
+    const { mediaType, extension } = FILE_FORMATS[file.kind];
+    // These headers keep a file from ever running as a page of this site.
+    reply
+      .type(mediaType)
+      .header(
+        'content-disposition',
+        `attachment; filename="${file.id}.${extension}"`,
+      )
+      .header('content-security-policy', "default-src 'none'; sandbox");
+    return sendBlob(reply, context.blobs, file, file.size);
+  }
+
   open.removeAllContentTypeParsers();
   open.addContentTypeParser('*', (_request, _body, done) => done(null));
 
-  open.put<SignedLink>(
-    '/blobs/:companyId/:id',
-    { schema, decompress: false },
-    async request => {
-      // Ending the loop early must leave the socket open for the refusal.
-      const bytes = request.raw.iterator({ destroyOnReturn: false });
-      await context.blobs.put(await linkedFile('upload', request), bytes);
-      return { stored: true };
+  open.put<SignedLink>(PATH, { schema, decompress: false }, async request => {
+    const file = await linkedFile('upload', request);
+    // Ending the loop early must leave the socket open for the refusal.
+    const bytes = request.raw.iterator({ destroyOnReturn: false });
+    await context.blobs.put(file, bytes);
+    await dropParts(context, file);
+    return { stored: true };
+  });
+
+  // HEAD and PATCH are the core of tus 1.0.
+  open.head<SignedLink>(
+    PATH,
+    { schema, compress: false },
+    async (request, reply) => {
+      if (isFor('download', request)) {
+        return download(request, reply);
+      }
+      const file = await linkedFile('upload', request);
+      return reply
+        .headers({
+          ...TUS_HEADERS,
+          'upload-offset': await resumeOffset(context, file),
+          'upload-length': file.size,
+        })
+        .send();
     },
   );
 
-  open.get<SignedLink>(
-    '/blobs/:companyId/:id',
-    { schema, compress: false },
+  open.patch<SignedLink>(
+    PATH,
+    { schema, decompress: false },
     async (request, reply) => {
-      const file = await linkedFile('download', request);
-      const { mediaType, extension } = FILE_FORMATS[file.kind];
-      // These headers keep a file from ever running as a page of this site.
-      return reply
-        .type(mediaType)
-        .header('content-length', file.size)
-        .header(
-          'content-disposition',
-          `attachment; filename="${file.id}.${extension}"`,
-        )
-        .header('content-security-policy', "default-src 'none'; sandbox")
-        .header('cache-control', 'no-store')
-        .send(await context.blobs.read(file));
+      reply.headers(TUS_HEADERS);
+      const file = await linkedFile('upload', request);
+      const from = checked(offsetSchema, request.headers['upload-offset']);
+      const offset = await appendBytes(
+        context,
+        file,
+        Number(from),
+        request.raw,
+      );
+      return reply.status(204).header('upload-offset', offset).send();
     },
   );
+
+  open.get<SignedLink>(PATH, { schema, compress: false }, download);
 }

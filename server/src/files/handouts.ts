@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import {
   FILE_FORMATS,
   idSchema,
+  MEGABYTE,
   sharedFileName,
   newId,
   refuse,
@@ -13,8 +14,13 @@ import { actorIn } from '../access/sessions';
 import type { ServerContext } from '../context';
 import { originOf } from '../http/origin';
 import { sha256Of } from '../storage/sha256';
+import { sendBlob } from './sendBlob';
 
 const LIFETIME_MS = 10 * 60_000;
+
+/** A large one lasts longer, so that its download can carry on over a link of 80 kbit/s. */
+const lifetimeMs = (size: number) =>
+  LIFETIME_MS + Math.floor(size / MEGABYTE) * 100_000;
 
 const MEDIA_TYPES = { pdf: FILE_FORMATS.pdf.mediaType, zip: 'application/zip' };
 
@@ -27,7 +33,9 @@ export async function handOut(
   const { db, blobs } = context;
   const { title, format, bytes } = file;
   const key = { companyId: actorIn(request).companyId, id: newId() };
-  const expiresAt = new Date(Date.now() + LIFETIME_MS).toISOString();
+  const expiresAt = new Date(
+    Date.now() + lifetimeMs(bytes.length),
+  ).toISOString();
   const sha256 = sha256Of(bytes);
   const mediaType = MEDIA_TYPES[format];
   await db
@@ -74,11 +82,9 @@ export function handoutRoutes(open: FastifyInstance, context: ServerContext) {
       if (!key) {
         throw refuse.linkExpired();
       }
-      return reply
-        .type(key.mediaType)
-        .header('cache-control', 'no-store')
-        .header('content-disposition', 'attachment')
-        .send(await context.blobs.read(key));
+      reply.type(key.mediaType).header('content-disposition', 'attachment');
+      const { blobs } = context;
+      return sendBlob(reply, blobs, key, await blobs.sizeOf(key));
     },
   );
 }

@@ -6,6 +6,7 @@ import {
   refuse,
   type FileAnnouncement,
   type SiteFile,
+  type UploadReply,
 } from '@site-records/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import Joi from 'joi';
@@ -13,6 +14,7 @@ import { actorIn } from '../access/sessions';
 import type { ServerContext } from '../context';
 import { blobLink } from './blobRoutes';
 import { announceFile, completeFile, visibleFile } from './fileRecords';
+import { resumeOffset } from './resumedUploads';
 
 export const announcementSchema = objectSchema(fileType.fields).keys({
   id: idSchema.required(),
@@ -23,13 +25,14 @@ const byId = { schema: { params: Joi.object({ id: idSchema }) } };
 
 type ById = { Params: { id: string } };
 
-export const uploadReply = (
+export const uploadReply = async (
   context: ServerContext,
   request: FastifyRequest,
   file: SiteFile,
-) => ({
+): Promise<UploadReply> => ({
   uploadUrl: blobLink(context, request, 'upload', file),
   uploaded: file.uploaded,
+  offset: await resumeOffset(context, file),
 });
 
 export function fileRoutes(guarded: FastifyInstance, context: ServerContext) {

@@ -3,8 +3,11 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { usingSetting, type Settings } from '../settings';
 import { replyWithRefusal } from './errors';
 
-/** Long enough for a 100 MB drawing over a weak signal. */
-const REQUEST_TIMEOUT_MS = 30 * 60_000;
+/** A request is dropped when its body has stopped arriving for this long. */
+export const STALL_MS = 2 * 60_000;
+
+/** No honest request lasts so long: 100 MB in a day is 10 kbit/s. */
+const REQUEST_TIMEOUT_MS = 24 * 60 * 60_000;
 
 /** How long requests under way get to finish once the server is stopping. */
 const GRACE_MS = 8000;
@@ -19,6 +22,11 @@ function stoppingPromptly(http: FastifyInstance): FastifyInstance {
   });
 }
 
+const droppingStalls = (http: FastifyInstance): FastifyInstance =>
+  http.addHook('onRequest', async ({ raw }, reply) => {
+    reply.raw.setTimeout(STALL_MS, () => raw.complete || raw.destroy());
+  });
+
 /** HTTP, or HTTPS if there is a certificate. Forwarding headers count only from a proxy that is named. */
 export async function createListener({
   tls,
@@ -30,7 +38,7 @@ export async function createListener({
     frameworkErrors: replyWithRefusal,
   };
   if (!tls) {
-    return stoppingPromptly(Fastify(options));
+    return droppingStalls(stoppingPromptly(Fastify(options)));
   }
   return usingSetting('TLS_CERT and TLS_KEY', async () => {
     const https = {
@@ -38,6 +46,8 @@ export async function createListener({
       key: await readFile(tls.key),
     };
     const secure = Fastify({ ...options, https });
-    return stoppingPromptly(secure as unknown as FastifyInstance);
+    return droppingStalls(
+      stoppingPromptly(secure as unknown as FastifyInstance),
+    );
   });
 }

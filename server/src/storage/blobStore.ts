@@ -10,7 +10,9 @@ export interface BlobStore {
   /** Stores the bytes durably, but only if they are the size and hash that `spec` gives. */
   put(spec: BlobSpec, bytes: AsyncIterable<Uint8Array>): Promise<void>;
   has(key: BlobKey): Promise<boolean>;
-  read(key: BlobKey): Promise<Readable>;
+  sizeOf(key: BlobKey): Promise<number>;
+  /** All of it, or from byte `first` up to and including `last`. */
+  read(key: BlobKey, first?: number, last?: number): Promise<Readable>;
   /** Does nothing if they are not there. */
   remove(key: BlobKey): Promise<void>;
 }

@@ -1,5 +1,5 @@
 import { createWriteStream, existsSync } from 'node:fs';
-import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { newId } from '@site-records/domain';
@@ -56,7 +56,9 @@ export function folderStore(root: string): BlobStore {
       }
     },
     has: async key => existsSync(pathOf(key)),
-    read: async key => (await open(pathOf(key))).createReadStream(),
+    sizeOf: async key => (await stat(pathOf(key))).size,
+    read: async (key, start, end) =>
+      (await open(pathOf(key))).createReadStream({ start, end }),
     remove: key => rm(pathOf(key), { force: true }),
   };
 }

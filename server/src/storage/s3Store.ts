@@ -17,7 +17,7 @@ const PAUSES_MS = [200, 1000];
 type Call = [
   method: Dispatcher.HttpMethod,
   path: string,
-  upload?: { file: string; size: number },
+  sending?: { headers: Record<string, string>; file?: string },
 ];
 
 const isBusy = ({ statusCode }: Dispatcher.ResponseData) =>
@@ -28,22 +28,22 @@ export async function s3Store(
   { endpoint, bucket, ...keys }: S3Settings,
   stallMs = STALL_MS,
 ): Promise<BlobStore> {
-  async function tryOnce(...[method, path, upload]: Call) {
+  async function tryOnce(...[method, path, sending]: Call) {
     const { url, headers } = await new AwsV4Signer({
       ...keys,
       service: 's3',
       method,
       url: `${endpoint}/${bucket}${path}`,
-      headers: upload && { 'content-length': String(upload.size) },
+      headers: sending?.headers,
     }).sign();
     const reply = await request(url, {
       method,
       headers: Object.fromEntries(headers),
-      body: upload && createReadStream(upload.file),
+      body: sending?.file && createReadStream(sending.file),
       headersTimeout: stallMs,
       bodyTimeout: stallMs,
     });
-    if (method !== 'GET' || reply.statusCode !== 200) {
+    if (method !== 'GET' || reply.statusCode >= 300) {
       await reply.body.dump();
     }
     return reply;
@@ -80,14 +80,23 @@ export async function s3Store(
       const file = join(folder, spec.id);
       try {
         await pipeline(verifiedBytes(bytes, spec), createWriteStream(file));
-        await ask([200], 'PUT', pathOf(spec), { file, size: spec.size });
+        const headers = { 'content-length': String(spec.size) };
+        await ask([200], 'PUT', pathOf(spec), { file, headers });
       } finally {
         await rm(folder, { recursive: true });
       }
     },
     has: async key =>
       (await ask([200, 404], 'HEAD', pathOf(key))).statusCode === 200,
-    read: async key => (await ask([200], 'GET', pathOf(key))).body,
+    sizeOf: async key =>
+      Number((await ask([200], 'HEAD', pathOf(key))).headers['content-length']),
+    async read(key, first = 0, last) {
+      const headers = { range: `bytes=${first}-${last ?? ''}` };
+      const reply = await (first > 0 || last !== undefined
+        ? ask([206], 'GET', pathOf(key), { headers })
+        : ask([200], 'GET', pathOf(key)));
+      return reply.body;
+    },
     async remove(key) {
       await ask([200, 204, 404], 'DELETE', pathOf(key));
     },

@@ -3,7 +3,17 @@ import { sql } from 'kysely';
 import type { Database } from '../storage/database/schema';
 
 export const PAGE_RECORDS = 2000;
-const PAGE_BYTES = 2 * MEGABYTE;
+
+/** The most that a page holds. */
+export interface PageSize {
+  records: number;
+  bytes: number;
+}
+
+export const pageSize = (bytes = Infinity): PageSize => ({
+  records: PAGE_RECORDS,
+  bytes: Math.min(bytes, 2 * MEGABYTE),
+});
 
 /** A stored record, with its data as JSON text. */
 export interface FeedRow {
@@ -99,12 +109,12 @@ export const sharedFeed = (
 export function fitting<T>(
   items: T[],
   bytesOf: (item: T) => number,
-  most = PAGE_RECORDS,
+  most: PageSize,
 ): T[] {
   let bytes = 0;
   return items
-    .slice(0, most)
-    .filter((item, i) => (bytes += bytesOf(item)) <= PAGE_BYTES || i === 0);
+    .slice(0, most.records)
+    .filter((item, i) => (bytes += bytesOf(item)) <= most.bytes || i === 0);
 }
 
 /** The first page of the feeds' rows above `after` and up to `upTo`, in this order of position. Only the rows that fit are read. */
@@ -112,7 +122,7 @@ export async function pageOf(
   feeds: readonly Feed[],
   [after, upTo]: [number, number],
   order: 'asc' | 'desc',
-  most = PAGE_RECORDS,
+  most: PageSize,
 ) {
   const sign = order === 'asc' ? 1 : -1;
   const inOrder = <T extends { position: number }>(lists: T[][]) =>
@@ -130,7 +140,7 @@ export async function pageOf(
             eb.fn<number>('octet_length', ['data']).as('bytes'),
           ])
           .orderBy('position', order)
-          .limit(most + 1)
+          .limit(most.records + 1)
           .execute(),
       ),
     ),

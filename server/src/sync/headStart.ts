@@ -13,6 +13,7 @@ import {
   pageOf,
   type Feed,
   type FeedRow,
+  type PageSize,
 } from './feeds';
 
 const RECENT_RECORDS = 500;
@@ -62,8 +63,15 @@ export async function needsHeadStart(feeds: Feed[]): Promise<boolean> {
  * A new device's first page: the projects, the latest work and what that refers to, as far as they fit.
  * All of them come again with the older records, so nothing depends on what this page holds.
  */
-export async function headStart(feeds: Feed[], counter: number) {
-  const recent = await pageOf(feeds, [0, counter], 'desc', RECENT_RECORDS);
+export async function headStart(
+  feeds: Feed[],
+  counter: number,
+  most: PageSize,
+) {
+  const recent = await pageOf(feeds, [0, counter], 'desc', {
+    ...most,
+    records: RECENT_RECORDS,
+  });
   const shared = await rowsOf(feeds, feed =>
     feed
       .where('tableName', 'in', COMPANY_TABLES)
@@ -76,5 +84,5 @@ export async function headStart(feeds: Feed[], counter: number) {
     ...(await referredTo(feeds, recent.rows)),
     ...shared,
   ]);
-  return fitting(rows, row => Buffer.byteLength(row.data));
+  return fitting(rows, row => Buffer.byteLength(row.data), most);
 }

@@ -14,10 +14,12 @@ import { cursorText, parseCursor, type Cursor } from './cursor';
 import {
   eachOnce,
   pageOf,
+  pageSize,
   projectsFeed,
   sharedFeed,
   staffFeeds,
   type FeedRow,
+  type PageSize,
 } from './feeds';
 import { headStart, needsHeadStart } from './headStart';
 import { sharedParts } from './sharedParts';
@@ -27,6 +29,7 @@ interface Puller {
   db: Database;
   actor: Actor;
   counter: number;
+  most: PageSize;
 }
 
 interface Page extends Partial<Pick<PullReply, 'removed' | 'removedProjects'>> {
@@ -39,6 +42,7 @@ interface Page extends Partial<Pick<PullReply, 'removed' | 'removedProjects'>> {
 async function readPuller(
   { db, ledger }: ServerContext,
   { companyId, memberId }: Actor,
+  most: PageSize,
 ): Promise<Puller> {
   const { counter } = await db
     .selectFrom('companies')
@@ -50,15 +54,15 @@ async function readPuller(
   if (!member) {
     throw refuse.signedOut();
   }
-  return { db, counter, actor: await currentActor(db, member) };
+  return { db, counter, most, actor: await currentActor(db, member) };
 }
 
 async function sharedPage(
-  { db, actor, counter }: Puller,
+  { db, actor, counter, most }: Puller,
   cursor: Cursor,
 ): Promise<Page> {
   const feed = sharedFeed(db, actor, cursor.accessAt);
-  const page = await pageOf([feed], [cursor.position, counter], 'asc');
+  const page = await pageOf([feed], [cursor.position, counter], 'asc', most);
   return {
     ...(await sharedParts(db, actor, eachOnce(page.rows))),
     next: { ...cursor, position: page.last ?? cursor.position },
@@ -68,7 +72,7 @@ async function sharedPage(
 
 /** What changed in their projects, with a page of any older records that they have yet to be sent. */
 async function staffPage(
-  { db, actor, counter }: Puller,
+  { db, actor, counter, most }: Puller,
   cursor: Cursor,
 ): Promise<Page> {
   const access = await projectAccessOf(db, actor);
@@ -95,8 +99,9 @@ async function staffPage(
       since ? [projectsFeed(db, actor.companyId, gainedIds)] : feeds,
       [0, backfill.below - 1],
       'desc',
+      most,
     ));
-  const changed = await pageOf(feeds, [cursor.position, counter], 'asc');
+  const changed = await pageOf(feeds, [cursor.position, counter], 'asc', most);
   const below = older?.more ? older.last : undefined;
   return {
     rows: eachOnce([...(older?.rows ?? []), ...changed.rows]),
@@ -114,14 +119,14 @@ async function staffPage(
 }
 
 async function newestFirst(puller: Puller, cursor: Cursor): Promise<Page> {
-  const { db, actor, counter } = puller;
+  const { db, actor, counter, most } = puller;
   const feeds = staffFeeds(db, actor);
   if (!(await needsHeadStart(feeds))) {
     return staffPage(puller, cursor);
   }
   const backfill = { below: counter + 1, gainedAfter: 0 };
   return {
-    rows: await headStart(feeds, counter),
+    rows: await headStart(feeds, counter, most),
     next: { ...cursor, position: counter, backfill },
     more: true,
   };
@@ -131,10 +136,10 @@ async function newestFirst(puller: Puller, cursor: Cursor): Promise<Page> {
 export async function pullPage(
   context: ServerContext,
   asking: Actor,
-  { since, order }: PullQuery,
+  { since, order, pageBytes }: PullQuery,
 ): Promise<string> {
   const { epoch } = context.installation;
-  const puller = await readPuller(context, asking);
+  const puller = await readPuller(context, asking, pageSize(pageBytes));
   const view = isStaff(puller.actor) ? 'all' : 'shared';
   const given = parseCursor(since);
   const sameView = given?.view === view;

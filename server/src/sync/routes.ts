@@ -37,6 +37,7 @@ const pushBody = Joi.object({
 const pullQuery = Joi.object<PullQuery>({
   since: Joi.string().allow('').default(''),
   order: Joi.string().valid('oldest', 'newest'),
+  pageBytes: Joi.number().integer().min(1),
 });
 
 export function syncRoutes(guarded: FastifyInstance, context: ServerContext) {

@@ -120,6 +120,8 @@ export const ownFiles = sqliteTable(
     name: text(),
     createdAt: text().notNull(),
     state: text({ enum: ['draft', 'pending', 'uploaded', 'failed'] }).notNull(),
+    /** A seal or an urgent record waits for it. */
+    urgent: integer({ mode: 'boolean' }).notNull().default(false),
     /** It was made before a restore. */
     resent: integer({ mode: 'boolean' }).notNull().default(false),
     ...tries(),

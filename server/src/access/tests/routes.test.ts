@@ -78,6 +78,7 @@ const ROUTES = {
   ],
   'GET /blobs/:companyId/:id': [everyone(403), forgedLink],
   'PUT /blobs/:companyId/:id': [everyone(403), forgedLink],
+  'PATCH /blobs/:companyId/:id': [everyone(403), forgedLink],
   'GET /blobs/handouts/:id': [
     everyone(403),
     () => [`/blobs/handouts/${job.pdfId}`],

@@ -56,6 +56,17 @@ export interface Tables extends SealingTables {
   };
   /** Uses of files that had not arrived, to check when they do. */
   fileClaims: { companyId: string; fileId: string; claim: string };
+  /** Pieces of unfinished uploads. Each is in the file store under its own id, once `stored` is 1. */
+  uploadParts: {
+    id: string;
+    companyId: string;
+    fileId: string;
+    memberId: string;
+    start: number;
+    size: number;
+    stored: number;
+    receivedAt: string;
+  };
   /** The ids of erased projects' records. `hasBytes` is 1 until a file's bytes are gone too. */
   erasedRecords: { companyId: string; id: string; hasBytes: number };
   /** When a member last gained a project (`held` 1) or lost it. One who has always had every project has no rows. */

@@ -5,6 +5,7 @@ import { sealing } from './003-sealing';
 import { indexesAndShares } from './004-indexes-and-shares';
 import { restores } from './006-restores';
 import { mail } from './007-mail';
+import { uploadParts } from './008-upload-parts';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -14,4 +15,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '004-indexes-and-shares': indexesAndShares,
   '006-restores': restores,
   '007-mail': mail,
+  '008-upload-parts': uploadParts,
 };

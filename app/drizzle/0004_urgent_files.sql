@@ -1,0 +1,1 @@
+ALTER TABLE `files` ADD `urgent` integer DEFAULT false NOT NULL;
