@@ -42,7 +42,15 @@ export async function seedDiary(
       },
     ],
     plant: [
-      { ...row(), name: '5 t excavator', state: 'working' as const, note: '' },
+      {
+        ...row(),
+        name: '5 t excavator',
+        state: 'working' as const,
+        note: '',
+        company: 'Sample Civil',
+        workingHours: 6,
+        standbyHours: 2,
+      },
     ],
   };
 

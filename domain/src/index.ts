@@ -7,6 +7,7 @@ export * from './errors';
 export * from './files';
 export * from './forms';
 export * from './itp';
+export * from './labour';
 export * from './locations';
 export * from './mail';
 export * from './observations';

@@ -21,6 +21,7 @@ import {
   testResultType,
 } from './itp';
 import { locationType } from './locations';
+import { spellingType } from './labour/spelling';
 import { mailType } from './mail';
 import { observationType } from './observations';
 import { permitType } from './permits';
@@ -80,6 +81,7 @@ export const RECORD_TYPES: readonly RecordType[] = [
   siteAttendanceType,
   siteInstructionType,
   sitePhotoType,
+  spellingType,
   swmsType,
   testResultType,
   walkTemplateType,

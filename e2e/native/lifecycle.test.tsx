@@ -66,8 +66,9 @@ test('a power cut just after signing loses neither the photo nor the signature',
   await phone.tap('Pass 1.1', 'radio');
   await phone.tap('Pass 1.2', 'radio');
   await phone.sees(/^2 of 2 done/);
-  await phone.server.halt();
   await phone.tap('Add photo to 1.1');
+  await phone.tap('Take photo');
+  await phone.server.halt();
   await phone.tap('Capture');
   await phone.role('button', /^Photo 1/);
   await phone.tap('Sign stage');

@@ -1,4 +1,4 @@
-import { looseName } from '../safety';
+import type { ProjectNames } from '../labour/spelling';
 import { stillThere, type Crew, type Plant } from './resources';
 import type { SiteDay } from './siteDay';
 
@@ -6,15 +6,13 @@ import type { SiteDay } from './siteDay';
 function notAmong<Row extends Crew | Plant>(
   earlier: readonly Row[],
   present: readonly Row[],
-  nameOf: (row: Row) => string,
+  keyOf: (row: Row) => string,
 ): Row[] {
   const lacks = (rows: readonly Row[]) => (row: Row) =>
     !rows.some(({ id }) => id === row.id);
-  const names = present
-    .filter(lacks(earlier))
-    .map(row => looseName(nameOf(row)));
+  const names = present.filter(lacks(earlier)).map(keyOf);
   return earlier.filter(lacks(present)).filter(row => {
-    const place = names.indexOf(looseName(nameOf(row)));
+    const place = names.indexOf(keyOf(row));
     names.splice(place, Number(place >= 0));
     return place < 0;
   });
@@ -24,15 +22,16 @@ function notAmong<Row extends Crew | Plant>(
 export function resourcesToCopy(
   { crews = [], plant = [] }: { crews?: Crew[]; plant?: Plant[] },
   { written, register }: Pick<SiteDay, 'written' | 'register'>,
+  names: ProjectNames,
 ) {
-  const signedIn = register.companies.map(one => looseName(one.company));
+  const signedIn = register.companies.map(one => names.firms.key(one.company));
   const wanted = {
-    crews: notAmong(
-      crews,
-      stillThere(written?.crews),
-      crew => crew.company,
-    ).filter(crew => !signedIn.includes(looseName(crew.company))),
-    plant: notAmong(plant, stillThere(written?.plant), item => item.name),
+    crews: notAmong(crews, stillThere(written?.crews), crew =>
+      names.firms.key(crew.company),
+    ).filter(crew => !signedIn.includes(names.firms.key(crew.company))),
+    plant: notAmong(plant, stillThere(written?.plant), item =>
+      names.plant.key(item.name),
+    ),
   };
   const already = [
     ...crews.filter(one => !wanted.crews.includes(one)).map(one => one.company),

@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { refuse } from '../errors';
 import {
   counted,
   defineRecord,
@@ -13,7 +14,7 @@ import {
   type RecordOf,
 } from '../records';
 import { formatDay } from '../time';
-import { PLANT_STATES, resourceFields, stillThere } from './resources';
+import { plantText, resourceFields, stillThere, workText } from './resources';
 
 export const noteFields = { text: field.text('Note', { long: true }) };
 
@@ -81,8 +82,11 @@ export function writtenFacts(day: DiaryDay | undefined): Map<string, Fact> {
     const each = hours !== null && `${hours} h each`;
     put('crew', `Crew: ${company}`, dotted(peopleText(people), each, work), id);
   }
-  for (const { id, name, state, note } of stillThere(day.plant)) {
-    put('plant', `Plant: ${name}`, dotted(PLANT_STATES[state], note), id);
+  for (const row of stillThere(day.work)) {
+    put('work', `Work: ${row.company}`, workText(row), row.id);
+  }
+  for (const item of stillThere(day.plant)) {
+    put('plant', `Plant: ${item.name}`, plantText(item), item.id);
   }
   return facts;
 }
@@ -106,6 +110,13 @@ export const diaryDayType = defineRecord(fields, {
         }
       : payload,
   rules(day, { before, at, actor }) {
+    for (const { name, workingHours, standbyHours } of day.plant) {
+      if ((workingHours ?? 0) + (standbyHours ?? 0) > 24) {
+        throw refuse.invalid(
+          `${name}: working and standby come to more than 24 hours.`,
+        );
+      }
+    }
     const [was, now] = [writtenFacts(before), writtenFacts(day)];
     const changes = new Map(day.changes.map(one => [one.id, one]));
     for (const id of [...was.keys(), ...now.keys()]) {

@@ -15,6 +15,7 @@ export function signsOfWork({ workforce, entries, written }: SiteDay): string {
   return [
     workforce.total && peopleText(workforce.total),
     work.length && counted(work.length, 'entry', 'entries'),
+    stillThere(written?.work).length && 'work done',
     plant.length && 'plant at work',
   ]
     .filter(Boolean)

@@ -1,5 +1,7 @@
 import Joi from 'joi';
+import { namedLocationsField } from '../locations/names';
 import {
+  dotted,
   field,
   LIMITS,
   type Field,
@@ -17,6 +19,16 @@ export const crewFields = {
   work: field.note('Work done', { long: false }),
 };
 
+export const workFields = {
+  ...rowFields,
+  company: crewFields.company,
+  text: field.text('Work done', { long: true }),
+  locations: namedLocationsField,
+};
+
+const plantHours = (label: string) =>
+  field.number(label, Joi.number().min(0).max(24)).optional().addedLater();
+
 export const PLANT_STATES = { working: 'Working', idle: 'Idle' };
 
 export const plantFields = {
@@ -24,10 +36,31 @@ export const plantFields = {
   name: field.text('Plant'),
   state: field.choice('State', PLANT_STATES).orElse(() => 'working'),
   note: field.note('Note', { long: false }),
+  company: field.note('Company', { long: false }).addedLater(),
+  workingHours: plantHours('Working hours'),
+  standbyHours: plantHours('Standby hours'),
 };
 
 export type Crew = ValuesOf<typeof crewFields>;
 export type Plant = ValuesOf<typeof plantFields>;
+
+export type WorkDone = ValuesOf<typeof workFields>;
+
+export const hasHours = (item: Pick<Plant, 'workingHours' | 'standbyHours'>) =>
+  item.workingHours !== null || item.standbyHours !== null;
+
+/** "Sample Concrete · 5 h working · 1 h standby". With no hours, its state. */
+export const plantText = (item: Plant) =>
+  dotted(
+    item.company,
+    !hasHours(item) && PLANT_STATES[item.state],
+    item.workingHours !== null && `${item.workingHours} h working`,
+    item.standbyHours !== null && `${item.standbyHours} h standby`,
+    item.note,
+  );
+
+export const workText = ({ text, locations }: WorkDone) =>
+  dotted(text, locations.map(one => one.name).join(', '));
 
 /** Whole rows that merge by id: two devices' rows both stay, and two versions of one row are a clash. */
 export const rowsOf = <Row extends { id: string }, Input>(
@@ -53,6 +86,8 @@ export const resourceFields = {
   /** Only those who did not sign in. */
   crews: rowsOf('crews', field.group('Crews', crewFields)),
   plant: rowsOf('plant', field.group('Plant', plantFields)),
+  /** What each firm did. It counts nobody. */
+  work: rowsOf('work', field.group('Work done', workFields)).addedLater(),
 };
 
 export const stillThere = <Row extends { removed: boolean }>(

@@ -6,7 +6,7 @@ import {
   type RecordWrite,
 } from '../records';
 import { findRecordType } from '../registry';
-import { readDayOnSite, type DayOnSite } from '../safety';
+import { dayOnSite, visitsReader, type DayOnSite } from '../safety';
 import { siteDate, type Span } from '../time';
 import { addendaOf, bySigning, type Addendum, type DayLines } from './addenda';
 import { dayFrame } from './dayFrame';
@@ -22,7 +22,12 @@ import {
 import { byTime } from './line';
 import { minutesCovered } from './hours';
 import { signoffsOn, type DiarySignoff } from './signoff';
-import { registerFact, workforceOf, type Workforce } from './workforce';
+import {
+  registerFact,
+  visitsInDiary,
+  workforceOf,
+  type Workforce,
+} from './workforce';
 
 /** A day as it stands, with what has been signed of it. */
 export interface SiteDay extends DayLines {
@@ -100,7 +105,8 @@ export async function composeDay(
   }));
   const dayId = diaryDayId(projectId, date);
   const written = await reader.get(diaryDayType, dayId);
-  const register = await readDayOnSite(reader, project, date, span.until, span);
+  const visits = await visitsReader(reader, projectId)(span);
+  const register = dayOnSite(visitsInDiary(visits, span), span, span.until);
   const { notes, facts } = await writtenLines(written, timeZone, reader);
   if (register.people.length > 0) {
     facts.splice(

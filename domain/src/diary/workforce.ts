@@ -1,5 +1,6 @@
 import { dotted } from '../records';
-import type { DayOnSite, PersonOnSite } from '../safety';
+import type { DayOnSite, PersonOnSite, SiteAttendance } from '../safety';
+import type { Span } from '../time';
 import { peopleText, type DiaryDay } from './diaryDay';
 import { hoursText } from './hours';
 import { stillThere } from './resources';
@@ -12,6 +13,23 @@ export interface Workforce {
   /** The supervisor's count, which is the total where there is one. */
   counted: number | null;
 }
+
+/** Release 0.1.0 counted no sign-out after midnight. One that it stored, which has no `leftAt`, must still not change a day that was signed. */
+export const visitsInDiary = (
+  visits: readonly SiteAttendance[],
+  { from, until }: Span,
+): SiteAttendance[] =>
+  visits.map(visit => {
+    const midnight = visit.signInAt < from ? from : until;
+    const sameDay = (at?: string | null) => (at && at < midnight ? at : null);
+    return visit.leftAt
+      ? visit
+      : {
+          ...visit,
+          signOutAt: sameDay(visit.signOutAt),
+          laterSignOutAt: sameDay(visit.laterSignOutAt) ?? undefined,
+        };
+  });
 
 export function workforceOf(
   register: DayOnSite,
@@ -58,7 +76,10 @@ export const registerFact = (register: DayOnSite) => ({
   ].join('\n'),
   enteredAt: register.people
     .flatMap(person => person.visits)
-    .map(visit => visit.signOutAt ?? visit.signInAt)
+    .map(
+      visit =>
+        visit.statedSignOuts.at(-1)?.at ?? visit.signOutAt ?? visit.signInAt,
+    )
     .sort()
     .pop(),
 });

@@ -39,6 +39,20 @@ const fields = {
         .slice(1)
         .at(-1);
     }),
+  /** Staff's word on when they left, each with who gave it and when. */
+  statedSignOuts: field
+    .log(
+      'Sign-outs by staff',
+      {
+        leftAt: field.instant('Left', { happened: true }),
+        /** Its author had seen the worker's own sign-out. */
+        corrects: field.flag('Corrects a sign-out'),
+      },
+      100,
+    )
+    .addedLater(),
+  /** The stated time that stands, or else the sign-out. Release 0.1.0 stored none. */
+  leftAt: field.instant('Left site').serverSet().sparse(),
   signatureImageId: field.file('Signature', 'signature').fixed(),
 };
 
@@ -46,6 +60,28 @@ const fields = {
 export type SiteAttendance = RecordOf<typeof fields>;
 
 const HOUR = 3_600_000;
+
+export const MOST_VISIT_HOURS = 24;
+
+/** The last that staff stated. A worker's own sign-out stands against one that was made without knowing of it. */
+export const standingStatement = ({
+  statedSignOuts,
+  signOutAt,
+}: SiteAttendance) =>
+  statedSignOuts.filter(one => one.corrects || !signOutAt).at(-1);
+
+function checkStated({ signInAt, statedSignOuts }: SiteAttendance) {
+  for (const { leftAt } of statedSignOuts) {
+    if (leftAt < signInAt) {
+      throw refuse.invalid('Nobody can leave before they signed in.');
+    }
+    if (Date.parse(leftAt) - Date.parse(signInAt) > MOST_VISIT_HOURS * HOUR) {
+      throw refuse.invalid(
+        `One visit is limited to ${MOST_VISIT_HOURS} hours.`,
+      );
+    }
+  }
+}
 
 /** A pass's first visit starts at its induction. With no pass, a sign-in within the hour counts as that. */
 const followsInduction = ({ passId, inductedAt, signInAt }: SiteAttendance) =>
@@ -59,7 +95,10 @@ export const siteAttendanceType = defineRecord(fields, {
   withdrawable: true,
   grants: { visitor: { creates: true, changes: onlyFields('signOutAt') } },
   // The UTC date, so that a change of the site's time zone needs no new index.
-  indexes: { utcDate: visit => visit.signInAt.slice(0, 10) },
+  indexes: {
+    utcDate: visit => visit.signInAt.slice(0, 10),
+    company: visit => visit.company || null,
+  },
   expand: (payload, _id, before) =>
     before?.signOutAt &&
     payload.signOutAt &&
@@ -70,7 +109,9 @@ export const siteAttendanceType = defineRecord(fields, {
     if (visit.signOutAt && visit.signOutAt < visit.signInAt) {
       throw refuse.invalid('Signed out cannot be before Signed in.');
     }
-    return visit;
+    checkStated(visit);
+    const leftAt = standingStatement(visit)?.leftAt ?? visit.signOutAt;
+    return leftAt ? { ...visit, leftAt } : visit;
   },
   diary(visit) {
     const event = (kind: string, words: string, at: string) => ({
@@ -83,9 +124,16 @@ export const siteAttendanceType = defineRecord(fields, {
         detail: visit.company,
       }),
     });
-    const signedIn = event('signedIn', 'Signed in', visit.signInAt);
-    return followsInduction(visit)
-      ? [event('inducted', 'Inducted', visit.inductedAt), signedIn]
-      : [signedIn];
+    const stated = standingStatement(visit);
+    return [
+      followsInduction(visit) &&
+        event('inducted', 'Inducted', visit.inductedAt),
+      event('signedIn', 'Signed in', visit.signInAt),
+      stated && {
+        ...event('signedOutByStaff', 'Signed out by staff', stated.leftAt),
+        by: stated.by,
+        enteredAt: stated.at,
+      },
+    ].filter(one => !!one);
   },
 });

@@ -1,8 +1,13 @@
 import type { Project } from '../projects';
 import { grouped, type RecordReader } from '../records';
 import { addDays, siteDaysSpan, type Span } from '../time';
-import { siteAttendanceType, type SiteAttendance } from './attendance';
+import {
+  MOST_VISIT_HOURS,
+  siteAttendanceType,
+  type SiteAttendance,
+} from './attendance';
 import { looseName } from './looseName';
+import { HOUR_MS, stintsOf, type Stint } from './stints';
 
 export const PRESENCES = {
   signed_in: 'Signed in',
@@ -19,13 +24,16 @@ export interface PersonOnSite {
   company: string;
   phone: string | null;
   presence: Presence;
-  /** Their first sign-in. */
+  /** Their first sign-in, which for a night shift is on the day before. */
   signInAt: string;
   /** Their last sign-out; null unless they are signed out. */
   signOutAt: string | null;
-  /** From each sign-in to its sign-out. A visit with no sign-out adds nothing. */
+  /** This day's share of the time from each sign-in to its sign-out. A visit with no end adds nothing. */
   hours: number;
   visits: SiteAttendance[];
+  stints: Stint[];
+  /** Those that have no end. */
+  openVisits: SiteAttendance[];
 }
 
 export interface CompanyOnSite {
@@ -43,40 +51,44 @@ export interface DayOnSite {
   hours: number;
 }
 
-const HOUR = 3_600_000;
-
 const personKey = ({ passId, personName, company }: SiteAttendance) =>
   passId ?? JSON.stringify([personName, company].map(looseName));
+
+const arrival = (visit?: SiteAttendance) => `${visit?.signInAt}${visit?.id}`;
 
 const hoursOf = (people: readonly PersonOnSite[]) =>
   people.reduce((sum, person) => sum + person.hours, 0);
 
-/** `visits` are one person's, in time order. They overlap where two devices each signed the person in. */
+/** The stints that are on `day`: its own, and those of the night before that are known to have run past midnight. */
+function stintsOn(visits: SiteAttendance[], { from, until }: Span): Stint[] {
+  const earlier = visits.filter(({ signInAt }) => signInAt < from);
+  return [
+    ...stintsOf(earlier, from).filter(({ end }) => end && end > from),
+    ...stintsOf(visits.slice(earlier.length), until),
+  ];
+}
+
+/** `all` are one person's, in time order. */
 function personOnSite(
-  visits: SiteAttendance[],
-  { until }: Span,
+  all: SiteAttendance[],
+  day: Span,
   now: string,
 ): PersonOnSite[] {
+  const stints = stintsOn(all, day);
+  const visits = stints.map(stint => stint.visit);
+  const openVisits = stints.flatMap(({ visit, end }) => (end ? [] : [visit]));
   const [first] = visits;
-  const signOuts = visits
-    .flatMap(visit =>
-      [visit.signOutAt ?? [], visit.laterSignOutAt ?? []].flat(),
-    )
-    .filter(at => at < until)
-    .sort();
-  let [ms, counted, open] = [0, '', false];
-  for (const { signInAt, signOutAt } of visits) {
-    const end = signOuts.find(at =>
-      signOutAt && signOutAt < until ? at === signOutAt : at > signInAt,
-    );
-    open ||= !end;
+  const until = Date.parse(day.until);
+  let [ms, counted] = [0, day.from];
+  for (const { visit, end } of stints) {
     if (end && end > counted) {
-      const start = signInAt > counted ? signInAt : counted;
-      ms += Date.parse(end) - Date.parse(start);
+      const start = visit.signInAt > counted ? visit.signInAt : counted;
+      ms += Math.max(0, Math.min(Date.parse(end), until) - Date.parse(start));
       counted = end;
     }
   }
-  const stillIn = now < until ? 'signed_in' : 'not_signed_out';
+  const open = openVisits.length > 0;
+  const stillIn = now < day.until ? 'signed_in' : 'not_signed_out';
   const details = visits.filter(visit => visit.renewsPass).at(-1) ?? first;
   return first && details
     ? [
@@ -88,25 +100,31 @@ function personOnSite(
           presence: open ? stillIn : 'signed_out',
           signInAt: first.signInAt,
           signOutAt: open ? null : counted,
-          hours: ms / HOUR,
+          hours: ms / HOUR_MS,
           visits,
+          stints,
+          openVisits,
         },
       ]
     : [];
 }
 
-/** Who signed in during `day`. Once it has ended, anyone who had not signed out by then is "not signed out". */
+const earliestSignIn = ({ from }: Span) =>
+  new Date(Date.parse(from) - MOST_VISIT_HOURS * HOUR_MS).toISOString();
+
+/** Who was on site during `day`. Once it has ended, anyone whose visit has no end is "not signed out". */
 export function dayOnSite(
   visits: readonly SiteAttendance[],
   day: Span,
   now: string,
 ): DayOnSite {
+  const earliest = earliestSignIn(day);
   const ofDay = visits
-    .filter(({ signInAt }) => signInAt >= day.from && signInAt < day.until)
-    .sort((a, b) => (a.signInAt + a.id < b.signInAt + b.id ? -1 : 1));
-  const people = [...grouped(ofDay, personKey).values()].flatMap(own =>
-    personOnSite(own, day, now),
-  );
+    .filter(({ signInAt }) => signInAt >= earliest && signInAt < day.until)
+    .sort((a, b) => (arrival(a) < arrival(b) ? -1 : 1));
+  const people = [...grouped(ofDay, personKey).values()]
+    .flatMap(own => personOnSite(own, day, now))
+    .sort((a, b) => (arrival(a.visits[0]) < arrival(b.visits[0]) ? -1 : 1));
   const companies = [...grouped(people, one => looseName(one.company))]
     .sort(([a], [b]) => (a < b ? -1 : 1))
     .map(([, crew]) => ({
@@ -117,22 +135,34 @@ export function dayOnSite(
   return { people, companies, hours: hoursOf(people) };
 }
 
-/** `dayOnSite` for one date at a project. It reads only the visits around that date. */
+/** Gives a function that reads the visits which may touch a day. Asked for days in order, it reads each visit once. */
+export function visitsReader(reader: RecordReader, projectId: string) {
+  let held = new Map<string, SiteAttendance[]>();
+  return async (day: Span): Promise<SiteAttendance[]> => {
+    const around = new Map<string, SiteAttendance[]>();
+    for (
+      let utcDate = earliestSignIn(day).slice(0, 10);
+      utcDate <= day.until.slice(0, 10);
+      utcDate = addDays(utcDate, 1)
+    ) {
+      const filter = { projectId, by: { utcDate } };
+      around.set(
+        utcDate,
+        held.get(utcDate) ?? (await reader.list(siteAttendanceType, filter)),
+      );
+    }
+    held = around;
+    return [...around.values()].flat();
+  };
+}
+
+/** `dayOnSite` for one date at a project. */
 export async function readDayOnSite(
   reader: RecordReader,
   project: Pick<Project, 'id' | 'timeZone'>,
   date: string,
   now: string,
-  day = siteDaysSpan(date, date, project.timeZone),
 ): Promise<DayOnSite> {
-  const visits: SiteAttendance[][] = [];
-  for (
-    let utcDate = day.from.slice(0, 10);
-    utcDate <= day.until.slice(0, 10);
-    utcDate = addDays(utcDate, 1)
-  ) {
-    const filter = { projectId: project.id, by: { utcDate } };
-    visits.push(await reader.list(siteAttendanceType, filter));
-  }
-  return dayOnSite(visits.flat(), day, now);
+  const day = siteDaysSpan(date, date, project.timeZone);
+  return dayOnSite(await visitsReader(reader, project.id)(day), day, now);
 }

@@ -7,9 +7,9 @@ import {
   type RecordReader,
   type RecordType,
 } from '../records';
-import { siteDate } from '../time';
+import { addDays, siteDate, siteDaysSpan } from '../time';
 import { siteAttendanceType, type SiteAttendance } from './attendance';
-import { readDayOnSite } from './dayOnSite';
+import { dayOnSite, visitsReader } from './dayOnSite';
 import { currentInduction, wordingIdOf, type Induction } from './induction';
 import { inductionFormFields, type InductionForm } from './inductionForm';
 import {
@@ -18,6 +18,7 @@ import {
   readPassCode,
   type InductionPass,
 } from './inductionPass';
+import { couldBeOneShift } from './stints';
 
 /** A site's gate at one moment. The web form and the app both let people in and out through it. */
 export interface Gate {
@@ -50,6 +51,8 @@ export interface PassStanding {
   inducted: boolean;
   /** Today's visits that have not ended. Empty unless they are signed in. */
   openVisits: SiteAttendance[];
+  /** Yesterday's that have not ended, and may be a night shift. Only the holder knows, so they may sign out or sign in afresh. */
+  nightVisits: SiteAttendance[];
   /** When they last signed in or out today. */
   since: string | null;
 }
@@ -60,16 +63,23 @@ export async function passStanding(
 ): Promise<PassStanding> {
   const induction = await currentInduction(reader, project.id);
   const today = siteDate(now, project.timeZone);
-  const { people } = await readDayOnSite(reader, project, today, now);
-  const person = people.find(({ key }) => key === pass.id);
-  const openVisits =
-    person?.presence === 'signed_in'
-      ? person.visits.filter(visit => !visit.signOutAt)
-      : [];
+  const visitsAround = visitsReader(reader, project.id);
+  async function personOn(date: string) {
+    const day = siteDaysSpan(date, date, project.timeZone);
+    const own = (await visitsAround(day)).filter(one => one.passId === pass.id);
+    return dayOnSite(own, day, now).people[0];
+  }
+  const lastNight = await personOn(addDays(today, -1));
+  const person = await personOn(today);
+  const openVisits = person?.openVisits ?? [];
+  const nightVisits = (lastNight?.openVisits ?? []).filter(
+    visit => !person && couldBeOneShift(visit.signInAt, now),
+  );
   return {
     pass,
     inducted: !!induction && wordingIdOf(induction) === pass.wordingId,
     openVisits,
+    nightVisits,
     since: openVisits.at(-1)?.signInAt ?? person?.signOutAt ?? null,
   };
 }
@@ -116,9 +126,9 @@ export function signInSteps(
 /** Anyone may leave, even once the induction has changed. */
 export const signOutSteps = (
   { now }: Gate,
-  { openVisits }: PassStanding,
+  { openVisits, nightVisits }: PassStanding,
 ): GateStep[] =>
-  openVisits.map(({ id, signInAt }) => ({
+  [...nightVisits, ...openVisits].map(({ id, signInAt }) => ({
     op: 'update',
     type: siteAttendanceType,
     recordId: id,
@@ -158,7 +168,7 @@ export async function inductSteps(
   return {
     code: payload.code,
     steps: [
-      ...(standing ? signOutSteps(gate, standing) : []),
+      ...(standing ? signOutSteps(gate, { ...standing, nightVisits: [] }) : []),
       { op, type: inductionPassType, recordId: passId, payload },
       visitOf({ id: passId, ...payload }, now, held && true),
     ],

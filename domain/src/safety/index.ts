@@ -9,6 +9,7 @@ export * from './inductionWords';
 export * from './looseName';
 export * from './siteCode';
 export * from './starterWalk';
+export * from './statedSignOut';
 export * from './swms';
 export * from './swmsVersions';
 export * from './walk';

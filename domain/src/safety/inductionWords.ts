@@ -6,13 +6,23 @@ export const PASS_ADVICE =
   'Keep a picture of this pass. Show it or type its code to sign in and out.';
 
 /** "Signed in at 7:02 am" */
-export const standingWords = (
-  { openVisits, since }: PassStanding,
+export function standingWords(
+  { openVisits, nightVisits: [night], since }: PassStanding,
   { timeZone }: Pick<Project, 'timeZone'>,
-): string =>
-  since
+): string {
+  if (night) {
+    return `Not signed out since ${siteClock(night.signInAt, timeZone)} yesterday`;
+  }
+  return since
     ? `Signed ${openVisits.length > 0 ? 'in' : 'out'} at ${siteClock(since, timeZone)}`
     : 'Not signed in today';
+}
+
+/** The two things that someone who has not signed out since yesterday may mean. */
+export const NIGHT_CHOICES = {
+  out: 'Sign out: I am leaving now',
+  in: 'Sign in: I am arriving',
+};
 
 export const SIGNING_MEANS =
   'By signing, you confirm that you have read and understood this induction.';

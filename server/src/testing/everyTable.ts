@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { newPassCode } from '@site-records/domain';
 import { SLAB_STAGES } from '../../../domain/src/testing/sampleRecords';
+import { LABOUR_TABLES } from './labourTables';
 import { LOT_TABLES } from './lotTables';
 import { AT, LATER, signature } from './sampleSigning';
 
@@ -26,6 +27,7 @@ const QUESTIONS = [{ label: 'Slump', kind: 'text' }];
  */
 export const EVERY_TABLE = {
   ...LOT_TABLES,
+  ...LABOUR_TABLES,
   company: { writers: 'admins', shared: true, change: { name: 'Renamed' } },
   conflict: { writers: 'staff', change: { status: 'settled' } },
   defect: {

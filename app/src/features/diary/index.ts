@@ -4,11 +4,13 @@ import {
   type DiaryDay,
   type DiarySignoff,
   type SiteRecord,
+  type Spelling,
 } from '@site-records/domain';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Camera from 'lucide-react-native/icons/camera';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
+import Hammer from 'lucide-react-native/icons/hammer';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -22,6 +24,8 @@ import type { Destination } from '../../navigation/routes';
 import { summariseToday } from './application/readSiteDay';
 import { LOGGABLES, type LoggedTable } from './hooks/loggables';
 import { DiarySearchScreen } from './screens/DiarySearchScreen';
+import { LabourDayScreen } from './screens/LabourDayScreen';
+import { NameListScreen } from './screens/NameListScreen';
 import { CorrectScreen, LoggedScreen } from './screens/LoggedScreens';
 import { LogScreen } from './screens/LogScreen';
 import { DiaryDayScreen, DiaryTabScreen } from './screens/SiteDayScreen';
@@ -34,6 +38,10 @@ declare module '../../navigation/routes' {
     /** `entry` is the key of a line to bring into view. */
     DiaryDay: { projectId: string; date?: string; entry?: string };
     DiarySearch: { projectId: string };
+    LabourDay: { projectId: string; date?: string };
+    /** It starts at the month that holds `date`. */
+    LabourReport: { projectId: string; date?: string };
+    NameList: { projectId: string };
     UnsignedDays: { projectId: string };
     LogOnSite: { projectId: string; table: string; date?: string };
     LoggedOnSite: { table: string; recordId: string };
@@ -75,6 +83,18 @@ export const diaryFeature: Feature = {
       path: 'projects/:projectId/diary/search',
       title: 'Search diary',
       wide: 'list',
+    },
+    {
+      name: 'LabourDay',
+      component: LabourDayScreen,
+      path: 'projects/:projectId/diary/labour',
+      title: 'Labour and plant',
+    },
+    {
+      name: 'NameList',
+      component: NameListScreen,
+      path: 'projects/:projectId/firms',
+      title: 'Firms and plant',
     },
     {
       name: 'UnsignedDays',
@@ -129,11 +149,13 @@ export const diaryFeature: Feature = {
     register: { icon: Users, tone: 'quiet' },
     headcount: { icon: Users, tone: 'quiet' },
     crew: { icon: HardHat, tone: 'quiet' },
+    work: { icon: Hammer, tone: 'quiet' },
     plant: { icon: Tractor, tone: 'quiet' },
   },
   opens: {
     diaryDay: openDay,
     diarySignoff: openDay,
+    spelling: ({ projectId }: Spelling) => ['NameList', { projectId }],
     ...Object.fromEntries(
       LOGGED_TYPES.map(({ table }) => [
         table,

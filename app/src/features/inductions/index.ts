@@ -5,6 +5,7 @@ import type {
 } from '@site-records/domain';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import LogIn from 'lucide-react-native/icons/log-in';
+import LogOut from 'lucide-react-native/icons/log-out';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Users from 'lucide-react-native/icons/users';
 import type { Feature } from '../../navigation/feature';
@@ -20,6 +21,8 @@ import { RegisterScreen } from './screens/RegisterScreen';
 import { ScanScreen } from './screens/ScanScreen';
 
 export { UnlessGuest } from './screens/GuestScreen';
+
+export { SignOutSheet } from './components/SignOutSheet';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -100,6 +103,12 @@ export const inductionsFeature: Feature = {
   ],
   diaryLooks: {
     signedIn: { icon: LogIn, tone: 'quiet', many: 'signed in', ofPeople: true },
+    signedOutByStaff: {
+      icon: LogOut,
+      tone: 'quiet',
+      many: 'signed out by staff',
+      ofPeople: true,
+    },
     inducted: {
       icon: HardHat,
       tone: 'primary',

@@ -46,6 +46,7 @@ test('every record type declares diary entries, unless it is known to record not
     'missingPhotos',
     'restoration',
     'seal',
+    'spelling',
   ];
   const known = [
     ...settings,

@@ -26,7 +26,7 @@ test("anyone still signed in at the site's midnight is not signed out", () => {
   const visits = [
     visit('stays', at('07:00')),
     visit('leaves', at('07:01'), at('15:31')),
-    visit('late', at('22:00'), at('02:00', '2027-01-07')),
+    visit('late', at('22:00')),
     visit('yesterday', at('23:59', '2027-01-05')),
   ];
   const presences = now =>

@@ -1,5 +1,6 @@
 import {
   addendumDate,
+  dotted,
   hoursText,
   peopleText,
   provenance,
@@ -147,7 +148,17 @@ const gateTable = (lines: readonly DiaryLine[], page: Page): MaybeBlock => ({
   columns: columnsOf('Sign-ins and inductions', 'Company'),
   rows: lines.map(line => [
     [clockOf(line, page)],
-    [line.title, ...marksOn(line, page)],
+    [
+      line.title,
+      line.byName &&
+        quiet(
+          dotted(
+            `Stated by ${line.byName}`,
+            provenance(line, page.date, page.timeZone),
+          ),
+        ),
+      ...marksOn(line, page),
+    ],
     [line.detail],
   ]),
 });

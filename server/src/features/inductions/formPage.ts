@@ -14,6 +14,8 @@ import { notice, PAD_SCRIPT, pageFrame } from '../../publicPages/pageFrame';
 export interface FormView {
   induction: Induction;
   form: InductionForm;
+  /** Offered as the worker's company. */
+  firms: readonly string[];
   /** By field name. */
   errors: Record<string, string>;
   /** Names this filling-in, so that sending it twice issues one pass. */
@@ -34,7 +36,7 @@ const validity = (name: string, { errors }: FormView) =>
 
 const INPUTS = {
   personName: html`autocomplete="name" autocapitalize="words" required`,
-  company: html`autocomplete="organization" autocapitalize="words"`,
+  company: html`autocomplete="organization" autocapitalize="words" list="firms"`,
   phone: html`autocomplete="tel" type="tel"`,
 };
 
@@ -132,6 +134,9 @@ export function formPage(project: Project, view: FormView): Html {
         ${questions.length > 0 && html`<h2>Questions</h2>`} ${questions}
         <h2>Your details</h2>
         ${input('personName', view)} ${input('company', view)}
+        <datalist id="firms">
+          ${view.firms.map(name => html`<option value="${name}"></option>`)}
+        </datalist>
         ${input('phone', view)}
         <h2>Signature</h2>
         <div class="pad">

@@ -1,4 +1,5 @@
 import {
+  NIGHT_CHOICES,
   PASS_ADVICE,
   qrShape,
   shownPassCode,
@@ -17,7 +18,20 @@ const action = (name: string, label: string, look = '') =>
 export const someoneElse = ({ pass }: PassStanding) =>
   action('forget', `Not ${pass.personName}?`, 'plain');
 
-/** The holder's own pass, with the one thing that they can do next. */
+export const nightSignOut = ({ nightVisits }: PassStanding) =>
+  nightVisits.length > 0 && action('signOut', NIGHT_CHOICES.out, 'plain');
+
+function moves(standing: PassStanding): Html {
+  if (standing.openVisits.length > 0) {
+    return action('signOut', 'Sign out', 'plain');
+  }
+  const leaving = nightSignOut(standing);
+  return leaving
+    ? html`${leaving} ${action('signIn', NIGHT_CHOICES.in, 'plain')}`
+    : action('signIn', 'Sign in');
+}
+
+/** The holder's own pass, with what they can do next. */
 export function passPage(project: Project, standing: PassStanding): Html {
   const { pass, openVisits } = standing;
   const signedIn = openVisits.length > 0;
@@ -27,7 +41,7 @@ export function passPage(project: Project, standing: PassStanding): Html {
     'Induction pass',
     project.name,
     html`${notice(signedIn ? 'pass' : 'quiet', standingWords(standing, project))}
-      ${signedIn ? action('signOut', 'Sign out', 'plain') : action('signIn', 'Sign in')}
+      ${moves(standing)}
       <div class="card ticket">
         <strong dir="auto">${pass.personName}</strong>
         <p class="quiet" dir="auto">${pass.company}</p>

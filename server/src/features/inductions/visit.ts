@@ -11,6 +11,7 @@ import {
   objectSchema,
   passStanding,
   PLAIN_WORDS,
+  readFirmsOnSite,
   Refusal,
   refuse,
   signInSteps,
@@ -27,7 +28,7 @@ import type { ServerContext } from '../../context';
 import { formPage, type FormView } from './formPage';
 import { html, type Html } from '../../publicPages/html';
 import { notice, pageFrame } from '../../publicPages/pageFrame';
-import { passPage, someoneElse } from './passPage';
+import { nightSignOut, passPage, someoneElse } from './passPage';
 import { gateOf, inductVisitor, moveVisitor } from './visitors';
 
 /** One request from someone who has the site's link. */
@@ -37,6 +38,8 @@ export interface Visit {
   induction: Induction | undefined;
   /** Of the pass that their browser holds. */
   standing: PassStanding | undefined;
+  /** For the form to offer. */
+  firms: readonly string[];
 }
 
 /** A page to show, or else the pass for the browser to hold (empty for none) as it goes back to the link. */
@@ -49,11 +52,15 @@ export async function openVisit(
 ): Promise<Visit> {
   const gate = gateOf(context.ledger.read(project.companyId), project);
   const pass = await findPass(gate, passCode);
+  const standing = pass && (await passStanding(gate, pass));
   return {
     context,
     gate,
     induction: await currentInduction(gate.reader, project.id),
-    standing: pass && (await passStanding(gate, pass)),
+    standing,
+    firms: standing?.inducted
+      ? []
+      : await readFirmsOnSite(gate.reader, project, gate.now),
   };
 }
 
@@ -68,12 +75,13 @@ export function visitPage(visit: Visit): Html {
   const lead =
     standing &&
     html`${!!standing.since && notice('pass', standingWords(standing, gate.project))}
-    ${notice('hold', CHANGED)} ${someoneElse(standing)}`;
+    ${nightSignOut(standing)} ${notice('hold', CHANGED)}
+    ${someoneElse(standing)}`;
   return formFor(visit, { renewing: !!standing, lead });
 }
 
 function formFor(
-  { gate: { project }, induction, standing }: Visit,
+  { gate: { project }, induction, standing, firms }: Visit,
   shown: Partial<FormView>,
 ): Html {
   if (!induction) {
@@ -89,6 +97,7 @@ function formFor(
       induction,
       shown.renewing ? standing?.pass : undefined,
     ),
+    firms,
     errors: {},
     attempt: newId(),
     renewing: false,

@@ -29,6 +29,7 @@ export type DayWriting = Partial<
     | 'workforce'
     | 'crews'
     | 'plant'
+    | 'work'
   >
 > &
   Pick<Withdrawals, 'withdrawPart'> & { note?: string };
@@ -58,7 +59,31 @@ export const copyResources = (
 ) =>
   writeOnDay(device, day, {
     crews: crews.map(crew => ({ ...crew, work: '' })),
-    plant: plant.map(item => ({ ...item, note: '' })),
+    plant: plant.map(item => ({
+      ...item,
+      note: '',
+      workingHours: null,
+      standbyHours: null,
+    })),
+  });
+
+/** For crews whose people are already counted. What they did becomes their firm's work. */
+export const removeCrewsKeepingWork = (
+  device: Device,
+  day: DayInHand,
+  crews: readonly Crew[],
+) =>
+  writeOnDay(device, day, {
+    crews: crews.map(crew => ({ ...crew, removed: true })),
+    work: crews
+      .filter(crew => crew.work.trim())
+      .map(({ id, company, work: text }) => ({
+        id,
+        company,
+        text,
+        locations: [],
+        removed: false,
+      })),
   });
 
 /** Freezes the day exactly as `shown` has it, and returns the sign-off's id. */

@@ -117,14 +117,14 @@ export function DayRowView({ row, view }: { row: DayRow; view: SiteDayView }) {
     }
     case 'resource': {
       const { kind, key, title, detail } = row.fact;
-      const is = kind === 'crew' ? 'crew' : 'plant';
+      const id = key.slice(`${kind}/`.length);
       return (
         <View className="pb-2">
           <EntryCard
             look={lookOf(kind)}
             title={title}
             detail={detail}
-            onPress={() => view.setSheet({ is, key })}
+            onPress={() => view.setSheet({ is: row.kind, id })}
           />
         </View>
       );

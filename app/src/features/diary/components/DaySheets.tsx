@@ -5,7 +5,8 @@ import type { SiteDayView } from '../hooks/useSiteDay';
 import { AddSheet } from './AddSheet';
 import { DateSheet } from './DateSheet';
 import { DelaysSheet } from './DelaysSheet';
-import { CopySheet, CrewSheet, PlantSheet } from './ResourceSheets';
+import { FixSheet } from './FixSheet';
+import { CopySheet, RowSheet } from './ResourceSheets';
 import { ShareSheet } from './ShareSheet';
 import { SignDaySheet } from './SignDaySheet';
 import { NoteSheet, WeatherSheet, WorkforceSheet } from './WritingSheets';
@@ -21,8 +22,6 @@ export function DaySheets({ view }: { view: SiteDayView }) {
     return null;
   }
   const props = { day, onClose };
-  const isEdited = ({ id }: { id: string }) =>
-    'key' in sheet && sheet.key === `${sheet.is}/${id}`;
 
   switch (sheet.is) {
     case 'add':
@@ -37,6 +36,10 @@ export function DaySheets({ view }: { view: SiteDayView }) {
             onClose();
             view.openRegister();
           }}
+          onLabour={() => {
+            onClose();
+            view.openLabour();
+          }}
         />
       );
     case 'note':
@@ -50,9 +53,18 @@ export function DaySheets({ view }: { view: SiteDayView }) {
         />
       );
     case 'crew':
-      return <CrewSheet {...props} crew={day.written?.crews.find(isEdited)} />;
     case 'plant':
-      return <PlantSheet {...props} item={day.written?.plant.find(isEdited)} />;
+    case 'work':
+      return <RowSheet {...props} is={sheet.is} id={sheet.id} />;
+    case 'fix':
+      return (
+        <FixSheet
+          day={day}
+          project={view.project}
+          fix={sheet.fix}
+          onClose={view.startSigning}
+        />
+      );
     case 'copy':
       return <CopySheet {...props} />;
     case 'delays':
@@ -70,6 +82,13 @@ export function DaySheets({ view }: { view: SiteDayView }) {
     case 'share':
       return <ShareSheet {...props} today={view.today} />;
     case 'sign':
-      return <SignDaySheet view={view} shown={sheet.shown} onClose={onClose} />;
+      return (
+        <SignDaySheet
+          view={view}
+          shown={sheet.shown}
+          hints={sheet.hints}
+          onClose={onClose}
+        />
+      );
   }
 }

@@ -8,29 +8,26 @@ import {
 import { Chips } from '../../../components/Chips';
 import { bound, FormField } from '../../../components/fields/FormField';
 import { Labelled, type FieldProps } from '../../../components/fields/Labelled';
-import { TextField } from '../../../components/fields/TextField';
+import { NameField } from '../../../components/fields/NameField';
 import { FormScreen } from '../../../components/FormScreen';
 import type { FieldsForm } from '../../../hooks/useFieldsForm';
+import { useRead } from '../../../hooks/useRead';
 import { useRecord } from '../../../hooks/useRecords';
 import { useGo } from '../../../navigation/useGo';
+import { readSuppliers } from '../application/readSuppliers';
 import { useFollowingEnd } from '../hooks/useFollowingEnd';
-import { useSupplierSuggestions } from '../hooks/useLogOnSite';
 
 type Input = Omit<FieldProps<string>, 'label'>;
 
 function SupplierField({ projectId, ...input }: Input & { projectId: string }) {
-  const names = useSupplierSuggestions(projectId, input.value);
+  const likely = useRead(readSuppliers, projectId).data ?? [];
   return (
-    <>
-      <TextField label="Supplier" autoCapitalize="words" {...input} />
-      {names.length > 0 && (
-        <Chips
-          label="Earlier suppliers"
-          choices={names.map(name => [name, name] as const)}
-          {...input}
-        />
-      )}
-    </>
+    <NameField
+      list="firms"
+      label="Supplier"
+      {...{ projectId, likely }}
+      {...input}
+    />
   );
 }
 

@@ -1,5 +1,6 @@
 import {
   formatDay,
+  hasHours,
   peopleText,
   PLANT_STATES,
   type Crew,
@@ -9,6 +10,8 @@ import { Button } from '../../../components/Button';
 import { Chips } from '../../../components/Chips';
 import { Detail } from '../../../components/Detail';
 import { bound, FormField } from '../../../components/fields/FormField';
+import { NameField } from '../../../components/fields/NameField';
+import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { Waiting } from '../../../components/Waiting';
 import { Words } from '../../../components/Words';
@@ -19,9 +22,10 @@ import {
   type DaySheetProps,
 } from '../hooks/useDayForms';
 import { FormSheet, SideBySide } from './FormSheet';
+import { WorkSheet } from './WorkSheet';
 
-export function CrewSheet({ crew, ...props }: DaySheetProps & { crew?: Crew }) {
-  const { form, remove } = useCrewForm(props, crew);
+function CrewSheet({ crew, ...props }: DaySheetProps & { crew?: Crew }) {
+  const { form, remove, signedIn } = useCrewForm(props, crew);
   return (
     <FormSheet
       title="Crew who did not sign in"
@@ -29,17 +33,25 @@ export function CrewSheet({ crew, ...props }: DaySheetProps & { crew?: Crew }) {
       onClose={props.onClose}
       onRemove={remove}
     >
-      <FormField form={form} name="company" />
+      <NameField
+        list="firms"
+        label="Company or trade"
+        projectId={props.day.projectId}
+        {...bound<string>(form, 'company')}
+      />
+      {signedIn > 0 && (
+        <Notice
+          tone="hold"
+          text={`${signedIn} from this firm signed in, and ${signedIn > 1 ? 'are' : 'is'} counted already. To say what they did, use Add work done.`}
+        />
+      )}
       <SideBySide form={form} names={['people', 'hours']} />
       <FormField form={form} name="work" />
     </FormSheet>
   );
 }
 
-export function PlantSheet({
-  item,
-  ...props
-}: DaySheetProps & { item?: Plant }) {
+function PlantSheet({ item, ...props }: DaySheetProps & { item?: Plant }) {
   const { form, remove } = usePlantForm(props, item);
   return (
     <FormSheet
@@ -48,15 +60,56 @@ export function PlantSheet({
       onClose={props.onClose}
       onRemove={remove}
     >
-      <FormField form={form} name="name" />
-      <Chips
-        label="State"
-        choices={Object.entries(PLANT_STATES)}
-        {...bound<string>(form, 'state')}
+      <NameField
+        list="plant"
+        label="Plant"
+        projectId={props.day.projectId}
+        {...bound<string>(form, 'name')}
+      />
+      <SideBySide form={form} names={['workingHours', 'standbyHours']} />
+      {!hasHours(form.values) && (
+        <Chips
+          label="State"
+          choices={Object.entries(PLANT_STATES)}
+          {...bound<string>(form, 'state')}
+        />
+      )}
+      <NameField
+        list="firms"
+        label="Company"
+        projectId={props.day.projectId}
+        {...bound<string>(form, 'company')}
       />
       <FormField form={form} name="note" />
     </FormSheet>
   );
+}
+
+interface RowProps extends DaySheetProps {
+  is: 'crew' | 'plant' | 'work';
+  /** The row to change. Without it, one is added. */
+  id?: string;
+  /** Whose work is being added. */
+  firm?: string;
+}
+
+export function RowSheet({ is, id, firm, day, onClose }: RowProps) {
+  const props = { day, onClose };
+  const isEdited = (row: { id: string }) => row.id === id;
+  switch (is) {
+    case 'crew':
+      return <CrewSheet {...props} crew={day.written?.crews.find(isEdited)} />;
+    case 'plant':
+      return <PlantSheet {...props} item={day.written?.plant.find(isEdited)} />;
+    case 'work':
+      return (
+        <WorkSheet
+          {...props}
+          firm={firm}
+          row={day.written?.work.find(isEdited)}
+        />
+      );
+  }
 }
 
 export function CopySheet(props: DaySheetProps) {

@@ -4,11 +4,13 @@ import {
   formatDay,
   hoursText,
   peopleText,
+  type Hint,
   type SiteDay,
 } from '@site-records/domain';
 import { SignSheet } from '../../../components/media/SignSheet';
 import { Notice } from '../../../components/Notice';
 import type { SiteDayView } from '../hooks/useSiteDay';
+import { WorthALook } from './WorthALook';
 
 function whatIsSigned(day: SiteDay): string {
   const { written, workforce, delayMinutes, entries, signoffs, addenda } = day;
@@ -29,10 +31,11 @@ interface Props {
   view: SiteDayView;
   /** The day as it will be signed. */
   shown: SiteDay;
+  hints: readonly Hint[];
   onClose(): void;
 }
 
-export function SignDaySheet({ view, shown, onClose }: Props) {
+export function SignDaySheet({ view, shown, hints, onClose }: Props) {
   const verb = shown.signoffs.length > 0 ? 'Sign addendum to' : 'Sign off';
   return (
     <SignSheet
@@ -43,6 +46,10 @@ export function SignDaySheet({ view, shown, onClose }: Props) {
       onClose={onClose}
     >
       <Notice text={whatIsSigned(shown)} />
+      <WorthALook
+        hints={hints}
+        onFix={fix => view.setSheet({ is: 'fix', fix })}
+      />
     </SignSheet>
   );
 }

@@ -1,8 +1,9 @@
 import {
-  attendanceText,
   companyText,
-  peopleText,
-  stillThere,
+  crewText,
+  dotted,
+  gateText,
+  labourDay,
 } from '@site-records/domain';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -20,6 +21,7 @@ import {
   useWeatherForm,
   type DaySheetProps,
 } from '../hooks/useDayForms';
+import { useNames } from '../hooks/useNames';
 import { FormSheet, SideBySide } from './FormSheet';
 import { Tile, TILE_GRID } from './Tile';
 import { WEATHER_ICONS, weatherIcon } from './weatherIcon';
@@ -55,35 +57,32 @@ export function WeatherSheet(props: DaySheetProps) {
   );
 }
 
-export function WorkforceSheet(props: DaySheetProps & { onRegister(): void }) {
+export function WorkforceSheet(
+  props: DaySheetProps & { onRegister(): void; onLabour(): void },
+) {
   const form = useHeadcountForm(props);
-  const { register, written, workforce } = props.day;
-  const crews = stillThere(written?.crews);
+  const { register, workforce } = props.day;
+  const { firms } = labourDay(props.day, useNames(props.day.projectId));
   const known = workforce.signedIn + workforce.inCrews;
   return (
     <FormSheet title="Workforce" form={form} onClose={props.onClose}>
-      {register.companies.map(one => (
+      {firms.map(firm => (
         <Detail
-          key={one.company}
-          label={companyText(one.company)}
-          value={attendanceText(one)}
+          key={firm.key}
+          label={companyText(firm.name)}
+          value={dotted(gateText(firm), ...firm.crews.map(crewText))}
         />
       ))}
-      {crews.map(({ id, company, people }) => (
-        <Detail
-          key={id}
-          label={company}
-          value={`${peopleText(people)} who did not sign in`}
-        />
-      ))}
-      {register.people.length > 0 ? (
+      {register.people.length === 0 && (
+        <Words ink="quiet">Nobody signed in on this day.</Words>
+      )}
+      <Button kind="plain" label="Labour and plant" onPress={props.onLabour} />
+      {register.people.length > 0 && (
         <Button
           kind="plain"
           label="Open the sign-in register"
           onPress={props.onRegister}
         />
-      ) : (
-        <Words ink="quiet">Nobody signed in on this day.</Words>
       )}
       <NumberField
         whole

@@ -11,11 +11,13 @@ import {
   type SiteDay,
 } from '@site-records/domain';
 
+const RESOURCES = ['crew', 'work', 'plant'] as const;
+
 export type DayRow = { key: string } & (
   | { is: 'label'; text: string; count?: number }
   | { is: 'entry'; entry: DiaryLine; inRun: boolean; correction?: Addendum }
   | { is: 'run'; run: Run; open: boolean }
-  | { is: 'resource'; fact: DiaryLine }
+  | { is: 'resource'; fact: DiaryLine; kind: (typeof RESOURCES)[number] }
   | { is: 'addendum'; addendum: Addendum }
   | { is: 'seal'; signoff: DiarySignoff }
 );
@@ -73,15 +75,17 @@ export function dayRows(
       ];
     },
   );
-  const resources = day.facts
-    .filter(({ kind }) => kind === 'crew' || kind === 'plant')
-    .map((fact): DayRow => ({ is: 'resource', key: fact.key, fact }));
+  const resources = RESOURCES.flatMap(kind =>
+    day.facts
+      .filter(fact => fact.kind === kind)
+      .map((fact): DayRow => ({ is: 'resource', key: fact.key, fact, kind })),
+  );
   const open = isToday ? 'Today on site' : 'On site';
   const signed = corrections.size > 0 ? 'As signed, with changes' : 'As signed';
   return [
     ...section('Addenda to sign', addendumRows(day.addenda, 'unsigned')),
     ...section(signoffs.length > 0 ? signed : open, timeline, entries.length),
-    ...section('Crews and plant', resources),
+    ...section('Labour and plant', resources),
     ...signoffs.flatMap((signoff): DayRow[] => [
       {
         is: 'label',

@@ -10,7 +10,10 @@ const isLogging = ({ title }: { title: string }) =>
 export function useAdditions(view: SiteDayView) {
   const { project, date, today, lookOf, setSheet } = view;
   const actions = useQuickActions(project.id, date);
-  const sheet = (is: 'note' | 'crew' | 'plant' | 'copy', title: string) => ({
+  const sheet = (
+    is: 'note' | 'crew' | 'work' | 'plant' | 'copy',
+    title: string,
+  ) => ({
     title,
     icon: is === 'copy' ? Copy : lookOf(is).icon,
     onPress: () => setSheet({ is }),
@@ -19,6 +22,7 @@ export function useAdditions(view: SiteDayView) {
     own: [
       sheet('note', 'Add note'),
       ...actions.filter(isLogging),
+      sheet('work', 'Add work done'),
       sheet('crew', 'Add crew'),
       sheet('plant', 'Add plant'),
       sheet('copy', 'Copy crews and plant'),

@@ -1,6 +1,8 @@
 import {
   crewFields,
   diaryDayType,
+  hasHours,
+  labourDay,
   newId,
   noteFields,
   plantFields,
@@ -22,6 +24,7 @@ import {
   type DayInHand,
   type DayWriting,
 } from '../application/writeDiary';
+import { useNames } from './useNames';
 
 /** What every sheet over a day is given. */
 export interface DaySheetProps {
@@ -29,7 +32,7 @@ export interface DaySheetProps {
   onClose(): void;
 }
 
-function useDayWriter({ day, onClose }: DaySheetProps, part: string) {
+export function useDayWriter({ day, onClose }: DaySheetProps, part: string) {
   const device = useDevice();
   return {
     draftKey: `${part} ${day.projectId} ${day.date}`,
@@ -103,21 +106,32 @@ export function useCrewForm(props: DaySheetProps, crew?: Crew) {
   const remove = useAction((row: Crew) =>
     write({ crews: [{ ...row, removed: true }] }),
   );
-  return { form, remove: crew && (() => remove.run(crew)) };
+  const names = useNames(props.day.projectId);
+  const key = names.firms.key(form.values.company);
+  const firm = labourDay(props.day, names).firms.find(one => one.key === key);
+  return {
+    form,
+    remove: crew && (() => remove.run(crew)),
+    /** How many of this firm's people are already counted, by the gate. */
+    signedIn: (key && firm?.people.length) || 0,
+  };
 }
 
 export function usePlantForm(props: DaySheetProps, item?: Plant) {
   const { draftKey, write } = useDayWriter(props, `plant ${item?.id ?? 'new'}`);
   const { name = '', state = 'working', note = '' } = item ?? {};
+  const { company = '', workingHours = null, standbyHours = null } = item ?? {};
   const form = useChangesForm(draftKey, {
     fields: plantFields,
-    seen: { name, state, note },
+    seen: { name, state, note, company, workingHours, standbyHours },
     seq: props.day.seq,
-    onSave: ({ values, seq }) =>
-      write(
-        { plant: [{ id: newId(), removed: false, ...item, ...values }] },
-        seq,
-      ),
+    onSave({ values, seq }) {
+      const row = { id: newId(), removed: false, ...item, ...values };
+      if (hasHours(row)) {
+        row.state = row.workingHours ? 'working' : 'idle';
+      }
+      return write({ plant: [row] }, seq);
+    },
   });
   const remove = useAction((row: Plant) =>
     write({ plant: [{ ...row, removed: true }] }),
@@ -128,7 +142,11 @@ export function usePlantForm(props: DaySheetProps, item?: Plant) {
 export function useCopyResources({ day, onClose }: DaySheetProps) {
   const device = useDevice();
   const read = useRead(readLastResources, day.projectId, day.date);
-  const { crews, plant, already } = resourcesToCopy(read.data ?? {}, day);
+  const { crews, plant, already } = resourcesToCopy(
+    read.data ?? {},
+    day,
+    useNames(day.projectId),
+  );
   const copy = useAction(() =>
     copyResources(device, day, { crews, plant }).then(onClose),
   );

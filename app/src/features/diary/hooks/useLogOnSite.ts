@@ -1,6 +1,5 @@
 import {
   formatAtSite,
-  looseName,
   siteDate,
   siteInstant,
   type Project,
@@ -8,9 +7,7 @@ import {
 import { useDevice } from '../../../hooks/useDevice';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useNow } from '../../../hooks/useNow';
-import { useRead } from '../../../hooks/useRead';
 import { useGo } from '../../../navigation/useGo';
-import { readSuppliers } from '../application/readSuppliers';
 import type { Loggable } from './loggables';
 import { useAskedDate } from './useDays';
 
@@ -33,14 +30,4 @@ export function useLogForm(
       back();
     },
   });
-}
-
-const MOST_SUGGESTIONS = 5;
-
-/** Earlier suppliers that hold what has been typed. */
-export function useSupplierSuggestions(projectId: string, typed: string) {
-  const suppliers = useRead(readSuppliers, projectId).data ?? [];
-  return suppliers
-    .filter(name => looseName(name).includes(looseName(typed)))
-    .slice(0, MOST_SUGGESTIONS);
 }

@@ -8,6 +8,8 @@ import {
   weekOf,
   type DiaryDay,
   type DiaryLine,
+  type Fix,
+  type Hint,
   type Project,
   type SiteDay,
 } from '@site-records/domain';
@@ -19,6 +21,7 @@ import type { Signature } from '../../../infrastructure/files/keepSignature';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useGo, useParams } from '../../../navigation/useGo';
 import { readDaysToSign } from '../application/readAmendedDays';
+import { readHints } from '../application/readLabourDay';
 import { readSiteDay } from '../application/readSiteDay';
 import { signOffDay, writeOnDay } from '../application/writeDiary';
 import { dayRows } from './dayRows';
@@ -38,17 +41,26 @@ export type DaySheet =
         | 'delays'
         | 'noWork';
     }
-  /** `key` is that of the fact to change; without it, a row is added. */
-  | { is: 'crew' | 'plant'; key?: string }
+  /** `id` is that of the row to change; without it, a row is added. */
+  | { is: 'crew' | 'plant' | 'work'; id?: string }
+  /** Opened from the sign sheet, to which it returns. */
+  | { is: 'fix'; fix: Fix }
   | { is: 'withdrawNote'; id: string }
   /** `shown` stays as it was when the sheet opened, so nothing that syncs meanwhile is signed unseen. */
-  | { is: 'sign'; shown: SiteDay };
+  | { is: 'sign'; shown: SiteDay; hints: Hint[] };
 
 export const STILL_ARRIVING =
   'This device is still fetching records, so the day may not be whole. Sign once it has synced.';
 
 /** These say what happened on a day, so they wait for it to come. */
-const OF_WHAT_HAPPENED = ['weather', 'workforce', 'crew', 'plant', 'copy'];
+const OF_WHAT_HAPPENED = [
+  'weather',
+  'workforce',
+  'crew',
+  'plant',
+  'work',
+  'copy',
+];
 
 const REMINDED_DAYS = 14;
 
@@ -116,7 +128,11 @@ export function useSiteDay(project: Project) {
     } else if (!shown.whole) {
       tell(STILL_ARRIVING);
     } else {
-      showSheet({ is: 'sign', shown });
+      showSheet({
+        is: 'sign',
+        shown,
+        hints: await readHints(device.records, shown),
+      });
     }
   });
   const since = addDays(today, -REMINDED_DAYS);
@@ -191,6 +207,7 @@ export function useSiteDay(project: Project) {
     showDelays: () =>
       day?.delays.length ? showSheet({ is: 'delays' }) : logDelay(),
     openRegister: () => go.to('SiteRegister', { projectId, date }),
+    openLabour: () => go.to('LabourDay', { projectId, date }),
     search: () => go.to('DiarySearch', { projectId }),
     listUnsigned: () => go.to('UnsignedDays', { projectId }),
   };

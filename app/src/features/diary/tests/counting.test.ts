@@ -1,6 +1,7 @@
 import {
   deliveryType,
   foldRuns,
+  Names,
   resourcesToCopy,
   signsOfWork,
 } from '@site-records/domain';
@@ -31,6 +32,7 @@ test('copying leaves out the crews and plant that are already on the day, by han
         crew('a', 'Sample Steel'),
         crew('b', 'Sample Tiling'),
         crew('c', 'Sample Paint'),
+        crew('f', 'Sampel Paint'),
       ],
       plant: [plant('d', 'Excavator'), plant('e', 'Excavator')],
     },
@@ -41,11 +43,15 @@ test('copying leaves out the crews and plant that are already on the day, by han
       },
       register: { companies: [{ company: 'SAMPLE PAINT' }] },
     },
+    {
+      firms: new Names([{ name: 'Sampel Paint', sameAs: 'Sample Paint' }]),
+      plant: new Names([]),
+    },
   );
   expect(copied).toMatchObject({
     crews: [{ id: 'b' }],
     plant: [{ id: 'e' }],
-    already: ['Sample Steel', 'Sample Paint', 'Excavator'],
+    already: ['Sample Steel', 'Sample Paint', 'Sampel Paint', 'Excavator'],
   });
 });
 

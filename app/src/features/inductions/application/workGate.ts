@@ -7,10 +7,12 @@ import {
   refuse,
   signInSteps,
   signOutSteps,
+  statedSignOutSteps,
   type Gate,
   type GateStep,
   type Induction,
   type InductionForm,
+  type PersonOnSite,
   type Project,
 } from '@site-records/domain';
 import type { Device } from '../../../infrastructure/di/device';
@@ -56,6 +58,12 @@ export async function moveWorker(
   const stepsOf = way === 'in' ? signInSteps : signOutSteps;
   await saveSteps(device, stepsOf(gate, await passStanding(gate, pass)));
 }
+
+export const stateSignOut = async (
+  device: Device,
+  people: readonly PersonOnSite[],
+  leftAt: string,
+) => saveSteps(device, statedSignOutSteps(people, leftAt));
 
 /** Issues a pass, or renews the one given, and signs its holder in. Returns its id. */
 export async function inductWorker(

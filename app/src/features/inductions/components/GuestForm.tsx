@@ -12,6 +12,7 @@ import { Card } from '../../../components/Card';
 import { Chips } from '../../../components/Chips';
 import { bound, FormField } from '../../../components/fields/FormField';
 import { Labelled } from '../../../components/fields/Labelled';
+import { NameField } from '../../../components/fields/NameField';
 import { FormScreen } from '../../../components/FormScreen';
 import { SignatureBox } from '../../../components/media/SignatureBox';
 import { Notice } from '../../../components/Notice';
@@ -87,10 +88,13 @@ export function GuestForm(props: Props) {
         name="personName"
         input={{ ...NO_SUGGESTIONS, autoCapitalize: 'words' }}
       />
-      <FormField
-        form={form}
-        name="company"
-        input={{ ...NO_SUGGESTIONS, autoCapitalize: 'words' }}
+      <NameField
+        list="firms"
+        atGate
+        label="Company"
+        projectId={project.id}
+        {...NO_SUGGESTIONS}
+        {...bound<string, InductionForm>(form, 'company')}
       />
       <FormField
         form={form}

@@ -1,4 +1,5 @@
 import {
+  NIGHT_CHOICES,
   standingWords,
   type PassStanding,
   type Project,
@@ -10,6 +11,8 @@ import { Sheet } from '../../../components/Sheet';
 import { Words } from '../../../components/Words';
 import { useMoveWorker, useStanding } from '../hooks/usePass';
 
+const RETAKE = 'Take the induction again';
+
 interface Props {
   project: Project;
   passId: string;
@@ -18,10 +21,10 @@ interface Props {
   onClose(): void;
 }
 
-/** The one thing that a pass's holder can do next. */
+/** What a pass's holder can do next. */
 export function PassAction({
   project,
-  standing: { pass, inducted, openVisits },
+  standing: { pass, inducted, openVisits, nightVisits },
   onRenew,
   onMoved,
 }: Pick<Props, 'project' | 'onMoved'> & {
@@ -30,6 +33,22 @@ export function PassAction({
 }) {
   const move = useMoveWorker(project, pass.id, onMoved);
   const way = openVisits.length > 0 ? 'out' : 'in';
+  if (nightVisits.length > 0) {
+    return (
+      <>
+        <Button
+          kind="plain"
+          label={NIGHT_CHOICES.out}
+          onPress={() => move.run('out')}
+        />
+        <Button
+          kind="plain"
+          label={inducted ? NIGHT_CHOICES.in : RETAKE}
+          onPress={inducted ? () => move.run('in') : onRenew}
+        />
+      </>
+    );
+  }
   return inducted || way === 'out' ? (
     <Button
       label={`Sign ${way}`}
@@ -37,7 +56,7 @@ export function PassAction({
       onPress={() => move.run(way)}
     />
   ) : (
-    <Button label="Take the induction again" onPress={onRenew} />
+    <Button label={RETAKE} onPress={onRenew} />
   );
 }
 
