@@ -1,7 +1,7 @@
 import { diaryDayId, diaryDayType, stillThere, type DiaryDay } from '../diary';
 import type { Project } from '../projects';
 import { grouped, type RecordReader } from '../records';
-import { inductionPassType, looseName } from '../safety';
+import { looseName } from '../safety';
 import { addDays, siteDate } from '../time';
 import { readNames, type Names } from './spelling';
 
@@ -35,9 +35,9 @@ export const firmsWrittenOn = ({ crews, work, plant }: Rows) =>
     )
     .map(row => row.company ?? '');
 
-const RECENT_DAYS = 14;
+const RECENT_DAYS = 30;
 
-/** What the gate's web form offers, from A to Z: the firms of those with a pass, and of recent days. Suppliers are no business of a visitor's. */
+/** What the gate's web form offers, from A to Z: the firms that staff have lately listed. What one visitor typed is never shown to another. */
 export async function readFirmsOnSite(
   reader: RecordReader,
   { id: projectId, timeZone }: Project,
@@ -50,9 +50,8 @@ export async function readFirmsOnSite(
     const { crews, work } = (await reader.get(diaryDayType, id)) ?? {};
     typed.push(...firmsWrittenOn({ crews, work }));
   }
-  const passes = await reader.list(inductionPassType, { projectId });
   const { firms } = await readNames(reader, projectId);
-  const all = [...typed, ...passes.map(pass => pass.company)].filter(Boolean);
+  const all = typed.filter(Boolean);
   return [...grouped(all, firms.key)]
     .sort(([a], [b]) => (a < b ? -1 : 1))
     .map(([, [first = '']]) => firms.of(first));

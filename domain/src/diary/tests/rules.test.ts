@@ -25,6 +25,7 @@ test('every record type declares diary entries, unless it is known to record not
   const silent = RECORD_TYPES.filter(type => type.diary === notInDiary);
   const settings = [
     'company',
+    'location',
     'member',
     'project',
     'induction',
