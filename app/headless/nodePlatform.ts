@@ -92,7 +92,11 @@ export function nodePlatform(
       write: async (name, value) => void secrets.set(name, value),
       erase: async name => void secrets.delete(name),
     },
-    photos: { pick: needsAPerson, prepare: async uri => uri },
+    photos: {
+      pick: needsAPerson,
+      originOf: async (_, source) => ({ source }),
+      prepare: async uri => uri,
+    },
     documents: { pick: needsAPerson, read: needsAPerson },
     share: needsAPerson,
     shareText: needsAPerson,

@@ -36,7 +36,11 @@ export function setDemoSite() {
       const folder = newFolder();
       cpSync(synced, folder, { recursive: true });
       const platform = nodePlatform(folder, {
-        photos: { pick: async () => [PHOTO], prepare: async uri => uri },
+        photos: {
+          pick: async () => [PHOTO],
+          originOf: async (_, source) => ({ source }),
+          prepare: async uri => uri,
+        },
         documents: {
           pick: async () => ({
             uri: pathToFileURL(PDF).href,

@@ -1,4 +1,5 @@
-import type { PhotoSource } from '../infrastructure/platform';
+import type { PhotoSource } from '@site-records/domain';
+import { keepPhoto } from '../infrastructure/camera/keepPhoto';
 import { tellError, useAction } from './useAction';
 import { useDevice } from './useDevice';
 
@@ -8,9 +9,9 @@ export function useAddPhotos(
   most: number,
   onAdded: (ids: string[]) => unknown,
 ) {
-  const { platform, files } = useDevice();
+  const device = useDevice();
   return useAction(async (source: PhotoSource) => {
-    const picked = await platform.photos.pick(source, most);
+    const picked = await device.platform.photos.pick(source, most);
     if (picked.length > most) {
       tellError(
         `There is room for only ${most} more, so the rest were left out.`,
@@ -19,13 +20,7 @@ export function useAddPhotos(
     const ids: string[] = [];
     for (const uri of picked.slice(0, most)) {
       try {
-        ids.push(
-          await files.keep(
-            projectId,
-            'photo',
-            await platform.photos.prepare(uri),
-          ),
-        );
+        ids.push(await keepPhoto(device, projectId, uri, source));
       } catch (error) {
         tellError(error);
       }

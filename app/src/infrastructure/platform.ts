@@ -1,3 +1,4 @@
+import type { CameraTime, PhotoSource } from '@site-records/domain';
 import type { StartArchive } from './archive/archiveWriter';
 
 export type SqlValue = string | number | null;
@@ -46,11 +47,14 @@ export interface SecretStore {
   erase(name: string): Promise<void>;
 }
 
-export type PhotoSource = 'camera' | 'library';
-
 export interface PhotoPicker {
   /** URIs of what the user chose; none if they cancelled. */
   pick(source: PhotoSource, most: number): Promise<string[]>;
+  /** Where a picked picture really came from and, if that is known, when it says that it was taken. */
+  originOf(
+    uri: string,
+    asked: PhotoSource,
+  ): Promise<CameraTime & { source: PhotoSource }>;
   /** Re-encodes a picture as an upright JPEG, at most 2,048 px on its long edge. */
   prepare(uri: string): Promise<string>;
 }

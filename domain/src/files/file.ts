@@ -3,6 +3,7 @@ import { refuse } from '../errors';
 import {
   defineRecord,
   field,
+  idSchema,
   MEGABYTE,
   notInDiary,
   whole,
@@ -45,6 +46,10 @@ export function checkFileSize(kind: FileKind, size: number): void {
   }
 }
 
+export const PHOTO_SOURCES = { camera: 'Camera', library: 'Library' };
+
+export type PhotoSource = keyof typeof PHOTO_SOURCES;
+
 const fields = {
   projectId: field.project(),
   kind: field.choice<FileKind>('Kind', {
@@ -57,6 +62,11 @@ const fields = {
   sha256: field.data<string>('SHA-256', Joi.string().pattern(/^[0-9a-f]{64}$/)),
   /** What a chosen PDF was called. */
   name: field.text('Name').sparse(),
+  /** A photo's, by its camera's clock. `createdAt` is when it was added. */
+  takenAt: field.instant('Taken').sparse(),
+  source: field.choice('Source', PHOTO_SOURCES).sparse(),
+  /** The photo of which this is a marked-up copy. It is no link, since naming a file must not open it to whoever reads this one. */
+  originalId: field.data<string>('Original', idSchema).sparse(),
   uploaded: field.flag('Uploaded').serverSet(),
   /** Why the server would not take its bytes. They have a fixed hash, so it never will. */
   refused: field.text('Refused').serverSet().sparse(),
@@ -64,6 +74,8 @@ const fields = {
 
 /** The spec's File. Its bytes are stored apart, under its id. */
 export type SiteFile = Sparse<RecordOf<typeof fields>>;
+
+export type PhotoOrigin = Pick<SiteFile, 'takenAt' | 'source' | 'originalId'>;
 
 export const fileType: RecordType<SiteFile> = defineRecord(fields, {
   table: 'file',

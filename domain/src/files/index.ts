@@ -3,3 +3,5 @@ export * from './file';
 export * from './fileName';
 export * from './ink';
 export * from './zipOptions';
+export * from './photosOn';
+export * from './photoTimes';

@@ -4,6 +4,7 @@ import {
   fileType,
   isStaff,
   may,
+  possibleTakenAt,
   projectType,
   Refusal,
   refuse,
@@ -38,6 +39,7 @@ export function announceFile(
       createdBy: memberId,
       uploaded: false,
     };
+    file.takenAt = possibleTakenAt(file.takenAt, file.createdAt);
     const known = await tx.get(fileType, file.id);
     // A file follows its record, which may have arrived just before its sender lost the project.
     const allowed =

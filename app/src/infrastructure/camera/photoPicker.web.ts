@@ -1,15 +1,42 @@
 import { chooseFiles } from '../files/chooseFiles.web';
 import type { PhotoPicker } from '../platform';
-import { PHOTO_QUALITY, photoSize, unreadablePhoto } from './photoSize';
+import { cameraTimeIn, HEAD_BYTES } from './cameraTime';
+import {
+  absentPhoto,
+  PHOTO_QUALITY,
+  photoSize,
+  unreadablePhoto,
+} from './photoSize';
+
+/** The pictures that were made while their dialog was open. A computer answers a request for the camera with any file. */
+const justTaken = new Set<string>();
 
 export const photoPicker: PhotoPicker = {
   async pick(source, most) {
+    const opened = Date.now();
     const files = await chooseFiles({
       accept: 'image/*',
       multiple: source === 'library' && most > 1,
       capture: source === 'camera' ? 'environment' : undefined,
     });
-    return files.map(file => URL.createObjectURL(file));
+    return files.map(file => {
+      const uri = URL.createObjectURL(file);
+      if (source === 'camera' && file.lastModified >= opened) {
+        justTaken.add(uri);
+      }
+      return uri;
+    });
+  },
+
+  async originOf(uri) {
+    const picture = await (await fetch(uri)).blob();
+    if (picture.size === 0) {
+      throw absentPhoto();
+    }
+    const { load } = await import('exifreader');
+    const head = await picture.slice(0, HEAD_BYTES).arrayBuffer();
+    const source = justTaken.delete(uri) ? 'camera' : 'library';
+    return { source, ...cameraTimeIn(load, head) };
   },
 
   async prepare(uri) {

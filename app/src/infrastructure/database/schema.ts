@@ -1,4 +1,4 @@
-import type { Change, FileKind } from '@site-records/domain';
+import type { Change, FileKind, PhotoSource } from '@site-records/domain';
 import { sql } from 'drizzle-orm';
 import {
   index,
@@ -67,6 +67,30 @@ export const diaryMarks = sqliteTable(
   ],
 );
 
+/** Each photo that a record shows: an index only, rebuilt with the record. */
+export const photoMarks = sqliteTable(
+  'photoMarks',
+  {
+    row: integer().notNull(),
+    fileId: text().notNull(),
+    table: text('tableName').notNull(),
+    projectId: text().notNull(),
+    /** When it was taken, or else added. Null unless the file is known to be a photo. */
+    at: text(),
+    source: text().$type<PhotoSource>(),
+    /** Its record's location, or else the ITP whose location it takes. */
+    locationId: text(),
+    itpId: text(),
+    itemId: text(),
+    words: text().notNull(),
+  },
+  row => [
+    primaryKey({ columns: [row.row, row.fileId] }),
+    index('photosByFile').on(row.fileId),
+    index('photosByTime').on(row.projectId, row.at, row.fileId),
+  ],
+);
+
 const tries = () => ({
   attempts: integer().notNull().default(0),
   lastError: text(),
@@ -118,6 +142,9 @@ export const ownFiles = sqliteTable(
     sha256: text().notNull(),
     /** What a chosen PDF was called. */
     name: text(),
+    takenAt: text(),
+    source: text().$type<PhotoSource>(),
+    originalId: text(),
     createdAt: text().notNull(),
     state: text({ enum: ['draft', 'pending', 'uploaded', 'failed'] }).notNull(),
     /** A seal or an urgent record waits for it. */

@@ -5,6 +5,8 @@ import {
   sharedFileName,
   MEGABYTE,
   nextId,
+  possibleTakenAt,
+  type PhotoOrigin,
   type FileKind,
   type Handout,
 } from '@site-records/domain';
@@ -26,6 +28,15 @@ const WANTED_SETTING = 'wantedFiles';
 /** The one place in the storage for whatever the server last made on request. */
 const HANDOUT = { id: 'handout', kind: 'pdf' } as const;
 
+/** Without the nulls of the device's own table. */
+export const originOf = (file: {
+  [Name in keyof PhotoOrigin]: PhotoOrigin[Name] | null;
+}): PhotoOrigin => ({
+  takenAt: file.takenAt ?? undefined,
+  source: file.source ?? undefined,
+  originalId: file.originalId ?? undefined,
+});
+
 /** What is known of a file, whichever device made it. Null if it has not been heard of yet. */
 export async function describeFile(records: LocalRecords, id: string) {
   const own = await records.ownFile(id);
@@ -33,9 +44,21 @@ export async function describeFile(records: LocalRecords, id: string) {
   if (!file) {
     return null;
   }
-  const { kind, size, sha256 } = file;
+  const { projectId, kind, size, sha256, createdAt } = file;
   const uploaded = 'state' in file ? file.state === 'uploaded' : file.uploaded;
-  return { id, kind, size, sha256, uploaded, name: file.name };
+  return {
+    id,
+    projectId,
+    kind,
+    size,
+    sha256,
+    uploaded,
+    name: file.name,
+    createdAt,
+    /** Null for one that was made on this device. */
+    createdBy: 'createdBy' in file ? file.createdBy : null,
+    ...originOf(file),
+  };
 }
 
 /** Photos, signatures and PDFs: kept on the device, and fetched from the server when first wanted. */
@@ -56,6 +79,7 @@ export class FileService {
     kind: FileKind,
     sourceUri: string,
     ownName?: string,
+    origin: PhotoOrigin = {},
   ): Promise<string> {
     if (kind === 'signature') {
       checkSignature(sourceUri);
@@ -77,6 +101,8 @@ export class FileService {
         kind,
         ...digest,
         name: ownName && sharedFileName(ownName),
+        ...origin,
+        takenAt: possibleTakenAt(origin.takenAt, createdAt),
         createdAt,
         state: 'draft',
       });

@@ -13,7 +13,7 @@ import {
   type RecordType,
   type SiteRecord,
 } from '@site-records/domain';
-import { and, eq, inArray, min } from 'drizzle-orm';
+import { and, eq, inArray, min, or } from 'drizzle-orm';
 import { strToU8 } from 'fflate';
 import { readSetting } from '../database/settings';
 import type { LocalDatabase, Transaction } from '../database/localDatabase';
@@ -74,10 +74,21 @@ async function baseSeqOf({ sql }: Transaction, { recordId, seenSeq }: Edit) {
 
 async function queueFiles(tx: Transaction, fileIds: string[]) {
   for (const ids of chunked(fileIds)) {
+    const named = inArray(ownFiles.id, ids);
+    // A marked-up photo takes its original with it.
+    const originals = tx.sql
+      .select({ id: ownFiles.originalId })
+      .from(ownFiles)
+      .where(named);
     await tx.sql
       .update(ownFiles)
       .set({ state: 'pending' })
-      .where(and(inArray(ownFiles.id, ids), eq(ownFiles.state, 'draft')));
+      .where(
+        and(
+          or(named, inArray(ownFiles.id, originals)),
+          eq(ownFiles.state, 'draft'),
+        ),
+      );
     tx.changed.add('files');
   }
 }

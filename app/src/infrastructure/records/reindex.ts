@@ -9,6 +9,7 @@ import { listed } from '../database/among';
 import type { LocalDatabase, Transaction } from '../database/localDatabase';
 import { readSetting, writeSetting } from '../database/settings';
 import { LocalRecords } from './localRecords';
+import { PHOTO_TYPES, savePhotoMarks } from './photoMarks';
 
 const LAYOUTS_SETTING = 'indexLayouts';
 
@@ -26,12 +27,29 @@ async function rekey(tx: Transaction, type: RecordType) {
   }
 }
 
+async function markPhotos(tx: Transaction) {
+  for (const [table, type] of PHOTO_TYPES) {
+    for await (const page of new LocalRecords(tx.sql).pages(type)) {
+      await savePhotoMarks(
+        tx,
+        page.map(data => ({ table, id: data.id, data })),
+      );
+    }
+  }
+}
+
 /** Works out the keys of each type whose indexes are not those that its records were stored with. */
 export const reindexDevice = (db: LocalDatabase): Promise<void> =>
   db.write(async tx => {
     const layouts =
       (await readSetting<Record<string, string>>(tx.sql, LAYOUTS_SETTING)) ??
       {};
+    const showingPhotos = [...PHOTO_TYPES.keys()].join();
+    if (layouts.photoMarks !== showingPhotos) {
+      await markPhotos(tx);
+      layouts.photoMarks = showingPhotos;
+      await writeSetting(tx, LAYOUTS_SETTING, layouts);
+    }
     for (const type of RECORD_TYPES) {
       if ((layouts[type.table] ?? '') !== indexLayout(type)) {
         await rekey(tx, type);

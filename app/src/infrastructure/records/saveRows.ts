@@ -11,6 +11,7 @@ import { sql } from 'drizzle-orm';
 import { listed } from '../database/among';
 import type { Transaction } from '../database/localDatabase';
 import type { SqlValue } from '../platform';
+import { clearPhotoMarks, savePhotoMarks } from './photoMarks';
 
 type Key = Pick<PulledRecord, 'table' | 'id'>;
 
@@ -93,6 +94,7 @@ async function saveRows(
     await tx.query(upsert(version, some.length), values);
   }
   await saveMarks(tx, records);
+  await savePhotoMarks(tx, records);
 }
 
 /** Stores the server's state, and shows it in place of any local version. */
@@ -122,6 +124,7 @@ export async function removeRows(
 ): Promise<void> {
   if (keys.length > 0) {
     await clearMarks(tx, keys);
+    await clearPhotoMarks(tx, keys);
     await tx.sql.run(sql`delete from records where row in (${rowsOf(keys)})`);
     keys.forEach(({ table }) => tx.changed.add(table).add('diaryMarks'));
   }

@@ -2,6 +2,7 @@ import { refuse, Refusal, type FileAnnouncement } from '@site-records/domain';
 import { and, eq } from 'drizzle-orm';
 import { messageOf, Unreachable } from '../api/serverApi';
 import { ownFiles } from '../database/schema';
+import { originOf } from '../files/fileService';
 import { storageName } from '../files/fileTransfers';
 import { refusalNews } from './notifier';
 import { putOff } from './outbox';
@@ -24,6 +25,7 @@ async function upload(
     sha256,
     createdAt,
     name: file.name ?? undefined,
+    ...originOf(file),
   };
   const { uploadUrl, uploaded } = await api.post<{
     uploadUrl: string;

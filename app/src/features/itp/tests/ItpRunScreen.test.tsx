@@ -20,6 +20,7 @@ async function openStage(items, more = {}) {
   const device = await offlineDevice({
     photos: {
       pick: async () => ['data:image/jpeg;base64,cGhvdG8='],
+      originOf: async (_, source) => ({ source }),
       prepare: async uri => uri,
     },
   });
