@@ -17,6 +17,7 @@ import {
   itpTemplateType,
   itpTemplateVersionType,
   itpType,
+  stageCheckType,
   ncrType,
   testResultType,
 } from './itp';
@@ -82,6 +83,7 @@ export const RECORD_TYPES: readonly RecordType[] = [
   siteInstructionType,
   sitePhotoType,
   spellingType,
+  stageCheckType,
   swmsType,
   testResultType,
   walkTemplateType,

@@ -10,7 +10,14 @@ import {
   type RecordReader,
   type RuleContext,
 } from '../records';
+import {
+  assigneeOf,
+  assignmentFields,
+  itpForAssignee,
+  withAssignment,
+} from './assignment';
 import { stagesField } from './checklist';
+import { stageCorrected, stageToCorrect } from './corrections';
 import { fillDetails, lotDetailsField } from './lotDetails';
 import { readFamily } from './readLot';
 import { REINSPECTION_SCOPES } from './reinspection';
@@ -54,6 +61,9 @@ const fields = {
     .choice('Items re-inspected', REINSPECTION_SCOPES)
     .optional()
     .fixed(),
+  /** Whether it restates one signed stage of the earlier ITP, and does not inspect anew. */
+  correction: field.flag('Correction').fixed().addedLater(),
+  ...assignmentFields,
   status: field
     .choice('Status', {
       open: 'Open',
@@ -82,12 +92,37 @@ export const planNumber = ({
 
 export const itpTitle = (itp: Itp): string => dotted(itp.name, itp.location);
 
+/** A correction has one stage of the earlier ITP, and may ask for more countersigners than that did. */
+async function correctionWording(
+  itp: Itp,
+  previous: Itp | undefined,
+  reader: RecordReader,
+) {
+  const line = await reader.get(
+    itpSummaryType,
+    itpSummaryId(itp.previousItpId ?? itp.id),
+  );
+  const stage = stageCorrected(itp.stages, previous, line);
+  const repeated =
+    previous &&
+    (await wordingRepeated(reader, { ...itp, stages: [stage] }, previous));
+  if (!repeated || !itp.reinspectionReason.trim()) {
+    throw refuse.invalid(
+      'A correction needs its original’s templateId, and a reinspectionReason.',
+    );
+  }
+  const parties = itp.stages[0]?.countersigners ?? [];
+  return { ...repeated, stages: [stageToCorrect(stage, parties)] };
+}
+
 /** A re-inspection repeats all or part of the earlier ITP's wording, and its lot details. Any other ITP follows a version of its template. */
 async function wordingFor(itp: Itp, reader: RecordReader) {
   const previous = itp.previousItpId
     ? await reader.get(itpType, itp.previousItpId)
     : undefined;
-  const repeated = previous && (await wordingRepeated(reader, itp, previous));
+  const repeated = itp.correction
+    ? await correctionWording(itp, previous, reader)
+    : previous && (await wordingRepeated(reader, itp, previous));
   if (!repeated && itp.reinspectionScope === 'failed') {
     throw refuse.invalid(
       'A re-inspection of failed items takes its stages from the ITP that previousItpId names.',
@@ -120,7 +155,12 @@ export async function mayWithdraw(
     line.itpId === itpId
       ? !line.attached &&
         !line.ncrs?.[0] &&
-        line.stages.every(one => one.progress === 'blank')
+        line.stages.every(
+          one =>
+            one.progress === 'blank' ||
+            // A correction starts as a copy, which hides nothing until it fails an item.
+            (line.correction && one.progress !== 'signed' && !one.failed[0]),
+        )
       : line.previousItpId !== itpId || line.status === 'withdrawn',
   );
 }
@@ -137,6 +177,7 @@ async function withdrawOrReopen(
   }
   put(itpSummaryType, {
     ...line,
+    assigneeMemberId: itp.assigneeMemberId,
     status: itp.withdrawn ? 'withdrawn' : withStatus(line.stages).status,
   });
   return { ...itp, status: itp.withdrawn ? 'withdrawn' : 'open' };
@@ -147,11 +188,18 @@ export const itpType = defineRecord(fields, {
   noun: 'ITP',
   title: itpTitle,
   writers: STAFF,
+  grants: { subcontractor: { onlyFor: assigneeOf, reads: itpForAssignee } },
+  assignee: assigneeOf,
   // Any work that is recorded on it puts it back.
   withdrawable: true,
-  indexes: { templateId: itp => itp.templateId, locationId: locationOf },
-  async rules(itp, context): Promise<Itp> {
+  indexes: {
+    templateId: itp => itp.templateId,
+    locationId: locationOf,
+    openFor: itp => (itp.status === 'open' ? itp.assigneeMemberId : null),
+  },
+  async rules(merged, context): Promise<Itp> {
     const { before, reader, put } = context;
+    const itp = await withAssignment(merged, context);
     if (before) {
       const unnamed = itp.details.find(one => !one.label);
       if (unnamed) {
@@ -186,6 +234,8 @@ export const itpType = defineRecord(fields, {
       itpId: itp.id,
       templateId: itp.templateId,
       previousItpId: itp.previousItpId,
+      correction: itp.correction,
+      assigneeMemberId: itp.assigneeMemberId,
       reference: started.reference,
       name: started.name,
       location: itp.location,
@@ -198,7 +248,7 @@ export const itpType = defineRecord(fields, {
     return started;
   },
   diary: itp =>
-    itp.completedAt
+    itp.completedAt && !itp.correction
       ? [
           {
             key: 'complete',

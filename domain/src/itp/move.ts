@@ -12,11 +12,13 @@ import { settleCountersignatures } from './countersignatures';
 import { itpType, type Itp } from './itp';
 import { fillDetails } from './lotDetails';
 import { carryResults, withStrandedFails, type Carried } from './setAside';
+import { checkMoved, sameItems, stageCheckType } from './stageCheck';
 import {
   blankStageResult,
   itpStageResultType,
   type ItpStageResult,
 } from './stageResult';
+import { sentBack } from './submissions';
 import {
   itpSummaryId,
   itpSummaryType,
@@ -78,6 +80,17 @@ function moveResults(
         ...before,
         stageTitle: title ?? before.stageTitle,
         results: kept.get(stageId) ?? [],
+        ...(before.submissions &&
+          !sameItems(
+            itp.stages.find(({ id }) => id === stageId),
+            to.stages.find(({ id }) => id === stageId),
+          ) && {
+            submissions: sentBack(before.submissions, {
+              by: actor.memberId,
+              at,
+              reason: `The plan moved to version ${to.templateVersion}.`,
+            }),
+          }),
         setAside: [...before.setAside, ...(setAside.get(stageId) ?? [])],
       },
       before,
@@ -131,6 +144,13 @@ export const itpMoveType = defineRecord(fields, {
     ].filter(one => one !== (applied ? version : from));
     if (applied) {
       moveResults(itp, line, to, recorded, context);
+      const by = { itpId: itp.id };
+      for (const check of await reader.list(stageCheckType, { by })) {
+        const [was, now] = [itp, to].map(({ stages }) =>
+          stages.find(({ id }) => id === check.stageId),
+        );
+        put(stageCheckType, checkMoved(check, was, now));
+      }
     } else if (obstacle && version > from) {
       lose({
         reason: 'moved_on',

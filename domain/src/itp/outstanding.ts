@@ -1,4 +1,5 @@
 import { grouped } from '../records';
+import { asCorrected, originalOf } from './corrections';
 import type { FailsKnown } from './failsKnown';
 import {
   awaitedIn,
@@ -248,7 +249,8 @@ const openNcrsIn = ({ itpId, ncrs = [] }: ItpSummary): OpenNcr[] =>
  * A Fail is cleared only by something that knew of it: a signed pass in any ITP of the lot, its NCR being closed, or
  * the item's defects all being closed, with a note or photo. No defect clears a test result.
  */
-export function lotStandings(facts: LotFacts): Map<string, LotStanding> {
+export function lotStandings(held: LotFacts): Map<string, LotStanding> {
+  const facts = { ...held, lines: asCorrected(held.lines) };
   const ids = new Set(facts.lines.map(line => line.itpId));
   const after = grouped(facts.lines, line => line.previousItpId);
   const defectsOf = grouped(facts.defects, one => one.sourceItpId);
@@ -274,15 +276,20 @@ export function lotStandings(facts: LotFacts): Map<string, LotStanding> {
     );
     const failsKnown = failsKnownOn(lines, lotFailures);
     for (const line of lines) {
-      const span = withLater(line);
-      const failures = lotFailures.filter(({ fails }) =>
-        fails.some(fail => span.some(one => one.itpId === fail.itpId)),
-      );
+      // A correction stands as its stage of the original does.
+      const span = withLater(originalOf(lines, line));
+      const isOwn = ({ stageId }: Outstanding) =>
+        !line.correction || stageId === line.stages[0]?.id;
+      const failures = lotFailures
+        .filter(isOwn)
+        .filter(({ fails }) =>
+          fails.some(fail => span.some(one => one.itpId === fail.itpId)),
+        );
       const outstanding = [
         ...failures.filter(failure => failure.clearedBy === null),
         ...span.flatMap(openNcrsIn),
         ...span.flatMap(one => awaitedIn(one, tests)),
-      ];
+      ].filter(isOwn);
       standings.set(line.itpId, {
         outstanding,
         failures,

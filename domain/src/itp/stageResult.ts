@@ -5,10 +5,10 @@ import {
   dotted,
   Field,
   field,
-  sameValue,
   STAFF,
   type InputsOf,
   type RecordOf,
+  type RecordReader,
   type RuleContext,
   type ValuesOf,
 } from '../records';
@@ -21,34 +21,35 @@ import {
   settleCountersignatures,
   withDetailsShown,
 } from './countersignatures';
-import type { FailsKnown } from './failsKnown';
+import { checkSameParties } from './corrections';
 import { readEarlierHolds } from './holdPoints';
 import { itpTitle, itpType, type Itp } from './itp';
 import { filledDetailsField, type FilledDetail } from './lotDetails';
 import { ncrsReleasedField, passNcrs } from './ncrRelease';
 import { fitToWording } from './otherWording';
-import { readFailsKnown, readFamily } from './readLot';
 import { restsOnRefusedCertificate } from './refusedCertificates';
-import { photosOf, resultsByItem, resultsField } from './results';
-import { setAsideField, withStrandedFails } from './setAside';
+import { photosOf, resultsField } from './results';
+import { setAsideField } from './setAside';
 import { checkResults, stageInTheWay, tallyResults } from './signing';
 import { signOffFields, witnessSignOff } from './signOff';
 import { stageResultId } from './stageResultId';
 import {
-  itpSummaryId,
-  itpSummaryType,
-  summariseStage,
-  unstartedStage,
-  withStatus,
-} from './summary';
+  admitVerification,
+  submissionEvents,
+  unsignedKey,
+  unsignedState,
+  verificationFields,
+} from './submissions';
+import { updateSummary } from './updateSummary';
 import { witnessField } from './witness';
-import { asksAsMuch, readWordings, stageWith, type Wording } from './wording';
 
 const fields = {
   projectId: field.project().serverSet(),
   itpId: field.ref('ITP', 'itp').fixed(),
   stageId: field.key('Stage').fixed(),
   stageTitle: field.text('Stage title').serverSet(),
+  /** So that a message about it can say which lot. */
+  location: field.text('Lot').serverSet().sparse(),
   /** A change says which version its author saw. It is kept only where the stage was signed in another than the ITP's. */
   templateVersion: field
     .count('Signed in template version')
@@ -72,6 +73,12 @@ const fields = {
     label: 'Cleared countersignatures',
   }).serverSet(),
   ncrsReleased: ncrsReleasedField,
+  ...verificationFields,
+  /** How many stages its signer reviewed and signed at once, where that was several. */
+  signedTogether: field
+    .count('Stages signed together', 10_000)
+    .sparse()
+    .bookkeeping(),
   ...signOffFields,
 };
 
@@ -99,6 +106,15 @@ export const blankStageResult = (
 
 export const signedStageIds = (stageResults: readonly ItpStageResult[]) =>
   new Set(stageResults.filter(one => one.locked).map(one => one.stageId));
+
+/** The signed stage that a correction restates. */
+export const readCorrected = async (
+  reader: RecordReader,
+  { correction, previousItpId, stages: [stage] }: Itp,
+): Promise<ItpStageResult | undefined> =>
+  correction && previousItpId && stage
+    ? reader.get(itpStageResultType, stageResultId(previousItpId, stage.id))
+    : undefined;
 
 /** Holds a signature until the stages in its way are signed, and completes the ITP with the last one. */
 async function admitSignature(
@@ -151,78 +167,10 @@ async function admitSignature(
   }
 }
 
-/** For each item that the change turns to Pass, the Fails in the lot's other ITPs that it knew of, and is fit to answer. */
-async function newPassesOf(
-  stage: Stage,
-  { itpId, stageId, results }: ItpStageResult,
-  { before, patch, reader }: RuleContext<ItpStageResult>,
-) {
-  const was = resultsByItem(before?.results);
-  const turned = results.filter(
-    one => one.outcome === 'pass' && was.get(one.itemId)?.outcome !== 'pass',
-  );
-  const claims = new Map(
-    (patch as ItpStagePatch).results?.map(one => [one.itemId, one.failsKnown]),
-  );
-  // Most passes say that they knew of no Fail, and need nothing read.
-  const mayKnow = turned.some(one => !sameValue(claims.get(one.itemId), {}));
-  const family = mayKnow ? await readFamily(reader, itpId) : [];
-  const known = await readFailsKnown(reader, family.length > 1 ? family : []);
-  const wordings = new Map<string, Wording[]>();
-  const passes = new Map<string, FailsKnown>();
-  for (const { itemId } of turned) {
-    const item = { stageId, itemId };
-    const answered: Record<string, number> = {};
-    for (const [id, times] of Object.entries(known(item, claims.get(itemId)))) {
-      const other = wordings.has(id)
-        ? undefined
-        : await reader.get(itpType, id);
-      if (other) {
-        wordings.set(id, await readWordings(reader, other));
-      }
-      const failedIn = stageWith(wordings.get(id) ?? [], item);
-      if (!failedIn || asksAsMuch(stage, failedIn)) {
-        answered[id] = times;
-      }
-    }
-    passes.set(itemId, answered);
-  }
-  return passes;
-}
-
-async function updateSummary(
-  itp: Itp,
-  stage: Stage,
-  recorded: ItpStageResult,
-  context: RuleContext<ItpStageResult>,
-): Promise<void> {
-  const { reader, put } = context;
-  const line = await reader.get(itpSummaryType, itpSummaryId(recorded.itpId));
-  if (!line) {
-    return;
-  }
-  const newPasses = await newPassesOf(stage, recorded, context);
-  const were = new Map(line.stages.map(one => [one.id, one]));
-  const stages = itp.stages.map(one =>
-    one === stage
-      ? summariseStage(
-          stage,
-          withStrandedFails(recorded, stage, itp.templateVersion),
-          were.get(one.id),
-          newPasses,
-        )
-      : (were.get(one.id) ?? unstartedStage(one)),
-  );
-  const next = { ...line, ...withStatus(stages) };
-  if (!sameValue(next, line)) {
-    put(itpSummaryType, next);
-  }
-}
-
 export const itpStageResultType = defineRecord(fields, {
   table: 'itpStageResult',
   noun: 'ITP stage',
-  title: stage => stage.stageTitle,
+  title: stage => dotted(stage.stageTitle, stage.location),
   writers: STAFF,
   grants: {
     linkHolder: {
@@ -235,7 +183,11 @@ export const itpStageResultType = defineRecord(fields, {
     },
   },
   derivedId: stage => stageResultId(stage.itpId, stage.stageId),
-  indexes: { itpId: stage => stage.itpId },
+  indexes: {
+    itpId: stage => stage.itpId,
+    unsigned: stage =>
+      stage.locked ? null : unsignedKey(stage.projectId, unsignedState(stage)),
+  },
   partOf: stage => stage.itpId,
   isLocked: stage => stage.locked,
   async rules(merged, context): Promise<ItpStageResult> {
@@ -262,6 +214,7 @@ export const itpStageResultType = defineRecord(fields, {
         ),
         projectId: itp.projectId,
         stageTitle: stage.title,
+        location: itp.location,
         details: record.locked ? details : record.details,
       },
       context,
@@ -276,14 +229,21 @@ export const itpStageResultType = defineRecord(fields, {
         completedBy: null,
       });
     }
+    const original = await readCorrected(context.reader, itp);
     if (next.locked) {
+      checkSameParties(next, original ?? next);
+      admitVerification(next, context);
       await admitSignature(itp, stage, next, context);
     }
-    await updateSummary(itp, stage, next, context);
+    await updateSummary(itp, stage, next, original, context);
     return next;
   },
-  diary: stage =>
-    stage.signedAt
+  diary: stage => [
+    ...submissionEvents(stage, async reader => {
+      const itp = await reader.get(itpType, stage.itpId);
+      return itp ? itpTitle(itp) : '';
+    }),
+    ...(stage.signedAt
       ? [
           {
             key: 'signed',
@@ -292,18 +252,20 @@ export const itpStageResultType = defineRecord(fields, {
             by: stage.signedBy,
             byName: stage.signerName ?? undefined,
             photoIds: stage.results.flatMap(photosOf),
-            async describe(reader) {
+            async describe(reader: RecordReader) {
               const itp = await reader.get(itpType, stage.itpId);
               const { fail } = tallyResults(stage.results);
               return {
-                title: `${stage.stageTitle} signed`,
+                title: `${stage.stageTitle} ${itp?.correction ? 'corrected' : 'signed'}`,
                 detail: dotted(
                   itp && itpTitle(itp),
+                  itp?.correction && itp.reinspectionReason,
                   fail > 0 && counted(fail, 'failed item'),
                 ),
               };
             },
           },
         ]
-      : [],
+      : []),
+  ],
 });

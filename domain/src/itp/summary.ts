@@ -15,6 +15,7 @@ import {
 import type { Stage } from './checklist';
 import { failsKnownSchema, type FailsKnown } from './failsKnown';
 import { awaitedValues, type AwaitedValue } from './laterResults';
+import { lineAssignee, lineForAssignee, signingNews } from './lineForAssignee';
 import { lotKey } from './lots';
 import { isRecorded, resultsByItem, type ItemResult } from './results';
 import { sameValueAddress, type ValueAddress } from './samples';
@@ -82,6 +83,8 @@ const stageFields = {
   /** The values that it lacks because they come later, whether or not they have come since. */
   awaited: field.data<AwaitedValue[]>('Results to come', Joi.array()).sparse(),
   tests: field.data<TestSummary[]>('Test results', Joi.array()).sparse(),
+  /** In a correction: the items whose outcome it changes. */
+  amended: field.data<string[]>('Outcomes corrected', Joi.array()).sparse(),
   ncrsReleased: field
     .data<string[]>('NCRs seen approved', Joi.array())
     .sparse(),
@@ -94,6 +97,8 @@ const fields = {
   itpId: field.ref('ITP', 'itp'),
   templateId: field.ref('Template', 'itpTemplate'),
   previousItpId: field.ref('Re-inspection of', 'itp').optional(),
+  correction: field.flag('Correction').addedLater(),
+  assigneeMemberId: field.member('Subcontractor').optional().addedLater(),
   reference: field.text('Reference'),
   name: field.text('Name'),
   location: field.text('Location or lot'),
@@ -134,6 +139,8 @@ export const itpSummaryType = defineRecord(fields, {
   noun: 'ITP register line',
   title: line => dotted(line.name, line.location),
   writers: [],
+  grants: { subcontractor: { onlyFor: lineAssignee, reads: lineForAssignee } },
+  news: signingNews,
   indexes: {
     place: line => line.place,
     // The statuses that 0.1.0 stored call other lots held.

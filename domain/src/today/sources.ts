@@ -1,3 +1,10 @@
+import {
+  stagesReturned,
+  stagesSentBack,
+  stagesSubmitted,
+  stagesToCheck,
+  stagesToVerify,
+} from '../itp/chainToday';
 import { daysToSign } from './daysToSign';
 import { lostChanges } from './lostChanges';
 import { defectsToCheck, defectsToFix, defectsWithOthers } from './openDefects';
@@ -7,6 +14,11 @@ import type { TodaySource } from './todayLine';
 /** Every kind of line, the most pressing first. */
 export const TODAY_SOURCES: readonly TodaySource[] = [
   lostChanges,
+  stagesReturned,
+  stagesToVerify,
+  stagesToCheck,
+  stagesSentBack,
+  stagesSubmitted,
   daysToSign,
   defectsToCheck,
   defectsToFix,

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { restorationType } from '@site-records/domain';
+import { restorationType, stageCheckId } from '@site-records/domain';
 import { apiClient } from './apiClient';
 import { CREATED_TABLES, creationOf, furnishedJob } from './furnishedJob';
+import { photoBytes, signatureBytes } from './sampleJob';
 import { sealOf } from './sealing';
 
 /** Makes one record of each table in a job, and returns their ids by table. */
@@ -15,9 +16,41 @@ async function fill(admin, job) {
   return { ...job, ids: { ...ids, seal: seal.id } };
 }
 
+/** Gives a subcontractor an ITP of their own, whose first stage they submit with a photo. */
+async function assign(admin, subcontractor, { projectId, templateId }) {
+  const memberId = subcontractor.member.id;
+  const itpId = await admin.create('itp', {
+    projectId,
+    templateId,
+    location: 'Lot 9',
+    assigneeMemberId: memberId,
+  });
+  const upload = async (kind, bytes) =>
+    (await subcontractor.upload(projectId, kind, await bytes)).id;
+  const photoId = await upload('photo', photoBytes());
+  const signatureImageId = await upload('signature', signatureBytes());
+  const checkId = await subcontractor.create(
+    'stageCheck',
+    {
+      itpId,
+      stageId: 'set-out',
+      memberId,
+      results: [
+        { itemId: 'grid', outcome: 'pass', photoIds: [photoId] },
+        { itemId: 'levels', outcome: 'pass' },
+      ],
+      submissions: [
+        { id: 'a', signerName: 'Sample Foreman', signatureImageId },
+      ],
+    },
+    stageCheckId(itpId, 'set-out', memberId),
+  );
+  return { itpId, checkId, photoId, signatureImageId };
+}
+
 /**
  * A company with records in every table, and a caller in each role. The subcontractor has a defect in `job`, and nothing in `otherJob`.
- * `limited` is a member with only `job`. `elsewhere` and `otherSubcontractor` have only `otherJob`.
+ * `limited` is a member with only `job`. `elsewhere` and `otherSubcontractor` have only `otherJob`. `assigned` has one ITP in `job`.
  */
 export async function everyRole(server) {
   const admin = await server.newCompany();
@@ -52,6 +85,9 @@ export async function everyRole(server) {
     ),
   });
 
+  const assigned = await server.newMember(admin, 'subcontractor');
+  const assignment = await assign(admin, assigned, job);
+
   await admin.update('diaryDay', job.ids.diaryDay, { weather: 'Rain' });
   await callers.member.update('diaryDay', job.ids.diaryDay, {
     weather: 'Fine',
@@ -70,5 +106,5 @@ export async function everyRole(server) {
         status: 'confirmed',
       }),
     );
-  return { callers, job, otherJob, markRestored };
+  return { callers, assigned, assignment, job, otherJob, markRestored };
 }

@@ -47,8 +47,10 @@ export async function furnishedJob(admin, assigneeId = null) {
 
 /** An item that creates a valid record of a table. */
 export function creationOf(table, job) {
-  const payload = EVERY_TABLE[table].create?.(job) ?? {};
-  const recordId = recordTypeOf(table).derivedId?.(payload) ?? randomUUID();
+  const { create } = EVERY_TABLE[table];
+  const payload = create?.(job) ?? {};
+  const recordId =
+    (create && recordTypeOf(table).derivedId?.(payload)) ?? randomUUID();
   return { op: 'create', table, recordId, payload };
 }
 

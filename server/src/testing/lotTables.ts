@@ -11,6 +11,8 @@ export const LOT_TABLES = {
     }),
     change: { cause: 'Chairs were trodden down' },
   },
+  // Only its subcontractor makes one, and staff may only return it: see assigned.test.ts.
+  stageCheck: { writers: 'server' },
   testResult: {
     writers: 'staff',
     create: job => ({

@@ -1,0 +1,196 @@
+import { refuse } from '../errors';
+import { grouped, sameValue } from '../records';
+import type { Stage } from './checklist';
+import type { Countersignature } from './countersignatures';
+import { resultsByItem, type ItemResult } from './results';
+import { sameValueAddress } from './samples';
+import type { ItpSummary, StageSummary } from './summary';
+
+// A correction is an ITP of one stage, which restates that stage of the ITP that it follows from.
+
+const stageIn = (line: ItpSummary | undefined, stageId: string) =>
+  line?.stages.find(({ id }) => id === stageId);
+
+/** The corrections of one stage, signed or not. */
+export const correctionsOf = (
+  family: readonly ItpSummary[],
+  itpId: string,
+  stageId: string,
+): ItpSummary[] =>
+  family.filter(
+    line =>
+      line.correction &&
+      line.previousItpId === itpId &&
+      line.status !== 'withdrawn' &&
+      stageIn(line, stageId),
+  );
+
+const isSigned = (line: ItpSummary) => line.stages[0]?.progress === 'signed';
+
+/** The signed corrections that stand in a stage's place: one, or more if two devices each made their own. None unless it is superseded. */
+export const supersededBy = (
+  family: readonly ItpSummary[],
+  itpId: string,
+  stageId: string,
+): ItpSummary[] =>
+  correctionsOf(family, itpId, stageId)
+    .filter(isSigned)
+    .flatMap(line => {
+      const later = supersededBy(family, line.itpId, stageId);
+      return later[0] ? later : [line];
+    });
+
+/** The inspection that a correction restates, through any corrections between. Any other ITP is its own. */
+export function originalOf(
+  family: readonly ItpSummary[],
+  line: ItpSummary,
+): ItpSummary {
+  const previous =
+    line.correction && family.find(one => one.itpId === line.previousItpId);
+  return previous ? originalOf(family, previous) : line;
+}
+
+/** The stage that a correction starts with: word for word the original's, with each party that signed that. */
+export const stageToCorrect = (
+  stage: Stage,
+  parties: readonly string[],
+): Stage => ({
+  ...stage,
+  countersigners: [...new Set([...stage.countersigners, ...parties])],
+});
+
+/** The stage that a new correction names, as the earlier ITP has it. */
+export function stageCorrected(
+  asked: readonly Stage[],
+  earlier: { stages: readonly Stage[] } | undefined,
+  line: ItpSummary | undefined,
+): Stage {
+  const [given, ...more] = asked;
+  const stage = earlier?.stages.find(({ id }) => id === given?.id);
+  const { countersigners = [] } = stage ?? {};
+  if (!stage || more[0] || !sameValue({ ...given, countersigners }, stage)) {
+    throw refuse.invalid(
+      'A correction takes one whole stage of the ITP that previousItpId names.',
+    );
+  }
+  if (stageIn(line, stage.id)?.progress !== 'signed') {
+    throw refuse.waitingFor(`the stage “${stage.title}” to be signed`);
+  }
+  return stage;
+}
+
+interface Countersigned {
+  countersignatures: readonly Countersignature[];
+}
+
+export function checkSameParties(
+  signed: Countersigned,
+  original: Countersigned,
+) {
+  const lacking = original.countersignatures.find(
+    ({ party }) => !signed.countersignatures.some(one => one.party === party),
+  );
+  if (lacking) {
+    throw refuse.notReadyToSign(
+      `The original was countersigned, and so must this be: ${lacking.party}.`,
+    );
+  }
+}
+
+/**
+ * A correction's summary holds only the outcomes that it changes: one that it repeats is no new finding.
+ * A pass that it puts in answers what the original could have, the Fails of the ITPs before that.
+ */
+export function amendmentsOnly(
+  summary: StageSummary,
+  results: { now: readonly ItemResult[]; was: readonly ItemResult[] },
+  family: readonly ItpSummary[],
+  own: ItpSummary,
+): StageSummary {
+  const was = resultsByItem(results.was);
+  const amended = results.now
+    .filter(one => one.outcome !== (was.get(one.itemId)?.outcome ?? null))
+    .map(one => one.itemId);
+  const before = (line: ItpSummary): string[] => {
+    const previous = family.find(one => one.itpId === line.previousItpId);
+    return previous ? [previous.itpId, ...before(previous)] : [];
+  };
+  const earlier = before(originalOf(family, own));
+  const only = <T>(all: Record<string, T> | null | undefined, keys: string[]) =>
+    Object.fromEntries(
+      Object.entries(all ?? {}).filter(([key]) => keys.includes(key)),
+    );
+  const isAmended = (one: { itemId: string }) => amended.includes(one.itemId);
+  return {
+    ...summary,
+    amended,
+    failed: summary.failed.filter(isAmended),
+    passed: summary.passed
+      .filter(isAmended)
+      .map(one => ({ ...one, failsKnown: only(one.failsKnown, earlier) })),
+    timesFailed: only(
+      summary.timesFailed,
+      [...was.values()].flatMap(one =>
+        one.outcome === 'fail' ? [] : one.itemId,
+      ),
+    ),
+  };
+}
+
+function correctedStage(
+  family: readonly ItpSummary[],
+  line: ItpSummary,
+  stage: StageSummary,
+): StageSummary {
+  /** For each correction that stands, whether the item's outcome reached it unchanged. */
+  const keeps = (itpId: string, itemId: string): boolean[] => {
+    const next = correctionsOf(family, itpId, stage.id).filter(isSigned);
+    return next[0]
+      ? next.flatMap(one =>
+          one.stages[0]?.amended?.includes(itemId)
+            ? [false]
+            : keeps(one.itpId, itemId),
+        )
+      : [true];
+  };
+  const standing = supersededBy(family, line.itpId, stage.id);
+  const stillAwaited = standing.flatMap(one => one.stages[0]?.awaited ?? []);
+  const previous = family.find(one => one.itpId === line.previousItpId);
+  const inherited =
+    (line.correction && stageIn(previous, stage.id)?.awaited) || [];
+  const own = line.correction && !isSigned(line) ? [] : (stage.awaited ?? []);
+  return {
+    ...stage,
+    // Where two corrections differ, the worse stands.
+    failed: stage.failed.filter(one =>
+      keeps(line.itpId, one.itemId).includes(true),
+    ),
+    passed: stage.passed.filter(
+      one => !keeps(line.itpId, one.itemId).includes(false),
+    ),
+    // A value is awaited once, where it first was, so that its due date holds.
+    awaited: own
+      .filter(value => !inherited.some(one => sameValueAddress(one, value)))
+      .flatMap(value => {
+        const latest = stillAwaited.find(one => sameValueAddress(one, value));
+        if (!standing[0]) {
+          return [value];
+        }
+        return latest ? [value.rowId ? latest : value] : [];
+      }),
+  };
+}
+
+/** Register lines, without the outcomes that signed corrections have changed, and with each awaited value once. */
+export function asCorrected(lines: readonly ItpSummary[]): ItpSummary[] {
+  const lots = grouped(lines, line => line.place);
+  return lines.map(line => {
+    const family = lots.get(line.place) ?? [];
+    return family.some(one => one.correction)
+      ? {
+          ...line,
+          stages: line.stages.map(one => correctedStage(family, line, one)),
+        }
+      : line;
+  });
+}
