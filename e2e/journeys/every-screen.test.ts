@@ -47,6 +47,29 @@ test('every screen and public page passes axe in light and dark, with large cont
   expect(faults).toEqual([]);
 }, 600_000);
 
+test.each([
+  ['a desk', { width: 1440, height: 900 }],
+  ['a tablet on its side', { width: 1180, height: 820 }],
+  ['an upright tablet', { width: 820, height: 1180 }],
+])(
+  'every screen passes, and fits, on %s',
+  async (_name, viewport) => {
+    const admin = await scene.phone(DEMO.admin, { viewport });
+    await admin.tap(/Harbour Townhouses/);
+    await admin.sees('Synced');
+    const faults = [];
+    for (const { path, url } of await everyScreen(scene.server)) {
+      if (path !== 'my-defects') {
+        await showScreen(admin, url);
+        const found = await faultsOn(admin.page, { alsoDark: false });
+        faults.push(...found.map(fault => `${path}: ${fault}`));
+      }
+    }
+    expect(faults).toEqual([]);
+  },
+  600_000,
+);
+
 test('a record can be made by keyboard alone', async () => {
   const phone = await scene.phone(DEMO.supervisor);
   const { keyboard } = phone.page;

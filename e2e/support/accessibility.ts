@@ -27,15 +27,21 @@ async function inspect(onlyColours) {
     document.body.innerText.match(
       /\b[\da-f]{8}-[\da-f]{4}-[\da-f-]{22}|\b[a-z]+_[a-z_]+\b|\bundefined\b|\bNaN\b|\[object|This could not be opened/g,
     ) ?? [];
-  return [...serious, ...small, ...raw.map(text => `shows ${text}`)];
+  const { scrollWidth } = document.documentElement;
+  const spills =
+    scrollWidth > window.innerWidth ? ['wider than the window'] : [];
+  return [...serious, ...small, ...spills, ...raw.map(text => `shows ${text}`)];
 }
 
 /** What is wrong with the page as it stands, in light and dark: axe's serious findings, small controls, and raw values. */
-export async function faultsOn(page) {
+export async function faultsOn(page, { alsoDark = true } = {}) {
   if (!(await page.evaluate('!!window.axe'))) {
     await page.evaluate(source);
   }
   const light = await page.evaluate(inspect, false);
+  if (!alsoDark) {
+    return light;
+  }
   await page.emulateMedia({ colorScheme: 'dark' });
   await settled(page);
   const dark = await page.evaluate(inspect, true);

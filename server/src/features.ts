@@ -12,6 +12,8 @@ import { startMailingUnseen } from './features/notifications/mailUnseen';
 import { seePulledMessages } from './features/notifications/unseenMessages';
 import { startErasing } from './features/projects/startErasing';
 import { mailInvitations } from './features/team/mailInvitations';
+import { startMorningMail } from './features/today/morningMail';
+import { todayRoutes } from './features/today/routes';
 import { sealableWalk } from './features/walks/walkDocument';
 
 const features: Record<string, ServerFeature> = {
@@ -24,6 +26,7 @@ const features: Record<string, ServerFeature> = {
   notifications: { routes: [seePulledMessages], start: startMailingUnseen },
   projects: { start: startErasing },
   team: { watchers: [mailInvitations] },
+  today: { routes: [todayRoutes], start: startMorningMail },
   walks: { sealables: [sealableWalk] },
 };
 

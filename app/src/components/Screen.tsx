@@ -82,10 +82,12 @@ export function ScreenFrame(props: ScreenProps) {
   const { pinned, bar, floating, children } = props;
   const insets = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottom = !useWide() && aboveTabs ? 0 : insets.bottom;
+  const roomy = useWide();
+  const bottom = !roomy && aboveTabs ? 0 : insets.bottom;
   const cramped = useCrampedByKeyboard();
   const submit = useRef<Submit>(null);
-  const width = props.wide ? 'w-full' : READABLE;
+  const usual = roomy ? 'w-full max-w-4xl self-center' : READABLE;
+  const width = props.wide ? 'w-full' : usual;
   return (
     <View
       role="main"
@@ -126,7 +128,7 @@ export function ScreenFrame(props: ScreenProps) {
             style={{ paddingBottom: bottom }}
           >
             {!!bar && (
-              <View testID="bar" className={`${READABLE} gap-2 px-6 py-3`}>
+              <View testID="bar" className={`${usual} gap-2 px-6 py-3`}>
                 <MostTextScale value={FIXED_TEXT_SCALE}>{bar}</MostTextScale>
               </View>
             )}

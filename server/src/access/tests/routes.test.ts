@@ -98,6 +98,8 @@ const ROUTES = {
 
   'GET /sync/pull': [OWN_COMPANY],
   'POST /sync/push': [OWN_COMPANY, path => [path, { items: [] }]],
+  'GET /morning-mail': [OWN_COMPANY],
+  'POST /morning-mail': [OWN_COMPANY, path => [path, { wanted: true }]],
   'POST /files': ANNOUNCING,
   'POST /files/resent': ANNOUNCING,
   'GET /files/:id': [THIS_COMPANY, () => [`/files/${job.photoId}`]],

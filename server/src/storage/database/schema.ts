@@ -107,6 +107,9 @@ export interface Tables extends SealingTables {
     text: string;
     raisedAt: string;
   };
+  /** The last date on which a member's Today was looked at for mailing. */
+  mornings: { memberId: string; timeZone: string; date: string };
+  noMorningMail: { memberId: string };
   signInCodes: {
     id: string;
     email: string;

@@ -18,7 +18,14 @@ export function TodayScreen() {
       rows={rows}
       read={read}
       keyOf={row => row.key}
-      renderRow={row => <TodayRowView row={row} />}
+      joined
+      renderRow={(row, index) => (
+        <TodayRowView
+          row={row}
+          first={rows?.[index - 1]?.is === 'heading'}
+          last={(rows?.[index + 1]?.is ?? 'heading') === 'heading'}
+        />
+      )}
       empty={
         arriving ? undefined : (
           <NothingYet
