@@ -1,11 +1,17 @@
 import { createHash } from 'node:crypto';
 import { availableParallelism } from 'node:os';
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { inLanes, type SiteFile } from '@site-records/domain';
 import sharp from 'sharp';
-import type { BlobStore } from '../storage/blobStore';
+import { printKey, type BlobStore } from '../storage/blobStore';
+import { sha256Of } from '../storage/sha256';
 import type { Pictures } from '../pdf/document';
 
-const THUMBNAIL_EDGE = 640;
+/** About 290 dots to the inch, two across. */
+const PRINT_EDGE = 1024;
+
+const HASH_BYTES = 32;
 
 /** No more than Node's four pool threads, so that an upload or download waits for one photo at most. */
 const AT_ONCE = Math.min(4, availableParallelism());
@@ -31,7 +37,7 @@ export async function intactBytes(
 export function thumbnail(
   { kind }: Pick<SiteFile, 'kind'>,
   bytes: Buffer,
-  edge = THUMBNAIL_EDGE,
+  edge = PRINT_EDGE,
 ): Promise<Buffer> {
   const upright = sharp(bytes, { autoOrient: true, failOn: 'truncated' })
     .flatten({ background: 'white' })
@@ -44,7 +50,50 @@ export function thumbnail(
     : upright.jpeg({ quality: 72 }).toBuffer();
 }
 
-/** Checks every file against its hash, and makes thumbnails of those that are `shown`. One that cannot be drawn counts as damaged. */
+/** Heads a kept picture, so that one which is damaged, or was made from other bytes, is never printed. */
+const checkOf = (file: SiteFile, picture: Buffer) =>
+  createHash('sha256').update(file.sha256).update(picture).digest();
+
+/** Keeps a photo as PDFs print it, so that no signature waits for that to be made. */
+export async function keepForPrint(
+  blobs: BlobStore,
+  file: SiteFile,
+  picture: Buffer,
+): Promise<void> {
+  const kept = Buffer.concat([checkOf(file, picture), picture]);
+  await blobs.put(
+    { ...printKey(file), size: kept.length, sha256: sha256Of(kept) },
+    Readable.from([kept]),
+  );
+}
+
+async function keptForPrint(blobs: BlobStore, file: SiteFile) {
+  const key = printKey(file);
+  if (file.kind !== 'photo' || !(await blobs.has(key))) {
+    return null;
+  }
+  const kept = await buffer(await blobs.read(key));
+  const picture = kept.subarray(HASH_BYTES);
+  return checkOf(file, picture).equals(kept.subarray(0, HASH_BYTES))
+    ? picture
+    : null;
+}
+
+/** A picture as PDFs print it; null if it is lost or damaged. Backups hold no kept pictures, so one that is not there is made again. */
+export async function printedPicture(blobs: BlobStore, file: SiteFile) {
+  const kept = await keptForPrint(blobs, file);
+  if (kept) {
+    return kept;
+  }
+  const bytes = await intactBytes(blobs, file);
+  const picture = bytes && (await thumbnail(file, bytes).catch(() => null));
+  if (picture && file.kind === 'photo') {
+    await keepForPrint(blobs, file, picture);
+  }
+  return picture;
+}
+
+/** Checks every file against its hash, and gives the pictures of those that are `shown`. One that cannot be drawn counts as damaged. */
 export async function loadPictures(
   blobs: BlobStore,
   files: readonly SiteFile[],
@@ -55,9 +104,7 @@ export async function loadPictures(
   await inLanes(files, AT_ONCE, async file => {
     const bytes = await intactBytes(blobs, file);
     const picture =
-      bytes &&
-      shown.has(file.id) &&
-      (await thumbnail(file, bytes).catch(() => null));
+      bytes && shown.has(file.id) && (await printedPicture(blobs, file));
     if (picture === null) {
       damagedIds.push(file.id);
     } else if (picture) {

@@ -3,6 +3,8 @@
  * else: wrapping, page breaks, fonts and pictures are the printer's business.
  */
 export interface PdfDocument {
+  /** Over the title. */
+  letterhead?: Letterhead;
   /** Small capitals over the title: whose document it is, and of what kind. */
   eyebrow: string;
   title: string;
@@ -14,6 +16,12 @@ export interface PdfDocument {
   pageMark?: string;
   /** A block with no rows is left out, with its heading. */
   blocks: MaybeBlock[];
+}
+
+export interface Letterhead {
+  /** A PNG, as a data URL. */
+  logo: string | undefined;
+  lines: string[];
 }
 
 export type Tone = 'pass' | 'fail' | 'hold' | 'quiet';
@@ -66,22 +74,35 @@ export type Block =
       kind: 'table';
       columns: { label: string; width: number }[];
       rows: Paragraph[][][];
+      /** By row: what runs under it, from its second column to the margin. */
+      notes?: Paragraph[][];
+      /** By row: the place in a report that it leads to. */
+      links?: (string | undefined)[];
     }
-  | { kind: 'photos'; photos: Photo[] }
+  /** Two across, or each at the page's width. */
+  | { kind: 'photos'; photos: Photo[]; wide?: boolean }
   | { kind: 'signatures'; signatures: SignatureBox[] }
-  /** A tinted panel, with a QR code if it has a link. */
-  | { kind: 'panel'; link?: string; lines: Paragraph[] }
+  /** A tinted panel, with a QR code if it has a link. `small` is for hashes and the like. */
+  | { kind: 'panel'; link?: string; small?: boolean; lines: Paragraph[] }
   /** A QR code that fills most of the page's width. */
   | { kind: 'poster'; link: string }
   | { kind: 'newPage' };
 
 export type MaybeBlock = Block | Nothing;
 
+const SHORT_NOTE = 140;
+
+/** Whether a note would make a table's row tall, and so belongs under it. */
+export const isLongNote = (note = '') =>
+  note.length > SHORT_NOTE || note.split('\n').length > 3;
+
 /** Pictures ready to place, by file id. One that is absent is printed as missing. */
 export type Pictures = Map<string, Uint8Array>;
 
 /** The files that a document shows. */
-export const pictureIds = ({ blocks }: PdfDocument): string[] => [
+export const pictureIds = ({
+  blocks,
+}: Pick<PdfDocument, 'blocks'>): string[] => [
   ...new Set(
     blocks.flatMap(block => {
       if (block && block.kind === 'photos') {

@@ -1,15 +1,24 @@
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { Worker } from 'node:worker_threads';
+import { MEGABYTE } from '@site-records/domain';
 import type { PrinterTasks } from './worker/printerTasks';
 
-const TASK_LIMIT_MS = 5 * 60_000;
+/** A task that goes past one is ended. `megabytes` is of the whole process's growth, since a thread's own limits leave buffers out. */
+export interface TaskLimits {
+  ms: number;
+  megabytes: number;
+}
+
+const USUAL_LIMITS: TaskLimits = { ms: 5 * 60_000, megabytes: Infinity };
+
+const WATCH_MS = 100;
 
 /** How long stopping waits for the task in hand. Ending a thread as it starts to compress aborts the whole process, on Node 20. */
 const STOP_MS = 10_000;
 
 /** Room for a whole PDF's garbage, so that its layout is not copied by a collection midway. */
-const resourceLimits = { maxYoungGenerationSizeMb: 128 };
+const YOUNG_MEGABYTES = 128;
 
 /**
  * Runs PDF work on a thread of its own, one task at a time. The thread starts
@@ -21,13 +30,17 @@ export class Printer {
   private stopped = false;
   private readonly stopping = new AbortController();
 
-  constructor(private readonly assetsDir: string) {}
+  constructor(
+    private readonly assetsDir: string,
+    private readonly youngMegabytes = YOUNG_MEGABYTES,
+  ) {}
 
   run<Name extends keyof PrinterTasks>(
     name: Name,
     input: Parameters<PrinterTasks[Name]>[0],
+    limits = USUAL_LIMITS,
   ) {
-    const result = this.last.then(() => this.ask({ name, input }));
+    const result = this.last.then(() => this.ask({ name, input }, limits));
     this.last = result.catch(() => {});
     return result as ReturnType<PrinterTasks[Name]>;
   }
@@ -40,17 +53,25 @@ export class Printer {
     await this.worker?.terminate();
   }
 
-  private async ask(task: object): Promise<unknown> {
+  private async ask(task: object, limits: TaskLimits): Promise<unknown> {
     if (this.stopped) {
       throw new Error('The printer has stopped.');
     }
     const worker = (this.worker ??= new Worker(
       join(this.assetsDir, 'pdfWorker.mjs'),
-      { workerData: join(this.assetsDir, 'fonts'), resourceLimits },
+      {
+        workerData: join(this.assetsDir, 'fonts'),
+        resourceLimits: { maxYoungGenerationSizeMb: this.youngMegabytes },
+      },
     ));
     const waiting = new AbortController();
     const giveUp = () => waiting.abort();
-    const timer = setTimeout(giveUp, TASK_LIMIT_MS);
+    const timer = setTimeout(giveUp, limits.ms);
+    const mostBytes = process.memoryUsage.rss() + limits.megabytes * MEGABYTE;
+    const watch = setInterval(
+      () => process.memoryUsage.rss() > mostBytes && giveUp(),
+      WATCH_MS,
+    );
     this.stopping.signal.addEventListener('abort', giveUp);
     try {
       worker.postMessage(task);
@@ -64,6 +85,7 @@ export class Printer {
       throw error;
     } finally {
       clearTimeout(timer);
+      clearInterval(watch);
       this.stopping.signal.removeEventListener('abort', giveUp);
     }
   }

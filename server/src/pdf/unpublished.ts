@@ -24,6 +24,7 @@ interface DocumentInternals {
   page: { dictionary: unknown; annotations: unknown[] };
   ref(data: object): { end(): void };
   endAcroForm(): void;
+  openImage(bytes: Buffer): { width: number; height: number };
 }
 
 /**
@@ -87,6 +88,10 @@ export function withActualText(
   draw();
   pdf.addContent = addContent;
 }
+
+/** In pixels. */
+export const sizeOfPicture = (pdf: PDFKit.PDFDocument, bytes: Buffer) =>
+  (pdf as unknown as DocumentInternals).openImage(bytes);
 
 const WIDEST_OFFSET = 9_999_999_999;
 const PRINTED_AND_LOCKED = 132;

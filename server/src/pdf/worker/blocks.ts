@@ -16,8 +16,13 @@ type Of<Kind> = Extract<Block, { kind: Kind }>;
 
 const GUTTER = 6;
 const CELL = 6;
+const CELL_PADDING = 5.5;
+const CAPTION_LINES = 8;
 const INSET = 12;
-const QR_SIZE = 96;
+const QR_SIZE = 78;
+/** Two rows of upright photos fill a page. */
+const TALLEST_PHOTO = 335;
+const TALLEST_WIDE_PHOTO = 620;
 const POSTER_SIZE = 440;
 
 /** Rows of `across` equal columns. */
@@ -45,11 +50,14 @@ const labelled = ({ type }: Canvas, { label }: Fact, width: number) => [
 function tinted(
   canvas: Canvas,
   tint: string,
-  lines: Paragraph[],
-  link?: string,
+  { lines, link, small }: Omit<Of<'panel'>, 'kind'>,
 ): Layout {
   const indent = link ? QR_SIZE + INSET + 9 : INSET;
-  const words = canvas.type.set(lines, PAGE.width - indent - INSET);
+  const words = canvas.type.set(
+    lines,
+    PAGE.width - indent - INSET,
+    small ? TYPE.small : TYPE.body,
+  );
   const code = link ? [qrCode(canvas, link, QR_SIZE)] : [];
   const row: Row = {
     padding: 9,
@@ -63,12 +71,15 @@ function tinted(
   return { rows: [row] };
 }
 
-function table({ pdf, type }: Canvas, { columns, rows }: Of<'table'>): Layout {
+function table({ pdf, type }: Canvas, block: Of<'table'>): Layout {
+  const { columns, rows, notes = [], links = [] } = block;
   const unit = PAGE.width / columns.reduce((sum, one) => sum + one.width, 0);
-  const row = (cells: Paragraph[][], base = TYPE.body, fill?: string): Row => {
+  const rule = (bottom: number) =>
+    pdf.rect(PAGE.left, bottom - 0.75, PAGE.width, 0.75).fill(COLOURS.border);
+  const across = (cells: Paragraph[][], base = TYPE.body): Row => {
     let next = PAGE.left;
     return {
-      padding: 5.5,
+      padding: CELL_PADDING,
       columns: columns.map((column, index) => {
         const x = next + CELL;
         const width = column.width * unit;
@@ -76,21 +87,49 @@ function table({ pdf, type }: Canvas, { columns, rows }: Of<'table'>): Layout {
         const strips = type.set(cells[index] ?? [], width - 2 * CELL, base);
         return { x, strips };
       }),
-      behind(top, height) {
-        if (fill) {
-          pdf.rect(PAGE.left, top, PAGE.width, height).fill(fill);
-        }
-        pdf
-          .rect(PAGE.left, top + height - 0.75, PAGE.width, 0.75)
-          .fill(COLOURS.border);
-      },
     };
   };
+  const indent = (columns[0]?.width ?? 0) * unit + CELL;
   const labels = columns.map(column => [column.label]);
   return {
-    heading: row(labels, TYPE.label, COLOURS.fill),
-    rows: rows.map(cells => row(cells)),
+    heading: {
+      ...across(labels, TYPE.label),
+      behind(top, height) {
+        pdf.rect(PAGE.left, top, PAGE.width, height).fill(COLOURS.fill);
+        rule(top + height);
+      },
+    },
+    rows: rows.flatMap((cells, index): Row[] => {
+      const link = links[index];
+      const note = type.set(notes[index] ?? [], PAGE.width - indent - CELL);
+      const behind = (top: number, height: number) => {
+        rule(top + height);
+        if (link) {
+          pdf.goTo(PAGE.left, top, PAGE.width, height, link);
+        }
+      };
+      const strips = [...note, gap(CELL_PADDING)];
+      return note.length > 0
+        ? [
+            across(cells),
+            { columns: [{ x: PAGE.left + indent, strips }], behind },
+          ]
+        : [{ ...across(cells), behind }];
+    }),
   };
+}
+
+function photos(canvas: Canvas, block: Of<'photos'>): Layout {
+  const [across, tallest] = block.wide
+    ? [1, TALLEST_WIDE_PHOTO]
+    : [2, TALLEST_PHOTO];
+  const { rows, between } = grid(block.photos, across, (photo, width) => [
+    photoTile(canvas, photo.fileId, width, tallest),
+    ...canvas.type
+      .set([photo.caption], width, TYPE.caption)
+      .slice(0, CAPTION_LINES),
+  ]);
+  return { between, rows: rows.map(row => ({ ...row, whole: true })) };
 }
 
 function signatures(canvas: Canvas, block: Of<'signatures'>): Layout {
@@ -128,9 +167,9 @@ export function layOut(
     case 'text':
       return grid([block.lines], 1, (lines, width) => type.set(lines, width));
     case 'notice':
-      return tinted(canvas, TONES[block.tone].tint, block.lines);
+      return tinted(canvas, TONES[block.tone].tint, block);
     case 'panel':
-      return tinted(canvas, COLOURS.fill, block.lines, block.link);
+      return tinted(canvas, COLOURS.fill, block);
     case 'facts':
       return grid(
         block.facts.filter(fact => !!fact),
@@ -141,10 +180,7 @@ export function layOut(
         ],
       );
     case 'photos':
-      return grid(block.photos, 4, ({ fileId, caption }, width) => [
-        photoTile(canvas, fileId, width),
-        ...type.set([caption], width, TYPE.caption),
-      ]);
+      return photos(canvas, block);
     case 'poster': {
       const x = PAGE.left + (PAGE.width - POSTER_SIZE) / 2;
       const strips = [qrCode(canvas, block.link, POSTER_SIZE)];

@@ -1,17 +1,24 @@
+import { dotted } from '@site-records/domain';
 import PDFDocument from 'pdfkit';
-import type { PdfDocument, Pictures } from '../document';
+import type { Letterhead, PdfDocument, Pictures } from '../document';
 import { layOut } from './blocks';
 import type { Canvas } from './figures';
 import { Flow, heightOf, leastOf, type Row } from './flow';
 import { Fonts } from './fonts';
 import { COLOURS, PAGE, TYPE } from './look';
-import { gap, Typesetter } from './typesetter';
+import { gap, Typesetter, type Strip } from './typesetter';
 
 const BETWEEN_BLOCKS = 12;
 const UNDER_HEADING = 5;
 
-/** An empty PDF/A-3b file. */
-export function newPdf({ title, subtitle }: PdfDocument, madeAt: Date) {
+const LOGO: [width: number, height: number] = [150, 36];
+
+/** An empty file: PDF/A-3b, unless it is to hold pages of others' making. */
+export function newPdf(
+  { title, subtitle }: Pick<PdfDocument, 'title' | 'subtitle'>,
+  madeAt: Date,
+  { archival = true } = {},
+) {
   // The title is also written as XML, which cannot hold every character.
   const printable = [title, subtitle]
     .filter(Boolean)
@@ -20,7 +27,7 @@ export function newPdf({ title, subtitle }: PdfDocument, madeAt: Date) {
   return new PDFDocument({
     size: 'A4',
     margin: 0,
-    subset: 'PDF/A-3b',
+    subset: archival ? 'PDF/A-3b' : undefined,
     pdfVersion: '1.7',
     lang: 'en-AU',
     font: '',
@@ -32,6 +39,28 @@ export function newPdf({ title, subtitle }: PdfDocument, madeAt: Date) {
       CreationDate: madeAt,
     },
   });
+}
+
+function letterheadRow({ pdf, type }: Canvas, { logo, lines }: Letterhead) {
+  const width = PAGE.width - LOGO[0] - BETWEEN_BLOCKS;
+  const flushRight = lines.map((text): Strip => {
+    const line = type.oneLine(text, width, TYPE.quiet);
+    return { ...line, draw: (x, y) => line.draw(x - line.width, y) };
+  });
+  const mark: Strip[] = logo
+    ? [
+        {
+          height: LOGO[1],
+          draw: (x, y) => pdf.image(logo, x, y, { fit: LOGO }),
+        },
+      ]
+    : [];
+  return {
+    columns: [
+      { x: PAGE.left, strips: mark },
+      { x: PAGE.left + PAGE.width, strips: flushRight },
+    ],
+  };
 }
 
 function titleRow({ pdf, type }: Canvas, document: PdfDocument): Row {
@@ -58,11 +87,18 @@ function titleRow({ pdf, type }: Canvas, document: PdfDocument): Row {
   };
 }
 
-function drawFooters({ pdf, type }: Canvas, footer: string, mark?: string) {
-  const { count } = pdf.bufferedPageRange();
+const pageOfAll = (page: number, count: number) => `Page ${page} of ${count}`;
+
+/** Of the pages that have not been flushed. */
+function drawFooters(
+  { pdf, type }: Canvas,
+  { footer, pageMark }: PdfDocument,
+  numberPage: typeof pageOfAll,
+) {
+  const { start, count } = pdf.bufferedPageRange();
   const left = type.oneLine(footer, PAGE.width * 0.62, TYPE.footer);
-  for (let page = 0; page < count; page++) {
-    const number = `${mark ? `${mark} · ` : ''}Page ${page + 1} of ${count}`;
+  for (let page = start; page < start + count; page++) {
+    const number = dotted(pageMark, numberPage(page + 1, count));
     const right = type.oneLine(number, PAGE.width * 0.38, TYPE.footer);
     pdf.switchToPage(page);
     left.draw(PAGE.left, PAGE.footer);
@@ -70,14 +106,22 @@ function drawFooters({ pdf, type }: Canvas, footer: string, mark?: string) {
   }
 }
 
-export const fontsFor = (document: PdfDocument, folder: string) =>
+export const fontsFor = (document: object, folder: string) =>
   Fonts.for(JSON.stringify(document), folder);
+
+/** For a document that is one part of a file. */
+interface Placing {
+  numberPage?: typeof pageOfAll;
+  /** Called on the page where each heading falls. */
+  onHeading?(text: string): void;
+}
 
 export function drawDocument(
   pdf: PDFKit.PDFDocument,
   document: PdfDocument,
   pictures: Pictures,
   fonts: Fonts,
+  { numberPage = pageOfAll, onHeading }: Placing = {},
 ): void {
   const canvas: Canvas = {
     pdf,
@@ -88,6 +132,10 @@ export function drawDocument(
     },
   };
   const flow = new Flow(pdf);
+  if (document.letterhead) {
+    flow.place(letterheadRow(canvas, document.letterhead));
+    flow.skip(UNDER_HEADING);
+  }
   flow.place(titleRow(canvas, document));
   flow.skip(BETWEEN_BLOCKS);
 
@@ -101,7 +149,9 @@ export function drawDocument(
     const { rows, between = 0, heading } = layOut(canvas, block);
     const [first] = rows;
     if (block.kind === 'heading') {
-      headings.push(...rows);
+      headings.push(
+        ...rows.map(row => ({ ...row, behind: () => onHeading?.(block.text) })),
+      );
     } else if (first) {
       const above = [...headings, ...(heading ? [heading] : [])];
       flow.makeRoom(
@@ -124,5 +174,5 @@ export function drawDocument(
       headings = headings.slice(0, -1);
     }
   }
-  drawFooters(canvas, document.footer, document.pageMark);
+  drawFooters(canvas, document, numberPage);
 }

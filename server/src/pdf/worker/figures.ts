@@ -1,4 +1,5 @@
 import { qrShape } from '@site-records/domain';
+import { sizeOfPicture } from '../unpublished';
 import { COLOURS, TYPE } from './look';
 import type { Strip, Typesetter } from './typesetter';
 
@@ -8,19 +9,21 @@ export interface Canvas {
   picture(fileId: string): Buffer | undefined;
 }
 
-/** The whole photo, never cropped, in a 4:3 tile. */
-export function photoTile(canvas: Canvas, fileId: string, width: number) {
-  const { pdf, type } = canvas;
-  const height = width * 0.75;
-  const picture = canvas.picture(fileId);
+/** The whole photo, never cropped, as large as fits. */
+export function photoTile(
+  { pdf, type, picture }: Canvas,
+  fileId: string,
+  width: number,
+  tallest: number,
+): Strip {
+  const bytes = picture(fileId);
+  const size = bytes ? sizeOfPicture(pdf, bytes) : { width: 3, height: 1 };
+  const scale = Math.min(width / size.width, tallest / size.height);
+  const [across, height] = [size.width * scale, size.height * scale];
   const draw = (x: number, y: number) => {
-    pdf.roundedRect(x, y, width, height, 3).fill(COLOURS.fill);
-    if (picture) {
-      pdf.image(picture, x, y, {
-        fit: [width, height],
-        align: 'center',
-        valign: 'center',
-      });
+    pdf.rect(x, y, across, height).fill(COLOURS.fill);
+    if (bytes) {
+      pdf.image(bytes, x, y, { width: across, height });
     } else {
       const words = type.oneLine('Photo missing', width, TYPE.warning);
       words.draw(x + (width - words.width) / 2, y + height / 2 - 6);

@@ -10,6 +10,8 @@ export interface Row {
   columns: Column[];
   /** Above and below the content. */
   padding?: number;
+  /** Never divided, however tall. */
+  whole?: boolean;
   /** Draws what lies behind the part of the row that is on one page. */
   behind?(top: number, height: number): void;
 }
@@ -26,7 +28,7 @@ export const heightOf = ({ columns, padding = 0 }: Row) =>
 
 /** The least that a row needs on the page where it begins. */
 export const leastOf = (row: Row) =>
-  heightOf(row) > KEPT_WHOLE ? KEPT_WHOLE / 2 : heightOf(row);
+  heightOf(row) > KEPT_WHOLE && !row.whole ? KEPT_WHOLE / 2 : heightOf(row);
 
 function countThatFit(strips: readonly Strip[], room: number): number {
   let used = 0;

@@ -42,6 +42,7 @@ export const TYPE = {
   heading: type('bold', 11.25),
   eyebrow: type('semibold', 9, COLOURS.quiet),
   label: type('semibold', 7.5, COLOURS.quiet),
+  small: type('regular', 7),
   caption: type('regular', 7.5),
   footer: type('regular', 7.5, COLOURS.quiet),
 } satisfies Record<string, TextStyle>;

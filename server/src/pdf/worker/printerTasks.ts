@@ -2,6 +2,8 @@ import { buffer } from 'node:stream/consumers';
 import { workerData } from 'node:worker_threads';
 import type { Identity } from '../signature/sealingKey';
 import type { PdfDocument, Pictures } from '../document';
+import type { Part, VolumeStart } from '../volumeParts';
+import type { Volume } from './volume';
 
 interface Printable {
   document: PdfDocument;
@@ -15,6 +17,15 @@ interface Sealable extends Printable {
 }
 
 const drawing = () => import('./drawDocument');
+
+let openVolume: Volume | undefined;
+
+function volume(): Volume {
+  if (!openVolume) {
+    throw new Error('No volume has been started.');
+  }
+  return openVolume;
+}
 
 /** What the Printer's thread can do. Each task loads its libraries when first run. */
 export const printerTasks = {
@@ -34,6 +45,25 @@ export const printerTasks = {
     return sealPdf(pdf, job, () =>
       drawDocument(pdf, job.document, job.pictures, fonts),
     );
+  },
+
+  /** Throws if the PDF's pages cannot be bound in. */
+  async tryBinding(bytes: Uint8Array) {
+    const { tryBinding } = await import('./boundPages');
+    return tryBinding(bytes);
+  },
+
+  async startVolume(start: VolumeStart): Promise<void> {
+    const { Volume } = await import('./volume');
+    openVolume = new Volume(start, workerData);
+  },
+
+  addToVolume: (part: Part) => volume().add(part),
+
+  async endVolume(_nothing: null) {
+    const digest = await volume().end();
+    openVolume = undefined;
+    return digest;
   },
 
   async check(bytes: Uint8Array) {

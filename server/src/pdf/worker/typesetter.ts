@@ -22,6 +22,12 @@ const PILL = { padding: 7, mark: 11 };
 const isPill = (paragraph: Paragraph): paragraph is Pill =>
   typeof paragraph === 'object' && paragraph !== null && 'pill' in paragraph;
 
+/** Small print keeps its emphasis at its own size. */
+const styled = (style: TextStyle, base: TextStyle): TextStyle =>
+  base === TYPE.small
+    ? { ...style, size: (style.size * base.size) / TYPE.body.size }
+    : style;
+
 /** Joins neighbours that can be drawn as one string. Right-to-left words are placed singly. */
 function joined(line: readonly Measured[]): Measured[] {
   const runs: Measured[] = [];
@@ -102,7 +108,9 @@ export class Typesetter {
     const typed: { pieces: Piece[]; rightToLeft: boolean }[][] = [[]];
     for (const span of spans) {
       const [text, style] =
-        typeof span === 'string' ? [span, base] : [span.text, TYPE[span.style]];
+        typeof span === 'string'
+          ? [span, base]
+          : [span.text, styled(TYPE[span.style], base)];
       const parts = text.normalize('NFC').replace(/\t/g, ' ').split(NEW_LINE);
       parts.forEach((part, index) => {
         if (index > 0) {
