@@ -15,6 +15,7 @@ const SERVER_LAYERS = [
   'restores',
   'sync',
   'sealing',
+  'reports',
   'backup',
   'features',
   'demo',

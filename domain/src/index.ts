@@ -16,6 +16,7 @@ export * from './projects';
 export * from './qr';
 export * from './records';
 export * from './registry';
+export * from './reports';
 export * from './restores';
 export * from './rfis';
 export * from './safety';

@@ -4,6 +4,7 @@ import type { BlobStore } from './storage/blobStore';
 import type { Ledger } from './storage/ledger';
 import type { MailQueue } from './mail/mailQueue';
 import type { Printer } from './pdf/printer';
+import type { ReportQueue } from './reports/reportQueue';
 import type { Sealable } from './sealing/sealable';
 import type { Settings } from './settings';
 
@@ -28,6 +29,7 @@ export interface ServerContext {
   installation: Installation;
   admission: Admission;
   mail: MailQueue;
+  reports: ReportQueue;
   /** Everything that is sealed once it is locked. */
   sealables: readonly Sealable[];
 }

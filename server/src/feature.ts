@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from './context';
+import type { ReportKind } from './reports/reportKind';
 import type { Sealable } from './sealing/sealable';
 import type { LedgerWatcher } from './storage/ledger';
 
@@ -11,6 +12,8 @@ export interface ServerFeature {
   routes?: Routes[];
   /** Routes that anyone may call. */
   openRoutes?: Routes[];
+  /** What members can ask for, to be made in the background. */
+  reports?: ReportKind[];
   sealables?: Sealable[];
   watchers?: ((context: ServerContext) => LedgerWatcher)[];
   /** Brings what an earlier release stored up to date, before any request is served. */

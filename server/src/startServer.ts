@@ -10,6 +10,7 @@ import { startSweepingParts } from './files/uploadParts';
 import { MailQueue } from './mail/mailQueue';
 import { smtpSender } from './mail/smtp';
 import { Printer } from './pdf/printer';
+import { ReportQueue } from './reports/reportQueue';
 import { Sealer } from './sealing/sealer';
 import { usingSetting, type Settings } from './settings';
 import { reindexRecords } from './storage/indexColumns';
@@ -44,6 +45,10 @@ export async function startServer(
     settings.mailDailyLimit,
     smtpSender(settings),
   );
+  const reports = new ReportQueue(
+    FEATURES.flatMap(one => one.reports ?? []),
+    assetsDir,
+  );
   await reindexRecords(db);
   await refreshAccess(db, ledger);
   const context: ServerContext = {
@@ -53,6 +58,7 @@ export async function startServer(
     db,
     ledger,
     mail,
+    reports,
     blobs,
     printer: new Printer(assetsDir),
     installation: await loadInstallation(db),
@@ -74,12 +80,18 @@ export async function startServer(
   const stop = async () => {
     await http.close();
     await Promise.all(stoppers.map(stopFeature => stopFeature?.()));
-    await Promise.all([sealer.stop(), mail.stop(), context.printer.stop()]);
+    await Promise.all([
+      sealer.stop(),
+      mail.stop(),
+      reports.stop(),
+      context.printer.stop(),
+    ]);
     await db.destroy();
   };
   try {
     await sealer.start();
     mail.start();
+    reports.start(context);
     const url = await usingSetting('PORT and HOST', () =>
       http.listen({ port, host }),
     );

@@ -18,6 +18,8 @@ export const RESTORE_DAYS = 30;
 const fields = {
   name: field.text('Project name'),
   siteAddress: field.note('Site address', { long: false }),
+  client: field.note('Client', { long: false }).addedLater(),
+  contractNumber: field.note('Contract number', { long: false }).addedLater(),
   startDate: field.date('Start date').optional(),
   timeZone: field.data<string>('Time zone', timeZoneSchema).orElse(() => 'UTC'),
   status: field

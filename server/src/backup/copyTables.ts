@@ -6,8 +6,14 @@ import type { Database } from '../storage/database/schema';
 
 type AnyDatabase = Kysely<Record<string, Bag>>;
 
-/** A restore revokes every token and code, so a backup holds none. Nor does it hold unfinished uploads. */
-const NOT_COPIED = ['sessions', 'signInCodes', 'rateLimits', 'uploadParts'];
+/** A restore revokes every token and code, so a backup holds none. Nor does it hold unfinished uploads, or reports. */
+const NOT_COPIED = [
+  'sessions',
+  'signInCodes',
+  'rateLimits',
+  'uploadParts',
+  'reports',
+];
 
 const BATCH = 200;
 

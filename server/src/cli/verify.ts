@@ -1,11 +1,12 @@
 import { readFile, stat } from 'node:fs/promises';
-import { MEGABYTE, spacedHash } from '@site-records/domain';
+import { counted, MEGABYTE, spacedHash } from '@site-records/domain';
 import { Command, InvalidArgumentError } from 'commander';
 import {
   isZip,
   judgeArchive,
   type Trust,
 } from '../features/archive/judgeArchive';
+import type { ReportCheck } from '../pdf/signature/checkReport';
 import { knownFingerprints } from '../sealing/knownFingerprints';
 import { readSettings, usingSetting } from '../settings';
 
@@ -47,22 +48,63 @@ async function trustFor(fingerprint: string | undefined): Promise<Trust> {
 const say = (line: string) =>
   console.log(line.replace(/[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}]+/gu, ' '));
 
+const UNCONFIRMED =
+  'Intact, but the sealer is UNCONFIRMED. Anyone can make a seal: get the builder’s fingerprint from them, and pass it as --fingerprint.';
+
+function verifyReport(report: ReportCheck, trust: Trust): number {
+  const fingerprints = new Set(report.fingerprint ? [report.fingerprint] : []);
+  const lines: string[] = [];
+  let [intact, faults] = [0, 0];
+  for (const { name, check } of report.files()) {
+    if (!check) {
+      lines.push(`As listed, not sealed: ${name}`);
+    } else if (check.intact) {
+      intact += 1;
+      fingerprints.add(check.fingerprint);
+      const { title, notices = [] } = check.sealed;
+      lines.push(`Intact: ${name} (${title})`);
+      lines.push(...notices.map(notice => `  Notice: ${notice}`));
+    } else {
+      faults += 1;
+      lines.push(`NOT VERIFIED: ${name}. ${check.problem}`);
+    }
+  }
+  const problem = report.fingerprint
+    ? faults > 0 && `${counted(faults, 'file')} inside it failed.`
+    : 'The report was changed after it was made, so trust only the originals that are intact, and not its pages.';
+  const ours = [...fingerprints].every(one => trust.fingerprints.includes(one));
+  const verdict = ours ? `Intact, and sealed by ${trust.name}.` : UNCONFIRMED;
+  say(problem ? `NOT VERIFIED. ${problem}` : verdict);
+  [
+    `Report: ${report.title}, made ${report.madeAt}`,
+    `Sealed originals that are intact: ${intact}`,
+    ...lines,
+    ...[...fingerprints].map(one => `Certificate fingerprint: ${one}`),
+  ].forEach(line => say(`  ${line}`));
+  if (problem) {
+    return EXIT.altered;
+  }
+  return ours ? EXIT.confirmed : EXIT.unconfirmed;
+}
+
 async function verifyPdf(path: string, trust: Trust): Promise<number> {
   const { checkSealedPdf } = await import('../pdf/signature/checkSealedPdf');
   if ((await stat(path)).size > LARGEST_PDF_MB * MEGABYTE) {
     throw new Error(`A PDF to verify is limited to ${LARGEST_PDF_MB} MB.`);
   }
-  const check = checkSealedPdf(await readFile(path));
+  const bytes = await readFile(path);
+  const check = checkSealedPdf(bytes);
   if (!check.intact) {
+    const { checkReport } = await import('../pdf/signature/checkReport');
+    const report = await checkReport(bytes);
+    if (report) {
+      return verifyReport(report, trust);
+    }
     say(`NOT VERIFIED. ${check.problem}`);
     return EXIT.altered;
   }
   const ours = trust.fingerprints.includes(check.fingerprint);
-  say(
-    ours
-      ? `Intact, and sealed by ${trust.name}.`
-      : 'Intact, but the sealer is UNCONFIRMED. Anyone can make a seal: get the builder’s fingerprint from them, and pass it as --fingerprint.',
-  );
+  say(ours ? `Intact, and sealed by ${trust.name}.` : UNCONFIRMED);
   if (!ours && trust.fingerprints.length > 0) {
     say(`Its certificate does not match ${trust.name}.`);
   }
@@ -87,7 +129,7 @@ async function verifyArchive(path: string, trust: Trust): Promise<number> {
 
 export const verifyCommand = () =>
   new Command('verify')
-    .description('check a sealed PDF or an exported archive, offline')
+    .description('check a sealed PDF, a report or an exported archive, offline')
     .argument('<file>')
     .option(
       '--fingerprint <sha256>',

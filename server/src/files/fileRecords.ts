@@ -16,6 +16,7 @@ import { findShare } from '../access/shares';
 import type { ServerContext } from '../context';
 import { checkContent } from './checkContent';
 import { isClaimedBy, settleFileClaims } from './claims';
+import { keepForPrint } from './pictures';
 
 /** Makes the File record. Announcing the same file again changes nothing. */
 export function announceFile(
@@ -83,7 +84,10 @@ export async function completeFile(
       tx.put(fileType, { ...file, ...outcome }),
     );
   try {
-    await checkContent(file, () => blobs.read(file));
+    const picture = await checkContent(file, () => blobs.read(file));
+    if (picture) {
+      await keepForPrint(blobs, file, picture);
+    }
   } catch (error) {
     if (error instanceof Refusal && !file.refused) {
       await save({ refused: error.message });

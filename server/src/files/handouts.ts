@@ -13,6 +13,7 @@ import Joi from 'joi';
 import { actorIn } from '../access/sessions';
 import type { ServerContext } from '../context';
 import { originOf } from '../http/origin';
+import type { BlobSpec } from '../storage/blobStore';
 import { sha256Of } from '../storage/sha256';
 import { sendBlob } from './sendBlob';
 
@@ -24,35 +25,95 @@ const lifetimeMs = (size: number) =>
 
 const MEDIA_TYPES = { pdf: FILE_FORMATS.pdf.mediaType, zip: 'application/zip' };
 
+/** A file that was made on request, and is dropped when it expires. */
+export type KeptHandout = BlobSpec & Pick<Handout, 'fileName' | 'mediaType'>;
+
+const linkExpiry = (size: number) =>
+  new Date(Date.now() + lifetimeMs(size)).toISOString();
+
+export async function keepHandout(
+  { db, blobs }: ServerContext,
+  file: Omit<KeptHandout, 'id'>,
+  bytes: AsyncIterable<Uint8Array>,
+  expiresAt: string,
+): Promise<KeptHandout> {
+  const kept = { ...file, id: newId() };
+  const { companyId, id, mediaType } = kept;
+  await db
+    .insertInto('handouts')
+    .values({ companyId, id, mediaType, expiresAt })
+    .execute();
+  await blobs.put(kept, bytes);
+  return kept;
+}
+
+export async function expireHandouts(
+  { db }: ServerContext,
+  files: readonly KeptHandout[],
+): Promise<void> {
+  for (const { id } of files) {
+    await db
+      .updateTable('handouts')
+      .set({ expiresAt: new Date(0).toISOString() })
+      .where(eb => eb.or([eb('id', '=', id), eb('blobId', '=', id)]))
+      .execute();
+  }
+}
+
+const handoutOf = (
+  context: ServerContext,
+  request: FastifyRequest,
+  { id, size, sha256, fileName, mediaType }: KeptHandout,
+): Handout => ({
+  downloadUrl: `${originOf(context, request)}/blobs/handouts/${id}`,
+  size,
+  sha256,
+  fileName,
+  mediaType,
+});
+
+/** A short-lived link to a file that is kept for longer. */
+export async function linkTo(
+  context: ServerContext,
+  request: FastifyRequest,
+  kept: KeptHandout,
+): Promise<Handout> {
+  const { companyId, mediaType, id: blobId } = kept;
+  const id = newId();
+  await context.db
+    .insertInto('handouts')
+    .values({
+      companyId,
+      id,
+      blobId,
+      mediaType,
+      expiresAt: linkExpiry(kept.size),
+    })
+    .execute();
+  return handoutOf(context, request, { ...kept, id });
+}
+
 /** Keeps a file that was made on request just long enough for the app to fetch it. */
 export async function handOut(
   context: ServerContext,
   request: FastifyRequest,
   file: { title: string; format: keyof typeof MEDIA_TYPES; bytes: Uint8Array },
 ): Promise<Handout> {
-  const { db, blobs } = context;
   const { title, format, bytes } = file;
-  const key = { companyId: actorIn(request).companyId, id: newId() };
-  const expiresAt = new Date(
-    Date.now() + lifetimeMs(bytes.length),
-  ).toISOString();
-  const sha256 = sha256Of(bytes);
-  const mediaType = MEDIA_TYPES[format];
-  await db
-    .insertInto('handouts')
-    .values({ ...key, mediaType, expiresAt })
-    .execute();
-  await blobs.put(
-    { ...key, size: bytes.length, sha256 },
-    Readable.from([bytes]),
-  );
-  return {
-    downloadUrl: `${originOf(context, request)}/blobs/handouts/${key.id}`,
+  const described = {
+    companyId: actorIn(request).companyId,
     size: bytes.length,
-    sha256,
+    sha256: sha256Of(bytes),
     fileName: `${sharedFileName(title)}.${format}`,
-    mediaType,
+    mediaType: MEDIA_TYPES[format],
   };
+  const kept = await keepHandout(
+    context,
+    described,
+    Readable.from([bytes]),
+    linkExpiry(bytes.length),
+  );
+  return handoutOf(context, request, kept);
 }
 
 export async function dropExpiredHandouts({ db, blobs }: ServerContext) {
@@ -84,7 +145,8 @@ export function handoutRoutes(open: FastifyInstance, context: ServerContext) {
       }
       reply.type(key.mediaType).header('content-disposition', 'attachment');
       const { blobs } = context;
-      return sendBlob(reply, blobs, key, await blobs.sizeOf(key));
+      const held = { ...key, id: key.blobId ?? key.id };
+      return sendBlob(reply, blobs, held, await blobs.sizeOf(held));
     },
   );
 }

@@ -16,6 +16,7 @@ import {
   sealBlocks,
   signatureBlocks,
 } from './documents/closing';
+import { letterheadOf } from './documents/letterhead';
 import { isServerNotice } from './documents/serverNotice';
 import { sealedFiles, type Evidence } from './evidence';
 import type { Identity } from '../pdf/signature/sealingKey';
@@ -102,14 +103,21 @@ export async function buildSeal(
     ...(await nextInChain(db, series)),
     sealedAt,
   };
-  const { name, siteAddress, timeZone } = project;
+  const { name, siteAddress, timeZone, client, contractNumber } = project;
   const { edits: _edits, withdrawnParts: _parts, ...signed } = record;
   const sealed: SealedRecord = {
     format: RECORD_FORMAT,
     seal,
     restores,
     company: { id: company.id, name: company.name },
-    project: { id: project.id, name, siteAddress, timeZone },
+    project: {
+      id: project.id,
+      name,
+      siteAddress,
+      timeZone,
+      ...(client && { client }),
+      ...(contractNumber && { contractNumber }),
+    },
     title: described.title ?? sealable.type.title(record),
     table: sealable.type.table,
     record: signed,
@@ -138,6 +146,7 @@ export async function buildSeal(
     .run('seal', {
       document: {
         ...described.document,
+        letterhead: letterheadOf({ company, project }),
         badge: unsigned && badge?.tone === 'pass' ? PROOF_MISSING : badge,
         pageMark: dotted(
           seal.reissued && 'Reissue',

@@ -5,6 +5,12 @@ export type BlobKey = Pick<SiteFile, 'companyId' | 'id'>;
 
 export type BlobSpec = BlobKey & Pick<SiteFile, 'size' | 'sha256'>;
 
+/** Of a photo as PDFs print it. */
+export const printKey = ({ companyId, id }: BlobKey): BlobKey => ({
+  companyId,
+  id: `${id}.print`,
+});
+
 /** Where the bytes of files live. */
 export interface BlobStore {
   /** Stores the bytes durably, but only if they are the size and hash that `spec` gives. */

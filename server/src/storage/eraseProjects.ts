@@ -8,6 +8,7 @@ import {
   type Project,
 } from '@site-records/domain';
 import type { ServerContext } from '../context';
+import { printKey } from './blobStore';
 import { emptyLog } from './database/openDatabase';
 import type { LedgerTransaction } from './ledger';
 
@@ -70,6 +71,10 @@ async function eraseRecords(tx: LedgerTransaction, project: Project) {
     .deleteFrom('sealChain')
     .where(eb => eb.and(its))
     .execute();
+  await trx
+    .deleteFrom('reports')
+    .where(eb => eb.and(its))
+    .execute();
   // A job under way finds its record gone, and clears up after itself.
   await trx
     .deleteFrom('sealJobs')
@@ -90,6 +95,7 @@ async function eraseBytes({ db, blobs }: ServerContext) {
   for (const some of chunked(files, 100)) {
     for (const file of some) {
       await blobs.remove(file);
+      await blobs.remove(printKey(file));
     }
     await db
       .updateTable('erasedRecords')

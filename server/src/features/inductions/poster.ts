@@ -13,6 +13,7 @@ import { strong } from '../../pdf/document';
 import { handOut } from '../../files/handouts';
 import { printPdf } from '../../files/printPdf';
 import { readerOf } from '../../access/sessions';
+import { letterheadOf } from '../../sealing/documents/letterhead';
 import { documentSourceOf } from '../../sealing/documentSource';
 
 /** The site's QR code as a page to print. */
@@ -41,6 +42,7 @@ export function posterRoutes(guarded: FastifyInstance, context: ServerContext) {
         );
       }
       const bytes = await printPdf(context, companyId, {
+        letterhead: letterheadOf({ company, project }),
         eyebrow: company.name,
         title: 'Scan to sign in and out',
         subtitle: dotted(project.name, project.siteAddress),

@@ -50,8 +50,15 @@ export interface SealedRecord {
   /** Oldest first. They account for seals that earlier series lack. */
   restores: Restore[];
   company: { id: string; name: string };
-  /** As it was at signing. */
-  project: { id: string; name: string; siteAddress: string; timeZone: string };
+  /** As it was at signing. Its client and contract number, where it has them, are as at sealing. */
+  project: {
+    id: string;
+    name: string;
+    siteAddress: string;
+    timeZone: string;
+    client?: string;
+    contractNumber?: string;
+  };
   title: string;
   table: string;
   /** Without its history and withdrawn parts, which were not signed and are not the reader's to see. */

@@ -12,6 +12,7 @@ import {
   outsideCount,
   outsideLimits,
   photosOf,
+  photoTimes,
   pointText,
   readingText,
   resultsByItem,
@@ -23,6 +24,7 @@ import {
   type ItemResult,
 } from '@site-records/domain';
 import {
+  isLongNote,
   quiet,
   strong,
   warning,
@@ -126,6 +128,7 @@ export async function checklistBlocks(
   const byItem = resultsByItem(results);
   const photos: Photo[] = [];
   const rows: Paragraph[][][] = [];
+  const notes: Paragraph[][] = [];
   const tables: Block[] = [];
   for (const [index, item] of items.entries()) {
     const number = `${prefix}${index + 1}`;
@@ -137,6 +140,7 @@ export async function checklistBlocks(
       !!signedAt &&
       isAwaited(item, result) &&
       formatDay(itemDueDate(item, signedAt, timeZone));
+    notes.push([isLongNote(note) && note]);
     rows.push([
       [number],
       planLines(item),
@@ -148,7 +152,7 @@ export async function checklistBlocks(
         !!due && strong(`Result due ${due}`),
         readingLine(item, reading),
         rowsLine(item, result),
-        note,
+        !isLongNote(note) && note,
         ...remarksOn(held, item.id),
         photoNumbers(firstPhoto, photoIds.length),
       ],
@@ -163,11 +167,11 @@ export async function checklistBlocks(
     }
     for (const fileId of photoIds) {
       const file = await reader.get(fileType, fileId);
-      const added = file && timeWithOffset(file.createdAt, timeZone);
+      const times = file ? photoTimes(file, timeZone, timeWithOffset) : [];
       const name = `Photo ${photos.length + 1} · item ${number}`;
       photos.push({
         fileId,
-        caption: added ? `${name}\n${added}` : name,
+        caption: [name, ...times].join('\n'),
       });
     }
   }
@@ -178,7 +182,7 @@ export async function checklistBlocks(
     { label: 'Reading, note, photos', width: 194 },
   ];
   return [
-    { kind: 'table', columns, rows },
+    { kind: 'table', columns, rows, notes },
     ...tables,
     { kind: 'photos', photos },
   ];

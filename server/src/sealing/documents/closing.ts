@@ -144,7 +144,7 @@ export function sealBlocks(sealed: SealedRecord, proof: Proof): MaybeBlock[] {
   const { record, seal, project, account } = sealed;
   const time = (instant: string) => timeWithOffset(instant, project.timeZone);
   const hash = (label: string, hex: string) => [
-    quiet(label),
+    quiet(`${label} `),
     mono(spacedHash(hex)),
   ];
   return [
@@ -152,6 +152,7 @@ export function sealBlocks(sealed: SealedRecord, proof: Proof): MaybeBlock[] {
     {
       kind: 'panel',
       link: proof.link,
+      small: true,
       lines: [
         strong('Sealed. A change to this file breaks its digital signature.'),
         account && accountLine(account),
@@ -164,17 +165,16 @@ export function sealBlocks(sealed: SealedRecord, proof: Proof): MaybeBlock[] {
           seal.epoch
         }, made ${time(seal.sealedAt)}`,
         [quiet('Seal id: '), mono(seal.id)],
-        ...hash(
+        hash(
           `SHA-256 of the attached file ${RECORD_FILE}:`,
           proof.recordSha256,
         ),
-        ...(seal.previousSha256
-          ? hash(
-              `SHA-256 of the PDF of seal ${seal.number - 1}:`,
-              seal.previousSha256,
-            )
-          : []),
-        ...hash('Fingerprint of the sealing certificate:', proof.fingerprint),
+        !!seal.previousSha256 &&
+          hash(
+            `SHA-256 of the PDF of seal ${seal.number - 1}:`,
+            seal.previousSha256,
+          ),
+        hash('Fingerprint of the sealing certificate:', proof.fingerprint),
       ],
     },
   ];

@@ -31,5 +31,24 @@ export interface SealingTables {
     companyId: string;
     mediaType: string;
     expiresAt: string;
+    /** Set where this is only a link to another handout's bytes. */
+    blobId: string | null;
+  };
+  /** Reports that members have asked for. Their volumes are handouts. */
+  reports: {
+    id: string;
+    companyId: string;
+    projectId: string;
+    memberId: string;
+    name: string;
+    choices: string;
+    title: string;
+    askedAt: string;
+    /** When it may next be taken up: the end of the lease while it runs, and null once it has an outcome. */
+    dueAt: string | null;
+    attempts: number;
+    percent: number;
+    outcome: string | null;
+    expiresAt: string;
   };
 }

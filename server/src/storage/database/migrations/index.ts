@@ -6,6 +6,7 @@ import { indexesAndShares } from './004-indexes-and-shares';
 import { restores } from './006-restores';
 import { mail } from './007-mail';
 import { uploadParts } from './008-upload-parts';
+import { reports } from './009-reports';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -16,4 +17,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '006-restores': restores,
   '007-mail': mail,
   '008-upload-parts': uploadParts,
+  '009-reports': reports,
 };
