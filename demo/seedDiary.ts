@@ -5,6 +5,7 @@ import {
   siteInstructionType,
   sitePhotoType,
 } from '@site-records/domain';
+import { mergeSpelling } from '../app/src/features/diary/application/mergeSpellings';
 import { readSiteDay } from '../app/src/features/diary/application/readSiteDay';
 import {
   copyResources,
@@ -64,7 +65,26 @@ export async function seedDiary(
     weather: 'Fine',
     temperature: 27,
     ...resources,
+    work: [
+      {
+        ...row(),
+        company: 'Sample Steel',
+        text: 'Placed and tied the mesh, Lot 4',
+        locations: [],
+      },
+    ],
   });
+  await writer.create(deliveryType, {
+    projectId,
+    supplier: 'Sample Steel P/L',
+    items: 'Bar chairs',
+    receivedAt: clock.set(2, '10:30'),
+  });
+  await mergeSpelling(
+    device,
+    { projectId, list: 'firms', name: 'Sample Steel P/L' },
+    'Sample Steel',
+  );
   await writer.create(sitePhotoType, {
     projectId,
     takenAt: clock.set(2, '14:20'),

@@ -20,14 +20,19 @@ const fillsOf = (fields: Fields): Fill[] =>
 
 const fillsByType = new WeakMap<Fields, Fill[]>();
 
-/** A record from its stored JSON, with the default of each field that was added after it was stored. */
-export function parseRecord<R extends SiteRecord>(
-  { fields }: RecordType<R>,
-  json: string,
-): R {
+/** Gives a record the default of each field that was added after it was stored. */
+export function fillLaterFields({ fields }: RecordType, record: object): void {
   const fills = fillsByType.get(fields) ?? fillsOf(fields);
   fillsByType.set(fields, fills);
+  fills.forEach(fill => fill(record as Bag));
+}
+
+/** A record from its stored JSON, with those defaults. */
+export function parseRecord<R extends SiteRecord>(
+  type: RecordType<R>,
+  json: string,
+): R {
   const record = JSON.parse(json);
-  fills.forEach(fill => fill(record));
+  fillLaterFields(type, record);
   return record;
 }

@@ -1,5 +1,6 @@
 import {
   chunked,
+  fillLaterFields,
   findRecordType,
   grouped,
   indexKeys,
@@ -76,6 +77,11 @@ async function saveRows(
     const values: SqlValue[] = [];
     for (const { table, id, seq, data } of some) {
       const type = findRecordType(table);
+      const json = JSON.stringify(data);
+      if (type) {
+        // A pull passes records on as they were stored, and their keys and diary marks may need more.
+        fillLaterFields(type, data);
+      }
       const keys = type && indexKeys(type, data);
       values.push(
         table,
@@ -87,7 +93,7 @@ async function saveRows(
         keys?.status ?? null,
         data.createdAt ?? null,
         seq,
-        JSON.stringify(data),
+        json,
       );
       tx.changed.add(table);
     }

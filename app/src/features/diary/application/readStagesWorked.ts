@@ -30,13 +30,15 @@ export async function readStagesWorked(
       const place = placeId && (await records.get(locationType, placeId));
       const text = `${itp.name}: ${stage.stageTitle}`;
       const label = `${text}, ${itp.location}`;
+      const submission = stage.submissions?.at(-1);
       found.push({
         id: stage.id,
         label,
         text: place ? text : label,
         location: place ? { id: place.id, name: itp.location } : null,
         doneBy: [
-          await nameOfMember(records, null),
+          await nameOfMember(records, submission?.by ?? itp.assigneeMemberId),
+          submission?.signerName ?? '',
           ...stage.countersignatures.map(one => one.company),
         ].filter(Boolean),
       });

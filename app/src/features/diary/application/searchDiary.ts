@@ -1,4 +1,5 @@
 import {
+  addDays,
   chunked,
   diaryDayType,
   diaryLines,
@@ -10,8 +11,14 @@ import {
   siteDaysSpan,
   type DatedLine,
 } from '@site-records/domain';
+import { likelyInDiary } from '../../../infrastructure/records/likelyInDiary';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
-import { hasChangedZone, readDayStates, readWrittenDays } from './readCalendar';
+import {
+  EARLIEST_DAY,
+  hasChangedZone,
+  readDayStates,
+  readWrittenDays,
+} from './readCalendar';
 import { readSiteDay } from './readSiteDay';
 
 const LATEST_DAY = '2998-12-31';
@@ -47,6 +54,37 @@ async function readLines(
   );
 }
 
+interface Searchable {
+  line: DatedLine;
+  text: string;
+}
+
+const oldestFirst = (lines: readonly DatedLine[]): Searchable[] =>
+  lines
+    .map(line => ({ line, place: placeInDiary(line) }))
+    .sort((a, b) => (a.place < b.place ? -1 : 1))
+    .map(({ line }) => ({ line, text: searchableText(line) }));
+
+/** The lines, from before `since`, of the few records that are likeliest to match. Newest first. */
+export async function readLikelyLines(
+  records: LocalRecords,
+  projectId: string,
+  timeZone: string,
+  since: string,
+  query: string,
+): Promise<Searchable[]> {
+  if (await hasChangedZone(records, projectId)) {
+    // A record alone cannot then say which day it is on.
+    return [];
+  }
+  const lines = await diaryLines(
+    await likelyInDiary(records, projectId, query),
+    { first: EARLIEST_DAY, last: addDays(since, -1), timeZone },
+    new RecordOverlay(records),
+  );
+  return oldestFirst(lines).reverse();
+}
+
 /** Reads the diary from `since` on, once, and gives a search of it that runs in memory. Newest first. */
 export async function readDiarySearch(
   records: LocalRecords,
@@ -54,7 +92,7 @@ export async function readDiarySearch(
   timeZone: string,
   since: string,
 ) {
-  const lines: { line: DatedLine; text: string }[] = [];
+  const lines: Searchable[] = [];
   const states = await readDayStates(
     records,
     projectId,
@@ -63,16 +101,17 @@ export async function readDiarySearch(
     LATEST_DAY,
   );
   for (const dates of chunked(Object.keys(states).sort(), DAYS_AT_ONCE)) {
-    (await readLines(records, projectId, timeZone, dates))
-      .map(line => ({ line, place: placeInDiary(line) }))
-      .sort((a, b) => (a.place < b.place ? -1 : 1))
-      .forEach(({ line }) => lines.push({ line, text: searchableText(line) }));
+    oldestFirst(await readLines(records, projectId, timeZone, dates)).forEach(
+      one => lines.push(one),
+    );
   }
   lines.reverse();
 
-  return (query: string, most: number) => {
+  return (query: string, most: number, older: readonly Searchable[] = []) => {
     const matches = diaryMatcher(query);
-    const all = lines.filter(({ text }) => matches(text));
+    const all = [lines, older].flatMap(some =>
+      some.filter(({ text }) => matches(text)),
+    );
     return {
       found: all.slice(0, most).map(one => one.line),
       total: all.length,

@@ -13,11 +13,11 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { Waiting } from '../../../components/Waiting';
 import { EntryCard } from '../components/EntryCard';
 import { forProject, type ProjectProps } from '../components/screenMakers';
-import { useDiarySearch } from '../hooks/useFindDays';
+import { useDiarySearch } from '../hooks/useDiarySearch';
 
 function DiarySearch({ project, onBack }: ProjectProps) {
   const { asked, found, total, read, ...search } = useDiarySearch(project);
-  const stillReading = asked && !read.data;
+  const stillReading = asked && !search.isWhole;
   return (
     <ListScreen
       title="Search diary"
@@ -71,7 +71,12 @@ function DiarySearch({ project, onBack }: ProjectProps) {
         </>
       }
     >
-      {total > 0 && <SectionLabel text="Newest first" count={total} />}
+      {total > 0 && (
+        <SectionLabel
+          text={stillReading ? 'Found so far' : 'Newest first'}
+          count={total}
+        />
+      )}
     </ListScreen>
   );
 }

@@ -1,4 +1,13 @@
-import { defectType, projectType } from '@site-records/domain';
+import {
+  defectType,
+  projectType,
+  itpStageResultType,
+  itpTemplateType,
+  itpType,
+  newId,
+  stageResultId,
+} from '@site-records/domain';
+import { SLAB_STAGES } from '../../../../../domain/src/testing/sampleRecords';
 import {
   EARLIEST_DAY,
   readDayStates,
@@ -6,7 +15,7 @@ import {
   readUnsignedDays,
 } from '../application/readCalendar';
 import { readSuppliers } from '../application/readSuppliers';
-import { readDiarySearch } from '../application/searchDiary';
+import { readDiarySearch, readLikelyLines } from '../application/searchDiary';
 import { copyResources } from '../application/writeDiary';
 import { DATE, diaryDevice, sydney } from './diaryDevice';
 
@@ -80,6 +89,58 @@ test('search finds entries, notes, weather and plant on any day, newest first', 
     found: [{ date: DATE }],
     total: 4,
   });
+});
+
+test('old lines are found with no day read, and only their own records parsed', async () => {
+  const site = await diaryDevice();
+  const { device, projectId, timeZone } = site;
+  const old = day => `2024-03-${day}T00:00:00.000Z`;
+  await site.deliver('100% Timber_Co', old('01'), { items: 'Docket 4412' });
+  await site.write({ note: 'Theodolite was stolen.' }, '2024-03-02');
+  await site.create(defectType, { title: 'Theodolite pad cracked' });
+  const templateId = await device.writer.create(itpTemplateType, {
+    name: 'Slab',
+    stages: SLAB_STAGES,
+  });
+  const itpId = await site.create(itpType, { templateId, location: 'Lot 907' });
+  await device.writer.create(
+    itpStageResultType,
+    {
+      itpId,
+      stageId: SLAB_STAGES[0].id,
+      results: SLAB_STAGES[0].items.map(({ id }) => ({
+        itemId: id,
+        outcome: 'na',
+      })),
+      locked: true,
+      signerName: 'Sample Admin',
+      signedAt: old('03'),
+      signatureImageId: newId(),
+    },
+    stageResultId(itpId, SLAB_STAGES[0].id),
+  );
+  for (let n = 0; n < 70; n++) {
+    await site.deliver('Sample Sand', old('04'));
+  }
+
+  const since = '2026-12-01';
+  const search = await readDiarySearch(
+    device.records,
+    projectId,
+    timeZone,
+    since,
+  );
+  const likely = query =>
+    readLikelyLines(device.records, projectId, timeZone, since, query);
+  const datesOf = async query =>
+    search(query, 10, await likely(query)).found.map(one => one.date);
+  expect(await datesOf('THEODOLITE')).toEqual([DATE, '2024-03-02']);
+  expect(await datesOf('delivery 4412')).toEqual(['2024-03-01']);
+  expect(await datesOf('100% timber_co')).toEqual(['2024-03-01']);
+  expect(await datesOf('lot 907 signed')).toEqual(['2024-03-03']);
+  expect(await likely('4412')).toHaveLength(1);
+  expect(await likely("%'\\")).toEqual([]);
+  expect(await likely('sand')).toHaveLength(60);
 });
 
 test("crews and plant are copied from the last working day, without that day's work", async () => {
