@@ -5,6 +5,8 @@ import { sealableDay } from './features/diary/sealableDay';
 import { confirmRevisions } from './features/drawings/confirmRevisions';
 import { posterRoutes } from './features/inductions/poster';
 import { inductionRoutes } from './features/inductions/routes';
+import { sealableNcr } from './features/itp/results/ncrDocument';
+import { sealableTest } from './features/itp/results/testDocument';
 import { itpRoutes } from './features/itp/routes';
 import { sealableStage } from './features/itp/stageDocument';
 import { addEarlierLots } from './features/locations/addEarlierLots';
@@ -25,6 +27,7 @@ const features: Record<string, ServerFeature> = {
   locations: { upgrade: addEarlierLots },
   notifications: { routes: [seePulledMessages], start: startMailingUnseen },
   projects: { start: startErasing },
+  results: { sealables: [sealableNcr, sealableTest] },
   team: { watchers: [mailInvitations] },
   today: { routes: [todayRoutes], start: startMorningMail },
   walks: { sealables: [sealableWalk] },

@@ -21,7 +21,10 @@ function lessOfferedTimes<Values extends Bag>(
 /** A form for something new, which keeps a draft. For values that are already saved, use `useChangesForm`. */
 export function useDraftForm<Values extends Bag>(
   draftKey: string,
-  options: FormOptions<Values>,
+  options: FormOptions<Values> & {
+    /** For a form whose submit only opens the next step. That calls `eraseDraft` once it has saved. */
+    keepsDraft?: boolean;
+  },
 ) {
   const [initial] = useState(options.initial);
   const form = useFieldsForm<Values>({
@@ -29,7 +32,9 @@ export function useDraftForm<Values extends Bag>(
     initial,
     async onSubmit(values) {
       await options.onSubmit(values);
-      await draft.erase();
+      if (!options.keepsDraft) {
+        await draft.erase();
+      }
     },
   });
   const draft = useDraft<Partial<Values>>(
@@ -42,6 +47,7 @@ export function useDraftForm<Values extends Bag>(
 
   return {
     ...form,
+    eraseDraft: draft.erase,
     /** Set while the form shows a draft from an earlier visit. */
     discardDraft: draft.restored
       ? () => {

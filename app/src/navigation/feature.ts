@@ -47,6 +47,8 @@ export interface SectionLink extends Offer {
   to(projectId: string): Destination;
   /** Such as "19 ITPs". It must be a module-level function. */
   summary(records: LocalRecords, projectId: string): Promise<string>;
+  /** Left out while its summary is empty, for what most projects never use. */
+  optional?: boolean;
 }
 
 /** Offered by the project home's "+" and the diary's Add. `date` is the diary day being looked at. */

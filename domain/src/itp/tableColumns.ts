@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { Field, field, type ValuesOf } from '../records';
+import { Field, field, type Sparse, type ValuesOf } from '../records';
 
 export const MOST_TABLE_COLUMNS = 30;
 
@@ -69,6 +69,8 @@ const columns = field.list(field.group('Columns', columnFields), {
 const tableFields = {
   /** What one row is, such as "truck". Empty for "row". */
   rowName: field.note('One row is', { long: false }),
+  /** Whether each row goes in the diary. Absent, `listsDeliveries` decides. */
+  deliveries: field.flag('Each row is a delivery').sparse(),
   columns: new Field<TableColumn[]>({
     ...columns,
     schema: columns.schema.custom((all: TableColumn[], helpers) =>
@@ -83,6 +85,9 @@ const tableFields = {
 };
 
 /** Repeating rows under named columns, such as a line for each truck. */
-export type ItemTable = ValuesOf<typeof tableFields>;
+export type ItemTable = Sparse<ValuesOf<typeof tableFields>>;
 
-export const tableField = field.group('Table', tableFields);
+export const tableField = field.group('Table', tableFields) as Field<
+  ItemTable,
+  unknown
+> as Field<ItemTable>;

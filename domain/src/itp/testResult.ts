@@ -3,25 +3,20 @@ import {
   defineRecord,
   dotted,
   field,
-  isBag,
   STAFF,
   type RecordOf,
   type RecordReader,
   type RuleContext,
 } from '../records';
-import { conflictType } from '../sync/conflict';
 import { failsKnownSchema, type FailsKnown } from './failsKnown';
 import { itpTitle, itpType } from './itp';
 import { readFailsKnown, readFamily } from './readLot';
 import { limitsText, outsideLimits, readingText } from './reading';
-import type { ItemResultPatch } from './results';
-import { sampleKey, sampleName, testAskedBy } from './samples';
+import { sampleKey } from './samples';
 import { signOffFields, witnessSignOff } from './signOff';
-import { itpStageResultType } from './stageResult';
-import { stageResultId } from './stageResultId';
 import { itpSummaryType, withStatus, type TestSummary } from './summary';
 import { measurementFields } from './tableColumns';
-import type { TableRow } from './tableRows';
+import { readTestAsked } from './testAsked';
 
 export const TEST_OUTCOMES = { pass: 'Pass', fail: 'Fail', na: 'Not tested' };
 
@@ -108,58 +103,6 @@ export function standingTests<T extends TestResult>(tests: readonly T[]): T[] {
     );
 }
 
-/** A row that another signature displaced. Its sample was still taken, so its result counts. */
-async function readDisplacedRow(
-  reader: RecordReader,
-  { itpId, stageId, itemId, rowId }: TestResult,
-): Promise<TableRow | undefined> {
-  const recordId = stageResultId(itpId, stageId);
-  const conflicts = await reader.list(conflictType, { by: { recordId } });
-  return conflicts
-    .flatMap(({ path, other }) => {
-      const said = isBag(other) ? other : {};
-      return path === `results/${itemId}/rows/${rowId}`
-        ? [other]
-        : ((said.results ?? []) as ItemResultPatch[])
-            .filter(one => one.itemId === itemId)
-            .flatMap(one => one.rows ?? []);
-    })
-    .find((row): row is TableRow => isBag(row) && row.id === rowId);
-}
-
-/** What the signed stage says of the value: its name, its sample and its limits. */
-async function readAsked(reader: RecordReader, test: TestResult) {
-  const { itpId, stageId, itemId, rowId, columnId } = test;
-  const itp = await reader.get(itpType, itpId);
-  const item = itp?.stages
-    .find(({ id }) => id === stageId)
-    ?.items.find(({ id }) => id === itemId);
-  const asked = item && !rowId === !columnId && testAskedBy(item, columnId);
-  if (!itp || !asked) {
-    throw refuse.invalid(
-      'A test result is for an item whose result comes later, or for a rowId and a columnId whose value does.',
-    );
-  }
-  const signed = await reader.get(
-    itpStageResultType,
-    stageResultId(itpId, stageId),
-  );
-  if (!signed?.locked) {
-    throw refuse.waitingFor('its stage to be signed first');
-  }
-  const { projectId } = itp;
-  if (!item.table || !rowId) {
-    return { ...asked, projectId, sample: '' };
-  }
-  const rows = signed.results.find(one => one.itemId === itemId)?.rows ?? [];
-  const place = rows.findIndex(({ id }) => id === rowId);
-  const row = rows[place] ?? (await readDisplacedRow(reader, test));
-  if (!row) {
-    throw refuse.invalid(`This table has no rowId ${rowId}.`);
-  }
-  return { ...asked, projectId, sample: sampleName(item.table, row, place) };
-}
-
 /** The outcome that a value comes to. */
 export const testOutcomeOf = ({ reading, outcome, measurement }: Found) =>
   outsideLimits(measurement, reading)
@@ -235,7 +178,7 @@ export const testResultType = defineRecord(fields, {
     if (!given.locked) {
       throw refuse.notReadyToSign('A test result is signed when it is made.');
     }
-    const asked = { ...given, ...(await readAsked(context.reader, given)) };
+    const asked = { ...given, ...(await readTestAsked(context.reader, given)) };
     checkFinding(asked);
     await checkCorrection(context.reader, asked);
     const test = await witnessSignOff(

@@ -1,5 +1,6 @@
 import {
   ITEM_NOTES,
+  listsDeliveries,
   pointText,
   type ChecklistItem,
   type ItemTable,
@@ -45,6 +46,8 @@ function tableChange(old: ItemTable | undefined, table: ItemTable | undefined) {
     ),
     reordered(old.columns, table.columns) && 'columns reordered',
     old.rowName !== table.rowName && 'rows renamed',
+    listsDeliveries(old) !== listsDeliveries(table) &&
+      `rows are ${listsDeliveries(table) ? 'now' : 'no longer'} deliveries`,
   ];
   return `table (${parts.filter(Boolean).join(', ')})`;
 }

@@ -43,7 +43,8 @@ export function tidyColumn(column: TableColumn): TableColumn {
   };
 }
 
-const tidyTable = ({ rowName, columns }: ItemTable): ItemTable => ({
+const tidyTable = ({ rowName, columns, ...rest }: ItemTable): ItemTable => ({
+  ...rest,
   rowName: rowName.trim(),
   columns: columns.map(tidyColumn),
 });

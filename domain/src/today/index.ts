@@ -5,3 +5,4 @@ export * from './openRfis';
 export * from './readToday';
 export * from './sources';
 export * from './todayLine';
+export * from './lotWork';

@@ -7,6 +7,7 @@ import {
 } from '../itp/chainToday';
 import { daysToSign } from './daysToSign';
 import { lostChanges } from './lostChanges';
+import { ncrsOpen, resultsDue } from './lotWork';
 import { defectsToCheck, defectsToFix, defectsWithOthers } from './openDefects';
 import { rfisUnanswered } from './openRfis';
 import type { TodaySource } from './todayLine';
@@ -19,6 +20,8 @@ export const TODAY_SOURCES: readonly TodaySource[] = [
   stagesToCheck,
   stagesSentBack,
   stagesSubmitted,
+  ncrsOpen,
+  resultsDue,
   daysToSign,
   defectsToCheck,
   defectsToFix,

@@ -25,6 +25,8 @@ interface Props {
   title: string;
   /** What signing does, such as "Once signed, this stage cannot be changed." */
   consequence: string;
+  /** The button's words, where signing locks nothing. */
+  signLabel?: string;
   timeZone: string;
   /** Whether signing also sends it. */
   sends?: boolean;
@@ -38,6 +40,7 @@ function SignForm({
   name,
   title,
   consequence,
+  signLabel,
   timeZone,
   sends,
   onSign,
@@ -68,7 +71,7 @@ function SignForm({
           {!!form.failure && <Notice tone="fail" text={form.failure} />}
           <Button
             icon={sends ? Send : Lock}
-            label={sends ? 'Sign and send' : 'Sign and lock'}
+            label={signLabel ?? (sends ? 'Sign and send' : 'Sign and lock')}
             busy={form.busy}
             onPress={form.submit}
           />

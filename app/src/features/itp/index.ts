@@ -29,6 +29,7 @@ export { LockedItem } from './components/LockedItem';
 export { Tally } from './components/Tally';
 export { useChecklist, type ResultsAsSeen } from './hooks/useChecklist';
 export { useShownToSigner } from './hooks/useShownToSigner';
+export { resultsFeature } from './results';
 
 declare module '../../navigation/routes' {
   interface Routes {

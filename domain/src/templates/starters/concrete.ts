@@ -58,6 +58,7 @@ const TRUCKS: Line[] = [
             unit: 'm³',
             total: true,
           }),
+          column('photo', 'Docket photo', { kind: 'photo' }),
         ],
       },
     },

@@ -7,7 +7,9 @@ const DELIVERIES_READ = 500;
 export async function readSuppliers(records: LocalRecords, projectId: string) {
   const names = (
     await records.newest(deliveryType, { projectId }, DELIVERIES_READ)
-  ).map(delivery => delivery.supplier);
+  )
+    .map(delivery => delivery.supplier)
+    .filter(Boolean);
   const { firms } = await readNames(records, projectId);
   return [...grouped(names, firms.key).values()].map(([last = '']) =>
     firms.of(last),

@@ -56,11 +56,12 @@ export function SectionRow({
   projectId: string;
   open(): void;
 }) {
-  return (
+  const { data: summary } = useRead(link.summary, projectId);
+  return link.optional && !summary ? null : (
     <RowCard
       icon={link.icon}
       title={link.title}
-      detail={useSummary(link, projectId)}
+      detail={summary ?? ''}
       onPress={open}
     />
   );

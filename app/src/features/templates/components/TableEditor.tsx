@@ -1,6 +1,7 @@
 import {
   blankColumn,
   columnProblems,
+  listsDeliveries,
   MOST_TABLE_COLUMNS,
   newId,
   replacedAt,
@@ -11,6 +12,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { CheckField } from '../../../components/fields/CheckField';
 import { Labelled } from '../../../components/fields/Labelled';
 import { TextField } from '../../../components/fields/TextField';
 import { Tappable } from '../../../components/Tappable';
@@ -55,6 +57,11 @@ export function TableEditor({ value, showErrors, onChange }: Props) {
         autoCapitalize="none"
         value={value.rowName}
         onChange={rowName => onChange({ ...value, rowName })}
+      />
+      <CheckField
+        label="Each row is a delivery, and goes in the diary"
+        value={listsDeliveries(value)}
+        onChange={deliveries => onChange({ ...value, deliveries })}
       />
       <Labelled label="Columns">
         {columns.map((column, at) => {
