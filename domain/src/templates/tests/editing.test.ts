@@ -66,6 +66,6 @@ test('a version lists what it changed of the plan, its points and its tables', (
     'Removed the lot detail “Drawing and revision”',
     'Pre-pour: countersigned by nobody',
     'Pre-pour: changed the points (now Builder: Hold; was Builder: Hold; Engineer or certifier: Hold) of “Penetrations and cast-in items fixed”',
-    'Pour: changed the frequency, table (changed “Slump”, removed “Volume”) of “Each truck”',
+    'Pour: changed the frequency, table (changed “Slump”, removed “Docket photo”) of “Each truck”',
   ]);
 });
