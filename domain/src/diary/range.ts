@@ -8,12 +8,17 @@ import type { SiteDay } from './siteDay';
 export const DIARY_REPORTS = {
   diary: { title: 'Site diary', mostDays: 93 },
   delays: { title: 'Delay report', mostDays: 1830 },
+  labour: { title: 'Labour and plant report', mostDays: 3660 },
 };
+
+/** Only the labour report comes as CSV. */
+export const REPORT_FORMATS = { pdf: 'PDF', csv: 'CSV, for a spreadsheet' };
 
 export const diaryRangeFields = {
   report: field.choice('Report', {
     diary: DIARY_REPORTS.diary.title,
     delays: DIARY_REPORTS.delays.title,
+    labour: DIARY_REPORTS.labour.title,
   }),
   first: field.date('First day'),
   last: field.date('Last day'),
@@ -29,7 +34,7 @@ export function datesOfRange({ report, first, last }: DiaryRange): string[] {
   }
   if (last >= addDays(first, mostDays)) {
     throw refuse.tooLarge(
-      `One ${title.toLowerCase()} PDF is limited to ${mostDays} days. Share a longer range in parts.`,
+      `One ${title.toLowerCase()}${report === 'labour' ? '' : ' PDF'} is limited to ${mostDays} days. Share a longer range in parts.`,
     );
   }
   const dates = [];

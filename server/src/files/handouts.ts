@@ -23,7 +23,11 @@ const LIFETIME_MS = 10 * 60_000;
 const lifetimeMs = (size: number) =>
   LIFETIME_MS + Math.floor(size / MEGABYTE) * 100_000;
 
-const MEDIA_TYPES = { pdf: FILE_FORMATS.pdf.mediaType, zip: 'application/zip' };
+const MEDIA_TYPES = {
+  pdf: FILE_FORMATS.pdf.mediaType,
+  zip: 'application/zip',
+  csv: 'text/csv',
+};
 
 /** A file that was made on request, and is dropped when it expires. */
 export type KeptHandout = BlobSpec & Pick<Handout, 'fileName' | 'mediaType'>;

@@ -25,6 +25,7 @@ import { summariseToday } from './application/readSiteDay';
 import { LOGGABLES, type LoggedTable } from './hooks/loggables';
 import { DiarySearchScreen } from './screens/DiarySearchScreen';
 import { LabourDayScreen } from './screens/LabourDayScreen';
+import { LabourReportScreen } from './screens/LabourReportScreen';
 import { NameListScreen } from './screens/NameListScreen';
 import { CorrectScreen, LoggedScreen } from './screens/LoggedScreens';
 import { LogScreen } from './screens/LogScreen';
@@ -89,6 +90,12 @@ export const diaryFeature: Feature = {
       component: LabourDayScreen,
       path: 'projects/:projectId/diary/labour',
       title: 'Labour and plant',
+    },
+    {
+      name: 'LabourReport',
+      component: LabourReportScreen,
+      path: 'projects/:projectId/labour-report',
+      title: 'Labour and plant report',
     },
     {
       name: 'NameList',

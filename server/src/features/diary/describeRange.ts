@@ -9,6 +9,7 @@ import { timeWithOffset } from '../../pdf/wording';
 import type { DocumentSource } from '../../sealing/sealable';
 import { delayBlocks } from './delayReport';
 import { diaryBlocks } from './diaryReport';
+import { labourBlocks, readLabourIn } from './labourReport';
 import { readDays } from './readDays';
 import { longDay } from './sealableDay';
 
@@ -43,7 +44,9 @@ export async function describeRange(
           ),
         ],
       },
-      ...(await BLOCKS[report](await readDays(range, source), source)),
+      ...(report === 'labour'
+        ? labourBlocks(await readLabourIn(range, source))
+        : await BLOCKS[report](await readDays(range, source), source)),
     ],
   };
 }

@@ -1,9 +1,12 @@
 import {
   diaryDayType,
   diaryRangeFields,
+  field,
   idSchema,
+  labourCsv,
   objectSchema,
   refuse,
+  REPORT_FORMATS,
   type DiaryRange,
 } from '@site-records/domain';
 import type { FastifyInstance } from 'fastify';
@@ -15,16 +18,22 @@ import { printPdf } from '../../files/printPdf';
 import { readerOf } from '../../access/sessions';
 import { documentSourceOf } from '../../sealing/documentSource';
 import { describeRange, rangeTitle } from './describeRange';
+import { readLabourIn } from './labourReport';
+
+const format = field.choice('Format', REPORT_FORMATS).orElse(() => 'pdf');
 
 const MOST_PICTURES = 1000;
 
 export function diaryRoutes(guarded: FastifyInstance, context: ServerContext) {
-  guarded.post<{ Params: { projectId: string }; Body: DiaryRange }>(
+  guarded.post<{
+    Params: { projectId: string };
+    Body: DiaryRange & { format: string };
+  }>(
     '/projects/:projectId/diary-report',
     {
       schema: {
         params: Joi.object({ projectId: idSchema }),
-        body: objectSchema(diaryRangeFields),
+        body: objectSchema({ ...diaryRangeFields, format }),
       },
     },
     async request => {
@@ -37,6 +46,18 @@ export function diaryRoutes(guarded: FastifyInstance, context: ServerContext) {
         companyId,
         ...request.params,
       });
+      const title = `${rangeTitle(request.body)}, ${source.project.name}`;
+      if (request.body.format === 'csv') {
+        if (request.body.report !== 'labour') {
+          throw refuse.invalid('Only the labour report comes as CSV.');
+        }
+        const csv = labourCsv(await readLabourIn(request.body, source));
+        return handOut(context, request, {
+          title,
+          format: 'csv',
+          bytes: Buffer.from(csv),
+        });
+      }
       const document = await describeRange(request.body, source);
       if (pictureIds(document).length > MOST_PICTURES) {
         throw refuse.tooLarge(
@@ -45,7 +66,7 @@ export function diaryRoutes(guarded: FastifyInstance, context: ServerContext) {
       }
       const bytes = await printPdf(context, companyId, document);
       return handOut(context, request, {
-        title: `${rangeTitle(request.body)}, ${source.project.name}`,
+        title,
         format: 'pdf',
         bytes,
       });

@@ -14,6 +14,9 @@ export async function countUnsentFiles(
   projectId: string,
   range: DiaryRange,
 ): Promise<number> {
+  if (range.report === 'labour') {
+    return 0;
+  }
   const { timeZone = 'UTC' } =
     (await records.get(projectType, projectId)) ?? {};
   const states = await readDayStates(

@@ -12,6 +12,7 @@ import { useShareDiary } from '../hooks/useShareDiary';
 const HOLDS = {
   diary: 'Each day with its photos, sign-off and addenda.',
   delays: 'Hours lost by cause, with each day’s evidence.',
+  labour: 'Hours by firm and day, with plant.',
 };
 
 export function ShareSheet({

@@ -7,9 +7,10 @@ import {
 } from '@site-records/domain';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share';
 import Tractor from 'lucide-react-native/icons/tractor';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { Button, IconButton } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
 import { NothingYet } from '../../../components/NothingYet';
 import { Screen } from '../../../components/Screen';
@@ -55,6 +56,13 @@ function LabourDay({ project, onBack }: ProjectProps) {
           !!labour?.firms.length && labourText(labour),
         )}
         onBack={onBack}
+        actions={
+          <IconButton
+            icon={Share}
+            label="Labour and plant report"
+            onPress={view.openReport}
+          />
+        }
         bar={
           view.hasCome && (
             <View className="flex-row gap-2">
