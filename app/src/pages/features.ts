@@ -9,6 +9,7 @@ import { inductionsFeature } from '../features/inductions';
 import { itpFeature } from '../features/itp';
 import { observationsFeature } from '../features/observations';
 import { permitsFeature } from '../features/permits';
+import { photosFeature } from '../features/photos';
 import { projectsFeature } from '../features/projects';
 import { restoresFeature } from '../features/restores';
 import { rfisFeature } from '../features/rfis';
@@ -34,6 +35,7 @@ export const FEATURES: readonly Feature[] = [
   itpFeature,
   observationsFeature,
   permitsFeature,
+  photosFeature,
   projectsFeature,
   restoresFeature,
   rfisFeature,

@@ -13,7 +13,9 @@ const fields = {
   photoIds: field
     .list(field.file('Photos', 'photo'), { min: 1, max: LIMITS.itemPhotos })
     .withdrawable()
-    .fixed(),
+    .mergedBy<string[]>((current = [], added) => [
+      ...new Set([...current, ...added]),
+    ]),
   caption: field.note('Caption'),
   ...locatedFields,
   takenAt: field.instant('Time taken', { happened: true }),

@@ -32,6 +32,9 @@ export function FilesField(
           ids={value}
           kinds={['pdf', 'photo']}
           onRemove={id => onChange(value.filter(other => other !== id))}
+          onReplace={(id, copyId) =>
+            onChange(value.map(one => (one === id ? copyId : one)))
+          }
         />
         {room > 0 && (
           <Button

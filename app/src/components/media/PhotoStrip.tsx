@@ -49,10 +49,12 @@ function Thumbnail({
 interface Props {
   ids: readonly string[];
   onRemove?(id: string): void;
+  /** Puts a marked-up copy in a photo's place. */
+  onReplace?(id: string, copyId: string): unknown;
 }
 
 /** Thumbnails, each with its "not uploaded" badge. A tap shows the photo large. */
-export function PhotoStrip({ ids, onRemove }: Props) {
+export function PhotoStrip({ ids, onRemove, onReplace }: Props) {
   const [open, setOpen] = useState<number | null>(null);
   return ids.length === 0 ? null : (
     <View className="flex-row flex-wrap gap-2">
@@ -69,6 +71,7 @@ export function PhotoStrip({ ids, onRemove }: Props) {
           ids={ids}
           first={open}
           onRemove={onRemove}
+          onReplace={onReplace}
           onClose={() => setOpen(null)}
         />
       )}

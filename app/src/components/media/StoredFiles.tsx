@@ -19,16 +19,21 @@ interface Props {
   /** What they may be. One that has not been heard of yet is taken for the first. */
   kinds: readonly FileKind[];
   onRemove?(id: string): void;
+  onReplace?(id: string, copyId: string): void;
 }
 
 /** Files of any kind: photos as thumbnails, PDFs as rows, and signatures as they were drawn. */
-export function StoredFiles({ label, ids, kinds, onRemove }: Props) {
+export function StoredFiles({ label, ids, kinds, onRemove, onReplace }: Props) {
   const known = useRead(readKinds, ids).data;
   const those = (...wanted: (FileKind | undefined)[]) =>
     ids.filter((_, index) => wanted.includes(known?.[index] ?? kinds[0]));
   return (
     <>
-      <PhotoStrip ids={those('photo')} onRemove={onRemove} />
+      <PhotoStrip
+        ids={those('photo')}
+        onRemove={onRemove}
+        onReplace={onReplace}
+      />
       {those('pdf', 'drawing').map((id, index) => (
         <View key={id} className="flex-row items-center gap-1">
           <View className="flex-1">

@@ -9,24 +9,27 @@ import {
 } from '@site-records/domain';
 import { useState, type ReactNode } from 'react';
 import { useByline } from '../../hooks/useByline';
+import { useDevice } from '../../hooks/useDevice';
 import { useRead } from '../../hooks/useRead';
 import { useRecordState, type OfRecord } from '../../hooks/useRecordState';
 import type { LocalRecords } from '../../infrastructure/records/localRecords';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { FoldedWithdrawn } from '../Folded';
+import { AddBesideContext, type AddBeside } from '../markUp/savedPhotos';
 import { StoredFiles } from '../media/StoredFiles';
 import { Words } from '../Words';
 import { PartWithdrawalContext, type PartWithdrawal } from './partWithdrawal';
 import { WithdrawSheet } from './WithdrawSheet';
 
-/** Lets each photo, file or row of the record that is drawn within it offer to be withdrawn. */
+/** Lets each photo, file or row of the record that is drawn within it offer to be withdrawn, and each of its own photos to be marked up. */
 export function WithdrawableParts({
   children,
   ...props
 }: OfRecord & { children: ReactNode }) {
   const { type, record } = props;
-  const { mayMovePart, withdrawPart } = useRecordState(props);
+  const { writer } = useDevice();
+  const { mayChange, mayMovePart, withdrawPart } = useRecordState(props);
   const [asked, setAsked] = useState<{ id: string; what: string }>();
   const offer: PartWithdrawal = (id, what) => {
     const part = findPart(type.fields, asBag(record), id);
@@ -34,9 +37,15 @@ export function WithdrawableParts({
       ? () => setAsked({ id, what })
       : undefined;
   };
+  const addBeside: AddBeside = id => {
+    const { list = '' } = findPart(type.fields, asBag(record), id) ?? {};
+    return mayChange && type.fields[list]?.is.setBy === 'anyone'
+      ? copyId => writer.update(type, record, { [list]: [copyId] })
+      : undefined;
+  };
   return (
     <PartWithdrawalContext.Provider value={offer}>
-      {children}
+      <AddBesideContext value={addBeside}>{children}</AddBesideContext>
       {asked && (
         <WithdrawSheet
           what={asked.what}

@@ -37,7 +37,7 @@ export const keyOf = (type: RecordType, index: string) =>
   recordRows[keyColumn(type, index)];
 
 /** A GLOB pattern, since SQLite's LIKE ignores the case of A to Z alone. A 4 finds Lot 4 and Lot 41, but not Lot 14. */
-function holding(word: string): string {
+export function holding(word: string): string {
   const letters = [...word].map(letter => {
     const [lower, upper] = [letter.toLowerCase(), letter.toUpperCase()];
     return lower !== upper || '*?['.includes(letter)

@@ -16,19 +16,29 @@ async function clearOldCopies(home: string) {
 }
 
 /** The share sheet names a file by its path, so it gets a copy under the readable name. */
-export async function shareFile({ uri, fileName, mediaType }: SharedFile) {
-  const home = `${fs.CachesDirectoryPath}/shared`;
+async function namedCopy({ uri, fileName }: SharedFile, home: string) {
   const { mtime, size } = await fs.stat(pathOfUri(uri));
   // Sharing an archive again takes no more room, and two files of one name stay apart.
   const folder = `${home}/${Number(mtime)}-${size}`;
   const copy = `${folder}/${fileName}`;
-  await removeIfThere(folder);
+  await removeIfThere(copy);
   await fs.mkdir(folder);
-  await clearOldCopies(home);
   await fs.copyFile(pathOfUri(uri), copy);
+  return uriOfPath(copy);
+}
+
+/** Several files must be of one type. */
+export async function shareFile(first: SharedFile, ...more: SharedFile[]) {
+  const home = `${fs.CachesDirectoryPath}/shared`;
+  await fs.mkdir(home);
+  await clearOldCopies(home);
+  const urls = [];
+  for (const file of [first, ...more]) {
+    urls.push(await namedCopy(file, home));
+  }
   await Share.open({
-    url: uriOfPath(copy),
-    type: mediaType,
+    ...(more.length > 0 ? { urls } : { url: urls[0] }),
+    type: first.mediaType,
     failOnCancel: false,
   });
 }

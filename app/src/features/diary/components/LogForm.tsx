@@ -5,6 +5,7 @@ import {
   projectType,
   type Bag,
 } from '@site-records/domain';
+import { Fragment } from 'react';
 import { Chips } from '../../../components/Chips';
 import { bound, FormField } from '../../../components/fields/FormField';
 import { Labelled, type FieldProps } from '../../../components/fields/Labelled';
@@ -16,6 +17,7 @@ import { useRecord } from '../../../hooks/useRecords';
 import { useGo } from '../../../navigation/useGo';
 import { readSuppliers } from '../application/readSuppliers';
 import { useFollowingEnd } from '../hooks/useFollowingEnd';
+import { DayTaken } from './DayTaken';
 
 type Input = Omit<FieldProps<string>, 'label'>;
 
@@ -80,6 +82,20 @@ export function LogForm<Values extends Bag>({
             {...{ form, name, projectId }}
             hint={timeLost(form.values)}
           />
+        );
+      case 'takenAt':
+        return (
+          <Fragment key={name}>
+            {project && (
+              <DayTaken
+                photoIds={(form.values.photoIds as string[] | undefined) ?? []}
+                at={input.value}
+                timeZone={project.timeZone}
+                onChange={input.onChange}
+              />
+            )}
+            <FormField {...{ form, name, projectId }} />
+          </Fragment>
         );
       default:
         return <FormField key={name} {...{ form, name, projectId }} />;

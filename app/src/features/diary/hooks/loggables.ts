@@ -59,7 +59,13 @@ export const LOGGABLES = {
     name: 'Photos',
     action: 'Add photos',
     save: 'Save photos',
-    blank: at => ({ photoIds: [], caption: '', takenAt: at }),
+    blank: at => ({
+      photoIds: [],
+      caption: '',
+      location: '',
+      locationId: null,
+      takenAt: at,
+    }),
   },
   siteInstruction: {
     type: siteInstructionType,

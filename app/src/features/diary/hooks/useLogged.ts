@@ -17,8 +17,10 @@ export const shownOf = (props: LoggedProps) =>
 
 export function useCorrection(props: LoggedProps) {
   const { type } = props.loggable;
-  const names = namesOf(props).filter(
-    name => type.fields[name]?.is.setBy === 'anyone',
-  );
+  const names = namesOf(props).filter(name => {
+    const { setBy, many, required } = type.fields[name]?.is ?? {};
+    // A set of photos is corrected by withdrawing one, or logging another set.
+    return setBy === 'anyone' && !(many && required);
+  });
   return { names, form: useEditForm(type, props.record, names, useGo().back) };
 }

@@ -18,6 +18,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { DropTarget } from '../../../components/DropTarget';
 import { TextField } from '../../../components/fields/TextField';
 import { Icon } from '../../../components/Icon';
 import { PhotoStrip } from '../../../components/media/PhotoStrip';
@@ -64,120 +65,125 @@ const OpenItem = memo((props: Props) => {
   const excusing = outside && outcome === 'pass';
 
   return (
-    <Card
-      testID={`item ${number}`}
-      flagged={needs.length > 0}
-      className="gap-2 px-3 pb-2 pt-3"
-    >
-      <View className="gap-0.5">
-        <Words kind="strong">{`${number} ${item.text}`}</Words>
-        <ItemGuidance
-          item={item}
-          kind="small"
-          needs={item.photoRequired && 'Photo required'}
-        />
-        {needs.length > 0 && (
-          <View role="alert" className="flex-row items-center gap-1">
-            <Icon of={CircleAlert} ink="hold" size={14} />
-            <Words kind="label" ink="hold" className="shrink">
-              {`Needs ${needsText(needs)}`}
-            </Words>
-          </View>
+    <DropTarget onDrop={() => photos.run('library')}>
+      <Card
+        testID={`item ${number}`}
+        flagged={needs.length > 0}
+        className="gap-2 px-3 pb-2 pt-3"
+      >
+        <View className="gap-0.5">
+          <Words kind="strong">{`${number} ${item.text}`}</Words>
+          <ItemGuidance
+            item={item}
+            kind="small"
+            needs={item.photoRequired && 'Photo required'}
+          />
+          {needs.length > 0 && (
+            <View role="alert" className="flex-row items-center gap-1">
+              <Icon of={CircleAlert} ink="hold" size={14} />
+              <Words kind="label" ink="hold" className="shrink">
+                {`Needs ${needsText(needs)}`}
+              </Words>
+            </View>
+          )}
+        </View>
+        {isAwaited(item, result) && <AwaitedResult {...{ projectId, item }} />}
+        {item.table && result.rows && (
+          <TableRows
+            projectId={projectId}
+            table={item.table}
+            rows={result.rows}
+            onOpen={rowId => props.onOpenRow?.(itemId, rowId)}
+          />
         )}
-      </View>
-      {isAwaited(item, result) && <AwaitedResult {...{ projectId, item }} />}
-      {item.table && result.rows && (
-        <TableRows
-          projectId={projectId}
-          table={item.table}
-          rows={result.rows}
-          onOpen={rowId => props.onOpenRow?.(itemId, rowId)}
+        {item.table && (
+          <Button
+            kind="plain"
+            icon={Plus}
+            label={`Add ${rowNameOf(item.table)}`}
+            spoken={`Add ${rowNameOf(item.table)} to ${number}`}
+            onPress={() => props.onOpenRow?.(itemId)}
+          />
+        )}
+        {item.measurement && (
+          <ReadingField
+            itemNumber={number}
+            measurement={item.measurement}
+            reading={reading}
+            onChange={next => type({ itemId, reading: next })}
+            onBlur={flush}
+          />
+        )}
+        <View className="flex-row flex-wrap gap-1">
+          <OutcomeButtons
+            itemNumber={number}
+            outcome={outcome}
+            suggestFail={outside && !outcome}
+            onChange={next => record({ itemId, outcome: next })}
+          />
+          <IconButton
+            outlined
+            icon={Camera}
+            label={`Add photo to ${number}`}
+            busy={photos.busy}
+            disabled={photoIds.length >= LIMITS.itemPhotos}
+            onPress={() => setChoosingSource(true)}
+          />
+          <IconButton
+            outlined
+            icon={MessageSquareText}
+            label={`Add note to ${number}`}
+            onPress={() => setNoting(true)}
+          />
+        </View>
+        {outside && !outcome && (
+          <Words kind="small" ink="fail-ink">
+            {`${item.table ? 'A reading outside its limit' : 'This reading'} suggests Fail. Passing it needs a note.`}
+          </Words>
+        )}
+        {(noting || excusing || !!note) && (
+          <TextField
+            unlabelled
+            multiline
+            autoFocus={noting}
+            onFocus={() => setNoting(true)}
+            label={`Note on ${number}`}
+            placeholder={excusing ? 'Why does this reading pass?' : 'Note'}
+            maxLength={LIMITS.textCharacters}
+            value={note}
+            onChange={text => type({ itemId, note: text })}
+            onBlur={flush}
+          />
+        )}
+        <PhotoStrip
+          ids={photoIds}
+          onRemove={id => record({ itemId, removedPhotoIds: [id] })}
+          onReplace={(id, copyId) =>
+            record({ itemId, photoIds: [copyId], removedPhotoIds: [id] })
+          }
         />
-      )}
-      {item.table && (
-        <Button
-          kind="plain"
-          icon={Plus}
-          label={`Add ${rowNameOf(item.table)}`}
-          spoken={`Add ${rowNameOf(item.table)} to ${number}`}
-          onPress={() => props.onOpenRow?.(itemId)}
-        />
-      )}
-      {item.measurement && (
-        <ReadingField
-          itemNumber={number}
-          measurement={item.measurement}
-          reading={reading}
-          onChange={next => type({ itemId, reading: next })}
-          onBlur={flush}
-        />
-      )}
-      <View className="flex-row flex-wrap gap-1">
-        <OutcomeButtons
-          itemNumber={number}
-          outcome={outcome}
-          suggestFail={outside && !outcome}
-          onChange={next => record({ itemId, outcome: next })}
-        />
-        <IconButton
-          outlined
-          icon={Camera}
-          label={`Add photo to ${number}`}
-          busy={photos.busy}
-          disabled={photoIds.length >= LIMITS.itemPhotos}
-          onPress={() => setChoosingSource(true)}
-        />
-        <IconButton
-          outlined
-          icon={MessageSquareText}
-          label={`Add note to ${number}`}
-          onPress={() => setNoting(true)}
-        />
-      </View>
-      {outside && !outcome && (
-        <Words kind="small" ink="fail-ink">
-          {`${item.table ? 'A reading outside its limit' : 'This reading'} suggests Fail. Passing it needs a note.`}
-        </Words>
-      )}
-      {(noting || excusing || !!note) && (
-        <TextField
-          unlabelled
-          multiline
-          autoFocus={noting}
-          onFocus={() => setNoting(true)}
-          label={`Note on ${number}`}
-          placeholder={excusing ? 'Why does this reading pass?' : 'Note'}
-          maxLength={LIMITS.textCharacters}
-          value={note}
-          onChange={text => type({ itemId, note: text })}
-          onBlur={flush}
-        />
-      )}
-      <PhotoStrip
-        ids={photoIds}
-        onRemove={id => record({ itemId, removedPhotoIds: [id] })}
-      />
-      {props.children}
-      <RecordedBy projectId={projectId} result={result} />
-      {choosingSource && (
-        <MenuSheet
-          title={`Add photo to ${number}`}
-          options={[
-            {
-              title: 'Take photo',
-              icon: Camera,
-              onPress: () => photos.run('camera'),
-            },
-            {
-              title: 'Choose from library',
-              icon: Images,
-              onPress: () => photos.run('library'),
-            },
-          ]}
-          onClose={() => setChoosingSource(false)}
-        />
-      )}
-    </Card>
+        {props.children}
+        <RecordedBy projectId={projectId} result={result} />
+        {choosingSource && (
+          <MenuSheet
+            title={`Add photo to ${number}`}
+            options={[
+              {
+                title: 'Take photo',
+                icon: Camera,
+                onPress: () => photos.run('camera'),
+              },
+              {
+                title: 'Choose from library',
+                icon: Images,
+                onPress: () => photos.run('library'),
+              },
+            ]}
+            onClose={() => setChoosingSource(false)}
+          />
+        )}
+      </Card>
+    </DropTarget>
   );
 });
 
