@@ -1,17 +1,19 @@
 import {
   knewOf,
+  ncrsHolding,
   ncrTitle,
   ncrType,
   signedPastNcrs,
   type ChecklistItem,
   type Failure,
 } from '@site-records/domain';
+import Hand from 'lucide-react-native/icons/hand';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { SectionLabel } from '../../../components/SectionLabel';
-import { useRecordList } from '../../../hooks/useRecords';
+import { useMay, useRecordList } from '../../../hooks/useRecords';
 import { useGo } from '../../../navigation/useGo';
 import type { ItpInHand } from '../hooks/useItp';
 import type { StageView } from '../hooks/useStage';
@@ -73,13 +75,16 @@ export function ItemNcrs({ view, item, number, failure }: ItemProps) {
   );
 }
 
-/** On a stage: the NCRs that it was signed past, and those that are open on the lot and not shown under its items. */
+/** On a stage: the NCRs that hold it or that it was signed past, and those that are open on the lot and not shown under its items. */
 export function StageNcrs({ view }: { view: StageView }) {
   const { itp, stage, family } = view;
   const go = useGo();
   const passed = signedPastNcrs(family).filter(
     one => one.itpId === itp.id && one.stageId === stage.id,
   );
+  const holding = view.signedIds.has(stage.id)
+    ? []
+    : ncrsHolding(family, stage.id);
   return useLotNcrs(view).map(ncr => {
     if (passed.some(one => one.ncrId === ncr.id)) {
       return (
@@ -88,6 +93,17 @@ export function StageNcrs({ view }: { view: StageView }) {
           tone="hold"
           icon={TriangleAlert}
           text={`${ncrTitle(ncr)} held this stage. Its signer had not seen that approved.`}
+          onPress={() => go.to('Ncr', { ncrId: ncr.id })}
+        />
+      );
+    }
+    if (holding.some(one => one.id === ncr.id)) {
+      return (
+        <Notice
+          key={ncr.id}
+          tone="hold"
+          icon={Hand}
+          text={`${ncr.number ? ncrTitle(ncr) : 'An NCR'} must be approved before this stage can be signed.`}
           onPress={() => go.to('Ncr', { ncrId: ncr.id })}
         />
       );
@@ -101,6 +117,7 @@ export function StageNcrs({ view }: { view: StageView }) {
 export function ResultsAndNcrs({ run }: { run: ItpInHand }) {
   const go = useGo();
   const ncrs = useLotNcrs(run);
+  const mayRaise = useMay('create', ncrType);
   return (
     <>
       {run.line.stages.some(stage => stage.awaited ?? stage.tests) && (
@@ -115,15 +132,16 @@ export function ResultsAndNcrs({ run }: { run: ItpInHand }) {
       {ncrs.map(ncr => (
         <NcrRow key={ncr.id} ncr={ncr} />
       ))}
-      {run.line.stages.some(stage => stage.progress !== 'blank') && (
-        <Button
-          kind="link"
-          icon={OctagonAlert}
-          label="Raise NCR"
-          className="self-start"
-          onPress={() => go.to('NewNcr', { itpId: run.itp.id })}
-        />
-      )}
+      {mayRaise &&
+        run.line.stages.some(stage => stage.progress !== 'blank') && (
+          <Button
+            kind="link"
+            icon={OctagonAlert}
+            label="Raise NCR"
+            className="self-start"
+            onPress={() => go.to('NewNcr', { itpId: run.itp.id })}
+          />
+        )}
     </>
   );
 }
