@@ -1,10 +1,10 @@
 import { defectType } from '../defects';
 import {
-  cellAwaited,
-  cellDueDate,
+  awaitedResults,
   cellOf,
   cellOutside,
   cellValue,
+  dueOn,
   failedItems,
   itpStageResultType,
   itpSummaryId,
@@ -12,11 +12,19 @@ import {
   itpType,
   limitsText,
   lotStandings,
+  openNcrs,
   resultsByItem,
+  sameValueAddress,
+  standingTests,
   standingText,
+  TEST_OUTCOMES,
+  testResultType,
   unseenFails,
   type Itp,
   type ItpStageResult,
+  type LotStanding,
+  type TestResult,
+  type ValueAddress,
 } from '../itp';
 import type { Project } from '../projects';
 import { grouped, type RecordWrite } from '../records';
@@ -48,9 +56,8 @@ async function readStandings(catalogue: Catalogue, projectId: string) {
 async function standingRows(
   itps: readonly Itp[],
   { catalogue }: Source,
-  project: Project,
+  standings: Map<string, LotStanding>,
 ) {
-  const standings = await readStandings(catalogue, project.id);
   const rows: Cell[][] = [];
   for (const { id, location, name, reference } of itps) {
     const line = await catalogue.get(itpSummaryType, itpSummaryId(id));
@@ -61,7 +68,8 @@ async function standingRows(
       reference,
       line ? standingText(line, outstanding) : null,
       failedItems(outstanding).length,
-      outstanding.filter(one => one.kind === 'result').length,
+      awaitedResults(outstanding).length,
+      openNcrs(outstanding).length,
     ]);
   }
   return rows;
@@ -71,7 +79,15 @@ function* tableCells(
   { itpId, stageId, stageTitle, results }: ItpStageResult,
   { catalogue, pathOf }: Source,
   { timeZone }: Project,
+  {
+    outstanding = [],
+    tests = [],
+  }: { outstanding?: LotStanding['outstanding']; tests?: TestResult[] },
 ): Generator<Cell[]> {
+  const awaited = awaitedResults(outstanding).filter(
+    one => one.stageId === stageId,
+  );
+  const signed = tests.filter(one => one.stageId === stageId);
   const itp = catalogue.find(itpType.table, itpId)?.record as Itp | undefined;
   const items = itp?.stages.find(({ id }) => id === stageId)?.items ?? [];
   const byItem = resultsByItem(results);
@@ -79,6 +95,14 @@ function* tableCells(
     for (const [place, row] of (byItem.get(id)?.rows ?? []).entries()) {
       for (const column of table?.columns ?? []) {
         const photoId = cellOf(row, column.id)?.photoId;
+        const isHere = (one: ValueAddress) =>
+          sameValueAddress(one, {
+            itemId: id,
+            rowId: row.id,
+            columnId: column.id,
+          });
+        const due = awaited.find(isHere);
+        const [test] = standingTests(signed.filter(isHere));
         yield [
           itp?.location ?? null,
           itp?.reference ?? null,
@@ -90,9 +114,9 @@ function* tableCells(
           column.unit,
           limitsText(column),
           cellOutside(row, column) ? 'Yes' : null,
-          table && cellAwaited(row, column)
-            ? cellDueDate(table, row, column, timeZone)
-            : null,
+          due ? dueOn(due, timeZone) : null,
+          test?.reading ?? null,
+          test?.outcome ? TEST_OUTCOMES[test.outcome] : null,
         ];
       }
     }
@@ -111,6 +135,14 @@ export async function itpSheets(
   const stages = (chosen(itpStageResultType) as ItpStageResult[]).filter(
     ({ results }) => results.some(one => one.rows),
   );
+  const { catalogue } = source;
+  const standings = itps[0]
+    ? await readStandings(catalogue, project.id)
+    : new Map<string, LotStanding>();
+  const tests = grouped(
+    await catalogue.list(testResultType, { projectId: project.id }),
+    test => test.itpId,
+  );
   return [
     {
       name: 'ITP status',
@@ -121,8 +153,9 @@ export async function itpSheets(
         'Status',
         'Failed items outstanding',
         'Results awaited',
+        'NCRs open',
       ],
-      rows: itps[0] ? await standingRows(itps, source, project) : [],
+      rows: await standingRows(itps, source, standings),
     },
     {
       name: 'ITP tables',
@@ -138,8 +171,15 @@ export async function itpSheets(
         'Limits',
         'Outside limits',
         'Awaited, due',
+        'Later result',
+        'Later outcome',
       ],
-      rows: stages.flatMap(stage => [...tableCells(stage, source, project)]),
+      rows: stages.flatMap(stage => [
+        ...tableCells(stage, source, project, {
+          ...standings.get(stage.itpId),
+          tests: tests.get(stage.itpId),
+        }),
+      ]),
     },
   ].filter(sheet => sheet.rows.length > 0);
 }

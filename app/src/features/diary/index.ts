@@ -3,6 +3,7 @@ import {
   LOGGED_TYPES,
   type DiaryDay,
   type DiarySignoff,
+  type Delivery,
   type SiteRecord,
   type Spelling,
 } from '@site-records/domain';
@@ -166,10 +167,14 @@ export const diaryFeature: Feature = {
     ...Object.fromEntries(
       LOGGED_TYPES.map(({ table }) => [
         table,
-        ({ id }: SiteRecord): Destination => [
-          'LoggedOnSite',
-          { table, recordId: id },
-        ],
+        ({
+          id,
+          sourceItpId: itpId,
+          sourceStageId: stageId,
+        }: SiteRecord & Partial<Delivery>): Destination =>
+          itpId
+            ? ['ItpRun', { itpId, stageId }]
+            : ['LoggedOnSite', { table, recordId: id }],
       ]),
     ),
   },

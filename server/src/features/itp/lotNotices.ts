@@ -2,6 +2,7 @@ import { counted, DEFECT_STATUSES } from '@site-records/domain';
 import type { MaybeBlock, Pill } from '../../pdf/document';
 import { WITH_DIFFERENCES } from '../../sealing/documents/heldAgainst';
 import { serverNotice } from '../../sealing/documents/serverNotice';
+import { ncrNotices } from './results/stageNcrs';
 import type { StageContext } from './stageContext';
 
 function earlierReleases({ earlierStages }: StageContext): MaybeBlock {
@@ -111,6 +112,7 @@ const followsDoubtfulRelease = ({ earlierStages }: StageContext) =>
 export const lotNotices = (context: StageContext) => [
   ...differences(context),
   earlierReleases(context),
+  ...ncrNotices(context.ncrs),
   stillOpen(context),
 ];
 
@@ -123,6 +125,12 @@ export function withLotInView(badge: Pill, context: StageContext): Pill {
   if (length > 0) {
     const pill = `Signed; the lot has ${counted(length, 'failed item')}`;
     return { pill, tone: 'hold' };
+  }
+  if (context.ncrs.length > 0) {
+    return {
+      pill: `Signed; see ${counted(context.ncrs.length, 'NCR')}`,
+      tone: 'hold',
+    };
   }
   return differences(context).length > 0 || followsDoubtfulRelease(context)
     ? WITH_DIFFERENCES

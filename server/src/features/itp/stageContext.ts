@@ -19,6 +19,7 @@ import {
 import { detailsChanged } from './detailsChanged';
 import { readLot, type Inspection, type Lot } from './itpLot';
 import { failsSetAside, readVersionHeld } from './otherVersions';
+import { readStageNcrs } from './results/stageNcrs';
 
 /** The certificates on a signed stage that the server does not hold, and why. */
 async function certificatesLacking(
@@ -68,7 +69,7 @@ function openOnLot({ family, lotFailures }: Lot, signed: ItpStageResult) {
     itpId === signed.itpId && stageId === signed.stageId;
   const failures = lotFailures.flatMap(({ stageId, itemId, fails }) => {
     const fail = fails.find(
-      one => !one.clearedBy && !isOwn(one.itpId, stageId),
+      one => !one.clearedBy && (one.test || !isOwn(one.itpId, stageId)),
     );
     const { itp, wordings = [] } =
       family.find(one => one.itp.id === fail?.itpId) ?? {};
@@ -140,6 +141,7 @@ export async function stageContext(
     ...(await readHeldAgainst(reader, itpStageResultType, signed, defects)),
     detailsChanged: detailsChanged(signed),
     openOnLot: openOnLot(lot, signed),
+    ncrs: await readStageNcrs(reader, signed),
     versionHeld: await readVersionHeld(reader, itp, stage, signed),
     failsSetAside: failsSetAside(lot.first),
     reinspectionOf: previous
