@@ -1,0 +1,9 @@
+import type { RecordReader, ReleaseRequest } from '@site-records/domain';
+import { stageSubject } from './stageSubject';
+import type { Subject } from './subject';
+
+/** Undefined where it is gone or withdrawn. */
+export const readSubject = (
+  reader: RecordReader,
+  request: ReleaseRequest,
+): Promise<Subject | undefined> => stageSubject(reader, request);
