@@ -1,5 +1,6 @@
 import type { Mail } from '../mail';
 import { counted } from '../records';
+import { addDays, formatAtSite, siteDate, siteInstant, weekOf } from '../time';
 import type { ReleaseRequest } from './releaseRequest';
 
 const MINUTE = 60_000;
@@ -140,3 +141,24 @@ export const mayShareLink = (
   !email ||
   !linkMailed ||
   !mails.some(({ status }) => status === 'accepted' || status === 'waiting');
+
+const [FIRST_HOUR, LAST_HOUR] = [7, 16];
+
+/** The first whole hour of a weekday's working time that gives full notice, with some minutes in hand to send it. */
+export function firstInspection(
+  now: string,
+  noticeHours: number,
+  timeZone: string,
+): string {
+  const ms = Date.parse(now) + (noticeHours + 1) * HOUR + 10 * MINUTE;
+  const earliest = new Date(ms).toISOString();
+  let date = siteDate(earliest, timeZone);
+  let hour = Math.max(
+    FIRST_HOUR,
+    Number(formatAtSite(earliest, timeZone, 'H')),
+  );
+  while (hour > LAST_HOUR || weekOf(date).indexOf(date) > 4) {
+    [date, hour] = [addDays(date, 1), FIRST_HOUR];
+  }
+  return siteInstant(date, `${String(hour).padStart(2, '0')}:00`, timeZone);
+}
