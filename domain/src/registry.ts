@@ -19,6 +19,8 @@ import {
   itpType,
   stageCheckType,
   ncrType,
+  releaseConditionType,
+  releaseRequestType,
   testResultType,
 } from './itp';
 import { locationType } from './locations';
@@ -75,6 +77,8 @@ export const RECORD_TYPES: readonly RecordType[] = [
   observationType,
   permitType,
   projectType,
+  releaseConditionType,
+  releaseRequestType,
   rfiType,
   restorationType,
   safetyWalkType,

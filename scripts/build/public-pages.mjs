@@ -3,6 +3,7 @@ import { build } from 'esbuild';
 import { ROOT } from '../run.mjs';
 
 const SCRIPTS = {
+  answer: 'app/src/pages/answerForm.web.ts',
   induction: 'app/src/pages/inductionForm.web.ts',
   seal: 'app/src/pages/sealCheck.web.ts',
 };
@@ -12,6 +13,7 @@ export const publicPages = {
   title: "the public pages' scripts",
   inputs: [
     ...Object.values(SCRIPTS),
+    'app/src/pages/signaturePad.web.ts',
     'app/src/components/media',
     'domain/src/files',
   ],

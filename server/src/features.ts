@@ -7,6 +7,10 @@ import { posterRoutes } from './features/inductions/poster';
 import { inductionRoutes } from './features/inductions/routes';
 import { sealableNcr } from './features/itp/results/ncrDocument';
 import { sealableTest } from './features/itp/results/testDocument';
+import { mailNotices } from './features/itp/releases/mailNotices';
+import { noteMailedNotices } from './features/itp/releases/noticeGiven';
+import { answerRoutes } from './features/itp/releases/pageRoutes';
+import { shareRoutes } from './features/itp/releases/shareRoutes';
 import { itpRoutes } from './features/itp/routes';
 import { sealableStage } from './features/itp/stageDocument';
 import { addEarlierLots } from './features/locations/addEarlierLots';
@@ -28,6 +32,11 @@ const features: Record<string, ServerFeature> = {
   notifications: { routes: [seePulledMessages], start: startMailingUnseen },
   projects: { start: startErasing },
   results: { sealables: [sealableNcr, sealableTest] },
+  releases: {
+    routes: [shareRoutes],
+    openRoutes: [answerRoutes],
+    watchers: [() => noteMailedNotices, mailNotices],
+  },
   team: { watchers: [mailInvitations] },
   today: { routes: [todayRoutes], start: startMorningMail },
   walks: { sealables: [sealableWalk] },

@@ -40,13 +40,14 @@ type Writing = Pick<RuleContext<never>, 'reader' | 'put'>;
 
 /** Keeps the lot's register line, from which what is outstanding is worked out. */
 async function noteOnLine(
-  { id, itpId, status }: ReleaseCondition,
+  { id, itpId, stageId, status }: ReleaseCondition,
   { reader, put }: Writing,
 ) {
   const line = await reader.get(itpSummaryType, itpSummaryId(itpId));
   if (line) {
-    const others = (line.openConditions ?? []).filter(one => one !== id);
-    const openConditions = status === 'open' ? [...others, id] : others;
+    const others = (line.openConditions ?? []).filter(one => one.id !== id);
+    const openConditions =
+      status === 'open' ? [...others, { id, stageId }] : others;
     put(itpSummaryType, { ...line, openConditions });
   }
 }

@@ -10,6 +10,7 @@ import {
 } from '../records';
 import type { Stage } from './checklist';
 import { filledDetailsField, type FilledDetail } from './lotDetails';
+import { linkWayFields } from './releaseAnswer';
 import { isRecorded, type ItemResult } from './results';
 
 export const countersignatureFields = {
@@ -28,6 +29,14 @@ export const countersignatureFields = {
   covers: field.key('Results fingerprint').optional().bookkeeping(),
   /** The lot details that they were shown or, if none are given, that the ITP had when this arrived. */
   details: filledDetailsField.sparse().bookkeeping(),
+  /** Set where it was given by a link. `signedAt` is then the server's time. */
+  link: field
+    .group('By link', {
+      requestId: field.key('Request'),
+      ...linkWayFields,
+      conditions: field.note('Conditions'),
+    })
+    .sparse(),
 };
 
 export type Countersignature = Sparse<ValuesOf<typeof countersignatureFields>>;

@@ -242,6 +242,7 @@ export const itpType = defineRecord(fields, {
       locationId: started.locationId,
       attached: false,
       ncrs: undefined,
+      openConditions: undefined,
       place: previous ? previous.place : registerPlace(itp),
       ...withStatus(started.stages.map(unstartedStage)),
     });

@@ -8,6 +8,7 @@ import {
   type AwaitedResult,
   type LotTest,
 } from './lotTests';
+import { conditionsIn, type OpenCondition } from './openConditions';
 import { itemKey, type ItemAddress } from './reinspection';
 import type { ItpSummary, NcrSummary, StageSummary } from './summary';
 import type { UnseenFail } from './unseenFails';
@@ -48,7 +49,7 @@ export interface OpenNcr extends NcrSummary {
 }
 
 /** Something that keeps a lot from conforming. */
-export type Outstanding = Failure | OpenNcr | AwaitedResult;
+export type Outstanding = Failure | OpenNcr | OpenCondition | AwaitedResult;
 
 interface DefectStep {
   from: string;
@@ -288,6 +289,7 @@ export function lotStandings(held: LotFacts): Map<string, LotStanding> {
       const outstanding = [
         ...failures.filter(failure => failure.clearedBy === null),
         ...span.flatMap(openNcrsIn),
+        ...span.flatMap(conditionsIn),
         ...span.flatMap(one => awaitedIn(one, tests)),
       ].filter(isOwn);
       standings.set(line.itpId, {

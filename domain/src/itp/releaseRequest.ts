@@ -14,7 +14,7 @@ import {
 import { memberType } from '../team';
 import { itpType } from './itp';
 import { answersField, shownField } from './releaseAnswer';
-import { requestEvents } from './releaseDiary';
+import { ANSWER_WORDS, requestEvents } from './releaseDiary';
 import { itpSummaryId, itpSummaryType } from './summary';
 
 export const USUAL_NOTICE_HOURS = 24;
@@ -175,6 +175,15 @@ export const releaseRequestType = defineRecord(fields, {
           cancelledBy: actor.memberId,
         }
       : request;
+  },
+  news({ answers, createdBy, kind, subject }, before) {
+    const answer = before && answers[before.answers.length];
+    return answer
+      ? {
+          memberId: createdBy,
+          text: `${ANSWER_WORDS[kind][answer.decision]} by ${answer.name}: ${subject}`,
+        }
+      : null;
   },
   diary: (request): DiaryEvent[] => requestEvents(request),
 });

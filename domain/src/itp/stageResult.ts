@@ -5,6 +5,8 @@ import {
   dotted,
   Field,
   field,
+  onlyFields,
+  seeingOwnWrites,
   STAFF,
   type InputsOf,
   type RecordOf,
@@ -24,6 +26,7 @@ import {
 import { checkSameParties } from './corrections';
 import { readEarlierHolds } from './holdPoints';
 import { itpTitle, itpType, type Itp } from './itp';
+import { followRequests, withTrueLinks } from './linkReleases';
 import { filledDetailsField, type FilledDetail } from './lotDetails';
 import { ncrsReleasedField, passNcrs } from './ncrRelease';
 import { fitToWording } from './otherWording';
@@ -180,6 +183,7 @@ export const itpStageResultType = defineRecord(fields, {
         stageTitle,
         results,
       }),
+      changes: onlyFields('countersignatures'),
     },
   },
   derivedId: stage => stageResultId(stage.itpId, stage.stageId),
@@ -202,7 +206,7 @@ export const itpStageResultType = defineRecord(fields, {
     const details =
       record.locked && context.patch.details ? record.details : itp.details;
     const countersignatures = withDetailsShown(
-      record.countersignatures,
+      withTrueLinks(record.countersignatures, context),
       context.before,
       details,
     );
@@ -235,7 +239,10 @@ export const itpStageResultType = defineRecord(fields, {
       admitVerification(next, context);
       await admitSignature(itp, stage, next, context);
     }
-    await updateSummary(itp, stage, next, original, context);
+    // Both write the ITP's line.
+    const writing = seeingOwnWrites(context);
+    await updateSummary(itp, stage, next, original, writing);
+    await followRequests(next, writing);
     return next;
   },
   diary: stage => [

@@ -6,6 +6,7 @@ import { currentStage, type ItpSummary } from './summary';
 const WORDS: Record<Outstanding['kind'], (count: number) => string> = {
   failure: count => `${counted(count, 'failed item')} outstanding`,
   ncr: count => `${counted(count, 'NCR')} open`,
+  condition: count => `${counted(count, 'condition')} open`,
   result: count => `${counted(count, 'result')} awaited`,
 };
 

@@ -106,6 +106,16 @@ const fields = {
   /** Its `registerPlace`. A re-inspection takes that of the ITP that it repeats. */
   place: field.text('Place in the register'),
   attached: field.flag('Has attachments').addedLater(),
+  /** Its releases' conditions that are not closed. */
+  openConditions: field
+    .list(
+      field.group('Open conditions', {
+        id: field.key(),
+        stageId: field.key('Stage'),
+      }),
+      { max: Number.MAX_SAFE_INTEGER },
+    )
+    .sparse(),
   /** All that a list filters by, since the status is indexed. A failed item may have been put right since. */
   status: field.choice('Status', {
     open: 'Open',

@@ -4,6 +4,7 @@ import {
   type RecordFilter,
   type RecordReader,
   type RecordType,
+  type RuleContext,
   type SiteRecord,
 } from './recordType';
 
@@ -73,4 +74,17 @@ export function matchesFilter(
         key === undefined || key === type.indexes?.[index]?.(record),
     )
   );
+}
+
+/** A rule's context, with a reader that gives what has been `put` through it. */
+export function seeingOwnWrites<R>(context: RuleContext<R>): RuleContext<R> {
+  const reader = new RecordOverlay(context.reader);
+  return {
+    ...context,
+    reader,
+    put(type, record) {
+      reader.put(type, record);
+      context.put(type, record);
+    },
+  };
 }

@@ -54,14 +54,16 @@ const STOP_MS = 10_000;
 const GIVE_UP_DAYS = 3;
 const REASON_LENGTH = 300;
 
+/** A spam filter's reply can quote a link from the mail, and members read the reply. */
+const PRIVATE_LINK = /[\w=-]{20,}/g;
+
 const pauseAfter = ({ tries }: MailRow) =>
   Math.min(5000 * 3 ** (tries - 1), 30 * 60_000);
 
 function outcomeOf(error: unknown, { queuedAt }: MailRow): Outcome {
-  const reason = (replyIn(error) ?? 'The mail server did not answer.').slice(
-    0,
-    REASON_LENGTH,
-  );
+  const reason = (replyIn(error) ?? 'The mail server did not answer.')
+    .replace(PRIVATE_LINK, '…')
+    .slice(0, REASON_LENGTH);
   if (isFinal(error)) {
     return { status: 'refused', reason };
   }

@@ -125,7 +125,11 @@ const STYLE = html`<style>
     gap: 12px;
     padding-bottom: 16px;
   }
-  .field input {
+  [hidden] {
+    display: none !important;
+  }
+  .field input,
+  .field textarea {
     width: 100%;
     min-height: 48px;
     padding: 0 12px;
@@ -135,7 +139,10 @@ const STYLE = html`<style>
     color: inherit;
     font: inherit;
   }
-  .field input[aria-invalid='true'] {
+  .field textarea {
+    padding-block: 12px;
+  }
+  .field [aria-invalid='true'] {
     border-color: var(--fail);
   }
   .answers {
@@ -158,7 +165,8 @@ const STYLE = html`<style>
     height: 20px;
     accent-color: var(--primary);
   }
-  button {
+  button,
+  .button {
     min-height: 52px;
     border: 0;
     border-radius: 12px;

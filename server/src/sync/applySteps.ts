@@ -9,9 +9,10 @@ import { NIL } from 'uuid';
 import type { LedgerTransaction } from '../storage/ledger';
 import { applyInOrder } from './push';
 
-export type Step = Pick<Change, 'op' | 'recordId' | 'payload'> & {
+export interface Step extends Pick<Change, 'op' | 'recordId'> {
   type: RecordType;
-};
+  payload: object;
+}
 
 /** Saves changes that came from no device, with the same rules and audit trail as a device's. A refusal is thrown. */
 export async function applySteps(

@@ -1,18 +1,32 @@
 import { randomUUID } from 'node:crypto';
-import { restorationType, stageCheckId } from '@site-records/domain';
+import {
+  imposeAnswer,
+  restorationType,
+  stageCheckId,
+} from '@site-records/domain';
 import { apiClient } from './apiClient';
 import { CREATED_TABLES, creationOf, furnishedJob } from './furnishedJob';
 import { photoBytes, signatureBytes } from './sampleJob';
 import { sealOf } from './sealing';
 
 /** Makes one record of each table in a job, and returns their ids by table. */
-async function fill(admin, job) {
+async function fill(server, admin, job) {
   const ids = {};
   for (const table of CREATED_TABLES) {
     const { payload, recordId } = creationOf(table, job);
     ids[table] = await admin.create(table, payload, recordId);
   }
   const { seal } = await sealOf(admin, ids.diarySignoff);
+  const request = await admin.one('releaseRequest', ids.releaseRequest);
+  await server.context.ledger.write(request.companyId, async tx => {
+    const answer = {
+      at: request.createdAt,
+      name: request.name,
+      note: 'Tie it',
+    };
+    await imposeAnswer(request, answer, { reader: tx, put: tx.put.bind(tx) });
+    ids.releaseCondition = tx.writes()[0].record.id;
+  });
   return { ...job, ids: { ...ids, seal: seal.id } };
 }
 
@@ -67,10 +81,11 @@ export async function everyRole(server) {
     status: 'removed',
   });
   const job = await fill(
+    server,
     admin,
     await furnishedJob(admin, callers.subcontractor.member.id),
   );
-  const otherJob = await fill(admin, await furnishedJob(admin));
+  const otherJob = await fill(server, admin, await furnishedJob(admin));
   const only = ({ projectId }) => ({
     allProjects: false,
     projectIds: [projectId],

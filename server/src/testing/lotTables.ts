@@ -13,6 +13,20 @@ export const LOT_TABLES = {
   },
   // Only its subcontractor makes one, and staff may only return it: see assigned.test.ts.
   stageCheck: { writers: 'server' },
+  releaseCondition: { writers: 'staff', change: { evidence: 'Chairs added' } },
+  releaseRequest: {
+    writers: 'staff',
+    create: ({ itpId }) => ({
+      itpId,
+      stageId: 'pre-pour',
+      party: 'Engineer',
+      name: 'Sample Engineer',
+      email: 'engineer@example.com',
+      inspectAt: '2026-03-02T11:05:00+11:00',
+      reminders: [{ id: 'a' }],
+    }),
+    change: { reminders: [{ id: 'b' }] },
+  },
   testResult: {
     writers: 'staff',
     create: job => ({

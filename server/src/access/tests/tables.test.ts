@@ -192,6 +192,16 @@ test.each(ROWS)(
     expect(read({ ...linkHolder, recordIds: [] })).toEqual([]);
     expect(await isAllowed(linkHolder, creationOf(table, job))).toBe(false);
     expect(await isAllowed(linkHolder, updateIn(job))).toBe(false);
+    const releaseIn = one => ({
+      ...updateIn(one),
+      payload: { countersignatures: [] },
+    });
+    if (linked) {
+      expect(await isAllowed(linkHolder, releaseIn(job))).toBe(true);
+      expect(await isAllowed(linkHolder, releaseIn(otherJob))).toBe(false);
+      const unnamed = { ...linkHolder, recordIds: [] };
+      expect(await isAllowed(unnamed, releaseIn(job))).toBe(false);
+    }
     for (const actor of [visitor, linkHolder]) {
       expect(may(actor, 'upload', type)).toBe(false);
     }

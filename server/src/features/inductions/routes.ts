@@ -9,17 +9,11 @@ import {
   projectType,
   refuse,
 } from '@site-records/domain';
-import type {
-  FastifyError,
-  FastifyInstance,
-  FastifyReply,
-  FastifyRequest,
-} from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ServerContext } from '../../context';
-import { asRefusal } from '../../http/errors';
 import { originOf } from '../../http/origin';
-import { html, type Html } from '../../publicPages/html';
-import { PAD_SCRIPT, pageFrame } from '../../publicPages/pageFrame';
+import { sendPage, serveForms } from '../../publicPages/formPages';
+import { PAD_SCRIPT } from '../../publicPages/pageFrame';
 import { actOn, openVisit, visitPage } from './visit';
 
 interface SiteLink {
@@ -35,29 +29,16 @@ const config = { rateLimit: { max: 1000, timeWindow: '10 minutes' } };
 /** The longest that browsers keep a cookie. */
 const PASS_SECONDS = 400 * 24 * 60 * 60;
 
-const send = (reply: FastifyReply, status: number, { markup }: Html) =>
-  reply
-    .status(status)
-    .header('cache-control', 'no-store')
-    .type('text/html; charset=utf-8')
-    .send(markup);
-
 /** The pages behind a site's QR code. They need no account. */
 export function inductionRoutes(open: FastifyInstance, context: ServerContext) {
-  open.removeAllContentTypeParsers();
-  open.addContentTypeParser(
-    'application/x-www-form-urlencoded',
-    { parseAs: 'string' },
-    async (_request: FastifyRequest, body: string) => new URLSearchParams(body),
+  serveForms(
+    open,
+    ({ code, message }) =>
+      code === 'code_not_recognised' && [
+        message,
+        'Scan the QR code on site again, or see the site manager.',
+      ],
   );
-  open.setErrorHandler<FastifyError>((error, request, reply) => {
-    const { status, code, message } = asRefusal(error, request);
-    const [title, advice] =
-      code === 'code_not_recognised'
-        ? [message, 'Scan the QR code on site again, or see the site manager.']
-        : ['That did not work', message];
-    return send(reply, status, pageFrame(title, '', html`<p>${advice}</p>`));
-  });
 
   async function visitOf({ params, headers }: FastifyRequest<SiteLink>) {
     const { companyId, projectId, code } = params;
@@ -78,7 +59,7 @@ export function inductionRoutes(open: FastifyInstance, context: ServerContext) {
   );
 
   open.get<SiteLink>(LINK, { config }, async (request, reply) =>
-    send(reply, 200, visitPage(await visitOf(request))),
+    sendPage(reply, 200, visitPage(await visitOf(request))),
   );
 
   open.post<SiteLink>(
@@ -88,7 +69,7 @@ export function inductionRoutes(open: FastifyInstance, context: ServerContext) {
       const visit = await visitOf(request);
       const outcome = await actOn(visit, request.body ?? new URLSearchParams());
       if ('page' in outcome) {
-        return send(reply, outcome.status, outcome.page);
+        return sendPage(reply, outcome.status, outcome.page);
       }
       // With no Path it belongs to the link's folder: to this site, whatever its code becomes.
       const cookie = [

@@ -4,6 +4,7 @@ import {
   failedItems,
   grouped,
   ncrType,
+  releaseConditionType,
   type ChecklistItem,
   type Outstanding,
   type Stage,
@@ -67,8 +68,9 @@ export function useStage(run: ItpInHand, stage: Stage) {
     openItp,
     /** Opens it in the ITP where it is outstanding. */
     openItem(one: Outstanding) {
-      if (one.kind === 'ncr') {
-        go.toRecord(ncrType.table, { ...itp, id: one.id });
+      if (one.kind === 'ncr' || one.kind === 'condition') {
+        const { table } = one.kind === 'ncr' ? ncrType : releaseConditionType;
+        go.toRecord(table, { ...itp, id: one.id });
         return;
       }
       const where =

@@ -10,6 +10,7 @@ import {
 import { html, type Html } from '../../../publicPages/html';
 import { notice, pageFrame } from '../../../publicPages/pageFrame';
 import { answerForm } from './answerForm';
+import { ANSWER_STYLE } from './answerStyle';
 import { PAGE_WORDS, siteMoment } from './pageWords';
 import { seenIn, type SentAnswer } from './saveAnswer';
 import { shownLines, type Subject, type SubjectLine } from './subject';
@@ -24,7 +25,7 @@ const frame = ({ company, project, requests }: Visit, content: Html) =>
   pageFrame(
     PAGE_WORDS[requests[0]?.kind ?? 'hold'].title,
     dotted(company.name, project.name),
-    content,
+    html`${ANSWER_STYLE}${content}`,
   );
 
 const pill = ({ text, tone }: NonNullable<SubjectLine['pill']>) =>
