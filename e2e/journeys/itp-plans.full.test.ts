@@ -3,7 +3,12 @@ import { join } from 'node:path';
 import { STRENGTH, TRUCKS } from '../../domain/src/testing/samplePlans';
 import { scratchFolders } from '../support/cli';
 import { eventually } from '../support/eventually';
-import { passItems, signOpenStage } from '../support/itpSteps';
+import {
+  choosePin,
+  passItems,
+  signOpenStage,
+  takePhoneBack,
+} from '../support/itpSteps';
 import { pageTexts, whollySigned } from '../support/pdfTools';
 import { samplePhoto } from '../support/phone';
 import { setScene } from '../support/scene';
@@ -82,12 +87,15 @@ test('a builder’s own plan is imported and run to sealed PDFs, and only the en
       await phone.sees('Needs their signature or certificate');
       expect(await phone.role('button', 'Sign and lock').count()).toBe(0);
       await phone.tap('Sample Consulting: sign here');
+      if (number === 1) {
+        await choosePin(phone);
+      }
       await phone.tap('Countersign');
       await phone.fill('Name', 'Sample Engineer');
       await phone.fill('Company', 'Sample Consulting');
       await phone.drawSignature();
       await phone.tap('Save my signature');
-      await phone.tap(/^Continue as /);
+      await takePhoneBack(phone);
     }
     await signOpenStage(phone);
     if (number < 6) {

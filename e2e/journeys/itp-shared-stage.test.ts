@@ -1,5 +1,6 @@
 import { sampleJob } from '../../server/src/testing/sampleJob';
 import { eventually } from '../support/eventually';
+import { choosePin, takePhoneBack } from '../support/itpSteps';
 import { ADMIN, setScene } from '../support/scene';
 
 const scene = setScene();
@@ -50,10 +51,15 @@ test('in a 500-item stage that someone else is working on, nothing is signed uns
   await phone.tap('Pass the rest');
   await phone.tap('Sign stage');
   await phone.tap('Add a countersignature');
+  await choosePin(phone);
   await phone.sees('Check these results, then countersign.');
   await phone.page.goBack();
+  await phone.sees('Check these results, then countersign.');
+  expect(await phone.role('tab').count()).toBe(0);
+  await phone.page.goForward();
+  await phone.tap('Don’t sign');
   await phone.sees('Nothing was signed');
-  await phone.tap(/^Continue as /);
+  await takePhoneBack(phone);
 
   await phone.tap('Sign stage');
   await phone.sees('1 pass');

@@ -1,6 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { eventually } from '../support/eventually';
-import { passItems, signOpenStage } from '../support/itpSteps';
+import {
+  choosePin,
+  passItems,
+  signOpenStage,
+  takePhoneBack,
+} from '../support/itpSteps';
 import { ADMIN, setScene } from '../support/scene';
 
 const scene = setScene();
@@ -58,6 +63,9 @@ const WET_AREA = [
 
 async function countersignAsEngineer(phone, { again = false } = {}) {
   await phone.tap('Engineer: sign here');
+  if (!again) {
+    await choosePin(phone);
+  }
   await phone.sees('Check these results, then countersign as Engineer.');
   expect(await phone.role('tab', /^Stage/).count()).toBe(0);
   expect(await phone.role('button', 'Back').count()).toBe(0);
@@ -72,7 +80,7 @@ async function countersignAsEngineer(phone, { again = false } = {}) {
   await phone.drawSignature();
   await phone.tap('Save my signature');
   await phone.sees('Your signature is saved');
-  await phone.tap('Continue as Sample Supervisor');
+  await takePhoneBack(phone);
   await phone.sees('Engineer: Sample Engineer');
 }
 

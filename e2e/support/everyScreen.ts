@@ -46,7 +46,10 @@ export async function everyScreen(demo) {
     version: '1',
   };
   const queries = {
-    'itps/:itpId/countersign': { stageId },
+    'projects/:projectId/review-and-sign': {
+      templateId: itp.templateId,
+      stageId,
+    },
     'itps/:itpId/certificate': { stageId, covers: '' },
     'pdf/:fileId': { title: 'Pre-pour' },
   };
@@ -63,9 +66,7 @@ export async function everyScreen(demo) {
     return value;
   }
 
-  // That screen lets nobody past it, so it comes last.
-  const isLast = path => Number(path.endsWith('/countersign'));
-  const paths = declaredPaths().sort((a, b) => isLast(a) - isLast(b));
+  const paths = declaredPaths();
   return paths.map(path => ({
     path,
     url: `/${path.replace(/:(\w+)/g, (_, name) => valueOf(name, path))}?${new URLSearchParams(queries[path])}`,

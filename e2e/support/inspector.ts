@@ -8,6 +8,7 @@ import {
   standingText,
 } from '@site-records/domain';
 import { updateDefect } from '../../app/src/features/defects/application/defects';
+import { startCorrection } from '../../app/src/features/itp/application/correctStage';
 import { findItps } from '../../app/src/features/itp/application/findItps';
 import { readStanding } from '../../app/src/features/itp/application/readItps';
 import {
@@ -73,6 +74,12 @@ export function workOn(device, itpId, stageId) {
       );
       return workOn(device, id, stageId);
     },
+    async correct(reason = 'Entered wrongly') {
+      const { itp, seen } = await inHand();
+      const id = await startCorrection(device, itp, seen, reason);
+      return workOn(device, id, stageId);
+    },
+    outstanding: async () => (await readStanding(records, itpId)).outstanding,
     raiseDefect: async itemId =>
       writer.create(defectType, {
         projectId: (await inHand()).itp.projectId,

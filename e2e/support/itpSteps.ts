@@ -25,3 +25,16 @@ export async function signOpenStage(phone, name) {
 /** The text of the first page of the PDF on screen. */
 export const shownPdfText = phone =>
   phone.role('img', /^Page 1 of \d+\. \S/).getAttribute('aria-label');
+
+/** Chooses the PIN that the day's first countersigner is locked in with. */
+export async function choosePin(phone) {
+  await phone.fill('PIN', '2468');
+  await phone.fill('PIN again', '2468');
+  await phone.tap('Start guest screen');
+}
+
+export async function takePhoneBack(phone) {
+  await phone.tap(/^Continue as /);
+  await phone.fill('PIN', '2468');
+  await phone.tap('Unlock');
+}

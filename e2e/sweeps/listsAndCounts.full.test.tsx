@@ -6,8 +6,8 @@ import { rewordEverything, tried, writesTo, WRITTEN_TYPES } from './writes';
 
 const site = setDemoSite();
 
-/** A form being filled in keeps its questions, a countersigner cannot be left, and companies are asked of the server. */
-const HELD_STILL = /fill-form|countersign|switch-company/;
+/** A form being filled in keeps its questions, and companies are asked of the server. */
+const HELD_STILL = /fill-form|switch-company/;
 
 // So that two runs of the app show the same times.
 const start = new Date();

@@ -9,6 +9,7 @@ import {
   useEndedSessions,
 } from '../features/account';
 import { UnlessGuest } from '../features/inductions';
+import { CountersignScreen } from '../features/itp';
 import { tellNews } from '../hooks/useAction';
 import { DeviceContext, SessionContext } from '../hooks/useDevice';
 import { queryClientFor } from '../hooks/useRead';
@@ -102,7 +103,7 @@ export function Entrance({ platform }: { platform: Platform }) {
       {stage.at === 'inside' && (
         <DeviceContext value={stage.device}>
           <QueryClientProvider client={stage.queries}>
-            <UnlessGuest>
+            <UnlessGuest StageScreen={CountersignScreen}>
               <UnlessRemoved>
                 <Navigation />
               </UnlessRemoved>

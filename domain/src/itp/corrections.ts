@@ -6,6 +6,8 @@ import { resultsByItem, type ItemResult } from './results';
 import { sameValueAddress } from './samples';
 import type { ItpSummary, StageSummary } from './summary';
 
+export * from './resultChanges';
+
 // A correction is an ITP of one stage, which restates that stage of the ITP that it follows from.
 
 const stageIn = (line: ItpSummary | undefined, stageId: string) =>

@@ -145,7 +145,9 @@ export const stageCheckType = defineRecord(checkFields, {
   writers: STAFF,
   allows: (actor, before, patch) =>
     isStaff(actor)
-      ? !!before && onlyFields<StageCheckPatch>('returns')(patch)
+      ? !!before &&
+        'returns' in patch &&
+        onlyFields<StageCheckPatch>('returns')(patch)
       : !('returns' in patch),
   grants: {
     subcontractor: {

@@ -20,6 +20,9 @@ import { PassScreen } from './screens/PassScreen';
 import { RegisterScreen } from './screens/RegisterScreen';
 import { ScanScreen } from './screens/ScanScreen';
 
+export { lockAgain, type GuestStage } from './application/guestLock';
+export { HandBackSheet } from './components/HandBackButton';
+export { HandOverSheet } from './components/HandOverSheet';
 export { UnlessGuest } from './screens/GuestScreen';
 
 export { SignOutSheet } from './components/SignOutSheet';

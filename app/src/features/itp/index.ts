@@ -1,25 +1,31 @@
-import type {
-  Itp,
-  ItpAttachment,
-  ItpMove,
-  ItpStageResult,
+import {
+  itpType,
+  type Itp,
+  type ItpAttachment,
+  type ItpMove,
+  type ItpStageResult,
+  type StageCheck,
 } from '@site-records/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Paperclip from 'lucide-react-native/icons/paperclip';
+import Send from 'lucide-react-native/icons/send';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Undo from 'lucide-react-native/icons/undo-2';
 import type { Feature } from '../../navigation/feature';
 import { summariseItps } from './application/readItps';
 import { ContinueItpCard } from './components/ContinueItpCard';
+import { AssignItpsScreen } from './screens/AssignItpsScreen';
 import { AttachCertificateScreen } from './screens/AttachCertificateScreen';
 import { AttachToItpScreen } from './screens/AttachToItpScreen';
-import { CountersignScreen } from './screens/CountersignScreen';
 import { ItpDetailsScreen } from './screens/ItpDetailsScreen';
 import { ItpListScreen } from './screens/ItpListScreen';
 import { ItpRegisterScreen } from './screens/ItpRegisterScreen';
 import { ItpRunScreen } from './screens/ItpRunScreen';
 import { ReinspectScreen } from './screens/ReinspectScreen';
+import { SignTogetherScreen } from './screens/SignTogetherScreen';
 import { StartItpScreen } from './screens/StartItpScreen';
+import { CHECK_LOOKS } from './today';
 
 export { defectFor } from './application/defectFor';
 export { ChecklistBar } from './components/ChecklistBar';
@@ -29,6 +35,7 @@ export { LockedItem } from './components/LockedItem';
 export { Tally } from './components/Tally';
 export { useChecklist, type ResultsAsSeen } from './hooks/useChecklist';
 export { useShownToSigner } from './hooks/useShownToSigner';
+export { CountersignScreen } from './screens/CountersignScreen';
 export { resultsFeature } from './results';
 
 declare module '../../navigation/routes' {
@@ -37,10 +44,11 @@ declare module '../../navigation/routes' {
     ItpRegister: { projectId: string; templateId?: string };
     StartItp: { projectId: string; templateId?: string; many?: 'yes' };
     ItpRun: { itpId: string; stageId?: string; itemId?: string };
+    AssignItps: { projectId: string; templateId?: string };
+    SignTogether: { projectId: string; templateId: string; stageId: string };
     ItpDetails: { itpId: string };
     Reinspect: { itpId: string };
     AttachToItp: { itpId: string };
-    Countersign: { itpId: string; stageId: string; party?: string };
     AttachCertificate: {
       itpId: string;
       stageId: string;
@@ -84,6 +92,18 @@ export const itpFeature: Feature = {
       title: 'ITP details',
     },
     {
+      name: 'AssignItps',
+      component: AssignItpsScreen,
+      path: 'projects/:projectId/assign-itps',
+      title: 'Assign ITPs',
+    },
+    {
+      name: 'SignTogether',
+      component: SignTogetherScreen,
+      path: 'projects/:projectId/review-and-sign',
+      title: 'Review and sign',
+    },
+    {
       name: 'Reinspect',
       component: ReinspectScreen,
       path: 'itps/:itpId/re-inspect',
@@ -94,12 +114,6 @@ export const itpFeature: Feature = {
       component: AttachToItpScreen,
       path: 'itps/:itpId/attach',
       title: 'Attach to ITP',
-    },
-    {
-      name: 'Countersign',
-      component: CountersignScreen,
-      path: 'itps/:itpId/countersign',
-      title: 'Countersign',
     },
     {
       name: 'AttachCertificate',
@@ -117,6 +131,7 @@ export const itpFeature: Feature = {
       icon: ClipboardCheck,
       to: projectId => ['ItpList', { projectId }],
       summary: summariseItps,
+      needs: ['read', itpType],
     },
   ],
   quickActions: [
@@ -127,8 +142,11 @@ export const itpFeature: Feature = {
       to: projectId => ['StartItp', { projectId }],
     },
   ],
+  today: CHECK_LOOKS,
   diaryLooks: {
     stageSigned: { icon: ShieldCheck, tone: 'pass', many: 'stages signed' },
+    stageSubmitted: { icon: Send, tone: 'primary', many: 'stages submitted' },
+    stageReturned: { icon: Undo, tone: 'hold', many: 'stages returned' },
     itpCompleted: { icon: CircleCheck, tone: 'pass', many: 'ITPs complete' },
     itpAttachment: {
       icon: Paperclip,
@@ -137,6 +155,10 @@ export const itpFeature: Feature = {
     },
   },
   opens: {
+    stageCheck: ({ itpId, stageId }: StageCheck) => [
+      'ItpRun',
+      { itpId, stageId },
+    ],
     itpAttachment: ({ itpId }: ItpAttachment) => ['ItpDetails', { itpId }],
     itpMove: ({ itpId }: ItpMove) => ['ItpRun', { itpId }],
     itp: ({ id }: Itp) => ['ItpRun', { itpId: id }],

@@ -8,11 +8,22 @@ import type { Device, SignedIn } from '../../../infrastructure/di/device';
 
 export const GUEST_SETTING = 'guestLock';
 
+const LAST_PIN_SETTING = 'lastGuestPin';
+
+/** The stage of an ITP that a guest is to countersign. */
+export interface GuestStage {
+  itpId: string;
+  stageId: string;
+  party?: string;
+}
+
 /** While a device holds this, it shows the guest screen and nothing else, even after a restart. */
 export interface GuestLock {
   projectId: string;
   /** The pass of a worker who is taking the induction again. */
   passId: string | null;
+  /** Shown in place of the induction. */
+  stage?: GuestStage;
   pin: string;
   /** Signing in afresh ends the lock. */
   session: string;
@@ -42,22 +53,48 @@ const WAIT_MS = 2 * 60_000;
 export const sessionOf = ({ memberId, token }: SignedIn) =>
   derivedId(memberId, token);
 
+export type HandOver = Pick<GuestLock, 'projectId' | 'passId' | 'stage'>;
+
 export const lockForGuests = (
-  { db, account }: Device,
-  asked: Pick<GuestLock, 'projectId' | 'passId' | 'pin'>,
+  { db, account, platform }: Device,
+  asked: HandOver & { pin: string },
 ) =>
-  db.write(tx =>
-    writeSetting(tx, GUEST_SETTING, {
+  db.write(async tx => {
+    const session = sessionOf(account);
+    await writeSetting(tx, GUEST_SETTING, {
       ...asked,
-      session: sessionOf(account),
+      session,
       wrongTries: 0,
       waitUntil: 0,
-    } satisfies GuestLock),
-  );
+    } satisfies GuestLock);
+    const at = platform.now().getTime();
+    await writeSetting(tx, LAST_PIN_SETTING, { pin: asked.pin, session, at });
+  });
+
+/** For how long a member is taken to remember the PIN that they last used. */
+const REMEMBERED_MS = 12 * 3_600_000;
+
+/** Locks the device with the PIN used earlier in the day, since one engineer signs lot after lot. False if there is none. */
+export async function lockAgain(device: Device, asked: HandOver) {
+  const { records, account, platform } = device;
+  const last = await records.setting<
+    Pick<GuestLock, 'pin' | 'session'> & { at: number }
+  >(LAST_PIN_SETTING);
+  const remembered =
+    last?.session === sessionOf(account) &&
+    Math.abs(platform.now().getTime() - last.at) < REMEMBERED_MS;
+  if (remembered) {
+    await lockForGuests(device, { ...asked, pin: last.pin });
+  }
+  return remembered;
+}
 
 /** For a member who has proved who they are in another way. */
 export const endGuestLock = ({ db }: Device) =>
-  db.write(tx => writeSetting(tx, GUEST_SETTING, null));
+  db.write(async tx => {
+    await writeSetting(tx, GUEST_SETTING, null);
+    await writeSetting(tx, LAST_PIN_SETTING, null);
+  });
 
 /** Gives the app back for the right PIN. Every fifth wrong one starts a wait. */
 export async function unlockFromGuests({ db, platform }: Device, pin: string) {

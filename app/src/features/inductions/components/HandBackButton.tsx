@@ -8,7 +8,7 @@ import { Words } from '../../../components/Words';
 import { useHandBack } from '../hooks/useGuestLock';
 import { PinField } from './PinField';
 
-function HandBackSheet({ onClose }: { onClose(): void }) {
+export function HandBackSheet({ onClose }: { onClose(): void }) {
   const { form, codeSent, sendCode, codeForm } = useHandBack();
   const [forgot, setForgot] = useState(false);
   return (

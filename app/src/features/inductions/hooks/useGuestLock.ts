@@ -14,6 +14,7 @@ import {
   sessionOf,
   unlockFromGuests,
   type GuestLock,
+  type HandOver,
 } from '../application/guestLock';
 
 /** Undefined while it is being read, and null unless the device is in a guest's hands. */
@@ -23,12 +24,13 @@ export function useGuestLock() {
   return lock && lock.session !== sessionOf(account) ? null : lock;
 }
 
-export function useHandOver(projectId: string, passId: string | null) {
+export function useHandOver(asked: HandOver, onLocked: () => void) {
   const device = useDevice();
   return useFieldsForm({
     fields: newPinFields,
     initial: { pin: '', again: '' },
-    onSubmit: ({ pin }) => lockForGuests(device, { projectId, passId, pin }),
+    onSubmit: ({ pin }) =>
+      lockForGuests(device, { ...asked, pin }).then(onLocked),
   });
 }
 

@@ -1,12 +1,13 @@
 import { NO_INDUCTION, type Project } from '@site-records/domain';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { Waiting } from '../../../components/Waiting';
 import { useNewsWaits } from '../../../hooks/messageHosts';
-import type { GuestLock } from '../application/guestLock';
+import type { GuestLock, GuestStage } from '../application/guestLock';
 import { GuestForm } from '../components/GuestForm';
 import { HandBackButton } from '../components/HandBackButton';
 import { IssuedPass } from '../components/IssuedPass';
@@ -85,11 +86,29 @@ function GuestScreen({ lock }: { lock: GuestLock }) {
   );
 }
 
+const HIDDEN = { display: 'none' } as const;
+const SHOWN = { flex: 1 };
+
 /** Shows the guest screen in place of the whole app, so that no link, gesture or restart leads past it. */
-export function UnlessGuest({ children }: { children: ReactNode }) {
+export function UnlessGuest({
+  StageScreen,
+  children,
+}: {
+  StageScreen: ComponentType<GuestStage>;
+  children: ReactNode;
+}) {
   const lock = useGuestLock();
   if (lock === undefined) {
     return null;
   }
-  return lock ? <GuestScreen lock={lock} /> : children;
+  if (lock && !lock.stage) {
+    return <GuestScreen lock={lock} />;
+  }
+  return (
+    <>
+      {/* Only hidden while a stage is countersigned, so that the member comes back to it. */}
+      <View style={lock ? HIDDEN : SHOWN}>{children}</View>
+      {lock?.stage && <StageScreen {...lock.stage} />}
+    </>
+  );
 }

@@ -159,3 +159,10 @@ export async function readStartedLots(
     : [];
   return rows.map(({ location }) => lotKey(location));
 }
+
+/** Those that a subcontractor can be given, in the register's order. */
+export async function readOpenLots(records: LocalRecords, scope: ItpScope) {
+  const open = passing(scope, 'open');
+  const lines = await records.inOrder(itpSummaryType, open, EVERY_ITP, 'place');
+  return lines.filter(line => !line.correction);
+}

@@ -9,9 +9,12 @@ import {
   lotStandings,
   NOTHING_OUTSTANDING,
   projectType,
+  readCorrected,
   readEarlierHolds,
   readFamily,
+  supersededBy,
   unseenFails,
+  unsignedKey,
   type ItpSummary,
   type LotStanding,
 } from '@site-records/domain';
@@ -28,7 +31,16 @@ export interface ItpStanding extends LotStanding {
   line: ItpSummary;
   /** Stages with a conflict that nobody has settled. */
   conflictedStageIds: string[];
+  supersededStageIds: string[];
 }
+
+/** The ITPs with a stage to verify. One read serves every row of a list. */
+export const readSubmittedItps = (records: LocalRecords, projectId: string) =>
+  records.keys(
+    itpStageResultType,
+    { by: { unsigned: unsignedKey(projectId, 'submitted') } },
+    'itpId',
+  );
 
 /** The stages of a project's ITPs that have had a conflict. */
 export async function readConflictedStages(
@@ -81,8 +93,12 @@ export async function standingsOf(
     conflicted.filter(stage => stage.open),
     stage => stage.itpId,
   );
+  const corrections = kin.filter(line => line.correction);
   return lines.map(line => ({
     line,
+    supersededStageIds: line.stages
+      .map(({ id }) => id)
+      .filter(id => supersededBy(corrections, line.itpId, id)[0]),
     ...(standings.get(line.itpId) ?? NOTHING_OUTSTANDING),
     conflictedStageIds: (unsettled.get(line.itpId) ?? []).map(
       stage => stage.stageId,
@@ -106,7 +122,7 @@ export async function readStanding(records: LocalRecords, itpId: string) {
     : null;
 }
 
-/** The ITP with its wording, and for a re-inspection the earlier hold points that bind its stages. */
+/** The ITP with its wording, and the earlier hold points that bind a re-inspection, or the stage that a correction restates. */
 export async function readItp(records: LocalRecords, itpId: string) {
   const itp = await records.get(itpType, itpId);
   const project = itp && (await records.get(projectType, itp.projectId));
@@ -116,6 +132,7 @@ export async function readItp(records: LocalRecords, itpId: string) {
       itp,
       timeZone: project.timeZone,
       earlierHolds: await readEarlierHolds(records, itp),
+      corrected: await readCorrected(records, itp),
     }
   );
 }

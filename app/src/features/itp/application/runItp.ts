@@ -39,7 +39,8 @@ export async function startItp(
 export type StageAsSeen = Pick<
   ItpStageResult,
   'results' | 'witness' | 'countersignatures'
-> & { seq: number };
+> &
+  Partial<Pick<ItpStageResult, 'submissions'>> & { seq: number };
 
 /** A stage as the user has it in front of them. `seen` is absent until something is recorded. */
 export interface StageInHand {
@@ -128,16 +129,18 @@ async function ncrsSeen({ records }: Device, { itp, stageId }: StageInHand) {
   return { ncrsReleased: ncrsReleasing(family, stageId) };
 }
 
-/** Locks the stage exactly as the signer saw it. */
+/** Locks the stage exactly as the signer saw it. `together` counts the stages that the one signature is given for. */
 export async function signStage(
   device: Device,
   stage: StageInHand,
   signature: Signature,
+  together = 1,
 ) {
   const {
     results = [],
     witness = null,
     countersignatures = [],
+    submissions,
   } = stage.seen ?? {};
   const { details } = stage.itp;
   const signed = await keepSignature(device, stage.itp.projectId, signature);
@@ -148,6 +151,8 @@ export async function signStage(
       countersignatures,
       ...(details?.[0] && { details }),
       ...(await ncrsSeen(device, stage)),
+      submissionSeen: submissions?.at(-1)?.id,
+      ...(together > 1 && { signedTogether: together }),
       ...signed,
     }),
   ]);

@@ -1,4 +1,5 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Words } from '../../../components/Words';
@@ -12,10 +13,18 @@ interface Props {
   blocked?: boolean;
   /** Called even while Sign looks disabled, so that the screen can show what is missing. */
   onSign(): void;
+  /** Links that take the place of "Go to missing item". */
+  whenFinished?: ReactNode;
 }
 
 /** The bottom bar of an open checklist. */
-export function ChecklistBar({ checklist, signLabel, blocked, onSign }: Props) {
+export function ChecklistBar({
+  checklist,
+  signLabel,
+  blocked,
+  onSign,
+  whenFinished,
+}: Props) {
   const { items, missingCount, saving, passTheRest, undoPassTheRest } =
     checklist;
   return (
@@ -24,12 +33,14 @@ export function ChecklistBar({ checklist, signLabel, blocked, onSign }: Props) {
         <Words kind="small" ink="quiet">
           {`${items.length - missingCount} of ${items.length} done · ${saving ? 'saving' : 'saved'}`}
         </Words>
-        {missingCount > 0 && (
+        {missingCount > 0 ? (
           <Button
             kind="link"
             label="Go to missing item"
             onPress={checklist.goToMissing}
           />
+        ) : (
+          <View className="flex-row gap-4">{whenFinished}</View>
         )}
       </View>
       <BarButtons

@@ -1,10 +1,13 @@
 import {
   currentStage,
+  dotted,
   isHolding,
   outstandingText,
   outstandingTone,
   standingText,
 } from '@site-records/domain';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import FilePen from 'lucide-react-native/icons/file-pen';
 import Hand from 'lucide-react-native/icons/hand';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -14,7 +17,10 @@ import { Card } from '../../../components/Card';
 import { Pill } from '../../../components/Pill';
 import { Words } from '../../../components/Words';
 import { useIsConflicted } from '../../../hooks/useConflicts';
-import type { ItpStanding } from '../application/readItps';
+import { useDevice } from '../../../hooks/useDevice';
+import { useRead } from '../../../hooks/useRead';
+import { useMemberNames } from '../../../hooks/useRecords';
+import { readSubmittedItps, type ItpStanding } from '../application/readItps';
 import { cellState } from '../application/register';
 import { CELL_LOOKS } from './cellLooks';
 import { StageBar } from './StageStrip';
@@ -28,7 +34,15 @@ interface Props {
 
 /** An ITP in a list. The lot leads, since it is what tells one from the next. */
 export const ItpRow = memo(({ itp, lead, onOpen }: Props) => {
-  const { line, outstanding, conflictedStageIds } = itp;
+  const { line, outstanding, conflictedStageIds, supersededStageIds } = itp;
+  const superseded = supersededStageIds.length > 0;
+  const submitted = useRead(readSubmittedItps, line.projectId).data?.includes(
+    line.itpId,
+  );
+  const nameOf = useMemberNames();
+  const { memberId } = useDevice().account;
+  const assignee =
+    line.assigneeMemberId !== memberId && nameOf(line.assigneeMemberId);
   const conflicted =
     useIsConflicted(line.itpId) || conflictedStageIds.length > 0;
   const stage = line.status !== 'withdrawn' && currentStage(line);
@@ -49,7 +63,7 @@ export const ItpRow = memo(({ itp, lead, onOpen }: Props) => {
           </Words>
         </View>
         <Words kind="small" ink="quiet" numberOfLines={2}>
-          {line.name}
+          {dotted(line.name, assignee)}
         </Words>
       </View>
       <View className="flex-row gap-0.5">
@@ -80,8 +94,20 @@ export const ItpRow = memo(({ itp, lead, onOpen }: Props) => {
             label={outstandingText(outstanding)}
           />
         )}
+        {submitted && (
+          <Pill tone="primary" icon={ClipboardCheck} label="To verify" />
+        )}
         {!!line.previousItpId && (
-          <Pill icon={RotateCcw} label="Re-inspection" />
+          <Pill
+            icon={line.correction ? FilePen : RotateCcw}
+            label={line.correction ? 'Correction' : 'Re-inspection'}
+          />
+        )}
+        {superseded && (
+          <Pill
+            icon={FilePen}
+            label={line.correction ? 'Superseded' : 'Has a superseded stage'}
+          />
         )}
         {conflicted && (
           <Pill tone="hold" icon={TriangleAlert} label="Conflict" />

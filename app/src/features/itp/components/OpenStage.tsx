@@ -1,6 +1,8 @@
 import { itpStageResultType, type ItpStageResult } from '@site-records/domain';
 import Hand from 'lucide-react-native/icons/hand';
+import { Children, type ReactNode } from 'react';
 import { Button } from '../../../components/Button';
+import { ConflictNotice } from '../../../components/ConflictNotice';
 import { Notice } from '../../../components/Notice';
 import { RecordFooter } from '../../../components/records/RecordFooter';
 import { WithdrawableParts } from '../../../components/records/WithdrawnParts';
@@ -8,16 +10,23 @@ import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useOpenStage } from '../hooks/useOpenStage';
 import type { StageView } from '../hooks/useStage';
 import { ChecklistBar } from './ChecklistBar';
+import { formerResult } from './Corrections';
 import { ItemCard } from './ItemCard';
 import { itemFailure } from './itemFailure';
 import { LockedItem } from './LockedItem';
 import { LotDetails } from './LotDetails';
+import { NextLot, ReviewLots } from './LotLinks';
 import { SignStageSheet } from './SignStageSheet';
 import { StageFrame } from './StageFrame';
 import { StageNotices } from './StageNotices';
 import { OpenSignOff } from './StageSignOff';
+import { FoldedItems, otherOutcome } from './Submissions';
 import { TableRowSheet } from './TableRowSheet';
 import { WitnessCard } from './WitnessCard';
+
+/** Most items have nothing under them, and a null keeps their rows from drawing again. */
+const orNull = (...parts: ReactNode[]) =>
+  parts.some(Boolean) ? Children.toArray(parts) : null;
 
 export function OpenStage({
   view,
@@ -27,7 +36,7 @@ export function OpenStage({
   saved: Seen<ItpStageResult> | null;
 }) {
   const open = useOpenStage(view, saved);
-  const { checklist, blocker, guarded } = open;
+  const { checklist, blocker, guarded, verification } = open;
   const countersigning = <OpenSignOff view={view} open={open} />;
   return (
     <>
@@ -35,7 +44,7 @@ export function OpenStage({
         view={view}
         locked={false}
         listRef={checklist.list}
-        rows={view.stage.items}
+        rows={verification.folded ? [] : view.stage.items}
         renderRow={(item, row) => {
           const [number, result] = [
             view.numberOf(row),
@@ -45,7 +54,11 @@ export function OpenStage({
             projectId: view.itp.projectId,
             item,
             number,
-            children: itemFailure(view, item, number, result),
+            children: orNull(
+              otherOutcome(verification.said.get(item.id), result),
+              formerResult(view, item, result),
+              itemFailure(view, item, number, result),
+            ),
           };
           return guarded ? (
             <LockedItem {...shown} result={result} />
@@ -77,6 +90,14 @@ export function OpenStage({
             signLabel="Sign stage"
             blocked={!!blocker || open.awaited.length > 0}
             onSign={open.askToSign}
+            whenFinished={
+              !view.itp.correction && (
+                <>
+                  <ReviewLots view={view} />
+                  <NextLot view={view} />
+                </>
+              )
+            }
           />
         }
       >
@@ -89,6 +110,9 @@ export function OpenStage({
           />
         )}
         <StageNotices view={view} />
+        {verification.checks.map(({ id }) => (
+          <ConflictNotice key={id} recordId={id} />
+        ))}
         <LotDetails
           details={view.itp.details}
           editing={guarded ? undefined : view.itp}
@@ -101,7 +125,14 @@ export function OpenStage({
             onSave={open.saveWitness}
           />
         )}
-        {open.countersignatures.length > 0 && (
+        {verification.folded && (
+          <FoldedItems
+            items={view.stage.items}
+            results={checklist.results}
+            onShow={verification.unfold}
+          />
+        )}
+        {open.countersignatures.length > 0 && !verification.folded && (
           <Notice
             tone={guarded ? 'quiet' : 'hold'}
             text="Changing a result clears the countersignatures."

@@ -3,6 +3,7 @@ import {
   dotted,
   outstandingText,
   resultsByItem,
+  standingSubmission,
   type ChecklistItem,
 } from '@site-records/domain';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
@@ -47,6 +48,7 @@ interface Props {
 export function SignStageSheet({ view, open, shown }: Props) {
   const { stage, index, failedElsewhere, conflictedStageIds } = view;
   const blank = view.itp.details.filter(one => !one.value);
+  const checked = standingSubmission(shown);
   return (
     <SignSheet
       title={`Sign stage ${index + 1}: ${stage.title}`}
@@ -69,6 +71,12 @@ export function SignStageSheet({ view, open, shown }: Props) {
           text={`${outstandingText(failedElsewhere)} in other stages.`}
         />
       )}
+      {!!open.verification.awaitedFrom && (
+        <Notice
+          tone="hold"
+          text="The subcontractor has not submitted this stage, so their name will not be on it."
+        />
+      )}
       {blank.length > 0 && (
         <Notice
           tone="hold"
@@ -89,6 +97,13 @@ export function SignStageSheet({ view, open, shown }: Props) {
           />
         )}
       <View className="-mb-2 flex-row flex-wrap items-center gap-x-2">
+        {checked && (
+          <Pill
+            tone="pass"
+            icon={BadgeCheck}
+            label={`Checked by ${checked.signerName}`}
+          />
+        )}
         {shown.countersignatures.map(({ id, party, name }) => (
           <Pill
             key={id}

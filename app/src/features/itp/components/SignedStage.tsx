@@ -3,6 +3,7 @@ import {
   itpStageResultType,
   itpTitle,
   resultsByItem,
+  submissionsAsSigned,
   type ItpStageResult,
 } from '@site-records/domain';
 import { SealCard } from '../../../components/media/SealCard';
@@ -11,12 +12,15 @@ import type { Seen } from '../../../infrastructure/records/localRecords';
 import { ShareItpButton } from '../../seals';
 import type { StageView } from '../hooks/useStage';
 import { BarButtons } from './BarButtons';
+import { CorrectButton, formerResult } from './Corrections';
 import { itemFailure } from './itemFailure';
 import { LockedItem } from './LockedItem';
 import { LotDetails } from './LotDetails';
+import { NextLot } from './LotLinks';
 import { StageFrame } from './StageFrame';
 import { StageNotices } from './StageNotices';
 import { SignedSignOff } from './StageSignOff';
+import { otherOutcome } from './Submissions';
 import { WitnessCard } from './WitnessCard';
 
 export function SignedStage({
@@ -28,6 +32,7 @@ export function SignedStage({
 }) {
   const { itp, stage, next, timeZone } = view;
   const results = resultsByItem(signed.results);
+  const said = resultsByItem(submissionsAsSigned(signed).verified?.results);
   return (
     <StageFrame
       view={view}
@@ -47,19 +52,27 @@ export function SignedStage({
             projectId={itp.projectId}
             signedAt={signed.signedAt}
           >
+            {otherOutcome(said.get(item.id), result)}
+            {formerResult(view, item, result)}
             {itemFailure(view, item, number, result)}
           </LockedItem>
         );
       }}
       bar={
-        <BarButtons
-          lesser={{ label: 'Re-inspect', onPress: view.reinspect }}
-          main={
-            next
-              ? { label: 'Next stage', onPress: () => view.openStage(next.id) }
-              : { label: 'Done', onPress: view.back }
-          }
-        />
+        <>
+          {!itp.correction && <NextLot view={view} alone />}
+          <BarButtons
+            lesser={{ label: 'Re-inspect', onPress: view.reinspect }}
+            main={
+              next
+                ? {
+                    label: 'Next stage',
+                    onPress: () => view.openStage(next.id),
+                  }
+                : { label: 'Done', onPress: view.back }
+            }
+          />
+        </>
       }
     >
       <StageNotices view={view} />
@@ -68,6 +81,7 @@ export function SignedStage({
         title={dotted(itpTitle(itp), stage.title, itp.reference)}
         timeZone={timeZone}
       />
+      <CorrectButton view={view} signed={signed} />
       {itp.status === 'complete' && <ShareItpButton itpId={itp.id} />}
       <LotDetails details={signed.details} />
       {stage.witnessPoint && (

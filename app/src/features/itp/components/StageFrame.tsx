@@ -1,4 +1,9 @@
-import { dotted, planNumber, type ChecklistItem } from '@site-records/domain';
+import {
+  dotted,
+  itpType,
+  planNumber,
+  type ChecklistItem,
+} from '@site-records/domain';
 import Eye from 'lucide-react-native/icons/eye';
 import Hand from 'lucide-react-native/icons/hand';
 import Lock from 'lucide-react-native/icons/lock';
@@ -9,6 +14,7 @@ import { IconButton } from '../../../components/Button';
 import { ListScreen } from '../../../components/ListScreen';
 import { Pill } from '../../../components/Pill';
 import { Words } from '../../../components/Words';
+import { useMay } from '../../../hooks/useRecords';
 import type { StageView } from '../hooks/useStage';
 import { StageStrip } from './StageStrip';
 
@@ -28,11 +34,13 @@ const StageChoice = memo(({ view }: { view: StageView }) => (
       signedIds={view.signedIds}
       onOpen={view.openStage}
     />
-    <IconButton
-      icon={Paperclip}
-      label="Attachments and details"
-      onPress={view.openDetails}
-    />
+    {useMay('edit', itpType) && (
+      <IconButton
+        icon={Paperclip}
+        label="Attachments and details"
+        onPress={view.openDetails}
+      />
+    )}
   </View>
 ));
 

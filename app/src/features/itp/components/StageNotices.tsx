@@ -13,6 +13,7 @@ import { memo } from 'react';
 import { ConflictNotice } from '../../../components/ConflictNotice';
 import { Notice } from '../../../components/Notice';
 import type { StageView } from '../hooks/useStage';
+import { CorrectionNotices } from './Corrections';
 import { NewerVersion } from './NewerVersion';
 import { SetAsideNotice } from './SetAsideResults';
 
@@ -35,13 +36,14 @@ export const StageNotices = memo(({ view }: { view: StageView }) => {
   );
   return (
     <>
+      <CorrectionNotices view={view} />
       {itp.withdrawn && (
         <Notice
           tone="hold"
           text="This ITP was withdrawn. Recording anything on it reopens it."
         />
       )}
-      {complete && !first && (
+      {complete && !first && !itp.correction && (
         <Notice
           tone="pass"
           icon={CircleCheck}
@@ -64,7 +66,7 @@ export const StageNotices = memo(({ view }: { view: StageView }) => {
       {!complete && itp.otherVersions.length > 0 && (
         <SetAsideNotice itp={itp} onOpen={view.openDetails} />
       )}
-      {previous && (
+      {previous && !itp.correction && (
         <Notice
           icon={RotateCcw}
           text={dotted(
@@ -74,17 +76,19 @@ export const StageNotices = memo(({ view }: { view: StageView }) => {
           onPress={() => view.openItp(previous.itpId)}
         />
       )}
-      {view.reinspections.map(again => (
-        <Notice
-          key={again.line.id}
-          icon={RotateCcw}
-          text={dotted(
-            `Re-inspected in ${again.line.reference}`,
-            standingText(again.line, again.outstanding),
-          )}
-          onPress={() => view.openItp(again.line.itpId)}
-        />
-      ))}
+      {view.reinspections
+        .filter(again => !again.line.correction)
+        .map(again => (
+          <Notice
+            key={again.line.id}
+            icon={RotateCcw}
+            text={dotted(
+              `Re-inspected in ${again.line.reference}`,
+              standingText(again.line, again.outstanding),
+            )}
+            onPress={() => view.openItp(again.line.itpId)}
+          />
+        ))}
       {conflictElsewhere && (
         <Notice
           tone="hold"

@@ -1,6 +1,8 @@
 import {
   blankResult,
+  originalOf,
   passAnswers,
+  supersededBy,
   showsRepair,
   type ChecklistItem,
   type Fail,
@@ -38,15 +40,26 @@ export function itemFailure(
   const failure = view.failureOn(item);
   const fails = failure?.fails ?? [];
   const own = fails.find(fail => fail.itpId === view.itp.id && !fail.test);
-  const other = fails.find(
-    fail => fail.itpId !== view.itp.id && !fail.clearedBy,
-  );
+  const { family, line, stage } = view;
+  // A correction and what it corrects are one inspection.
+  const isOurs = (itpId: string) =>
+    family.some(
+      one =>
+        one.itpId === itpId &&
+        originalOf(family, one).itpId === originalOf(family, line).itpId,
+    );
+  const other = fails.find(fail => !isOurs(fail.itpId) && !fail.clearedBy);
   const failed = result?.outcome === 'fail' || !!own?.unseen;
   if (!failed && !other && defects.length === 0) {
     return null;
   }
+  const repeated = line.correction && !own && !!failure?.clearedBy;
   const unanswered =
-    failed && !own?.clearedBy && defects.every(one => one.status === 'closed');
+    failed &&
+    !repeated &&
+    !supersededBy(family, line.itpId, stage.id)[0] &&
+    !own?.clearedBy &&
+    defects.every(one => one.status === 'closed');
   const last = defects.at(-1);
   return (
     <FailedItem

@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import {
   resultsByItem,
   resultsFingerprint,
@@ -6,9 +5,10 @@ import {
 } from '@site-records/domain';
 import { useState } from 'react';
 import { useNewsWaits } from '../../../hooks/messageHosts';
+import { useBackButton } from '../../../hooks/useBackButton';
 import { useDevice } from '../../../hooks/useDevice';
 import { useMemberNames } from '../../../hooks/useRecords';
-import { useGo, useParams } from '../../../navigation/useGo';
+import type { GuestStage } from '../../inductions';
 import { countersign, type StageAsSeen } from '../application/runItp';
 import { useShownToSigner } from './useShownToSigner';
 import { useCountersignerForm } from './useCountersigner';
@@ -16,13 +16,11 @@ import { useItp, useStageResult } from './useItp';
 
 const NO_RESULTS: ItemResult[] = [];
 
-/** The phone in an outside party's hands. The only way on from their stage is the screen that asks for it back. */
-export function useCountersign() {
+/** The phone in an outside party's hands. The only way on from their stage is the member's PIN. */
+export function useCountersign(place: GuestStage) {
   useNewsWaits();
-  const place = useParams<'Countersign'>();
   const { itpId, stageId } = place;
   const device = useDevice();
-  const go = useGo();
   const { read, run } = useItp(itpId);
   const seen = useStageResult(itpId, stageId).data;
   const results = seen?.results ?? NO_RESULTS;
@@ -30,7 +28,8 @@ export function useCountersign() {
   const [png, setPng] = useState<string | null>(null);
   const [drawing, setDrawing] = useState(false);
   const [ended, setEnded] = useState<'signed' | 'unsigned' | null>(null);
-  usePreventRemove(!!run && !ended, () => setEnded('unsigned'));
+  const [unlocking, setUnlocking] = useState(false);
+  useBackButton(() => setEnded(ended ?? 'unsigned'));
 
   const form = useCountersignerForm(place, { initial: {} }, async who => {
     if (!run || !shown || !png) {
@@ -69,6 +68,7 @@ export function useCountersign() {
     ended,
     decline: () => setEnded('unsigned'),
     ownerName: useMemberNames()(device.account.memberId),
-    back: go.back,
+    unlocking,
+    setUnlocking,
   };
 }

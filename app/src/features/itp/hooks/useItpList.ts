@@ -1,12 +1,14 @@
-import { projectType } from '@site-records/domain';
+import { itpType, projectType } from '@site-records/domain';
 import { useCallback, useDeferredValue, useState } from 'react';
 import { usePages } from '../../../hooks/usePages';
-import { useRecord } from '../../../hooks/useRecords';
+import { useMay, useRecord } from '../../../hooks/useRecords';
 import { useGo, useParams } from '../../../navigation/useGo';
 import { findItps, type ItpFilter } from '../application/findItps';
 import { useItpCounts } from './useItpCounts';
 
 const FILTERS: ItpFilter[] = ['all', 'open', 'complete', 'hold', 'failed'];
+
+const ASSIGNEE_FILTERS: ItpFilter[] = ['all', 'open', 'complete'];
 
 /** Each word is a term of the query, and SQLite limits those. */
 const SEARCH_CHARACTERS = 100;
@@ -25,7 +27,11 @@ export function useItpList() {
   if (!any && (read.data?.[0] || withdrawn)) {
     setAny(true);
   }
+  const staff = useMay('edit', itpType);
+  const filters = staff ? FILTERS : ASSIGNEE_FILTERS;
   return {
+    projectId,
+    staff,
     read,
     any,
     search: {
@@ -36,7 +42,7 @@ export function useItpList() {
     filter: {
       value: filter,
       onChange: (next: ItpFilter) => setFilter(next),
-      choices: chipsFor(withdrawn ? [...FILTERS, 'withdrawn'] : FILTERS),
+      choices: chipsFor(withdrawn ? [...filters, 'withdrawn'] : filters),
     },
     projectName: useRecord(projectType, projectId).data?.name,
     start: () => go.to('StartItp', { projectId }),

@@ -2,16 +2,17 @@ import {
   missingCountersigners,
   resultsFingerprint,
   stageInTheWay,
+  type ItemResultPatch,
   type ItpStageResult,
-  type RowsPatch,
   type Witness,
 } from '@site-records/domain';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { tellError, useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
 import type { Signature } from '../../../infrastructure/files/keepSignature';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useGo } from '../../../navigation/useGo';
+import { lockAgain, type GuestStage } from '../../inductions';
 import {
   recordResults,
   recordWitness,
@@ -20,8 +21,10 @@ import {
 } from '../application/runItp';
 import { useChecklist } from './useChecklist';
 import { useStageResult } from './useItp';
+import { useOpenRow } from './useOpenRow';
 import { useShownToSigner } from './useShownToSigner';
 import type { StageView } from './useStage';
+import { useVerification } from './useVerification';
 
 /** A stage that is not yet signed: its checklist, its witness and countersigners, and signing it. */
 export function useOpenStage(
@@ -39,12 +42,9 @@ export function useOpenStage(
     failsKnown,
   });
 
-  const checklist = useChecklist({
-    items: stage.items,
-    saved,
-    save: (patches, seq) =>
-      recordResults(device, inHand(saved && { ...saved, seq }), patches),
-  });
+  const save = (patches: ItemResultPatch[], seq: number) =>
+    recordResults(device, inHand(saved && { ...saved, seq }), patches);
+  const checklist = useChecklist({ items: stage.items, saved, save });
   const [signing, setSigning] = useShownToSigner<StageAsSeen>(
     checklist.results,
   );
@@ -63,39 +63,27 @@ export function useOpenStage(
 
   const { refetch } = useStageResult(itp.id, stage.id);
   /** Outside parties are shown finished, saved results, since any later change would clear their signatures. */
-  const onceFinished = useAction(async (open: () => void) => {
+  const onceFinished = useAction(async (open: () => unknown) => {
     setSigning(null);
     if (checklist.confirmFinished()) {
       // A read waits its turn behind the saves.
       await refetch();
-      open();
+      await open();
     }
   });
-  const [opened, setOpened] = useState<{ itemId: string; rowId?: string }>();
-  const table = stage.items.find(({ id }) => id === opened?.itemId)?.table;
-  const rows = checklist.byItem.get(opened?.itemId ?? '')?.rows ?? [];
-  const row = rows.find(({ id }) => id === opened?.rowId);
   const place = { itpId: itp.id, stageId: stage.id };
+  const [handingOver, setHandingOver] = useState<GuestStage>();
+  async function handOver(guest: GuestStage) {
+    const asked = { projectId: itp.projectId, passId: null, stage: guest };
+    if (!(await lockAgain(device, asked))) {
+      setHandingOver(guest);
+    }
+  }
 
   return {
     checklist,
-    openRow: useCallback(
-      (itemId: string, rowId?: string) => setOpened({ itemId, rowId }),
-      [],
-    ),
-    row: opened &&
-      table && {
-        draftKey: `row ${itp.id} ${itp.templateVersion} ${stage.id} ${opened.itemId}`,
-        table,
-        row,
-        place: (row ? rows.indexOf(row) : rows.length) + 1,
-        seq: saved?.seq ?? 0,
-        save: (patch: Omit<RowsPatch, 'itemId'>, seq: number) =>
-          recordResults(device, inHand(saved && { ...saved, seq }), [
-            { ...patch, itemId: opened.itemId },
-          ]),
-        onClose: () => setOpened(undefined),
-      },
+    ...useOpenRow(view, checklist, saved?.seq ?? 0, save),
+    verification: useVerification(view, saved),
     blocker,
     awaited,
     showAwaited,
@@ -110,7 +98,10 @@ export function useOpenStage(
     saveWitness: (next: Witness, seq: number) =>
       recordWitness(device, inHand(saved && { ...saved, seq }), next),
     countersign: (party?: string) =>
-      onceFinished.run(() => go.to('Countersign', { ...place, party })),
+      onceFinished.run(() => handOver({ ...place, party })),
+    /** Set while the member chooses a PIN. */
+    handingOver,
+    stopHandingOver: () => setHandingOver(undefined),
     attachCertificate: (party: string) =>
       onceFinished.run(() =>
         go.to('AttachCertificate', {
@@ -130,7 +121,12 @@ export function useOpenStage(
         setShowAwaited(true);
         checklist.list.current?.scrollToEnd({ animated: true });
       } else {
-        setSigning({ ...checklist.asSeen(), witness, countersignatures });
+        setSigning({
+          ...checklist.asSeen(),
+          witness,
+          countersignatures,
+          submissions: saved?.submissions,
+        });
       }
     },
     signing,

@@ -9,8 +9,9 @@ import { SignatureBox } from '../../../components/media/SignatureBox';
 import { NothingYet } from '../../../components/NothingYet';
 import { Screen } from '../../../components/Screen';
 import { Sheet } from '../../../components/Sheet';
-import { WaitingScreen } from '../../../components/Waiting';
+import { Waiting } from '../../../components/Waiting';
 import { Words } from '../../../components/Words';
+import { HandBackSheet, type GuestStage } from '../../inductions';
 import { BarButtons } from '../components/BarButtons';
 import { CountersignerFields } from '../components/CountersignerFields';
 import { LockedItem } from '../components/LockedItem';
@@ -18,29 +19,34 @@ import { LotDetails } from '../components/LotDetails';
 import { Tally } from '../components/Tally';
 import { useCountersign } from '../hooks/useCountersign';
 
-export function CountersignScreen() {
-  const view = useCountersign();
+export function CountersignScreen(place: GuestStage) {
+  const view = useCountersign(place);
   const { run, index, party, form, ended, drawing, setDrawing } = view;
   const stage = run?.itp.stages[index];
-  if (!run || !stage) {
-    return (
-      <WaitingScreen title="Countersign" read={view.read} onBack={view.back} />
-    );
-  }
-  if (ended) {
+  if (!run || !stage || ended) {
     const signed = ended === 'signed';
     return (
       <Screen
-        title={stage.title}
+        title={stage?.title ?? 'Countersign'}
         bar={
-          <Button label={`Continue as ${view.ownerName}`} onPress={view.back} />
+          <Button
+            label={`Continue as ${view.ownerName}`}
+            onPress={() => view.setUnlocking(true)}
+          />
         }
       >
-        <NothingYet
-          icon={signed ? BadgeCheck : Smartphone}
-          title={signed ? 'Your signature is saved' : 'Nothing was signed'}
-          advice={`Hand the phone back to ${view.ownerName}.`}
-        />
+        {view.read.isPending ? (
+          <Waiting read={view.read} />
+        ) : (
+          <NothingYet
+            icon={signed ? BadgeCheck : Smartphone}
+            title={signed ? 'Your signature is saved' : 'Nothing was signed'}
+            advice={`Hand the phone back to ${view.ownerName}.`}
+          />
+        )}
+        {view.unlocking && (
+          <HandBackSheet onClose={() => view.setUnlocking(false)} />
+        )}
       </Screen>
     );
   }

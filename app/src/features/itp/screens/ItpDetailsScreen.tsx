@@ -27,6 +27,7 @@ import { Screen } from '../../../components/Screen';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Words } from '../../../components/Words';
 import { ShareItpButton } from '../../seals';
+import { AssigneeField } from '../components/Assignee';
 import { BarButtons } from '../components/BarButtons';
 import { ItpRow } from '../components/ItpRow';
 import { LotDetails } from '../components/LotDetails';
@@ -69,6 +70,7 @@ function ItpDetails({ run }: { run: ItpInHand }) {
         />
         <Detail label="Document" value={planNumber(itp)} />
         <Detail label="Parties" value={itp.parties.map(partyText).join('\n')} />
+        <AssigneeField itp={itp} />
         <ShareItpButton itpId={itp.id} />
         {view.mayWithdraw && <WithdrawButton type={itpType} record={itp} />}
       </Card>
@@ -77,13 +79,20 @@ function ItpDetails({ run }: { run: ItpInHand }) {
       {previous && (
         <RowCard
           icon={RotateCcw}
-          title={`Re-inspection of ${previous.reference}`}
+          title={`${itp.correction ? 'Correction' : 'Re-inspection'} of ${previous.reference}`}
           detail={itp.reinspectionReason}
           onPress={() => view.openItp(previous.itpId)}
         />
       )}
       {reinspections.length > 0 && (
-        <SectionLabel text="Re-inspections" count={reinspections.length} />
+        <SectionLabel
+          text={
+            reinspections.some(one => one.line.correction)
+              ? 'Corrections and re-inspections'
+              : 'Re-inspections'
+          }
+          count={reinspections.length}
+        />
       )}
       {reinspections.map(again => (
         <ItpRow key={again.line.id} itp={again} onOpen={view.openItp} />

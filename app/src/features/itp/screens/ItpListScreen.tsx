@@ -6,6 +6,7 @@ import { Chips } from '../../../components/Chips';
 import { TextField } from '../../../components/fields/TextField';
 import { ListScreen } from '../../../components/ListScreen';
 import { NothingYet } from '../../../components/NothingYet';
+import { AssignButton } from '../components/Assignee';
 import { BarButtons } from '../components/BarButtons';
 import { ItpRow } from '../components/ItpRow';
 import { useItpList } from '../hooks/useItpList';
@@ -17,6 +18,7 @@ export function ItpListScreen() {
       title="ITPs"
       subtitle={list.projectName}
       onBack={list.back}
+      actions={list.any && <AssignButton projectId={list.projectId} />}
       pinned={
         list.any && (
           <TextField
@@ -44,21 +46,27 @@ export function ItpListScreen() {
           <NothingYet
             icon={ClipboardCheck}
             title="No ITPs yet"
-            advice="Start one from a template, for a lot or a location."
+            advice={
+              list.staff
+                ? 'Start one from a template, for a lot or a location.'
+                : 'Those that the builder assigns to you show here.'
+            }
           />
         )
       }
       bar={
-        <BarButtons
-          lesser={
-            list.any && {
-              icon: Grid3x3,
-              label: 'Register',
-              onPress: list.openRegister,
+        list.staff && (
+          <BarButtons
+            lesser={
+              list.any && {
+                icon: Grid3x3,
+                label: 'Register',
+                onPress: list.openRegister,
+              }
             }
-          }
-          main={{ icon: Plus, label: 'Start ITP', onPress: list.start }}
-        />
+            main={{ icon: Plus, label: 'Start ITP', onPress: list.start }}
+          />
+        )
       }
     >
       {list.any && <Chips label="Show" {...list.filter} />}

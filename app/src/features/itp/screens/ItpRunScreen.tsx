@@ -1,6 +1,8 @@
-import type { Stage } from '@site-records/domain';
+import { itpStageResultType, type Stage } from '@site-records/domain';
 import { View } from 'react-native';
 import { WaitingScreen } from '../../../components/Waiting';
+import { useMay } from '../../../hooks/useRecords';
+import { AssignedStage } from '../components/AssignedStage';
 import { OpenStage } from '../components/OpenStage';
 import { SignedStage } from '../components/SignedStage';
 import { StageFrame } from '../components/StageFrame';
@@ -33,7 +35,12 @@ function StageResults({ view }: { view: StageView }) {
 }
 
 function StageScreen({ run, stage }: { run: ItpInHand; stage: Stage }) {
-  return <StageResults view={useStage(run, stage)} />;
+  const view = useStage(run, stage);
+  return useMay('read', itpStageResultType) ? (
+    <StageResults view={view} />
+  ) : (
+    <AssignedStage view={view} />
+  );
 }
 
 export function ItpRunScreen() {

@@ -277,15 +277,24 @@ test('a truck is added, changed and removed, and one outside its limit suggests 
   expect((await saved()).results[0].rows).toBeUndefined();
 });
 
-test('a countersigner who does not sign leaves no details for the next', async () => {
+test('a countersigner cannot leave their stage without the PIN, and leaves no details for the next', async () => {
   await openStage([{}], { countersigners: ['Engineer'] });
   await press('Pass 1.1', 'radio');
   await press('Engineer: sign here');
+  await type('PIN', '2468');
+  await type('PIN again', '2468');
+  await press('Start guest screen');
   await press('Countersign');
+  expect(screen.queryByRole('button', { name: 'Sign stage' })).toBeNull();
   await type('Name', 'Sample Engineer');
   await press('Close');
   await press('Don’t sign');
   await press(/^Continue as/);
+  await type('PIN', '1111');
+  await press('Unlock');
+  await screen.findByText('That is not the PIN.');
+  await type('PIN', '2468');
+  await press('Unlock');
 
   await press('Engineer: sign here');
   await press('Countersign');

@@ -1,0 +1,66 @@
+import { counted, outstandingText, tallyResults } from '@site-records/domain';
+import { useMemo, useState } from 'react';
+import { tell } from '../../../hooks/useAction';
+import { useDevice } from '../../../hooks/useDevice';
+import { useRead } from '../../../hooks/useRead';
+import { useSiteZone } from '../../../hooks/useRecords';
+import type { Signature } from '../../../infrastructure/files/keepSignature';
+import { useGo, useParams } from '../../../navigation/useGo';
+import {
+  readStagesToSign,
+  signTogether,
+  type StageToSign,
+} from '../application/manyLots';
+
+/** What the sign sheet of one stage would point out. A stage with any of these is left out until it is ticked. */
+export function cautionsOn(one: StageToSign): string[] {
+  const { itp, stage, seen, outstanding, conflicts } = one;
+  const attendance = seen.witness?.attendance ?? 'awaited';
+  const last = seen.submissions?.at(-1);
+  return [
+    tallyResults(seen.results).fail > 0 || outstanding[0]
+      ? outstandingText(outstanding) || 'An item failed'
+      : '',
+    conflicts > 0 && 'A conflict is not settled',
+    last?.returned && 'Returned, and not submitted again',
+    !last && itp.assigneeMemberId && 'Not submitted by the subcontractor',
+    stage.witnessPoint && attendance === 'awaited' && 'No witness is recorded',
+    itp.details.some(({ value }) => !value) && 'Lot details are blank',
+  ].filter(text => typeof text === 'string' && text !== '') as string[];
+}
+
+export function useSignTogether() {
+  const { projectId, templateId, stageId } = useParams<'SignTogether'>();
+  const device = useDevice();
+  const go = useGo();
+  const read = useRead(readStagesToSign, { projectId, templateId, stageId });
+  const [ticks, setTicks] = useState<Record<string, boolean>>({});
+  /** As they were shown. What others change meanwhile is kept apart, as with any signature. */
+  const [signing, setSigning] = useState<StageToSign[] | null>(null);
+  const [refused, setRefused] = useState<{ lot: string; why: string }[]>([]);
+  const chosen = useMemo(
+    () =>
+      (read.data ?? []).filter(one => ticks[one.itp.id] ?? !cautionsOn(one)[0]),
+    [read.data, ticks],
+  );
+  return {
+    read,
+    chosen,
+    refused,
+    signing,
+    timeZone: useSiteZone(projectId) ?? 'UTC',
+    tick: (itpId: string, on: boolean) => setTicks({ ...ticks, [itpId]: on }),
+    open: (itpId: string) => go.to('ItpRun', { itpId, stageId }),
+    askToSign: () => setSigning(chosen[0] ? chosen : null),
+    stopSigning: () => setSigning(null),
+    async sign(stages: readonly StageToSign[], signature: Signature) {
+      const failed = await signTogether(device, stages, signature);
+      setRefused(failed);
+      tell(`${counted(stages.length - failed.length, 'stage')} signed`);
+      if (failed.length === 0) {
+        go.back();
+      }
+    },
+    back: go.back,
+  };
+}
