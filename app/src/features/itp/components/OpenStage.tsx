@@ -1,6 +1,6 @@
 import { itpStageResultType, type ItpStageResult } from '@site-records/domain';
 import Hand from 'lucide-react-native/icons/hand';
-import { Children, type ReactNode } from 'react';
+import { createElement, Fragment, type ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { ConflictNotice } from '../../../components/ConflictNotice';
 import { Notice } from '../../../components/Notice';
@@ -26,7 +26,7 @@ import { WitnessCard } from './WitnessCard';
 
 /** Most items have nothing under them, and a null keeps their rows from drawing again. */
 const orNull = (...parts: ReactNode[]) =>
-  parts.some(Boolean) ? Children.toArray(parts) : null;
+  parts.some(Boolean) ? createElement(Fragment, null, ...parts) : null;
 
 export function OpenStage({
   view,
