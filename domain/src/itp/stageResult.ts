@@ -24,6 +24,7 @@ import {
   withDetailsShown,
 } from './countersignatures';
 import { checkSameParties } from './corrections';
+import { enterDockets } from './dockets';
 import { readEarlierHolds } from './holdPoints';
 import { itpTitle, itpType, type Itp } from './itp';
 import { followRequests, withTrueLinks } from './linkReleases';
@@ -241,6 +242,7 @@ export const itpStageResultType = defineRecord(fields, {
     }
     // Both write the ITP's line.
     const writing = seeingOwnWrites(context);
+    await enterDockets(itp, stage, next, context);
     await updateSummary(itp, stage, next, original, writing);
     await followRequests(next, writing);
     return next;

@@ -3,6 +3,7 @@ import {
   isAwaited,
   itemNeeds,
   LIMITS,
+  listsDeliveries,
   needsText,
   outsideCount,
   rowNameOf,
@@ -104,6 +105,11 @@ const OpenItem = memo((props: Props) => {
             spoken={`Add ${rowNameOf(item.table)} to ${number}`}
             onPress={() => props.onOpenRow?.(itemId)}
           />
+        )}
+        {item.table && listsDeliveries(item.table) && (
+          <Words kind="small" ink="quiet">
+            {`Each ${rowNameOf(item.table)} goes in the diary as a delivery.`}
+          </Words>
         )}
         {item.measurement && (
           <ReadingField

@@ -44,6 +44,10 @@ export function TableRowSheet(props: Props) {
   const { form, inputs, typedRow, remove } = useTableRow(props);
   const [removing, setRemoving] = useState(false);
   const noun = rowNameOf(table);
+  const later = inputs.filter(
+    ({ column }) => column.laterDays && column.kind !== 'minutes',
+  );
+  const unsampled = later.every(({ untested }) => form.values[untested]);
   if (removing && remove) {
     return (
       <ConfirmSheet
@@ -86,13 +90,27 @@ export function TableRowSheet(props: Props) {
       <DraftNotice form={form} />
       {inputs.map(one => (
         <Fragment key={one.name}>
+          {one === later[0] && later.length > 1 && (
+            <CheckField
+              label={`No sample from this ${noun}`}
+              value={unsampled}
+              onChange={on =>
+                form.setAll({
+                  ...form.values,
+                  ...Object.fromEntries(
+                    later.map(({ untested }) => [untested, on]),
+                  ),
+                })
+              }
+            />
+          )}
           {!form.values[one.untested] && input(one)}
           {cellOutside(typedRow, one.column) && (
             <Words role="alert" kind="label" ink="fail-ink">
               {`${one.column.label} is outside its limit`}
             </Words>
           )}
-          {!!one.column.laterDays && one.column.kind !== 'minutes' && (
+          {later.includes(one) && !(unsampled && later.length > 1) && (
             <CheckField
               label={`${one.column.label}: not tested`}
               {...bound<boolean>(form, one.untested)}
