@@ -55,8 +55,8 @@ const WORKERS = {
   night: 'Sample Civil',
 };
 
-// Worked out by hand from the story below: [person-days, hours, visits with no end].
-const BY_HAND = {
+// Worked out from the story below: [person-days, hours, visits with no end].
+const EXPECTED = {
   // Two people, 7:00 to 3:30, on 22 days: 44 × 8.5.
   'Sample Concrete': [44, 374, 0],
   // 22 × 8, and under the other spelling 22 × 5 h 20 min.
@@ -71,7 +71,7 @@ const BY_HAND = {
   [FORMULA]: [5, 12, 0],
 };
 
-test("a month's labour report equals the totals that were worked out by hand", async () => {
+test("a month's labour report equals the totals that were worked out separately", async () => {
   const admin = await site.server.newCompany();
   const { projectId } = await sampleInduction(admin);
   let now = at(1, '06:00');
@@ -219,9 +219,9 @@ test("a month's labour report equals the totals that were worked out by hand", a
   const labour = data.filter(one => one.Kind === 'Labour');
   const nameOf = one => one.Firm.replace(/^'/, '');
   expect([...new Set(labour.map(nameOf))].sort()).toEqual(
-    Object.keys(BY_HAND).sort(),
+    Object.keys(EXPECTED).sort(),
   );
-  for (const [firm, [people, hours, noEnd]] of Object.entries(BY_HAND)) {
+  for (const [firm, [people, hours, noEnd]] of Object.entries(EXPECTED)) {
     const own = labour.filter(one => nameOf(one) === firm);
     expect([
       firm,

@@ -54,10 +54,7 @@ function whatIsMissing(all: LabourFigures, plantDays: number): MaybeBlock {
     lines.some(Boolean) && {
       kind: 'notice',
       tone: 'hold',
-      lines: [
-        strong('These add no hours, so the true totals are higher.'),
-        ...lines,
-      ],
+      lines: [strong('These add no hours to the totals.'), ...lines],
     }
   );
 }

@@ -98,7 +98,7 @@ export function SignOutSheet(props: SignOutProps) {
               label={dotted(
                 person.personName,
                 person.company,
-                `in at ${siteClock(since, timeZone)}`,
+                `in at ${siteClock(since, timeZone)}`.replace(/ /g, '\u00a0'),
                 ticked && !leaving.includes(person) && 'later, so stays in',
               )}
               value={ticked}

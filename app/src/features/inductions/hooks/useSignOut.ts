@@ -22,7 +22,7 @@ export interface SignOutProps {
 
 const fields = { time: field.text('The time that they left') };
 
-const KNOCK_OFF_TIMES = ['15:00', '15:30', '16:00', '17:00'];
+const KNOCK_OFF_TIMES = ['15:00', '15:30', '16:00'];
 
 export function useSignOut({ project, people, onClose }: SignOutProps) {
   const { timeZone } = project;
