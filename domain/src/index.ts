@@ -1,5 +1,6 @@
 export * from './access';
 export * from './archive';
+export * from './claims';
 export * from './defects';
 export * from './diary';
 export * from './drawings';
@@ -21,6 +22,7 @@ export * from './restores';
 export * from './rfis';
 export * from './safety';
 export * from './seals';
+export * from './sending';
 export * from './sync';
 export * from './team';
 export * from './templates';

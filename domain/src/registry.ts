@@ -1,3 +1,6 @@
+import { contractType } from './claims/contract';
+import { delayEventType } from './claims/delayEvent';
+import { letterType } from './claims/letter';
 import { defectType } from './defects';
 import { delayType } from './diary/delay';
 import { deliveryType } from './diary/delivery';
@@ -43,17 +46,25 @@ import {
 } from './safety';
 import { restorationType } from './restores';
 import { missingPhotosType, sealType } from './seals';
+import { clientCopyType } from './sending/clientCopy';
+import { dispatchType } from './sending/dispatch';
+import { internalMarkType } from './sending/internalMark';
+import { recipientType } from './sending/recipient';
 import { conflictType } from './sync/conflict';
 import { companyType, memberType } from './team';
 
 export const RECORD_TYPES: readonly RecordType[] = [
+  clientCopyType,
   companyType,
   conflictType,
+  contractType,
   defectType,
+  delayEventType,
   delayType,
   deliveryType,
   diaryDayType,
   diarySignoffType,
+  dispatchType,
   drawingType,
   fileType,
   formEntryType,
@@ -62,6 +73,7 @@ export const RECORD_TYPES: readonly RecordType[] = [
   inductionPassType,
   inductionType,
   inductionWordingType,
+  internalMarkType,
   itpAttachmentType,
   itpMoveType,
   itpStageResultType,
@@ -69,6 +81,7 @@ export const RECORD_TYPES: readonly RecordType[] = [
   itpTemplateType,
   itpTemplateVersionType,
   itpType,
+  letterType,
   locationType,
   mailType,
   memberType,
@@ -79,6 +92,7 @@ export const RECORD_TYPES: readonly RecordType[] = [
   projectType,
   releaseConditionType,
   releaseRequestType,
+  recipientType,
   rfiType,
   restorationType,
   safetyWalkType,

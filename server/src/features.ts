@@ -1,7 +1,12 @@
 import type { ServerFeature } from './feature';
 import { archiveRoutes } from './features/archive/routes';
+import { numberOldInstructions } from './features/diary/numberOldInstructions';
 import { diaryRoutes } from './features/diary/routes';
 import { sealableDay } from './features/diary/sealableDay';
+import { sealableCopy } from './features/diary/sending/sealableCopy';
+import { sealableLetter } from './features/diary/sending/sealableLetter';
+import { sendWhenSealed } from './features/diary/sending/sendWhenSealed';
+import { sentPdfRoutes } from './features/diary/sending/sentPdfRoutes';
 import { confirmRevisions } from './features/drawings/confirmRevisions';
 import { posterRoutes } from './features/inductions/poster';
 import { inductionRoutes } from './features/inductions/routes';
@@ -24,7 +29,13 @@ import { sealableWalk } from './features/walks/walkDocument';
 
 const features: Record<string, ServerFeature> = {
   archive: { routes: [archiveRoutes] },
-  diary: { routes: [diaryRoutes], sealables: [sealableDay] },
+  diary: {
+    routes: [diaryRoutes],
+    openRoutes: [sentPdfRoutes],
+    sealables: [sealableDay, sealableCopy, sealableLetter],
+    watchers: [sendWhenSealed],
+    start: numberOldInstructions,
+  },
   drawings: { watchers: [() => confirmRevisions] },
   inductions: { routes: [posterRoutes], openRoutes: [inductionRoutes] },
   itp: { routes: [itpRoutes], sealables: [sealableStage] },

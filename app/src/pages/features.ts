@@ -1,4 +1,5 @@
 import { accountFeature } from '../features/account';
+import { claimsFeature } from '../features/claims';
 import { defectsFeature } from '../features/defects';
 import { diaryFeature } from '../features/diary';
 import { drawingsFeature } from '../features/drawings';
@@ -13,6 +14,7 @@ import { photosFeature } from '../features/photos';
 import { projectsFeature } from '../features/projects';
 import { restoresFeature } from '../features/restores';
 import { rfisFeature } from '../features/rfis';
+import { sendingFeature } from '../features/sending';
 import { swmsFeature } from '../features/swms';
 import { syncFeature } from '../features/sync';
 import { teamFeature } from '../features/team';
@@ -25,6 +27,7 @@ import type { TabName } from '../navigation/routes';
 
 export const FEATURES: readonly Feature[] = [
   accountFeature,
+  claimsFeature,
   defectsFeature,
   diaryFeature,
   drawingsFeature,
@@ -39,6 +42,7 @@ export const FEATURES: readonly Feature[] = [
   projectsFeature,
   restoresFeature,
   rfisFeature,
+  sendingFeature,
   swmsFeature,
   syncFeature,
   teamFeature,

@@ -5,6 +5,8 @@ import {
   stagesToCheck,
   stagesToVerify,
 } from '../itp/chainToday';
+import { claimsDue, noticesDue } from '../claims/fallingDue';
+import { undelivered } from '../sending/undelivered';
 import { daysToSign } from './daysToSign';
 import { lostChanges } from './lostChanges';
 import { ncrsOpen, resultsDue } from './lotWork';
@@ -15,6 +17,9 @@ import type { TodaySource } from './todayLine';
 /** Every kind of line, the most pressing first. */
 export const TODAY_SOURCES: readonly TodaySource[] = [
   lostChanges,
+  noticesDue,
+  claimsDue,
+  undelivered,
   stagesReturned,
   stagesToVerify,
   stagesToCheck,

@@ -75,8 +75,9 @@ export const renewLease = (db: Database, job: Job) =>
 export const releaseJob = (db: Database, job: Job) =>
   amend(db, job, { draftId: null, dueAt: fromNow(0) });
 
-export const waitForFile = (db: Database, job: Job, fileId: string) =>
-  amend(db, job, { draftId: null, dueAt: null, waitingFor: fileId });
+/** Until this file uploads, or this record is sealed. */
+export const waitFor = (db: Database, job: Job, id: string) =>
+  amend(db, job, { draftId: null, dueAt: null, waitingFor: id });
 
 const backedOff = ({ failures }: Job) => ({
   draftId: null,

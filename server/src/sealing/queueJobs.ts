@@ -2,7 +2,9 @@ import {
   chunked,
   fileType,
   missingPhotosType,
+  sealType,
   type MissingPhotos,
+  type Seal,
   type SiteFile,
 } from '@site-records/domain';
 import type { LedgerWatcher } from '../storage/ledger';
@@ -31,6 +33,7 @@ export const queueJobs =
     const arrived = [
       ...uploaded.map(file => file.id),
       ...jobs.map(job => job.recordId),
+      ...of<Seal>(table => table === sealType.table).map(seal => seal.recordId),
     ];
     const fresh = { companyId, dueAt, failures: 0, damagedIds: '[]' };
     for (const some of chunked(jobs)) {

@@ -93,7 +93,7 @@ async function reinstate(
     ) {
       return;
     }
-  } else {
+  } else if (type.writers.length > 0) {
     await signAgain(tx, sealed, current ? 'update' : 'create');
   }
   const { edits, withdrawnParts } = (await tx.get(type, record.id)) ?? {};

@@ -5,7 +5,7 @@ import { buildSeal, type Subject, type SealingTools } from './buildSeal';
 import { nextInChain } from './chain';
 import { evidenceOf, stillToArrive } from './evidence';
 import { enterSeal } from './issuedSeal';
-import { finishJob, releaseJob, waitForFile, type Job } from './jobs';
+import { finishJob, releaseJob, waitFor, type Job } from './jobs';
 import { sealableFor } from './sealable';
 import { sha256Of } from '../storage/sha256';
 import { PagesFailed, withoutPages } from './withoutPages';
@@ -23,12 +23,15 @@ function readySubject({ ledger, sealables }: ServerContext, job: Job) {
       return undefined;
     }
     const evidence = await evidenceOf(tx.stored, sealable.type, record);
-    const awaited = stillToArrive(evidence).at(-1);
-    if (awaited) {
-      await waitForFile(tx.trx, job, awaited.id);
+    const awaitedId =
+      stillToArrive(evidence).at(-1)?.id ??
+      (await sealable.waitsFor?.(record, tx));
+    if (awaitedId) {
+      await waitFor(tx.trx, job, awaitedId);
       return undefined;
     }
-    return { sealable, record, evidence };
+    const ready = (await tx.get(sealable.type, record.id)) ?? record;
+    return { sealable, record: ready, evidence };
   });
 }
 

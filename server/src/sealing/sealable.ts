@@ -1,6 +1,7 @@
 import type { Company, Project, RecordType } from '@site-records/domain';
 import type { Paragraph, PdfDocument } from '../pdf/document';
 import type { SignedRecord } from '../pdf/signature/sealedRecord';
+import type { LedgerTransaction } from '../storage/ledger';
 import type { StoredRecords } from '../storage/storedRecords';
 
 /** What a document's description can draw on. */
@@ -43,6 +44,8 @@ export interface Description {
 /** A type with `signOffFields`, and what its PDF says. */
 export interface Sealable<R extends SignedRecord = SignedRecord> {
   type: RecordType<R>;
+  /** The id of a record that must be sealed before this one, if any is left. It may write what that takes. */
+  waitsFor?(record: R, tx: LedgerTransaction): Promise<string | undefined>;
   describe(record: R, source: DocumentSource): Promise<Description>;
 }
 

@@ -27,6 +27,16 @@ async function fill(server, admin, job) {
     await imposeAnswer(request, answer, { reader: tx, put: tx.put.bind(tx) });
     ids.releaseCondition = tx.writes()[0].record.id;
   });
+  await admin.create('dispatch', {
+    ...creationOf('dispatch', job).payload,
+    letterId: null,
+    signoffId: ids.diarySignoff,
+  });
+  const copies = await admin.all('clientCopy');
+  await sealOf(
+    admin,
+    copies.find(one => one.signoffId === ids.diarySignoff).id,
+  );
   return { ...job, ids: { ...ids, seal: seal.id } };
 }
 

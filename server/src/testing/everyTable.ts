@@ -3,6 +3,7 @@ import { newPassCode } from '@site-records/domain';
 import { SLAB_STAGES } from '../../../domain/src/testing/sampleRecords';
 import { LABOUR_TABLES } from './labourTables';
 import { LOT_TABLES } from './lotTables';
+import { SENDING_TABLES } from './sendingTables';
 import { AT, LATER, signature } from './sampleSigning';
 
 const visitor = ({ projectId, inductionId, wordingId, signatureId }) => ({
@@ -27,6 +28,7 @@ const QUESTIONS = [{ label: 'Slump', kind: 'text' }];
  */
 export const EVERY_TABLE = {
   ...LOT_TABLES,
+  ...SENDING_TABLES,
   ...LABOUR_TABLES,
   company: { writers: 'admins', shared: true, change: { name: 'Renamed' } },
   conflict: { writers: 'staff', change: { status: 'settled' } },

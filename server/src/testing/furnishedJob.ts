@@ -33,8 +33,13 @@ export async function furnishedJob(admin, assigneeId = null) {
     EVERY_TABLE.induction.create(job),
   );
   const wordings = await admin.all('inductionWording');
+  const create = (table, more) =>
+    admin.create(table, EVERY_TABLE[table].create({ ...job, ...more }));
+  const eventId = await create('delayEvent');
   return {
     ...job,
+    eventId,
+    letterId: await create('letter', { eventId }),
     assigneeId,
     inductionId,
     testedItpId: await awaitingItp(admin, job.projectId),

@@ -1,5 +1,6 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
+import { View } from 'react-native';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { Words } from '../Words';
@@ -9,6 +10,7 @@ export function CheckField({
   label,
   value,
   onChange,
+  hint,
   spoken,
 }: FieldProps<boolean> & { spoken?: string }) {
   return (
@@ -24,9 +26,14 @@ export function CheckField({
         ink={value ? 'primary' : 'quiet'}
         size={24}
       />
-      <Words kind="label" className="shrink">
-        {label}
-      </Words>
+      <View className="shrink py-1">
+        <Words kind="label">{label}</Words>
+        {!!hint && (
+          <Words kind="caption" ink="quiet" numberOfLines={2}>
+            {hint}
+          </Words>
+        )}
+      </View>
     </Tappable>
   );
 }

@@ -25,6 +25,8 @@ test('every record type declares diary entries, unless it is known to record not
   const silent = RECORD_TYPES.filter(type => type.diary === notInDiary);
   const settings = [
     'company',
+    'contract',
+    'recipient',
     'location',
     'member',
     'project',
@@ -39,7 +41,10 @@ test('every record type declares diary entries, unless it is known to record not
     'walkTemplate',
   ];
   const bookkeeping = [
+    'clientCopy',
     'conflict',
+    'dispatch',
+    'internalMark',
     'mail',
     'file',
     'inductionPass',

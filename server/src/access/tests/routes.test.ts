@@ -83,6 +83,10 @@ const ROUTES = {
     everyone(403),
     () => [`/blobs/handouts/${job.pdfId}`],
   ],
+  'GET /public/sent/:companyId/:token/:place': [
+    everyone(404),
+    () => [`/public/sent/${companyId}/${job.ids.dispatch}/1`],
+  ],
   'GET /public/seals/:id': [
     everyone(200),
     () => [`/public/seals/${job.ids.seal}`],

@@ -40,7 +40,7 @@ import { signedText, signersAccount } from './signatures';
 
 export const longDay = (date: string) => formatDay(date, 'dddd D MMMM YYYY');
 
-function siteFact(address: string, { date, timeZone }: Page): Fact {
+export function siteFact(address: string, { date, timeZone }: Page): Fact {
   const offsets = new Set(
     ['00:00', '23:59'].map(time =>
       siteOffset(siteInstant(date, time, timeZone), timeZone),
@@ -138,8 +138,8 @@ function differences(
 }
 
 /** What the signer had before them, by the clocks of those who entered it. */
-const momentsBefore = (
-  signoff: DiarySignoff,
+export const momentsBefore = (
+  signoff: Pick<DiarySignoff, 'entries'>,
   earlier: readonly DiarySignoff[],
 ): Moment[] => [
   ...earlier.map(({ signedAt, createdAt }) => ({

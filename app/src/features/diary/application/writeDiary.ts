@@ -2,7 +2,13 @@ import {
   diaryDayId,
   diaryDayType,
   diarySignoffType,
+  isInternal,
+  linesOf,
+  markedBy,
   newId,
+  nextId,
+  subjectOf,
+  type Address,
   type Crew,
   type DiaryDay,
   type Plant,
@@ -15,6 +21,16 @@ import {
   keepSignature,
   type Signature,
 } from '../../../infrastructure/files/keepSignature';
+import type { LocalRecords } from '../../../infrastructure/records/localRecords';
+import {
+  creating,
+  updating,
+} from '../../../infrastructure/records/recordWriter';
+import {
+  dispatching,
+  marking,
+  readInternal,
+} from '../../../infrastructure/records/sending';
 
 /** A day as the user has it in front of them. `seq` is 0 until something is written on it. */
 export type DayInHand = Pick<DiaryDay, 'projectId' | 'date'> & { seq: number };
@@ -32,24 +48,26 @@ export type DayWriting = Partial<
     | 'work'
   >
 > &
-  Pick<Withdrawals, 'withdrawPart'> & { note?: string };
+  Pick<Withdrawals, 'withdrawPart'> & {
+    note?: string;
+    /** Whether that note is. */
+    internal?: boolean;
+  };
 
 /** Give only what changed: whatever is sent replaces what others wrote. */
-export const writeOnDay = (
+export function writeOnDay(
   { writer }: Device,
   { projectId, date, seq }: DayInHand,
-  { note, ...changed }: DayWriting,
-) =>
-  writer.update(
-    diaryDayType,
-    { id: diaryDayId(projectId, date), seq },
-    {
-      projectId,
-      date,
-      ...changed,
-      notes: note ? [{ id: newId(), text: note }] : undefined,
-    },
-  );
+  { note, internal, ...changed }: DayWriting,
+) {
+  const [id, part] = [diaryDayId(projectId, date), newId()];
+  const notes = note ? [{ id: part, text: note }] : undefined;
+  const marked = { table: diaryDayType.table, recordId: id, part };
+  return writer.commit([
+    ...(internal ? [marking(projectId, marked)] : []),
+    updating(diaryDayType, { id, seq }, { projectId, date, ...changed, notes }),
+  ]);
+}
 
 /** Rows keep their ids, so two devices that both copy make one list. What was done that day is left behind. */
 export const copyResources = (
@@ -86,11 +104,21 @@ export const removeCrewsKeepingWork = (
       })),
   });
 
-/** Freezes the day exactly as `shown` has it, and returns the sign-off's id. */
+/** Which of a day's lines are internal as things stand. */
+async function readInternalOn(records: LocalRecords, day: SiteDay) {
+  const lines = linesOf(day);
+  const ids = lines.map(({ recordId }) => recordId);
+  const subjects = new Set(await readInternal(records, ids));
+  const own = lines.filter(line => isInternal(line, subjects));
+  return [...new Set(own.map(line => subjectOf(markedBy(line))))];
+}
+
+/** Freezes the day exactly as `shown` has it, has its client's copy sent `to` these people, and returns the sign-off's id. */
 export async function signOffDay(
   device: Device,
   shown: SiteDay,
   signature: Signature,
+  to: readonly Address[] = [],
 ): Promise<string> {
   const { projectId, date, timeZone, facts, entries, delayMinutes } = shown;
   const photos = [];
@@ -100,7 +128,8 @@ export async function signOffDay(
       photos.push({ id, sha256: file.sha256 });
     }
   }
-  return device.writer.create(diarySignoffType, {
+  const signoffId = nextId();
+  const signoff = {
     projectId,
     date,
     timeZone,
@@ -110,9 +139,15 @@ export async function signOffDay(
     removals: shown.addenda
       .filter(({ change }) => change === 'removed')
       .map(({ line, at, byName }) => ({ key: line.key, at, byName })),
+    internal: await readInternalOn(device.records, shown),
     workforce: shown.workforce.total,
     delayMinutes,
     photos,
     ...(await keepSignature(device, projectId, signature)),
-  });
+  };
+  await device.writer.commit([
+    creating(diarySignoffType, signoff, signoffId),
+    ...dispatching({ projectId, signoffId }, to),
+  ]);
+  return signoffId;
 }

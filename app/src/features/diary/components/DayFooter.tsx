@@ -1,5 +1,6 @@
 import {
   diaryDayType,
+  linesOf,
   type DiaryDay,
   type SiteDay,
 } from '@site-records/domain';
@@ -10,6 +11,7 @@ import { WithdrawnRow } from '../../../components/records/WithdrawnRow';
 import { useReadWhileShown } from '../../../hooks/useRead';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useGo } from '../../../navigation/useGo';
+import { InternalEntriesButton } from '../../sending';
 import { readWithdrawnIn } from '../application/readWithdrawn';
 
 /** What was withdrawn from a day, and the history of what was written on it. */
@@ -21,6 +23,7 @@ export function DayFooter({ day }: { day: SiteDay }) {
   const notes = written?.withdrawnParts?.length ?? 0;
   return (
     <>
+      <InternalEntriesButton projectId={day.projectId} lines={linesOf(day)} />
       <FoldedWithdrawn count={withdrawn.length + notes}>
         {withdrawn.map(one => (
           <WithdrawnRow

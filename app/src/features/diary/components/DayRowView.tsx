@@ -2,6 +2,7 @@ import {
   addendumDate,
   diaryDayType,
   dotted,
+  linesOf,
   provenance,
   signoffTitle,
   siteClock,
@@ -13,6 +14,7 @@ import { MarkConflict } from '../../../components/MarkConflict';
 import { SealCard } from '../../../components/media/SealCard';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { TimelineRow } from '../../../components/Timeline';
+import { LeftOut, SentTo } from '../../sending';
 import type { DayRow } from '../hooks/dayRows';
 import type { SiteDayView } from '../hooks/useSiteDay';
 import { EntryCard, foldIcon } from './EntryCard';
@@ -80,6 +82,7 @@ export function DayRowView({ row, view }: { row: DayRow; view: SiteDayView }) {
                     )
                   : provenance(entry, date, timeZone)
               }
+              internal={view.isInternal(entry)}
               photoIds={entry.photoIds}
               onPdf={view.pdfOpener(entry)}
               onWithdraw={view.withdrawer(entry)}
@@ -124,6 +127,7 @@ export function DayRowView({ row, view }: { row: DayRow; view: SiteDayView }) {
             look={lookOf(kind)}
             title={title}
             detail={detail}
+            internal={view.isInternal(row.fact)}
             onPress={() => view.setSheet({ is: row.kind, id })}
           />
         </View>
@@ -137,12 +141,22 @@ export function DayRowView({ row, view }: { row: DayRow; view: SiteDayView }) {
       );
     case 'seal':
       return (
-        <View className="pb-2">
+        <View className="gap-2 pb-2">
           <SealCard
             signed={row.signoff}
             title={`${project.name} ${signoffTitle(row.signoff)}`}
             timeZone={timeZone}
           />
+          <SentTo
+            what={{ projectId: project.id, signoffId: row.signoff.id }}
+            timeZone={timeZone}
+          >
+            <LeftOut
+              projectId={project.id}
+              lines={linesOf(row.signoff)}
+              frozen={row.signoff.internal}
+            />
+          </SentTo>
         </View>
       );
   }

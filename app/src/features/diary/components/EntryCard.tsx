@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useContext } from 'react';
@@ -8,6 +9,7 @@ import { IconButton } from '../../../components/Button';
 import { Card, RowMark } from '../../../components/Card';
 import { Icon, type Glyph } from '../../../components/Icon';
 import { StoredImage } from '../../../components/media/StoredImage';
+import { Pill } from '../../../components/Pill';
 import { Words } from '../../../components/Words';
 import type { DiaryLook } from '../../../navigation/feature';
 
@@ -43,6 +45,8 @@ interface CardProps {
   byline?: string;
   /** What a reader must not miss, such as that it was entered late. */
   warning?: string;
+  /** Whether it is kept from the client. */
+  internal?: boolean;
   photoIds?: readonly string[];
   endIcon?: Glyph;
   onPdf?(): void;
@@ -108,7 +112,12 @@ export function EntryCard(props: CardProps) {
             {warning}
           </Words>
         )}
-        {mark && <View className="mt-1 flex-row">{mark}</View>}
+        {!!(mark || props.internal) && (
+          <View className="mt-1 flex-row flex-wrap gap-2">
+            {props.internal && <Pill icon={EyeOff} label="Internal" />}
+            {mark}
+          </View>
+        )}
         {!besideText && photoIds.length > 0 && <Thumbnails ids={photoIds} />}
       </View>
       {besideText && photoIds.map(id => <Thumbnail key={id} id={id} />)}

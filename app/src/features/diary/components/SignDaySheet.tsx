@@ -3,12 +3,14 @@ import {
   dotted,
   formatDay,
   hoursText,
+  linesOf,
   peopleText,
   type Hint,
   type SiteDay,
 } from '@site-records/domain';
 import { SignSheet } from '../../../components/media/SignSheet';
 import { Notice } from '../../../components/Notice';
+import { LeftOut, SendTo, useAddressees } from '../../sending';
 import type { SiteDayView } from '../hooks/useSiteDay';
 import { WorthALook } from './WorthALook';
 
@@ -37,12 +39,15 @@ interface Props {
 
 export function SignDaySheet({ view, shown, hints, onClose }: Props) {
   const verb = shown.signoffs.length > 0 ? 'Sign addendum to' : 'Sign off';
-  return (
+  const { projectId } = shown;
+  const to = useAddressees(projectId);
+  return !to.ready ? null : (
     <SignSheet
       title={`${verb} ${formatDay(shown.date, 'ddd D MMMM')}`}
       consequence="This freezes the day as you see it. Anything later shows as a dated addendum."
       timeZone={view.project.timeZone}
-      onSign={signature => view.sign(shown, signature)}
+      sends={to.any}
+      onSign={signature => view.sign(shown, signature, to.chosen())}
       onClose={onClose}
     >
       <Notice text={whatIsSigned(shown)} />
@@ -50,6 +55,11 @@ export function SignDaySheet({ view, shown, hints, onClose }: Props) {
         hints={hints}
         onFix={fix => view.setSheet({ is: 'fix', fix })}
       />
+      {to.recipients.length > 0 && (
+        <SendTo to={to}>
+          <LeftOut projectId={projectId} lines={linesOf(shown)} />
+        </SendTo>
+      )}
     </SignSheet>
   );
 }

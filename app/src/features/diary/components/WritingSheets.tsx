@@ -15,6 +15,7 @@ import {
   type TypedNumber,
 } from '../../../components/fields/NumberField';
 import { Words } from '../../../components/Words';
+import { InternalField } from '../../sending';
 import {
   useHeadcountForm,
   useNoteForm,
@@ -107,6 +108,10 @@ export function NoteSheet(props: DaySheetProps) {
         name="text"
         hint="It is kept with your name and the time, and can be withdrawn but not edited."
         input={{ autoFocus: true }}
+      />
+      <InternalField
+        projectId={props.day.projectId}
+        {...bound<boolean>(form, 'internal')}
       />
     </FormSheet>
   );

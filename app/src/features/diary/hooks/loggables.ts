@@ -72,7 +72,13 @@ export const LOGGABLES = {
     name: 'Instruction',
     action: 'Log instruction',
     save: 'Save instruction',
-    blank: at => ({ givenBy: '', text: '', givenAt: at, photoIds: [] }),
+    blank: at => ({
+      givenBy: '',
+      text: '',
+      givenAt: at,
+      photoIds: [],
+      inWriting: false,
+    }),
   },
 } satisfies Record<string, Loggable>;
 

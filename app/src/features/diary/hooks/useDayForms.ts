@@ -86,8 +86,8 @@ export function useNoteForm(props: DaySheetProps) {
   const { draftKey, write } = useDayWriter(props, 'note');
   return useDraftForm(draftKey, {
     fields: noteFields,
-    initial: { text: '' },
-    onSubmit: ({ text }) => write({ note: text }),
+    initial: { text: '', internal: false },
+    onSubmit: ({ text, internal }) => write({ note: text, internal }),
   });
 }
 

@@ -3,9 +3,12 @@ import {
   diaryDayType,
   dotted,
   findRecordType,
+  isInternal,
+  linesOf,
   signsOfWork,
   signoffTitle,
   weekOf,
+  type Address,
   type DiaryDay,
   type DiaryLine,
   type Fix,
@@ -20,6 +23,7 @@ import { useRead, useReadWhileShown } from '../../../hooks/useRead';
 import type { Signature } from '../../../infrastructure/files/keepSignature';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useGo, useParams } from '../../../navigation/useGo';
+import { useInternal } from '../../sending';
 import { readDaysToSign } from '../application/readAmendedDays';
 import { readHints } from '../application/readLabourDay';
 import { readSiteDay } from '../application/readSiteDay';
@@ -96,6 +100,8 @@ export function useSiteDay(project: Project) {
       }),
     [day, today, lookOf, toggled, sought],
   );
+
+  const internal = useInternal(projectId, day ? linesOf(day) : []).subjects;
 
   function showSheet(next: DaySheet | null) {
     // What is already written there can still be cleared.
@@ -201,8 +207,9 @@ export function useSiteDay(project: Project) {
         keys.includes(key) ? keys.filter(one => one !== key) : [...keys, key],
       ),
     startSigning: startSigning.run,
-    sign: (shown: SiteDay, signature: Signature) =>
-      signOffDay(device, shown, signature),
+    sign: (shown: SiteDay, signature: Signature, to: Address[]) =>
+      signOffDay(device, shown, signature, to),
+    isInternal: (line: DiaryLine) => isInternal(line, internal),
     logDelay,
     showDelays: () =>
       day?.delays.length ? showSheet({ is: 'delays' }) : logDelay(),

@@ -1,7 +1,17 @@
+import {
+  delayType,
+  instructionName,
+  siteInstructionType,
+  type Correctable,
+  type Delay,
+  type SiteInstruction,
+} from '@site-records/domain';
 import type { ComponentType } from 'react';
 import { RecordScreen } from '../../../components/records/RecordScreen';
 import { WithRecord } from '../../../components/records/WithRecord';
 import { useParams } from '../../../navigation/useGo';
+import { ConfirmInWriting, EventsOfDelay } from '../../claims';
+import { InternalRecordField } from '../../sending';
 import { LogForm } from '../components/LogForm';
 import { forLoggable } from '../components/screenMakers';
 import { shownOf, useCorrection, type LoggedProps } from '../hooks/useLogged';
@@ -21,14 +31,23 @@ const forLogged = (Shown: ComponentType<LoggedProps>) =>
 export const LoggedScreen = forLogged(function Logged(props) {
   const { loggable, record } = props;
   const { type } = loggable;
+  const logged: Correctable = record;
+  const instruction =
+    type.table === siteInstructionType.table && (logged as SiteInstruction);
   return (
     <RecordScreen
       type={type}
       record={record}
-      title={loggable.name}
+      title={instruction ? instructionName(instruction) : loggable.name}
       shown={shownOf(props)}
       edit={['CorrectLogged', { table: type.table, recordId: record.id }]}
-    />
+    >
+      <InternalRecordField table={type.table} record={record} />
+      {instruction && <ConfirmInWriting instruction={instruction} />}
+      {type.table === delayType.table && (
+        <EventsOfDelay delay={logged as Delay} />
+      )}
+    </RecordScreen>
   );
 });
 

@@ -7,7 +7,9 @@ import {
 } from '@site-records/domain';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileArchive from 'lucide-react-native/icons/file-archive';
+import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import Undo from 'lucide-react-native/icons/undo-2';
@@ -17,6 +19,7 @@ import { ConflictNotice } from '../../../components/ConflictNotice';
 import { FoldedHistory } from '../../../components/records/RecordFooter';
 import { Screen } from '../../../components/Screen';
 import { WaitingScreen } from '../../../components/Waiting';
+import { useGo } from '../../../navigation/useGo';
 import { DeleteProjectSheet } from '../components/DeleteProjectSheet';
 import { EditProjectSheet } from '../components/EditProjectSheet';
 import { ProjectStanding } from '../components/ProjectStanding';
@@ -27,6 +30,7 @@ const TITLE = 'Project settings';
 
 export function ProjectSettingsScreen() {
   const view = useProjectSettings();
+  const go = useGo();
   const { isAdmin, sheet, setSheet, back } = view;
   const project = view.project.data;
   if (!project) {
@@ -59,6 +63,22 @@ export function ProjectSettingsScreen() {
           )}
           onPress={() => setSheet('edit')}
         />
+      )}
+      {managed && (
+        <>
+          <RowCard
+            icon={Mail}
+            title="Recipients"
+            detail="Who is sent signed days, notices and claims"
+            onPress={() => go.to('Recipients', { projectId: project.id })}
+          />
+          <RowCard
+            icon={CalendarClock}
+            title="Hours and contract"
+            detail="Working days, days off, and the periods for notice and claim"
+            onPress={() => go.to('Contract', { projectId: project.id })}
+          />
+        </>
       )}
       {status !== 'erased' && (
         <RowCard

@@ -1,0 +1,7 @@
+export * from './clientCopy';
+export * from './clientView';
+export * from './dispatch';
+export * from './internalMark';
+export * from './phoneNumbers';
+export * from './recipient';
+export * from './undelivered';

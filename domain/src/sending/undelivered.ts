@@ -1,0 +1,41 @@
+import { letterType } from '../claims/letter';
+import { diarySignoffType } from '../diary/signoff';
+import { dotted, type RecordType } from '../records';
+import { addDays } from '../time';
+import type { TodaySource } from '../today/todayLine';
+import { dispatchType } from './dispatch';
+
+const SHOWN_DAYS = 14;
+
+/** What was refused or held back, until it is sent again. */
+export const undelivered: TodaySource = {
+  kind: 'undelivered',
+  many: 'mails that did not go',
+  async lines(reader, { project, today }) {
+    const failed = [];
+    for (const state of ['refused', 'stopped']) {
+      const filter = { projectId: project.id, by: { state } };
+      failed.push(...(await reader.list(dispatchType, filter)));
+    }
+    const since = addDays(today, -SHOWN_DAYS);
+    const lines = [];
+    for (const one of failed.filter(({ createdAt }) => createdAt >= since)) {
+      const type: RecordType = one.signoffId ? diarySignoffType : letterType;
+      const aboutId = one.signoffId ?? one.letterId ?? '';
+      const record = await reader.get(type, aboutId);
+      const all = await reader.list(dispatchType, { by: { aboutId } });
+      if (record && !all.some(({ createdAt }) => createdAt > one.createdAt)) {
+        lines.push({
+          key: one.id,
+          title: type.title(record),
+          detail: dotted(one.email, one.reason),
+          since: one.createdAt,
+          flag: 'Not sent',
+          table: type.table,
+          record,
+        });
+      }
+    }
+    return lines;
+  },
+};

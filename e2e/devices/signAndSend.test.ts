@@ -1,0 +1,214 @@
+import { randomBytes } from 'node:crypto';
+import {
+  defectType,
+  delayType,
+  deliveryType,
+  dispatchType,
+  incidentType,
+  sitePhotoType,
+  undelivered,
+} from '@site-records/domain';
+import sharp from 'sharp';
+import { writeOnDay } from '../../app/src/features/diary/application/writeDiary';
+import { dispatching } from '../../app/src/infrastructure/records/sending';
+import { sealOf } from '../../server/src/testing/sealing';
+import {
+  attachedPdfs,
+  CLIENT,
+  PHONE,
+  setSendingSite,
+} from '../support/sendingSite';
+
+const DATE = '2026-03-04';
+const at = (time, date = DATE) => `${date}T${time}:00+11:00`;
+const SENT = expect.stringMatching(/^Sent \d+ \w+ \d{4}, /);
+
+const site = setSendingSite();
+
+const write = changed =>
+  writeOnDay(
+    site.device,
+    { projectId: site.projectId, date: DATE, seq: 0 },
+    changed,
+  );
+
+const sendAgain = (signoffId, to = CLIENT) =>
+  site.device.writer.commit(
+    dispatching({ projectId: site.projectId, signoffId }, [to]),
+  );
+
+const received = (place = 0, { email } = CLIENT) =>
+  Promise.all(attachedPdfs(site.smtp.mailsTo(email)[place]).map(site.read));
+
+test('the client gets one mail through restarts, with nothing internal and no worker in it', async () => {
+  await site.admitWorker(at('06:50'));
+  const [open, secret, injury] = [
+    await site.photo('green'),
+    await site.photo('red'),
+    await site.photo('black'),
+  ];
+  await write({
+    weather: 'Fine',
+    note: `Slab poured. Pump hire is on ${PHONE}.`,
+  });
+  await write({ note: 'Secret: the client is slow to pay', internal: true });
+  await site.create(sitePhotoType, {
+    takenAt: at('09:00'),
+    photoIds: [open, secret],
+    caption: 'North wall',
+  });
+  await site.create(incidentType, {
+    occurredAt: at('11:00'),
+    type: 'injury',
+    description: 'Secret cut',
+    photoIds: [injury],
+  });
+  const delay = { cause: 'labour', from: at('08:00'), to: at('10:00') };
+  await site.mark(
+    'delay',
+    await site.create(delayType, { ...delay, workAffected: 'Secret' }),
+  );
+  await site.create(delayType, {
+    cause: 'rain',
+    from: at('13:00'),
+    to: at('14:00'),
+  });
+  // Raised on another day, and it shares a photo with this one.
+  await site.mark(
+    'defect',
+    await site.create(defectType, { title: 'Secret', photoIds: [secret] }),
+  );
+  const late = await site.create(deliveryType, {
+    supplier: 'Secret Supplies',
+    receivedAt: at('12:00'),
+  });
+  const id = await site.sign(DATE, [CLIENT, CLIENT]);
+  await site.mark('delivery', late);
+
+  await site.sync();
+  for (const restart of [1, 2]) {
+    await site.server.restart(restart);
+  }
+  expect(await site.outcomes(id)).toEqual([SENT]);
+  await site.server.restart();
+  await site.create(deliveryType, {
+    supplier: 'Next day',
+    receivedAt: at('12:00', '2026-03-05'),
+  });
+  await site.sync();
+  expect(await site.mails()).toHaveLength(1);
+  expect(site.smtp.inbox).toHaveLength(1);
+
+  const [copy, ...others] = await received();
+  expect(others).toEqual([]);
+  expect(
+    copy.everything + site.smtp.inbox[0].raw.split('JVBER')[0],
+  ).not.toMatch(/Secret|0412|345 678/);
+  expect(
+    copy.files.filter(file => file.kind === 'photo').map(file => file.id),
+  ).toEqual([open]);
+  expect(copy.everything).not.toMatch(new RegExp(`${secret}|${injury}`));
+  expect(copy.notices).toEqual([]);
+  for (const words of [
+    'Slab poured. Pump hire is on [phone number].',
+    'Incident: Injury',
+    'Sample Steel: 1 person',
+    'Delay\n1 h\n',
+    'It leaves out entries that the builder marks as internal',
+  ]) {
+    expect(copy.words).toContain(words);
+  }
+  const own = await site.read((await sealOf(site.admin, id)).pdf);
+  expect(own.words).toContain('Secret: the client is slow to pay');
+  expect((await site.day(DATE)).addenda).toEqual([]);
+});
+
+test('an addendum follows, with its day for anyone who lacks that, unless all of it is internal', async () => {
+  const ARCHITECT = {
+    name: 'Sample Architect',
+    email: 'architect@example.com',
+  };
+  await write({ weather: 'Fine' });
+  await site.outcomes(await site.sign(DATE, [CLIENT]));
+  await write({ note: 'Secret', internal: true });
+  expect(await site.outcomes(await site.sign(DATE, [CLIENT]))).toEqual([
+    'Nothing in this addendum is for the client.',
+  ]);
+  await write({ weather: 'Rain' });
+  expect(
+    await site.outcomes(await site.sign(DATE, [CLIENT, ARCHITECT])),
+  ).toEqual([SENT, SENT]);
+
+  const [addendum, ...none] = await received(1);
+  expect(none).toEqual([]);
+  expect(addendum.words).toMatch(/Addendum to Wednesday.*Rain\nWas: Fine/s);
+  expect(addendum.everything).not.toContain('Secret');
+  expect((await received(0, ARCHITECT)).map(one => one.title)).toEqual([
+    'Site diary addendum 4 Mar 2026, client’s copy',
+    'Site diary 4 Mar 2026, client’s copy',
+  ]);
+  expect(site.smtp.inbox).toHaveLength(3);
+});
+
+test('a refusal shows on the day and on Today, and sending again honours a mark made since', async () => {
+  const delivery = await site.create(deliveryType, {
+    supplier: 'Secret Supplies',
+    receivedAt: at('12:00'),
+  });
+  site.smtp.treat[CLIENT.email] = 'refuse';
+  const id = await site.sign(DATE, [CLIENT]);
+  expect(await site.outcomes(id)).toEqual(['Refused: 550 No such user']);
+  expect(await site.today(undelivered)).toMatchObject([
+    { title: 'Site diary 4 Mar 2026' },
+  ]);
+
+  delete site.smtp.treat[CLIENT.email];
+  await site.mark('delivery', delivery);
+  await sendAgain(id);
+  expect((await site.outcomes(id))[1]).toEqual(SENT);
+  expect((await received())[0].everything).not.toContain('Secret');
+  expect(await site.today(undelivered)).toEqual([]);
+});
+
+test('a PDF too large to mail goes as a link, which ends with its project', async () => {
+  const raw = { width: 640, height: 640, channels: 3 };
+  const photoIds = [];
+  while (photoIds.length < 36) {
+    const noise = await sharp(randomBytes(640 * 640 * 3), { raw })
+      .jpeg()
+      .toBuffer();
+    photoIds.push((await site.admin.upload(site.projectId, 'photo', noise)).id);
+  }
+  await site.create(sitePhotoType, { takenAt: at('09:00'), photoIds });
+  expect(await site.outcomes(await site.sign(DATE, [CLIENT]))).toEqual([
+    expect.stringMatching(/, as a link$/),
+  ]);
+  const [mail] = site.smtp.inbox;
+  expect(attachedPdfs(mail)).toEqual([]);
+  const [link] = /http\S+/.exec(mail.raw);
+  const pdf = Buffer.from(await (await fetch(link)).arrayBuffer());
+  expect((await site.read(pdf)).table).toBe('clientCopy');
+
+  const statusOf = async url => (await fetch(url)).status;
+  expect(await statusOf(link.replace(/1$/, '2'))).toBe(404);
+  expect(
+    await statusOf(link.replace(/[^/]+\/1$/, `${crypto.randomUUID()}/1`)),
+  ).toBe(404);
+  await site.admin.update('project', site.projectId, { status: 'deleted' });
+  expect(await statusOf(link)).toBe(404);
+});
+
+test('a restored server does not mail again what devices resend', async () => {
+  const restore = await site.server.backUp();
+  await write({ weather: 'Fine' });
+  const id = await site.sign(DATE, [CLIENT]);
+  await site.outcomes(id);
+  await site.restore(restore);
+  expect(await site.admin.all(dispatchType.table)).toMatchObject([
+    { state: 'stopped' },
+  ]);
+  expect(await site.outcomes(id)).toEqual([
+    expect.stringContaining('restored from a backup'),
+  ]);
+  expect(site.smtp.mailsTo(CLIENT.email)).toHaveLength(1);
+});
