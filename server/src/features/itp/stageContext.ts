@@ -16,9 +16,11 @@ import {
   readUnseenFails,
   signersOwnWork,
 } from '../../sealing/documents/heldAgainst';
+import { readCorrection } from './correction';
 import { detailsChanged } from './detailsChanged';
 import { readLot, type Inspection, type Lot } from './itpLot';
 import { failsSetAside, readVersionHeld } from './otherVersions';
+import { readVerification } from './verification';
 import { readStageNcrs } from './results/stageNcrs';
 
 /** The certificates on a signed stage that the server does not hold, and why. */
@@ -98,6 +100,7 @@ function openOnLot({ family, lotFailures }: Lot, signed: ItpStageResult) {
 export async function stageContext(
   signed: ItpStageResult,
   reader: RecordReader,
+  timeZone: string,
 ) {
   const lot = await readLot(reader, signed.itpId);
   const { itp, stages } = lot.first;
@@ -144,15 +147,18 @@ export async function stageContext(
     ncrs: await readStageNcrs(reader, signed),
     versionHeld: await readVersionHeld(reader, itp, stage, signed),
     failsSetAside: failsSetAside(lot.first),
-    reinspectionOf: previous
-      ? {
-          id: previous.id,
-          reference: previous.reference,
-          location: previous.location,
-          reason: itp.reinspectionReason,
-          scope: itp.reinspectionScope,
-        }
-      : null,
+    verification: await readVerification(reader, stage, signed),
+    corrects: await readCorrection(reader, { itp, stage }, signed, timeZone),
+    reinspectionOf:
+      previous && !itp.correction
+        ? {
+            id: previous.id,
+            reference: previous.reference,
+            location: previous.location,
+            reason: itp.reinspectionReason,
+            scope: itp.reinspectionScope,
+          }
+        : null,
   };
   const began = { what: 'this ITP was started', at: itp.createdAt };
   const releases = earlierStages.flatMap(({ holdPoint, signedAt: at }, i) =>

@@ -1,28 +1,31 @@
 import {
   ATTENDANCE,
   dotted,
-  fileType,
   formatAtSite,
   itpStageResultType,
-  nameOfMember,
   REINSPECTION_SCOPES,
-  spacedHash,
-  type Countersignature,
   type ItpStageResult,
   type Stage,
 } from '@site-records/domain';
-import { mono, quiet, type MaybeBlock, type Photo } from '../../pdf/document';
+import type { MaybeBlock } from '../../pdf/document';
 import { timeWithOffset } from '../../pdf/wording';
-import type { DocumentSource, Sealable, Signer } from '../../sealing/sealable';
+import type { DocumentSource, Sealable } from '../../sealing/sealable';
 import {
   checklistBlocks,
   outcomeBadge,
   outcomeText,
 } from '../../sealing/documents/checklist';
 import { heldBadge, heldNotices } from '../../sealing/documents/heldAgainst';
+import { correctionBlocks } from './correction';
 import { lotNotices, withLotInView } from './lotNotices';
+import { outsideParties } from './outsideParties';
 import { planFacts, templateFact } from './planFacts';
 import { stageContext, type StageContext } from './stageContext';
+import {
+  checkers,
+  unseenSubmissionNotice,
+  verificationBlocks,
+} from './verification';
 
 /** "Pre-pour (hold point)" */
 export function stageName({ title, holdPoint, witnessPoint }: Stage): string {
@@ -75,67 +78,47 @@ function facts(
             ]
           : ['No notification was recorded'],
       },
+      !!signed.signedTogether && {
+        label: 'Signed together',
+        lines: [
+          `One of ${signed.signedTogether} stages that were reviewed together and signed once`,
+        ],
+      },
       ...planFacts(itp, signed.details),
     ],
-  };
-}
-
-async function countersigner(
-  one: Countersignature,
-  { reader }: DocumentSource,
-): Promise<{ signer: Signer; photos: Photo[] }> {
-  const { name, signedAt, signatureImageId, certificateId } = one;
-  const sent = await reader.get(
-    fileType,
-    certificateId ?? signatureImageId ?? '',
-  );
-  const file = certificateId && sent;
-  const sender = await nameOfMember(reader, sent?.createdBy);
-  const details = [
-    one.role === one.company ? one.company : [one.role, ', ', one.company],
-    one.party !== one.role && ['Signing as ', one.party],
-    !!one.registration && ['Registration ', one.registration],
-    !!sender && [certificateId ? 'Attached by ' : 'On the device of ', sender],
-    ...(file
-      ? [quiet('SHA-256 of the certificate:'), mono(spacedHash(file.sha256))]
-      : []),
-  ];
-  const role = certificateId
-    ? 'Certificate supplied by'
-    : 'Countersigned in person by';
-  const pictured = certificateId && (!file || file.kind === 'photo');
-  return {
-    signer: { role, name, signedAt, signatureImageId, details },
-    photos: pictured
-      ? [{ fileId: certificateId, caption: `Certificate from ${name}` }]
-      : [],
   };
 }
 
 export const sealableStage: Sealable<ItpStageResult> = {
   type: itpStageResultType,
   async describe(signed, source) {
+    const { timeZone } = source.project;
     const { context, began, follows } = await stageContext(
       signed,
       source.reader,
+      timeZone,
     );
-    const { itp, stage, stageNumber, stageCount } = context;
+    const { itp, stage, stageNumber, stageCount, verification, corrects } =
+      context;
     const { results, signedAt } = signed;
     const title = dotted(itp.name, itp.location);
-    const others = await Promise.all(
-      signed.countersignatures.map(one => countersigner(one, source)),
-    );
+    const others = await outsideParties(signed.countersignatures, source);
     const prefix = `${stageNumber}.`;
     const checklist = await checklistBlocks(
       { items: stage.items, results, signedAt, prefix, held: context },
       source,
     );
-    const subtitle = `Stage ${stageNumber} of ${stageCount}: ${stageName(stage)}`;
+    const place = corrects
+      ? `Correction of stage ${corrects.stageNumber}`
+      : `Stage ${stageNumber} of ${stageCount}`;
+    const subtitle = `${place}: ${stageName(stage)}`;
     return {
       title: dotted(title, subtitle),
       context,
       follows,
-      signers: others.map(({ signer }) => ({ ...signer, follows: [began] })),
+      signers: [...checkers(signed, verification), ...others.signers].map(
+        one => ({ ...one, follows: [began] }),
+      ),
       document: {
         eyebrow: dotted(
           source.company.name,
@@ -148,13 +131,20 @@ export const sealableStage: Sealable<ItpStageResult> = {
           heldBadge(context, results, outcomeBadge({ ...stage, results })),
           context,
         ),
-        footer: dotted(source.project.name, title, `Stage ${stageNumber}`),
+        footer: dotted(
+          source.project.name,
+          title,
+          corrects ? place : `Stage ${stageNumber}`,
+        ),
         blocks: [
           facts(signed, context, source),
+          ...correctionBlocks(corrects, prefix, timeZone),
+          unseenSubmissionNotice(verification),
           ...heldNotices(context, stage.items, prefix),
           ...lotNotices(context),
           ...checklist,
-          { kind: 'photos', photos: others.flatMap(one => one.photos) },
+          ...verificationBlocks(verification, prefix, timeZone),
+          ...others.certificates,
         ],
       },
     };

@@ -70,6 +70,7 @@ export function ownSigner(
         strong(account.name),
       ],
       company.name,
+      account && !other && 'From their own account',
     ],
   };
 }
