@@ -5,6 +5,7 @@ import {
   type SiteDay,
 } from '@site-records/domain';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
+import { readLateInspections } from './readLateInspections';
 import { readSiteDay } from './readSiteDay';
 
 export async function readLabourDay(
@@ -17,7 +18,11 @@ export async function readLabourDay(
   return { day, labour: labourDay(day, await readNames(records, projectId)) };
 }
 
-export async function readHints(records: LocalRecords, day: SiteDay) {
+export async function readHints(
+  records: LocalRecords,
+  day: SiteDay,
+  now: string,
+) {
   const labour = labourDay(day, await readNames(records, day.projectId));
-  return worthALook(day, labour, []);
+  return worthALook(day, labour, await readLateInspections(records, day, now));
 }

@@ -137,7 +137,11 @@ export function useSiteDay(project: Project) {
       showSheet({
         is: 'sign',
         shown,
-        hints: await readHints(device.records, shown),
+        hints: await readHints(
+          device.records,
+          shown,
+          device.platform.now().toISOString(),
+        ),
       });
     }
   });

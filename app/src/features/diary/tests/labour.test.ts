@@ -1,10 +1,14 @@
 import {
   delayType,
+  itpTemplateType,
+  itpType,
   labourFigures,
   readLabour,
+  releaseRequestType,
   siteAttendanceType,
   statedSignOutSteps,
 } from '@site-records/domain';
+import { SLAB_STAGES } from '../../../../../domain/src/testing/sampleRecords';
 import { saveServerRows } from '../../../infrastructure/records/saveRows';
 import { readNameList } from '../../../infrastructure/records/typedNames';
 import { mergeSpelling, partSpelling } from '../application/mergeSpellings';
@@ -28,7 +32,12 @@ const firmsOn = async (date = DATE) => {
   );
   return labour.firms.map(firm => [firm.name, labourFigures(firm).hours]);
 };
-const hints = async () => readHints(site.device.records, await site.read());
+const hints = async date =>
+  readHints(
+    site.device.records,
+    await site.read(date),
+    site.device.platform.now().toISOString(),
+  );
 const titles = async () => (await hints()).map(hint => hint.title);
 const state = async leftAt => {
   const steps = statedSignOutSteps((await site.read()).register.people, leftAt);
@@ -172,4 +181,63 @@ test('each thing that is worth a look goes once it is mended', async () => {
     workforce: { total: 2 },
     written: { work: [{ text: 'Tied mesh' }] },
   });
+});
+
+test('a hold point that ran late is worth a look on each day that it held work, until a delay is logged', async () => {
+  const { device } = site;
+  const templateId = await device.writer.create(itpTemplateType, {
+    name: 'Slab',
+    stages: SLAB_STAGES,
+  });
+  const itpId = await site.create(itpType, { templateId, location: 'Lot 4' });
+  site.setClock(sydney('09:00', '04'));
+  const id = await device.writer.create(releaseRequestType, {
+    itpId,
+    stageId: 'pre-pour',
+    party: 'Engineer',
+    name: 'Sample Engineer',
+    inspectAt: sydney('10:00'),
+  });
+  site.setClock(sydney('10:30'));
+  expect(await hints()).toEqual([]);
+  site.setClock(sydney('13:00'));
+  expect(await titles()).toEqual(['Engineer’s release is 3 hours late']);
+
+  const { seq, ...request } = await device.records.get(releaseRequestType, id);
+  const answers = [
+    {
+      id: 'a',
+      at: sydney('08:00', '07'),
+      decision: 'release',
+      name: 'Sample Engineer',
+    },
+  ];
+  const data = { ...request, status: 'closed', answers };
+  await device.db.write(tx =>
+    saveServerRows(tx, [{ table: 'releaseRequest', id, seq: 1, data }]),
+  );
+  site.setClock(sydney('16:00', '08'));
+  const late = {
+    title: 'Engineer released 22 hours late',
+    fix: {
+      delay: {
+        cause: 'inspection',
+        span: { from: sydney('10:00'), until: sydney('08:00', '07') },
+      },
+    },
+  };
+  const days = ['2027-01-04', DATE, '2027-01-07', '2027-01-08'];
+  expect(await Promise.all(days.map(hints))).toMatchObject([
+    [],
+    [late],
+    [late],
+    [],
+  ]);
+
+  await site.create(delayType, {
+    cause: 'inspection',
+    from: sydney('10:00'),
+    to: sydney('15:00'),
+  });
+  expect(await hints()).toEqual([]);
 });
