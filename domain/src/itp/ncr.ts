@@ -21,6 +21,7 @@ import {
   ncrDecisionsField,
   witnessDecisions,
 } from './ncrApproval';
+import { followNcrRequests } from './ncrRequests';
 import { readFailsKnown, readFamily } from './readLot';
 import { needsText } from './signing';
 import { signOffFields, witnessSignOff } from './signOff';
@@ -170,7 +171,9 @@ function ncrEvents(ncr: Ncr): DiaryEvent[] {
     photoIds: ncr.photoIds,
     describe: saying('NCR raised'),
   };
-  const decided = ncr.decisions.map(({ id, at, by, name, approved }) => ({
+  // An answer by link is in the diary through its request.
+  const inApp = ncr.decisions.filter(one => !one.link);
+  const decided = inApp.map(({ id, at, by, name, approved }) => ({
     key: `decision ${id}`,
     kind: 'ncrDecided',
     at,
@@ -228,6 +231,7 @@ export const ncrType = defineRecord(fields, {
       { ...decided, status: decided.locked ? 'closed' : unclosed },
       context,
     );
+    await followNcrRequests(ncr, context);
     enterOnLine(ncr, itp, line, context);
     return ncr;
   },

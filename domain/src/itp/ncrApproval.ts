@@ -20,6 +20,10 @@ export const DISPOSITIONS = {
 export type Disposition = keyof typeof DISPOSITIONS;
 
 const linkFields = {
+  requestId: field.key('Request').bookkeeping(),
+  party: field.text('Party'),
+  /** Whether the decision's note is conditions, which the lot is then held to. */
+  conditional: field.flag('With conditions'),
   /** Null where a member shared the link. */
   mailedTo: field.email('Link mailed to').optional(),
   sharedBy: field.member('Link shared by').optional(),
@@ -63,7 +67,7 @@ export interface NcrTerms {
   failsKnown: FailsKnown | null;
 }
 
-interface Decided extends NcrTerms, Pick<SiteRecord, 'createdBy'> {
+export interface Decided extends NcrTerms, Pick<SiteRecord, 'createdBy'> {
   decisions: NcrDecision[];
 }
 
@@ -113,16 +117,17 @@ export function isApproved(ncr: Decided): boolean {
 /** Says who gave each new decision, whatever it claimed, and refuses one that its sender may not give. */
 export function witnessDecisions<R extends Decided & { locked: boolean }>(
   ncr: R,
-  { before, actor, receipt, patch }: RuleContext<R>,
+  { before, actor, receipt }: RuleContext<R>,
 ): R {
   const held = before?.decisions ?? [];
   const added = ncr.decisions.slice(held.length);
   if (ncr.locked && added[0]) {
     // A closing repeats the decisions that its signer saw, for a server that a restore has set back.
-    if (receipt?.first) {
-      return ncr;
+    const known = { ...ncr, decisions: held };
+    if (!receipt?.first && !isApproved(known)) {
+      throw refuse.waitingFor('the approval that this NCR was closed on');
     }
-    throw refuse.waitingFor('the approval that this NCR was closed on');
+    return receipt?.first ? ncr : known;
   }
   const byLink = actor.role === 'linkHolder';
   const witnessed = added.map(given => {
@@ -136,17 +141,16 @@ export function witnessDecisions<R extends Decided & { locked: boolean }>(
       throw refuse.invalid('Refusing an NCR’s disposition needs a reason.');
     }
     // One given for other terms is kept, and counts for nothing.
-    if (one.covers === ncrFingerprint(ncr) && !isProposed(ncr)) {
+    const counts = one.covers === ncrFingerprint(ncr);
+    if (counts && !isProposed(ncr)) {
       throw refuse.invalid('Give the cause and the disposition first.');
     }
-    if (one.covers === ncrFingerprint(ncr) && one.approved) {
-      if (!mayApprove(ncr, one)) {
-        throw refuse.notAllowed(
-          'Repair and Use as is need an approver other than the NCR’s author.',
-        );
-      }
+    if (counts && one.approved && !mayApprove(ncr, one)) {
+      throw refuse.notAllowed(
+        'Repair and Use as is need an approver other than the NCR’s author.',
+      );
     }
     return one;
   });
-  return patch.decisions ? { ...ncr, decisions: [...held, ...witnessed] } : ncr;
+  return { ...ncr, decisions: [...held, ...witnessed] };
 }

@@ -39,6 +39,8 @@ const fields = {
   projectId: field.project().serverSet(),
   itpId: field.ref('ITP', 'itp').fixed(),
   stageId: field.key('Stage').optional().fixed(),
+  /** In place of a stage. */
+  ncrId: field.ref('NCR', 'ncr').optional().fixed(),
   /** "Pre-pour · Lot 4" */
   subject: field.text('About').serverSet(),
   kind: field
@@ -131,6 +133,28 @@ async function aboutStage(
   };
 }
 
+async function aboutNcr(
+  { itpId, ncrId, stageId, inspectAt }: ReleaseRequest,
+  reader: RecordReader,
+): Promise<About> {
+  const line = await reader.get(itpSummaryType, itpSummaryId(itpId));
+  if (!line || stageId || inspectAt) {
+    throw refuse.invalid(
+      'A request about an NCR takes no stageId or inspectAt.',
+    );
+  }
+  // One that is withdrawn is not on the line.
+  const ncr = line.ncrs?.find(({ id }) => id === ncrId);
+  const stage = line.stages.find(({ id }) => id === ncr?.stageId);
+  return {
+    projectId: line.projectId,
+    // It leaves out the number, which a device that is offline does not know.
+    subject: dotted(`NCR on ${stage?.title ?? line.name}`, line.location),
+    kind: 'approval',
+    status: !ncr || ncr.status === 'closed' ? 'closed' : 'open',
+  };
+}
+
 export const releaseRequestType = defineRecord(fields, {
   table: 'releaseRequest',
   noun: 'request',
@@ -156,7 +180,10 @@ export const releaseRequestType = defineRecord(fields, {
       if (email && !receipt?.first) {
         await checkOutside(reader, email);
       }
-      const about = await aboutStage(merged, reader);
+      const about = await (merged.ncrId ? aboutNcr : aboutStage)(
+        merged,
+        reader,
+      );
       const notice = [noticeId ?? id, createdBy, party, name, email, inspectAt];
       const project = await reader.get(projectType, about.projectId);
       request = {

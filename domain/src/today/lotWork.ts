@@ -7,6 +7,8 @@ import {
   ncrType,
   needsAnotherApprover,
   readResultsAwaited,
+  releaseRequestType,
+  requestStanding,
   standingDecisions,
   type Ncr,
 } from '../itp';
@@ -48,7 +50,7 @@ export const resultsDue: TodaySource = {
 };
 
 /** What an NCR waits for, and whether that is this member's to do. */
-export function ncrNextStep(ncr: Ncr, { memberId }: MemberActor) {
+function ncrNextStep(ncr: Ncr, { memberId }: MemberActor) {
   if (ncr.status === 'approved') {
     return { step: 'Approved: to be closed', mine: true };
   }
@@ -65,11 +67,18 @@ export function ncrNextStep(ncr: Ncr, { memberId }: MemberActor) {
 export const ncrsOpen: TodaySource = {
   kind: 'ncrOpen',
   many: 'NCRs',
-  async lines(reader, { project, actor }) {
+  async lines(reader, { project, actor, now }) {
+    const open = { by: { openIn: project.id } };
+    // A request that waits for its answer has a line of its own.
+    const asked = (await reader.list(releaseRequestType, open))
+      .filter(request => requestStanding(request, now) === 'waiting')
+      .map(request => request.ncrId);
+    const ncrs = (await reader.list(ncrType, open)).filter(
+      ncr =>
+        ncr.status !== 'open' || !isProposed(ncr) || !asked.includes(ncr.id),
+    );
     const lines = [];
-    for (const ncr of await reader.list(ncrType, {
-      by: { openIn: project.id },
-    })) {
+    for (const ncr of ncrs) {
       const itp = await reader.get(itpType, ncr.itpId);
       const { step, mine } = ncrNextStep(ncr, actor);
       lines.push({

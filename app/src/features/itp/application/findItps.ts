@@ -1,10 +1,11 @@
 import {
-  failedItems,
   itpSummaryId,
   itpSummaryType,
   lotKey,
+  ncrType,
   registerPlace,
   type ItpSummary,
+  type Outstanding,
 } from '@site-records/domain';
 import { type LocalFilter } from '../../../infrastructure/records/localFilter';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
@@ -21,15 +22,19 @@ export interface ItpScope {
   search?: string;
 }
 
+const CURRENT: ItpSummary['status'][] = [
+  'open',
+  'open_failed',
+  'held',
+  'held_failed',
+  'complete',
+  'complete_failed',
+];
+
 const STATUSES = {
-  all: [
-    'open',
-    'open_failed',
-    'held',
-    'held_failed',
-    'complete',
-    'complete_failed',
-  ],
+  all: CURRENT,
+  awaited: CURRENT,
+  ncr: CURRENT,
   open: ['open', 'open_failed', 'held', 'held_failed'],
   hold: ['open', 'open_failed', 'held', 'held_failed'],
   failed: ['open_failed', 'held_failed', 'complete_failed'],
@@ -44,11 +49,13 @@ export const ITP_FILTERS: Record<ItpFilter, string> = {
   open: 'Open',
   hold: 'Hold point',
   failed: 'Failed',
+  awaited: 'Results awaited',
+  ncr: 'NCR open',
   complete: 'Complete',
   withdrawn: 'Withdrawn',
 };
 
-type LineFilter = LocalFilter<'place' | 'heldIn'>;
+type LineFilter = LocalFilter<'place' | 'heldIn' | 'awaitingIn'>;
 
 function within({ projectId, templateId, search = '' }: ItpScope): LineFilter {
   const from =
@@ -84,30 +91,62 @@ const readLines = (
     ? records.inOrder(itpSummaryType, filter, limit, 'place')
     : records.newest(itpSummaryType, filter, limit, 'place');
 
-/** Only on a lot where an item failed, or that had a conflict, can a failure be outstanding. */
-async function findFailed(records: LocalRecords, scope: ItpScope) {
-  const ids = (await readConflictedStages(records, scope.projectId))
-    .filter(stage => stage.unseenFails.length > 0)
-    .map(stage => itpSummaryId(stage.itpId));
-  const anyWords = { ...scope, search: '' };
-  const place = [
-    ...(await records.keys(
-      itpSummaryType,
-      passing(anyWords, 'failed'),
-      'place',
-    )),
-    ...(await records.keys(
-      itpSummaryType,
-      { ...within(anyWords), ids },
-      'place',
-    )),
-  ];
+type Suspects = (
+  records: LocalRecords,
+  scope: ItpScope,
+) => Promise<LineFilter[]>;
+
+/** For each filter of what is outstanding: its kind, and the only lines on whose lots there can be any. */
+const OUTSTANDING = {
+  failed: {
+    kind: 'failure',
+    async suspects(records, scope) {
+      const ids = (await readConflictedStages(records, scope.projectId))
+        .filter(stage => stage.unseenFails.length > 0)
+        .map(stage => itpSummaryId(stage.itpId));
+      return [passing(scope, 'failed'), { ...within(scope), ids }];
+    },
+  },
+  awaited: {
+    kind: 'result',
+    async suspects(_records, scope) {
+      const { by, ...rest } = within(scope);
+      return [{ ...rest, by: { ...by, awaitingIn: scope.projectId } }];
+    },
+  },
+  ncr: {
+    kind: 'ncr',
+    async suspects(records, scope) {
+      const by = { openIn: scope.projectId };
+      const itpIds = await records.keys(ncrType, { by }, 'itpId');
+      return [{ ...within(scope), ids: itpIds.map(itpSummaryId) }];
+    },
+  },
+} satisfies Record<string, { kind: Outstanding['kind']; suspects: Suspects }>;
+
+type OutstandingFilter = keyof typeof OUTSTANDING;
+
+const isOfOutstanding = (filter: ItpFilter): filter is OutstandingFilter =>
+  filter in OUTSTANDING;
+
+async function findOutstanding(
+  records: LocalRecords,
+  scope: ItpScope,
+  filter: OutstandingFilter,
+) {
+  const { kind, suspects } = OUTSTANDING[filter];
+  const place: string[] = [];
+  for (const some of await suspects(records, { ...scope, search: '' })) {
+    place.push(...(await records.keys(itpSummaryType, some, 'place')));
+  }
   const suspect = { ...passing(scope, 'all'), by: { place } };
-  const itps = await standingsOf(
-    records,
-    await readLines(records, scope, suspect, EVERY_ITP),
-  );
-  return itps.filter(itp => failedItems(itp.outstanding).length > 0);
+  const itps = place[0]
+    ? await standingsOf(
+        records,
+        await readLines(records, scope, suspect, EVERY_ITP),
+      )
+    : [];
+  return itps.filter(itp => itp.outstanding.some(one => one.kind === kind));
 }
 
 /** As a limit. */
@@ -120,8 +159,8 @@ export const findItps = async (
   scope: ItpScope,
   filter: ItpFilter,
 ): Promise<ItpStanding[]> =>
-  filter === 'failed'
-    ? findFailed(records, scope)
+  isOfOutstanding(filter)
+    ? findOutstanding(records, scope, filter)
     : standingsOf(
         records,
         await readLines(records, scope, passing(scope, filter), limit),
@@ -145,7 +184,9 @@ export async function countItps(records: LocalRecords, scope: ItpScope) {
     withdrawn: itps('withdrawn'),
     lots: await lots('all'),
     openLots: await lots('open'),
-    failed: (await findFailed(records, scope)).length,
+    failed: (await findOutstanding(records, scope, 'failed')).length,
+    awaited: (await findOutstanding(records, scope, 'awaited')).length,
+    ncr: (await findOutstanding(records, scope, 'ncr')).length,
   };
 }
 

@@ -1,7 +1,9 @@
 import {
+  awaitedResults,
   csvLines,
   dotted,
   failedItems,
+  openNcrs,
   projectType,
   sharedFileName,
   siteDate,
@@ -48,9 +50,19 @@ export async function shareRegister(
       const state = cellState(itp, id);
       return state ? CELL_STATES[state] : null;
     }),
+    awaitedResults(itp.outstanding).length,
+    openNcrs(itp.outstanding).length,
   ]);
   const text = [
-    ...csvLines([...HEADINGS, ...stages.map(stage => stage.title)], rows),
+    ...csvLines(
+      [
+        ...HEADINGS,
+        ...stages.map(stage => stage.title),
+        'Results awaited',
+        'NCRs open',
+      ],
+      rows,
+    ),
   ].join('');
   await storage.remove(KEPT_AS);
   await storage.keep(

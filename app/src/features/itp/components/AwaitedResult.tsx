@@ -13,11 +13,10 @@ import { CELL_LOOKS } from './cellLooks';
 interface Props {
   projectId: string;
   item: ChecklistItem;
-  /** Absent until the stage is signed. */
-  signedAt?: string | null;
 }
 
-export function AwaitedResult({ projectId, item, signedAt }: Props) {
+/** On an item of an open stage, whose result would be due so long after signing now. */
+export function AwaitedResult({ projectId, item }: Props) {
   const timeZone = useSiteZone(projectId);
   const now = useNow();
   return (
@@ -25,14 +24,12 @@ export function AwaitedResult({ projectId, item, signedAt }: Props) {
       <Pill {...CELL_LOOKS.awaited} />
       {!!timeZone && (
         <Words kind="small" ink="quiet">
-          {`Due ${formatDay(itemDueDate(item, signedAt ?? now, timeZone), 'ddd D MMM YYYY')}`}
+          {`Due ${formatDay(itemDueDate(item, now, timeZone), 'ddd D MMM YYYY')}`}
         </Words>
       )}
-      {!signedAt && (
-        <Words kind="small" ink="quiet" className="w-full">
-          The stage can be signed without it.
-        </Words>
-      )}
+      <Words kind="small" ink="quiet" className="w-full">
+        You can sign now. The lot stays open until the result is in.
+      </Words>
     </View>
   );
 }

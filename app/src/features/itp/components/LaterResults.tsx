@@ -11,6 +11,7 @@ import {
   standingTests,
   testResultType,
   testTitle,
+  type ChecklistItem,
   type ItemAddress,
 } from '@site-records/domain';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
@@ -23,6 +24,9 @@ import { useGo } from '../../../navigation/useGo';
 import type { ItpInHand } from '../hooks/useItp';
 import { CELL_LOOKS } from './cellLooks';
 import { TestRow } from './ResultRows';
+
+export const comesLater = ({ laterDays, table }: ChecklistItem): boolean =>
+  !!laterDays || !!table?.columns.some(column => column.laterDays);
 
 interface Props {
   run: ItpInHand;

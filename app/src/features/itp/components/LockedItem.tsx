@@ -23,15 +23,15 @@ interface Props {
   number: string;
   item: ChecklistItem;
   result: ItemResult | undefined;
-  /** From which a later result falls due. */
-  signedAt?: string | null;
+  /** Once it is signed: what has become of the values that it went without. */
+  later?: ReactNode;
   /** Under the photos, such as the item's defects. */
   children?: ReactNode;
 }
 
 /** One item, to be read and not changed. */
 export function LockedItem(props: Props) {
-  const { projectId, number, item, result, signedAt, children } = props;
+  const { projectId, number, item, result, later, children } = props;
   const { measurement } = item;
   const { outcome, reading = null, note, photoIds = [] } = result ?? {};
   const outside = outsideLimits(measurement, reading);
@@ -45,14 +45,15 @@ export function LockedItem(props: Props) {
         </View>
         {outcome && <Pill {...OUTCOME_LOOKS[outcome]} />}
       </View>
-      {isAwaited(item, result) && (
-        <AwaitedResult {...{ projectId, item, signedAt }} />
+      {!later && isAwaited(item, result) && (
+        <AwaitedResult {...{ projectId, item }} />
       )}
       {item.table && result?.rows && (
         <TableRows
           projectId={projectId}
           table={item.table}
           rows={result.rows}
+          tellsAwaited={!later}
         />
       )}
       {reading !== null && (
@@ -69,6 +70,7 @@ export function LockedItem(props: Props) {
         </Words>
       )}
       <PhotoStrip ids={photoIds} />
+      {later}
       {children}
     </Card>
   );

@@ -88,7 +88,7 @@ export function OpenStage({
               guarded ? { ...checklist, undoPassTheRest: undefined } : checklist
             }
             signLabel="Sign stage"
-            blocked={!!blocker || open.awaited.length > 0}
+            blocked={!!blocker || !!open.heldBy || open.awaited.length > 0}
             onSign={open.askToSign}
             whenFinished={
               !view.itp.correction && (

@@ -14,6 +14,7 @@ import type { StageView } from '../hooks/useStage';
 import { BarButtons } from './BarButtons';
 import { CorrectButton, formerResult } from './Corrections';
 import { itemFailure } from './itemFailure';
+import { comesLater, LaterResults } from './LaterResults';
 import { LockedItem } from './LockedItem';
 import { LotDetails } from './LotDetails';
 import { NextLot } from './LotLinks';
@@ -50,7 +51,14 @@ export function SignedStage({
           <LockedItem
             {...{ item, number, result }}
             projectId={itp.projectId}
-            signedAt={signed.signedAt}
+            later={
+              comesLater(item) && (
+                <LaterResults
+                  run={view}
+                  item={{ stageId: stage.id, itemId: item.id }}
+                />
+              )
+            }
           >
             {otherOutcome(said.get(item.id), result)}
             {formerResult(view, item, result)}

@@ -14,6 +14,7 @@ import { ConflictNotice } from '../../../components/ConflictNotice';
 import { Notice } from '../../../components/Notice';
 import type { StageView } from '../hooks/useStage';
 import { CorrectionNotices } from './Corrections';
+import { StageNcrs } from './LotNcrs';
 import { NewerVersion } from './NewerVersion';
 import { SetAsideNotice } from './SetAsideResults';
 
@@ -62,6 +63,7 @@ export const StageNotices = memo(({ view }: { view: StageView }) => {
           onPress={() => view.openItem(first)}
         />
       )}
+      <StageNcrs view={view} />
       {view.signedIds.size === 0 && <NewerVersion itpId={itp.id} />}
       {!complete && itp.otherVersions.length > 0 && (
         <SetAsideNotice itp={itp} onOpen={view.openDetails} />

@@ -63,6 +63,7 @@ interface RowProps {
   table: ItemTable;
   leading: readonly TableColumn[];
   row: TableRow;
+  /** Without it, a value that is awaited is left out. */
   timeZone: string | undefined;
 }
 
@@ -122,11 +123,14 @@ interface Props {
   rows: readonly TableRow[];
   /** Absent where the rows cannot be changed. */
   onOpen?(rowId: string): void;
+  /** False where something else says which values are still to come. */
+  tellsAwaited?: boolean;
 }
 
 /** A table item's rows and totals. */
-export function TableRows({ projectId, table, rows, onOpen }: Props) {
-  const timeZone = useSiteZone(projectId);
+export function TableRows(props: Props) {
+  const { projectId, table, rows, onOpen, tellsAwaited = true } = props;
+  const timeZone = useSiteZone(tellsAwaited ? projectId : null);
   const leading = leadingColumns(table);
   const otherTotals = table.columns.flatMap(column => {
     const total = columnTotal(rows, column);

@@ -13,6 +13,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Notice } from '../../../components/Notice';
 import type { StageView } from '../hooks/useStage';
 import { FailedItem } from './FailedItem';
+import { ItemNcrs } from './LotNcrs';
 
 function elsewhereText(
   { family, line, stage }: StageView,
@@ -48,10 +49,16 @@ export function itemFailure(
         one.itpId === itpId &&
         originalOf(family, one).itpId === originalOf(family, line).itpId,
     );
-  const other = fails.find(fail => !isOurs(fail.itpId) && !fail.clearedBy);
+  const other = fails.find(
+    fail => !isOurs(fail.itpId) && !fail.clearedBy && !fail.test?.rowId,
+  );
   const failed = result?.outcome === 'fail' || !!own?.unseen;
+  const ncrs = <ItemNcrs {...{ view, item, number, failure }} />;
   if (!failed && !other && defects.length === 0) {
-    return null;
+    const raised = family.some(one =>
+      one.ncrs?.some(ncr => ncr.itemId === item.id),
+    );
+    return failure || raised ? ncrs : null;
   }
   const repeated = line.correction && !own && !!failure?.clearedBy;
   const unanswered =
@@ -92,6 +99,7 @@ export function itemFailure(
           onPress={() => view.openItp(other.itpId, view.stage.id, item.id)}
         />
       )}
+      {ncrs}
     </FailedItem>
   );
 }

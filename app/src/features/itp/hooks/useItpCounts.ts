@@ -8,6 +8,9 @@ import {
   type ItpScope,
 } from '../application/findItps';
 
+/** Filters that are offered only where they would find something. */
+const WHERE_ANY: ItpFilter[] = ['awaited', 'ncr'];
+
 /** Counts look at the whole job, so they wait until the first rows are `shown`. */
 export function useItpCounts(scope: ItpScope, shown: boolean) {
   const counts = useReadWith(countItps, [scope], {
@@ -16,8 +19,11 @@ export function useItpCounts(scope: ItpScope, shown: boolean) {
   }).data;
   return {
     counts,
-    chipsFor: (filters: ItpFilter[]) =>
-      filters.map(
+    chipsFor: (filters: ItpFilter[], chosen?: ItpFilter) =>
+      [
+        ...filters,
+        ...WHERE_ANY.filter(one => counts?.[one] || one === chosen),
+      ].map(
         one =>
           [one, `${ITP_FILTERS[one]} ${counts?.[one] ?? ''}`.trim()] as const,
       ),

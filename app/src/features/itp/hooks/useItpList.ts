@@ -42,7 +42,10 @@ export function useItpList() {
     filter: {
       value: filter,
       onChange: (next: ItpFilter) => setFilter(next),
-      choices: chipsFor(withdrawn ? [...filters, 'withdrawn'] : filters),
+      choices: chipsFor(
+        withdrawn ? [...filters, 'withdrawn'] : filters,
+        filter,
+      ),
     },
     projectName: useRecord(projectType, projectId).data?.name,
     start: () => go.to('StartItp', { projectId }),

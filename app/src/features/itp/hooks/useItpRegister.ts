@@ -46,7 +46,7 @@ export function useItpRegister() {
     filter: {
       value: filter,
       onChange: (next: ItpFilter) => setFilter(next),
-      choices: chipsFor(['all', 'hold', 'failed']),
+      choices: chipsFor(['all', 'hold', 'failed'], filter),
     },
     choosing,
     setChoosing,

@@ -1,5 +1,6 @@
 import {
   missingCountersigners,
+  ncrsHolding,
   resultsFingerprint,
   stageInTheWay,
   type ItemResultPatch,
@@ -58,6 +59,7 @@ export function useOpenStage(
         name: `“${earlier.stage.title}” in ${earlier.reference}`,
         open: () => view.openItp(earlier.itpId, earlier.stage.id),
       };
+  const [heldBy] = ncrsHolding(view.family, stage.id);
   const awaited = missingCountersigners(stage, countersignatures);
   const countersigned = countersignatures.map(one => one.id).join();
 
@@ -85,6 +87,7 @@ export function useOpenStage(
     ...useOpenRow(view, checklist, saved?.seq ?? 0, save),
     verification: useVerification(view, saved),
     blocker,
+    heldBy,
     awaited,
     showAwaited,
     witness,
@@ -117,6 +120,9 @@ export function useOpenStage(
       if (blocker) {
         checklist.list.current?.scrollToOffset({ offset: 0, animated: true });
         tellError(`Sign ${blocker.name} first.`);
+      } else if (heldBy) {
+        checklist.list.current?.scrollToOffset({ offset: 0, animated: true });
+        tellError('The NCR must be approved first.');
       } else if (awaited.length > 0) {
         setShowAwaited(true);
         checklist.list.current?.scrollToEnd({ animated: true });

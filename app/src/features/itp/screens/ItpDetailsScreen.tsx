@@ -31,6 +31,7 @@ import { AssigneeField } from '../components/Assignee';
 import { BarButtons } from '../components/BarButtons';
 import { ItpRow } from '../components/ItpRow';
 import { LotDetails } from '../components/LotDetails';
+import { ResultsAndNcrs } from '../components/LotNcrs';
 import { NewerVersion } from '../components/NewerVersion';
 import { SetAsideResults } from '../components/SetAsideResults';
 import { WithItp } from '../components/WithItp';
@@ -97,6 +98,7 @@ function ItpDetails({ run }: { run: ItpInHand }) {
       {reinspections.map(again => (
         <ItpRow key={again.line.id} itp={again} onOpen={view.openItp} />
       ))}
+      <ResultsAndNcrs run={run} />
       <SectionLabel text="Attachments" count={view.attachments.length} />
       {view.attachments.length === 0 && (
         <Words kind="small" ink="quiet">

@@ -1,4 +1,5 @@
 import type { RecordReader, ReleaseRequest } from '@site-records/domain';
+import { ncrSubject } from './ncrSubject';
 import { stageSubject } from './stageSubject';
 import type { Subject } from './subject';
 
@@ -6,4 +7,5 @@ import type { Subject } from './subject';
 export const readSubject = (
   reader: RecordReader,
   request: ReleaseRequest,
-): Promise<Subject | undefined> => stageSubject(reader, request);
+): Promise<Subject | undefined> =>
+  (request.ncrId ? ncrSubject : stageSubject)(reader, request);
