@@ -1,11 +1,12 @@
 import { refuse } from '../errors';
 import {
   failsKnownSchema,
+  itpType,
   readFailsKnown,
   readFamily,
   type FailsKnown,
 } from '../itp';
-import { followLocation, locatedFields } from '../locations';
+import { followLocation, locatedFields, locationOf } from '../locations';
 import {
   defineRecord,
   dotted,
@@ -145,6 +146,18 @@ export async function failsKnownAtClosing(
   return (await readFailsKnown(reader, family))({ stageId, itemId }, claimed);
 }
 
+/** One that is raised on an ITP's lot is at that ITP's location, whatever it is called by now. */
+async function locate(defect: Defect, context: RuleContext<Defect>) {
+  const { before, reader } = context;
+  const itp =
+    !before &&
+    defect.sourceItpId &&
+    (await reader.get(itpType, defect.sourceItpId));
+  return itp && itp.location === defect.location
+    ? { ...defect, locationId: locationOf(itp) }
+    : followLocation(defect, context);
+}
+
 const DIARY_STEPS: Partial<
   Record<DefectStatus, [kind: string, title: string]>
 > = {
@@ -220,7 +233,7 @@ export const defectType = defineRecord(fields, {
     const moved = defect.history
       .slice(settled.length)
       .reduce<Defect>((next, entry) => step(next, entry, context), {
-        ...(await followLocation(defect, context)),
+        ...(await locate(defect, context)),
         history: settled,
       });
     if (!moved.statusAtReceipt && (await isSourceSigned(reader, moved))) {

@@ -9,7 +9,7 @@ import {
   type RecordReader,
   type RuleContext,
 } from '../records';
-import { locationOf } from './names';
+import { locationKey, locationOf } from './names';
 import { LocationTree, lookupKey } from './tree';
 
 export const MOST_LEVELS = 8;
@@ -58,6 +58,20 @@ async function isInUse(reader: RecordReader, { id, projectId }: SiteLocation) {
   );
 }
 
+async function checkNameIsFree(reader: RecordReader, own: SiteLocation) {
+  const { id, projectId, parentId, name } = own;
+  const by = { name: lookupKey(name) };
+  const taken = (await reader.list(locationType, { projectId, by })).some(
+    one =>
+      one.id !== id &&
+      one.parentId === parentId &&
+      locationKey(one.name) === locationKey(name),
+  );
+  if (taken) {
+    throw refuse.invalid(`There is already a location named ${name} there.`);
+  }
+}
+
 export const locationType = defineRecord(fields, {
   table: 'location',
   noun: 'location',
@@ -98,6 +112,10 @@ export const locationType = defineRecord(fields, {
     }
     if (location.parentId !== before?.parentId && above.length >= MOST_LEVELS) {
       throw refuse.invalid(`Locations go at most ${MOST_LEVELS} levels deep.`);
+    }
+    // Two devices may each give a name in good faith, so only the device refuses it.
+    if (before && !receipt) {
+      await checkNameIsFree(reader, location);
     }
     putBack(above, context);
     return location;

@@ -1,3 +1,4 @@
+import { refuse } from '../errors';
 import { derivedId, dotted } from '../records';
 import { firstLocationId, levelsOf, locationKey } from './names';
 import type { LocationTree } from './tree';
@@ -51,11 +52,16 @@ export class LocationPlan {
 
   /** The location that a typed lot means. A new one goes inside the location that its name starts with, if any. */
   lot(text: string): NewLocation {
+    const [meant, other] = this.tree.meantBy(text);
+    if (meant && other) {
+      throw refuse.invalid(
+        `“${text}” may be ${meant.fullName} or ${other.fullName}. Choose it from the list, or type its full name.`,
+      );
+    }
     const levels = levelsOf(text);
     const parent = this.tree.find(dotted(...levels.slice(0, -1)));
     return (
-      this.tree.find(text) ??
-      this.child((parent && levels.at(-1)) || text.trim(), parent)
+      meant ?? this.child((parent && levels.at(-1)) || text.trim(), parent)
     );
   }
 }

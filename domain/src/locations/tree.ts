@@ -77,6 +77,13 @@ export class LocationTree {
     return this.all.slice(from, end < 0 ? undefined : end);
   }
 
+  /** Those of them that hold no others. */
+  innermost(id?: string | null): PlacedLocation[] {
+    return this.within(id).filter(
+      (one, index, some) => some[index + 1]?.parentId !== one.id,
+    );
+  }
+
   private endingAs(text: string) {
     this.#byName ??= grouped(this.all, one => ownKey(one.name));
     return this.#byName.get(ownKey(text)) ?? [];

@@ -18,7 +18,11 @@ import { ChoiceField } from './ChoiceField';
 import { DateField, InstantField } from './DateField';
 import { FilesField } from './FilesField';
 import type { FieldProps } from './Labelled';
-import { LocationField, LocationsField } from './LocationField';
+import {
+  LocationField,
+  LocationsField,
+  ParentLocationField,
+} from './LocationField';
 import { NumberField, type TypedNumber } from './NumberField';
 import { PdfField } from './PdfField';
 import { PhotosField } from './PhotosField';
@@ -155,7 +159,12 @@ export function FormField<Values extends Bag>({
         />
       );
     case 'ref':
-      return (
+      return projectId && shape.table === 'location' && !many ? (
+        <ParentLocationField
+          projectId={projectId}
+          {...props<string | null>()}
+        />
+      ) : (
         <RecordField
           table={shape.table}
           projectId={projectId}

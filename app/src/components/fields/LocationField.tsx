@@ -64,6 +64,41 @@ export function LocationField({ projectId, onPick, ...field }: Props) {
   );
 }
 
+/** For a link to one location. With none, it is at the project's top level. */
+export function ParentLocationField({
+  projectId,
+  label,
+  value,
+  onChange,
+  error,
+  hint,
+}: FieldProps<string | null> & { projectId: string }) {
+  const tree = useLocations(projectId);
+  const [open, setOpen] = useState(false);
+  const none = 'The whole project';
+  return (
+    <Labelled label={label} error={error} hint={hint}>
+      <PickerBox
+        label={label}
+        shown={tree.get(value)?.fullName ?? none}
+        icon={MapPin}
+        error={error}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <LocationSheet
+          title={label}
+          locations={tree.all}
+          chosenIds={[value]}
+          none={{ title: none, onPress: () => onChange(null) }}
+          onChoose={({ id }) => onChange(id)}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </Labelled>
+  );
+}
+
 /** For a `namedLocationsField`: several of the project's locations, to which one can be added on the spot. */
 export function LocationsField({
   projectId,

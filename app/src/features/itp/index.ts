@@ -29,6 +29,18 @@ import { CHECK_LOOKS } from './today';
 
 export { defectFor } from './application/defectFor';
 export { ChecklistBar } from './components/ChecklistBar';
+export { standingsOf, type ItpStanding } from './application/readItps';
+export { ItpRow } from './components/ItpRow';
+export {
+  GRID_LOT,
+  GRID_SIDES,
+  GridEnd,
+  RegisterHeading,
+} from './components/RegisterGrid';
+export {
+  useRegisterLayout,
+  type RegisterLayout,
+} from './hooks/useRegisterLayout';
 export { FailedItem } from './components/FailedItem';
 export { ItemCard } from './components/ItemCard';
 export { LockedItem } from './components/LockedItem';
@@ -42,7 +54,13 @@ declare module '../../navigation/routes' {
   interface Routes {
     ItpList: { projectId: string };
     ItpRegister: { projectId: string; templateId?: string };
-    StartItp: { projectId: string; templateId?: string; many?: 'yes' };
+    StartItp: {
+      projectId: string;
+      templateId?: string;
+      locationId?: string;
+      many?: 'yes';
+      fromGrid?: 'yes';
+    };
     ItpRun: { itpId: string; stageId?: string; itemId?: string };
     AssignItps: { projectId: string; templateId?: string };
     SignTogether: { projectId: string; templateId: string; stageId: string };

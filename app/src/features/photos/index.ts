@@ -3,8 +3,6 @@ import type { Feature } from '../../navigation/feature';
 import { summarisePhotos } from './application/gallery';
 import { PhotosScreen } from './screens/PhotosScreen';
 
-export { countGallery, readGallery } from './application/gallery';
-
 declare module '../../navigation/routes' {
   interface Routes {
     Photos: { projectId: string; locationId?: string };

@@ -2,10 +2,12 @@ import {
   itpTemplateType,
   itpType,
   onlyItems,
+  readLocationTree,
   readWordings,
   refuse,
   type ItemAddress,
   type Itp,
+  type NewLocation,
 } from '@site-records/domain';
 import type { Device } from '../../../infrastructure/di/device';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
@@ -17,7 +19,8 @@ import { readLastTemplateId } from './register';
 export async function startItps(
   { records, writer }: Device,
   start: Pick<Itp, 'projectId' | 'templateId'>,
-  locations: readonly string[],
+  /** Each a location, or the name of one. */
+  locations: readonly (string | NewLocation)[],
 ): Promise<string[]> {
   const template = await records.get(itpTemplateType, start.templateId);
   if (!template) {
@@ -31,7 +34,7 @@ export async function startItps(
   }
   const { version: templateVersion, stages } = template;
   const lots = await planLocations(records, start.projectId, plan =>
-    locations.map(text => plan.lot(text)),
+    locations.map(one => (typeof one === 'string' ? plan.lot(one) : one)),
   );
   const edits = lots.chosen.map(({ id: locationId, fullName: location }) =>
     creating(itpType, {
@@ -46,7 +49,13 @@ export async function startItps(
   return edits.map(edit => edit.recordId);
 }
 
-/** The template to offer first: the one last used in the project, or the only one. */
+/** The ids of the locations that already have an ITP on this template. */
+export const readStartedLots = (
+  records: LocalRecords,
+  { projectId, templateId }: Pick<Itp, 'projectId' | 'templateId'>,
+) => records.keys(itpType, { projectId, by: { templateId } }, 'locationId');
+
+/** The template to offer first, which is the one last used in the project or the only one, and the project's locations. */
 export async function readLikelyTemplate(
   records: LocalRecords,
   projectId: string,
@@ -56,7 +65,11 @@ export async function readLikelyTemplate(
   const likely = offered.find(
     ({ id }) => id === lastId || offered.length === 1,
   );
-  return { none: offered.length === 0, likelyId: likely?.id ?? '' };
+  return {
+    none: offered.length === 0,
+    likelyId: likely?.id ?? '',
+    tree: await readLocationTree(records, projectId),
+  };
 }
 
 /** The failed items in the ITP's own wording or, once none of those is left, in the version that has them. */

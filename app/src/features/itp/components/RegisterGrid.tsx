@@ -11,31 +11,41 @@ import { FIXED_TEXT_SCALE } from '../../../components/textScale';
 import { TINT } from '../../../components/tones';
 import { Words } from '../../../components/Words';
 import type { ItpStanding } from '../application/readItps';
-import { cellState, type RegisterColumn } from '../application/register';
+import { cellState } from '../application/register';
 import type {
+  GridColumn,
   RegisterLayout,
   RegisterPaging,
 } from '../hooks/useRegisterLayout';
 import { CELL_LOOKS } from './cellLooks';
 
-const SIDES = 'flex-row items-center border-x border-border bg-card pl-4 pr-2';
+export const GRID_SIDES =
+  'flex-row items-center border-x border-border bg-card pl-4 pr-2';
 
 /** In a wide window the lots stay beside their cells. */
-const LOT = 'max-w-xs flex-1';
+export const GRID_LOT = 'max-w-xs flex-1';
 
-const pointOf = ({ holdPoint, witnessPoint }: RegisterColumn) =>
+const pointOf = ({ holdPoint, witnessPoint }: GridColumn) =>
   (holdPoint && ' H') || (witnessPoint && ' W') || '';
 
 interface HeadingProps {
   layout: RegisterLayout;
   paging: RegisterPaging;
+  /** What its rows and columns are. */
+  rows?: string;
+  columns?: string;
 }
 
-export function RegisterHeading({ layout, paging }: HeadingProps) {
+export function RegisterHeading({
+  layout,
+  paging,
+  rows = 'Lot',
+  columns: what = 'stages',
+}: HeadingProps) {
   const { columns, titled, cell } = layout;
   return (
     <>
-      <View className={`${SIDES} mt-1 rounded-t-2xl border-t pt-2`}>
+      <View className={`${GRID_SIDES} mt-1 rounded-t-2xl border-t pt-2`}>
         {!titled && (
           <Words
             kind="caption"
@@ -50,22 +60,22 @@ export function RegisterHeading({ layout, paging }: HeadingProps) {
           <>
             <IconButton
               icon={ChevronLeft}
-              label="Earlier stages"
+              label={`Earlier ${what}`}
               repeats
               {...paging.earlier}
             />
             <IconButton
               icon={ChevronRight}
-              label="Later stages"
+              label={`Later ${what}`}
               repeats
               {...paging.later}
             />
           </>
         )}
       </View>
-      <View className={`${SIDES} border-b pb-2 pt-1`}>
-        <Words kind="section" ink="quiet" className={`${LOT} self-start`}>
-          Lot
+      <View className={`${GRID_SIDES} border-b pb-2 pt-1`}>
+        <Words kind="section" ink="quiet" className={`${GRID_LOT} self-start`}>
+          {rows}
         </Words>
         {columns.map(column => (
           <View key={column.id} style={cell} className="self-start px-1">
@@ -103,12 +113,12 @@ export const RegisterRow = memo(({ itp, layout, onOpen }: RowProps) => {
     failed.some(one => !layout.columns.some(({ id }) => id === one.stageId)) &&
     `${failed.length} failed`;
   return (
-    <View className={`${SIDES} border-b`}>
+    <View className={`${GRID_SIDES} border-b`}>
       <Tappable
         role="button"
         aria-label={dotted(lot, outOfView)}
         onPress={() => onOpen(itpId)}
-        className={`${LOT} min-h-[52px] justify-center py-1 pr-1 active:opacity-70`}
+        className={`${GRID_LOT} min-h-[52px] justify-center py-1 pr-1 active:opacity-70`}
       >
         <Words kind="label" numberOfLines={3}>
           {location}
@@ -151,11 +161,15 @@ export const RegisterRow = memo(({ itp, layout, onOpen }: RowProps) => {
   );
 });
 
+export const GridEnd = () => (
+  <View className="-mt-px h-4 rounded-b-2xl border-x border-b border-border bg-card" />
+);
+
 /** Closes the grid, and says what its marks mean. */
 export function RegisterKey() {
   return (
     <>
-      <View className="-mt-px h-4 rounded-b-2xl border-x border-b border-border bg-card" />
+      <GridEnd />
       <View className="flex-row flex-wrap gap-2">
         {Object.values(CELL_LOOKS).map(
           look => look.icon && <Pill key={look.label} {...look} />,

@@ -2,6 +2,9 @@ import { useMemo, useState } from 'react';
 import { usePaneWidth } from '../../../navigation/panes';
 import type { RegisterColumn } from '../application/register';
 
+export type GridColumn = Pick<RegisterColumn, 'id' | 'title' | 'number'> &
+  Partial<RegisterColumn>;
+
 /** The screen's margins and the card's padding. */
 const EDGES = 48 + 26;
 
@@ -11,7 +14,7 @@ const LOT = { short: 88, long: 136 };
 
 /** The stages that fit beside the lots: all of them under their titles, or a few at a time by number. */
 export function useRegisterLayout(
-  columns: readonly RegisterColumn[] | undefined,
+  columns: readonly GridColumn[] | undefined,
   longLots: boolean,
 ) {
   const [wanted, setWanted] = useState(0);

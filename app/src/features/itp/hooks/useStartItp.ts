@@ -2,18 +2,26 @@ import {
   counted,
   itpTemplateType,
   itpType,
-  lotKey,
+  field,
+  LocationPlan,
+  MOST_LOTS,
+  refuse,
+  type LocationTree,
   readLots,
   Refusal,
 } from '@site-records/domain';
+import Joi from 'joi';
 import { useDevice } from '../../../hooks/useDevice';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useRead } from '../../../hooks/useRead';
 import { useMay } from '../../../hooks/useRecords';
 import { useGo, useParams } from '../../../navigation/useGo';
-import { readStartedLots } from '../application/findItps';
 import { startItp } from '../application/runItp';
-import { readLikelyTemplate, startItps } from '../application/startItps';
+import {
+  readLikelyTemplate,
+  readStartedLots,
+  startItps,
+} from '../application/startItps';
 
 const MOST_NAMED = 6;
 
@@ -23,9 +31,43 @@ const named = (lots: readonly string[]) =>
     : lots
   ).join(', ');
 
-function tryReading(text: string): { lots: string[]; problem?: string } {
+const LOT = field.text('Location or lot').is;
+
+const FIELDS = {
+  ...itpType.fields,
+  // Many lots may all be chosen from the list, with none typed.
+  location: field.data<string>(
+    LOT.label,
+    LOT.schema.when('many', {
+      is: true,
+      then: Joi.when('chosenIds.0', { is: Joi.exist(), then: Joi.allow('') }),
+    }),
+  ),
+};
+
+/** The lots that were chosen and typed, each once. */
+function lotsMeant(
+  plan: LocationPlan,
+  tree: LocationTree,
+  chosenIds: readonly string[],
+  typed: readonly string[],
+) {
+  const chosen = new Set(chosenIds);
+  const lots = new Map(
+    [
+      ...tree.all.filter(({ id }) => chosen.has(id)),
+      ...typed.map(text => plan.lot(text)),
+    ].map(lot => [lot.id, lot]),
+  );
+  if (lots.size > MOST_LOTS) {
+    throw refuse.invalid(`The limit is ${MOST_LOTS} lots at a time.`);
+  }
+  return [...lots.values()];
+}
+
+function tryReading<Lot>(read: () => Lot[]): { lots: Lot[]; problem?: string } {
   try {
-    return { lots: readLots(text) };
+    return { lots: read() };
   } catch (error) {
     if (error instanceof Refusal) {
       return { lots: [], problem: error.message };
@@ -45,18 +87,24 @@ export function useTemplateToStart() {
   };
 }
 
-export function useStartItp(likelyId: string) {
+export function useStartItp(likelyId: string, tree: LocationTree) {
   const { projectId, ...asked } = useParams<'StartItp'>();
   const device = useDevice();
   const go = useGo();
-  const form = useDraftForm(`start ITP ${projectId} ${asked.templateId}`, {
-    fields: itpType.fields,
+  const there = tree.get(asked.locationId);
+  const meant = (chosenIds: readonly string[], typed: readonly string[]) =>
+    lotsMeant(new LocationPlan(tree, projectId), tree, chosenIds, typed);
+  const draft = `start ITP ${projectId} ${asked.templateId}${there?.id ?? ''}`;
+  const form = useDraftForm(draft, {
+    fields: FIELDS,
     initial: {
       templateId: asked.templateId ?? likelyId,
-      location: '',
+      location: there && !asked.many ? there.fullName : '',
+      chosenIds:
+        there && asked.many ? tree.innermost(there.id).map(one => one.id) : [],
       many: !!asked.many,
     },
-    async onSubmit({ templateId, location, many }) {
+    async onSubmit({ templateId, location, chosenIds, many }) {
       if (!many) {
         go.instead('ItpRun', {
           itpId: await startItp(device, { projectId, templateId, location }),
@@ -66,18 +114,19 @@ export function useStartItp(likelyId: string) {
       const taken = new Set(
         await readStartedLots(device.records, { projectId, templateId }),
       );
-      const lots = readLots(location).filter(lot => !taken.has(lotKey(lot)));
       const [itpId, ...more] = await startItps(
         device,
         { projectId, templateId },
-        lots,
+        meant(chosenIds, readLots(location))
+          .filter(lot => !taken.has(lot.id))
+          .map(lot => tree.get(lot.id) ?? lot.fullName),
       );
       if (!itpId) {
         throw new Error('There is no new lot to start.');
       }
       if (more.length === 0) {
         go.instead('ItpRun', { itpId });
-      } else if (templateId === asked.templateId) {
+      } else if (asked.fromGrid || templateId === asked.templateId) {
         go.back();
       } else {
         go.instead('ItpRegister', { projectId, templateId });
@@ -85,35 +134,39 @@ export function useStartItp(likelyId: string) {
     },
   });
 
-  const { templateId, location, many } = form.values;
+  const { templateId, location, chosenIds, many } = form.values;
   const started = new Set(
     useRead(readStartedLots, { projectId, templateId }).data,
   );
-  const { lots, problem } = tryReading(location);
-  const fresh = lots.filter(lot => !started.has(lotKey(lot)));
-  const repeated = lots.filter(lot => started.has(lotKey(lot)));
+  const typed = location.trim();
+  const { lots, problem } = tryReading(() =>
+    many ? meant(chosenIds, readLots(typed)) : meant([], typed ? [typed] : []),
+  );
+  const names = (taken: boolean) =>
+    lots.filter(lot => started.has(lot.id) === taken).map(lot => lot.fullName);
+  const [fresh, repeated] = [names(false), names(true)];
+  const asMany = many ? 0 : tryReading(() => readLots(typed)).lots.length;
+  const known = !many && tree.get(lots[0]?.id);
 
   return {
+    projectId,
     form,
     many,
     setMany: (next: boolean) => form.set('many', next),
     submitLabel:
       many && fresh.length > 1 ? `Start ${fresh.length} ITPs` : 'Start ITP',
-    problem: many && problem,
-    preview:
-      many &&
-      fresh.length > 0 &&
-      `${counted(fresh.length, 'lot')}: ${named(fresh)}`,
-    warning: many
-      ? repeated.length > 0 &&
-        `Left out, since this ITP is already started there: ${named(repeated)}`
-      : started.has(lotKey(location)) &&
-        'This ITP is already started on that lot. This starts another.',
+    problem,
+    preview: many
+      ? fresh.length > 0 && `${counted(fresh.length, 'lot')}: ${named(fresh)}`
+      : known && known.fullName !== typed && `At ${known.fullName}`,
+    warning:
+      repeated.length > 0 &&
+      (many
+        ? `Left out, since this ITP is already started there: ${named(repeated)}`
+        : 'This ITP is already started on that lot. This starts another.'),
     /** Offered where one location reads as several lots. */
     offerMany:
-      !many &&
-      lots.length > 1 &&
-      `Is that ${lots.length} lots? Start an ITP on each.`,
+      !known && asMany > 1 && `Is that ${asMany} lots? Start an ITP on each.`,
     back: go.back,
   };
 }

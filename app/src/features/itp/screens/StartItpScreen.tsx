@@ -1,18 +1,28 @@
+import type { LocationTree } from '@site-records/domain';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { Button } from '../../../components/Button';
 import { Chips } from '../../../components/Chips';
-import { FormField } from '../../../components/fields/FormField';
+import { bound, FormField } from '../../../components/fields/FormField';
+import { LocationField } from '../../../components/fields/LocationField';
+import { TextField } from '../../../components/fields/TextField';
 import { FormScreen } from '../../../components/FormScreen';
 import { NothingYet } from '../../../components/NothingYet';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { WaitingScreen } from '../../../components/Waiting';
+import { ChooseLots } from '../components/ChooseLots';
 import { useStartItp, useTemplateToStart } from '../hooks/useStartItp';
 
 const HOW_MANY = Object.entries({ one: 'One lot', many: 'Many lots' });
 
-function StartItpForm({ likelyId }: { likelyId: string }) {
-  const start = useStartItp(likelyId);
+function StartItpForm({
+  likelyId,
+  tree,
+}: {
+  likelyId: string;
+  tree: LocationTree;
+}) {
+  const start = useStartItp(likelyId, tree);
   const { form, many, back } = start;
   return (
     <FormScreen
@@ -28,16 +38,27 @@ function StartItpForm({ likelyId }: { likelyId: string }) {
         value={many ? 'many' : 'one'}
         onChange={chosen => start.setMany(chosen === 'many')}
       />
-      <FormField
-        form={form}
-        name="location"
-        hint={many ? 'Such as Unit 101-124, 130' : 'Such as Lot 4'}
-        input={
-          many
-            ? { label: 'Lots', multiline: true }
-            : { onSubmitEditing: form.submit }
-        }
-      />
+      {many ? (
+        <>
+          <TextField
+            multiline
+            label="Lots"
+            hint="Such as Unit 101-124, 130"
+            {...bound<string>(form, 'location')}
+          />
+          {tree.all.length > 0 && (
+            <ChooseLots tree={tree} {...bound<string[]>(form, 'chosenIds')} />
+          )}
+        </>
+      ) : (
+        <LocationField
+          projectId={start.projectId}
+          label="Location or lot"
+          hint="Such as Lot 4"
+          onSubmitEditing={form.submit}
+          {...bound<string>(form, 'location')}
+        />
+      )}
       {!!start.offerMany && (
         <Notice
           tone="primary"
@@ -69,6 +90,6 @@ export function StartItpScreen() {
       </NothingYet>
     </Screen>
   ) : (
-    <StartItpForm likelyId={read.data.likelyId} />
+    <StartItpForm likelyId={read.data.likelyId} tree={read.data.tree} />
   );
 }
