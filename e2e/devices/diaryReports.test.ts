@@ -1,4 +1,4 @@
-import { delayType, deliveryType } from '@site-records/domain';
+import { delayType, deliveryType, internalMarkId } from '@site-records/domain';
 import { readSiteDay } from '../../app/src/features/diary/application/readSiteDay';
 import {
   signOffDay,
@@ -178,4 +178,70 @@ test('a report finds a morning that is last month in UTC, and counts the hour th
     await documentSourceOf(ledger.read(companyId), { companyId, projectId }),
   );
   expect(wordsOf(report)).toContain('Rain|6 h|2|Wind|1 h|1|All causes|7 h|3');
+});
+
+test('a delay report can be limited by cause or event, and has linked instructions, only its delays’ photos and nothing internal', async () => {
+  const admin = await site.server.newCompany();
+  const { projectId } = await sampleJob(admin);
+  const create = (table, more, id) =>
+    admin.create(table, { projectId, ...more }, id);
+  const at = time => `${SIGNED}T${time}:00+11:00`;
+  const [own, other] = [crypto.randomUUID(), crypto.randomUUID()];
+  const delay = (cause, from, to, more) =>
+    create('delay', { cause, from: at(from), to: at(to), ...more });
+  const instruction = text =>
+    create('siteInstruction', {
+      givenBy: 'Engineer',
+      text,
+      givenAt: '2026-02-20T09:00:00+11:00',
+      photoIds: [other],
+    });
+  const links = [
+    {
+      table: 'delay',
+      id: await delay('design', '07:00', '09:00', { photoIds: [own] }),
+    },
+    { table: 'siteInstruction', id: await instruction('Hold the frame') },
+  ];
+  await delay('design', '10:00', '11:00');
+  await delay('rain', '12:00', '15:00');
+  await instruction('Not linked');
+  await create('sitePhoto', { takenAt: at('08:00'), photoIds: [other] });
+  const recordId = await delay('labour', '15:00', '16:00', {
+    workAffected: 'Secret',
+  });
+  const marked = { table: 'delay', recordId, part: '' };
+  await create(
+    'internalMark',
+    { ...marked, internal: true },
+    internalMarkId(projectId, marked),
+  );
+  const eventId = await create('delayEvent', {
+    title: 'Lintel',
+    date: SIGNED,
+    cause: 'design',
+    workHeldUp: 'Frame',
+    links,
+  });
+  const { companyId } = admin.member;
+  const { ledger } = site.server.context;
+  const report = async limit =>
+    describeRange(
+      { report: 'delays', first: SIGNED, last: OPEN, ...limit },
+      await documentSourceOf(ledger.read(companyId), { companyId, projectId }),
+    );
+
+  const whole = await report({});
+  expect(wordsOf(whole)).toMatch(
+    /All causes\|6 h.*Instruction 1 from Engineer\|Hold the frame/,
+  );
+  expect(wordsOf(whole)).not.toMatch(/Secret|Labour|Not linked/);
+  expect(pictureIds(whole)).toEqual([own]);
+  const rain = wordsOf(await report({ cause: 'rain' }));
+  expect(rain).toMatch(/Cause: Rain.*All causes\|3 h.*Delay\|3 h/);
+  expect(rain).not.toMatch(/design|Hold the frame/i);
+  expect(wordsOf(await report({ eventId }))).toMatch(
+    /Delay event 1: Lintel.*All causes\|2 h.*Hold the frame/,
+  );
+  await expect(report({ eventId: own })).rejects.toThrow('That delay event');
 });

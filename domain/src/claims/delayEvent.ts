@@ -16,6 +16,7 @@ export const EVIDENCE_TABLES = {
   delay: 'Delays',
   siteInstruction: 'Instructions',
   rfi: 'RFIs',
+  releaseRequest: 'Late releases',
   sitePhoto: 'Photos',
 };
 

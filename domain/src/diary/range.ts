@@ -1,7 +1,7 @@
 import { refuse } from '../errors';
-import { field, grouped, type ValuesOf } from '../records';
+import { field, grouped, type Sparse, type ValuesOf } from '../records';
 import { addDays } from '../time';
-import { delaySpan, type DelayCause } from './delay';
+import { DELAY_CAUSES, delaySpan, type DelayCause } from './delay';
 import { minutesCovered } from './hours';
 import type { SiteDay } from './siteDay';
 
@@ -22,9 +22,12 @@ export const diaryRangeFields = {
   }),
   first: field.date('First day'),
   last: field.date('Last day'),
+  /** These two limit a delay report. */
+  cause: field.choice('Cause', DELAY_CAUSES).sparse(),
+  eventId: field.ref('Delay event', 'delayEvent').sparse(),
 };
 
-export type DiaryRange = ValuesOf<typeof diaryRangeFields>;
+export type DiaryRange = Sparse<ValuesOf<typeof diaryRangeFields>>;
 
 /** Every date of the range. Refuses one that runs backwards or is too long for its report. */
 export function datesOfRange({ report, first, last }: DiaryRange): string[] {

@@ -6,8 +6,10 @@ import {
   delayTotals,
   dotted,
   hoursText,
+  siteDateTime,
   wasText,
   type Addendum,
+  type DiaryRange,
   type SiteDay,
 } from '@site-records/domain';
 import {
@@ -18,8 +20,10 @@ import {
   type Paragraph,
 } from '../../pdf/document';
 import type { DocumentSource } from '../../sealing/sealable';
+import { chooseDelays, type ChosenDelays } from './chosenDelays';
 import { dayFigures, entryRow, lineBlocks } from './dayBlocks';
 import { NOT_SIGNED, standing } from './diaryReport';
+import { readDays } from './readDays';
 import { longDay } from './sealableDay';
 import { sealLines, signedLine } from './signatures';
 
@@ -29,10 +33,11 @@ const CLAIMED = ['delay', 'weather', 'headcount', 'register', 'crew'];
 function laterChanges(
   { signoffs, addenda }: SiteDay,
   timeZone: string,
+  { tellsOf }: ChosenDelays,
 ): Paragraph[] {
   const told = (some: Addendum[], state: string) =>
     some
-      .filter(({ line }) => CLAIMED.includes(line.kind))
+      .filter(({ line }) => CLAIMED.includes(line.kind) && tellsOf(line))
       .map(one => [
         warning(`${state}: `),
         dotted(
@@ -52,12 +57,13 @@ function laterChanges(
 
 async function delayedDay(
   day: SiteDay,
+  chosen: ChosenDelays,
   source: DocumentSource,
 ): Promise<MaybeBlock[]> {
   const { timeZone } = day;
   const page = { date: day.date, timeZone };
   const rows = day.entries
-    .filter(({ kind }) => kind === 'delay' || kind === 'photos')
+    .filter(line => line.kind === 'delay' && chosen.tellsOf(line))
     .map(line => entryRow(line, page));
   const seals = await Promise.all(
     day.signoffs.map(async signoff => [
@@ -68,27 +74,59 @@ async function delayedDay(
   return [
     { kind: 'heading', text: longDay(day.date) },
     { kind: 'facts', facts: dayFigures(standing(day)) },
-    ...lineBlocks(rows, ['Delays and site photos', 'By'], page),
+    ...lineBlocks(rows, ['Delay', 'By'], page),
     seals.length === 0
       ? NOT_SIGNED
       : {
           kind: 'panel',
-          lines: [...seals.flat(), ...laterChanges(day, timeZone)],
+          lines: [...seals.flat(), ...laterChanges(day, timeZone, chosen)],
         },
   ];
 }
 
-/** The hours lost by cause, then the evidence for each day. */
+const instructionsTable = (
+  { instructions }: ChosenDelays,
+  timeZone: string,
+): MaybeBlock => ({
+  kind: 'table',
+  columns: [
+    { label: 'Given', width: 25 },
+    { label: 'Linked instructions', width: 75 },
+  ],
+  rows: instructions.map(({ at, title, detail }) => [
+    [siteDateTime(at, timeZone)],
+    [strong(title), detail],
+  ]),
+});
+
+/** The hours lost by cause and the instructions behind them, then the evidence for each day. */
 export async function delayBlocks(
-  days: readonly SiteDay[],
+  range: DiaryRange,
   source: DocumentSource,
 ): Promise<MaybeBlock[]> {
+  const chosen = await chooseDelays(
+    await readDays(range, source),
+    range,
+    source,
+  );
+  const { days, limit } = chosen;
+  const scope: MaybeBlock = {
+    kind: 'text',
+    lines: [
+      !!limit && strong(limit),
+      quiet('Entries that are marked internal are left out.'),
+    ],
+  };
   if (days.length === 0) {
-    return [{ kind: 'text', lines: ['No delays are recorded on these days.'] }];
+    return [
+      scope,
+      { kind: 'text', lines: ['No delays are recorded on these days.'] },
+    ];
   }
   const { byCause, all } = delayTotals(days);
   const unsigned = days.filter(day => day.signoffs.length === 0).length;
   const blocks: MaybeBlock[] = [
+    scope,
     {
       kind: 'table',
       columns: [
@@ -119,9 +157,10 @@ export async function delayBlocks(
           ),
       ],
     },
+    instructionsTable(chosen, source.project.timeZone),
   ];
   for (const day of days) {
-    blocks.push(...(await delayedDay(day, source)));
+    blocks.push(...(await delayedDay(day, chosen, source)));
   }
   return blocks;
 }

@@ -4,7 +4,7 @@ import {
   formatDay,
   type DiaryRange,
 } from '@site-records/domain';
-import { quiet, type PdfDocument } from '../../pdf/document';
+import { quiet, type MaybeBlock, type PdfDocument } from '../../pdf/document';
 import { timeWithOffset } from '../../pdf/wording';
 import type { DocumentSource } from '../../sealing/sealable';
 import { delayBlocks } from './delayReport';
@@ -20,7 +20,16 @@ const datesText = ({ first, last }: DiaryRange) =>
 export const rangeTitle = (range: DiaryRange) =>
   `${DIARY_REPORTS[range.report].title} ${datesText(range)}`;
 
-const BLOCKS = { diary: diaryBlocks, delays: delayBlocks };
+const BLOCKS: Record<
+  DiaryRange['report'],
+  (range: DiaryRange, source: DocumentSource) => Promise<MaybeBlock[]>
+> = {
+  diary: async (range, source) =>
+    diaryBlocks(await readDays(range, source), source),
+  delays: delayBlocks,
+  labour: async (range, source) =>
+    labourBlocks(await readLabourIn(range, source)),
+};
 
 export async function describeRange(
   range: DiaryRange,
@@ -44,9 +53,7 @@ export async function describeRange(
           ),
         ],
       },
-      ...(report === 'labour'
-        ? labourBlocks(await readLabourIn(range, source))
-        : await BLOCKS[report](await readDays(range, source), source)),
+      ...(await BLOCKS[report](range, source)),
     ],
   };
 }

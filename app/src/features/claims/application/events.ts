@@ -1,6 +1,7 @@
 import {
   daysBetween,
   delayEventType,
+  lateRelease,
   letterType,
   readContract,
   readEvidence,
@@ -9,6 +10,8 @@ import {
   stillThere,
   type DelayEvent,
   type EvidenceLink,
+  type ReleaseRequest,
+  type SiteRecord,
 } from '@site-records/domain';
 import type { Device } from '../../../infrastructure/di/device';
 import type {
@@ -54,7 +57,13 @@ export async function readCandidates(
 ) {
   const type = recordTypeOf(table);
   const all = await records.list(type, { projectId: site.id });
+  const now = new Date().toISOString();
   const nearest = all
+    .filter(
+      one =>
+        table !== 'releaseRequest' ||
+        lateRelease(one as SiteRecord as ReleaseRequest, now),
+    )
     .map(record => {
       const gaps = type.diary(record).map(({ at }) => daysBetween(date, at));
       return { id: record.id, table, gap: Math.min(...gaps.map(Math.abs)) };

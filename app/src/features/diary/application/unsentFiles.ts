@@ -35,7 +35,10 @@ export async function countUnsentFiles(
       date,
     );
     if (range.report === 'diary' || delays.length > 0) {
-      entries.flatMap(entry => entry.photoIds).forEach(id => ids.add(id));
+      entries
+        .filter(({ kind }) => range.report === 'diary' || kind === 'delay')
+        .flatMap(entry => entry.photoIds)
+        .forEach(id => ids.add(id));
       signoffs.forEach(({ signatureImageId: id }) => id && ids.add(id));
     }
   }

@@ -3,6 +3,7 @@ import { afterClosing } from '../../../components/afterClosing';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import { Words } from '../../../components/Words';
+import { useGo } from '../../../navigation/useGo';
 import type { SiteDayView } from '../hooks/useSiteDay';
 import { EntryCard } from './EntryCard';
 
@@ -14,6 +15,7 @@ interface Props {
 
 /** The delays that make up the day's figure. */
 export function DelaysSheet({ view, day, onClose }: Props) {
+  const go = useGo();
   const closeAnd = (next: () => void) => () => {
     onClose();
     afterClosing(next);
@@ -41,6 +43,13 @@ export function DelaysSheet({ view, day, onClose }: Props) {
       <Words kind="caption" ink="quiet">
         Overlaps count once, and only this day’s hours count.
       </Words>
+      <Button
+        kind="link"
+        label="Delay events and claims"
+        onPress={closeAnd(() =>
+          go.to('DelayEvents', { projectId: day.projectId }),
+        )}
+      />
     </Sheet>
   );
 }

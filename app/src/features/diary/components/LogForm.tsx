@@ -15,6 +15,7 @@ import type { FieldsForm } from '../../../hooks/useFieldsForm';
 import { useRead } from '../../../hooks/useRead';
 import { useRecord } from '../../../hooks/useRecords';
 import { useGo } from '../../../navigation/useGo';
+import { InternalField } from '../../sending';
 import { readSuppliers } from '../application/readSuppliers';
 import { useFollowingEnd } from '../hooks/useFollowingEnd';
 import { DayTaken } from './DayTaken';
@@ -75,6 +76,14 @@ export function LogForm<Values extends Bag>({
         return <SupplierField key={name} projectId={projectId} {...input} />;
       case 'cause':
         return <CauseField key={name} {...input} />;
+      case 'internal':
+        return (
+          <InternalField
+            key={name}
+            projectId={projectId}
+            {...bound<boolean>(form, name)}
+          />
+        );
       case 'to':
         return (
           <FormField

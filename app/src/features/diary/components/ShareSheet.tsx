@@ -1,5 +1,6 @@
-import { counted, DIARY_REPORTS } from '@site-records/domain';
+import { counted, DELAY_CAUSES, DIARY_REPORTS } from '@site-records/domain';
 import { Chips } from '../../../components/Chips';
+import { ChoiceField } from '../../../components/fields/ChoiceField';
 import { bound, FormField } from '../../../components/fields/FormField';
 import { Labelled } from '../../../components/fields/Labelled';
 import { SubmitBar } from '../../../components/FormScreen';
@@ -10,7 +11,8 @@ import type { DaySheetProps } from '../hooks/useDayForms';
 import { useShareDiary } from '../hooks/useShareDiary';
 
 const HOLDS = {
-  diary: 'Each day with its photos, sign-off and addenda.',
+  diary:
+    'Each day whole, internal entries included, with its photos and sign-off.',
   delays: 'Hours lost by cause, with each day’s evidence.',
   labour: 'Hours by firm and day, with plant.',
 };
@@ -19,10 +21,8 @@ export function ShareSheet({
   today,
   ...props
 }: DaySheetProps & { today: string }) {
-  const { form, unsent, presets, preset, choosePreset } = useShareDiary(
-    props,
-    today,
-  );
+  const { form, unsent, presets, preset, choosePreset, events, chooseEvent } =
+    useShareDiary(props, today);
   return (
     <Sheet
       title="Share a PDF"
@@ -51,6 +51,24 @@ export function ShareSheet({
           {...bound<string>(form, 'report')}
         />
       </Labelled>
+      {form.values.report === 'delays' && (
+        <>
+          <ChoiceField
+            label="Cause"
+            choices={[['', 'Any cause'], ...Object.entries(DELAY_CAUSES)]}
+            {...bound<string>(form, 'cause')}
+            value={form.values.cause ?? ''}
+          />
+          {events.length > 0 && (
+            <ChoiceField<string>
+              label="Delay event"
+              choices={[['', 'Any, or none'], ...events]}
+              value={form.values.eventId ?? ''}
+              onChange={chooseEvent}
+            />
+          )}
+        </>
+      )}
       <Chips
         label="Days"
         choices={presets}

@@ -7,6 +7,8 @@ import {
 import { useDevice } from '../../../hooks/useDevice';
 import { useDraftForm } from '../../../hooks/useDraftForm';
 import { useNow } from '../../../hooks/useNow';
+import { creating } from '../../../infrastructure/records/recordWriter';
+import { marking } from '../../../infrastructure/records/sending';
 import { useGo } from '../../../navigation/useGo';
 import type { Loggable } from './loggables';
 import { useAskedDate } from './useDays';
@@ -24,9 +26,16 @@ export function useLogForm(
   const clock = formatAtSite(now, timeZone, 'HH:mm');
   return useDraftForm(`${type.table} ${projectId} ${date}`, {
     fields: type.fields,
-    initial: blank(date === today ? now : siteInstant(date, clock, timeZone)),
-    async onSubmit(values) {
-      await writer.create(type, { projectId, ...values });
+    initial: {
+      ...blank(date === today ? now : siteInstant(date, clock, timeZone)),
+      internal: false,
+    },
+    async onSubmit({ internal, ...values }) {
+      const made = creating(type, { projectId, ...values });
+      const marked = { table: type.table, recordId: made.recordId, part: '' };
+      await writer.commit(
+        internal ? [marking(projectId, marked), made] : [made],
+      );
       back();
     },
   });

@@ -1,5 +1,6 @@
 import {
   datesOfRange,
+  delayEventType,
   diaryRangeFields,
   sameValue,
   weekOf,
@@ -8,6 +9,7 @@ import {
 import { useState } from 'react';
 import { useDevice } from '../../../hooks/useDevice';
 import { useFieldsForm } from '../../../hooks/useFieldsForm';
+import { useRecordList } from '../../../hooks/useRecords';
 import { countUnsentFiles } from '../application/unsentFiles';
 import type { DaySheetProps } from './useDayForms';
 import { firstOfMonth, lastOfMonth } from './useMonth';
@@ -40,8 +42,16 @@ export function useShareDiary({ day, onClose }: DaySheetProps, today: string) {
     Month: { first: firstOfMonth(date), last: upTo(lastOfMonth(date)) },
   });
   const { first, last } = form.values;
+  const events = useRecordList(delayEventType, { projectId }).data ?? [];
   return {
     form,
+    events: events.map(one => [one.id, delayEventType.title(one)] as const),
+    /** Widens the days to all that the event can have. */
+    chooseEvent(eventId: string) {
+      const began = events.find(({ id }) => id === eventId)?.date;
+      const days = began && { first: began, last: today };
+      form.setAll({ ...form.values, eventId, ...days });
+    },
     /** How many pictures the server lacks, once Share has been tapped for these days. */
     unsent: sameValue(warned?.range, form.values) ? warned?.count : undefined,
     presets: presets.map(([name]) => [name, name] as const),

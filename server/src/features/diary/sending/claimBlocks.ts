@@ -4,7 +4,9 @@ import {
   formatDay,
   hoursText,
   isWorkingDay,
+  lateRelease,
   peopleText,
+  releaseRequestType,
   rfiType,
   roundedDays,
   sealType,
@@ -87,6 +89,16 @@ async function remarkOn(line: DiaryLine, { reader, project }: DocumentSource) {
       (await reader.get(siteInstructionType, line.recordId)) ?? {};
     return confirmedAt
       ? `Given by word, and confirmed in writing on ${formatDay(siteDate(confirmedAt, project.timeZone))}.`
+      : '';
+  }
+  const request =
+    line.table === releaseRequestType.table &&
+    (await reader.get(releaseRequestType, line.recordId));
+  if (request && line.at === request.createdAt) {
+    const late = lateRelease(request, new Date().toISOString());
+    const state = late?.releasedAt ? 'It was released' : 'It was still held';
+    return late
+      ? `Work could not pass this hold point without a release. ${state} ${late.lateBy} after the time asked for.`
       : '';
   }
   const rfi =
