@@ -28,6 +28,19 @@ test.each([
   },
 );
 
+test.each([
+  [1, []],
+  [2, ['serverLoss', 'copiedPhone', 'accessChange']],
+])(
+  'a subcontractor’s checks keep the promises through storm %i, with %j',
+  async (seed, upheavals) => {
+    const options = { upheavals, assigned: true };
+    const { violations, counts } = await simulate(server, seed, options);
+    expect(violations).toEqual([]);
+    expect(counts.submitStage).toBeGreaterThan(0);
+  },
+);
+
 test.each([537, 583])(
   'after storm %i, with copied phones, a restored server ends with the same conflicts',
   async seed => {

@@ -8,7 +8,9 @@ import { simulate } from './simulate';
 async function runSeed(seed) {
   const server = await testServer();
   try {
-    const { violations, counts } = await simulate(server, seed);
+    const { violations, counts } = await simulate(server, seed, {
+      assigned: seed % 4 === 0,
+    });
     return { violations, counts };
   } catch ({ stack }) {
     return { violations: [{ seed, crashed: stack }], counts: {} };

@@ -10,6 +10,7 @@ import { nodePlatform, signInHeadless } from '../../app/headless';
 import { openDevice } from '../../app/src/infrastructure/di/device';
 import { needsSignIn } from '../../app/src/infrastructure/sync/syncEngine';
 import { apiClient } from '../../server/src/testing/apiClient';
+import { CHECK_HABITS } from './checks';
 import { faultyNetwork } from './network';
 import { checkPulled } from './promises';
 import { HABITS, WORK } from './work';
@@ -81,7 +82,9 @@ export async function phoneOf(world, person, original) {
       const { role, status } =
         (await phone.device.records.get(memberType, id)) ?? person;
       if (status !== 'removed') {
-        const kind = world.dice.weighted(HABITS[role]);
+        const kind = world.dice.weighted(
+          (world.assigned ? CHECK_HABITS : HABITS)[role],
+        );
         await WORK[kind](world, phone.device).then(
           () => world.count(kind),
           unlessRefused,

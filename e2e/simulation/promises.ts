@@ -15,8 +15,11 @@ const SUBCONTRACTOR_TABLES = [
   'conflict',
   'defect',
   'file',
+  'itp',
+  'itpSummary',
   'member',
   'project',
+  'stageCheck',
 ];
 
 /** What the server makes for itself. After a restore it makes them anew, and devices keep the old ones too. */
@@ -96,7 +99,10 @@ export function isHiddenFrom(
   if (role === 'subcontractor') {
     return (
       !SUBCONTRACTOR_TABLES.includes(table) ||
-      (table === 'defect' && data.assigneeMemberId !== memberId) ||
+      (/^(defect|itp)/.test(table) && data.assigneeMemberId !== memberId) ||
+      (table === 'itp' && 'edits' in data) ||
+      (table === 'itpSummary' && data.stages.some(one => one.failed[0])) ||
+      (table === 'stageCheck' && data.memberId !== memberId) ||
       (table === 'conflict' && data.otherBy !== memberId) ||
       (table === 'member' && id !== memberId && 'email' in data) ||
       (table === 'project' && 'inductionCode' in data)

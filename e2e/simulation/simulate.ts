@@ -130,17 +130,23 @@ async function replay(world, before) {
  * Runs five devices through a storm against `server`, which is `{url, codeFor(email)}` and must let companies be created.
  * A new test server also meets upheavals: those that the seed picks, unless `upheavals` names them.
  * Returns each broken promise, how often each event happened, and the admin's API client. `tamper` may rewrite the server's replies.
+ * With `assigned`, the work is on ITPs that the subcontractor checks.
  */
 export async function simulate(
   server,
   seed,
-  { tamper = (_url, body) => body, upheavals } = {},
+  { tamper = (_url, body) => body, upheavals, assigned = false } = {},
 ) {
   pictures ??= {
     photo: dataUri(await photoBytes()),
     signature: dataUri(await signatureBytes(), 'image/png'),
   };
   const { admin, people, ...company } = await setUpCompany(server);
+  for (const itpId of assigned ? company.job.itpIds : []) {
+    await admin.update('itp', itpId, {
+      assigneeMemberId: company.subcontractorId,
+    });
+  }
   const [violations, counts] = [[], {}];
   let words = 0;
   const world = {
@@ -148,6 +154,7 @@ export async function simulate(
     ...pictures,
     server,
     tamper,
+    assigned,
     counts,
     home: mkdtempSync(join(tmpdir(), 'site-records-simulation-')),
     dice: diceOf(seed),

@@ -20,6 +20,7 @@ import {
 } from '../../app/src/features/itp/application/runItp';
 import { outboxItems } from '../../app/src/infrastructure/database/schema';
 import { settleConflict } from '../../app/src/infrastructure/records/settleConflict';
+import { CHECK_WORK } from './checks';
 
 const DATES = ['2027-01-05', '2027-01-06'];
 
@@ -72,6 +73,8 @@ async function smuggle(world, { db }, expected, item) {
 }
 
 export const WORK = {
+  ...CHECK_WORK,
+
   async weather(world, device) {
     const day = await dayInHand(world, device);
     const value = world.word();

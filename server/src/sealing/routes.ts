@@ -11,6 +11,7 @@ import type { FastifyInstance } from 'fastify';
 import { byId, type ById } from '../http/byId';
 import { readerOf } from '../access/sessions';
 import type { ServerContext } from '../context';
+import { sealableFor } from './sealable';
 import { CHECK_SCRIPT, sealPage, unknownSealPage } from './sealPage';
 
 export function sealRoutes(guarded: FastifyInstance, context: ServerContext) {
@@ -43,9 +44,14 @@ export function sealPageRoutes(open: FastifyInstance, context: ServerContext) {
         .select(['companyId', 'facts'])
         .where('id', '=', id)
         .executeTakeFirst());
-    const seal =
-      link && (await context.ledger.read(link.companyId).get(sealType, id));
-    return seal && sealPage(seal, JSON.parse(link.facts));
+    const reader = link && context.ledger.read(link.companyId);
+    const seal = reader && (await reader.get(sealType, id));
+    if (!link || !reader || !seal) {
+      return undefined;
+    }
+    const sealable = sealableFor(context.sealables, seal.table);
+    const superseded = await sealable?.superseded?.(seal.recordId, reader);
+    return sealPage(seal, JSON.parse(link.facts), superseded);
   }
 
   open.get<ById>(sealPagePath(':id'), async ({ params }, reply) => {

@@ -45,7 +45,7 @@ const fact = ([label, value]: SealFact) =>
     <dd class="${/^([0-9a-f]{8} ?){8}$/.test(value) && 'hash'}">${value}</dd>
   </div>`;
 
-export function sealPage(seal: Seal, facts: SealFact[]) {
+export function sealPage(seal: Seal, facts: SealFact[], superseded?: string) {
   const hashes: SealFact[] = [
     ['SHA-256 of the PDF', spacedHash(seal.sha256)],
     ['SHA-256 of its record.json', spacedHash(seal.recordSha256)],
@@ -55,6 +55,7 @@ export function sealPage(seal: Seal, facts: SealFact[]) {
     `Seal ${seal.number}`,
     'Site Records',
     html`${STYLE} ${notice('pass', 'This server issued this seal.')}
+      ${!!superseded && notice('hold', superseded)}
       <dl class="card">${facts.map(fact)}</dl>
       <h2>Check your copy</h2>
       <div class="card">

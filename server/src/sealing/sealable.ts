@@ -47,6 +47,8 @@ export interface Sealable<R extends SignedRecord = SignedRecord> {
   /** The id of a record that must be sealed before this one, if any is left. It may write what that takes. */
   waitsFor?(record: R, tx: LedgerTransaction): Promise<string | undefined>;
   describe(record: R, source: DocumentSource): Promise<Description>;
+  /** What its public page says, where a later record stands in its place. */
+  superseded?(id: string, reader: StoredRecords): Promise<string | undefined>;
 }
 
 export const sealableFor = (sealables: readonly Sealable[], table: string) =>

@@ -16,7 +16,7 @@ import {
   outcomeText,
 } from '../../sealing/documents/checklist';
 import { heldBadge, heldNotices } from '../../sealing/documents/heldAgainst';
-import { correctionBlocks } from './correction';
+import { correctionBlocks, supersededText } from './correction';
 import { lotNotices, withLotInView } from './lotNotices';
 import { outsideParties } from './outsideParties';
 import { planFacts, templateFact } from './planFacts';
@@ -91,6 +91,7 @@ function facts(
 
 export const sealableStage: Sealable<ItpStageResult> = {
   type: itpStageResultType,
+  superseded: supersededText,
   async describe(signed, source) {
     const { timeZone } = source.project;
     const { context, began, follows } = await stageContext(
