@@ -1,7 +1,7 @@
 import type { ServerFeature } from './feature';
 import { archiveRoutes } from './features/archive/routes';
 import { numberOldInstructions } from './features/diary/numberOldInstructions';
-import { diaryRoutes } from './features/diary/routes';
+import { diaryRoutes, rangeReport } from './features/diary/routes';
 import { sealableDay } from './features/diary/sealableDay';
 import { sealableCopy } from './features/diary/sending/sealableCopy';
 import { sealableLetter } from './features/diary/sending/sealableLetter';
@@ -16,20 +16,25 @@ import { mailNotices } from './features/itp/releases/mailNotices';
 import { noteMailedNotices } from './features/itp/releases/noticeGiven';
 import { answerRoutes } from './features/itp/releases/pageRoutes';
 import { shareRoutes } from './features/itp/releases/shareRoutes';
+import { conformanceReport } from './features/itp/reports/conformanceReport';
+import { lotRecord } from './features/itp/reports/lotRecord';
 import { itpRoutes } from './features/itp/routes';
 import { sealableStage } from './features/itp/stageDocument';
 import { addEarlierLots } from './features/locations/addEarlierLots';
 import { startMailingUnseen } from './features/notifications/mailUnseen';
 import { seePulledMessages } from './features/notifications/unseenMessages';
 import { startErasing } from './features/projects/startErasing';
+import { logoRoutes } from './features/team/logoRoutes';
 import { mailInvitations } from './features/team/mailInvitations';
 import { startMorningMail } from './features/today/morningMail';
 import { todayRoutes } from './features/today/routes';
 import { sealableWalk } from './features/walks/walkDocument';
+import { reportRoutes } from './reports/routes';
 
 const features: Record<string, ServerFeature> = {
   archive: { routes: [archiveRoutes] },
   diary: {
+    reports: [rangeReport],
     routes: [diaryRoutes],
     openRoutes: [sentPdfRoutes],
     sealables: [sealableDay, sealableCopy, sealableLetter],
@@ -38,7 +43,11 @@ const features: Record<string, ServerFeature> = {
   },
   drawings: { watchers: [() => confirmRevisions] },
   inductions: { routes: [posterRoutes], openRoutes: [inductionRoutes] },
-  itp: { routes: [itpRoutes], sealables: [sealableStage] },
+  itp: {
+    reports: [conformanceReport, lotRecord],
+    routes: [itpRoutes],
+    sealables: [sealableStage],
+  },
   locations: { upgrade: addEarlierLots },
   notifications: { routes: [seePulledMessages], start: startMailingUnseen },
   projects: { start: startErasing },
@@ -48,7 +57,8 @@ const features: Record<string, ServerFeature> = {
     openRoutes: [answerRoutes],
     watchers: [() => noteMailedNotices, mailNotices],
   },
-  team: { watchers: [mailInvitations] },
+  reports: { routes: [reportRoutes] },
+  team: { routes: [logoRoutes], watchers: [mailInvitations] },
   today: { routes: [todayRoutes], start: startMorningMail },
   walks: { sealables: [sealableWalk] },
 };

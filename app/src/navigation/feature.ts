@@ -39,7 +39,8 @@ interface Offer {
   needs?: readonly [Action, RecordType];
 }
 
-export type Section = 'quality' | 'safety' | 'documents' | 'diary' | 'team';
+export type Section =
+  'quality' | 'safety' | 'documents' | 'diary' | 'team' | 'reports';
 
 /** A way in from one of the project home's tiles. */
 export interface SectionLink extends Offer {
@@ -54,6 +55,12 @@ export interface SectionLink extends Offer {
 /** Offered by the project home's "+" and the diary's Add. `date` is the diary day being looked at. */
 export interface Addition extends Offer {
   to(projectId: string, date?: string): Destination;
+}
+
+/** A row of a project's Reports screen. It leads to where the report's choices are made. */
+export interface ReportLink extends Offer {
+  detail: string;
+  to(projectId: string): Destination;
 }
 
 export interface AccountLink extends Offer {
@@ -86,6 +93,7 @@ export interface TodayLook {
 export interface Feature {
   screens: readonly ScreenEntry[];
   sectionLinks?: readonly SectionLink[];
+  reportLinks?: readonly ReportLink[];
   quickActions?: readonly Addition[];
   accountLinks?: readonly AccountLink[];
   /** Cards above the project home's tiles. */

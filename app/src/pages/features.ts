@@ -12,6 +12,7 @@ import { observationsFeature } from '../features/observations';
 import { permitsFeature } from '../features/permits';
 import { photosFeature } from '../features/photos';
 import { projectsFeature } from '../features/projects';
+import { reportsFeature } from '../features/reports';
 import { restoresFeature } from '../features/restores';
 import { rfisFeature } from '../features/rfis';
 import { sendingFeature } from '../features/sending';
@@ -40,6 +41,7 @@ export const FEATURES: readonly Feature[] = [
   permitsFeature,
   photosFeature,
   projectsFeature,
+  reportsFeature,
   restoresFeature,
   rfisFeature,
   sendingFeature,

@@ -31,6 +31,7 @@ export * from './releaseDiary';
 export * from './releaseRequest';
 export * from './releaseStanding';
 export * from './releaseToday';
+export * from './repairs';
 export * from './results';
 export * from './samples';
 export * from './setAside';

@@ -10,6 +10,7 @@ import {
 } from './lotTests';
 import { conditionsIn, type OpenCondition } from './openConditions';
 import { itemKey, type ItemAddress } from './reinspection';
+import { showsRepair, type DefectStep } from './repairs';
 import type { ItpSummary, NcrSummary, StageSummary } from './summary';
 import type { UnseenFail } from './unseenFails';
 
@@ -51,13 +52,6 @@ export interface OpenNcr extends NcrSummary {
 /** Something that keeps a lot from conforming. */
 export type Outstanding = Failure | OpenNcr | OpenCondition | AwaitedResult;
 
-interface DefectStep {
-  from: string;
-  status: string;
-  note: string;
-  photoIds: readonly string[];
-}
-
 interface ItemDefect {
   sourceItpId: string | null;
   sourceStageId: string | null;
@@ -83,20 +77,6 @@ export interface LotStanding {
   lotFailures: Failure[];
   /** What someone who is shown this lot knows, by `itemKey`. */
   failsKnown: Record<string, FailsKnown>;
-}
-
-/** Whether a defect has a photo of its repair or a note of it, since it was last reopened. */
-export function showsRepair(history: readonly DefectStep[]): boolean {
-  const reopened = history
-    .map(({ from, status }) => status === 'open' && from !== 'open')
-    .lastIndexOf(true);
-  return history
-    .slice(reopened + 1)
-    .some(
-      ({ status, note, photoIds }) =>
-        photoIds.length > 0 ||
-        (['ready_for_check', 'closed'].includes(status) && /\S/.test(note)),
-    );
 }
 
 /** What a `FailsKnown` counts it under. */

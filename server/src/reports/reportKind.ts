@@ -50,7 +50,7 @@ export interface ReportSource extends DocumentSource {
 export interface ReportKind<Choices = unknown> {
   /** As in `POST /projects/ID/reports/NAME`. */
   name: string;
-  /** Whoever may read these in the project may ask for it. */
+  /** Staff who may read these in the project may ask for it. */
   reads: RecordType;
   fields: Fields;
   /** Names the report and its files. It runs when the report is asked for, and can refuse the choices. */

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
   idSchema,
+  isStaff,
   newId,
   objectSchema,
   projectType,
@@ -8,6 +9,7 @@ import {
   Refusal,
   reportFields,
   type Handout,
+  type RecordType,
 } from '@site-records/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import Joi from 'joi';
@@ -37,6 +39,18 @@ export const inProject = Joi.object({ projectId: idSchema });
 export const choicesSchema = ({ fields }: Pick<ReportKind, 'fields'>) =>
   objectSchema({ ...fields, ...reportFields });
 
+/** A report draws on whole records, so it is never for those who read only parts of them. */
+export function reportReader(
+  request: FastifyRequest,
+  type: RecordType,
+  projectId?: string,
+) {
+  if (!isStaff(actorIn(request))) {
+    throw refuse.notAllowed('Reports are made by the builder.');
+  }
+  return readerOf(request, type, projectId);
+}
+
 function ownReports({ db }: ServerContext, request: FastifyRequest) {
   const { companyId, memberId } = actorIn(request);
   return db
@@ -60,7 +74,7 @@ async function ownReport(
   if (!row || !kind) {
     throw refuse.notFound('That report');
   }
-  readerOf(request, kind.reads, row.projectId);
+  reportReader(request, kind.reads, row.projectId);
   return row;
 }
 
@@ -83,7 +97,7 @@ async function ask<Choices>(
   choices: Choices,
 ): Promise<ReportRow> {
   const { projectId } = request.params;
-  const { companyId, memberId } = readerOf(request, kind.reads, projectId);
+  const { companyId, memberId } = reportReader(request, kind.reads, projectId);
   const source = await documentSourceOf(context.ledger.read(companyId), {
     companyId,
     projectId,

@@ -1,10 +1,12 @@
 import { companyType } from '@site-records/domain';
+import ImageIcon from 'lucide-react-native/icons/image';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import type { Feature } from '../../navigation/feature';
 import { summariseTeam } from './application/changeTeam';
 import { CompanyNameScreen } from './screens/CompanyNameScreen';
 import { InviteMemberScreen } from './screens/InviteMemberScreen';
+import { LogoScreen } from './screens/LogoScreen';
 import { MemberScreen } from './screens/MemberScreen';
 import { TeamScreen } from './screens/TeamScreen';
 
@@ -15,6 +17,7 @@ declare module '../../navigation/routes' {
     InviteMember: { projectId?: string };
     Member: { memberId: string };
     CompanyName: undefined;
+    CompanyLogo: undefined;
   }
 }
 
@@ -41,6 +44,12 @@ export const teamFeature: Feature = {
       path: 'company-name',
       title: 'Rename company',
     },
+    {
+      name: 'CompanyLogo',
+      component: LogoScreen,
+      path: 'company-logo',
+      title: 'Company logo',
+    },
   ],
   sectionLinks: [
     {
@@ -58,6 +67,13 @@ export const teamFeature: Feature = {
       order: 85,
       needs: ['edit', companyType],
       to: ['CompanyName'],
+    },
+    {
+      title: 'Company logo',
+      icon: ImageIcon,
+      order: 86,
+      needs: ['edit', companyType],
+      to: ['CompanyLogo'],
     },
   ],
 };

@@ -129,6 +129,38 @@ const ROUTES = {
       { report: 'delays', first: '2026-03-02', last: '2026-03-02' },
     ],
   ],
+  'POST /projects/:projectId/reports/diary': [
+    THIS_STAFF,
+    () => [
+      `/projects/${project.id}/reports/diary`,
+      { report: 'delays', first: '2026-03-02', last: '2026-03-02' },
+    ],
+  ],
+  'POST /projects/:projectId/reports/conformance': [
+    THIS_STAFF,
+    () => [`/projects/${project.id}/reports/conformance`, {}],
+  ],
+  'POST /projects/:projectId/reports/lot-record': [
+    THIS_STAFF,
+    () => [`/projects/${project.id}/reports/lot-record`, { itpId: job.itpId }],
+  ],
+  'GET /projects/:projectId/reports': [
+    THIS_COMPANY,
+    () => [`/projects/${project.id}/reports`],
+  ],
+  'GET /reports/:id': [NOT_THEIRS, () => [`/reports/${randomUUID()}`]],
+  'POST /reports/:id/remove': [
+    NOT_THEIRS,
+    () => [`/reports/${randomUUID()}/remove`],
+  ],
+  'POST /reports/:id/volumes/:volume': [
+    NOT_THEIRS,
+    () => [`/reports/${randomUUID()}/volumes/1`],
+  ],
+  'POST /company/logo': [
+    [200, 403, 403, 401, 200, 403, 401],
+    path => [path, { image: null }],
+  ],
   'POST /projects/:id/induction-poster': [
     THIS_STAFF,
     () => [

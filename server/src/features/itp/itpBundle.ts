@@ -5,7 +5,9 @@ import {
   itpTitle,
   legalFileName,
   MEGABYTE,
+  ncrTitle,
   refuse,
+  testTitle,
   type RecordReader,
   type SiteFile,
   ZIP_OPTIONS,
@@ -16,6 +18,7 @@ import { intactBytes } from '../../files/pictures';
 import { printPdf } from '../../files/printPdf';
 import { itpSummary, type Enclosures } from './summaryDocument';
 import { readLot, type Lot } from './itpLot';
+import { inspectionName } from './reports/telling';
 import { documentSourceOf } from '../../sealing/documentSource';
 
 const LARGEST_MB = 200;
@@ -32,9 +35,9 @@ async function enclosuresOf(lot: Lot, reader: RecordReader) {
     }
   };
   for (const inspection of lot.inspections) {
-    const { itp, stages, attachments } = inspection;
-    const folder =
-      inspection === lot.first ? '' : `Re-inspection ${itp.reference}/`;
+    const { stages, conditions, tests, ncrs, attachments } = inspection;
+    const again = inspectionName(lot, inspection);
+    const folder = again ? `${again}/` : '';
     for (const { stage, number, result } of stages) {
       const signed = result?.locked ? result : undefined;
       const name = `Stage ${number} ${stage.title}`;
@@ -43,6 +46,17 @@ async function enclosuresOf(lot: Lot, reader: RecordReader) {
         const title = `Stage ${number}-${at + 1} ${one.party}`;
         await add(one.certificateId, `${folder}Certificates/`, title);
       }
+    }
+    for (const [at, { closedAt, fileId }] of conditions.entries()) {
+      await add(closedAt && fileId, `${folder}Conditions/`, `${at + 1}`);
+    }
+    for (const [at, test] of tests.entries()) {
+      const name = `${at + 1} ${testTitle(test)}`;
+      await add(test.pdfId, `${folder}Test results/`, name);
+      await add(test.reportId, `${folder}Test reports/`, name);
+    }
+    for (const ncr of ncrs) {
+      await add(ncr.pdfId, folder, ncrTitle(ncr));
     }
     for (const [at, { fileId, title }] of attachments.entries()) {
       await add(fileId, `${folder}Attachments/`, `${at + 1} ${title}`);

@@ -4,11 +4,15 @@ import {
   itpStageResultType,
   itpType,
   lotStandings,
+  ncrType,
   NOTHING_OUTSTANDING,
   readFamily,
   readUnseenFails,
   readWordings,
   refuse,
+  releaseConditionType,
+  releaseRequestType,
+  testResultType,
   type ItpSummary,
   type RecordReader,
   type SiteRecord,
@@ -39,6 +43,10 @@ async function readInspection(reader: RecordReader, line: ItpSummary) {
     defects: oldestFirst(
       await reader.list(defectType, { by: { sourceItpId: itp.id } }),
     ),
+    tests: oldestFirst(await reader.list(testResultType, under)),
+    ncrs: oldestFirst(await reader.list(ncrType, under)),
+    requests: oldestFirst(await reader.list(releaseRequestType, under)),
+    conditions: oldestFirst(await reader.list(releaseConditionType, under)),
     attachments: oldestFirst(await reader.list(itpAttachmentType, under)),
   };
 }
@@ -71,6 +79,7 @@ export async function readLot(reader: RecordReader, itpId: string) {
   });
   return {
     first,
+    lines,
     inspections,
     family,
     ...(standings.get(itpId) ?? NOTHING_OUTSTANDING),

@@ -1,14 +1,14 @@
 import { itpType, may, refuse } from '@site-records/domain';
 import type { FastifyInstance } from 'fastify';
-import { readerOf } from '../../access/sessions';
 import type { ServerContext } from '../../context';
 import { handOut } from '../../files/handouts';
 import { byId, type ById } from '../../http/byId';
+import { reportReader } from '../../reports/routes';
 import { itpBundle } from './itpBundle';
 
 export function itpRoutes(guarded: FastifyInstance, context: ServerContext) {
   guarded.post<ById>('/itps/:id/bundle', byId, async request => {
-    const actor = readerOf(request, itpType);
+    const actor = reportReader(request, itpType);
     const { companyId } = actor;
     const itp = await context.ledger
       .read(companyId)

@@ -1,4 +1,5 @@
 import type { Project } from '@site-records/domain';
+import { FormField } from '../../../components/fields/FormField';
 import { DraftNotice, SubmitBar } from '../../../components/FormScreen';
 import { Sheet } from '../../../components/Sheet';
 import type { Seen } from '../../../infrastructure/records/localRecords';
@@ -20,6 +21,12 @@ export function EditProjectSheet({ project, onClose }: Props) {
     >
       <DraftNotice form={form} />
       <ProjectFields form={form} />
+      <FormField form={form} name="client" />
+      <FormField
+        form={form}
+        name="contractNumber"
+        hint="The client and contract number head every PDF from now on."
+      />
     </Sheet>
   );
 }

@@ -6,10 +6,13 @@ import type { ProjectBasics } from '../application/manageProject';
 
 export function useEditProject(project: Seen<Project>, onSaved: () => void) {
   const { writer } = useDevice();
-  const { id, name, siteAddress, startDate, timeZone } = project;
-  return useChangesForm<ProjectBasics>(`project ${id}`, {
+  const { id, name, siteAddress, startDate, timeZone, client, contractNumber } =
+    project;
+  return useChangesForm<
+    ProjectBasics & Pick<Project, 'client' | 'contractNumber'>
+  >(`project ${id}`, {
     fields: projectType.fields,
-    seen: { name, siteAddress, startDate, timeZone },
+    seen: { name, siteAddress, startDate, timeZone, client, contractNumber },
     seq: project.seq,
     onSave: ({ changed, seq }) =>
       writer.update(projectType, { id, seq }, changed).then(onSaved),

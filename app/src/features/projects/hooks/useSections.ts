@@ -1,6 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Files from 'lucide-react-native/icons/files';
+import FileText from 'lucide-react-native/icons/file-text';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Users from 'lucide-react-native/icons/users';
 import { useActor } from '../../../hooks/useRecords';
@@ -11,6 +12,7 @@ const SECTIONS = [
   { section: 'safety', title: 'Safety', icon: HardHat },
   { section: 'documents', title: 'Documents', icon: Files },
   { section: 'diary', title: 'Diary', icon: BookOpen },
+  { section: 'reports', title: 'Reports', icon: FileText },
   { section: 'team', title: 'Team', icon: Users },
 ] as const;
 
