@@ -172,7 +172,10 @@ export function reportRoutes(guarded: FastifyInstance, context: ServerContext) {
     { schema: { params: inProject } },
     async request => {
       const { projectId } = request.params;
-      readerOf(request, projectType, projectId);
+      const { companyId } = readerOf(request, projectType, projectId);
+      if (!(await context.ledger.read(companyId).get(projectType, projectId))) {
+        throw refuse.notFound('That project');
+      }
       const rows = await ownReports(context, request)
         .where('projectId', '=', projectId)
         .execute();

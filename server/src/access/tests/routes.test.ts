@@ -36,6 +36,7 @@ const ROLES = [
 const everyone = status => ROLES.map(() => status);
 const ANY_TOKEN = [200, 200, 200, 401, 200, 200, 401];
 const OWN_COMPANY = [200, 200, 200, 401, 200, 403, 401];
+const NOT_THEIRS = [404, 404, 404, 401, 404, 403, 401];
 const OWN_STAFF = [200, 200, 403, 401, 200, 403, 401];
 const THIS_COMPANY = [200, 200, 200, 401, 404, 403, 401];
 const THIS_STAFF = [200, 200, 403, 401, 404, 403, 401];
@@ -188,6 +189,7 @@ const ROUTES = {
 
 /** To a member without the project, what belongs to it is as another company's. These differ, being about the company. */
 const ELSEWHERE = {
+  'POST /company/logo': 403,
   'POST /auth/switch': 200,
   'POST /files': 403,
   // Just after a restore, their access may be yet to come back.

@@ -97,8 +97,14 @@ beforeAll(async () => {
   await sign(units[3], 'b', { outcome: 'fail' });
   const repaired = await raise(units[3]);
   await step(repaired, 'open', 'open', 'INTERNAL: third time this month');
-  await step(repaired, 'open', 'closed', 'Blown out and checked');
-  await step(repaired, 'closed', 'closed', 'INTERNAL: hold their payment');
+  await step(repaired, 'open', 'ready_for_check', 'Blown out and checked');
+  await step(
+    repaired,
+    'ready_for_check',
+    'ready_for_check',
+    'INTERNAL: hold their payment',
+  );
+  await step(repaired, 'ready_for_check', 'closed', '');
   await admin.push({
     ...job.stageItem('b', {
       itpId: units[4].itpId,
