@@ -29,6 +29,8 @@ export interface ServerContext {
   installation: Installation;
   admission: Admission;
   mail: MailQueue;
+  /** Where links in mail lead. Undefined where the server does not know its own address. */
+  mailOrigin(): string | undefined;
   reports: ReportQueue;
   /** Everything that is sealed once it is locked. */
   sealables: readonly Sealable[];

@@ -1,3 +1,4 @@
+import type { FastifyInstance } from 'fastify';
 import { admitByCode } from './access/admission';
 import { endSessionsOfRemoved } from './access/endSessions';
 import { openLedger, refreshAccess } from './access/followWrites';
@@ -8,7 +9,7 @@ import type { Routes } from './feature';
 import { FEATURES } from './features';
 import { startSweepingParts } from './files/uploadParts';
 import { MailQueue } from './mail/mailQueue';
-import { smtpSender } from './mail/smtp';
+import { smtpSender, type SendMail } from './mail/smtp';
 import { Printer } from './pdf/printer';
 import { ReportQueue } from './reports/reportQueue';
 import { Sealer } from './sealing/sealer';
@@ -23,6 +24,8 @@ export interface ServerOptions {
   inMemory?: boolean;
   admission?: Admission;
   extend?: Routes;
+  /** Takes the mail, in place of a mail server. Its links lead to where this server listens. */
+  sendMail?: SendMail;
 }
 
 export interface RunningServer {
@@ -43,7 +46,7 @@ export async function startServer(
     ledger,
     blobs,
     settings.mailDailyLimit,
-    smtpSender(settings),
+    options.sendMail ?? smtpSender(settings),
   );
   const reports = new ReportQueue(
     FEATURES.flatMap(one => one.reports ?? []),
@@ -71,7 +74,7 @@ export async function startServer(
   for (const feature of FEATURES) {
     await feature.upgrade?.(context);
   }
-  const http = await buildHttp(context, options.extend);
+  const http: FastifyInstance = await buildHttp(context, options.extend);
   const stoppers = [
     startSweepingParts(context),
     ...FEATURES.map(feature => feature.start?.(context)),

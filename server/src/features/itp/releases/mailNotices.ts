@@ -52,7 +52,7 @@ const byLink = (requests: readonly ReleaseRequest[]) =>
 
 /** A request's Host header is the sender's to choose, so a mailed link goes only to the address that the operator set. */
 function mailedUrl({ context, tx }: Mailing, linkId: string) {
-  const origin = context.settings.publicUrl;
+  const origin = context.mailOrigin();
   const link = { companyId: tx.companyId, linkId, sharedBy: null };
   return origin && origin + linkPath(context.installation, link);
 }
