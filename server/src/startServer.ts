@@ -61,6 +61,8 @@ export async function startServer(
     db,
     ledger,
     mail,
+    mailOrigin: () =>
+      options.sendMail ? http.listeningOrigin : settings.publicUrl,
     reports,
     blobs,
     printer: new Printer(assetsDir),

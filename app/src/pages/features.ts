@@ -7,7 +7,7 @@ import { exportFeature } from '../features/export';
 import { formsFeature } from '../features/forms';
 import { incidentsFeature } from '../features/incidents';
 import { inductionsFeature } from '../features/inductions';
-import { itpFeature } from '../features/itp';
+import { itpFeature, requestsFeature } from '../features/itp';
 import { observationsFeature } from '../features/observations';
 import { permitsFeature } from '../features/permits';
 import { photosFeature } from '../features/photos';
@@ -37,6 +37,7 @@ export const FEATURES: readonly Feature[] = [
   incidentsFeature,
   inductionsFeature,
   itpFeature,
+  requestsFeature,
   observationsFeature,
   permitsFeature,
   photosFeature,

@@ -7,6 +7,11 @@ import {
 } from '../itp/chainToday';
 import { claimsDue, noticesDue } from '../claims/fallingDue';
 import { undelivered } from '../sending/undelivered';
+import {
+  answersToActOn,
+  awaitedAnswers,
+  conditionsToClose,
+} from '../itp/releaseToday';
 import { daysToSign } from './daysToSign';
 import { lostChanges } from './lostChanges';
 import { ncrsOpen, resultsDue } from './lotWork';
@@ -27,6 +32,9 @@ export const TODAY_SOURCES: readonly TodaySource[] = [
   stagesSubmitted,
   ncrsOpen,
   resultsDue,
+  answersToActOn,
+  conditionsToClose,
+  awaitedAnswers,
   daysToSign,
   defectsToCheck,
   defectsToFix,

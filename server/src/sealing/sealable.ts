@@ -24,6 +24,8 @@ export interface Signer {
   signedAt: string;
   signatureImageId: string | null;
   details?: Paragraph[];
+  /** Set where `signedAt` is no device's time. */
+  byServerClock?: boolean;
   /** What must have come before the signature. */
   follows?: Moment[];
 }

@@ -49,6 +49,7 @@ export { useChecklist, type ResultsAsSeen } from './hooks/useChecklist';
 export { useShownToSigner } from './hooks/useShownToSigner';
 export { CountersignScreen } from './screens/CountersignScreen';
 export { resultsFeature } from './results';
+export { requestsFeature } from './requestsFeature';
 
 declare module '../../navigation/routes' {
   interface Routes {

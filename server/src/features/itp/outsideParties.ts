@@ -14,6 +14,7 @@ import {
 } from '../../pdf/document';
 import { timeWithOffset } from '../../pdf/wording';
 import type { DocumentSource, Signer } from '../../sealing/sealable';
+import { linkWayText } from './releases/noticeBlocks';
 
 const particulars = (one: Countersignature): Paragraph[] => [
   one.role === one.company ? one.company : [one.role, ', ', one.company],
@@ -34,6 +35,16 @@ export async function outsideParties(
     const id = certificateId ?? signatureImageId ?? '';
     const file = await reader.get(fileType, id);
     const sender = await nameOfMember(reader, file?.createdBy);
+    if (one.link) {
+      signers.push({
+        role: one.link.conditions
+          ? 'Countersigned by link, with conditions'
+          : 'Countersigned by link',
+        ...{ name, signedAt, signatureImageId, byServerClock: true },
+        details: [...particulars(one), await linkWayText(reader, one.link)],
+      });
+      continue;
+    }
     if (!certificateId) {
       const device = !!sender && ['On the device of ', sender];
       signers.push({

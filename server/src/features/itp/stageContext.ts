@@ -20,6 +20,7 @@ import { readCorrection } from './correction';
 import { detailsChanged } from './detailsChanged';
 import { readLot, type Inspection, type Lot } from './itpLot';
 import { failsSetAside, readVersionHeld } from './otherVersions';
+import { readNotices, readOpenConditions } from './releases/noticeBlocks';
 import { readVerification } from './verification';
 import { readStageNcrs } from './results/stageNcrs';
 
@@ -144,6 +145,13 @@ export async function stageContext(
     ...(await readHeldAgainst(reader, itpStageResultType, signed, defects)),
     detailsChanged: detailsChanged(signed),
     openOnLot: openOnLot(lot, signed),
+    conditions: await readOpenConditions(reader, lot.outstanding),
+    requests: await readNotices(
+      reader,
+      itp.id,
+      request => request.stageId === stage.id,
+      signed.countersignatures.map(one => one.id),
+    ),
     ncrs: await readStageNcrs(reader, signed),
     versionHeld: await readVersionHeld(reader, itp, stage, signed),
     failsSetAside: failsSetAside(lot.first),

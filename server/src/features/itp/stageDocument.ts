@@ -20,6 +20,11 @@ import { correctionBlocks, supersededText } from './correction';
 import { lotNotices, withLotInView } from './lotNotices';
 import { outsideParties } from './outsideParties';
 import { planFacts, templateFact } from './planFacts';
+import {
+  conditionNotices,
+  noticeBlocks,
+  withConditions,
+} from './releases/noticeBlocks';
 import { stageContext, type StageContext } from './stageContext';
 import {
   checkers,
@@ -128,9 +133,12 @@ export const sealableStage: Sealable<ItpStageResult> = {
         ),
         title,
         subtitle,
-        badge: withLotInView(
-          heldBadge(context, results, outcomeBadge({ ...stage, results })),
-          context,
+        badge: withConditions(
+          withLotInView(
+            heldBadge(context, results, outcomeBadge({ ...stage, results })),
+            context,
+          ),
+          context.conditions,
         ),
         footer: dotted(
           source.project.name,
@@ -142,9 +150,11 @@ export const sealableStage: Sealable<ItpStageResult> = {
           ...correctionBlocks(corrects, prefix, timeZone),
           unseenSubmissionNotice(verification),
           ...heldNotices(context, stage.items, prefix),
+          ...conditionNotices(context.conditions),
           ...lotNotices(context),
           ...checklist,
           ...verificationBlocks(verification, prefix, timeZone),
+          ...noticeBlocks(context.requests, timeZone),
           ...others.certificates,
         ],
       },

@@ -88,12 +88,16 @@ export const signatureBlocks = (
       lines: [
         strong(signer.name),
         ...(signer.details ?? []),
-        `Device time: ${timeWithOffset(signer.signedAt, timeZone)}`,
+        `${signer.byServerClock ? 'Server' : 'Device'} time: ${timeWithOffset(signer.signedAt, timeZone)}`,
       ],
     })),
   },
   clockNotice(record),
-  impossibleTimes(record, signers, timeZone),
+  impossibleTimes(
+    record,
+    signers.filter(one => !one.byServerClock),
+    timeZone,
+  ),
 ];
 
 export const missingNotices = (

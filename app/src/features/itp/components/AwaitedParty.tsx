@@ -7,6 +7,7 @@ import { Words } from '../../../components/Words';
 import type { OpenStageView } from '../hooks/useOpenStage';
 import type { StageView } from '../hooks/useStage';
 import { SignOffRow } from './SignOffRow';
+import { AskParty } from './StageRequests';
 
 interface Props {
   party: string;
@@ -28,6 +29,7 @@ export function AwaitedParty({ party, view, open }: Props) {
           Needs their signature or certificate
         </Words>
       )}
+      <AskParty {...{ view, party }} label="Ask by link" />
       <View className="flex-row gap-2">
         <Button
           kind="plain"

@@ -18,6 +18,13 @@ function Certificate({ id, name }: { id: string; name: string }) {
   );
 }
 
+function howGiven({ link, certificateId }: Countersignature) {
+  if (link) {
+    return `Signed by a ${link.mailedTo ? 'mailed' : 'shared'} link`;
+  }
+  return certificateId ? 'Certificate attached' : 'Countersigned';
+}
+
 export function CountersignatureRow({
   given,
   timeZone,
@@ -33,8 +40,12 @@ export function CountersignatureRow({
       tone="pass"
       title={`${party}: ${name}`}
       lines={[
-        dotted(company, role !== party && role, registration),
-        `${certificateId ? 'Certificate attached' : 'Countersigned'} ${siteDateTime(signedAt, timeZone)}`,
+        dotted(
+          company !== party && company,
+          role !== party && role,
+          registration,
+        ),
+        `${howGiven(given)} ${siteDateTime(signedAt, timeZone)}`,
       ]}
       action={
         <WithdrawPartButton

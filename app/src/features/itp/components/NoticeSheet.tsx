@@ -41,7 +41,11 @@ function OtherLots({
   return (
     <Labelled label="Other lots in the same notice">
       {(lots?.length ?? 0) > MOST_SHOWN && (
-        <SearchField label="Search lots" value={query} onChange={setQuery} />
+        <SearchField
+          placeholder="Search lots"
+          value={query}
+          onChange={setQuery}
+        />
       )}
       <View>
         {shown.length > 1 && (

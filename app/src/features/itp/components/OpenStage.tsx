@@ -21,6 +21,7 @@ import { StageFrame } from './StageFrame';
 import { StageNotices } from './StageNotices';
 import { OpenSignOff } from './StageSignOff';
 import { FoldedItems, otherOutcome } from './Submissions';
+import { WitnessNotices } from './StageRequests';
 import { TableRowSheet } from './TableRowSheet';
 import { WitnessCard } from './WitnessCard';
 
@@ -125,6 +126,7 @@ export function OpenStage({
             onSave={open.saveWitness}
           />
         )}
+        <WitnessNotices view={view} />
         {verification.folded && (
           <FoldedItems
             items={view.stage.items}

@@ -17,6 +17,7 @@ import { Words } from '../../../components/Words';
 import type { StageAsSeen } from '../application/runItp';
 import type { OpenStageView } from '../hooks/useOpenStage';
 import type { StageView } from '../hooks/useStage';
+import { RequestWarnings } from './StageRequests';
 import { Tally } from './Tally';
 
 const MOST_NAMED = 3;
@@ -89,6 +90,7 @@ export function SignStageSheet({ view, open, shown }: Props) {
           text="This stage has a conflict that is not settled."
         />
       )}
+      <RequestWarnings view={view} />
       {stage.witnessPoint &&
         (shown.witness?.attendance ?? 'awaited') === 'awaited' && (
           <Notice

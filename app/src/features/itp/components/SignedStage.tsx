@@ -20,6 +20,7 @@ import { LotDetails } from './LotDetails';
 import { NextLot } from './LotLinks';
 import { StageFrame } from './StageFrame';
 import { StageNotices } from './StageNotices';
+import { NoticesGiven } from './StageRequests';
 import { SignedSignOff } from './StageSignOff';
 import { otherOutcome } from './Submissions';
 import { WitnessCard } from './WitnessCard';
@@ -42,6 +43,7 @@ export function SignedStage({
       footer={
         <>
           <SignedSignOff view={view} signed={signed} />
+          <NoticesGiven view={view} />
           <RecordFooter type={itpStageResultType} record={signed} />
         </>
       }

@@ -8,6 +8,7 @@ import { AwaitedParty } from './AwaitedParty';
 import { CountersignatureRow } from './Countersignatures';
 import { SignOffList } from './SignOffList';
 import { SignOffRow } from './SignOffRow';
+import { NoticesGiven } from './StageRequests';
 import { SubmissionRow, SubmissionRows } from './Submissions';
 
 /** An open stage's chain of signatures. A stage that only we sign has none. */
@@ -58,6 +59,7 @@ export function OpenSignOff({
           />
         </SignOffList>
       )}
+      <NoticesGiven view={view} awaited={awaited} />
     </>
   );
 }

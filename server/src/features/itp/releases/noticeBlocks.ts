@@ -132,9 +132,9 @@ export const noticeBlocks = (
   {
     kind: 'table',
     columns: [
-      { label: 'Server time', width: 0.22 },
-      { label: 'Step', width: 0.28 },
-      { label: 'Details', width: 0.5 },
+      { label: 'Server time', width: 115 },
+      { label: 'Step', width: 140 },
+      { label: 'Details', width: 268 },
     ],
     rows: notices.flatMap(notice => rowsOf(notice, timeZone)),
   },
