@@ -1,3 +1,4 @@
+import type { PhotoOrigin } from '../files';
 import type { Bag, FileKind, SiteRecord } from '../records';
 import type { ChangeReceipt, Resent } from '../restores';
 import type { Member } from '../team';
@@ -95,7 +96,7 @@ export interface Membership extends Pick<
   name: string;
 }
 
-export interface FileAnnouncement {
+export interface FileAnnouncement extends PhotoOrigin {
   id: string;
   projectId: string;
   kind: FileKind;

@@ -1,7 +1,6 @@
 import {
   itpSummaryId,
   itpSummaryType,
-  lotKey,
   ncrType,
   registerPlace,
   type ItpSummary,
@@ -188,17 +187,6 @@ export async function countItps(records: LocalRecords, scope: ItpScope) {
     awaited: (await findOutstanding(records, scope, 'awaited')).length,
     ncr: (await findOutstanding(records, scope, 'ncr')).length,
   };
-}
-
-/** The `lotKey` of each lot that already has an ITP on this template. */
-export async function readStartedLots(
-  records: LocalRecords,
-  scope: Required<Omit<ItpScope, 'search'>>,
-): Promise<string[]> {
-  const rows = scope.templateId
-    ? await records.pick(itpSummaryType, passing(scope, 'all'), 'location')
-    : [];
-  return rows.map(({ location }) => lotKey(location));
 }
 
 /** Those that a subcontractor can be given, in the register's order. */

@@ -1,6 +1,7 @@
 import { itpTemplateType, itpType, projectType } from '@site-records/domain';
 import { offlineDevice } from '../../../testing/offlineDevice';
-import { countItps, findItps, readStartedLots } from '../application/findItps';
+import { countItps, findItps } from '../application/findItps';
+import { readStartedLots } from '../application/startItps';
 import { summariseItps } from '../application/readItps';
 import { readRegister, readUsedTemplates } from '../application/register';
 import { recordResults } from '../application/runItp';
