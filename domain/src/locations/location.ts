@@ -10,7 +10,7 @@ import {
   type RuleContext,
 } from '../records';
 import { locationKey, locationOf } from './names';
-import { LocationTree, lookupKey } from './tree';
+import { LocationTree, lookupKey, orderKey } from './tree';
 
 export const MOST_LEVELS = 8;
 
@@ -81,6 +81,7 @@ export const locationType = defineRecord(fields, {
   indexes: {
     name: location => lookupKey(location.name),
     parentId: location => location.parentId,
+    order: orderKey,
   },
   async rules(location, context): Promise<SiteLocation> {
     const { before, reader, receipt, actor, lose } = context;

@@ -18,6 +18,14 @@ export interface PlacedLocation extends Branch {
 const sortKey = (name: string) =>
   name.toLowerCase().replace(/\d+/g, digits => digits.padStart(12, '0'));
 
+/** Sorts the locations that are side by side as the tree does. */
+export const orderKey = ({
+  projectId,
+  parentId,
+  name,
+}: Pick<Branch, 'parentId' | 'name'> & { projectId: string }) =>
+  `${parentId ?? projectId} ${[...sortKey(name)].slice(0, 200).join('')}`;
+
 const ownKey = (name: string) => locationKey(levelsOf(name).at(-1) ?? name);
 
 /** What a location is looked up by: the last level of its name, cut to what a database takes as a key. */

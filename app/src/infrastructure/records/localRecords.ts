@@ -188,21 +188,6 @@ export class LocalRecords implements RecordReader {
     return rows.flatMap(row => row.key ?? []);
   }
 
-  /** The same, in the order that each was first used. */
-  async keysByAge<Index extends string>(
-    type: RecordType<SiteRecord, object, Index>,
-    filter: LocalFilter<NoInfer<Index>>,
-    index: NoInfer<Index>,
-  ): Promise<string[]> {
-    const rows = await this.db
-      .select({ key: keyOf(type, index) })
-      .from(recordRows)
-      .where(this.matching(type, filter))
-      .groupBy(keyOf(type, index))
-      .orderBy(min(recordRows.createdAt));
-    return rows.flatMap(row => row.key ?? []);
-  }
-
   /** How many there are of each status. */
   async countByStatus<Index extends string>(
     type: RecordType<SiteRecord, object, Index>,

@@ -8,7 +8,9 @@ import {
   type LocationTree,
   type PlacedLocation,
 } from '@site-records/domain';
+import type { LocalFilter } from '../../../infrastructure/records/localFilter';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
+import { readFirstLocations } from './readFirstLocations';
 import { byUrgency, readLots, type Lot, type LotState } from './readLots';
 
 export const LOT_FILTERS = {
@@ -49,17 +51,40 @@ const idsOf = (locations: readonly PlacedLocation[]) =>
 const idsWithin = (tree: LocationTree, id?: string) =>
   id ? idsOf(tree.within(id)) : undefined;
 
-/** In the order that they were first started, which is that of the work. */
+/** The templates that are in use there, by their document numbers, and then in the order that they were added. */
 async function readColumns(
   records: LocalRecords,
   projectId: string,
   locationId?: string[],
 ) {
-  const filter = { projectId, by: { locationId } };
-  const ids = await records.keysByAge(itpType, filter, 'templateId');
-  const used = await records.pick(itpTemplateType, { ids }, 'id', 'name');
-  return used
-    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
+  const all = await records.pick(
+    itpTemplateType,
+    {},
+    'id',
+    'name',
+    'documentNumber',
+    'createdAt',
+  );
+  const usedBy = (filter: LocalFilter<'templateId' | 'locationId'>) =>
+    records.keys(itpType, { projectId, ...filter }, 'templateId');
+  // The index alone answers this, unless it must leave out withdrawn ITPs.
+  const ever = await usedBy({
+    by: locationId ? { locationId } : { templateId: all.map(one => one.id) },
+    withdrawn: locationId ? undefined : 'also',
+  });
+  const doubtful = await usedBy({ withdrawn: 'only' });
+  const sure = await usedBy({ by: { templateId: doubtful } });
+  return all
+    .filter(
+      ({ id }) =>
+        ever.includes(id) && (!doubtful.includes(id) || sure.includes(id)),
+    )
+    .sort(
+      (a, b) =>
+        (a.documentNumber ?? '').localeCompare(b.documentNumber ?? '', 'en', {
+          numeric: true,
+        }) || a.createdAt.localeCompare(b.createdAt),
+    )
     .map(({ id, name }, index) => ({ id, title: name, number: index + 1 }));
 }
 
@@ -70,10 +95,13 @@ export async function readGrid(
   { projectId, locationId }: GridScope,
   filter: LotFilter,
 ) {
-  const tree = await readLocationTree(records, projectId);
+  const whole = filter === 'all';
+  const tree =
+    whole && !locationId
+      ? await readFirstLocations(records, projectId, limit)
+      : await readLocationTree(records, projectId);
   const scope = idsWithin(tree, locationId);
   const within = tree.within(locationId);
-  const whole = filter === 'all';
   const shown = whole ? within.slice(0, limit) : within;
   const lots = await readLots(records, projectId, whole ? idsOf(shown) : scope);
   const at = grouped(
@@ -94,7 +122,7 @@ export async function readGrid(
     rows: whole ? rows : rows.filter(row => row.lots.length > 0),
     columns: await readColumns(records, projectId, scope),
     any: tree.all.length > 0,
-    nested: tree.all.some(one => one.depth > 0),
+    nested: tree.all.length >= limit || tree.all.some(one => one.depth > 0),
   };
 }
 

@@ -81,7 +81,7 @@ export function useLotGrid() {
     ),
     add: () => go.to('AddLocations', { projectId, insideId: locationId }),
     start: () => go.to('StartItp', { ...scope, many: 'yes', fromGrid: 'yes' }),
-    report: undefined as (() => void) | undefined,
+    report: () => go.to('ConformanceReport', scope),
     back: go.back,
   };
 }

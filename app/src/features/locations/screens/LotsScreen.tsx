@@ -123,7 +123,7 @@ export function LotsScreen() {
             onPress={grid.start}
             className="grow"
           />
-          {started && grid.report && (
+          {started && (
             <Button
               icon={FileText}
               label="Conformance report"
