@@ -1,12 +1,10 @@
 import { refuse } from '../errors';
-import { grouped, sameValue } from '../records';
+import { sameValue } from '../records';
 import type { Stage } from './checklist';
 import type { Countersignature } from './countersignatures';
 import { resultsByItem, type ItemResult } from './results';
 import { sameValueAddress } from './samples';
 import type { ItpSummary, StageSummary } from './summary';
-
-export * from './resultChanges';
 
 // A correction is an ITP of one stage, which restates that stage of the ITP that it follows from.
 
@@ -183,16 +181,11 @@ function correctedStage(
   };
 }
 
-/** Register lines, without the outcomes that signed corrections have changed, and with each awaited value once. */
-export function asCorrected(lines: readonly ItpSummary[]): ItpSummary[] {
-  const lots = grouped(lines, line => line.place);
-  return lines.map(line => {
-    const family = lots.get(line.place) ?? [];
-    return family.some(one => one.correction)
-      ? {
-          ...line,
-          stages: line.stages.map(one => correctedStage(family, line, one)),
-        }
-      : line;
-  });
-}
+/** One lot's register lines, without the outcomes that signed corrections have changed, and with each awaited value once. */
+export const asCorrected = (family: ItpSummary[]): ItpSummary[] =>
+  family.some(line => line.correction)
+    ? family.map(line => ({
+        ...line,
+        stages: line.stages.map(one => correctedStage(family, line, one)),
+      }))
+    : family;

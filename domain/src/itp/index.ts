@@ -32,6 +32,7 @@ export * from './releaseRequest';
 export * from './releaseStanding';
 export * from './releaseToday';
 export * from './repairs';
+export * from './resultChanges';
 export * from './results';
 export * from './samples';
 export * from './setAside';

@@ -230,8 +230,7 @@ const openNcrsIn = ({ itpId, ncrs = [] }: ItpSummary): OpenNcr[] =>
  * A Fail is cleared only by something that knew of it: a signed pass in any ITP of the lot, its NCR being closed, or
  * the item's defects all being closed, with a note or photo. No defect clears a test result.
  */
-export function lotStandings(held: LotFacts): Map<string, LotStanding> {
-  const facts = { ...held, lines: asCorrected(held.lines) };
+export function lotStandings(facts: LotFacts): Map<string, LotStanding> {
   const ids = new Set(facts.lines.map(line => line.itpId));
   const after = grouped(facts.lines, line => line.previousItpId);
   const defectsOf = grouped(facts.defects, one => one.sourceItpId);
@@ -245,7 +244,7 @@ export function lotStandings(held: LotFacts): Map<string, LotStanding> {
     if (ids.has(first.previousItpId ?? '')) {
       continue;
     }
-    const lines = withLater(first);
+    const lines = asCorrected(withLater(first));
     const tests = standingTestsOn(lines);
     const lotFailures = failuresOn(
       {
@@ -258,7 +257,10 @@ export function lotStandings(held: LotFacts): Map<string, LotStanding> {
     const failsKnown = failsKnownOn(lines, lotFailures);
     for (const line of lines) {
       // A correction stands as its stage of the original does.
-      const span = withLater(originalOf(lines, line));
+      const spanned = new Set(
+        withLater(originalOf(lines, line)).map(one => one.itpId),
+      );
+      const span = lines.filter(one => spanned.has(one.itpId));
       const isOwn = ({ stageId }: Outstanding) =>
         !line.correction || stageId === line.stages[0]?.id;
       const failures = lotFailures
