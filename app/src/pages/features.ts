@@ -7,7 +7,7 @@ import { exportFeature } from '../features/export';
 import { formsFeature } from '../features/forms';
 import { incidentsFeature } from '../features/incidents';
 import { inductionsFeature } from '../features/inductions';
-import { itpFeature, requestsFeature } from '../features/itp';
+import { itpFeature, requestsFeature, resultsFeature } from '../features/itp';
 import { observationsFeature } from '../features/observations';
 import { permitsFeature } from '../features/permits';
 import { photosFeature } from '../features/photos';
@@ -44,6 +44,7 @@ export const FEATURES: readonly Feature[] = [
   projectsFeature,
   reportsFeature,
   restoresFeature,
+  resultsFeature,
   rfisFeature,
   sendingFeature,
   swmsFeature,
