@@ -1,15 +1,8 @@
-import { createHash } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { pathToFileURL } from 'node:url';
 import Sqlite from 'better-sqlite3';
 import { keptStatements } from '../src/infrastructure/database/keptStatements';
-import type {
-  FileStorage,
-  Platform,
-  SqliteDriver,
-} from '../src/infrastructure/platform';
+import type { Platform, SqliteDriver } from '../src/infrastructure/platform';
+import { fileStorageAt } from './nodeFileStorage';
 
 function sqliteAt(path: string): SqliteDriver {
   const db = new Sqlite(path);
@@ -27,47 +20,6 @@ function sqliteAt(path: string): SqliteDriver {
         return [];
       }),
     close: async () => void db.close(),
-  };
-}
-
-const sha256Of = (bytes: Uint8Array) =>
-  createHash('sha256').update(bytes).digest('hex');
-
-async function fileStorageAt(
-  folder: string,
-  send: Platform['fetch'],
-): Promise<FileStorage> {
-  await mkdir(folder, { recursive: true });
-  const pathOf = (name: string) => join(folder, name);
-  return {
-    async keep(name, uri) {
-      const bytes = uri.startsWith('data:')
-        ? Buffer.from(uri.slice(uri.indexOf(',') + 1), 'base64')
-        : await readFile(new URL(uri));
-      await writeFile(pathOf(name), bytes);
-      return { size: bytes.length, sha256: sha256Of(bytes) };
-    },
-    uriOf: async name =>
-      existsSync(pathOf(name)) ? pathToFileURL(pathOf(name)).href : null,
-    async upload(name, url, { signal, onBytes }) {
-      const body = await readFile(pathOf(name));
-      const reply = await send(url, { method: 'PUT', body, signal });
-      onBytes(body.length);
-      await reply.text();
-      return reply.status;
-    },
-    async download(name, url, sha256, { signal, onBytes }) {
-      const reply = await send(url, { signal });
-      const bytes = new Uint8Array(await reply.arrayBuffer());
-      onBytes(bytes.length);
-      const intact = sha256Of(bytes) === sha256;
-      if (intact) {
-        await writeFile(pathOf(name), bytes);
-      }
-      return intact;
-    },
-    persist: async () => true,
-    remove: name => rm(pathOf(name), { force: true }),
   };
 }
 

@@ -62,7 +62,7 @@ test('an upload that hangs holds up no record', async () => {
   signal.instead = url => url.includes('/blobs/') && new Promise(() => {});
   device.sync.start();
   await raiseWith(dataUri(photo));
-  await eventually(() => expect(signal.requests).toContain('PUT /blobs'));
+  await eventually(() => expect(signal.requests).toContain('PATCH /blobs'));
   await raiseWith(dataUri(photo));
   await eventually(async () =>
     expect(await admin.all('defect')).toHaveLength(2),

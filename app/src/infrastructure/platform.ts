@@ -26,16 +26,29 @@ export interface FileStorage {
   keep(name: string, sourceUri: string): Promise<FileDigest>;
   /** A URI that this platform can show or share; null if the file is not held. */
   uriOf(name: string): Promise<string | null>;
-  /** PUTs the file, and returns the reply's status. */
-  upload(name: string, url: string, watch: TransferWatch): Promise<number>;
-  /** Keeps the download only if it has this hash, and says whether it did. */
+  /** Null if the file is not held. */
+  sizeOf(name: string): Promise<number | null>;
+  /** PATCHes the file's bytes from `start` up to `end`, and returns the reply's status. */
+  upload(
+    name: string,
+    url: string,
+    piece: { start: number; end: number },
+    watch: TransferWatch,
+  ): Promise<number>;
+  /** How much of an unfinished download is here. */
+  downloadedSize(name: string): Promise<number>;
+  /** Adds the bytes from `start` on, and returns the reply's status. What came before a cut is kept; an error's page is not. */
   download(
     name: string,
     url: string,
-    sha256: string,
+    start: number,
     watch: TransferWatch,
-  ): Promise<boolean>;
-  /** Does nothing if the file is not held. */
+  ): Promise<number>;
+  /** Keeps the download as the file if it has this hash, and otherwise drops it. Says whether it kept it. */
+  finishDownload(name: string, sha256: string): Promise<boolean>;
+  /** In bytes. */
+  freeSpace(): Promise<number>;
+  /** Removes the file and any unfinished download of it, if they are there. */
   remove(name: string): Promise<void>;
   /** Asks the system never to clear this app's storage, and says whether it agreed. */
   persist(): Promise<boolean>;

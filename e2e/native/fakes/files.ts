@@ -5,11 +5,6 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import type * as Fs from '@dr.pogodin/react-native-fs';
 import type * as Documents from '@react-native-documents/picker';
 import { zipSync } from 'fflate';
-import type BlobUtil from 'react-native-blob-util';
-import type {
-  FetchBlobResponse,
-  StatefulPromise,
-} from 'react-native-blob-util';
 import type Share from 'react-native-share';
 import type * as Zip from 'react-native-zip-archive';
 import { hardware, newCachePath } from './hardware';
@@ -65,7 +60,8 @@ export const reactNativeFs = {
       .map(name => factsOf(join(folder, name)) as Fs.ReadDirResItemT),
   hash: async (path, algorithm) =>
     createHash(algorithm).update(fs.readFileSync(path)).digest('hex'),
-  getFSInfo: async () => ({ freeSpace: 2 ** 32 }) as Fs.FSInfoResultT,
+  getFSInfo: async () =>
+    ({ freeSpace: hardware.freeSpace }) as Fs.FSInfoResultT,
   downloadFile: ({ fromUrl, toFile }) => ({
     jobId: 1,
     promise: saveReply(fromUrl, toFile).then(statusCode => ({
@@ -76,35 +72,6 @@ export const reactNativeFs = {
   }),
   stopDownload() {},
 } satisfies Partial<typeof Fs>;
-
-function task(status: Promise<number>) {
-  const reply = status.then(code => ({ info: () => ({ status: code }) }));
-  const same = () => reply;
-  return Object.assign(reply, {
-    progress: same,
-    uploadProgress: same,
-    cancel: same,
-    expire: same,
-  }) as unknown as StatefulPromise<FetchBlobResponse>;
-}
-
-const WRAPPED = 'ReactNativeBlobUtil-file://';
-
-export const blobUtil = {
-  wrap: path => WRAPPED + path,
-  fetch: (method, url, headers, wrapped) =>
-    task(
-      fetch(url, {
-        method,
-        headers,
-        body: fs.readFileSync(wrapped.slice(WRAPPED.length)),
-      }).then(reply => reply.text().then(() => reply.status)),
-    ),
-  config: ({ path = '' }) =>
-    ({
-      fetch: (_method, url) => task(saveReply(url, path)),
-    }) as typeof BlobUtil,
-} satisfies Partial<typeof BlobUtil>;
 
 export const documentPicker = {
   types: { pdf: 'com.adobe.pdf', allFiles: 'public.item' },

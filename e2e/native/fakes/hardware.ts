@@ -20,6 +20,12 @@ export const hardware = {
   /** Whether the screen is being kept on. */
   awake: false,
   timesWoken: 0,
+  /** The room on the disk, which downloads and slices use up. */
+  freeSpace: 0,
+  /** How many more bytes of files pass before each of the coming cuts. */
+  cutsAfter: [] as number[],
+  /** The bytes of files that have passed, either way. */
+  bytesCarried: 0,
   /** Statements that the disk fails. */
   failingSql: null as RegExp | null,
   /** The most handles on a database that were open at once. */
@@ -42,6 +48,9 @@ export function installAfresh(): void {
   hardware.cameraAllowed = true;
   hardware.cancels = false;
   hardware.largestRead = 0;
+  hardware.freeSpace = 2 ** 32;
+  hardware.cutsAfter = [];
+  hardware.bytesCarried = 0;
   hardware.shared = [];
   hardware.failingSql = null;
   hardware.mostConnections = 0;

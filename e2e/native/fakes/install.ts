@@ -9,7 +9,7 @@ jest.mock('@dr.pogodin/react-native-fs', () =>
   }),
 );
 jest.mock('react-native-blob-util', () =>
-  mockDefault(require('./files').blobUtil),
+  mockDefault(require('./blobUtil').blobUtil),
 );
 jest.mock(
   '@react-native-documents/picker',

@@ -37,7 +37,7 @@ const pushBody = Joi.object({
 const pullQuery = Joi.object<PullQuery>({
   since: Joi.string().allow('').default(''),
   order: Joi.string().valid('oldest', 'newest'),
-  pageBytes: Joi.number().integer().min(1),
+  pageBytes: Joi.number().integer().min(1).prefs({ convert: true }),
 });
 
 export function syncRoutes(guarded: FastifyInstance, context: ServerContext) {

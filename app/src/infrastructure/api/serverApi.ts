@@ -1,13 +1,18 @@
 import { isBag, PROTOCOL_VERSION, Refusal } from '@site-records/domain';
-import { gzipSync, strToU8 } from 'fflate';
 import type { Platform } from '../platform';
+import { gzipped, readJson } from './bodies';
 
 const PATIENCE_MS = 60_000;
+
+/** `fetch` does not say how much of a body has left, so one is given the time that it takes at 16 kbit/s. */
+const SLOWEST_BYTES_A_MS = 2;
+
 const GZIP_FROM_LENGTH = 2048;
 
 /** No answer came from our server: no signal, a timeout, or something else answering in its place. */
 export class Unreachable extends Error {
-  constructor() {
+  /** `partWay` is set if it began to arrive, or stalled: less at a time may get through. */
+  constructor(readonly partWay = false) {
     super('The server could not be reached. Check your connection.');
   }
 }
@@ -28,7 +33,7 @@ export class ServerApi {
     return this.call(path, expected, 'GET', {});
   }
 
-  post<Reply>(
+  async post<Reply>(
     path: string,
     body: object,
     expected: keyof Reply,
@@ -42,7 +47,7 @@ export class ServerApi {
           expected,
           'POST',
           { ...headers, 'content-encoding': 'gzip' },
-          gzipSync(strToU8(json), { level: 1, mem: 4 }),
+          await gzipped(json),
         );
   }
 
@@ -51,30 +56,44 @@ export class ServerApi {
     return this.url + link.slice(link.indexOf('/blobs/'));
   }
 
-  /** Runs a request, and gives it up on `close` or after a minute in which it has not called `moved`. */
+  /** Runs a request, and gives it up on `close`, at its `signal`, or after a minute in which it has not called `moved`. */
   async watched<T>(
     request: (signal: AbortSignal, moved: () => void) => Promise<T>,
+    { signal, extraMs = 0 }: { signal?: AbortSignal; extraMs?: number } = {},
   ): Promise<T> {
-    if (this.closed) {
+    if (this.closed || signal?.aborted) {
       throw new Unreachable();
     }
     const control = new AbortController();
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const moved = () => {
+    let partWay = false;
+    const stop = () => control.abort();
+    const wait = (ms: number) => {
       clearTimeout(timer);
-      timer = setTimeout(() => control.abort(), PATIENCE_MS);
+      if (this.underWay.has(control)) {
+        timer = setTimeout(() => {
+          partWay = true;
+          stop();
+        }, ms);
+      }
     };
-    moved();
+    const moved = () => {
+      partWay = true;
+      wait(PATIENCE_MS);
+    };
+    signal?.addEventListener('abort', stop);
     this.underWay.add(control);
+    wait(PATIENCE_MS + extraMs);
     try {
       return await new Promise<T>((resolve, reject) => {
         control.signal.addEventListener('abort', reject);
         request(control.signal, moved).then(resolve, reject);
       });
     } catch {
-      throw new Unreachable();
+      throw new Unreachable(partWay);
     } finally {
       clearTimeout(timer);
+      signal?.removeEventListener('abort', stop);
       this.underWay.delete(control);
     }
   }
@@ -90,20 +109,23 @@ export class ServerApi {
     expected: keyof Reply,
     method: string,
     own: Record<string, string>,
-    body?: RequestInit['body'],
+    body?: string | Uint8Array<ArrayBuffer>,
   ): Promise<Reply> {
     const headers = {
       ...own,
       ...(this.token ? { authorization: `Bearer ${this.token}` } : {}),
       'x-protocol': String(PROTOCOL_VERSION),
     };
-    const { ok, status, json } = await this.watched(async (signal, moved) => {
-      const init = { method, body, headers, signal };
-      const response = await this.platform.fetch(this.url + path, init);
-      moved();
-      const parsed: unknown = await response.json();
-      return { ok: response.ok, status: response.status, json: parsed };
-    });
+    const { ok, status, json } = await this.watched(
+      async (signal, moved) => {
+        const init = { method, body, headers, signal };
+        const response = await this.platform.fetch(this.url + path, init);
+        moved();
+        const parsed = await readJson(response, moved);
+        return { ok: response.ok, status: response.status, json: parsed };
+      },
+      { extraMs: (body?.length ?? 0) / SLOWEST_BYTES_A_MS },
+    );
     if (isBag(json) && ok && expected in json) {
       return json as Reply;
     }

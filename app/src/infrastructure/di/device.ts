@@ -5,6 +5,7 @@ import {
   instanceCachingFactory,
   type InjectionToken,
 } from 'tsyringe';
+import { Link } from '../api/link';
 import { ServerApi } from '../api/serverApi';
 import { LocalDatabase } from '../database/localDatabase';
 import { migrateDevice } from '../database/migrate';
@@ -31,6 +32,7 @@ interface Services {
   db: LocalDatabase;
   storage: FileStorage;
   api: ServerApi;
+  link: Link;
   records: LocalRecords;
   writer: RecordWriter;
   transfers: FileTransfers;
@@ -86,11 +88,20 @@ async function deviceOn(
     db: () => db,
     storage: () => storage,
     api: () => new ServerApi(platform, account.serverUrl, account.token),
+    link: () => new Link(),
     records: () => new LocalRecords(db.sql),
     writer: () => new RecordWriter(db, account, platform.now),
-    transfers: () => new FileTransfers(storage, get('api')),
+    transfers: () =>
+      new FileTransfers(storage, get('api'), get('link'), platform),
     files: () =>
-      new FileService(db, storage, get('api'), platform, get('transfers')),
+      new FileService(
+        db,
+        storage,
+        get('api'),
+        platform,
+        get('transfers'),
+        get('link'),
+      ),
     notifier: () => new InAppNotifier(account.memberId),
     sync: () =>
       new SyncEngine({
@@ -100,6 +111,7 @@ async function deviceOn(
         installId,
         actor: account,
         api: get('api'),
+        link: get('link'),
         files: get('files'),
         transfers: get('transfers'),
         notifier: get('notifier'),

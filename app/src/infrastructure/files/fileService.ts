@@ -10,6 +10,7 @@ import {
   type FileKind,
   type Handout,
 } from '@site-records/domain';
+import type { Link } from '../api/link';
 import { Unreachable, type ServerApi } from '../api/serverApi';
 import { readSetting, writeSetting } from '../database/settings';
 import type { LocalDatabase } from '../database/localDatabase';
@@ -24,6 +25,9 @@ export { storageName };
 
 /** Large files whose download has begun, to carry on with after a restart. */
 const WANTED_SETTING = 'wantedFiles';
+
+/** What fetching ahead leaves free, for photos and records. */
+const ROOM_FOR_NEW_WORK = 200 * MEGABYTE;
 
 /** The one place in the storage for whatever the server last made on request. */
 const HANDOUT = { id: 'handout', kind: 'pdf' } as const;
@@ -63,7 +67,7 @@ export async function describeFile(records: LocalRecords, id: string) {
 
 /** Photos, signatures and PDFs: kept on the device, and fetched from the server when first wanted. */
 export class FileService {
-  private readonly opening = new Map<string, Promise<string>>();
+  private readonly finding = new Map<string, Promise<string>>();
 
   constructor(
     private readonly db: LocalDatabase,
@@ -71,6 +75,7 @@ export class FileService {
     private readonly api: ServerApi,
     private readonly platform: Platform,
     private readonly transfers: FileTransfers,
+    private readonly link: Link,
   ) {}
 
   /** Copies a file into durable storage, and returns its id. It uploads once a saved record refers to it. */
@@ -112,13 +117,34 @@ export class FileService {
   }
 
   /** A local URI for the file. One that is not held is downloaded, and checked against its hash. */
-  open(id: string): Promise<string> {
-    return this.once(id, () => this.find(id));
+  async open(id: string): Promise<string> {
+    const file = await this.described(id);
+    const link = async () => {
+      const url = await this.linkTo(id);
+      if (file.size > MEGABYTE) {
+        await this.markWanted(id, true);
+      }
+      return url;
+    };
+    return (
+      (await this.storage.uriOf(storageName(file))) ??
+      this.link.first(() => this.fetch(file, { link }))
+    );
+  }
+
+  /** Downloads a file that nobody is waiting for yet, while the link is free and there is room to spare. */
+  async fetchAhead(id: string, unwanted?: AbortSignal): Promise<void> {
+    const file = await this.described(id);
+    const how = { link: () => this.linkTo(id), reserve: ROOM_FOR_NEW_WORK };
+    await this.link.givingWay(
+      signal => this.fetch(file, { ...how, signal }),
+      unwanted,
+    );
   }
 
   /** A local URI for a photo in a list: its thumbnail, fetched unless the photo itself is held. */
   openSmall(id: string): Promise<string> {
-    return this.once(thumbnailName(id), () => this.findSmall(id));
+    return this.inTurn(thumbnailName(id), () => this.findSmall(id));
   }
 
   async share(id: string, title: string): Promise<void> {
@@ -137,7 +163,12 @@ export class FileService {
       await this.api.post<Handout>(path, body, 'downloadUrl');
     // The last one is kept until now, since the share sheet may have been reading it.
     await this.storage.remove(storageName(HANDOUT));
-    const uri = await this.fetch({ ...HANDOUT, size, sha256 }, downloadUrl);
+    const uri = await this.link.first(() =>
+      this.fetch(
+        { ...HANDOUT, size, sha256 },
+        { link: async () => downloadUrl },
+      ),
+    );
     await this.platform.share({ uri, fileName, mediaType });
   }
 
@@ -145,7 +176,7 @@ export class FileService {
   async resume(): Promise<void> {
     const wanted = await readSetting<string[]>(this.db.sql, WANTED_SETTING);
     for (const id of wanted ?? []) {
-      await this.open(id).catch((error: unknown) => {
+      await this.fetchAhead(id).catch((error: unknown) => {
         if (error instanceof Unreachable) {
           throw error;
         }
@@ -154,11 +185,15 @@ export class FileService {
     }
   }
 
-  private once(key: string, find: () => Promise<string>): Promise<string> {
-    const opening =
-      this.opening.get(key) ?? find().finally(() => this.opening.delete(key));
-    this.opening.set(key, opening);
-    return opening;
+  /** So that whoever comes second finds the file there. */
+  private inTurn(name: string, find: () => Promise<string>): Promise<string> {
+    const finding = (
+      this.finding.get(name)?.then(find, find) ?? find()
+    ).finally(
+      () => this.finding.get(name) === finding && this.finding.delete(name),
+    );
+    this.finding.set(name, finding);
+    return finding;
   }
 
   private markWanted(id: string, wanted: boolean): Promise<void> {
@@ -177,21 +212,10 @@ export class FileService {
     return file;
   }
 
-  private async find(id: string): Promise<string> {
-    const file = await this.described(id);
-    const name = storageName(file);
-    const held = await this.storage.uriOf(name);
-    if (held) {
-      return held;
-    }
-    const link = await this.api.get<{ downloadUrl: string }>(
-      `/files/${id}`,
-      'downloadUrl',
-    );
-    if (file.size > MEGABYTE) {
-      await this.markWanted(id, true);
-    }
-    return this.fetch(file, link.downloadUrl);
+  private async linkTo(id: string): Promise<string> {
+    const path = `/files/${id}`;
+    return (await this.api.get<{ downloadUrl: string }>(path, 'downloadUrl'))
+      .downloadUrl;
   }
 
   private async findSmall(id: string): Promise<string> {
@@ -214,12 +238,17 @@ export class FileService {
     return (await this.storage.uriOf(name)) ?? dataUrl;
   }
 
-  private async fetch(...[file, link]: Parameters<FileTransfers['download']>) {
-    await this.transfers.download(file, link);
-    const fetched = await this.storage.uriOf(storageName(file));
-    if (!fetched) {
-      throw new Error('The download did not arrive intact. Try again.');
-    }
-    return fetched;
+  private fetch(...[file, how]: Parameters<FileTransfers['download']>) {
+    const name = storageName(file);
+    return this.inTurn(name, async () => {
+      const uri =
+        (await this.storage.uriOf(name)) ??
+        ((await this.transfers.download(file, how)) &&
+          (await this.storage.uriOf(name)));
+      if (!uri) {
+        throw new Error('The download did not arrive intact. Try again.');
+      }
+      return uri;
+    });
   }
 }

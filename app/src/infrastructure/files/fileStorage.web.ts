@@ -1,6 +1,8 @@
 import { del, get, promisifyRequest, set, type UseStore } from 'idb-keyval';
 import type { FileStorage, TransferWatch } from '../platform';
 import { sha256Of } from './sha256.web';
+import { tusHeaders } from './transferHeaders';
+import { unfinishedDownloads } from './unfinishedDownloads.web';
 
 /** Like idb-keyval's own store, but a write is on disk before it resolves. */
 async function durableStore(name: string): Promise<UseStore> {
@@ -16,19 +18,21 @@ async function durableStore(name: string): Promise<UseStore> {
 }
 
 /** `fetch` reports no progress of an upload. */
-const transfer = (
-  method: 'GET' | 'PUT',
+const patch = (
   url: string,
+  start: number,
+  body: Blob | undefined,
   { signal, onBytes }: TransferWatch,
-  body?: Blob,
 ) =>
-  new Promise<XMLHttpRequest>((resolve, reject) => {
+  new Promise<number>((resolve, reject) => {
+    signal.throwIfAborted();
     const request = new XMLHttpRequest();
-    request.open(method, url);
-    request.responseType = 'blob';
-    (body ? request.upload : request).onprogress = (event: ProgressEvent) =>
-      onBytes(event.loaded);
-    request.onload = () => resolve(request);
+    request.open('PATCH', url);
+    for (const [name, value] of Object.entries(tusHeaders(start))) {
+      request.setRequestHeader(name, value);
+    }
+    request.upload.onprogress = (event: ProgressEvent) => onBytes(event.loaded);
+    request.onload = () => resolve(request.status);
     request.onerror = request.onabort = reject;
     signal.addEventListener('abort', () => request.abort());
     request.send(body);
@@ -39,6 +43,7 @@ export async function openFileStorage(
   storageName: string,
 ): Promise<FileStorage> {
   const store = await durableStore(storageName);
+  const unfinished = await unfinishedDownloads(store);
   const uris = new Map<string, string>();
 
   return {
@@ -60,18 +65,33 @@ export async function openFileStorage(
       return uris.get(name) ?? null;
     },
 
-    async upload(name, url, watch) {
-      const body = await get<Blob>(name, store);
-      return (await transfer('PUT', url, watch, body)).status;
+    sizeOf: async name => (await get<Blob>(name, store))?.size ?? null,
+
+    async upload(name, url, { start, end }, watch) {
+      const blob = await get<Blob>(name, store);
+      return patch(url, start, blob?.slice(start, end), watch);
     },
 
-    async download(name, url, sha256, watch) {
-      const blob = (await transfer('GET', url, watch)).response as Blob;
-      const intact = (await sha256Of(await blob.arrayBuffer())) === sha256;
+    downloadedSize: async name => (await unfinished.soFar(name)).size,
+
+    download: unfinished.add,
+
+    async finishDownload(name, sha256) {
+      const pieces = await unfinished.soFar(name);
+      const bytes = await pieces.arrayBuffer();
+      const intact = (await sha256Of(bytes)) === sha256;
+      // First, so that there need not be room for both.
+      await unfinished.drop(name);
       if (intact) {
-        await set(name, blob, store);
+        await set(name, new Blob([bytes], { type: pieces.type }), store);
       }
       return intact;
+    },
+
+    async freeSpace() {
+      const { quota = Infinity, usage = 0 } =
+        await navigator.storage.estimate();
+      return quota - usage;
     },
 
     persist: () => navigator.storage.persist(),
@@ -80,6 +100,7 @@ export async function openFileStorage(
       URL.revokeObjectURL(uris.get(name) ?? '');
       uris.delete(name);
       await del(name, store);
+      await unfinished.drop(name);
     },
   };
 }

@@ -14,12 +14,13 @@ export function keepAtHand(
   type: RecordType,
   wanted: (records: LocalRecords, projectId: string) => Promise<string[]>,
 ): () => void {
+  /** Ends a run, when it is stopped or another is due that may have something more urgent to fetch. */
+  let run = new AbortController();
   let stopped = false;
-  /** Another run is due, and may have something more urgent to fetch. */
-  let overtaken = false;
 
-  const downloads = new Lane(async () => {
-    overtaken = false;
+  const downloads = new Lane(async progressed => {
+    run = new AbortController();
+    const { signal } = run;
     // Records go first, and every page of a first sync would start this again.
     if (await hasHistoryToCome(records)) {
       return;
@@ -32,12 +33,14 @@ export function keepAtHand(
       platform.now(),
     )) {
       for (const id of await wanted(records, projectId)) {
-        if (stopped || overtaken) {
+        if (stopped || signal.aborted) {
           return;
         }
         // Asking the database about each held file would hold up the screen's reads.
         if (!(await storage.uriOf(storageName({ id, kind: 'pdf' })))) {
-          await files.open(id).catch(error => failures.push(error));
+          await files
+            .fetchAhead(id, signal)
+            .then(progressed, error => failures.push(error));
         }
       }
     }
@@ -46,7 +49,7 @@ export function keepAtHand(
     }
   });
   const download = () => {
-    overtaken = true;
+    run.abort();
     void downloads.run();
   };
   downloads.start();
@@ -66,6 +69,7 @@ export function keepAtHand(
   ];
   return () => {
     stopped = true;
+    run.abort();
     cleanUps.forEach(cleanUp => cleanUp());
     void downloads.stop();
   };

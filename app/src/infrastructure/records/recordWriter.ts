@@ -13,11 +13,12 @@ import {
   type RecordType,
   type SiteRecord,
 } from '@site-records/domain';
-import { and, eq, inArray, min, or } from 'drizzle-orm';
+import { and, eq, inArray, min } from 'drizzle-orm';
 import { strToU8 } from 'fflate';
 import { readSetting } from '../database/settings';
 import type { LocalDatabase, Transaction } from '../database/localDatabase';
-import { outboxItems, ownFiles } from '../database/schema';
+import { outboxItems } from '../database/schema';
+import { hurryFiles, queueFiles } from '../files/uploadOrder';
 import { localActor } from './localActor';
 import { LocalRecords } from './localRecords';
 import { retypedItem } from './retyped';
@@ -70,27 +71,6 @@ async function baseSeqOf({ sql }: Transaction, { recordId, seenSeq }: Edit) {
       ),
     );
   return Math.min(seenSeq, earlier?.seq ?? seenSeq);
-}
-
-async function queueFiles(tx: Transaction, fileIds: string[]) {
-  for (const ids of chunked(fileIds)) {
-    const named = inArray(ownFiles.id, ids);
-    // A marked-up photo takes its original with it.
-    const originals = tx.sql
-      .select({ id: ownFiles.originalId })
-      .from(ownFiles)
-      .where(named);
-    await tx.sql
-      .update(ownFiles)
-      .set({ state: 'pending' })
-      .where(
-        and(
-          or(named, inArray(ownFiles.id, originals)),
-          eq(ownFiles.state, 'draft'),
-        ),
-      );
-    tx.changed.add('files');
-  }
 }
 
 /** Puts an update in place of an item that has never left the device, so that a pause in typing adds none. */
@@ -189,6 +169,7 @@ export class RecordWriter {
         }
       }
       await saveLocalRows(tx, reader.writes());
+      await hurryFiles(tx, reader.writes());
       for (const values of chunked(items)) {
         await tx.sql.insert(outboxItems).values(values);
         tx.changed.add('outbox').add('saved');

@@ -16,7 +16,9 @@ type Key = PullReply['removed'][number];
 /** So that the queue can still say what each change was to. */
 async function keepTitles(tx: Transaction, gone: readonly Key[]) {
   const ids = new Set(gone.map(key => key.id));
-  const { table, recordId } = outboxItems;
+  const { table, recordId, state } = outboxItems;
+  // With this the index applies, and the outbox is not walked for each record.
+  const anyState = among(state, state.enumValues);
   const changed = await tx.sql
     .selectDistinct({ table, recordId })
     .from(outboxItems);
@@ -28,17 +30,17 @@ async function keepTitles(tx: Transaction, gone: readonly Key[]) {
       await tx.sql
         .update(outboxItems)
         .set({ title: type.title(record) })
-        .where(and(eq(table, one.table), eq(recordId, one.recordId)));
+        .where(and(anyState, eq(table, one.table), eq(recordId, one.recordId)));
     }
   }
 }
 
-/** Drops what the member may no longer read, with the files fetched for it. Unsent work, and files made on this device, stay. */
+/** Drops what the member may no longer read, with the files fetched for it. Unsent work, and files made on this device, stay. Says whether it dropped any. */
 export async function forgetRemoved(
   tx: Transaction,
   { removed, removeAll, removedProjects = [] }: Removals,
   storage: FileStorage,
-): Promise<void> {
+): Promise<boolean> {
   const whole =
     removeAll || removedProjects.length > 0
       ? await tx.sql
@@ -52,7 +54,7 @@ export async function forgetRemoved(
       : [];
   const gone = [...removed, ...whole];
   if (gone.length === 0) {
-    return;
+    return false;
   }
   await keepTitles(tx, gone);
   const held = new LocalRecords(tx.sql);
@@ -63,4 +65,5 @@ export async function forgetRemoved(
     }
   }
   await removeRows(tx, gone);
+  return true;
 }

@@ -14,19 +14,20 @@ export class Lane {
   private failures = 0;
   private started = false;
 
-  constructor(private readonly job: () => Promise<void>) {}
+  /** A job calls `progressed` when it gets somewhere, so that a failure after that is retried soon. */
+  constructor(
+    private readonly job: (progressed: () => void) => Promise<void>,
+  ) {}
 
   /** Resolves when a run that began after this call has ended, well or not. */
   run(): Promise<void> {
     this.queued ??= this.running.then(() => {
       this.queued = null;
       clearTimeout(this.timer);
-      return this.job().then(
-        () => {
-          this.failures = 0;
-        },
-        () => this.retryLater(),
-      );
+      const progressed = () => {
+        this.failures = 0;
+      };
+      return this.job(progressed).then(progressed, () => this.retryLater());
     });
     this.running = this.queued;
     return this.queued;

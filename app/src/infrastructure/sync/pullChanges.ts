@@ -1,6 +1,9 @@
-import type { PullReply } from '@site-records/domain';
+import { asBag, findRecordType, type PullReply } from '@site-records/domain';
+import { stopwatch } from '../api/pace';
+import { Unreachable } from '../api/serverApi';
 import { readSetting, writeSetting } from '../database/settings';
 import type { Transaction } from '../database/localDatabase';
+import { hurryFiles } from '../files/uploadOrder';
 import { forgetErasedProjects } from '../projects/forgetErased';
 import type { LocalRecords } from '../records/localRecords';
 import { CLOCK_SKEW_SETTING } from '../records/recordWriter';
@@ -9,7 +12,7 @@ import { followEarlierInvitations } from './doubleInvitations';
 import { forgetRemoved } from './forgetRemoved';
 import { newAssignments } from './newAssignments';
 import { newLosses } from './newLosses';
-import { countChangedHere, reapplyOutbox } from './reapplyOutbox';
+import { reapplyOutbox, saveBehindUnsent } from './reapplyOutbox';
 import { finishSentItems, pruneAcknowledged } from './acknowledged';
 import { finishRestore, noteEpoch } from './afterRestore';
 import type { SyncParts } from './syncParts';
@@ -38,6 +41,13 @@ async function noteSkew(tx: Transaction, skewMs: number) {
   }
 }
 
+/** Someone else may have signed a record whose photos are still queued here. */
+const awaitingSeals = ({ records }: PullReply) =>
+  records.flatMap(({ table, data: record }) => {
+    const type = asBag(record).pdfId === null && findRecordType(table);
+    return type ? [{ type, record }] : [];
+  });
+
 async function savePage(
   tx: Transaction,
   page: PullReply,
@@ -50,14 +60,15 @@ async function savePage(
     caughtUp &&
     ((await newAssignments(tx, page.records, actor.memberId)) ??
       (await newLosses(tx, page.records, actor.memberId)));
-  const changedHere = await countChangedHere(tx);
   const restored = await noteEpoch(tx, page.epoch, actor.memberId);
   // A first pull names no removals, and a member who was brought back may hold what is no longer theirs.
   const isFirst = !(await readSetting(tx.sql, CURSOR_SETTING));
   const removeAll = page.removeAll || isFirst;
-  await forgetRemoved(tx, { ...page, removeAll }, storage);
-  await saveServerRows(tx, page.records);
+  const removed = await forgetRemoved(tx, { ...page, removeAll }, storage);
+  // Applying the whole outbox again for each page would take its square.
+  await (page.more ? saveBehindUnsent : saveServerRows)(tx, page.records);
   await forgetErasedProjects(tx, page.records, storage);
+  await hurryFiles(tx, awaitingSeals(page));
   if (!page.more) {
     await finishRestore(tx, actor, storage);
   }
@@ -72,31 +83,56 @@ async function savePage(
   if (!page.more && !caughtUp) {
     await writeSetting(tx, CAUGHT_UP_SETTING, true);
   }
-  // Until the last page, the outbox is applied again only if this one replaced some of its work.
-  const stale = page.more
-    ? changedHere !== (await countChangedHere(tx))
-    : moved || finished;
-  if (stale) {
+  if (page.more ? removed : moved || finished) {
     await followEarlierInvitations(tx);
     await reapplyOutbox(tx, actor);
   }
   return { news, restored };
 }
 
-async function fetchPage({ api, platform }: SyncParts, since: string) {
-  const path = `/sync/pull?since=${encodeURIComponent(since)}&order=newest`;
-  const asked = platform.now().getTime();
-  const page = await api.get<PullReply>(path, 'cursor');
+const wasCut = (error: unknown) =>
+  error instanceof Unreachable && error.partWay;
+
+async function fetchPage({ api, link, platform }: SyncParts, since: string) {
+  const pace = link.pulls;
+  const { size } = pace;
+  const limit = size < pace.most ? `&pageBytes=${size}` : '';
+  const path = `/sync/pull?since=${encodeURIComponent(since)}&order=newest${limit}`;
+  const [asked, elapsed] = [platform.now().getTime(), stopwatch()];
+  const page = await api
+    .get<PullReply>(path, 'cursor')
+    .catch((error: unknown) => {
+      if (wasCut(error)) {
+        pace.failed(size);
+      }
+      throw error;
+    });
   const answered = platform.now().getTime();
+  if (page.more) {
+    pace.took(size, elapsed());
+  }
   return { page, skewMs: skewOf(asked, answered, Date.parse(page.serverTime)) };
 }
+
+/** The link has just carried a page, so a cut is met with a smaller one at once. */
+const fetchNextPage = (parts: SyncParts, since: string) =>
+  fetchPage(parts, since).catch((error: unknown) => {
+    if (wasCut(error)) {
+      return fetchPage(parts, since);
+    }
+    throw error;
+  });
 
 /**
  * Fetches what changed. Each page commits together with its cursor. Never run it during a push.
  * It stops short, with `more`, if `givesWay` says so between two pages.
  */
-export async function pullChanges(parts: SyncParts, givesWay = () => false) {
-  const { db, actor, notifier } = parts;
+export async function pullChanges(
+  parts: SyncParts,
+  givesWay = () => false,
+  progressed = () => {},
+) {
+  const { db, actor, notifier, platform } = parts;
   const first = (await readSetting<string>(db.sql, CURSOR_SETTING)) ?? '';
   let [since, restored, more] = [first, false, true];
   let coming = fetchPage(parts, first);
@@ -106,7 +142,8 @@ export async function pullChanges(parts: SyncParts, givesWay = () => false) {
       break;
     }
     if (page.more) {
-      coming = fetchPage(parts, page.cursor);
+      progressed();
+      coming = platform.whileAwake(() => fetchNextPage(parts, page.cursor));
       // Its failure is met when it is awaited.
       coming.catch(() => {});
     }

@@ -1,16 +1,16 @@
 import {
   grouped,
   LIMITS,
-  MEGABYTE,
   Refusal,
   type ChangeResult,
   type PushReply,
   type PushRequest,
 } from '@site-records/domain';
 import { and, eq, gt, sql } from 'drizzle-orm';
+import { stopwatch } from '../api/pace';
 import { messageOf, Unreachable } from '../api/serverApi';
 import { among, listed } from '../database/among';
-import { readSetting } from '../database/settings';
+import { readSetting, writeSetting } from '../database/settings';
 import type { Transaction } from '../database/localDatabase';
 import { outboxItems } from '../database/schema';
 import {
@@ -25,8 +25,11 @@ import { reapplyOutbox } from './reapplyOutbox';
 import { EPOCH_SETTING } from './afterRestore';
 import type { SyncParts } from './syncParts';
 
-/** Well under the server's limit, so that a push gets through a weak signal. */
-const BATCH_LENGTH = 2 * MEGABYTE;
+/** Set while what the user sees still holds a change that the server has refused. */
+const REFUSED_SETTING = 'refusedChangesShown';
+
+/** A change over this length may be all that the link cannot carry. */
+const LARGE_LENGTH = 64 * 1024;
 
 const these = (rows: readonly Pick<OutboxRow, 'position'>[]) =>
   among(
@@ -127,7 +130,7 @@ async function pushBatch(
     }
     tx.changed.add('outbox');
     if (refused) {
-      await reapplyOutbox(tx, actor);
+      await writeSetting(tx, REFUSED_SETTING, true);
     }
   });
   if (refused) {
@@ -143,43 +146,130 @@ async function pushBatch(
   return batch.filter(row => !settled.has(row.id));
 }
 
-/** Takes the next batch and counts the attempt, after which none of it can be replaced by later typing. */
-async function takeBatch(tx: Transaction, after: number, held: Set<string>) {
-  const rows = await tx.sql
-    .select()
+/** The pending items after a position, without their content. */
+const queuedAfter = ({ db }: SyncParts, position: number) =>
+  db.sql
+    .select({
+      position: outboxItems.position,
+      recordId: outboxItems.recordId,
+      length: sql<number>`length(${outboxItems.payload})`,
+    })
     .from(outboxItems)
     .where(
-      and(eq(outboxItems.state, 'pending'), gt(outboxItems.position, after)),
+      and(eq(outboxItems.state, 'pending'), gt(outboxItems.position, position)),
     )
-    .orderBy(outboxItems.position)
-    .limit(LIMITS.pushItems);
-  let length = 0;
-  const taken = rows.filter(
-    (row, i) => (length += row.payload.length) <= BATCH_LENGTH || i === 0,
-  );
-  const batch = taken.filter(row => !held.has(row.recordId));
-  if (batch.length > 0) {
-    await tx.sql
-      .update(outboxItems)
-      .set({ attempts: sql`${outboxItems.attempts} + 1` })
-      .where(these(batch));
+    .orderBy(outboxItems.position);
+
+type Queued = Awaited<ReturnType<typeof queuedAfter>>;
+
+/** The first items, but for those of held records, that come to no more than `most`. There is at least one, if any is left. */
+function nextBatch(
+  queued: Queued,
+  from: number,
+  held: Set<string>,
+  most: number,
+) {
+  const items: Queued = [];
+  let [end, length] = [from, 0];
+  for (
+    let item;
+    (item = queued[end]) && items.length < LIMITS.pushItems;
+    end++
+  ) {
+    if (!held.has(item.recordId)) {
+      if (items.length > 0 && length + item.length > most) {
+        break;
+      }
+      items.push(item);
+      length += item.length;
+    }
   }
-  return { batch, last: taken.at(-1)?.position };
+  return { items, end, length };
+}
+
+/** Counts the attempt, after which none of these can be replaced by later typing. */
+async function take(tx: Transaction, items: Queued): Promise<OutboxRow[]> {
+  const rows = await tx.sql
+    .update(outboxItems)
+    .set({ attempts: sql`${outboxItems.attempts} + 1` })
+    // The plus keeps SQLite from walking every pending item.
+    .where(and(these(items), sql`+${outboxItems.state} = 'pending'`))
+    .returning();
+  return rows.sort((a, b) => a.position - b.position);
+}
+
+/** Sends these in batches that suit the link, and adds to `held` the records whose items must wait. */
+async function pushQueued(
+  parts: SyncParts,
+  queued: Queued,
+  held: Set<string>,
+  progressed: () => void,
+): Promise<unknown> {
+  const pace = parts.link.pushes;
+  let passedOver: unknown;
+  for (let from = 0, flowing = false; from < queued.length;) {
+    const { items, end, length } = nextBatch(queued, from, held, pace.size);
+    try {
+      const batch = await parts.db.write(tx => take(tx, items));
+      const elapsed = stopwatch();
+      const waiting = batch.length > 0 ? await pushBatch(parts, batch) : [];
+      waiting.forEach(row => held.add(row.recordId));
+      pace.took(length, elapsed());
+      [from, flowing] = [end, true];
+      if (waiting.length < batch.length) {
+        progressed();
+      }
+    } catch (error) {
+      if (!(error instanceof Unreachable)) {
+        throw error;
+      }
+      pace.failed(length);
+      if (items.length === 1 && length > LARGE_LENGTH) {
+        items.forEach(item => held.add(item.recordId));
+        passedOver = error;
+      } else if (!flowing) {
+        throw error;
+      }
+      flowing = false;
+    }
+  }
+  return passedOver;
+}
+
+/** Once for a whole push, however many of its batches had a refusal. */
+async function undoRefused({ db, actor }: SyncParts) {
+  if (await readSetting(db.sql, REFUSED_SETTING)) {
+    await db.write(async tx => {
+      await reapplyOutbox(tx, actor);
+      await writeSetting(tx, REFUSED_SETTING, null);
+    });
+  }
 }
 
 /** Sends every pending item, in order. One that must wait holds only its own record's later items. Says whether any waits. */
-export async function pushOutbox(parts: SyncParts): Promise<boolean> {
+export async function pushOutbox(
+  parts: SyncParts,
+  progressed = () => {},
+): Promise<boolean> {
+  const { link, platform } = parts;
   const held = new Set<string>();
-  let after = 0;
-  for (;;) {
-    const { batch, last } = await parts.db.write(tx =>
-      takeBatch(tx, after, held),
-    );
-    if (last === undefined) {
-      return held.size > 0;
+  let passedOver: unknown;
+  try {
+    for (let queued = await queuedAfter(parts, 0); queued.length > 0;) {
+      const some = queued;
+      const push = () =>
+        link.first(() => pushQueued(parts, some, held, progressed));
+      const isLong =
+        nextBatch(some, 0, held, link.pushes.size).end < some.length;
+      passedOver =
+        (await (isLong ? platform.whileAwake(push) : push())) ?? passedOver;
+      queued = await queuedAfter(parts, some.at(-1)?.position ?? 0);
     }
-    after = last;
-    const waiting = batch.length > 0 ? await pushBatch(parts, batch) : [];
-    waiting.forEach(row => held.add(row.recordId));
+  } finally {
+    await undoRefused(parts);
   }
+  if (passedOver) {
+    throw passedOver;
+  }
+  return held.size > 0;
 }

@@ -1,10 +1,14 @@
 import {
   applyChange,
   RecordOverlay,
+  recordTypeOf,
   Refusal,
   type Actor,
+  type PulledRecord,
 } from '@site-records/domain';
-import { inArray, isNotNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import { breather } from '../breather';
+import { among } from '../database/among';
 import type { Transaction } from '../database/localDatabase';
 import { outboxItems, recordRows } from '../database/schema';
 import { localActor } from '../records/localActor';
@@ -12,8 +16,34 @@ import { LocalRecords } from '../records/localRecords';
 import { removeRows, saveLocalRows, saveServerRows } from '../records/saveRows';
 import { changeOf } from './outbox';
 
-export const countChangedHere = async ({ sql }: Transaction) =>
-  sql.$count(recordRows, isNotNull(recordRows.local));
+/** Stores the server's state, but goes on showing the local version of each record that has unsent changes. */
+export async function saveBehindUnsent(
+  tx: Transaction,
+  records: readonly PulledRecord[],
+): Promise<void> {
+  const unsent = await tx.sql
+    .selectDistinct({ table: recordRows.table, local: recordRows.local })
+    .from(outboxItems)
+    .crossJoin(recordRows)
+    .where(
+      and(
+        eq(outboxItems.state, 'pending'),
+        among(
+          outboxItems.recordId,
+          records.map(record => record.id),
+        ),
+        eq(recordRows.table, outboxItems.table),
+        eq(recordRows.id, outboxItems.recordId),
+      ),
+    );
+  await saveServerRows(tx, records);
+  await saveLocalRows(
+    tx,
+    unsent.flatMap(({ table, local }) =>
+      local ? [{ type: recordTypeOf(table), record: JSON.parse(local) }] : [],
+    ),
+  );
+}
 
 /** Rebuilds what the user sees: the server's last state, with the live outbox items applied on top. */
 export async function reapplyOutbox(
@@ -43,7 +73,9 @@ export async function reapplyOutbox(
     .orderBy(outboxItems.position);
   const reader = new RecordOverlay(new LocalRecords(tx.sql));
   const actor = await localActor(reader, signedIn);
+  const breathe = breather();
   for (const row of live) {
+    await breathe();
     // An item that does not apply stays in the outbox, and the server has the last word on it.
     const applied = await applyChange(changeOf(row), {
       actor,

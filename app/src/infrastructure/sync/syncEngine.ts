@@ -51,8 +51,12 @@ export class SyncEngine {
   /** Why the last try failed. */
   problem: string | null = null;
   private readonly listeners = new Set<() => void>();
-  private readonly records = new Lane(() => this.syncRecords());
-  private readonly uploads = new Lane(() => uploadFiles(this.parts));
+  private readonly records = new Lane(progressed =>
+    this.syncRecords(progressed),
+  );
+  private readonly uploads = new Lane(progressed =>
+    uploadFiles(this.parts, progressed),
+  );
   private readonly downloads = new Lane(() => this.parts.files.resume());
   private cleanUps: (() => void)[] = [];
   private readonly pulling = new Mutex();
@@ -128,13 +132,16 @@ export class SyncEngine {
     this.push.due ||= !this.push.error;
   }
 
-  private async pushIfDue(): Promise<void> {
+  private async pushIfDue(progressed: () => void): Promise<void> {
     const { push } = this;
     if (!push.due && push.pollsToRest-- > 0) {
       return;
     }
     push.due = false;
-    const setBack = await pushOutbox(this.parts).then(
+    const setBack = await pushOutbox(this.parts, () => {
+      push.setbacks = 0;
+      progressed();
+    }).then(
       waiting => ({ waiting, error: null }),
       (error: unknown) => ({ waiting: true, error }),
     );
@@ -152,13 +159,13 @@ export class SyncEngine {
     }
   }
 
-  private async syncRecords(): Promise<void> {
+  private async syncRecords(progressed: () => void): Promise<void> {
     try {
       for (let again = true; again;) {
         this.savedLately = false;
-        await this.pushIfDue();
+        await this.pushIfDue(progressed);
         const { moved, restored, more } = await this.pulling.runExclusive(() =>
-          pullChanges(this.parts, () => this.savedLately),
+          pullChanges(this.parts, () => this.savedLately, progressed),
         );
         this.push.error = restored ? null : this.push.error;
         if (moved) {

@@ -1,4 +1,5 @@
 import type { Actor } from '@site-records/domain';
+import type { Link } from '../api/link';
 import type { ServerApi } from '../api/serverApi';
 import type { LocalDatabase } from '../database/localDatabase';
 import type { FileService } from '../files/fileService';
@@ -10,6 +11,7 @@ import type { Notifier } from './notifier';
 export interface SyncParts {
   db: LocalDatabase;
   api: ServerApi;
+  link: Link;
   storage: FileStorage;
   files: FileService;
   transfers: FileTransfers;

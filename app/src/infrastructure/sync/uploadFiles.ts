@@ -1,9 +1,16 @@
-import { refuse, Refusal, type FileAnnouncement } from '@site-records/domain';
+import {
+  MEGABYTE,
+  refuse,
+  Refusal,
+  type FileAnnouncement,
+  type UploadReply,
+} from '@site-records/domain';
 import { and, eq } from 'drizzle-orm';
 import { messageOf, Unreachable } from '../api/serverApi';
 import { ownFiles } from '../database/schema';
 import { originOf } from '../files/fileService';
 import { storageName } from '../files/fileTransfers';
+import { inUploadOrder, UPLOAD_ORDER_TOPIC } from '../files/uploadOrder';
 import { refusalNews } from './notifier';
 import { putOff } from './outbox';
 import type { SyncParts } from './syncParts';
@@ -12,10 +19,17 @@ type OwnFile = typeof ownFiles.$inferSelect;
 
 const FINAL_STATUSES = [403, 409, 413, 422];
 
-async function upload(
-  { api, storage, transfers }: SyncParts,
-  file: OwnFile,
-): Promise<void> {
+/** What an upload's link answers when it has expired, and when the server holds other than was thought. */
+const ASK_AGAIN_STATUSES = [403, 409];
+
+/** The server answers, but none of this file's bytes reach it. */
+class NoHeadway extends Error {
+  constructor() {
+    super('The connection dropped before any more of it was sent.');
+  }
+}
+
+function announce({ api }: SyncParts, file: OwnFile) {
   const { id, projectId, kind, size, sha256, createdAt } = file;
   const announced: FileAnnouncement = {
     id,
@@ -27,24 +41,65 @@ async function upload(
     name: file.name ?? undefined,
     ...originOf(file),
   };
-  const { uploadUrl, uploaded } = await api.post<{
-    uploadUrl: string;
-    uploaded: boolean;
-  }>(file.resent ? '/files/resent' : '/files', announced, 'uploadUrl');
-  if (uploaded) {
-    return;
+  const path = file.resent ? '/files/resent' : '/files';
+  return api.post<UploadReply>(path, announced, 'uploadUrl');
+}
+
+/** Sends a file from where the server has it to, and after each cut again, for as long as that gains. */
+async function upload(
+  parts: SyncParts,
+  file: OwnFile,
+  signal: AbortSignal,
+  progressed: () => void,
+): Promise<void> {
+  const { api, storage, transfers } = parts;
+  let place = await announce(parts, file);
+  while (!place.uploaded && place.offset < (file.size || 1)) {
+    const size = await storage.sizeOf(storageName(file));
+    if (size !== file.size) {
+      throw refuse.badFile(
+        size === null
+          ? 'The file is no longer on this device.'
+          : 'The file was damaged on this device.',
+      );
+    }
+    const status = await transfers.upload(file, place, signal).catch(error => {
+      if (signal.aborted) {
+        throw error;
+      }
+    });
+    if (status === 204) {
+      break;
+    }
+    if (status === 422) {
+      throw refuse.badFile(
+        'The file was damaged on this device, or on its way.',
+      );
+    }
+    const failure = status
+      ? new Error(`The upload was not accepted (${status}).`)
+      : new NoHeadway();
+    if (status && !ASK_AGAIN_STATUSES.includes(status)) {
+      throw failure;
+    }
+    const before = place.offset;
+    place = await announce(parts, file).catch((error: unknown) => {
+      // A cut is followed by a moment with no signal, which is no reason to wait long.
+      progressed();
+      throw error;
+    });
+    if (place.offset <= before) {
+      throw failure;
+    }
   }
-  if (!(await storage.uriOf(storageName(file)))) {
-    throw refuse.badFile('The file is no longer on this device.');
+  if (!place.uploaded) {
+    await api.post<{ uploaded: true }>(
+      `/files/${file.id}/complete`,
+      {},
+      'uploaded',
+    );
   }
-  const status = await transfers.upload(file, uploadUrl);
-  if (status === 422) {
-    throw refuse.badFile('The file was damaged on this device, or on its way.');
-  }
-  if (status !== 200) {
-    throw new Error(`The upload was not accepted (${status}).`);
-  }
-  await api.post<{ uploaded: true }>(`/files/${id}/complete`, {}, 'uploaded');
+  progressed();
 }
 
 // With `no_bytes`, something else answered the upload in the server's place.
@@ -66,7 +121,9 @@ function afterTry(file: OwnFile, error: unknown, now: Date) {
   if (isFinal(error)) {
     return { state: 'failed', lastError } as const;
   }
-  return stopsAll(error) ? { lastError } : { lastError, ...putOff(file, now) };
+  return stopsAll(error) || error instanceof NoHeadway
+    ? { lastError }
+    : { lastError, ...putOff(file, now) };
 }
 
 export async function hasUntriedFiles({ db }: SyncParts): Promise<boolean> {
@@ -74,17 +131,39 @@ export async function hasUntriedFiles({ db }: SyncParts): Promise<boolean> {
   return (await db.sql.$count(ownFiles, untried)) > 0;
 }
 
-/** Uploads each queued file, those tried least first. One that fails holds up no other. */
-export async function uploadFiles(parts: SyncParts): Promise<void> {
-  const { db, platform, notifier, actor } = parts;
+/** A drawing or other long upload, which stops for everything else. */
+const givesWay = ({ kind, size, urgent }: OwnFile) =>
+  !urgent && (kind === 'drawing' || size > 5 * MEGABYTE);
+
+/** Goes through the queue once, unless it is overtaken. Returns an error that is worth another try. */
+async function uploadQueued(
+  parts: SyncParts,
+  overtaken: AbortSignal,
+  progressed: () => void,
+): Promise<unknown> {
+  const { db, link, platform, notifier, actor } = parts;
   const queued = await db.sql
     .select()
     .from(ownFiles)
     .where(eq(ownFiles.state, 'pending'))
-    .orderBy(ownFiles.attempts, ownFiles.size);
+    .orderBy(...inUploadOrder);
   let toRetry: unknown;
   for (const file of queued) {
-    const error = await upload(parts, file).catch((caught: unknown) => caught);
+    let sent = false;
+    const send = async (signal: AbortSignal) => {
+      await upload(parts, file, signal, progressed);
+      sent = true;
+    };
+    const error = await platform
+      .whileAwake(() =>
+        givesWay(file)
+          ? link.givingWay(send, overtaken)
+          : link.first(() => send(overtaken)),
+      )
+      .catch((caught: unknown) => caught);
+    if (overtaken.aborted && !sent) {
+      break;
+    }
     await db.write(async tx => {
       await tx.sql
         .update(ownFiles)
@@ -103,8 +182,32 @@ export async function uploadFiles(parts: SyncParts): Promise<void> {
     } else {
       toRetry ??= error;
     }
+    if (overtaken.aborted) {
+      break;
+    }
   }
-  if (toRetry) {
-    throw toRetry;
+  return toRetry;
+}
+
+/** Uploads each queued file, the most urgent first. One that fails holds up no other. */
+export async function uploadFiles(
+  parts: SyncParts,
+  progressed: () => void,
+): Promise<void> {
+  let round = new AbortController();
+  const stopListening = parts.db.onChange(
+    changed => changed.has(UPLOAD_ORDER_TOPIC) && round.abort(),
+  );
+  try {
+    let toRetry: unknown;
+    do {
+      round = new AbortController();
+      toRetry = await uploadQueued(parts, round.signal, progressed);
+    } while (round.signal.aborted);
+    if (toRetry) {
+      throw toRetry;
+    }
+  } finally {
+    stopListening();
   }
 }

@@ -16,11 +16,7 @@ test('the first company on a server with mail is sent with the setup code', asyn
       needsSetupCode: true,
       installationId: crypto.randomUUID(),
     };
-    return {
-      ok,
-      status: ok ? 200 : 403,
-      json: async () => (ok ? reply : refusal),
-    };
+    return Response.json(ok ? reply : refusal, { status: ok ? 200 : 403 });
   }
   const origin = 'https://records.example.com';
   renderApp({

@@ -17,7 +17,7 @@ const EMPTY_PULL = {
 };
 
 const answering = (status, body) => ({
-  fetch: async () => ({ ok: status === 200, status, json: async () => body }),
+  fetch: async () => Response.json(body, { status }),
 });
 
 async function openQueue(device) {

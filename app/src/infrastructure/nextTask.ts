@@ -1,0 +1,3 @@
+import { pause } from './pause';
+
+export const nextTask = (): Promise<void> => pause(0);
