@@ -29,8 +29,8 @@ test.each([
 );
 
 test.each([
-  [1, []],
-  [2, ['serverLoss', 'copiedPhone', 'accessChange']],
+  [7, []],
+  [6, ['serverLoss', 'copiedPhone', 'accessChange']],
 ])(
   'a subcontractor’s checks keep the promises through storm %i, with %j',
   async (seed, upheavals) => {

@@ -21,6 +21,7 @@ import { itpType, type Itp } from './itp';
 import { isRecorded, resultsByItem } from './results';
 import { sameItem } from './setAside';
 import { checkResults } from './signing';
+import { stageResultId } from './stageResultId';
 import { notApplied, sendBack, submit } from './submitting';
 import {
   itpSummaryId,
@@ -163,6 +164,7 @@ export const stageCheckType = defineRecord(checkFields, {
     returnedTo: check => (check.status === 'returned' ? check.memberId : null),
   },
   partOf: check => check.itpId,
+  restsOn: ({ itpId, stageId }) => [itpId, stageResultId(itpId, stageId)],
   rules: checkRules,
   news({ status, title, memberId, verifierId, ...logs }, before) {
     const isNew = (name: 'returns' | 'submissions') =>

@@ -136,6 +136,8 @@ interface Behaviour<R, Patch, Index extends string> {
   indexes?: Record<Index, KeyOf<R>>;
   /** The id of the record that it is a part of, as a stage is of its ITP. */
   partOf?(record: R): string;
+  /** The ids of others whose state decides how a change to it applies. After a restore, changes to them all keep their order. */
+  restsOn?(record: R): string[];
   /** Rewrites a shorthand in a payload before it is validated. */
   expand?(payload: Bag, changeId: string, before: R | undefined): Bag;
   /** A number that the rules gave it, and must give again if it is resent. */

@@ -56,10 +56,14 @@ export class ReceiptWriter {
     }
   }
 
-  /** Makes the change the last on its record and any that it wrote, and returns those that were. Even one that did nothing might, if it came later. */
+  /** Makes the change the last on its record and any that it wrote or rests on, and returns those that were. Even one that did nothing might, if it came later. */
   private async follow({ id, recordId }: Change, { writes }: AppliedChange) {
     const pushable = writes.filter(({ type }) => type.writers.length > 0);
-    const ids = [...new Set([recordId, ...pushable.map(w => w.record.id)])];
+    const met = pushable.flatMap(({ type, record }) => [
+      record.id,
+      ...(type.restsOn?.(record) ?? []),
+    ]);
+    const ids = [...new Set([recordId, ...met])];
     await this.prefetch(ids);
     const after = ids.flatMap(one => this.last.get(one) ?? []);
     const own = { id, by: this.memberId };
