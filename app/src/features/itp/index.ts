@@ -48,7 +48,7 @@ export { Tally } from './components/Tally';
 export { useChecklist, type ResultsAsSeen } from './hooks/useChecklist';
 export { useShownToSigner } from './hooks/useShownToSigner';
 export { CountersignScreen } from './screens/CountersignScreen';
-export { resultsFeature } from './results';
+export { resultsFeature } from './resultsFeature';
 export { requestsFeature } from './requestsFeature';
 
 declare module '../../navigation/routes' {

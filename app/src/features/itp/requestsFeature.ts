@@ -40,10 +40,10 @@ export const requestsFeature: Feature = {
     conditionClosed: { icon: Flag, tone: 'pass', many: 'conditions closed' },
   },
   opens: {
-    releaseRequest: ({ itpId, stageId }: ReleaseRequest) => [
-      'ItpRun',
-      { itpId, stageId: stageId ?? undefined },
-    ],
+    releaseRequest: ({ itpId, stageId, ncrId }: ReleaseRequest) =>
+      ncrId
+        ? ['Ncr', { ncrId }]
+        : ['ItpRun', { itpId, stageId: stageId ?? undefined }],
     releaseCondition: ({ id }: ReleaseCondition) => [
       'Condition',
       { conditionId: id },

@@ -103,7 +103,7 @@ export type OtherLotsOf = Record<
 
 /** What a request is about. */
 export type Asked = Pick<ReleaseRequest, 'itpId'> &
-  Partial<Pick<ReleaseRequest, 'stageId'>>;
+  Partial<Pick<ReleaseRequest, 'stageId' | 'ncrId'>>;
 
 export type Notice = Pick<
   ReleaseRequest,

@@ -16,6 +16,7 @@ import type { Signature } from '../../../infrastructure/files/keepSignature';
 import type { Seen } from '../../../infrastructure/records/localRecords';
 import { useGo } from '../../../navigation/useGo';
 import { closeNcr, decideNcr, readNcrContext } from '../application/ncrs';
+import { readRequests } from '../application/requests';
 
 export function useNcr(ncr: Seen<Ncr>) {
   const device = useDevice();
@@ -34,6 +35,11 @@ export function useNcr(ncr: Seen<Ncr>) {
     !needsAnotherApprover(ncr) || ncr.createdBy !== device.account.memberId;
   const standing = standingDecisions(ncr);
   const refused = standing.some(one => !one.approved);
+
+  const requests = (useRead(readRequests, ncr.itpId).data ?? []).filter(
+    one => one.request.ncrId === ncrId,
+  );
+  const asked = requests.some(one => !one.request.cancelled);
 
   const edit = (label: string) => ({
     label,
@@ -57,6 +63,9 @@ export function useNcr(ncr: Seen<Ncr>) {
     }
     return [
       ...(refused ? [edit('Change the disposition')] : []),
+      ...(asked
+        ? []
+        : [{ label: 'Ask an outside party', onPress: opening('asking') }]),
       ...(mayDecide
         ? [{ label: 'Approve or refuse', onPress: opening('deciding') }]
         : []),
@@ -67,7 +76,8 @@ export function useNcr(ncr: Seen<Ncr>) {
     context,
     timeZone: useSiteZone(ncr.projectId),
     standing,
-    needsAnother: status === 'open' && isProposed(ncr) && !mayDecide,
+    requests,
+    needsAnother: status === 'open' && isProposed(ncr) && !mayDecide && !asked,
     steps: status === 'closed' ? [] : steps(),
     sheet,
     closeSheet: () => setSheet(undefined),

@@ -8,7 +8,7 @@ import {
 } from '@site-records/domain';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Button } from '../../../components/Button';
-import { RowCard } from '../../../components/Card';
+import { Card, RowCard } from '../../../components/Card';
 import { SealCard } from '../../../components/media/SealCard';
 import { Notice } from '../../../components/Notice';
 import { Pill } from '../../../components/Pill';
@@ -23,6 +23,8 @@ import {
   DecideSheet,
   DecisionCard,
 } from '../components/NcrDecisions';
+import { NoticeSheet } from '../components/NoticeSheet';
+import { RequestPanel } from '../components/RequestPanel';
 import { ncrLook } from '../components/resultLooks';
 import { TestRow } from '../components/ResultRows';
 import { useNcr, type NcrView } from '../hooks/useNcr';
@@ -70,7 +72,16 @@ function Warnings({ ncr, view }: { ncr: Ncr; view: NcrView }) {
 function NcrDetails({ ncr }: { ncr: Seen<Ncr> }) {
   const view = useNcr(ncr);
   const { context, timeZone, sheet, steps } = view;
-  const { id: ncrId, itpId, stageId, itemId, decisions } = ncr;
+  const { id: ncrId, itpId, stageId, itemId, projectId } = ncr;
+  const following = !ncr.locked && view.requests.length > 0;
+  // While a request is followed up, it shows its own answers.
+  const decisions = ncr.decisions.filter(one => !(following && one.link));
+  const asking = timeZone && {
+    about: { itpId, ncrId },
+    party: '',
+    projectId,
+    timeZone,
+  };
   return (
     <>
       <RecordScreen
@@ -98,7 +109,18 @@ function NcrDetails({ ncr }: { ncr: Seen<Ncr> }) {
             timeZone={timeZone}
           />
         )}
-        {decisions.length > 0 && <SectionLabel text="Approval" />}
+        {(following || decisions.length > 0) && (
+          <SectionLabel text="Approval" />
+        )}
+        {following && asking && (
+          <Card>
+            <RequestPanel
+              {...asking}
+              requests={view.requests}
+              label="Ask again"
+            />
+          </Card>
+        )}
         {timeZone &&
           decisions.map(one => (
             <DecisionCard
@@ -123,6 +145,13 @@ function NcrDetails({ ncr }: { ncr: Seen<Ncr> }) {
           <TestRow key={test.id} test={test} />
         ))}
       </RecordScreen>
+      {asking && sheet?.for === 'asking' && (
+        <NoticeSheet
+          {...asking}
+          title="Ask for approval"
+          onClose={view.closeSheet}
+        />
+      )}
       {timeZone && sheet?.for === 'deciding' && (
         <DecideSheet {...{ view, timeZone }} seen={sheet.seen} />
       )}

@@ -27,14 +27,13 @@ import {
 } from '../../../sealing/documents/keptApart';
 import { serverNotice } from '../../../sealing/documents/serverNotice';
 import type { Sealable } from '../../../sealing/sealable';
+import { linkWayText } from '../releases/noticeBlocks';
 import { pdfHashes, photoBlock } from './enclosedFiles';
 
 /** How a decision's name got there. */
 async function howGiven({ by, link, name }: NcrDecision, reader: RecordReader) {
   if (link) {
-    return link.mailedTo
-      ? `By a link mailed to ${link.mailedTo}`
-      : `By a link that ${await nameOfMember(reader, link.sharedBy)} shared`;
+    return linkWayText(reader, link);
   }
   const account = await nameOfMember(reader, by);
   return looseName(account) === looseName(name)
@@ -97,6 +96,7 @@ export const sealableNcr: Sealable<Ncr> = {
         signedAt: one.at,
         signatureImageId: one.signatureImageId,
         details: [one.company, one.how],
+        byServerClock: !!one.link,
         follows: [raised],
       })),
       document: {
@@ -105,7 +105,12 @@ export const sealableNcr: Sealable<Ncr> = {
         subtitle: itp.title,
         badge: {
           pill: `Closed: ${disposition.toLowerCase()}`,
-          tone: context.signedPast[0] || keptApart[0] ? 'hold' : 'pass',
+          tone:
+            context.signedPast[0] ||
+            keptApart[0] ||
+            approvals.some(one => one.link?.conditional)
+              ? 'hold'
+              : 'pass',
         },
         footer: dotted(project.name, itp.title, ncrTitle(ncr)),
         blocks: [
@@ -149,8 +154,15 @@ export const sealableNcr: Sealable<Ncr> = {
             strong(disposition),
             ncr.proposal,
             ...approvals.map(
-              ({ name, note }) =>
-                !!note && [quiet('Note from '), quiet(name), quiet(': '), note],
+              ({ name, note, link }) =>
+                !!note && [
+                  quiet(
+                    link?.conditional ? 'Conditions set by ' : 'Note from ',
+                  ),
+                  quiet(name),
+                  quiet(': '),
+                  note,
+                ],
             ),
           ),
           { kind: 'heading', text: 'Earlier decisions' },

@@ -65,6 +65,13 @@ async function testContext(test: TestResult, reader: RecordReader) {
 
 export const sealableTest: Sealable<TestResult> = {
   type: testResultType,
+  async superseded(id, reader) {
+    const test = await reader.get(testResultType, id);
+    const all = test ? await readSampleTests(reader, test) : [];
+    return all.some(one => one.correctsIds.includes(id))
+      ? 'This result is superseded by a signed correction. Ask the builder for its PDF.'
+      : undefined;
+  },
   async describe(test, { reader, company, project }) {
     const { context, lotFacts } = await testContext(test, reader);
     const { itp, stage, item, corrects, others } = context;
