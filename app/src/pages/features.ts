@@ -8,6 +8,7 @@ import { formsFeature } from '../features/forms';
 import { incidentsFeature } from '../features/incidents';
 import { inductionsFeature } from '../features/inductions';
 import { itpFeature, requestsFeature, resultsFeature } from '../features/itp';
+import { locationsFeature } from '../features/locations';
 import { observationsFeature } from '../features/observations';
 import { permitsFeature } from '../features/permits';
 import { photosFeature } from '../features/photos';
@@ -38,6 +39,7 @@ export const FEATURES: readonly Feature[] = [
   inductionsFeature,
   itpFeature,
   requestsFeature,
+  locationsFeature,
   observationsFeature,
   permitsFeature,
   photosFeature,

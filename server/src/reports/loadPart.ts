@@ -8,6 +8,7 @@ import {
 } from '../pdf/document';
 import type { Part } from '../pdf/volumeParts';
 import { letterheadOf } from '../sealing/documents/letterhead';
+import { withPhotoTimes } from '../sealing/documents/photoTimes';
 import type { DocumentSource } from '../sealing/sealable';
 import type { BlobStore } from '../storage/blobStore';
 import { embeddedAs, isEmbedded, wayLines, missingText } from './enclosures';
@@ -54,8 +55,9 @@ export async function loadPages(
       pictures.set(id, picture);
     }
   });
+  const blocks = await withPhotoTimes(document.blocks, loading.source);
   return {
-    document: onLetterhead(document, loading),
+    document: onLetterhead({ ...document, blocks }, loading),
     pictures,
     place,
     bookmark: (!continues && section.bookmark) || [],

@@ -17,6 +17,7 @@ import {
   signatureBlocks,
 } from './documents/closing';
 import { letterheadOf } from './documents/letterhead';
+import { withPhotoTimes } from './documents/photoTimes';
 import { isServerNotice } from './documents/serverNotice';
 import { sealedFiles, type Evidence } from './evidence';
 import type { Identity } from '../pdf/signature/sealingKey';
@@ -75,7 +76,10 @@ export async function buildSeal(
     ...(described.signers ?? []),
   ];
   const signatures = signatureBlocks(record, signers, project.timeZone);
-  const blocks = [...described.document.blocks, ...signatures];
+  const blocks = [
+    ...(await withPhotoTimes(described.document.blocks, { reader, project })),
+    ...signatures,
+  ];
   const { pictures, damagedIds } = await loadPictures(
     blobs,
     evidence.flatMap(({ file }) => (file?.uploaded ? [file] : [])),

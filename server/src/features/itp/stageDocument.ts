@@ -110,7 +110,7 @@ export const sealableStage: Sealable<ItpStageResult> = {
     const title = dotted(itp.name, itp.location);
     const others = await outsideParties(signed.countersignatures, source);
     const prefix = `${stageNumber}.`;
-    const checklist = await checklistBlocks(
+    const checklist = checklistBlocks(
       { items: stage.items, results, signedAt, prefix, held: context },
       source,
     );

@@ -53,7 +53,7 @@ export const sealableWalk: Sealable<SafetyWalk> = {
             ],
           },
           ...heldNotices(held, items),
-          ...(await checklistBlocks({ items, results, held }, source)),
+          ...checklistBlocks({ items, results, held }, source),
         ],
       },
     };

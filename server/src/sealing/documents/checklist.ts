@@ -2,7 +2,6 @@ import {
   caveatTexts,
   counted,
   dotted,
-  fileType,
   formatDay,
   isAwaited,
   itemDueDate,
@@ -12,7 +11,6 @@ import {
   outsideCount,
   outsideLimits,
   photosOf,
-  photoTimes,
   pointText,
   readingText,
   resultsByItem,
@@ -34,7 +32,6 @@ import {
   type Pill,
   type Tone,
 } from '../../pdf/document';
-import { timeWithOffset } from '../../pdf/wording';
 import type { DocumentSource } from '../sealable';
 import { remarksOn, type HeldAgainst } from './heldAgainst';
 import { itemTableBlocks } from './itemTable';
@@ -121,10 +118,10 @@ function rowsLine(item: ChecklistItem, result?: ItemResult): Paragraph {
 }
 
 /** The table of items and outcomes, each table item's rows, then the photos, numbered to match. */
-export async function checklistBlocks(
+export function checklistBlocks(
   { items, results, signedAt, prefix = '', held }: Checklist,
-  { reader, project: { timeZone } }: DocumentSource,
-): Promise<Block[]> {
+  { project: { timeZone } }: DocumentSource,
+): Block[] {
   const byItem = resultsByItem(results);
   const photos: Photo[] = [];
   const rows: Paragraph[][][] = [];
@@ -166,12 +163,9 @@ export async function checklistBlocks(
       );
     }
     for (const fileId of photoIds) {
-      const file = await reader.get(fileType, fileId);
-      const times = file ? photoTimes(file, timeZone, timeWithOffset) : [];
-      const name = `Photo ${photos.length + 1} · item ${number}`;
       photos.push({
         fileId,
-        caption: [name, ...times].join('\n'),
+        caption: `Photo ${photos.length + 1} · item ${number}`,
       });
     }
   }
