@@ -37,7 +37,12 @@ export async function everyScreen(demo) {
     records.filter(one => one.table === table).map(one => one.data);
   const itp = all('itp').findLast(one => one.status === 'open');
   const stageId = itp.stages.at(-1).id;
+  const { body: report } = await api.post(
+    `/projects/${itp.projectId}/reports/lot-record`,
+    { itpId: itp.id },
+  );
   const given = {
+    reportId: report.id,
     fileId: pdfId,
     itpId: itp.id,
     projectId: itp.projectId,

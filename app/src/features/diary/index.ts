@@ -24,6 +24,8 @@ import type { Feature, Addition } from '../../navigation/feature';
 import type { Destination } from '../../navigation/routes';
 import { summariseToday } from './application/readSiteDay';
 import { LOGGABLES, type LoggedTable } from './hooks/loggables';
+import { DIARY_REPORT_LINKS } from './reportLinks';
+import { DiaryReportScreen } from './screens/DiaryReportScreen';
 import { DiarySearchScreen } from './screens/DiarySearchScreen';
 import { LabourDayScreen } from './screens/LabourDayScreen';
 import { LabourReportScreen } from './screens/LabourReportScreen';
@@ -43,6 +45,7 @@ declare module '../../navigation/routes' {
     LabourDay: { projectId: string; date?: string };
     /** It starts at the month that holds `date`. */
     LabourReport: { projectId: string; date?: string };
+    DiaryReport: { projectId: string; report?: 'delays' };
     NameList: { projectId: string };
     UnsignedDays: { projectId: string };
     LogOnSite: { projectId: string; table: string; date?: string };
@@ -99,6 +102,12 @@ export const diaryFeature: Feature = {
       title: 'Labour and plant report',
     },
     {
+      name: 'DiaryReport',
+      component: DiaryReportScreen,
+      path: 'projects/:projectId/diary-report',
+      title: 'Diary report',
+    },
+    {
       name: 'NameList',
       component: NameListScreen,
       path: 'projects/:projectId/firms',
@@ -130,6 +139,7 @@ export const diaryFeature: Feature = {
       title: 'Correct diary entry',
     },
   ],
+  reportLinks: DIARY_REPORT_LINKS,
   sectionLinks: [
     {
       section: 'diary',

@@ -45,7 +45,7 @@ export const reportsFeature: Feature = {
       icon: FileText,
       order: 10,
       to: projectId => ['Reports', { projectId }],
-      summary: async () => 'PDFs for the client',
+      summary: async () => 'PDFs to share',
     },
   ],
   reportLinks: [

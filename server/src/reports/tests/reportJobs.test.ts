@@ -160,7 +160,10 @@ test('a report that fails says so, and the next is made', async () => {
 test('a member who loses the project loses its reports, and a removed report’s bytes and links go', async () => {
   const member = await server.newMember(admin, 'member');
   const theirs = await finished(member, (await ask(member)).body.id);
-  await admin.update('member', member.member.id, { projectIds: [] });
+  await admin.update('member', member.member.id, {
+    allProjects: false,
+    projectIds: [],
+  });
   expect(
     (await member.post(`/reports/${theirs.id}/volumes/1`, {})).status,
   ).toBe(404);

@@ -1,85 +1,17 @@
-import { counted, DELAY_CAUSES, DIARY_REPORTS } from '@site-records/domain';
-import { Chips } from '../../../components/Chips';
-import { ChoiceField } from '../../../components/fields/ChoiceField';
-import { bound, FormField } from '../../../components/fields/FormField';
-import { Labelled } from '../../../components/fields/Labelled';
-import { SubmitBar } from '../../../components/FormScreen';
-import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
-import { Words } from '../../../components/Words';
 import type { DaySheetProps } from '../hooks/useDayForms';
 import { useShareDiary } from '../hooks/useShareDiary';
-
-const HOLDS = {
-  diary:
-    'Each day whole, internal entries included, with its photos and sign-off.',
-  delays: 'Hours lost by cause, with each day’s evidence.',
-  labour: 'Hours by firm and day, with plant.',
-};
+import { RangeBar, RangeFields } from './RangeFields';
 
 export function ShareSheet({
+  day: { projectId, date },
   today,
-  ...props
+  onClose,
 }: DaySheetProps & { today: string }) {
-  const { form, unsent, presets, preset, choosePreset, events, chooseEvent } =
-    useShareDiary(props, today);
+  const view = useShareDiary({ projectId, date, today, onShared: onClose });
   return (
-    <Sheet
-      title="Share a PDF"
-      onClose={props.onClose}
-      bar={
-        <>
-          {!!unsent && (
-            <Notice
-              tone="hold"
-              text={`${counted(unsent, 'picture')} not yet uploaded, from this device or another, would print as missing.`}
-            />
-          )}
-          <SubmitBar
-            form={form}
-            label={unsent ? 'Share anyway' : 'Share PDF'}
-          />
-        </>
-      }
-    >
-      <Labelled hint={HOLDS[form.values.report]}>
-        <Chips
-          label="Report"
-          choices={Object.entries(DIARY_REPORTS).map(
-            ([key, { title }]) => [key, title] as const,
-          )}
-          {...bound<string>(form, 'report')}
-        />
-      </Labelled>
-      {form.values.report === 'delays' && (
-        <>
-          <ChoiceField
-            label="Cause"
-            choices={[['', 'Any cause'], ...Object.entries(DELAY_CAUSES)]}
-            {...bound<string>(form, 'cause')}
-            value={form.values.cause ?? ''}
-          />
-          {events.length > 0 && (
-            <ChoiceField<string>
-              label="Delay event"
-              choices={[['', 'Any, or none'], ...events]}
-              value={form.values.eventId ?? ''}
-              onChange={chooseEvent}
-            />
-          )}
-        </>
-      )}
-      <Chips
-        label="Days"
-        choices={presets}
-        value={preset}
-        onChange={choosePreset}
-      />
-      <FormField form={form} name="first" />
-      <FormField form={form} name="last" />
-      <Words kind="caption" ink="quiet">
-        The server makes the PDF from what has synced, so this needs a signal.
-      </Words>
+    <Sheet title="Share a PDF" onClose={onClose} bar={<RangeBar {...view} />}>
+      <RangeFields {...view} />
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import {
   datesOfRange,
   delayEventType,
   diaryRangeFields,
+  reportFields,
   sameValue,
   weekOf,
   type DiaryRange,
@@ -10,17 +11,36 @@ import { useState } from 'react';
 import { useDevice } from '../../../hooks/useDevice';
 import { useFieldsForm } from '../../../hooks/useFieldsForm';
 import { useRecordList } from '../../../hooks/useRecords';
+import { useMakeReport } from '../../reports';
 import { countUnsentFiles } from '../application/unsentFiles';
-import type { DaySheetProps } from './useDayForms';
 import { firstOfMonth, lastOfMonth } from './useMonth';
 
-export function useShareDiary({ day, onClose }: DaySheetProps, today: string) {
-  const { projectId, date } = day;
-  const { files, records, sync } = useDevice();
+const fields = { ...diaryRangeFields, ...reportFields };
+
+type Choices = DiaryRange & { withoutPhotos: boolean };
+
+interface Sharing {
+  projectId: string;
+  /** The day that Day, Week and Month are those of. */
+  date: string;
+  today: string;
+  initial?: Partial<DiaryRange>;
+  onShared?(): void;
+}
+
+export function useShareDiary({ projectId, date, today, ...sharing }: Sharing) {
+  const { records, sync } = useDevice();
+  const make = useMakeReport(projectId);
   const [warned, setWarned] = useState<{ range: DiaryRange; count: number }>();
-  const form = useFieldsForm<DiaryRange>({
-    fields: diaryRangeFields,
-    initial: { report: 'diary', first: date, last: date },
+  const form = useFieldsForm<Choices>({
+    fields,
+    initial: {
+      report: 'diary',
+      first: date,
+      last: date,
+      withoutPhotos: false,
+      ...sharing.initial,
+    },
     async onSubmit(range) {
       // Refuses a bad range before any wait for the network.
       datesOfRange(range);
@@ -29,8 +49,8 @@ export function useShareDiary({ day, onClose }: DaySheetProps, today: string) {
       if (count > 0 && !sameValue(warned?.range, range)) {
         return setWarned({ range, count });
       }
-      await files.shareFromServer(`/projects/${projectId}/diary-report`, range);
-      onClose();
+      await make('diary', range);
+      sharing.onShared?.();
     },
   });
 

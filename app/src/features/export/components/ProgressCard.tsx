@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Card } from '../../../components/Card';
+import { ProgressBar } from '../../../components/ProgressBar';
 import { Words } from '../../../components/Words';
 import type { ArchiveProgress } from '../application/fillArchive';
 
@@ -15,16 +15,7 @@ export function ProgressCard({ step, done, total }: ArchiveProgress) {
   return (
     <Card>
       <Words kind="strong">{STEPS[step]}</Words>
-      <View
-        role="progressbar"
-        aria-label="Export"
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        className="h-2 overflow-hidden rounded-full bg-muted"
-      >
-        <View className="h-2 bg-primary" style={{ width: `${percent}%` }} />
-      </View>
+      <ProgressBar label="Export" percent={percent} />
       <Words kind="small" ink="quiet">
         {total > 0 && `${done} of ${total} files. `}
         Keep this screen open until it is done.

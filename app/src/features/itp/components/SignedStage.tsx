@@ -9,7 +9,7 @@ import {
 import { SealCard } from '../../../components/media/SealCard';
 import { RecordFooter } from '../../../components/records/RecordFooter';
 import type { Seen } from '../../../infrastructure/records/localRecords';
-import { ShareItpButton } from '../../seals';
+import { LotRecordButton } from '../../reports';
 import type { StageView } from '../hooks/useStage';
 import { BarButtons } from './BarButtons';
 import { CorrectButton, formerResult } from './Corrections';
@@ -92,7 +92,7 @@ export function SignedStage({
         timeZone={timeZone}
       />
       <CorrectButton view={view} signed={signed} />
-      {itp.status === 'complete' && <ShareItpButton itpId={itp.id} />}
+      {itp.status === 'complete' && <LotRecordButton itp={itp} />}
       <LotDetails details={signed.details} />
       {stage.witnessPoint && (
         <WitnessCard view={view} witness={signed.witness} />

@@ -26,7 +26,7 @@ import {
 import { Screen } from '../../../components/Screen';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { Words } from '../../../components/Words';
-import { ShareItpButton } from '../../seals';
+import { LotRecordButton } from '../../reports';
 import { AssigneeField } from '../components/Assignee';
 import { BarButtons } from '../components/BarButtons';
 import { ItpRow } from '../components/ItpRow';
@@ -72,7 +72,7 @@ function ItpDetails({ run }: { run: ItpInHand }) {
         <Detail label="Document" value={planNumber(itp)} />
         <Detail label="Parties" value={itp.parties.map(partyText).join('\n')} />
         <AssigneeField itp={itp} />
-        <ShareItpButton itpId={itp.id} />
+        <LotRecordButton itp={itp} />
         {view.mayWithdraw && <WithdrawButton type={itpType} record={itp} />}
       </Card>
       <NewerVersion itpId={itp.id} />

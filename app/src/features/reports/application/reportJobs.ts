@@ -17,7 +17,7 @@ export async function askForReport(
   name: string,
   choices: object,
 ): Promise<ReportJob> {
-  await device.sync.syncNow();
+  await device.sync.syncRecordsNow();
   let job = await device.api.post<ReportJob>(
     `/projects/${projectId}/reports/${name}`,
     choices,

@@ -1,2 +1,0 @@
-export { ShareItpButton } from './components/ShareItpButton';
-export { useShareItp } from './hooks/useShareItp';
