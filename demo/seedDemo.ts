@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { DEMO, memberType } from '@site-records/domain';
 import { nodePlatform, signInHeadless } from '../app/headless';
 import { createProject } from '../app/src/features/projects/application/createProject';
+import { seedClaim, seedContract } from './seedClaim';
 import { seedDiary } from './seedDiary';
 import { seedLot, seedTemplate } from './seedItps';
 import { seedRecords } from './seedRecords';
@@ -46,6 +47,7 @@ export async function seedDemo(serverUrl: string): Promise<void> {
     role: 'subcontractor',
     projectIds: [projectId],
   });
+  await seedContract(admin, projectId);
   await seedInduction(admin, projectId);
   await seedRecords(admin, projectId, clock);
   clock.release();
@@ -63,6 +65,7 @@ export async function seedDemo(serverUrl: string): Promise<void> {
     await seedLot(supervisor, { projectId, templateId, location }, signed);
   }
   await seedSafety(supervisor, projectId, clock);
+  await seedClaim(supervisor, projectId, clock);
   await seedDiary(supervisor, projectId, clock);
   clock.release();
   await supervisor.sync.syncNow();

@@ -14,6 +14,7 @@ import {
 } from '../app/src/features/diary/application/writeDiary';
 import type { Device } from '../app/src/infrastructure/di/device';
 import { drawSignature, drawSitePhoto } from './pictures';
+import { CLIENT } from './seedClaim';
 import type { SiteClock } from './siteClock';
 
 /** A signed day with an addendum, a wet day that is still to sign, and today. Run it last, so that the signed day holds the other seeds' records. */
@@ -96,6 +97,7 @@ export async function seedDiary(
     device,
     await readSiteDay(records, projectId, clock.timeZone, signed.date),
     { signerName: 'Sample Supervisor', png: await drawSignature() },
+    [CLIENT],
   );
 
   clock.set(1, '06:50');

@@ -86,9 +86,8 @@ test('the client gets one mail through restarts, with nothing internal and no wo
   await site.mark('delivery', late);
 
   await site.sync();
-  for (const restart of [1, 2]) {
-    await site.server.restart(restart);
-  }
+  await site.server.restart();
+  await site.server.restart();
   expect(await site.outcomes(id)).toEqual([SENT]);
   await site.server.restart();
   await site.create(deliveryType, {
@@ -196,6 +195,14 @@ test('a PDF too large to mail goes as a link, which ends with its project', asyn
   ).toBe(404);
   await site.admin.update('project', site.projectId, { status: 'deleted' });
   expect(await statusOf(link)).toBe(404);
+});
+
+test('a PDF that the client’s mail server finds too large goes again as a link', async () => {
+  site.smtp.treat[CLIENT.email] = 'small';
+  expect(await site.outcomes(await site.sign(DATE, [CLIENT]))).toEqual([
+    expect.stringMatching(/, as a link$/),
+  ]);
+  expect(site.smtp.inbox).toHaveLength(1);
 });
 
 test('a restored server does not mail again what devices resend', async () => {

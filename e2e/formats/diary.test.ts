@@ -1,6 +1,10 @@
 import { cpSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { addendaOf, diarySignoffType } from '@site-records/domain';
+import {
+  addendaOf,
+  diarySignoffType,
+  siteInstructionType,
+} from '@site-records/domain';
 import { nodePlatform } from '../../app/headless';
 import { readSiteDay } from '../../app/src/features/diary/application/readSiteDay';
 import { openDevice } from '../../app/src/infrastructure/di/device';
@@ -28,6 +32,10 @@ test('a day that was signed as 0.1.0 showed it gains no addendum', async () => {
       serverUrl: server.url,
     });
     const { records } = device;
+    await device.sync.syncNow();
+    expect(await records.list(siteInstructionType)).toMatchObject([
+      { number: 1 },
+    ]);
     const [signoff] = await records.list(diarySignoffType, {});
     const addenda = {};
     for (const [date, lines] of Object.entries(DAYS)) {

@@ -1,10 +1,11 @@
 import { dotted } from '../records';
+import { daysBetween } from '../time';
 import type { TodaySource } from '../today/todayLine';
 import { readContract } from './contract';
 import { deadlineOf, STEPS, type Step } from './deadlines';
 import { delayEventName, delayEventType } from './delayEvent';
 import { letterType } from './letter';
-import { daysBetween, daysLeftText } from './workingTime';
+import { daysLeftText } from './workingTime';
 
 /** A line stays until a mail server has taken the letter: one that is only signed does not stop the clock. */
 const fallingDue = (step: Step): TodaySource => ({

@@ -1,6 +1,13 @@
 import { minutesCovered } from '../diary/hours';
 import { counted } from '../records';
-import { addDays, formatDay, siteDate, siteInstant, type Span } from '../time';
+import {
+  addDays,
+  daysBetween,
+  formatDay,
+  siteDate,
+  siteInstant,
+  type Span,
+} from '../time';
 import type { Contract, KindOfDay } from './contract';
 
 export type Calendar = Pick<Contract, 'workDays' | 'daysOff'>;
@@ -29,9 +36,6 @@ export function lastDayOf(
   }
   return date;
 }
-
-export const daysBetween = (first: string, last: string) =>
-  Math.round((Date.parse(last) - Date.parse(first)) / 86_400_000);
 
 /** "2 days left", "Due today", "1 day late" */
 export function daysLeftText(today: string, due: string): string {

@@ -28,9 +28,11 @@ const holdsPhotos = (fields: Fields): boolean =>
 const ownFields = ({ fields: { withdrawnParts: _, ...own } }: RecordType) =>
   own;
 
-/** A day's sign-off only repeats the photos of other records. */
+/** These only repeat the photos of other records. */
+const REPEATERS = ['diarySignoff', 'clientCopy', 'letter'];
+
 export const showsPhotos = (type: RecordType) =>
-  type.table !== 'diarySignoff' && holdsPhotos(ownFields(type));
+  !REPEATERS.includes(type.table) && holdsPhotos(ownFields(type));
 
 function wordsIn(fields: Fields, values: Bag): string[] {
   return Object.entries(fields).flatMap(([name, { is }]) => {

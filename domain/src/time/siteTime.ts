@@ -104,6 +104,10 @@ export function siteInstant(
 export const addDays = (date: string, days: number) =>
   dayjs.utc(date).add(days, 'day').format(DATE);
 
+/** From one date to another, to the nearest day. */
+export const daysBetween = (first: string, last: string) =>
+  Math.round((Date.parse(last) - Date.parse(first)) / DAY);
+
 export const formatDay = (date: string, pattern = 'D MMM YYYY') =>
   dayjs.utc(date).format(pattern);
 

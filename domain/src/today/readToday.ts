@@ -1,7 +1,7 @@
 import { reachesProject } from '../access';
 import { projectType } from '../projects';
 import { counted, dotted, isStaff, type MemberActor } from '../records';
-import { formatDay, siteDate } from '../time';
+import { daysBetween, formatDay, siteDate } from '../time';
 import type { TodayLine, TodayReader, TodaySource } from './todayLine';
 
 /** A line with its place, as the screen and the morning mail both tell it. */
@@ -14,9 +14,6 @@ export interface PlacedLine extends TodayLine {
   /** "Due tomorrow", or how long it has waited. */
   when: string;
 }
-
-const daysBetween = (from: string, to: string) =>
-  Math.round((Date.parse(to) - Date.parse(from)) / 86_400_000);
 
 function whenText({ due, since }: TodayLine, today: string, timeZone: string) {
   if (!due) {

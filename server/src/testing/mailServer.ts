@@ -6,7 +6,7 @@ import { apiClient } from './apiClient';
 const reply = (responseCode, message) =>
   Object.assign(new Error(message), { responseCode });
 
-/** A real SMTP server on loopback. `treat[address]` makes it 'stall', 'defer' or 'refuse' for that address. */
+/** A real SMTP server on loopback. `treat[address]` makes it 'stall', 'defer' or 'refuse' for that address, or take only 'small' mail. */
 export async function mailServer() {
   const inbox = [];
   const treat = {};
@@ -31,10 +31,15 @@ export async function mailServer() {
       }
     },
     async onData(stream, { envelope }, done) {
+      const raw = (await text(stream)).replaceAll('=\r\n', '');
+      const [{ address: first }] = envelope.rcptTo;
+      if (treat[first] === 'small' && raw.length > 10_000) {
+        return done(reply(552, 'Message too large'));
+      }
       inbox.push({
         from: envelope.mailFrom.address,
         to: envelope.rcptTo.map(({ address }) => address).join(),
-        raw: (await text(stream)).replaceAll('=\r\n', ''),
+        raw,
       });
       done();
     },

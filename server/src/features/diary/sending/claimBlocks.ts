@@ -75,7 +75,7 @@ export function timeLostBlocks(evidence: DelayEvidence): MaybeBlock[] {
       kind: 'text',
       lines: [
         quiet(
-          `The site works from ${weekText(contract)}, but for its days off. Only delay within those hours counts, and delays that overlap count once.`,
+          `The site works from ${weekText(contract)}, except on its days off. Only delay within those hours counts, and delays that overlap count once.`,
         ),
       ],
     },
@@ -159,12 +159,12 @@ export async function readClaimDays(
 
 type ClaimDay = Awaited<ReturnType<typeof readClaimDays>>[number];
 
-export function claimDayBlocks(day: ClaimDay, timeZone: string): MaybeBlock[] {
+function claimDayBlocks(day: ClaimDay, timeZone: string): MaybeBlock[] {
   const { date, weather, workforce, minutesLost, signed } = day;
   const page = { date, timeZone };
   const unrecorded = quiet('Not recorded');
   return [
-    { kind: 'heading', text: `Evidence: ${longDay(date)}` },
+    { kind: 'heading', text: longDay(date) },
     {
       kind: 'facts',
       facts: [
@@ -177,16 +177,18 @@ export function claimDayBlocks(day: ClaimDay, timeZone: string): MaybeBlock[] {
           label: 'Working hours lost',
           lines: [minutesLost ? hoursText(minutesLost) : 'Not a working day'],
         },
-        {
-          label: 'Site diary',
-          lines: signed
-            ? [
-                `Signed by ${signed}`,
-                quiet(day.enclosed ? 'Enclosed' : 'Not enclosed'),
-                day.changedSince && warning('Added to or changed since'),
-              ]
-            : [warning('Not signed off')],
-        },
+      ],
+    },
+    {
+      kind: 'text',
+      lines: [
+        signed
+          ? quiet(
+              `This day’s site diary was signed by ${signed}, and is ${day.enclosed ? '' : 'not '}enclosed.`,
+            )
+          : warning('This day’s site diary has not been signed.'),
+        day.changedSince &&
+          warning('What is below was added to or changed after that.'),
       ],
     },
     ...lineBlocks(
@@ -199,6 +201,25 @@ export function claimDayBlocks(day: ClaimDay, timeZone: string): MaybeBlock[] {
     ),
   ];
 }
+
+export const evidenceBlocks = (
+  days: readonly ClaimDay[],
+  timeZone: string,
+): MaybeBlock[] =>
+  days.length === 0
+    ? []
+    : [
+        { kind: 'heading', text: 'The evidence, day by day' },
+        {
+          kind: 'text',
+          lines: [
+            quiet(
+              'This is what the builder’s site diary records of the delay. “Entered” marks what was written down at another time than it happened.',
+            ),
+          ],
+        },
+        ...days.flatMap(day => claimDayBlocks(day, timeZone)),
+      ];
 
 export async function readEnclosures(
   { copyIds }: Letter,

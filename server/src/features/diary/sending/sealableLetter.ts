@@ -21,8 +21,8 @@ import { timeWithOffset } from '../../../pdf/wording';
 import type { DocumentSource, Sealable } from '../../../sealing/sealable';
 import { longDay } from '../sealableDay';
 import {
-  claimDayBlocks,
   enclosureBlocks,
+  evidenceBlocks,
   readClaimDays,
   readEnclosures,
   timeLostBlocks,
@@ -134,7 +134,7 @@ async function noticeOrClaim(
     blocks: [
       ...told,
       ...timeLostBlocks(evidence),
-      ...days.flatMap(day => claimDayBlocks(day, project.timeZone)),
+      ...evidenceBlocks(days, project.timeZone),
       ...enclosureBlocks(enclosures),
       {
         kind: 'text',
