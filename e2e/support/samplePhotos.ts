@@ -6,16 +6,16 @@ export const UPRIGHT_SAMPLES = [1, 2, 3, 6, 8]
   .concat('png named as jpg.jpg');
 
 /** Which quarters of a picture hold pure red: top left, top right, bottom left, bottom right. */
-export async function redQuarters(bytes) {
+export async function redQuarters(bytes, edge = 40) {
   const pixels = await sharp(bytes)
-    .resize(40, 40, { fit: 'fill' })
+    .resize(edge, edge, { fit: 'fill' })
     .raw()
     .toBuffer();
   const quarters = new Set();
-  for (let i = 0; i < 1600; i++) {
+  for (let i = 0; i < edge ** 2; i++) {
     if (pixels[i * 3] > 180 && pixels[i * 3 + 1] < 80) {
       quarters.add(
-        `${i < 800 ? 'top' : 'bottom'} ${i % 40 < 20 ? 'left' : 'right'}`,
+        `${i < edge ** 2 / 2 ? 'top' : 'bottom'} ${i % edge < edge / 2 ? 'left' : 'right'}`,
       );
     }
   }

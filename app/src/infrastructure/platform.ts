@@ -105,7 +105,7 @@ export interface Platform {
   secrets: SecretStore;
   photos: PhotoPicker;
   documents: DocumentPicker;
-  share(file: SharedFile): Promise<void>;
+  share(file: SharedFile, ...more: SharedFile[]): Promise<void>;
   /** Opens the share sheet or, where there is none, copies the text. */
   shareText(text: string): Promise<'offered' | 'copied'>;
   startArchive: StartArchive;

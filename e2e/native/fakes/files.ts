@@ -121,8 +121,10 @@ export const zipArchive = {
 } satisfies Partial<typeof Zip>;
 
 export const share = {
-  async open({ url, message = '' }) {
-    hardware.shared.push(url ? fileURLToPath(url) : message);
+  async open({ url, urls = url ? [url] : [], message = '' }) {
+    hardware.shared.push(
+      ...(urls[0] ? urls.map(one => fileURLToPath(one)) : [message]),
+    );
     return { success: true, message: '' };
   },
 } satisfies Partial<typeof Share>;

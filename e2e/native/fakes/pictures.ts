@@ -1,6 +1,7 @@
-import { copyFileSync } from 'node:fs';
+import { copyFileSync, writeFileSync } from 'node:fs';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import type * as Manipulator from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 import type * as Picker from 'react-native-image-picker';
 import type PdfThumbnail from 'react-native-pdf-thumbnail';
 import type * as Vision from 'react-native-vision-camera';
@@ -17,9 +18,27 @@ function photoPath(): string {
 
 const photoUri = () => pathToFileURL(photoPath()).href;
 
+/** Where it cannot fetch a photo from the cloud it still names a file, which iOS never writes and Android leaves empty. */
+function absentUri(): string {
+  const path = newCachePath('photo.jpg');
+  if (Platform.OS === 'android') {
+    writeFileSync(path, '');
+  }
+  return pathToFileURL(path).href;
+}
+
 export const imagePicker = {
-  launchImageLibrary: async () =>
-    hardware.cancels ? { didCancel: true } : { assets: [{ uri: photoUri() }] },
+  async launchImageLibrary({ quality = 1, maxWidth }) {
+    if (hardware.cancels) {
+      return { didCancel: true };
+    }
+    const uri = hardware.photo ? photoUri() : absentUri();
+    // Asked to shrink a picture, both systems encode it afresh, without its time.
+    if (quality < 1 || maxWidth) {
+      await sharp(hardware.photo).rotate().toFile(fileURLToPath(uri));
+    }
+    return { assets: [{ uri }] };
+  },
 } satisfies Partial<typeof Picker>;
 
 const photoOutput: Partial<Vision.CameraPhotoOutput> = {
@@ -56,7 +75,12 @@ function manipulate(uri: string) {
       return context as Manipulator.ImageManipulatorContext;
     },
     async renderAsync() {
-      const upright = sharp(fileURLToPath(uri), { autoOrient: true });
+      const upright = sharp(
+        uri.startsWith('data:')
+          ? Buffer.from(uri.split(',')[1] ?? '', 'base64')
+          : fileURLToPath(uri),
+        { autoOrient: true },
+      );
       const { width, height } = {
         ...(await upright.metadata()).autoOrient,
         ...size,

@@ -23,6 +23,7 @@ export const wordsOf = ({ eyebrow, title, subtitle, badge, footer, blocks }) =>
         ...paragraphs(block.lines ?? []),
         ...labelled(block.facts ?? block.signatures ?? []),
         ...(block.rows ?? []).flat().flatMap(paragraphs),
+        ...(block.photos ?? []).map(photo => photo.caption),
         ...(block.notes ?? []).flatMap(paragraphs),
       ]),
     footer,

@@ -29,7 +29,6 @@ import { CHECK_LOOKS } from './today';
 
 export { defectFor } from './application/defectFor';
 export { ChecklistBar } from './components/ChecklistBar';
-export { standingsOf, type ItpStanding } from './application/readItps';
 export { ItpRow } from './components/ItpRow';
 export {
   GRID_LOT,

@@ -12,7 +12,10 @@ import {
   type Outstanding,
 } from '@site-records/domain';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
-import { standingsOf, type ItpStanding } from '../../itp';
+import {
+  standingsOf,
+  type ItpStanding,
+} from '../../../infrastructure/records/lotStandings';
 
 export type LotState =
   | Outstanding['kind']

@@ -35,7 +35,5 @@ export async function sharePhotos(
       `${counted(ids.length - found.length, 'photo')} could not be fetched. Each must have uploaded, and this device needs a signal.`,
     );
   }
-  const share: (...all: [SharedFile, ...SharedFile[]]) => Promise<void> =
-    platform.share;
-  await share(first, ...more);
+  await platform.share(first, ...more);
 }
