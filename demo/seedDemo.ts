@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { DEMO, memberType } from '@site-records/domain';
+import { DEMO, memberType, projectType } from '@site-records/domain';
 import { nodePlatform, signInHeadless } from '../app/headless';
 import { createProject } from '../app/src/features/projects/application/createProject';
 import { seedClaim, seedContract } from './seedClaim';
@@ -35,6 +35,11 @@ export async function seedDemo(serverUrl: string): Promise<void> {
     startDate: clock.day(30),
     timeZone,
   });
+  await admin.writer.update(
+    projectType,
+    { id: projectId, seq: 0 },
+    { client: 'Sample Housing', contractNumber: 'C-204' },
+  );
   const templateId = await seedTemplate(admin);
   await admin.writer.create(memberType, {
     email: DEMO.supervisor,

@@ -2,8 +2,14 @@ import { readFileSync } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { create } from 'fontkit';
 import PDFDocument from 'pdfkit';
+import { photoBytes } from '../../testing/sampleJob';
 import { findSlot } from '../signature/slot';
-import { reserveSignature, shapedBy, withActualText } from '../unpublished';
+import {
+  reserveSignature,
+  shapedBy,
+  sizeOfPicture,
+  withActualText,
+} from '../unpublished';
 
 const INTER =
   require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
@@ -33,6 +39,13 @@ function oneGlyphFont() {
     advanceWidth: 1024 * word.length,
   }));
 }
+
+test('pdfkit gives a picture’s size', async () => {
+  expect(sizeOfPicture(new PDFDocument(), await photoBytes())).toMatchObject({
+    width: 800,
+    height: 600,
+  });
+});
 
 test('pdfkit draws our shaping, and embeds a glyph once for each text that it stands for', async () => {
   const bytes = await written(pdf => {
