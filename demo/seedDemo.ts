@@ -7,6 +7,7 @@ import { createProject } from '../app/src/features/projects/application/createPr
 import { seedClaim, seedContract } from './seedClaim';
 import { seedDiary } from './seedDiary';
 import { seedLot, seedTemplate } from './seedItps';
+import { seedLocations } from './seedLocations';
 import { seedRecords } from './seedRecords';
 import { seedInduction, seedSafety } from './seedSafety';
 import { siteClock } from './siteClock';
@@ -69,6 +70,7 @@ export async function seedDemo(serverUrl: string): Promise<void> {
     clock.set(daysAgo, time);
     await seedLot(supervisor, { projectId, templateId, location }, signed);
   }
+  await seedLocations(supervisor, projectId);
   await seedSafety(supervisor, projectId, clock);
   await seedClaim(supervisor, projectId, clock);
   await seedDiary(supervisor, projectId, clock);
