@@ -18,10 +18,14 @@ const onNode = (displayName, testMatch, more) => ({
   ...more,
 });
 
-const onSharedStorage = {
-  globals: { ON_SHARED_STORAGE: true },
+const withServices = {
   globalSetup: '<rootDir>/scripts/services/start.js',
   globalTeardown: '<rootDir>/scripts/services/stop.js',
+};
+
+const onSharedStorage = {
+  ...withServices,
+  globals: { ON_SHARED_STORAGE: true },
 };
 
 const slower = name =>
@@ -74,6 +78,6 @@ module.exports = {
       globals: { ON_RESTORED_SERVER: true },
     }),
     onNode('smoke', ['e2e/smoke/*.test.ts'], onSharedStorage),
-    slower('release'),
+    { ...slower('release'), ...withServices },
   ],
 };

@@ -24,9 +24,9 @@ export async function serve(command = 'serve', env = {}, cli = CLI) {
       return match[1];
     }, 60_000);
 
-  function start(port) {
+  function start(port, program) {
     printed = '';
-    child = spawn(process.execPath, [cli, command], {
+    child = spawn(process.execPath, [program, command], {
       env: { PATH: process.env.PATH, PORT: port, DATA_DIR: dataDir, ...env },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
@@ -42,7 +42,7 @@ export async function serve(command = 'serve', env = {}, cli = CLI) {
     return child.exitCode;
   }
 
-  const url = await start('0');
+  const url = await start('0', cli);
   const codeFor = async email =>
     command === 'demo'
       ? '000000'
@@ -55,7 +55,8 @@ export async function serve(command = 'serve', env = {}, cli = CLI) {
     nextPrinted,
     halt,
     pid: () => child.pid,
-    resume: () => start(new URL(url).port),
+    /** As this version, whichever it began as. */
+    resume: () => start(new URL(url).port, CLI),
     /** An API client signed in as `email`, in a new company if it has none. For setting a scene quickly. */
     async api(email) {
       await apiClient(url).post('/auth/code', { email });
