@@ -32,3 +32,17 @@ export function drawSitePhoto(tilt: number) {
     'jpeg',
   );
 }
+
+/** A delivery docket on a bonnet: a heading, and ruled lines of print. */
+export function drawDocket(tilt: number) {
+  const lines = Array.from(
+    { length: 9 },
+    (_, i) => `M380 ${420 + i * 100}h${240 + ((i * 137) % 300)}`,
+  );
+  return drawn(
+    1200,
+    1600,
+    `<rect width="1200" height="1600" fill="#475569"/><g transform="rotate(${2 - tilt * 5} 600 800)"><rect x="300" y="160" width="680" height="1240" fill="#fef9c3"/><rect x="380" y="240" width="520" height="90" fill="#334155"/><path d="${lines.join('')}" stroke="#64748b" stroke-width="18"/></g>`,
+    'jpeg',
+  );
+}

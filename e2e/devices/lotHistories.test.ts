@@ -1,5 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { failedItems, Refusal } from '@site-records/domain';
+import {
+  awaitedResults,
+  failedItems,
+  openNcrs,
+  Refusal,
+} from '@site-records/domain';
 import fc from 'fast-check';
 import {
   countItps,
@@ -17,13 +22,17 @@ import { lotBadge } from '../../server/src/features/itp/summaryDocument';
 import { sampleJob } from '../../server/src/testing/sampleJob';
 import { setDevices } from '../support/devices';
 import { closeDefect, stepDefect, workOn } from '../support/inspector';
+import { LATER_STEPS } from '../support/lotActs';
 import {
   holdsBefore,
+  LATER,
+  ncrsBefore,
   outstandingItems,
   PLAN,
   replay,
   stageOf,
   stagesIn,
+  stillToCome,
 } from '../support/lotModel';
 
 const site = setDevices();
@@ -33,7 +42,7 @@ const SEEDS = Array.from(
   { length: Number(process.env.LOT_SEEDS ?? 1) },
   (_, i) => i + 1,
 );
-const [LOTS, STEPS] = [6, 260];
+const [LOTS, STEPS] = [6, 340];
 const HOUR = 3_600_000;
 
 const weighted = weights =>
@@ -46,7 +55,10 @@ const step = fc.record({
     fail: 5,
     pass: 3,
     note: 1,
-    sign: 7,
+    sign: 10,
+    result: 4,
+    raiseNcr: 2,
+    moveNcr: 5,
     raise: 2,
     moveDefect: 4,
     reinspect: 2,
@@ -69,7 +81,11 @@ async function crew() {
       id,
       title: id,
       holdPoint,
-      items: items.map(item => ({ id: item, text: item })),
+      items: items.map(item => ({
+        id: item,
+        text: item,
+        laterDays: item === LATER ? 28 : undefined,
+      })),
     })),
   );
   await admin.update('itp', itpId, { withdrawn: true });
@@ -130,7 +146,9 @@ test.each(SEEDS)(
     async function sign(person, lot, itp, { id: stage, items }) {
       const cells = () => lotIn(shownTo(person), lot).itps.get(itp).cells;
       const own = items.filter(item => cells().has(item));
-      for (const item of own.filter(one => !cells().get(one).outcome)) {
+      for (const item of own.filter(
+        one => one !== LATER && !cells().get(one).outcome,
+      )) {
         await mark(person, lot, itp, item, 'pass');
       }
       try {
@@ -140,6 +158,7 @@ test.each(SEEDS)(
         return;
       }
       expect(holdsBefore(lotIn(shownTo(person), lot), stage)).toEqual([]);
+      expect(ncrsBefore(lotIn(shownTo(person), lot), stage)).toEqual([]);
       const seen = own.map(item => [item, cells().get(item).outcome]);
       did(person, {
         kind: 'sign',
@@ -192,6 +211,13 @@ test.each(SEEDS)(
         did(person, { kind, lot, defect, item: one });
       } else if (kind === 'moveDefect' && defects.size > 0) {
         await moveDefect(person, lot, pick(defects.values(), b), c);
+      } else if (LATER_STEPS[kind]) {
+        const act = await LATER_STEPS[kind](
+          person,
+          lotIn(shownTo(person), lot),
+          [a, b, c],
+        );
+        act && did(person, { ...act, lot });
       } else if (kind === 'reinspect') {
         const some = c % 3 && failed[0] ? failed : items;
         const again = await work.reinspect(
@@ -217,6 +243,7 @@ test.each(SEEDS)(
               itp.id,
               {
                 items: outstandingItems(lot, itp.id),
+                toCome: stillToCome(lot, itp.id),
                 complete: itp.signed.size === stagesIn(itp).length,
               },
             ]),
@@ -228,6 +255,11 @@ test.each(SEEDS)(
         .map(one => one.itemId)
         .sort();
 
+    const toComeIn = outstanding => ({
+      awaited: awaitedResults(outstanding).length,
+      ncrs: openNcrs(outstanding).length,
+    });
+
     async function expectAgreement(person) {
       const model = expected(shownTo(person));
       const list = await findItps(
@@ -237,9 +269,19 @@ test.each(SEEDS)(
         'all',
       );
       expect(
-        new Map(list.map(itp => [itp.line.itpId, itemsOf(itp.outstanding)])),
+        new Map(
+          list.map(itp => [
+            itp.line.itpId,
+            [itemsOf(itp.outstanding), toComeIn(itp.outstanding)],
+          ]),
+        ),
       ).toEqual(
-        new Map([...model].map(([id, { items }]) => [id, [...items].sort()])),
+        new Map(
+          [...model].map(([id, { items, toCome }]) => [
+            id,
+            [[...items].sort(), toCome],
+          ]),
+        ),
       );
     }
 
@@ -270,6 +312,9 @@ test.each(SEEDS)(
     const failedIds = [...model.keys()].filter(id => model.get(id).items[0]);
     expect(failedIds.length).toBeGreaterThan(0);
     expect(failedIds.length).toBeLessThan(model.size);
+    expect(arrived.map(act => act.kind)).toEqual(
+      expect.arrayContaining(['result', 'closeNcr']),
+    );
     const ledger = site.server.context.ledger.read(admin.member.companyId);
     for (const person of people) {
       const { device } = person;
@@ -281,6 +326,14 @@ test.each(SEEDS)(
       expect((await countItps(device.records, scope)).failed).toBe(
         failedIds.length,
       );
+      for (const [filter, name] of [
+        ['awaited', 'awaited'],
+        ['ncr', 'ncrs'],
+      ]) {
+        expect((await countItps(device.records, scope))[filter]).toBe(
+          [...model.values()].filter(one => one.toCome[name] > 0).length,
+        );
+      }
       await shareRegister(device, scope, 'all');
       const register = await readRegister(
         device.records,
@@ -290,7 +343,9 @@ test.each(SEEDS)(
       );
       for (const itp of register.itps) {
         const { itpId, reference } = itp.line;
-        const { items: left, complete } = model.get(itpId);
+        const { items: left, toCome, complete } = model.get(itpId);
+        const conforms =
+          complete && !left[0] && toCome.awaited + toCome.ncrs === 0;
         expect(
           PLAN.filter(({ id }) => cellState(itp, id) === 'failed'),
         ).toEqual(
@@ -298,10 +353,13 @@ test.each(SEEDS)(
         );
         const row = person.csv.split('\n').find(one => one.includes(reference));
         expect(row).toMatch(new RegExp(`,${left.length},[A-Z,]`));
-        expect(row.includes(',Complete,')).toBe(complete && !left[0]);
+        expect(row.includes(',Complete,')).toBe(conforms);
+        expect(row.trim()).toMatch(
+          new RegExp(`,${toCome.awaited},${toCome.ncrs}$`),
+        );
         const lot = await readLot(ledger, itpId);
         expect(itemsOf(lot.outstanding)).toEqual([...left].sort());
-        expect(lotBadge(lot).tone === 'pass').toBe(complete && !left[0]);
+        expect(lotBadge(lot).tone === 'pass').toBe(conforms);
       }
     }
     const signed = (await admin.all('itpStageResult')).filter(

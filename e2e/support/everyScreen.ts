@@ -7,19 +7,22 @@ const FEATURES = join(__dirname, '../../app/src/features');
 
 /** The URL of each screen that a feature declares, such as `defects/:defectId`. */
 const declaredPaths = () =>
-  readdirSync(FEATURES).flatMap(name =>
-    [
-      ...readFileSync(join(FEATURES, name, 'index.ts'), 'utf8').matchAll(
-        /\bpath: '([^']+)'/g,
-      ),
-    ].map(([, path]) => path),
-  );
+  readdirSync(FEATURES, { recursive: true })
+    .filter(name => /^\w+\/(index|\w+Feature)\.ts$/.test(name))
+    .flatMap(name =>
+      [
+        ...readFileSync(join(FEATURES, name), 'utf8').matchAll(
+          /\bpath: '([^']+)'/g,
+        ),
+      ].map(([, path]) => path),
+    );
 
 /** The table that a parameter names, where that is not its name less `Id`. */
 const TABLE_OF = {
   entryId: 'formEntry',
   passId: 'inductionPass',
   recordId: 'delivery',
+  resultId: 'testResult',
   templateId: 'itpTemplate',
   walkId: 'safetyWalk',
 };
@@ -45,6 +48,7 @@ export async function everyScreen(demo) {
     reportId: report.id,
     fileId: pdfId,
     itpId: itp.id,
+    ncrId: all('ncr').find(one => !one.locked).id,
     projectId: itp.projectId,
     section: 'safety',
     table: 'delivery',

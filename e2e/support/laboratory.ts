@@ -43,7 +43,7 @@ export async function enterResults({ device, itpId, itp }, values) {
     device,
     projectId,
     Object.entries(values).map(([name, value]) => ({
-      ...awaited.findLast(one => nameOf(one) === name),
+      ...awaited.find(one => one.itpId === itpId && nameOf(one) === name),
       ...findingOf(value),
     })),
   );

@@ -7,7 +7,11 @@ export const PLAN = [
   { id: 'base', holdPoint: false, items: ['base1'] },
   { id: 'steel', holdPoint: true, items: ['steel1', 'steel2'] },
   { id: 'pour', holdPoint: false, items: ['pour1'] },
+  { id: 'cure', holdPoint: false, items: ['cure1'] },
 ];
+
+/** Its result comes later, so its stage is signed without it, unless it has been marked. */
+export const LATER = 'cure1';
 
 export const stageOf = item => item.slice(0, -1);
 
@@ -35,6 +39,8 @@ const APPLY = {
       id: itp,
       from,
       signed: new Set(),
+      signings: new Map(),
+      tests: new Map(),
       cells: new Map(items.map(item => [item, cell()])),
     });
   },
@@ -44,7 +50,7 @@ const APPLY = {
     (late ? takeLate : take)(cells.get(act.item), act.outcome, act);
   },
   sign(lot, act) {
-    const { cells, signed } = lot.itps.get(act.itp);
+    const { cells, signed, signings } = lot.itps.get(act.itp);
     // A Fail that only a signature brings back is news to everyone, its signer too.
     const arrival = { ...act, id: `arrival of ${act.id}` };
     for (const [item, outcome] of Object.entries(act.seen)) {
@@ -58,8 +64,19 @@ const APPLY = {
       }
       take(cell, outcome, arrival);
     }
+    if (!signed.has(act.stage)) {
+      signings.set(act.stage, act);
+    }
     signed.add(act.stage);
   },
+  result(lot, act) {
+    const { tests } = lot.itps.get(act.itp);
+    act.corrects.forEach(id => tests.delete(id));
+    tests.set(act.test, act);
+  },
+  raiseNcr: (lot, act) => lot.ncrs.set(act.ncr, { id: act.ncr, raised: act }),
+  approveNcr: (lot, act) => (lot.ncrs.get(act.ncr).approved = act),
+  closeNcr: (lot, { ncr }) => (lot.ncrs.get(ncr).closed = true),
   raise: (lot, { defect, item }) =>
     lot.defects.set(defect, { id: defect, item }),
   close: (lot, act) =>
@@ -70,7 +87,7 @@ const APPLY = {
 
 /** The lot after these acts, in the order that they arrived. */
 export function replay(acts) {
-  const lot = { itps: new Map(), defects: new Map() };
+  const lot = { itps: new Map(), defects: new Map(), ncrs: new Map() };
   acts.forEach(act => APPLY[act.kind](lot, act));
   return lot;
 }
@@ -86,19 +103,41 @@ function standingFails({ cells }, item) {
     : [];
 }
 
-function isCleared(lot, failedIn, item) {
-  const knewAll = act =>
-    standingFails(failedIn, item).every(fail => act.knew.has(fail.id));
+const testsOn = ({ tests }, item) =>
+  item === LATER ? [...tests.values()] : [];
+
+/** What must each be cleared on an item: the checklist's Fails together, and each failed result. */
+const findingsOn = (itp, item) =>
+  [
+    { fails: standingFails(itp, item) },
+    ...testsOn(itp, item)
+      .filter(test => test.failed)
+      .map(test => ({ fails: [test], tested: true })),
+  ].filter(({ fails }) => fails.length > 0);
+
+/** The signed acts that pass an item in one ITP. */
+function passesOn(itp, item) {
+  const [cell, tests] = [itp.cells.get(item), testsOn(itp, item)];
+  return [
+    ...(itp.signed.has(stageOf(item)) && cell?.outcome === 'pass'
+      ? [cell.act]
+      : []),
+    ...(tests.some(test => test.failed) ? [] : tests),
+  ];
+}
+
+function isCleared(lot, failedIn, item, { fails, tested }) {
+  const knewAll = act => fails.every(fail => act.knew.has(fail.id));
   const defects = [...lot.defects.values()].filter(one => one.item === item);
   return (
     [...lot.itps.values()].some(
-      itp =>
-        itp !== failedIn &&
-        itp.signed.has(stageOf(item)) &&
-        itp.cells.get(item)?.outcome === 'pass' &&
-        knewAll(itp.cells.get(item).act),
+      itp => itp !== failedIn && passesOn(itp, item).some(knewAll),
     ) ||
-    (defects.every(one => one.act) &&
+    [...lot.ncrs.values()].some(
+      ({ raised, closed }) => closed && raised.item === item && knewAll(raised),
+    ) ||
+    (!tested &&
+      defects.every(one => one.act) &&
       defects.some(one => one.shown && knewAll(one.act)))
   );
 }
@@ -110,13 +149,45 @@ const follows = (lot, itp, id) =>
 export function outstandingItems(lot, id) {
   return PLAN.flatMap(stage => stage.items).filter(item => {
     const failedIn = [...lot.itps.values()].filter(
-      itp => standingFails(itp, item).length > 0,
+      itp => findingsOn(itp, item).length > 0,
     );
     return (
       failedIn.some(itp => follows(lot, itp, id)) &&
-      failedIn.some(itp => !isCleared(lot, itp, item))
+      failedIn.some(itp =>
+        findingsOn(itp, item).some(one => !isCleared(lot, itp, item, one)),
+      )
     );
   });
+}
+
+/** Whether an ITP's later result has yet to be entered. */
+export const awaits = ({ signed, cells, tests }) =>
+  signed.has(stageOf(LATER)) && !cells.get(LATER).outcome && tests.size === 0;
+
+/** How many results are awaited, and NCRs open, in this ITP and those that follow from it. */
+export const stillToCome = (lot, id) => ({
+  awaited: [...lot.itps.values()].filter(
+    itp => follows(lot, itp, id) && awaits(itp),
+  ).length,
+  ncrs: [...lot.ncrs.values()].filter(
+    ({ raised, closed }) =>
+      !closed && follows(lot, lot.itps.get(raised.itp), id),
+  ).length,
+});
+
+/** The NCRs that keep a stage from being signed: those not approved, on an earlier stage, whose author had not seen it signed. */
+export function ncrsBefore(lot, stageId) {
+  const placeOf = id => PLAN.findIndex(stage => stage.id === id);
+  const signings = [...lot.itps.values()].flatMap(
+    itp => itp.signings.get(stageId) ?? [],
+  );
+  return [...lot.ncrs.values()].filter(
+    ({ raised, approved }) =>
+      !approved &&
+      stagesIn(lot.itps.get(raised.itp)).some(({ id }) => id === stageId) &&
+      placeOf(stageId) > placeOf(raised.item && stageOf(raised.item)) &&
+      !signings.some(act => raised.knew.has(act.id)),
+  );
 }
 
 export const stagesIn = ({ cells }) =>

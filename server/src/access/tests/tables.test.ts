@@ -227,7 +227,10 @@ test.each(ROWS)(
     };
 
     // Sealing writes in its own time.
-    for (const { id, pdfId } of await admin.all('diarySignoff')) {
+    for (const { id, pdfId } of [
+      ...(await admin.all('diarySignoff')),
+      ...(await admin.all('testResult')),
+    ]) {
       await (pdfId || sealOf(admin, id));
     }
     const { cursor } = await admin.pull();
