@@ -9,6 +9,7 @@ import { seedDiary } from './seedDiary';
 import { seedLot, seedTemplate } from './seedItps';
 import { seedLocations } from './seedLocations';
 import { seedRecords } from './seedRecords';
+import { seedPourTemplate, seedResults } from './seedResults';
 import { seedInduction, seedSafety } from './seedSafety';
 import { siteClock } from './siteClock';
 
@@ -42,6 +43,7 @@ export async function seedDemo(serverUrl: string): Promise<void> {
     { client: 'Sample Housing', contractNumber: 'C-204' },
   );
   const templateId = await seedTemplate(admin);
+  const pours = { projectId, templateId: await seedPourTemplate(admin) };
   await admin.writer.create(memberType, {
     email: DEMO.supervisor,
     displayName: 'Sample Supervisor',
@@ -60,6 +62,7 @@ export async function seedDemo(serverUrl: string): Promise<void> {
   await admin.sync.syncNow();
 
   const supervisor = await signIn(DEMO.supervisor);
+  await seedResults({ admin, supervisor }, pours, clock);
   const lots = [
     { location: 'Lot 1', signed: 4, daysAgo: 2, time: '10:40' },
     { location: 'Lot 2', signed: 3, daysAgo: 1, time: '08:15' },

@@ -174,7 +174,14 @@ test('a member cannot pass a decision off as a colleague’s, or as one by link'
       approved: true,
       signatureImageId: randomUUID(),
     },
-    ...{ by: member.member.id, link: { mailedTo: 'engineer@example.com' } },
+    ...{
+      by: member.member.id,
+      link: {
+        requestId: 'r',
+        party: 'Engineer',
+        mailedTo: 'engineer@example.com',
+      },
+    },
   };
   expect(
     (await admin.update('ncr', ncr.id, { decisions: [decision] })).status,

@@ -18,6 +18,8 @@ test('any email opens the seeded project, and the switch makes syncing fail', as
   expect(api.member.role).toBe('member');
   expect((await api.all('itp')).map(itp => itp.status).sort()).toEqual([
     'complete',
+    'complete',
+    'complete',
     'open',
     'open',
     'open',
