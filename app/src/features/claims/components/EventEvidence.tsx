@@ -34,7 +34,8 @@ export function EventEvidence({
   const rows = [
     ...grouped([...lines, ...internalLines], line => line.recordId).values(),
   ].flatMap(all => all.at(all[0]?.kind === 'delay' ? 0 : -1) ?? []);
-  const signed = new Set(signoffs.map(({ date }) => date)).size;
+  const unsigned =
+    dates.length - new Set(signoffs.map(({ date }) => date)).size;
   return (
     <>
       <SectionLabel text="Evidence" count={rows.length} />
@@ -58,7 +59,9 @@ export function EventEvidence({
       <Words kind="small" ink="quiet">
         {dates.length === 0
           ? 'Link the delays, instructions, RFIs and photos that show what happened.'
-          : `The diary is signed for ${signed} of its ${counted(dates.length, 'day')}.`}
+          : unsigned > 0
+            ? `${counted(unsigned, 'day')} of this still to sign off in the diary.`
+            : 'Every day of this is signed off in the diary.'}
       </Words>
     </>
   );

@@ -12,6 +12,7 @@ import {
 import { View } from 'react-native';
 import { MarkConflict } from '../../../components/MarkConflict';
 import { SealCard } from '../../../components/media/SealCard';
+import { Notice } from '../../../components/Notice';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { TimelineRow } from '../../../components/Timeline';
 import { LeftOut, SentTo } from '../../sending';
@@ -147,6 +148,9 @@ export function DayRowView({ row, view }: { row: DayRow; view: SiteDayView }) {
             title={`${project.name} ${signoffTitle(row.signoff)}`}
             timeZone={timeZone}
           />
+          {linesOf(row.signoff).some(view.isInternal) && (
+            <Notice text="This PDF holds the day’s internal entries. The client’s copy does not." />
+          )}
           <SentTo
             what={{ projectId: project.id, signoffId: row.signoff.id }}
             timeZone={timeZone}

@@ -1,4 +1,5 @@
 import {
+  asBag,
   delayType,
   instructionName,
   siteInstructionType,
@@ -39,7 +40,7 @@ export const LoggedScreen = forLogged(function Logged(props) {
       type={type}
       record={record}
       title={instruction ? instructionName(instruction) : loggable.name}
-      shown={shownOf(props)}
+      shown={shownOf(props).filter(name => asBag(record)[name] !== false)}
       edit={['CorrectLogged', { table: type.table, recordId: record.id }]}
     >
       <InternalRecordField table={type.table} record={record} />

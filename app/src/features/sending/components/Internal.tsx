@@ -26,9 +26,11 @@ function InternalChecks({ projectId, lines, frozen }: LinesProps) {
   const { subjects, mark } = useInternal(projectId, lines);
   return (
     <View>
+      <Words kind="strong" ink="hold-ink">
+        Tick what the client must not see
+      </Words>
       <Words kind="caption" ink="quiet">
-        Tick what the client must not see. Sign-ins go only as counts, and an
-        incident only as its type and time.
+        Sign-ins go only as counts, and an incident only as its type and time.
       </Words>
       {lines
         .filter(line => isMarkable(line) && !isInternal(line, out))
@@ -36,7 +38,7 @@ function InternalChecks({ projectId, lines, frozen }: LinesProps) {
           <CheckField
             key={line.key}
             label={line.title}
-            hint={line.detail}
+            hint={dotted(isInternal(line, subjects) && 'Left out', line.detail)}
             spoken={`Internal: ${dotted(line.title, line.detail)}`}
             value={isInternal(line, subjects)}
             onChange={internal => mark(markedBy(line), internal)}

@@ -1,3 +1,4 @@
+import { recipientType, type Address } from '@site-records/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -14,6 +15,7 @@ import { Words } from '../../../components/Words';
 import { useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
 import { useRead } from '../../../hooks/useRead';
+import { useRecordList } from '../../../hooks/useRecords';
 import {
   dispatching,
   type Sendable,
@@ -21,7 +23,6 @@ import {
 import { useGo } from '../../../navigation/useGo';
 import { readDispatches } from '../application/dispatches';
 import { useAddressees } from '../hooks/useAddressees';
-import { useHasRecipients } from '../hooks/useInternal';
 import { SendTo } from './SendTo';
 
 const ICONS = {
@@ -39,9 +40,14 @@ interface Props {
   children?: ReactNode;
 }
 
-function SendSheet({ what, children, onClose }: Props & { onClose(): void }) {
+interface SheetProps extends Props {
+  someoneElse?: Address;
+  onClose(): void;
+}
+
+function SendSheet({ what, children, someoneElse, onClose }: SheetProps) {
   const { writer } = useDevice();
-  const to = useAddressees(what.projectId);
+  const to = useAddressees(what.projectId, someoneElse);
   const send = useAction(async () => {
     if (!to.any) {
       throw new Error('Choose who it goes to.');
@@ -74,7 +80,17 @@ export function SentTo(props: Props) {
   const aboutId = 'signoffId' in what ? what.signoffId : what.letterId;
   const { rows = [], pdfs = [] } =
     useRead(readDispatches, aboutId, timeZone).data ?? {};
-  const offered = useHasRecipients(what.projectId) || 'letterId' in what;
+  const recipients =
+    useRecordList(recipientType, { projectId: what.projectId }).data ?? [];
+  const offered = recipients.length > 0 || 'letterId' in what;
+  // What went to none of the recipients, such as a confirmation, is not offered to them unasked.
+  const theirs = rows.some(row =>
+    recipients.some(one => one.email === row.email),
+  );
+  const last = rows.at(-1);
+  const someoneElse = theirs
+    ? undefined
+    : last && { name: last.name, email: last.email };
   return !offered && rows.length === 0 ? null : (
     <Card testID="sent to">
       {rows.map(({ id, name, email, tone, words }) => (
@@ -109,7 +125,13 @@ export function SentTo(props: Props) {
         label={rows.length > 0 ? 'Send again' : 'Send'}
         onPress={() => setSending(true)}
       />
-      {sending && <SendSheet {...props} onClose={() => setSending(false)} />}
+      {sending && (
+        <SendSheet
+          {...props}
+          someoneElse={someoneElse}
+          onClose={() => setSending(false)}
+        />
+      )}
     </Card>
   );
 }
