@@ -265,6 +265,10 @@ test("a month's labour report equals the totals that were worked out separately"
     const signed = await readSiteDay(records, projectId, ZONE, dateOf(9));
     expect(signed).toMatchObject({ signoffs: [{}], addenda: [] });
   }
+  const stated = { report: 'diary', first: dateOf(3), last: dateOf(3) };
+  expect(wordsOf(await describeRange(stated, source))).toMatch(
+    /12:00 pm\nSigned out by staff: plumber\nStated by .* · Entered 6 Apr 2026, 6:00 am/,
+  );
   const twice = (await bob.records.list(siteAttendanceType)).filter(
     one => one.statedSignOuts.length === 2,
   );

@@ -19,3 +19,7 @@ export function minutesCovered(spans: readonly Span[], within?: Span): number {
 /** "2.5 h" */
 export const hoursText = (minutes: number) =>
   `${Number((minutes / 60).toFixed(2))} h`;
+
+/** To a tenth of an hour, and empty for none. */
+export const roughHours = (hours: number) =>
+  hours > 0 ? hoursText(Math.round(hours * 10) * 6) : '';

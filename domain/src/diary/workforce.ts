@@ -2,7 +2,7 @@ import { dotted } from '../records';
 import type { DayOnSite, PersonOnSite, SiteAttendance } from '../safety';
 import type { Span } from '../time';
 import { peopleText, type DiaryDay } from './diaryDay';
-import { hoursText } from './hours';
+import { roughHours } from './hours';
 import { stillThere } from './resources';
 
 export interface Workforce {
@@ -46,7 +46,7 @@ export function workforceOf(
 }
 
 /** "8 people · 62 h · 1 not signed out". The same before and after midnight, so that time alone makes no addendum. */
-export function attendanceText({
+function attendanceText({
   people,
   hours,
 }: {
@@ -56,7 +56,7 @@ export function attendanceText({
   const open = people.filter(person => person.signOutAt === null).length;
   return dotted(
     peopleText(people.length),
-    hours > 0 && hoursText(Math.round(hours * 10) * 6),
+    roughHours(hours),
     open > 0 && `${open} not signed out`,
   );
 }

@@ -1,5 +1,5 @@
 import {
-  hoursText,
+  roughHours,
   stillThere,
   workText,
   type Crew,
@@ -92,7 +92,7 @@ export function gateText(labour: Labour): string {
   const open = notSignedOut(labour).length;
   return dotted(
     signedIn > 0 && `${signedIn} signed in`,
-    gateHours > 0 && hoursText(Math.round(gateHours * 10) * 6),
+    roughHours(gateHours),
     open > 0 && `${open} not signed out`,
   );
 }
@@ -106,6 +106,6 @@ export function labourText(labour: Labour): string {
   const { signedIn, inCrews, hours } = labourFigures(labour);
   return dotted(
     counted(signedIn + inCrews, 'person', 'people'),
-    hours > 0 && hoursText(Math.round(hours * 10) * 6),
+    roughHours(hours),
   );
 }

@@ -27,6 +27,7 @@ export async function readLabour(
   stored: RecordReader,
   project: Pick<Project, 'id' | 'timeZone'>,
   dates: readonly string[],
+  betweenDays?: () => Promise<unknown>,
 ): Promise<DatedLabour[]> {
   const reader = new RecordOverlay(stored);
   const names = await readNames(reader, project.id);
@@ -35,6 +36,7 @@ export async function readLabour(
   const plantName = firstSpellings();
   const days: DatedLabour[] = [];
   for (const date of dates) {
+    await betweenDays?.();
     const { span } = await dayFrame(reader, project, date);
     const register = dayOnSite(await visitsAround(span), span, span.until);
     const id = diaryDayId(project.id, date);

@@ -53,6 +53,7 @@ test('every record type declares diary entries, unless it is known to record not
     'restoration',
     'seal',
     'spelling',
+    'stageCheck',
   ];
   const known = [
     ...settings,

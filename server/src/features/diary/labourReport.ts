@@ -1,3 +1,4 @@
+import { setImmediate as letOthersIn } from 'node:timers/promises';
 import {
   companyText,
   counted,
@@ -28,7 +29,7 @@ import type { DocumentSource } from '../../sealing/sealable';
 export const readLabourIn = (
   range: DiaryRange,
   { reader, project }: DocumentSource,
-) => readLabour(reader, project, datesOfRange(range));
+) => readLabour(reader, project, datesOfRange(range), letOthersIn);
 
 const figure = (value: number) =>
   value.toLocaleString('en-AU', { maximumFractionDigits: 2 });

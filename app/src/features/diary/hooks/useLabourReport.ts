@@ -7,11 +7,13 @@ import {
 } from '@site-records/domain';
 import { useDevice } from '../../../hooks/useDevice';
 import { useFieldsForm } from '../../../hooks/useFieldsForm';
+import { useMakeReport } from '../../reports';
 import { useAskedDate, useToday } from './useDays';
 import { firstOfMonth, lastOfMonth } from './useMonth';
 
 export function useLabourReport({ id, timeZone, startDate }: Project) {
   const { files, sync } = useDevice();
+  const makeReport = useMakeReport(id);
   const today = useToday(timeZone);
   const date = useAskedDate(today);
   const monthOf = (day: string) => ({
@@ -30,12 +32,17 @@ export function useLabourReport({ id, timeZone, startDate }: Project) {
   const form = useFieldsForm({
     fields: diaryRangeFields,
     initial: { ...monthOf(date), format: 'pdf' },
-    async onSubmit(choices) {
-      const asked = { report: 'labour' as const, ...choices };
+    async onSubmit({ format, ...days }) {
+      const asked = { report: 'labour' as const, ...days };
       // Refuses a bad range before any wait for the network.
       datesOfRange(asked);
       await sync.syncRecordsNow();
-      await files.shareFromServer(`/projects/${id}/diary-report`, asked);
+      await (format === 'pdf'
+        ? makeReport('diary', asked)
+        : files.shareFromServer(`/projects/${id}/diary-report`, {
+            ...asked,
+            format,
+          }));
     },
   });
   const { first, last } = form.values;

@@ -4,10 +4,12 @@ import {
   itpTemplateType,
   itpType,
   newId,
+  releaseRequestType,
   stageResultId,
 } from '@site-records/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SLAB_STAGES } from '../../../../../domain/src/testing/sampleRecords';
+import { saveServerRows } from '../../../infrastructure/records/saveRows';
 import { press, sees, type } from '../../../testing/gestures';
 import { renderApp } from '../../../testing/renderApp';
 import { DATE, sydney } from './diaryDevice';
@@ -108,4 +110,75 @@ test('what is worth a look is mended from the sign sheet, is signed with the day
     register: { hours: 9 },
   });
   expect(await site.device.records.list(delayType)).toEqual([]);
+});
+
+test("a firm is offered the stage that its worker submitted, and not another firm's", async () => {
+  const site = await gateDevice();
+  const { writer, records, db } = site.device;
+  const templateId = await writer.create(itpTemplateType, {
+    name: 'Slab',
+    stages: SLAB_STAGES,
+  });
+  const [{ id: stageId, title }] = SLAB_STAGES;
+  for (const [name, location] of [
+    ['Steel', 'Lot 1'],
+    ['Formwork', 'Lot 2'],
+  ]) {
+    await site.visit(`${name} Hand`, `Sample ${name}`, sydney('07:00'));
+    const itpId = await site.create(itpType, { templateId, location });
+    const id = stageResultId(itpId, stageId);
+    await writer.create(itpStageResultType, { itpId, stageId }, id);
+    const submissions = [
+      {
+        id: 'a',
+        at: sydney('11:00'),
+        by: newId(),
+        signerName: `${name} Hand`,
+        results: [],
+      },
+    ];
+    const data = {
+      ...(await records.get(itpStageResultType, id)),
+      submissions,
+    };
+    await db.write(tx =>
+      saveServerRows(tx, [{ table: 'itpStageResult', id, seq: 1, data }]),
+    );
+  }
+  renderApp(site.device, labourOf(site));
+
+  await press('Add work done by Sample Steel');
+  await sees(`Slab: ${title}, Lot 1`);
+  expect(screen.queryByText(/Lot 2/)).toBeNull();
+});
+
+test('a late release becomes a delay in two taps', async () => {
+  const site = await gateDevice();
+  const { writer, records } = site.device;
+  const templateId = await writer.create(itpTemplateType, {
+    name: 'Slab',
+    stages: SLAB_STAGES,
+  });
+  await writer.create(releaseRequestType, {
+    itpId: await site.create(itpType, { templateId, location: 'Lot 4' }),
+    stageId: 'pre-pour',
+    party: 'Engineer',
+    name: 'Sample Engineer',
+    inspectAt: sydney('13:00'),
+  });
+  renderApp(site.device, `projects/${site.projectId}/diary?date=${DATE}`);
+
+  await press('Sign off day');
+  await press(/^Engineer’s release is 3 hours late/);
+  await press('Save');
+  await sees(/3 h delay/);
+  expect(screen.queryByText(/^Worth a look/)).toBeNull();
+  expect(await records.list(delayType)).toMatchObject([
+    {
+      cause: 'inspection',
+      from: sydney('13:00'),
+      to: sydney('16:00'),
+      workAffected: expect.stringContaining('Lot 4'),
+    },
+  ]);
 });

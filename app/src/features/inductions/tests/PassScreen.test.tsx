@@ -16,8 +16,8 @@ import {
 import { inductWorker, moveWorker } from '../application/workGate';
 
 async function gate() {
-  let clock = '07:00';
-  const now = () => new Date(`2027-01-06T${clock}:00Z`);
+  let clock = '06T07:00';
+  const now = () => new Date(`2027-01-${clock}:00Z`);
   const device = await offlineDevice({ now });
   const { writer, records } = device;
   const projectId = await writer.create(projectType, { name: 'Hall' });
@@ -40,7 +40,8 @@ async function gate() {
   return {
     device,
     projectId,
-    setClock: time => (clock = time),
+    passId,
+    setClock: (time, day = '06') => (clock = `${day}T${time}`),
     reword: () =>
       writer.update(
         inductionType,
@@ -104,3 +105,19 @@ test.each(['sign in', 'take the induction again'])(
     expect(await site.people()).toMatchObject([{ presence: 'signed_out' }]);
   },
 );
+
+test('after midnight a night worker is asked whether they are leaving or arriving', async () => {
+  const site = await gate();
+  await site.move('out');
+  site.setClock('20:00');
+  await site.move('in');
+  site.setClock('05:00', '07');
+  renderApp(site.device, `passes/${site.passId}`);
+
+  await screen.findByText('Sign in: I am arriving');
+  await press('Sign out: I am leaving now');
+  await screen.findByText('Signed out');
+  expect(await site.people()).toMatchObject([
+    { presence: 'signed_out', hours: 4 },
+  ]);
+});
