@@ -22,14 +22,14 @@ export const checkFields = {
       signerName: field.text('Name'),
       signatureImageId: field.file('Signature', 'signature'),
       /** The `resultsFingerprint` of what they were shown. */
-      covers: field.key('Results fingerprint').optional().secret(),
+      covers: field.key('Results fingerprint').optional(),
     },
     MOST_SUBMISSIONS,
   ),
   returns: field.log(
     'Returns',
     {
-      submissionId: field.key('Submission').secret(),
+      submissionId: field.key('Submission'),
       reason: field.text('Reason', { long: true }),
     },
     MOST_SUBMISSIONS,
