@@ -131,10 +131,8 @@ test('many lots go in one mail with one calendar event, and cancelling one leave
   ).toMatchObject({ email: ENGINEER, noticeHours: 48 });
   const mail = await site.mail();
   expect(mail.raw).toMatch(/Lot 4\s+- .*Lot 5\s+- .*Lot 10/);
-  const [, attached] = /inspection\.ics"?\r\n(?:.+\r\n)*\r\n([^]+?)\r\n--/.exec(
-    mail.raw,
-  );
-  const calendar = attached.includes('BEGIN:')
+  const [attached] = /(BEGIN:VCALENDAR|QkVHSU46)[^]+?(?=--)/.exec(mail.raw);
+  const calendar = attached.startsWith('BEGIN:')
     ? attached
     : Buffer.from(attached, 'base64').toString();
   expect(calendar).toContain(

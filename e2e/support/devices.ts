@@ -15,7 +15,7 @@ export const signatureOf = async signerName => ({
 });
 
 /** Gives a test file the real server in this process, and the app's real stack without screens. */
-export function setDevices() {
+export function setDevices(startServer = testServer) {
   const opened = [];
   const signIn = (platform, email) =>
     signInHeadless(platform, {
@@ -55,7 +55,7 @@ export function setDevices() {
     },
   };
   beforeEach(async () => {
-    site.server = await testServer();
+    site.server = await startServer();
   });
   afterEach(async () => {
     for (const { device, folder } of opened.splice(0)) {

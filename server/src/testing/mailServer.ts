@@ -6,7 +6,7 @@ import { apiClient } from './apiClient';
 const reply = (responseCode, message) =>
   Object.assign(new Error(message), { responseCode });
 
-/** A real SMTP server on loopback. `treat[address]` makes it 'stall', 'defer' or 'refuse' for that address, or take only 'small' mail. */
+/** A real SMTP server on loopback. `treat[address]` makes it 'stall', 'defer' or 'refuse' for that address, take only 'small' mail, or 'quote' a link as it refuses. */
 export async function mailServer() {
   const inbox = [];
   const treat = {};
@@ -35,6 +35,9 @@ export async function mailServer() {
       const [{ address: first }] = envelope.rcptTo;
       if (treat[first] === 'small' && raw.length > 10_000) {
         return done(reply(552, 'Message too large'));
+      }
+      if (treat[first] === 'quote') {
+        return done(reply(554, `Blocked: ${/http\S+/.exec(raw)}`));
       }
       inbox.push({
         from: envelope.mailFrom.address,

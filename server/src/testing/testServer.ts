@@ -13,7 +13,7 @@ import { sharedStorage } from './sharedStorage';
 
 export const DIST = join(__dirname, '../../../dist');
 
-/** The real server on a free loopback port and a temp folder. Sign-in codes land in `codes`. */
+/** The real server on a free loopback port and a temp folder. Sign-in codes land in `codes`, unless they are mailed and `env.keepCodes` is not set. */
 export async function testServer(env = {}, extend) {
   const dataDir = mkdtempSync(join(tmpdir(), 'site-records-test-'));
   const [codes, backups] = [new Map(), []];
@@ -25,7 +25,7 @@ export async function testServer(env = {}, extend) {
   const start = port => {
     const settings = settingsFor(port);
     const admission = admitByCode(settings);
-    if (!settings.smtpUrl) {
+    if (!settings.smtpUrl || env.keepCodes) {
       admission.deliverCode = async (email, code) =>
         void codes.set(email, code);
     }

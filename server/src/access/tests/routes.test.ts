@@ -51,6 +51,13 @@ const wrongSiteCode = route => [
   ),
 ];
 
+const wrongLink = route => [
+  route
+    .replace(/:token|\*/, 'A'.repeat(86))
+    .replace(':id', job.ids.releaseRequest)
+    .replace(':fileId', job.photoId),
+];
+
 const ANNOUNCING = [
   [200, 200, 200, 401, 424, 403, 401],
   path => [
@@ -88,6 +95,17 @@ const ROUTES = {
     everyone(404),
     () => [`/public/sent/${companyId}/${job.ids.dispatch}/1`],
   ],
+  ...Object.fromEntries(
+    [
+      'GET /public/requests/*',
+      'GET /public/requests/:token',
+      'GET /public/requests/:token/:id',
+      'POST /public/requests/:token/:id',
+      'POST /public/requests/:token/:id/opened',
+      'GET /public/requests/:token/:id/photos/:fileId',
+      'GET /public/requests/:token/:id/sealed.pdf',
+    ].map(route => [route, [everyone(404), wrongLink]]),
+  ),
   'GET /public/seals/:id': [
     everyone(200),
     () => [`/public/seals/${job.ids.seal}`],
@@ -122,6 +140,10 @@ const ROUTES = {
     path => [path, { projectIds: [job.projectId] }],
   ],
   'GET /sealing/:id': [OWN_STAFF, () => [`/sealing/${job.ids.diarySignoff}`]],
+  'POST /release-requests/:id/link': [
+    THIS_STAFF,
+    () => [`/release-requests/${job.ids.releaseRequest}/link`],
+  ],
   'POST /itps/:id/bundle': [THIS_STAFF, () => [`/itps/${job.itpId}/bundle`]],
   'POST /projects/:projectId/diary-report': [
     THIS_STAFF,
