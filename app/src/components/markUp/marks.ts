@@ -26,7 +26,7 @@ export type Shape = { colour: string; lineWidth: number } & (
 );
 
 /** The width of a broad letter in a bold face, in ems. */
-const LETTER_EMS = 0.66;
+const LETTER_EMS = 0.72;
 
 const within = (value: number, least: number, most: number) =>
   Math.max(least, Math.min(most, value));

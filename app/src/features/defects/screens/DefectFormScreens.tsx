@@ -47,7 +47,7 @@ export function NewDefectScreen() {
         photoIds: photoIds ? photoIds.split(',') : [],
         ...source,
       })}
-      draftOf={Object.values(source).join()}
+      draftOf={Object.values(source).join() + (locationId ?? '')}
       saved={defectId => ['Defect', { defectId }]}
     />
   );

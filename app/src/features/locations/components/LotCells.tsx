@@ -17,7 +17,7 @@ import { TINT } from '../../../components/tones';
 import { Words } from '../../../components/Words';
 import { GRID_LOT, GRID_SIDES, GridEnd, type RegisterLayout } from '../../itp';
 import type { GridRow } from '../application/lotGrid';
-import type { Lot, LotState } from '../application/readLots';
+import { byUrgency, type Lot, type LotState } from '../application/readLots';
 
 const LOOKS: Record<LotState, Required<PillLook>> = {
   complete: { label: 'Complete', tone: 'pass', icon: Check },
@@ -136,16 +136,19 @@ export const LotRow = memo((props: Props) => {
   );
 });
 
-/** Closes the grid and, where its cells have no room for words, says what their marks mean. */
-export const LotKey = ({ worded }: { worded: boolean }) => (
-  <>
-    <GridEnd />
-    {!worded && (
+/** Closes the grid, and says what the marks in these rows mean. */
+export function LotKey({ rows }: { rows: readonly GridRow[] }) {
+  const states = new Set(
+    rows.flatMap(row => row.lots.map(lot => lot.states[0])),
+  );
+  return (
+    <>
+      <GridEnd />
       <View className="flex-row flex-wrap gap-2">
-        {Object.values(LOOKS).map(look => (
-          <Pill key={look.label} {...look} />
+        {[...states].sort(byUrgency).map(state => (
+          <Pill key={state} {...LOOKS[state]} />
         ))}
       </View>
-    )}
-  </>
-);
+    </>
+  );
+}

@@ -17,7 +17,10 @@ import { ListScreen } from '../../../components/ListScreen';
 import { PhotoStrip } from '../../../components/media/PhotoStrip';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { NothingYet } from '../../../components/NothingYet';
-import { RecordFooter } from '../../../components/records/RecordFooter';
+import {
+  FoldedHistory,
+  RecordFooter,
+} from '../../../components/records/RecordFooter';
 import { WithdrawnNotice } from '../../../components/records/Withdrawal';
 import { WithRecord } from '../../../components/records/WithRecord';
 import { SectionLabel } from '../../../components/SectionLabel';
@@ -94,6 +97,8 @@ function LocationPage({ record }: { record: Seen<SiteLocation> }) {
   const [adding, setAdding] = useState(false);
   const own = { type: locationType, record };
   const { withdrawn } = record;
+  const { data } = page.read;
+  const inUse = !data || data.itps.length + data.children.length > 0;
   return (
     <>
       <ListScreen
@@ -103,7 +108,7 @@ function LocationPage({ record }: { record: Seen<SiteLocation> }) {
         actions={
           !withdrawn && (
             <>
-              {!!page.read.data?.children.length && (
+              {!!data?.children.length && (
                 <IconButton
                   icon={Grid3x3}
                   label="Show as a grid"
@@ -130,9 +135,10 @@ function LocationPage({ record }: { record: Seen<SiteLocation> }) {
             advice="ITPs, defects, photos and diary work that name this location show here."
           />
         }
-        footer={<RecordFooter {...own} />}
+        footer={inUse ? <FoldedHistory {...own} /> : <RecordFooter {...own} />}
         bar={
-          !withdrawn && (
+          !withdrawn &&
+          !!data && (
             <Button
               icon={Plus}
               label="Add here"

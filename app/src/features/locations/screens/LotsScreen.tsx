@@ -1,5 +1,4 @@
 import { locationType } from '@site-records/domain';
-import FileText from 'lucide-react-native/icons/file-text';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -63,9 +62,11 @@ export function LotsScreen() {
           <View className="-mb-3">
             <View className="flex-row flex-wrap gap-x-2">
               {where && <LocationFilter {...where} />}
-              <View className="max-w-full">
-                <Chips label="Show" {...filter} />
-              </View>
+              {filter.choices.length > 1 && (
+                <View className="max-w-full">
+                  <Chips label="Show" {...filter} />
+                </View>
+              )}
             </View>
             {gridded && (
               <RegisterHeading
@@ -93,7 +94,7 @@ export function LotsScreen() {
       )}
       footer={
         <>
-          {gridded && <LotKey worded={layout.titled} />}
+          {gridded && <LotKey rows={layout.titled ? [] : rows} />}
           <WithdrawnLocations onOpen={grid.openLocation} />
         </>
       }
@@ -125,7 +126,6 @@ export function LotsScreen() {
           />
           {started && (
             <Button
-              icon={FileText}
               label="Conformance report"
               onPress={grid.report}
               className="shrink grow"

@@ -23,7 +23,9 @@ import type { LocalRecords } from '../../../infrastructure/records/localRecords'
 import { PHOTO_TYPES } from '../../../infrastructure/records/photoMarks';
 
 const NAMED = {
-  itps: ['itpStageResult', 'itpAttachment', 'testResult', 'ncr'],
+  itps: [...PHOTO_TYPES.values()]
+    .filter(type => type.fields.itpId)
+    .map(type => type.table),
   defects: ['defect'],
   diary: ['sitePhoto', 'delivery', 'delay', 'siteInstruction'],
 };
