@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { deliveryType, siteDate, testResultType } from '@site-records/domain';
+import {
+  deliveryType,
+  sealPagePath,
+  siteDate,
+  testResultType,
+} from '@site-records/domain';
 import { readSiteDay } from '../../app/src/features/diary/application/readSiteDay';
 import { countItps } from '../../app/src/features/itp/application/findItps';
 import { readTestResult } from '../../app/src/features/itp/application/testResults';
@@ -118,6 +123,8 @@ test.each([
     );
     expect(await admin.one('testResult', fail)).toMatchObject({ reading: 28 });
     expect((await sealed(admin, fail)).pdf).toEqual(before.pdf);
+    const page = await fetch(site.server.url + sealPagePath(before.seal.id));
+    expect(await page.text()).toContain('superseded');
   },
 );
 
@@ -203,6 +210,29 @@ test('a result that does not fit is refused, with its reason', async () => {
     '1/day28': { outcome: 'na', note: 'Cylinder dropped' },
   });
   expect(await a.standing()).toBe('Complete');
+});
+
+test('correcting a stage changes its deliveries and what it awaits, and clears no failed result', async () => {
+  const { projectId, a } = await poured();
+  await enterResults(a, { '1/day28': 28 });
+  const dockets = async () =>
+    (await diaryOf(a, projectId))
+      .filter(one => one.kind === 'delivery')
+      .map(one => one.detail.split(' · ')[0])
+      .sort();
+  const correction = await a.correct();
+  await truck(correction, '1', { docket: '44100', day28: 40 });
+  await truck(correction, '3', { docket: '44103' });
+  await correction.record({ itemId: 'trucks', removedRowIds: ['2'] });
+  expect(await dockets()).toEqual(['Docket 44101', 'Docket 44102']);
+  await correction.sign();
+  await syncInTurn(a);
+  expect(await dockets()).toEqual(['Docket 44100', 'Docket 44103']);
+  expect(await a.standing()).toBe(
+    'Complete, 1 failed item outstanding, 1 result awaited',
+  );
+  await enterResults(correction, { '3/day28': 35 });
+  expect(await a.standing()).toBe('Complete, 1 failed item outstanding');
 });
 
 describe('a docket', () => {

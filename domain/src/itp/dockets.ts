@@ -10,6 +10,7 @@ import {
 import { formatAtSite, isCalendarDate, siteDate, siteInstant } from '../time';
 import { itpTitle, type Itp } from './itp';
 import type { Stage } from './checklist';
+import { originalOf } from './corrections';
 import { rowDay } from './laterResults';
 import { readFamily } from './readLot';
 import { readingText } from './reading';
@@ -69,62 +70,60 @@ interface Recorded extends SiteRecord {
   locked: boolean;
 }
 
-/** Keeps a delivery in the diary for each row of a stage's tables of deliveries. Removing the row withdraws it. */
+const rowsOf = (stage: Recorded | undefined, itemId: string) =>
+  stage?.results.find(one => one.itemId === itemId)?.rows ?? [];
+
+/**
+ * Keeps a delivery in the diary for each row of a stage's tables of deliveries. Removing the row withdraws it.
+ * A correction's rows are the same deliveries as those of the stage that it `corrects`, and change them once it is signed.
+ */
 export async function enterDockets<R extends Recorded>(
   itp: Itp,
   stage: Stage,
-  { results, locked }: R,
-  { reader, put, patch, actor }: RuleContext<R>,
+  recorded: R,
+  corrects: R | undefined,
+  { reader, put, patch, actor, before }: RuleContext<R>,
 ): Promise<void> {
+  const { companyId, projectId } = itp;
   const patches = (patch.results ?? []) as ItemResultPatch[];
   for (const { id: itemId, table } of stage.items) {
-    const said = patches.find(one => one.itemId === itemId);
-    if (
-      !table ||
-      !listsDeliveries(table) ||
-      !(said?.rows ?? said?.removedRowIds)
-    ) {
+    const rows = rowsOf(recorded, itemId);
+    const earlier = rowsOf(corrects ?? before, itemId);
+    const due = recorded.locked || (!corrects && !sameValue(rows, earlier));
+    if (!table || !listsDeliveries(table) || !due) {
       continue;
     }
-    const { companyId, projectId } = itp;
     const { timeZone = 'UTC' } =
       (await reader.get(projectType, projectId)) ?? {};
-    // A correction repeats its stage's rows, and they are the same deliveries.
-    const [{ itpId: lotId = itp.id } = {}] = await readFamily(reader, itp.id);
+    const family = await readFamily(reader, itp.id);
+    const line = family.find(one => one.itpId === itp.id);
+    const firstId = line ? originalOf(family, line).itpId : itp.id;
     const idOf = (rowId: string) =>
-      derivedId(lotId, JSON.stringify(['delivery', stage.id, itemId, rowId]));
-    const rows = results.find(one => one.itemId === itemId)?.rows ?? [];
-    for (const row of rows.filter(one =>
-      said.rows?.some(({ id }) => id === one.id),
-    )) {
+      derivedId(firstId, JSON.stringify(['delivery', stage.id, itemId, rowId]));
+    for (const row of rows) {
       const held = await reader.get(deliveryType, idOf(row.id));
       const delivery = {
-        id: idOf(row.id),
-        companyId,
-        projectId,
-        createdBy: actor.memberId,
-        createdAt: row.addedAt,
-        changedAt: undefined,
-        changedBy: undefined,
-        sourceItpId: itp.id,
-        sourceStageId: stage.id,
+        ...{ id: idOf(row.id), companyId, projectId },
+        ...{ createdBy: actor.memberId, createdAt: row.addedAt },
+        ...{ changedAt: undefined, changedBy: undefined },
+        ...{ sourceItpId: itp.id, sourceStageId: stage.id },
         ...held,
         ...(held?.withdrawn && { withdrawn: false }),
         ...docketOf(itp, table, row, timeZone),
       };
-      if (
-        (locked || delivery.sourceItpId === itp.id) &&
-        !sameValue(held, delivery)
-      ) {
+      if (!sameValue(held, delivery)) {
         put(deliveryType, delivery);
       }
     }
-    for (const rowId of said.removedRowIds ?? []) {
+    // A row that a signature displaced unseen was still delivered.
+    const removedIds = corrects
+      ? earlier.map(row => row.id)
+      : (patches.find(one => one.itemId === itemId)?.removedRowIds ?? []);
+    for (const rowId of removedIds.filter(
+      id => !rows.some(row => row.id === id),
+    )) {
       const held = await reader.get(deliveryType, idOf(rowId));
-      if (
-        held?.sourceItpId === itp.id &&
-        !rows.some(({ id }) => id === rowId)
-      ) {
+      if (held && !held.withdrawn) {
         const withdrawnReason = 'Removed from the ITP’s table';
         put(deliveryType, { ...held, withdrawn: true, withdrawnReason });
       }

@@ -242,7 +242,7 @@ export const itpStageResultType = defineRecord(fields, {
     }
     // Both write the ITP's line.
     const writing = seeingOwnWrites(context);
-    await enterDockets(itp, stage, next, context);
+    await enterDockets(itp, stage, next, original, context);
     await updateSummary(itp, stage, next, original, writing);
     await followRequests(next, writing);
     return next;

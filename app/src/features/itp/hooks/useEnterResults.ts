@@ -19,11 +19,11 @@ export function useEnterResults() {
     projectId,
     samples: read.data?.filter(one => one.stageSigned) ?? [],
     onSigned(ids, findings) {
-      tell(`${counted(ids.length, 'result')} signed`);
       const resultId = ids[findings.findIndex(one => one.outcome === 'fail')];
       if (resultId) {
         go.instead('TestResult', { resultId });
       } else {
+        tell(`${counted(ids.length, 'result')} signed`);
         go.back();
       }
     },

@@ -63,7 +63,9 @@ export async function ncrSubject(
     lineOf('What is wrong', [ncr.description], ncr.photoIds),
     lineOf(
       'Test results',
-      tests.map(test => `${testTitle(test)}: ${testFindingText(test)}`),
+      tests
+        .map(test => `${testTitle(test)}: ${testFindingText(test)}`)
+        .filter(text => !ncr.description.includes(text)),
     ),
     lineOf('Cause', [ncr.cause]),
     lineOf('Disposition', [
