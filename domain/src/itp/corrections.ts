@@ -11,6 +11,16 @@ import type { ItpSummary, StageSummary } from './summary';
 const stageIn = (line: ItpSummary | undefined, stageId: string) =>
   line?.stages.find(({ id }) => id === stageId);
 
+/** What an ITP that follows from another is called; null for any other. */
+export function followUpKind(
+  itp: Pick<ItpSummary, 'previousItpId' | 'correction'>,
+) {
+  if (!itp.previousItpId) {
+    return null;
+  }
+  return itp.correction ? 'Correction' : 'Re-inspection';
+}
+
 /** The corrections of one stage, signed or not. */
 export const correctionsOf = (
   family: readonly ItpSummary[],

@@ -148,7 +148,10 @@ export async function fitToWording<R extends Recorded>(
     return { itp, record: merged, stage: current };
   }
   const seen = { stage, version: kept.version, stages: kept.stages };
-  return merged.locked
+  // A Fail on a stage that was removed brings the stage back too, or nothing would show it.
+  const failsGone =
+    !current && merged.results.some(({ outcome }) => outcome === 'fail');
+  return merged.locked || failsGone
     ? { ...signedAsSeen(itp, merged, seen, before), stage }
     : {
         itp,

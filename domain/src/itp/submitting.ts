@@ -5,6 +5,7 @@ import type { StageCheck } from './checkFields';
 import { resultsFingerprint } from './countersignatures';
 import { readEarlierHolds } from './holdPoints';
 import type { Itp } from './itp';
+import { resultsByItem, type ItemResult } from './results';
 import { checkResults } from './signing';
 import {
   blankStageResult,
@@ -49,6 +50,20 @@ export const notApplied = (
   restore: null,
 });
 
+/** Results as a change would give them, so that a table's rows reach the diary as dockets. */
+function asPatches(was: readonly ItemResult[], now: readonly ItemResult[]) {
+  const earlier = resultsByItem(was);
+  return now
+    .filter(one => one !== earlier.get(one.itemId))
+    .map(one => ({
+      ...one,
+      removedRowIds: earlier
+        .get(one.itemId)
+        ?.rows?.map(({ id }) => id)
+        .filter(id => !one.rows?.some(row => row.id === id)),
+    }));
+}
+
 /** Changes the stage's own record, through its own rules. */
 async function changeStage(
   itp: Itp,
@@ -65,7 +80,7 @@ async function changeStage(
   const ruled = await itpStageResultType.rules?.(merged, {
     ...context,
     before,
-    patch: {},
+    patch: { results: asPatches(held.results, merged.results) },
   });
   put(itpStageResultType, ruled ?? merged);
 }

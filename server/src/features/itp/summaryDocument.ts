@@ -113,7 +113,7 @@ export async function itpSummary(
           templateFact(itp),
           { label: 'As at', lines: [telling.time(new Date().toISOString())] },
           !!earlier && {
-            label: 'Re-inspection of',
+            label: `${itp.correction ? 'Correction' : 'Re-inspection'} of`,
             lines: [earlier.reference, itp.reinspectionReason],
           },
           ...planFacts(itp, itp.details),

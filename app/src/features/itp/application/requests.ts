@@ -1,5 +1,6 @@
 import {
   dotted,
+  followUpKind,
   itpSummaryType,
   latestMail,
   mailType,
@@ -92,7 +93,7 @@ export async function readOtherLots(
     .sort((a, b) => (a.place < b.place ? -1 : 1))
     .map(line => ({
       itpId: line.itpId,
-      name: dotted(line.location, !!line.previousItpId && 're-inspection'),
+      name: dotted(line.location, followUpKind(line)?.toLowerCase()),
     }));
 }
 

@@ -3,6 +3,7 @@ import {
   csvLines,
   dotted,
   failedItems,
+  followUpKind,
   openNcrs,
   projectType,
   sharedFileName,
@@ -43,12 +44,13 @@ export async function shareRegister(
   const rows = itps.map(itp => [
     itp.line.location,
     itp.line.reference,
-    itp.line.previousItpId && 'Re-inspection',
+    followUpKind(itp.line),
     standingText(itp.line, itp.outstanding),
     failedItems(itp.outstanding).length,
     ...stages.map(({ id }) => {
       const state = cellState(itp, id);
-      return state ? CELL_STATES[state] : null;
+      const superseded = itp.supersededStageIds.includes(id) && 'Superseded';
+      return state ? dotted(CELL_STATES[state], superseded) : null;
     }),
     awaitedResults(itp.outstanding).length,
     openNcrs(itp.outstanding).length,

@@ -1,6 +1,7 @@
 import {
   currentStage,
   dotted,
+  followUpKind,
   isHolding,
   outstandingText,
   outstandingTone,
@@ -46,6 +47,7 @@ export const ItpRow = memo(({ itp, lead, onOpen }: Props) => {
   const conflicted =
     useIsConflicted(line.itpId) || conflictedStageIds.length > 0;
   const stage = line.status !== 'withdrawn' && currentStage(line);
+  const kind = followUpKind(line);
   const tone = outstandingTone(outstanding);
   return (
     <Card
@@ -97,11 +99,8 @@ export const ItpRow = memo(({ itp, lead, onOpen }: Props) => {
         {submitted && (
           <Pill tone="primary" icon={ClipboardCheck} label="To verify" />
         )}
-        {!!line.previousItpId && (
-          <Pill
-            icon={line.correction ? FilePen : RotateCcw}
-            label={line.correction ? 'Correction' : 'Re-inspection'}
-          />
+        {kind && (
+          <Pill icon={line.correction ? FilePen : RotateCcw} label={kind} />
         )}
         {superseded && (
           <Pill

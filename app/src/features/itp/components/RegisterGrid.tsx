@@ -1,4 +1,4 @@
-import { dotted, failedItems } from '@site-records/domain';
+import { dotted, failedItems, followUpKind } from '@site-records/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
@@ -106,8 +106,9 @@ interface RowProps {
 }
 
 export const RegisterRow = memo(({ itp, layout, onOpen }: RowProps) => {
-  const { itpId, location, previousItpId } = itp.line;
-  const lot = previousItpId ? `${location} re-inspection` : location;
+  const { itpId, location } = itp.line;
+  const kind = followUpKind(itp.line);
+  const lot = kind ? `${location} ${kind.toLowerCase()}` : location;
   const failed = failedItems(itp.outstanding);
   const outOfView =
     failed.some(one => !layout.columns.some(({ id }) => id === one.stageId)) &&
@@ -123,9 +124,9 @@ export const RegisterRow = memo(({ itp, layout, onOpen }: RowProps) => {
         <Words kind="label" numberOfLines={3}>
           {location}
         </Words>
-        {!!previousItpId && (
+        {kind && (
           <Words kind="caption" ink="quiet" numberOfLines={1}>
-            Re-inspection
+            {kind}
           </Words>
         )}
         {!!outOfView && (

@@ -48,7 +48,7 @@ export function SubmissionRow({
       icon={Check}
       tone="pass"
       title={`Checked by ${nameOf(by)}`}
-      lines={[dotted(signerName !== nameOf(by) && signerName, when(at))]}
+      lines={[signerName !== nameOf(by) && signerName, when(at)]}
     >
       {children}
     </SignOffRow>
