@@ -5,6 +5,7 @@ import {
   sealPagePath,
   stageResultId,
 } from '@site-records/domain';
+import fc from 'fast-check';
 import { readStanding } from '../../app/src/features/itp/application/readItps';
 import { watchSeals } from '../../server/src/testing/printedWords';
 import { sampleJob } from '../../server/src/testing/sampleJob';
@@ -178,3 +179,54 @@ test('an awaited result is awaited once, from the original’s signing, and a co
   await signed(await first.correct(), { laps: 'na' });
   expect(await awaited()).toEqual([]);
 });
+
+const outcome = fc.constantFrom('pass', 'pass', 'fail', 'na');
+const step = fc.record({
+  corrects: fc.boolean(),
+  die: fc.nat(),
+  outcomes: fc.record({ cover: outcome, laps: outcome }),
+});
+
+/** A model: each inspection has, for each item, its last word and the step at which that was first said. */
+function stillFailed(inspections, item) {
+  const follows = (one, other) =>
+    !!one.from && (one.from === other || follows(one.from, other));
+  const saying = said => inspections.filter(one => one[item].said === said);
+  return saying('fail').some(
+    failed =>
+      !saying('pass').some(
+        passed =>
+          passed[item].at > failed[item].at &&
+          (!passed[item].corrected || follows(passed, failed)),
+      ),
+  );
+}
+
+test.each([1, 2, 3])(
+  'any run of corrections and re-inspections leaves outstanding what a model does (seed %i)',
+  async seed => {
+    const { work } = await lot();
+    const inspections = [];
+    const steps = fc.sample(step, { seed, numRuns: 12, unbiased: true });
+    for (const [at, { corrects, die, outcomes }] of steps.entries()) {
+      const from = inspections[die % inspections.length];
+      const corrected = corrects && !!from;
+      const one = corrected ? from : { from };
+      const next = corrected
+        ? from.work.correct()
+        : from?.work.reinspect('all');
+      one.work = await signed((await next) ?? work, outcomes);
+      for (const [item, said] of Object.entries(outcomes)) {
+        if (one[item]?.said !== said) {
+          one[item] = { said, at, corrected };
+        }
+      }
+      inspections.push(...(corrected ? [] : [one]));
+      expect(
+        (await work.outstanding()).map(left => left.itemId).sort(),
+      ).toEqual(
+        ['cover', 'laps'].filter(item => stillFailed(inspections, item)),
+      );
+    }
+  },
+);

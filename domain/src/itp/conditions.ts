@@ -19,6 +19,7 @@ const fields = {
     .choice('Kind', {
       condition: 'Condition of release',
       refusal: 'Refusal that no release followed',
+      unsigned: 'Countersignature that a newer version asks for',
     })
     .serverSet(),
   text: field.text('Condition', { long: true }).serverSet(),

@@ -125,7 +125,10 @@ export function amendmentsOnly(
     const previous = family.find(one => one.itpId === line.previousItpId);
     return previous ? [previous.itpId, ...before(previous)] : [];
   };
-  const earlier = before(originalOf(family, own));
+  const inspections = before(originalOf(family, own));
+  const earlier = family
+    .filter(one => inspections.includes(originalOf(family, one).itpId))
+    .map(one => one.itpId);
   const only = <T>(all: Record<string, T> | null | undefined, keys: string[]) =>
     Object.fromEntries(
       Object.entries(all ?? {}).filter(([key]) => keys.includes(key)),

@@ -44,6 +44,7 @@ import {
   unsignedState,
   verificationFields,
 } from './submissions';
+import { imposeMissingParties } from './unreleased';
 import { updateSummary } from './updateSummary';
 import { witnessField } from './witness';
 
@@ -245,6 +246,7 @@ export const itpStageResultType = defineRecord(fields, {
     await enterDockets(itp, stage, next, original, context);
     await updateSummary(itp, stage, next, original, writing);
     await followRequests(next, writing);
+    await imposeMissingParties(itp, next, writing);
     return next;
   },
   diary: stage => [

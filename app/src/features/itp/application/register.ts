@@ -80,6 +80,7 @@ export const CELL_STATES = {
   signed: 'Signed',
   failed: 'Failed item',
   ncr: 'NCR open',
+  condition: 'Condition open',
   awaited: 'Result awaited',
   hold: 'Hold',
   started: 'Started',
@@ -99,6 +100,11 @@ export function cellState(
   }
   if (openNcrs(outstanding).some(ncr => ncr.stageId === stageId)) {
     return 'ncr';
+  }
+  if (
+    outstanding.some(one => one.kind === 'condition' && one.stageId === stageId)
+  ) {
+    return 'condition';
   }
   if (
     awaitedResults(outstanding).some(

@@ -26,6 +26,12 @@ export interface Verdict {
   outstanding: string[];
 }
 
+const CONDITION_LEADS = {
+  condition: 'Condition set by',
+  refusal: 'Refused by',
+  unsigned: 'Not countersigned by',
+};
+
 function inWords(one: Outstanding, lot: Lot, timeZone: string): string {
   switch (one.kind) {
     case 'failure': {
@@ -40,8 +46,7 @@ function inWords(one: Outstanding, lot: Lot, timeZone: string): string {
     }
     case 'condition': {
       const found = conditionsOf(lot).find(({ id }) => id === one.id);
-      const what =
-        found?.kind === 'refusal' ? 'Refused by' : 'Condition set by';
+      const what = CONDITION_LEADS[found?.kind ?? 'condition'];
       return found
         ? `${what} ${found.party}: ${found.text}`
         : 'A condition is open';
