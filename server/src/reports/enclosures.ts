@@ -27,8 +27,8 @@ const READING_LIMITS: TaskLimits = { ms: 30_000, megabytes: 400 };
 /** So that a file and its pages fit in one volume. */
 const LARGEST_BOUND = 80 * MEGABYTE;
 
-/** The most that a sealed PDF's pages come to, with no photos. */
-const WORDS_BYTES = MEGABYTE / 2;
+/** Twice what a usual sealed PDF's pages come to, with no photos. */
+const WORDS_BYTES = 100_000;
 
 /** How an enclosure goes into a report, and what the report says of it. */
 const WAYS = {
@@ -126,7 +126,7 @@ export class Examiner {
       return { way: 'lost', size: 0 };
     }
     if (file.kind === 'photo') {
-      return { way: 'photo', size: Math.max(size, MEGABYTE) };
+      return { way: 'photo', size: Math.ceil(size * 1.2) };
     }
     const binding = await this.printer
       .run('tryBinding', bytes, READING_LIMITS)

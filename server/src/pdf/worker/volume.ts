@@ -129,7 +129,9 @@ export class Volume {
     const differs = path.findIndex(
       (title, depth) => title !== this.trail[depth]?.title,
     );
-    this.trail = this.trail.slice(0, differs < 0 ? path.length - 1 : differs);
+    if (path.length > 0) {
+      this.trail.length = differs < 0 ? path.length - 1 : differs;
+    }
     for (const title of path.slice(this.trail.length)) {
       const above = this.trail.at(-1)?.item ?? this.pdf.outline;
       const short = [...title.replace(/[\p{C}\s]+/gu, ' ')].slice(

@@ -80,7 +80,7 @@ export function ReportScreen() {
       ))}
       {several && (
         <Words ink="quiet">
-          {`It is over ${VOLUME_MEGABYTES} MB, so it comes in ${volumes.length} volumes. Tap each one to share it.`}
+          {`It comes in ${volumes.length} volumes, each under ${VOLUME_MEGABYTES} MB. Tap each one to share it.`}
         </Words>
       )}
       {volumes.map(({ fileName, size }, index) => (

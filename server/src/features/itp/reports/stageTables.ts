@@ -34,7 +34,10 @@ const countersigner = (
     one.certificateId ? 'Certificate from ' : '',
     ...[one.name, ', ', one.company],
   ],
-  quiet(`${one.party}, ${time(one.signedAt)}`),
+  quiet(
+    dotted(one.party, one.link ? 'By link' : !one.certificateId && 'In person'),
+  ),
+  quiet(time(one.signedAt)),
 ];
 
 export function stagesTable(one: Inspection, telling: Telling): MaybeBlock[] {
