@@ -4,7 +4,7 @@ import type { BlobStore } from './storage/blobStore';
 import type { Ledger } from './storage/ledger';
 import type { MailQueue } from './mail/mailQueue';
 import type { Printer } from './pdf/printer';
-import type { ReportQueue } from './reports/reportQueue';
+import type { ReportMaker } from './reports/reportKind';
 import type { Sealable } from './sealing/sealable';
 import type { Settings } from './settings';
 
@@ -31,7 +31,7 @@ export interface ServerContext {
   mail: MailQueue;
   /** Where links in mail lead. Undefined where the server does not know its own address. */
   mailOrigin(): string | undefined;
-  reports: ReportQueue;
+  reports: ReportMaker;
   /** Everything that is sealed once it is locked. */
   sealables: readonly Sealable[];
 }

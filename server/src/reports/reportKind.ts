@@ -60,3 +60,9 @@ export interface ReportKind<Choices = unknown> {
     source: ReportSource,
   ): Promise<PdfDocument | Report>;
 }
+
+export interface ReportMaker {
+  kinds: readonly ReportKind[];
+  /** Says that a report has been asked for. */
+  nudge(): void;
+}
