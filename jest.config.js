@@ -3,7 +3,7 @@ const screens = require('./app/jest.config');
 
 const SLOWER = '\\.(full|release)\\.test\\.ts$';
 
-const SHIPPED_AS_ESM = `(${['@exodus/bytes', '@noble/ciphers', '@noble/hashes', '@peculiar/utils', 'asn1js', 'brotli', 'bytestreamjs', 'dfa', 'ensure-string', 'fast-png', 'fontkit', 'iobuffer', 'linebreak', 'pkijs', 'png-js', 'qr', 'restructure', 'unicode-properties', 'unicode-trie'].join('|')})`;
+const SHIPPED_AS_ESM = `(${['@exodus/bytes', '@noble/ciphers', '@noble/hashes', '@peculiar/utils', 'asn1js', 'brotli', 'bytestreamjs', 'dfa', 'dom(-serializer|elementtype|handler|utils)', 'ensure-string', 'entities', 'htmlparser2', 'fast-png', 'fontkit', 'iobuffer', 'linebreak', 'pkijs', 'png-js', 'qr', 'restructure', 'unicode-properties', 'unicode-trie'].join('|')})`;
 
 const onNode = (displayName, testMatch, more) => ({
   displayName,

@@ -48,7 +48,13 @@ export async function fileStorageAt(
       existsSync(pathOf(name)) ? pathToFileURL(pathOf(name)).href : null,
     sizeOf: async name => sizeAt(pathOf(name)) ?? null,
     async upload(name, url, { start, end }, { signal, onBytes }) {
-      const read = await buffer(createReadStream(pathOf(name), { start, end }));
+      const read = await buffer(
+        createReadStream(pathOf(name), {
+          start,
+          end,
+          highWaterMark: end - start + 1,
+        }),
+      );
       const body = read.subarray(0, end - start);
       const headers = tusHeaders(start);
       const reply = await send(url, { method: 'PATCH', headers, body, signal });

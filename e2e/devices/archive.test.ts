@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { deliveryType, diaryDayId } from '@site-records/domain';
 import { countNotUploaded } from '../../app/src/features/export/application/readForArchive';
 import { offlineDevice } from '../../app/src/testing/offlineDevice';
+import { startRelay } from '../../bench/relay';
 import { photoBytes, sampleJob } from '../../server/src/testing/sampleJob';
 import { setArchives } from '../support/archives';
 import { dataUri, setDevices } from '../support/devices';
@@ -243,6 +244,25 @@ test('with no signal it takes what the device holds, and lists the rest', async 
   expect(archive.omissions).toMatchObject([
     { id: farId, reason: 'unreachable' },
   ]);
+});
+
+test('a file whose download is always cut still gets in, and is not left on the device', async () => {
+  const id = await deliver('Far', '2027-01-06T00:00:00Z');
+  const shape = {};
+  const relay = await startRelay(site.server.url, shape);
+  const cutShort = (url, init) =>
+    fetch(
+      url.includes('/blobs/') ? url.replace(site.server.url, relay.url) : url,
+      init,
+    );
+  const device = await site.deviceOf(admin, { fetch: cutShort });
+  shape.cutEveryBytes = 3000;
+  disk.fetch = cutShort;
+  const archive = await disk.exportFrom(device).finally(relay.stop);
+
+  expect(relay.carried.cuts).toBeGreaterThan(0);
+  expect(archive.bytes('Far - Docket photo.jpg')).toEqual(photo);
+  expect(await device.storage.uriOf(`${id}.jpg`)).toBeNull();
 });
 
 test('it syncs first, and refuses on a device that has never had every record', async () => {

@@ -61,12 +61,16 @@ export function setArchives() {
   const disk = {
     folder: '',
     room: Infinity,
+    fetch: null,
     /** For a device's platform. */
     startArchive: (_size, signal) =>
-      zipOnDisk(disk, uri => fetch(uri, { signal })),
+      zipOnDisk(disk, uri => disk.fetch(uri, { signal })),
     async exportFrom(device, choices = {}, watch = {}) {
       const built = await exportAll(
-        { ...device, platform: { ...device.platform, ...disk } },
+        {
+          ...device,
+          platform: { ...device.platform, startArchive: disk.startArchive },
+        },
         choices,
         watch,
       );
@@ -76,6 +80,7 @@ export function setArchives() {
   beforeEach(() => {
     disk.folder = mkdtempSync(join(tmpdir(), 'site-records-archives-'));
     disk.room = Infinity;
+    disk.fetch = fetch;
   });
   afterEach(() => rmSync(disk.folder, { recursive: true }));
   return disk;

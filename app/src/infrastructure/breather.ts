@@ -1,3 +1,4 @@
+import type { Steps } from '@site-records/domain';
 import { nextTask } from './nextTask';
 
 const SLICE_MS = 25;
@@ -11,4 +12,16 @@ export function breather(): () => Promise<void> {
       since = performance.now();
     }
   };
+}
+
+/** Runs the steps to their end, with a breath whenever one is due. */
+export async function inSlices<Result>(steps: Steps<Result>): Promise<Result> {
+  const breathe = breather();
+  for (;;) {
+    const step = steps.next();
+    if (step.done) {
+      return step.value;
+    }
+    await breathe();
+  }
 }

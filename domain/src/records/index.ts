@@ -21,3 +21,4 @@ export * from './typedNumber';
 export * from './statusLog';
 export * from './withdrawal';
 export * from './wording';
+export * from './steps';

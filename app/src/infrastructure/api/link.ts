@@ -12,7 +12,13 @@ export class Link {
   /** These two count JSON, which travels at about an eighth of its size. */
   readonly pushes = new Pace(256 * KILOBYTE, 8 * KILOBYTE, 2 * MEGABYTE);
   readonly pulls = new Pace(2 * MEGABYTE, 16 * KILOBYTE, 2 * MEGABYTE);
-  readonly uploads = new Pace(256 * KILOBYTE, 32 * KILOBYTE, 8 * MEGABYTE);
+  /** A piece can be long, since the server keeps what came before a cut, and each costs a round trip. */
+  readonly uploads = new Pace(
+    256 * KILOBYTE,
+    32 * KILOBYTE,
+    16 * MEGABYTE,
+    15_000,
+  );
   private pressing = 0;
   private readonly toStop = new Set<AbortController>();
   private readonly toWake = new Set<() => void>();

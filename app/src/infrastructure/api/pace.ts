@@ -1,6 +1,3 @@
-/** A request should take about this long, so that a cut loses little and urgent work never waits long. */
-const AIM_MS = 4000;
-
 /** How much of the speed's history each new request leaves standing. */
 const MEMORY = 0.7;
 
@@ -12,13 +9,15 @@ export class Pace {
     public size: number,
     private readonly least: number,
     readonly most: number,
+    /** How long a request should take, so that a cut loses little and urgent work never waits long. */
+    private readonly aimMs = 4000,
   ) {}
 
   /** A request of this amount arrived. A small one says little, since it takes a round trip however good the link is. */
   took(amount: number, ms: number): void {
-    const fits = (amount * AIM_MS) / Math.max(ms, 1);
+    const fits = (amount * this.aimMs) / Math.max(ms, 1);
     this.resize(
-      ms > AIM_MS ? fits : Math.max(this.size, Math.min(fits, 8 * amount)),
+      ms > this.aimMs ? fits : Math.max(this.size, Math.min(fits, 8 * amount)),
     );
     this.carried = {
       amount: this.carried.amount * MEMORY + amount,

@@ -13,6 +13,9 @@ import { pathOfUri } from './paths';
 
 const LARGEST_BYTES = FILE_FORMATS.drawing.maxMegabytes * MEGABYTE;
 
+/** Hermes takes seconds to decode a whole import at once. */
+const READ_BYTES = 64 * 1024;
+
 function unlessCancelled(error: unknown): [] {
   if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
     return [];
@@ -44,10 +47,14 @@ export const documentPicker: DocumentPicker = {
     return { uri: copy.localUri, name, size };
   },
 
-  // "ascii" here means one character for each byte.
-  read: async ({ uri, size }, most, start = 0) =>
-    strToU8(
-      await read(pathOfUri(uri), Math.min(size - start, most), start, 'ascii'),
-      true,
-    ),
+  async read({ uri, size }, most, start = 0) {
+    const bytes = new Uint8Array(Math.min(size - start, most));
+    for (let at = 0; at < bytes.length; at += READ_BYTES) {
+      const length = Math.min(READ_BYTES, bytes.length - at);
+      // "ascii" here means one character for each byte.
+      const text = await read(pathOfUri(uri), length, start + at, 'ascii');
+      bytes.set(strToU8(text, true), at);
+    }
+    return bytes;
+  },
 };

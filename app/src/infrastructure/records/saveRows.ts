@@ -18,6 +18,9 @@ type Key = Pick<PulledRecord, 'table' | 'id'>;
 
 const ROWS_A_STATEMENT = 200;
 
+/** The screen gets a turn between statements, and none while marks are worked out. */
+const MARKED_AT_ONCE = 500;
+
 /** What saving each version of a record does to its row, beside the index columns. */
 const REPLACES = {
   server: 'seq = excluded.seq, server = excluded.server, local = null',
@@ -99,8 +102,10 @@ async function saveRows(
     }
     await tx.query(upsert(version, some.length), values);
   }
-  await saveMarks(tx, records);
-  await savePhotoMarks(tx, records);
+  for (const some of chunked(byTable, MARKED_AT_ONCE)) {
+    await saveMarks(tx, some);
+    await savePhotoMarks(tx, some);
+  }
 }
 
 /** Stores the server's state, and shows it in place of any local version. */

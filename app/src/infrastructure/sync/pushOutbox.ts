@@ -152,7 +152,7 @@ const queuedAfter = ({ db }: SyncParts, position: number) =>
     .select({
       position: outboxItems.position,
       recordId: outboxItems.recordId,
-      length: sql<number>`length(${outboxItems.payload})`,
+      length: sql<number>`octet_length(${outboxItems.payload})`,
     })
     .from(outboxItems)
     .where(

@@ -1,14 +1,22 @@
-import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
-import { outboxItems, recordRows } from '../database/schema';
+import { and, count, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { outboxItems, ownFiles, recordRows } from '../database/schema';
 import { readOwnFiles } from '../files/ownFiles';
 import { shownJson } from '../records/localFilter';
 import type { LocalRecords } from '../records/localRecords';
 import { UNSENT } from './outbox';
 
-/** In the order that they will be sent, each with its record if the device holds it. */
-export const readUnsentChanges = (records: LocalRecords) =>
-  records
-    .reading('outbox')
+const { position, state, overdue, payload } = outboxItems;
+
+/** In the order that they will be sent, each with its record if the device holds it. Given a limit, any that need attention are among them. */
+export function readUnsentChanges(records: LocalRecords, limit = -1) {
+  const db = records.reading('outbox');
+  const first = db
+    .select({ position })
+    .from(outboxItems)
+    .where(inArray(state, UNSENT))
+    .orderBy(sql`(${state} = 'failed' or ${overdue}) desc`, position)
+    .limit(limit);
+  return db
     .select({ item: outboxItems, record: sql<string | null>`${shownJson}` })
     .from(outboxItems)
     .leftJoin(
@@ -18,8 +26,28 @@ export const readUnsentChanges = (records: LocalRecords) =>
         eq(recordRows.id, outboxItems.recordId),
       ),
     )
-    .where(inArray(outboxItems.state, UNSENT))
-    .orderBy(outboxItems.position);
+    .where(inArray(position, first))
+    .orderBy(position);
+}
+
+/** How much is on its way, without reading any of it. */
+export async function readPending(records: LocalRecords) {
+  const db = records.reading('outbox', 'files');
+  const [changes = { count: 0, bytes: 0 }] = await db
+    .select({
+      count: count(),
+      bytes: sql<number>`total(octet_length(${payload}))`,
+    })
+    .from(outboxItems)
+    .where(eq(state, 'pending'));
+  const files = await db
+    .select({ id: ownFiles.id, size: ownFiles.size })
+    .from(ownFiles)
+    .where(eq(ownFiles.state, 'pending'));
+  return { changes, files };
+}
+
+export type Pending = Awaited<ReturnType<typeof readPending>>;
 
 export const readUnsentFiles = (records: LocalRecords) =>
   readOwnFiles(records, { states: UNSENT });

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { refuse } from '../../errors';
-import { addRow, type GridRow } from './grid';
+import { mapInSteps, type Steps } from '../../records';
+import { addRow, checkRowCount, type GridRow } from './grid';
 
 const SEPARATORS = [',', '\t', ';', '|'];
 
@@ -17,12 +18,12 @@ const closeUpQuotes = (text: string, separator: string) =>
     '$1$2',
   );
 
-function parse(
+function* parse(
   text: string,
   separator: string,
   onBadQuotes?: (row: number) => void,
-): GridRow[] {
-  const rows: GridRow[] = [];
+): Steps<GridRow[]> {
+  const typed: GridRow[] = [];
   let number = 0;
   Papa.parse<string[]>(closeUpQuotes(text, separator), {
     delimiter: separator,
@@ -32,11 +33,13 @@ function parse(
       if (errors.length > 0) {
         onBadQuotes?.(number);
       }
-      if (data.some(Boolean)) {
-        addRow(rows, { number, cells: data });
+      if (data.some(cell => cell.trim())) {
+        checkRowCount(typed.push({ number, cells: data }));
       }
     },
   });
+  const rows: GridRow[] = [];
+  yield* mapInSteps(typed, row => addRow(rows, row));
   return rows;
 }
 
@@ -44,15 +47,18 @@ function parse(
  * Reads CSV or tab-separated text. Counting separators goes wrong under a title block,
  * so it takes the one whose rows `merit` rates highest.
  */
-export function readDelimited(
+export function* readDelimited(
   content: string,
   merit: (rows: GridRow[]) => number,
-): GridRow[] {
+): Steps<GridRow[]> {
   const text = content.replace(/\r{0,2}\n|\r/g, '\n');
   const sample = text.slice(0, SAMPLE_CHARACTERS);
-  const merits = SEPARATORS.map(one => merit(parse(sample, one)));
+  const merits: number[] = [];
+  for (const one of SEPARATORS) {
+    merits.push(merit(yield* parse(sample, one)));
+  }
   const separator = SEPARATORS[merits.indexOf(Math.max(...merits))] ?? ',';
-  return parse(text, separator, row => {
+  return yield* parse(text, separator, row => {
     throw refuse.badFile(
       `Row ${row} has a cell that starts with a quotation mark (") and does not end with one. Close or remove the mark, then import the file again.`,
     );

@@ -1,3 +1,4 @@
+import { mapInSteps, type Steps } from '../../records';
 import { numberFormats, shownNumber } from './excelNumbers';
 import { addRow, IMPORT_LIMITS, type Grid, type GridRow } from './grid';
 import { damagedFile, type OfficeZip } from './officeZip';
@@ -29,16 +30,19 @@ interface CellReader {
 
 const styleOf = (cell: XmlNode) => Number(attribute(cell, 's') ?? 0);
 
-function cellReader(
+function* cellReader(
   zip: OfficeZip,
   workbookPath: string,
   workbook: XmlNode,
-): CellReader {
-  const parts = zip.related(workbookPath);
+): Steps<CellReader> {
+  const parts = yield* zip.related(workbookPath);
   const part = (type: string) =>
     zip.xml(parts.find(one => one.type === type)?.path);
-  const strings = below(part('sharedStrings'), 'sst', 'si').map(stringOf);
-  const styles = part('styles');
+  const strings = yield* mapInSteps(
+    below(yield* part('sharedStrings'), 'sst', 'si'),
+    stringOf,
+  );
+  const styles = yield* part('styles');
   const formats = numberFormats(styles);
   const fonts = below(styles, 'styleSheet', 'fonts', 'font');
   const bold = below(styles, 'styleSheet', 'cellXfs', 'xf').map(style =>
@@ -70,7 +74,7 @@ function cellReader(
   return { text, isBold: cell => bold[styleOf(cell)] ?? false };
 }
 
-function rowsOf(sheet: XmlNode, read: CellReader): GridRow[] {
+function* rowsOf(sheet: XmlNode, read: CellReader): Steps<GridRow[]> {
   const rows: GridRow[] = [];
   let number = 0;
   for (const row of below(sheet, 'sheetData', 'row')) {
@@ -89,6 +93,7 @@ function rowsOf(sheet: XmlNode, read: CellReader): GridRow[] {
       }
     }
     addRow(rows, { number, cells, bold, cut });
+    yield;
   }
   return rows;
 }
@@ -121,29 +126,33 @@ function applyMerges(sheet: XmlNode, rows: GridRow[]): void {
 }
 
 /** Each sheet of a workbook. A formula gives the value that was last saved. */
-export function readWorkbook(
+export function* readWorkbook(
   zip: OfficeZip,
   path: string,
   workbook: XmlNode,
-): Grid[] {
-  const read = cellReader(zip, path, workbook);
-  const paths = new Map(zip.related(path).map(part => [part.id, part.path]));
+): Steps<Grid[]> {
+  const read = yield* cellReader(zip, path, workbook);
+  const paths = new Map(
+    (yield* zip.related(path)).map(part => [part.id, part.path]),
+  );
   const seen = new Set<string | undefined>();
-  return below(workbook, 'sheets', 'sheet').map(entry => {
+  const grids: Grid[] = [];
+  for (const entry of below(workbook, 'sheets', 'sheet')) {
     const sheetPath = paths.get(attribute(entry, 'id') ?? '');
     if (sheetPath && seen.has(sheetPath)) {
       throw damagedFile();
     }
     seen.add(sheetPath);
-    const [sheet = {}] = below(zip.xml(sheetPath), 'worksheet');
-    const rows = rowsOf(sheet, read);
+    const [sheet = {}] = below(yield* zip.xml(sheetPath), 'worksheet');
+    const rows = yield* rowsOf(sheet, read);
     applyMerges(sheet, rows);
     const name = attribute(entry, 'name') ?? '';
-    return {
+    grids.push({
       place: `Sheet “${name}”`,
       caption: /^(sheet|page|table) ?\d*$/i.test(name) ? '' : name,
       hidden: (attribute(entry, 'state') ?? 'visible') !== 'visible',
       rows,
-    };
-  });
+    });
+  }
+  return grids;
 }

@@ -79,10 +79,13 @@ export function addRow(rows: GridRow[], row: GridRow): void {
     cells.pop();
   }
   const cut = row.cut || row.cells.slice(IMPORT_LIMITS.columns).some(Boolean);
-  if (
-    (cut || cells.length > 0) &&
-    rows.push({ ...row, cells, cut }) > IMPORT_LIMITS.rows
-  ) {
+  if (cut || cells.length > 0) {
+    checkRowCount(rows.push({ ...row, cells, cut }));
+  }
+}
+
+export function checkRowCount(count: number): void {
+  if (count > IMPORT_LIMITS.rows) {
     throw refuse.tooLarge(
       'An import is limited to 100,000 rows, and a template to 100 stages of 500 items.',
     );

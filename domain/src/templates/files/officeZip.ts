@@ -1,6 +1,7 @@
 import { ensureString } from 'ensure-string';
 import { unzipSync } from 'fflate';
 import { refuse } from '../../errors';
+import type { Steps } from '../../records';
 import { IMPORT_LIMITS } from './grid';
 import { attribute, below, parseXml, type XmlNode } from './xml';
 
@@ -58,7 +59,7 @@ export class OfficeZip {
     );
   }
 
-  xml(path: string | undefined): XmlNode | undefined {
+  *xml(path: string | undefined): Steps<XmlNode | undefined> {
     const part = this.parts.get(path?.toLowerCase() ?? '');
     if (!part) {
       return undefined;
@@ -68,13 +69,19 @@ export class OfficeZip {
     if (text.includes('<!DOCTYPE') || !text.trimEnd().endsWith('>')) {
       throw damagedFile();
     }
-    return orDamaged(() => parseXml(text));
+    const document = yield* parseXml(text);
+    if (!document) {
+      throw damagedFile();
+    }
+    return document;
   }
 
   /** The parts that a part refers to. The empty path is the package itself. */
-  related(path: string): RelatedPart[] {
+  *related(path: string): Steps<RelatedPart[]> {
     const folder = path.slice(0, path.lastIndexOf('/') + 1);
-    const list = this.xml(`${folder}_rels/${path.slice(folder.length)}.rels`);
+    const list = yield* this.xml(
+      `${folder}_rels/${path.slice(folder.length)}.rels`,
+    );
     return below(list, 'Relationships', 'Relationship').map(link => {
       const target = attribute(link, 'Target') ?? '';
       return {

@@ -1,5 +1,6 @@
 import { ensureString } from 'ensure-string';
 import { refuse } from '../../errors';
+import type { Steps } from '../../records';
 import { readDelimited } from './delimitedText';
 import { readWorkbook } from './excel';
 import { IMPORT_LIMITS, type Grid, type GridRow } from './grid';
@@ -30,34 +31,33 @@ export function checkImportSize(bytes: number): void {
   }
 }
 
-function readOffice(zip: OfficeZip): Grid[] {
-  const path =
-    zip.related('').find(part => part.type === 'officeDocument')?.path ?? '';
-  const main = zip.xml(path);
+function* readOffice(zip: OfficeZip): Steps<Grid[]> {
+  const parts = yield* zip.related('');
+  const path = parts.find(part => part.type === 'officeDocument')?.path ?? '';
+  const main = yield* zip.xml(path);
   const [workbook] = below(main, 'workbook');
   if (workbook) {
-    return readWorkbook(zip, path, workbook);
+    return yield* readWorkbook(zip, path, workbook);
   }
   const [body] = below(main, 'document', 'body');
   if (body) {
-    const margins = zip
-      .related(path)
-      .filter(part => ['header', 'footer'].includes(part.type));
-    return [
-      ...[...new Set(margins.map(part => part.path))].flatMap(part =>
-        readMargin(zip.xml(part)),
-      ),
-      ...readDocument(body),
-    ];
+    const margins = (yield* zip.related(path)).filter(part =>
+      ['header', 'footer'].includes(part.type),
+    );
+    const grids: Grid[][] = [];
+    for (const margin of new Set(margins.map(part => part.path))) {
+      grids.push(readMargin(yield* zip.xml(margin)));
+    }
+    return [...grids, yield* readDocument(body)].flat();
   }
   throw refuse.badFile(`This is not an Excel or Word file. ${SAVE_AS}`);
 }
 
 /** The rows of a file, whatever its name says that it is. `merit` chooses a text file's separator. */
-export function readGrids(
+export function* readGrids(
   bytes: Uint8Array,
   merit: (rows: GridRow[]) => number,
-): Grid[] {
+): Steps<Grid[]> {
   checkImportSize(bytes.length);
   const start = String.fromCharCode(...bytes.subarray(0, 8));
   const other = OTHER_KINDS.find(([mark]) => start.startsWith(mark));
@@ -65,8 +65,8 @@ export function readGrids(
     throw refuse.badFile(`This ${other[1]}`);
   }
   if (start.startsWith('PK\x03\x04')) {
-    return readOffice(new OfficeZip(bytes));
+    return yield* readOffice(new OfficeZip(bytes));
   }
-  const rows = readDelimited(ensureString(bytes), merit);
+  const rows = yield* readDelimited(ensureString(bytes), merit);
   return [{ place: '', caption: '', rows }];
 }

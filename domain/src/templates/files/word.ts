@@ -1,3 +1,4 @@
+import { allAtOnce, mapInSteps, type Steps } from '../../records';
 import {
   addRow,
   IMPORT_LIMITS,
@@ -98,10 +99,10 @@ const isBold = (cell: XmlNode) =>
     run => isOn(below(run, 'rPr', 'b')[0]) || !textOf(run).trim(),
   );
 
-function rowsOf(table: XmlNode): GridRow[] {
+function* rowsOf(table: XmlNode): Steps<GridRow[]> {
   const rows: GridRow[] = [];
   let above: string[] = [];
-  partsOf(table, 'tr').forEach((element, index) => {
+  yield* mapInSteps(partsOf(table, 'tr'), (element, index) => {
     const starts: number[] = [];
     const row: GridRow = { number: index + 1, cells: [], bold: true, starts };
     let column = countAt(element, 'trPr', 'gridBefore');
@@ -138,10 +139,9 @@ function rowsOf(table: XmlNode): GridRow[] {
 function blocksOf(parent: XmlNode): XmlNode[] {
   return contentOf(parent).flatMap(block => {
     const rows = 'tbl' in block ? partsOf(block, 'tr') : [];
-    const cells = rows.flatMap(row => partsOf(row, 'tc'));
-    const frames =
-      cells.length === rows.length &&
-      cells.some(cell => partsOf(cell, 'tbl').length > 0);
+    const narrow = rows.every(row => partsOf(row, 'tc').length <= 1);
+    const cells = narrow ? rows.flatMap(row => partsOf(row, 'tc')) : [];
+    const frames = cells.some(cell => partsOf(cell, 'tbl').length > 0);
     return frames ? cells.flatMap(blocksOf) : [block];
   });
 }
@@ -150,15 +150,16 @@ const isHeading = (paragraph: XmlNode) =>
   /^(heading|title)/i.test(styleOf(paragraph));
 
 /** A document's tables and paragraphs, in order. Each table's caption is the heading nearest above it. */
-export function readDocument(body: XmlNode): Grid[] {
+export function* readDocument(body: XmlNode): Steps<Grid[]> {
   const grids: Grid[] = [];
   let [tables, paragraphs, caption] = [0, 0, ''];
   for (const block of blocksOf(body)) {
+    yield;
     if ('tbl' in block) {
       grids.push({
         place: `Table ${++tables}`,
         caption,
-        rows: rowsOf(block),
+        rows: yield* rowsOf(block),
         height: partsOf(block, 'tr').length,
       });
       caption = '';
@@ -177,5 +178,5 @@ export function readDocument(body: XmlNode): Grid[] {
 /** A page's header or footer, where a plan's number and revision often are. */
 export const readMargin = (part: XmlNode | undefined): Grid[] =>
   [...below(part, 'hdr'), ...below(part, 'ftr')]
-    .flatMap(readDocument)
+    .flatMap(margin => allAtOnce(readDocument(margin)))
     .map(grid => ({ ...grid, place: 'Page header or footer', margin: true }));

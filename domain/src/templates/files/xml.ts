@@ -1,26 +1,46 @@
-import { XMLParser } from 'fast-xml-parser';
+import { Parser } from 'htmlparser2';
+import type { Steps } from '../../records';
 
-/** An element as the parser gives it: `{tag: children, ':@': attributes}`. */
+/** An element, as `{tag: children, ':@': attributes}`, or text, as `{'#text': text}`. */
 export type XmlNode = Record<string, unknown>;
 
-const parser = new XMLParser({
-  preserveOrder: true,
-  removeNSPrefix: true,
-  ignoreAttributes: false,
-  attributeNamePrefix: '',
-  parseTagValue: false,
-  trimValues: false,
-  ignoreDeclaration: true,
-  ignorePiTags: true,
-  // Without this, numeric references such as &#10; stay as they are.
-  htmlEntities: true,
-  jPath: false,
-});
+const STEP_CHARACTERS = 8192;
+const MOST_DEPTH = 100;
 
-/** The document, as an element whose child is its root. */
-export const parseXml = (text: string): XmlNode => ({
-  document: parser.parse(text),
-});
+const unprefixed = (name: string) => name.slice(name.indexOf(':') + 1);
+
+/** The document, as an element whose child is its root. Null if it is nested too deeply to be one of Office's. */
+export function* parseXml(text: string): Steps<XmlNode | null> {
+  const document: XmlNode[] = [];
+  const parents: XmlNode[][] = [];
+  let children = document;
+  let tooDeep = false;
+  const parser = new Parser(
+    {
+      onopentag(name, given) {
+        const attributes: Record<string, string | undefined> = {};
+        for (const key in given) {
+          attributes[unprefixed(key)] = given[key];
+        }
+        const own: XmlNode[] = [];
+        children.push({ [unprefixed(name)]: own, ':@': attributes });
+        tooDeep ||= parents.push(children) > MOST_DEPTH;
+        children = own;
+      },
+      onclosetag() {
+        children = parents.pop() ?? document;
+      },
+      ontext: piece => children.push({ '#text': piece }),
+    },
+    { xmlMode: true },
+  );
+  for (let at = 0; at < text.length && !tooDeep; at += STEP_CHARACTERS) {
+    parser.write(text.slice(at, at + STEP_CHARACTERS));
+    yield;
+  }
+  parser.end();
+  return tooDeep ? null : { document };
+}
 
 export const tagOf = (node: XmlNode) => Object.keys(node)[0] ?? '';
 

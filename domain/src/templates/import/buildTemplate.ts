@@ -1,5 +1,6 @@
 import { refuse } from '../../errors';
 import { withPoints, type Measurement } from '../../itp';
+import { mapInSteps, type Steps } from '../../records';
 import type { TemplateWording } from '../blanks';
 import { Gatherer } from './gatherer';
 import { limitsInText } from './limitsInText';
@@ -70,7 +71,7 @@ const columnsLeftOutOf = (
     }));
 
 /** Reads a plan's rows as a template, or refuses with what to change. */
-export function buildTemplate(plan: ImportPlan): ImportedTemplate {
+export function* buildTemplate(plan: ImportPlan): Steps<ImportedTemplate> {
   const { tables } = plan;
   const columns = plan.layouts.map(own => own.map(withParty));
   const hasItems = (layout = -1) =>
@@ -98,6 +99,7 @@ export function buildTemplate(plan: ImportPlan): ImportedTemplate {
   const reading = new Set(used);
 
   for (const [nth, table] of tables.entries()) {
+    yield;
     const own = columns[table.layout ?? -1];
     if (table.prose && captions.has(table.rows[0]?.cells[0] ?? '')) {
       continue;
@@ -126,10 +128,11 @@ export function buildTemplate(plan: ImportPlan): ImportedTemplate {
       gatherer.readRegister(table, `${nth}`, name);
     } else if (own) {
       const caption = captioned.has(table) ? table.caption : '';
-      gatherer.read(table, `${nth}`, new Layout(own), caption);
+      yield* gatherer.read(table, `${nth}`, new Layout(own), caption);
     }
   }
 
+  yield;
   const gathered = gatherer.stages.finish();
   if (gathered.stages.length === 0) {
     throw refuse.badFile(
@@ -138,12 +141,13 @@ export function buildTemplate(plan: ImportPlan): ImportedTemplate {
         : 'No checklist was found. The import looks for a row of headings with an Item column (or Check, Inspection, Question, Description or Activity), and reads Stage, Acceptance criteria, Reference, Hold point and Photo required columns beside it.',
     );
   }
-  const suggestions = gathered.stages
-    .flatMap(stage => stage.items)
-    .flatMap(({ id, criteria, measurement }) => {
+  const suggestions = yield* mapInSteps(
+    gathered.stages.flatMap(stage => stage.items),
+    ({ id, criteria, measurement }) => {
       const limits = !measurement && limitsInText(criteria);
       return limits ? [[id, limits] as const] : [];
-    });
+    },
+  );
   return {
     name,
     documentNumber: block.documentNumber,
@@ -151,7 +155,7 @@ export function buildTemplate(plan: ImportPlan): ImportedTemplate {
     parties: gathered.parties,
     details: block.details,
     stages: gathered.stages.map(stage => withPoints(stage, gathered.parties)),
-    suggestions: new Map(suggestions),
+    suggestions: new Map(suggestions.flat()),
     leftOut: gatherer.leftOut,
     columnsLeftOut: [
       ...columns.flatMap((own, layout) => {

@@ -5,7 +5,7 @@ import {
   type ChecklistItem,
   type ItemPoint,
 } from '../../itp';
-import { LIMITS, textSchema } from '../../records';
+import { LIMITS, mapInSteps, textSchema, type Steps } from '../../records';
 import { blankItem } from '../blanks';
 import { filledCells, IMPORT_LIMITS, type GridRow } from '../files/grid';
 import type { CodeKey } from './codeKey';
@@ -127,15 +127,20 @@ export class Gatherer {
   }
 
   /** Its items' ids follow from `id` and their rows, so that a choice in the preview outlives a change of columns. */
-  read(table: ImportTable, id: string, layout: Layout, caption: string): void {
+  *read(
+    table: ImportTable,
+    id: string,
+    layout: Layout,
+    caption: string,
+  ): Steps {
     if (caption) {
       this.stages.startSection(caption);
     }
-    const rows = roleRows(table.rows, layout);
-    const kinds = kindsOf(rows);
+    const rows = yield* roleRows(table.rows, layout);
+    const kinds = yield* kindsOf(rows);
     // Where the file has a Stage column, its stages stand.
     const ends = !rows.some(row => row.stage);
-    rows.forEach((row, at) => {
+    yield* mapInSteps(rows, (row, at) => {
       const { source } = row;
       const onDoubt: OnDoubt = (doubt, mayBeHold) =>
         this.doubts.push(remark(table, source, doubt, mayBeHold));

@@ -1,4 +1,5 @@
 import { refuse } from '../../errors';
+import { allAtOnce, type Steps } from '../../records';
 import { readGrids } from '../files/readGrids';
 import { buildTemplate } from './buildTemplate';
 import { isReadable, meritOfRows, planTables, type ImportPlan } from './tables';
@@ -17,8 +18,14 @@ export {
 } from './tables';
 
 /** Reads a CSV, tab-separated, Excel or Word file, as far as guessing what its columns hold. */
-export function planImport(fileName: string, bytes: Uint8Array): ImportPlan {
-  const plan = planTables(fileName, readGrids(bytes, meritOfRows));
+export function* planImport(
+  fileName: string,
+  bytes: Uint8Array,
+): Steps<ImportPlan> {
+  const plan = yield* planTables(
+    fileName,
+    yield* readGrids(bytes, meritOfRows),
+  );
   if (plan.layouts.length === 0 && !plan.tables.some(isReadable)) {
     throw refuse.badFile(
       plan.tables.length > 0
@@ -31,4 +38,4 @@ export function planImport(fileName: string, bytes: Uint8Array): ImportPlan {
 
 /** The template in a file, with every guess of the importer's left as it is. */
 export const importTemplate = (fileName: string, bytes: Uint8Array) =>
-  buildTemplate(planImport(fileName, bytes));
+  allAtOnce(buildTemplate(allAtOnce(planImport(fileName, bytes))));

@@ -1,3 +1,4 @@
+import { mapInSteps } from '../../records';
 import { filledCells, oneLine, type GridRow } from '../files/grid';
 import { isNumbering, isPointCodes, isYes } from './codes';
 import type { ColumnReading, ColumnRole } from './column';
@@ -134,12 +135,12 @@ export class RoleRow {
 }
 
 /** A table's rows. A ditto mark in a column of points stands for the last that was written above it. */
-export function roleRows(rows: readonly GridRow[], layout: Layout): RoleRow[] {
+export function roleRows(rows: readonly GridRow[], layout: Layout) {
   const above = new Map<number, string>();
   const columns = [...POINT_ROLES, 'releaser' as const].flatMap(role =>
     layout.with(role),
   );
-  return rows.map(row => {
+  return mapInSteps(rows, row => {
     const cells = [...row.cells];
     for (const at of columns.filter(one => cells[one])) {
       const cell = cells[at] ?? '';

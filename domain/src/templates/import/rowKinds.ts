@@ -1,3 +1,4 @@
+import { mapInSteps } from '../../records';
 import { filledCells, type GridRow } from '../files/grid';
 import { isKey } from './codeKey';
 import { codesInText, isNumbering } from './codes';
@@ -266,12 +267,12 @@ function isAmongItems(rows: readonly RoleRow[], at: number): boolean {
 }
 
 /** What each row is. The rows under a signature block, key, list or notes heading go with it. */
-export function kindsOf(rows: readonly RoleRow[]): RowKind[] {
+export function kindsOf(rows: readonly RoleRow[]) {
   const isSection = sectionTest(rows);
   let aside: Aside | undefined;
   let item: RoleRow | undefined;
   const markersLead = isNumberedMarker(rows[0]?.lone?.text);
-  return rows.map((row, at) => {
+  return mapInSteps(rows, (row, at): RowKind => {
     if (row.source.cells.every(cell => RULE_OR_UNIT.test(cell))) {
       return 'stray';
     }

@@ -1,3 +1,4 @@
+import type { Steps } from '../../records';
 import {
   columnLetter,
   filledCells,
@@ -24,10 +25,10 @@ import { assignColumns } from './assignColumns';
 import { findHeadings, headsSomething, isChecklistHeadings } from './headings';
 import { registerHeadings, splitRegisters } from './registers';
 import { reshaped } from './reshape';
-import { couldBeTitle, isNumberedMarker, isSigningRow } from './rowKinds';
+import { isSigningRow } from './rowKinds';
 import { headsSideList, SIDE_SHEET, SIDE_TITLE } from './sideTables';
+import { captionFromTitles } from './tableTitles';
 import { isTitleBlockRow } from './titleBlock';
-import { isDocumentTitle } from './titles';
 
 export interface ImportColumn extends ColumnReading {
   heading: string;
@@ -120,48 +121,6 @@ function carriedOn(grid: Grid, before: Block): GridRow[] | undefined {
     : undefined;
 }
 
-/** The last row of a table, if it is a title and not one of its items. */
-function closingTitle({ rows, layout }: ImportTable): string {
-  const [above, row] = [rows.at(-2), rows.at(-1)];
-  const cells = row ? filledCells(row) : [];
-  const numbered =
-    cells.length > 1 && /^(\d[\d.]*|[A-Z]\.?)$/.test(cells[0] ?? '');
-  const title = row
-    ? onlyText({ ...row, cells: cells.slice(Number(numbered)) })
-    : '';
-  const setApart =
-    layout === undefined ||
-    row?.bold ||
-    row?.spans ||
-    (above &&
-      (above.number + 1 !== row?.number || (!numbered && !onlyText(above))));
-  return setApart && !isDocumentTitle(title) ? title : '';
-}
-
-/** Where every run of headings has a different line of text just above it, those lines name the stages. */
-function captionFromTitles(tables: ImportTable[]): void {
-  const titled = tables.flatMap((table, at) => {
-    const before = tables[at - 1];
-    const title = before?.place === table.place ? closingTitle(before) : '';
-    return table.layout === undefined || table.skipped
-      ? []
-      : [{ table, before, title }];
-  });
-  const distinct = new Set(titled.map(one => one.title)).size;
-  if (
-    distinct > 1 &&
-    titled.every(
-      ({ title }) =>
-        title && couldBeTitle(title, isNumberedMarker(titled[0]?.title)),
-    )
-  ) {
-    for (const { table, before, title } of titled) {
-      table.caption = title;
-      before?.rows.pop();
-    }
-  }
-}
-
 /** A sheet that is laid out for printing repeats its title block on each page. */
 function titleBlockAgain(above: GridRow[], below: GridRow[]): Set<GridRow> {
   const textOf = (row: GridRow) => row.cells.join().replace(/page \d+/i, '');
@@ -245,14 +204,19 @@ class Planner {
 }
 
 /** Finds the headings in each grid, and what their columns hold. */
-export function planTables(fileName: string, grids: Grid[]): ImportPlan {
+export function* planTables(
+  fileName: string,
+  grids: Grid[],
+): Steps<ImportPlan> {
   const planner = new Planner();
   const lastTable = grids
     .filter(({ prose, rows }) => !prose && !rows.slice(0, 1).some(isSigningRow))
     .at(-1);
-  const parts = reshaped(
-    grids.flatMap(grid => splitRegisters(grid, grid === lastTable)),
-  );
+  yield;
+  const split = grids.flatMap(grid => splitRegisters(grid, grid === lastTable));
+  yield;
+  const parts = reshaped(split);
+  yield;
   const found = parts.map(grid =>
     findHeadings(
       grid.prose || grid.margin || grid.registerHeadings ? [] : grid.rows,
@@ -261,7 +225,8 @@ export function planTables(fileName: string, grids: Grid[]): ImportPlan {
   );
   const best = found.reduce((most, { score }) => Math.max(most, score), 0);
   const headless = best === 0 && !parts.some(grid => grid.registerHeadings);
-  parts.forEach((grid, index) => {
+  for (const [index, grid] of parts.entries()) {
+    yield;
     const { at = -1, score = 0 } = found[index] ?? {};
     const headings = grid.rows[at];
     const hidden = grid.hidden ? 'A hidden sheet' : undefined;
@@ -295,9 +260,11 @@ export function planTables(fileName: string, grids: Grid[]): ImportPlan {
     } else {
       planner.leave(grid, grid.rows, 'No checklist headings');
     }
-  });
+  }
+  yield;
   captionFromTitles(planner.tables);
   const key = readKey(grids);
+  yield;
   return {
     fileName,
     tables: planner.tables.filter(

@@ -5,6 +5,7 @@ import {
   NO_CHOICES,
   planImport,
 } from '..';
+import { allAtOnce } from '../../records';
 import { wordDocument, workbook } from './officeFiles';
 import { csv, itemsOf, possibleHolds, read, terms } from './reading';
 
@@ -349,8 +350,10 @@ test('a hidden sheet’s hold points are said, and a key, a definition or a high
 });
 
 describe('the preview’s choices', () => {
-  const plan = planImport('file', csv(...lines([[...TOP, ...FIRMS], ...ROWS])));
-  const imported = buildTemplate(plan);
+  const plan = allAtOnce(
+    planImport('file', csv(...lines([[...TOP, ...FIRMS], ...ROWS]))),
+  );
+  const imported = allAtOnce(buildTemplate(plan));
   const ids = itemsOf(imported).map(item => item.id);
   const chosen = more => chosenWording(imported, { ...NO_CHOICES, ...more });
 
@@ -362,7 +365,9 @@ describe('the preview’s choices', () => {
   });
 
   test('another party may do the work', () => {
-    expect(terms(buildTemplate({ ...plan, worker: FIRMS[1] }))).toEqual([
+    expect(
+      terms(allAtOnce(buildTemplate({ ...plan, worker: FIRMS[1] }))),
+    ).toEqual([
       `Trench dug [H] ${FIRMS[0]}`,
       `Bedding placed [H] ${FIRMS[2]}`,
       'Pipes laid | Backfill placed [H]',

@@ -72,7 +72,7 @@ async function planAndFill(
   const plan = await planArchive(held, request, between);
   const writer = await platform.startArchive(plan.bytes, signal);
   const gatherer = new FileGatherer(
-    device.storage,
+    device,
     new DownloadLinks(device.api, signal),
     writer,
     choices.localCopies,

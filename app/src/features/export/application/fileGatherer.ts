@@ -1,7 +1,7 @@
 import type { OmissionReason, PlacedFile } from '@site-records/domain';
 import type { ArchiveWriter } from '../../../infrastructure/archive/archiveWriter';
+import type { Device } from '../../../infrastructure/di/device';
 import { storageName } from '../../../infrastructure/files/fileService';
-import type { FileStorage } from '../../../infrastructure/platform';
 import type { DownloadLinks } from './downloadLinks';
 
 /** The pause before each try at a download. */
@@ -17,7 +17,7 @@ export class FileGatherer {
   private failedInARow = 0;
 
   constructor(
-    private readonly storage: FileStorage,
+    private readonly device: Pick<Device, 'storage' | 'files'>,
     readonly links: DownloadLinks,
     private readonly writer: ArchiveWriter,
     private readonly localCopies: boolean,
@@ -28,7 +28,8 @@ export class FileGatherer {
     if (!file) {
       return 'elsewhere';
     }
-    const uri = await this.storage.uriOf(storageName({ id, kind: file.kind }));
+    const name = storageName({ id, kind: file.kind });
+    const uri = await this.device.storage.uriOf(name);
     if (!file.uploaded && !(uri && this.localCopies)) {
       return uri ? 'declined' : 'elsewhere';
     }
@@ -38,13 +39,34 @@ export class FileGatherer {
     if (held === 'added') {
       return held;
     }
-    return file.uploaded ? this.fetch(id, path, file.sha256) : 'damaged';
+    return file.uploaded
+      ? this.fetch(id, path, file.sha256, !uri && name)
+      : 'damaged';
+  }
+
+  /** By way of the storage, where a download carries on after each cut. */
+  private async fetchPatiently(
+    id: string,
+    path: string,
+    sha256: string,
+    name: string,
+  ) {
+    const { files, storage } = this.device;
+    await files.fetchAhead(id, this.signal).catch(() => {});
+    const uri = await storage.uriOf(name);
+    return uri
+      ? this.writer
+          .addFile(path, { uri, held: true }, sha256)
+          .finally(() => storage.remove(name))
+      : 'unreachable';
   }
 
   private async fetch(
     id: string,
     path: string,
     sha256: string,
+    /** Its name in the storage, if nothing is there. */
+    freeName: string | false,
   ): Promise<Outcome> {
     let outcome: Outcome = 'unreachable';
     let uri: string | null = null;
@@ -59,6 +81,9 @@ export class FileGatherer {
       outcome = uri
         ? await this.writer.addFile(path, { uri, held: false }, sha256)
         : 'unreachable';
+      if (outcome === 'unreachable' && uri && freeName) {
+        outcome = await this.fetchPatiently(id, path, sha256, freeName);
+      }
       if (outcome === 'added') {
         break;
       }

@@ -21,6 +21,8 @@ export interface QueueEntry {
   title: string;
   /** The device's time when it was made. */
   at: string;
+  /** A file's. */
+  size: number | null;
   attempts: number;
   lastError: string | null;
   needsAttention: boolean;
@@ -35,21 +37,27 @@ function firstText({ fields }: RecordType, payload: Bag) {
 }
 
 /** What needs attention first, and then the rest in the order that it will be sent. */
-export async function readQueue(records: LocalRecords): Promise<QueueEntry[]> {
-  const changes = (await readUnsentChanges(records)).map(({ item, record }) => {
-    const type = findRecordType(item.table);
-    const what = `${item.op === 'create' ? 'New' : 'Change to'} ${type?.noun ?? item.table}`;
-    const name =
-      type &&
-      (record
-        ? type.title(JSON.parse(record))
-        : (item.title ?? firstText(type, JSON.parse(item.payload))));
-    return {
-      ...item,
-      kind: 'change' as const,
-      title: name ? `${what}: ${name}` : what,
-    };
-  });
+export async function readQueue(
+  records: LocalRecords,
+  limit?: number,
+): Promise<QueueEntry[]> {
+  const changes = (await readUnsentChanges(records, limit)).map(
+    ({ item, record }) => {
+      const type = findRecordType(item.table);
+      const what = `${item.op === 'create' ? 'New' : 'Change to'} ${type?.noun ?? item.table}`;
+      const name =
+        type &&
+        (record
+          ? type.title(JSON.parse(record))
+          : (item.title ?? firstText(type, JSON.parse(item.payload))));
+      return {
+        ...item,
+        kind: 'change' as const,
+        size: null,
+        title: name ? `${what}: ${name}` : what,
+      };
+    },
+  );
   const files = (await readUnsentFiles(records)).map(file => ({
     ...file,
     kind: 'file' as const,
@@ -57,14 +65,14 @@ export async function readQueue(records: LocalRecords): Promise<QueueEntry[]> {
     title: `New ${FILE_FORMATS[file.kind].noun}`,
   }));
   const entries = [...changes, ...files].map(row => {
-    const { id, kind, title, at, attempts, lastError } = row;
-    const entry = { id, kind, title, at, attempts, lastError };
+    const { id, kind, title, at, size, attempts, lastError } = row;
+    const entry = { id, kind, title, at, size, attempts, lastError };
     return { ...entry, needsAttention: needsAttention(row) };
   });
   return [
     ...entries.filter(entry => entry.needsAttention),
     ...entries.filter(entry => !entry.needsAttention),
-  ];
+  ].slice(0, limit);
 }
 
 /** What a queued change says, or which photo a queued file is. */

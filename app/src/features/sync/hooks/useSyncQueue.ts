@@ -1,12 +1,15 @@
 import { useState, useSyncExternalStore } from 'react';
 import { useAction } from '../../../hooks/useAction';
 import { useDevice, useSession } from '../../../hooks/useDevice';
+import { usePages } from '../../../hooks/usePages';
 import { useRead } from '../../../hooks/useRead';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { needsSignIn } from '../../../infrastructure/sync/syncEngine';
+import { readPending } from '../../../infrastructure/sync/unsentWork';
 import { useGo } from '../../../navigation/useGo';
 import { readQueue, type QueueEntry } from '../application/readQueue';
 import { shareUnsentWork } from '../application/shareUnsentWork';
+import { describeWhatIsLeft, sizeText } from '../application/timeLeft';
 
 /** What an empty queue means. Only a server that has just answered is known to have the work, since it may have been restored. */
 function whenEmpty({ contact, elsewhere }: ReturnType<typeof useSyncStatus>) {
@@ -32,11 +35,17 @@ export function useSyncQueue() {
   const status = useSyncStatus();
   const { contact } = status;
   const problem = useSyncExternalStore(sync.onContact, () => sync.problem);
-  const queue = useRead(readQueue);
+  const queue = usePages(readQueue);
+  const pending = useRead(readPending).data;
   const [openId, setOpenId] = useState<string | null>(null);
   const unsent = status.pending + status.failed > 0;
+  const left = useSyncExternalStore(
+    device.transfers.onProgress,
+    () => pending && describeWhatIsLeft(device, pending, contact === 'online'),
+  );
   return {
     queue,
+    left,
     status,
     unsent,
     empty: whenEmpty(status),
@@ -46,9 +55,9 @@ export function useSyncQueue() {
         'Your session has ended. Sign in again, and this work is sent.'
       : ['failing', 'teamUnconfirmed'].includes(contact) && problem,
     /** What is wrong with the connection is said once, and not on each row. */
-    detailOf: ({ lastError, needsAttention }: QueueEntry) =>
+    detailOf: ({ size, lastError, needsAttention }: QueueEntry) =>
       ((needsAttention || contact === 'online') && lastError) ||
-      'Waiting to be sent',
+      (size ? sizeText(size) : 'Waiting to be sent'),
     opened: queue.data?.find(entry => entry.id === openId),
     open: setOpenId,
     syncNow: useAction(() => sync.syncNow()),

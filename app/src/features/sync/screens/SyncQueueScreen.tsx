@@ -12,6 +12,7 @@ import { NothingYet } from '../../../components/NothingYet';
 import { Notice } from '../../../components/Notice';
 import { Pill } from '../../../components/Pill';
 import { SyncWarnings, syncWording } from '../../../components/SyncBanner';
+import { Words } from '../../../components/Words';
 import { LostChanges } from '../components/LostChanges';
 import { QueueEntrySheet } from '../components/QueueEntrySheet';
 import { useSyncQueue } from '../hooks/useSyncQueue';
@@ -78,6 +79,7 @@ export function SyncQueueScreen() {
       bar={<QueueBar view={view} />}
     >
       <Notice {...syncWording(view.status)} />
+      {!!view.left && <Words ink="quiet">{view.left}</Words>}
       {!!view.advice && <Notice text={view.advice} />}
       <SyncWarnings workAtRisk={view.unsent} />
       <LostChanges />

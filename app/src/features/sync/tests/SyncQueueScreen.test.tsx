@@ -1,5 +1,11 @@
-import { companyType, newId, projectType } from '@site-records/domain';
-import { screen } from '@testing-library/react-native';
+import {
+  companyType,
+  defectType,
+  MEGABYTE,
+  newId,
+  projectType,
+} from '@site-records/domain';
+import { act, screen } from '@testing-library/react-native';
 import { saveServerRows } from '../../../infrastructure/records/saveRows';
 import { offlineDevice } from '../../../testing/offlineDevice';
 import { renderApp } from '../../../testing/renderApp';
@@ -65,4 +71,42 @@ test.each([
   await screen.findByText(`Unsent work for ${whose}`);
   expect(screen.queryByText(ALL_SENT)).toBeNull();
   expect(screen.queryByText('Synced')).toBeNull();
+});
+
+test('the queue says how much is left and, once a piece has gone, how long that will take', async () => {
+  let endPiece;
+  const replies = {
+    '/files': { uploadUrl: '/blobs/a', uploaded: false, offset: MEGABYTE },
+  };
+  const device = await offlineDevice({
+    fetch: async (url, { method, body }) =>
+      method === 'PATCH'
+        ? new Promise(resolve => (endPiece = resolve))
+        : Response.json(
+            url === '/sync/push'
+              ? {
+                  results: JSON.parse(body).items.map(({ id }) => ({
+                    id,
+                    status: 200,
+                  })),
+                }
+              : (replies[url] ?? EMPTY_PULL),
+          ),
+  });
+  const projectId = await device.writer.create(projectType, { name: 'Hall' });
+  const bytes = Buffer.alloc(4 * MEGABYTE).toString('base64');
+  const photoIds = [
+    await device.files.keep(projectId, 'photo', `data:,${bytes}`),
+  ];
+  await device.writer.create(defectType, {
+    projectId,
+    title: 'Crack',
+    photoIds,
+  });
+  renderApp(device, 'queue');
+  await screen.findByText('Uploading, 25%');
+  await screen.findByText('1 file (3.0 MB) to send.');
+
+  act(() => endPiece(new Response(null, { status: 204 })));
+  await screen.findByText(/^1 file \(2.8 MB\) to send. .* left.$/);
 });

@@ -1,10 +1,10 @@
-import type { ImportPlan } from '@site-records/domain';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { Button, IconButton } from '../../../components/Button';
 import { Chips } from '../../../components/Chips';
 import { Notice } from '../../../components/Notice';
 import type { ScreenProps } from '../../../components/Screen';
 import { Words } from '../../../components/Words';
+import type { ImportReading } from '../application/readImport';
 import { useImportPreview, type PreviewTab } from '../hooks/useImportPreview';
 import { ImportColumns } from './ImportColumns';
 import { ImportLeftOut } from './ImportLeftOut';
@@ -20,18 +20,18 @@ const TABS = {
 
 /** What a file will import as, with the guesses open to change. */
 export function ImportPreview({
-  plan,
+  reading,
   onChooseFile,
 }: {
-  plan: ImportPlan;
+  reading: ImportReading;
   onChooseFile(): void;
 }) {
-  const preview = useImportPreview(plan);
+  const preview = useImportPreview(reading);
   const { tab, problem, leftOut, columnsLeftOut, holds, save } = preview;
   const Tab = TABS[tab];
   const frame: ScreenProps = {
     title: 'Check the import',
-    subtitle: plan.fileName,
+    subtitle: reading.plan.fileName,
     onBack: preview.back,
     actions: (
       <IconButton
@@ -63,7 +63,7 @@ export function ImportPreview({
         <Button
           kind={problem || !holds.seen ? 'blocked' : 'main'}
           label="Save template"
-          busy={save.busy}
+          busy={save.busy || preview.behind}
           onPress={save.run}
         />
       </>

@@ -1,5 +1,4 @@
 import {
-  buildTemplate,
   chosenWording,
   joinedTo,
   LIMITS,
@@ -9,27 +8,18 @@ import {
   templateNameProblem,
   type ColumnRole,
   type ImportChoices,
-  type ImportPlan,
   type ImportTable,
   type Stage,
   type StagePoint,
 } from '@site-records/domain';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useAction } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
-import { messageOf } from '../../../infrastructure/api/serverApi';
 import { useGo } from '../../../navigation/useGo';
 import type { OutlineRow } from '../application/outlineRows';
+import { readPlan, type ImportReading } from '../application/readImport';
 import { saveTemplate } from '../application/saveTemplate';
 import { useOutline } from './useOutline';
-
-function attempt(plan: ImportPlan) {
-  try {
-    return { built: buildTemplate(plan) };
-  } catch (error) {
-    return { problem: messageOf(error) };
-  }
-}
 
 export type PreviewTab = 'stages' | 'columns' | 'leftOut' | 'limits';
 
@@ -41,11 +31,22 @@ const toggled = (all: ReadonlySet<string>, some: string[], on: boolean) => {
   return next;
 };
 
-export function useImportPreview(guessed: ImportPlan) {
+export function useImportPreview(guessed: ImportReading) {
   const device = useDevice();
   const go = useGo();
-  const [plan, setPlan] = useState(guessed);
-  const { built, problem } = useMemo(() => attempt(plan), [plan]);
+  const [plan, setPlan] = useState(guessed.plan);
+  const [reading, setReading] = useState(guessed);
+  const { built, problem } = reading;
+  const behind = reading.plan !== plan;
+  useEffect(() => {
+    let wanted = behind;
+    if (wanted) {
+      void readPlan(plan).then(next => wanted && setReading(next));
+    }
+    return () => {
+      wanted = false;
+    };
+  }, [plan, behind]);
   const [tab, setTab] = useState<PreviewTab>(built ? 'stages' : 'columns');
   const [choices, setChoices] = useState(NO_CHOICES);
   const choose = (part: (now: ImportChoices) => Partial<ImportChoices>) =>
@@ -87,7 +88,7 @@ export function useImportPreview(guessed: ImportPlan) {
   );
 
   const save = useAction(async () => {
-    if (!wording || nameError || !holdsSeen) {
+    if (behind || !wording || nameError || !holdsSeen) {
       outline.list.listRef.current?.scrollToOffset({ offset: 0 });
       return setTab(built ? 'stages' : 'columns');
     }
@@ -112,6 +113,8 @@ export function useImportPreview(guessed: ImportPlan) {
 
   return {
     plan,
+    /** The plan has changed, and is still being read again. */
+    behind,
     problem,
     wording,
     outline,

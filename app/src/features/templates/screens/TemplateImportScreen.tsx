@@ -13,7 +13,7 @@ export function TemplateImportScreen() {
     return (
       <ImportPreview
         key={file.uri}
-        plan={file.plan}
+        reading={file.reading}
         onChooseFile={choose.run}
       />
     );
