@@ -10,3 +10,25 @@ export async function* inBatches<T>(all: readonly T[], pause: Pause) {
     yield batch;
   }
 }
+
+export async function flatMapInBatches<T, Mapped>(
+  all: readonly T[],
+  pause: Pause,
+  map: (one: T) => Mapped | Mapped[],
+): Promise<Mapped[]> {
+  const mapped: Mapped[] = [];
+  for await (const batch of inBatches(all, pause)) {
+    mapped.push(...batch.flatMap(map));
+  }
+  return mapped;
+}
+
+/** In the order of their keys. A sort cannot pause, but one with no function to call is soon over. */
+export async function sortedByKey<T>(
+  byKey: ReadonlyMap<string, T>,
+  pause: Pause,
+) {
+  await pause();
+  const keys = Array.from(byKey.keys()).sort();
+  return flatMapInBatches(keys, pause, key => [byKey.get(key) as T]);
+}

@@ -2,7 +2,6 @@ import { projectType } from '../projects';
 import {
   asBag,
   dotted,
-  grouped,
   indexKeys,
   isBag,
   linksOf,
@@ -30,7 +29,7 @@ export const projectIdOf = ({ type, record }: RecordWrite) =>
 export const isOfProject = (type: RecordType) =>
   type === projectType || 'projectId' in type.fields;
 
-const ageKey = ({ record }: RecordWrite) => record.createdAt + record.id;
+export const ageKey = ({ record }: RecordWrite) => record.createdAt + record.id;
 
 export const oldestFirst = (a: RecordWrite, b: RecordWrite) =>
   ageKey(a) < ageKey(b) ? -1 : 1;
@@ -64,20 +63,16 @@ function groupsById({ fields, values }: Holder, found: Map<string, Holder>) {
 
 /** The records that an archive may draw on, and what people call each. */
 export class Catalogue implements RecordReader {
-  private readonly byTable: Map<string, Map<string, RecordWrite>>;
+  private readonly byTable = new Map<string, Map<string, RecordWrite>>();
   private readonly groups = new WeakMap<Bag, Map<string, Holder>>();
 
   /** `homeZone` is the time zone of records that belong to no project. */
-  constructor(
-    all: readonly RecordWrite[],
-    readonly homeZone: string,
-  ) {
-    this.byTable = new Map(
-      [...grouped(all, ({ type }) => type.table)].map(([table, some]) => [
-        table,
-        new Map(some.map(one => [one.record.id, one])),
-      ]),
-    );
+  constructor(readonly homeZone: string) {}
+
+  add(one: RecordWrite): void {
+    const { table } = one.type;
+    const ofTable = this.byTable.get(table) ?? new Map<string, RecordWrite>();
+    this.byTable.set(table, ofTable.set(one.record.id, one));
   }
 
   find(table: string, id: string): RecordWrite | undefined {

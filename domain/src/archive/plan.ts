@@ -3,8 +3,19 @@ import { projectType, type Project } from '../projects';
 import { asBag, dotted, grouped, type RecordWrite } from '../records';
 import { companyType } from '../team';
 import { formatAtSite } from '../time';
-import { inBatches, type Pause } from './batches';
-import { Catalogue, oldestFirst, projectIdOf, titleOf } from './catalogue';
+import {
+  flatMapInBatches,
+  inBatches,
+  sortedByKey,
+  type Pause,
+} from './batches';
+import {
+  ageKey,
+  Catalogue,
+  oldestFirst,
+  projectIdOf,
+  titleOf,
+} from './catalogue';
 import { csvLines } from './csv';
 import { filesShownBy, looseFile } from './describeFiles';
 import { indexPage, type IndexSection } from './indexPage';
@@ -65,36 +76,48 @@ export async function planArchive(
 ): Promise<ArchivePlan> {
   const { from, to, exportedAt, exportedBy, synced, timeZone } = request;
   // Given a project, nothing of another can be found, even to name it.
-  const all = held
-    .filter(
-      one =>
-        !request.projectId ||
-        [null, request.projectId].includes(projectIdOf(one)),
-    )
-    .map(({ type, record }) => ({
-      type,
-      record: type.asOf?.(record, exportedAt) ?? record,
-    }));
-  const catalogue = new Catalogue(all, timeZone);
+  const catalogue = new Catalogue(timeZone);
+  const all = await flatMapInBatches(held, pause, one => {
+    if (
+      request.projectId &&
+      ![null, request.projectId].includes(projectIdOf(one))
+    ) {
+      return [];
+    }
+    const { type, record } = one;
+    const now = { type, record: type.asOf?.(record, exportedAt) ?? record };
+    catalogue.add(now);
+    return now;
+  });
   const company = titleOf(all.find(one => one.type === companyType));
   const projects = all
     .filter(one => one.type === projectType)
     .sort(oldestFirst)
     .map(one => one.record as Project)
     .filter(({ status }) => status !== 'erased');
-  const chosen = await selectRecords(
+  const selected = await selectRecords(
     all,
     { catalogue, projects },
     request,
     pause,
   );
-  chosen.sort(oldestFirst);
+  const byAge = new Map<string, RecordWrite>();
+  for await (const batch of inBatches(selected, pause)) {
+    batch.forEach(one => byAge.set(ageKey(one) + one.type.table, one));
+  }
+  const chosen = await sortedByKey(byAge, pause);
 
+  const byProject = new Map<string | null, RecordWrite[]>();
   const layout = new Layout(projects, catalogue, request.nameForm);
   for await (const batch of inBatches(chosen, pause)) {
     batch
       .flatMap(one => filesShownBy(catalogue, one))
       .forEach(file => layout.place(file));
+    for (const [id, some] of grouped(batch, projectIdOf)) {
+      const its = byProject.get(id) ?? [];
+      its.push(...some);
+      byProject.set(id, its);
+    }
   }
   const loose = chosen.filter(
     ({ type, record }) => type === fileType && !layout.files.has(record.id),
@@ -110,7 +133,6 @@ export async function planArchive(
     const pathOf = (id: string) =>
       (!omitted.has(id) && layout.files.get(id)?.path) || 'Not included';
     const parts = { catalogue, layout, pathOf, range: request, pause };
-    const byProject = grouped(chosen, projectIdOf);
     const sections: IndexSection[] = [];
     const manifest: ArchiveManifest = {
       format: 1,

@@ -2,7 +2,7 @@ import { diaryLines, placeInDiary, type DatedLine } from '../diary';
 import type { Project } from '../projects';
 import { grouped, type RecordType, type RecordWrite } from '../records';
 import { RECORD_TYPES } from '../registry';
-import { inBatches, type Pause } from './batches';
+import { inBatches, sortedByKey, type Pause } from './batches';
 import { isOfProject } from './catalogue';
 import type { RowContext } from './columns';
 import { csvHeading, csvLines, csvRows } from './csv';
@@ -113,9 +113,19 @@ export class RecordDocuments {
       }
     }
     const cells = Object.values(DIARY_COLUMNS);
-    const rows = [...lines]
-      .sort(([a], [b]) => (a < b ? -1 : 1))
-      .map(([, line]) => cells.map(cell => cell(line, { timeZone, pathOf })));
-    return csvLines(Object.keys(DIARY_COLUMNS), rows);
+    const text = [csvHeading(Object.keys(DIARY_COLUMNS))];
+    for await (const batch of inBatches(
+      await sortedByKey(lines, pause),
+      pause,
+    )) {
+      text.push(
+        csvRows(
+          batch.map(line =>
+            cells.map(cell => cell(line, { timeZone, pathOf })),
+          ),
+        ),
+      );
+    }
+    return text;
   }
 }

@@ -6,8 +6,8 @@ import {
   type Omission,
   type Pause,
 } from '@site-records/domain';
+import { breather } from '../../../infrastructure/breather';
 import type { Device } from '../../../infrastructure/di/device';
-import { pause } from '../../../infrastructure/pause';
 import type { SharedFile } from '../../../infrastructure/platform';
 import { CAUGHT_UP_SETTING } from '../../../infrastructure/sync/pullChanges';
 import { DownloadLinks } from './downloadLinks';
@@ -31,16 +31,11 @@ export interface BuiltArchive extends SharedFile {
   omissions: Omission[];
 }
 
-const WORK_MS = 50;
-
 /** Gives the screen a turn once the export has worked for a while. */
 function pauseFor(watch: Watch): Pause {
-  let since = Date.now();
+  const breathe = breather();
   return async () => {
-    if (Math.abs(Date.now() - since) > WORK_MS) {
-      await pause(0);
-      since = Date.now();
-    }
+    await breathe();
     stopIfCancelled(watch);
   };
 }
