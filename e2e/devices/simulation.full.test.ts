@@ -106,3 +106,15 @@ test('it catches a restored server that takes resent work in any order', async (
   );
   expect(await brokenPromises(1, { tamper })).toContain(1);
 });
+
+test('link holders answer amid the storm, and no answer is lost or stands for other results', async () => {
+  const storm = { upheavals: ['accessChange'], links: true };
+  let kept = 0;
+  for (const seed of [1, 2, 3]) {
+    const { violations, counts } = await simulate(server, seed, storm);
+    console.log(JSON.stringify(counts));
+    expect(violations).toEqual([]);
+    kept += counts.answerKept ?? 0;
+  }
+  expect(kept).toBeGreaterThan(2);
+});

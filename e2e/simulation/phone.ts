@@ -83,7 +83,7 @@ export async function phoneOf(world, person, original) {
         (await phone.device.records.get(memberType, id)) ?? person;
       if (status !== 'removed') {
         const kind = world.dice.weighted(
-          (world.assigned ? CHECK_HABITS : HABITS)[role],
+          (world.habits ?? (world.assigned ? CHECK_HABITS : HABITS))[role],
         );
         await WORK[kind](world, phone.device).then(
           () => world.count(kind),

@@ -6,6 +6,7 @@ import { photoBytes, signatureBytes } from '../../server/src/testing/sampleJob';
 import { dataUri } from '../support/devices';
 import { setUpCompany } from './company';
 import { diceOf } from './dice';
+import { checkAnswers, LINK_HABITS } from './links';
 import { phoneOf } from './phone';
 import {
   checkOutcome,
@@ -130,12 +131,17 @@ async function replay(world, before) {
  * Runs five devices through a storm against `server`, which is `{url, codeFor(email)}` and must let companies be created.
  * A new test server also meets upheavals: those that the seed picks, unless `upheavals` names them.
  * Returns each broken promise, how often each event happened, and the admin's API client. `tamper` may rewrite the server's replies.
- * With `assigned`, the work is on ITPs that the subcontractor checks.
+ * With `assigned`, the work is on ITPs that the subcontractor checks. With `links`, an engineer answers by link.
  */
 export async function simulate(
   server,
   seed,
-  { tamper = (_url, body) => body, upheavals, assigned = false } = {},
+  {
+    tamper = (_url, body) => body,
+    upheavals,
+    assigned = false,
+    links = false,
+  } = {},
 ) {
   pictures ??= {
     photo: dataUri(await photoBytes()),
@@ -155,6 +161,8 @@ export async function simulate(
     server,
     tamper,
     assigned,
+    habits: links ? LINK_HABITS : undefined,
+    answers: [],
     counts,
     home: mkdtempSync(join(tmpdir(), 'site-records-simulation-')),
     dice: diceOf(seed),
@@ -190,6 +198,7 @@ export async function simulate(
     await calmDown(world);
     const records = await recordsOf(world);
     await checkOutcome(world, records);
+    checkAnswers(world, records);
     for (const { table, data } of records) {
       void (table === 'conflict' && world.count(data.reason));
     }

@@ -21,6 +21,7 @@ import {
 import { outboxItems } from '../../app/src/infrastructure/database/schema';
 import { settleConflict } from '../../app/src/infrastructure/records/settleConflict';
 import { CHECK_WORK } from './checks';
+import { LINK_WORK } from './links';
 
 const DATES = ['2027-01-05', '2027-01-06'];
 
@@ -74,6 +75,7 @@ async function smuggle(world, { db }, expected, item) {
 
 export const WORK = {
   ...CHECK_WORK,
+  ...LINK_WORK,
 
   async weather(world, device) {
     const day = await dayInHand(world, device);
