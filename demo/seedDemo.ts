@@ -9,6 +9,7 @@ import { seedDiary } from './seedDiary';
 import { seedLot, seedTemplate } from './seedItps';
 import { seedLocations } from './seedLocations';
 import { seedRecords } from './seedRecords';
+import { seedReleases } from './seedReleases';
 import { seedPourTemplate, seedResults } from './seedResults';
 import { seedInduction, seedSafety } from './seedSafety';
 import { siteClock } from './siteClock';
@@ -79,6 +80,7 @@ export async function seedDemo(serverUrl: string): Promise<void> {
   await seedDiary(supervisor, projectId, clock);
   clock.release();
   await supervisor.sync.syncNow();
+  await seedReleases(admin, projectId, timeZone);
 
   await Promise.all([admin.close(), supervisor.close()]);
   await rm(folder, { recursive: true });

@@ -23,5 +23,20 @@ test('any email opens the seeded project, and the switch makes syncing fail', as
     'open',
     'open',
     'open',
+    'open',
+    'open',
   ]);
+});
+
+test('the mail that would have gone out can be read, and its link released', async () => {
+  const phone = await scene.phone(null, { serviceWorkers: 'allow' });
+  await phone.page.evaluate('navigator.serviceWorker.ready.then(() => {})');
+  await phone.visit('/demo/mail');
+  const download = phone.page.waitForEvent('download');
+  await phone.tap('inspection.ics', 'link');
+  expect((await download).suggestedFilename()).toBe('inspection.ics');
+  await phone.tap(/\/public\/requests\//, 'link');
+  await phone.drawSignature();
+  await phone.tap('Sign and release');
+  await phone.sees(/Released\. Thank you/);
 });

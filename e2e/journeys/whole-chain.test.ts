@@ -116,7 +116,7 @@ test('from assignment to a sealed PDF with three names, through a return and a r
   await foreman.sees(/Show the tape/);
   await foreman.tap('Add photo to 1.1');
   await foreman.pickFiles('Choose from library', samplePhoto());
-  await foreman.role('button', /photo 1 /i).waitFor();
+  await foreman.role('button', /^Photo 1/).waitFor();
   await submit(foreman);
   await office.role('button', 'Return with a reason').waitFor();
 

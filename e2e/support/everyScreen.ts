@@ -19,6 +19,7 @@ const declaredPaths = () =>
 
 /** The table that a parameter names, where that is not its name less `Id`. */
 const TABLE_OF = {
+  conditionId: 'releaseCondition',
   entryId: 'formEntry',
   passId: 'inductionPass',
   recordId: 'delivery',

@@ -23,7 +23,7 @@ async function addServiceWorker(web) {
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
     swDest: join(web, 'sw.js'),
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(public|blobs|health)\b/],
+    navigateFallbackDenylist: [/^\/(public|blobs|health|demo)\b/],
     importScripts: ['/sw-routes.js'],
     clientsClaim: true,
     // Otherwise a new version waits until every tab has closed.
