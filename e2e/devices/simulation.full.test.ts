@@ -112,7 +112,6 @@ test('link holders answer amid the storm, and no answer is lost or stands for ot
   let kept = 0;
   for (const seed of [1, 2, 3]) {
     const { violations, counts } = await simulate(server, seed, storm);
-    console.log(JSON.stringify(counts));
     expect(violations).toEqual([]);
     kept += counts.answerKept ?? 0;
   }

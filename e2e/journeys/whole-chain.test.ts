@@ -36,9 +36,6 @@ async function tapsIn({ page }, steps) {
   return taps;
 }
 
-const shot = (p, n) =>
-  p.page.screenshot({ path: `/tmp/release-shots/${n}.png`, fullPage: true });
-
 async function submit(foreman) {
   await foreman.tap('Submit stage');
   await foreman.drawSignature();
@@ -98,7 +95,6 @@ test('from assignment to a sealed PDF with three names, through a return and a r
   await office.tap('Engineer: Ask by link');
   await office.fill('Their name', 'Sample Engineer');
   await office.fill('Their email', ENGINEER);
-  await shot(office, '1-ask');
   await office.tap('Send notice');
   const notice = await mail(1);
   expect(notice.raw).toContain('inspection.ics');
@@ -138,7 +134,6 @@ test('from assignment to a sealed PDF with three names, through a return and a r
     await engineer.page.evaluate('document.documentElement.scrollWidth'),
   ).toBe(360);
   expect(await faultsOn(engineer.page)).toEqual([]);
-  await shot(engineer, '2-page');
   await engineer.tap('Do not release', 'radio');
   await engineer.fill(
     'Conditions, or your reason',
@@ -150,11 +145,9 @@ test('from assignment to a sealed PDF with three names, through a return and a r
 
   await office.sees(/Not released by Sample Engineer, .*grid C/);
   await office.role('button', 'Ask again').scrollIntoViewIfNeeded();
-  await shot(office, '3-refused');
   await office.tap('Ask again');
   await engineer.page.emulateMedia({ colorScheme: 'dark' });
   await engineer.page.goto(linkIn(await mail(2)));
-  await shot(engineer, '4-again');
   const releasing = await tapsIn(engineer, async () => {
     await engineer.drawSignature();
     await engineer.tap('Sign and release');
@@ -166,7 +159,6 @@ test('from assignment to a sealed PDF with three names, through a return and a r
   await signOpenStage(office);
   const path = join(server.dataDir, 'copy.pdf');
   writeFileSync(path, attachedPdfs(await mail(3))[0]);
-  writeFileSync('/tmp/release-shots/copy.pdf', attachedPdfs(await mail(3))[0]);
   const text = (await pageTexts(path)).join(' ');
   for (const said of [
     'Sample Foreman',
@@ -188,5 +180,4 @@ test('from assignment to a sealed PDF with three names, through a return and a r
   expect((await mail(4)).raw).toContain('Lot 5');
   await office.page.emulateMedia({ colorScheme: 'dark' });
   await office.role('button', 'Remind').scrollIntoViewIfNeeded();
-  await shot(office, '5-waiting');
 }, 400_000);

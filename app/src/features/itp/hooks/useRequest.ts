@@ -118,6 +118,7 @@ export function useRequest(inHand: RequestInHand) {
       awaited &&
       !shareable &&
       !!request.receivedAt &&
+      inHand.mail?.status !== 'waiting' &&
       reminders.length < MOST_REMINDERS &&
       reminding,
     share: awaited && shareable && sharing,

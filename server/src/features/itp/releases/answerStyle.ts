@@ -2,6 +2,9 @@ import { html } from '../../../publicPages/html';
 
 /** What these pages add to the frame's own style. */
 export const ANSWER_STYLE = html`<style>
+  [data-opened] {
+    gap: 4px;
+  }
   .stacked {
     flex-direction: column;
   }

@@ -85,7 +85,7 @@ function rowsOf(notice: NoticeFacts, timeZone: string): Paragraph[][][] {
     [time(notice.receivedAt)],
     [strong(ASKING_WORDS[kind]), ['By ', notice.askedBy]],
     [
-      ['Of ', notice.name, ' (', notice.party, ')'],
+      ['To ', notice.name, ' (', notice.party, ')'],
       inspectAt && `Inspection: ${time(inspectAt)}`,
       mailedAt && `Mail to ${email} accepted ${time(mailedAt)}`,
       sharedAt && [
