@@ -15,13 +15,14 @@ import {
   readEventLetter,
   signLetter,
 } from '../../app/src/features/claims/application/letters';
-import { writeOnDay } from '../../app/src/features/diary/application/writeDiary';
 import { dispatching } from '../../app/src/infrastructure/records/sending';
+import { setArchives, verifyByCommand } from '../support/archives';
 import { signatureOf } from '../support/devices';
 import {
   attachedPdfs,
   CLIENT,
   PHONE,
+  SENT,
   setSendingSite,
   sha256,
   ZONE,
@@ -29,9 +30,9 @@ import {
 
 const DAYS = ['2026-03-05', '2026-03-06', '2026-03-09'];
 const at = (day, time) => `${DAYS[day]}T${time}:00+11:00`;
-const SENT = expect.stringMatching(/^Sent /);
 
 const site = setSendingSite();
+const disk = setArchives();
 const where = () => ({ id: site.projectId, timeZone: ZONE });
 
 /** Thursday, Friday and half of Monday are lost. */
@@ -127,11 +128,7 @@ test('a three-day event goes from notice to claim, with its sealed days and noth
 
   // The days and the claim are all signed before any of them syncs.
   for (const date of DAYS) {
-    await writeOnDay(
-      site.device,
-      { projectId: site.projectId, date, seq: 0 },
-      { weather: 'Fine', note: 'Secret', internal: true },
-    );
+    await site.write({ weather: 'Fine', note: 'Secret', internal: true }, date);
     await site.sign(date);
   }
   const prepared = await letterOf(eventId, 'claim');
@@ -167,6 +164,12 @@ test('a three-day event goes from notice to claim, with its sealed days and noth
   ]) {
     expect(claim.words).toContain(words);
   }
+
+  const archive = await disk.exportFrom(site.device);
+  const [{ fingerprint }] = await site.admin.all('seal');
+  expect(verifyByCommand(archive.path, '--fingerprint', fingerprint)).toMatch(
+    /^exit 0.*Sealed PDFs: 8/s,
+  );
 });
 
 test('a claim that holds what has since become internal is not sent again', async () => {

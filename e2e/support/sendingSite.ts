@@ -1,7 +1,10 @@
 import { createHash } from 'node:crypto';
 import { mailType, readToday } from '@site-records/domain';
 import { readSiteDay } from '../../app/src/features/diary/application/readSiteDay';
-import { signOffDay } from '../../app/src/features/diary/application/writeDiary';
+import {
+  signOffDay,
+  writeOnDay,
+} from '../../app/src/features/diary/application/writeDiary';
 import { readDispatches } from '../../app/src/features/sending/application/dispatches';
 import { markInternal } from '../../app/src/features/sending/application/internal';
 import { checkSealedPdf } from '../../server/src/pdf/signature/checkSealedPdf';
@@ -14,6 +17,9 @@ import { eventually } from './eventually';
 
 export const CLIENT = { name: 'Sample Client', email: 'client@example.com' };
 export const ZONE = 'Australia/Sydney';
+export const DATE = '2026-03-04';
+export const at = (time, date = DATE) => `${date}T${time}:00+11:00`;
+export const SENT = expect.stringMatching(/^Sent \d+ \w+ \d{4}, /);
 export const PHONE = '0412 345 678';
 
 export const sha256 = bytes => createHash('sha256').update(bytes).digest('hex');
@@ -55,7 +61,7 @@ export function setSendingSite() {
         to,
       ),
     /** A worker signs in, and gives a phone number. */
-    async admitWorker(at) {
+    async admitWorker(when) {
       const { admin, projectId } = site;
       const inductionId = await admin.create('induction', {
         projectId,
@@ -68,8 +74,8 @@ export function setSendingSite() {
         personName: 'Secret Worker',
         company: 'Sample Steel',
         phone: PHONE,
-        inductedAt: at,
-        signInAt: at,
+        inductedAt: when,
+        signInAt: when,
         signatureImageId: crypto.randomUUID(),
       });
       await sync();
@@ -86,6 +92,15 @@ export function setSendingSite() {
         expect(rows.map(row => row.tone)).not.toContain('hold');
         return rows.map(row => row.words);
       }, 60_000),
+    write: (changed, date = DATE) =>
+      writeOnDay(
+        site.device,
+        { projectId: site.projectId, date, seq: 0 },
+        changed,
+      ),
+    /** What each PDF of someone's mail says. */
+    received: (place = 0, { email } = CLIENT) =>
+      Promise.all(attachedPdfs(site.smtp.mailsTo(email)[place]).map(site.read)),
     mails: () => site.device.records.list(mailType),
     /** What a sealed PDF says on its pages and holds in its `record.json`. */
     async read(pdf) {

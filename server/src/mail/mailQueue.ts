@@ -131,6 +131,29 @@ export class MailQueue {
     }
   }
 
+  /** The company's mail that no mail server has taken or refused yet. */
+  async unsent(tx: LedgerTransaction): Promise<Mail[]> {
+    const rows = await tx.trx
+      .selectFrom('mailQueue')
+      .select('id')
+      .where('companyId', '=', tx.companyId)
+      .where('dueAt', 'is not', null)
+      .execute();
+    const mails = await Promise.all(rows.map(({ id }) => tx.get(mailType, id)));
+    return mails.filter(mail => !!mail);
+  }
+
+  /** Stops an unsent mail. A try that is under way at this instant may still arrive. */
+  async recall(tx: LedgerTransaction, mail: Mail, reason: string) {
+    await tx.trx
+      .updateTable('mailQueue')
+      .set({ dueAt: null, message: '' })
+      .where('id', '=', mail.id)
+      .execute();
+    const settledAt = fromNow(0);
+    tx.put(mailType, { ...mail, status: 'refused', reason, settledAt });
+  }
+
   start(): void {
     if (this.send) {
       this.timer = setInterval(this.nudge, POLL_MS);

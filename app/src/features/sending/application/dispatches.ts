@@ -38,7 +38,10 @@ function outcomeOf(
   const when = seq > 0 ? 'it is sealed' : 'this device has synced';
   return {
     tone: 'hold',
-    words: mail ? `Waiting to go. ${mail.reason}`.trim() : `Goes once ${when}`,
+    words:
+      state === 'posted' && mail
+        ? `Waiting to go. ${mail.reason}`.trim()
+        : `Goes once ${when}`,
   };
 }
 

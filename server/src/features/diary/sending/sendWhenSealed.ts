@@ -1,6 +1,7 @@
 import {
   delayEventType,
   dispatchType,
+  internalMarkType,
   letterType,
   mailType,
   projectOf,
@@ -12,7 +13,7 @@ import {
 import type { ServerContext } from '../../../context';
 import type { LedgerTransaction, LedgerWatcher } from '../../../storage/ledger';
 import { parcelFor } from './parcels';
-import { postMail } from './postMail';
+import { postMail, sealsOf } from './postMail';
 
 async function advance(
   context: ServerContext,
@@ -50,6 +51,24 @@ async function noteSent(tx: LedgerTransaction, letterId: string, at: string) {
   }
 }
 
+const RECALLED = 'Held back, since an entry in it was marked internal.';
+
+/** Takes back each mail that a mail server has put off, if a new mark changes what it should hold. */
+async function recallOutdated(context: ServerContext, tx: LedgerTransaction) {
+  for (const mail of await context.mail.unsent(tx)) {
+    const dispatch = await tx.get(dispatchType, mail.aboutId);
+    if (dispatch) {
+      const parcel = await parcelFor(tx, dispatch);
+      const held = (await sealsOf(tx, dispatch)).map(seal => seal.recordId);
+      const wanted = parcel && 'sealed' in parcel ? parcel.sealed : [];
+      if (!held.every(id => wanted.some(one => one.id === id))) {
+        await context.mail.recall(tx, mail, RECALLED);
+        tx.put(dispatchType, { ...dispatch, state: 'waiting', sealIds: [] });
+      }
+    }
+  }
+}
+
 /** SMTP's reply to a message over the mail server's own limit. */
 const TOO_LARGE = /^552\b/;
 
@@ -59,7 +78,7 @@ async function follow(
   { aboutId, status, reason, settledAt }: Mail,
 ) {
   const dispatch = settledAt && (await tx.get(dispatchType, aboutId));
-  if (!dispatch) {
+  if (!dispatch || reason === RECALLED) {
     return;
   }
   if (status === 'accepted' && dispatch.letterId) {
@@ -79,7 +98,11 @@ async function follow(
 export const sendWhenSealed =
   (context: ServerContext): LedgerWatcher =>
   async (writes, tx) => {
-    const stirred = writes
+    if (writes.some(({ type }) => type === internalMarkType)) {
+      await recallOutdated(context, tx);
+    }
+    const stirred = tx
+      .writes()
       .filter(
         ({ type, record }) =>
           type === dispatchType || ('pdfId' in record && record.pdfId),
