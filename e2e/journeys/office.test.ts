@@ -75,7 +75,7 @@ test('a form takes a dropped photo and Enter, and resizing loses nothing of it',
     },
     [...readFileSync(samplePhoto())],
   );
-  await desk.role('button', /^Remove photo/).waitFor();
+  await desk.role('button', /^Photo 1/).waitFor();
 
   await desk.field('Title').evaluate(field => (field.dataset.kept = 'yes'));
   for (const size of [
