@@ -5,6 +5,7 @@ import { DEMO, memberType, projectType } from '@site-records/domain';
 import { nodePlatform, signInHeadless } from '../app/headless';
 import { createProject } from '../app/src/features/projects/application/createProject';
 import { seedClaim, seedContract } from './seedClaim';
+import { seedChecks, seedCorrection } from './seedChecks';
 import { seedDiary } from './seedDiary';
 import { seedLot, seedTemplate } from './seedItps';
 import { seedLocations } from './seedLocations';
@@ -74,6 +75,7 @@ export async function seedDemo(serverUrl: string): Promise<void> {
     clock.set(daysAgo, time);
     await seedLot(supervisor, { projectId, templateId, location }, signed);
   }
+  await seedCorrection(supervisor, { projectId, templateId });
   await seedLocations(supervisor, projectId);
   await seedSafety(supervisor, projectId, clock);
   await seedClaim(supervisor, projectId, clock);
@@ -82,6 +84,9 @@ export async function seedDemo(serverUrl: string): Promise<void> {
   await supervisor.sync.syncNow();
   await seedReleases(admin, projectId, timeZone);
 
-  await Promise.all([admin.close(), supervisor.close()]);
+  const subcontractor = await signIn(DEMO.subcontractor);
+  await seedChecks(supervisor, subcontractor, { projectId, templateId });
+
+  await Promise.all([admin, supervisor, subcontractor].map(one => one.close()));
   await rm(folder, { recursive: true });
 }

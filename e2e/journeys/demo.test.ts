@@ -17,14 +17,8 @@ test('any email opens the seeded project, and the switch makes syncing fail', as
   const api = await scene.server.api('supervisor@example.com');
   expect(api.member.role).toBe('member');
   expect((await api.all('itp')).map(itp => itp.status).sort()).toEqual([
-    'complete',
-    'complete',
-    'complete',
-    'open',
-    'open',
-    'open',
-    'open',
-    'open',
+    ...Array(4).fill('complete'),
+    ...Array(7).fill('open'),
   ]);
 });
 

@@ -27,7 +27,7 @@ type Props = Omit<
 };
 
 const StageChoice = memo(({ view }: { view: StageView }) => (
-  <View className="-mr-3 flex-row items-center gap-1">
+  <View className="flex-row items-center gap-1">
     <StageStrip
       stages={view.itp.stages}
       openId={view.stage.id}
@@ -35,11 +35,13 @@ const StageChoice = memo(({ view }: { view: StageView }) => (
       onOpen={view.openStage}
     />
     {useMay('edit', itpType) && (
-      <IconButton
-        icon={Paperclip}
-        label="Attachments and details"
-        onPress={view.openDetails}
-      />
+      <View className="-mr-3">
+        <IconButton
+          icon={Paperclip}
+          label="Attachments and details"
+          onPress={view.openDetails}
+        />
+      </View>
     )}
   </View>
 ));
