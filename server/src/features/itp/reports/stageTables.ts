@@ -76,7 +76,11 @@ export function stagesTable(one: Inspection, telling: Telling): MaybeBlock[] {
   const again = inspectionName(lot, one);
   const [heading, table] = headedTable(
     dotted(again, 'Stages'),
-    { Stage: 165, 'Signed by': 208, 'Sealed PDF': 150 },
+    {
+      'Stage, and its outcome when signed': 165,
+      'Signed by': 208,
+      'Sealed PDF': 150,
+    },
     rows,
   );
   const reason = !!again && itp.reinspectionReason;
