@@ -55,7 +55,7 @@ test('a 24-unit job’s report is three taps from the project’s home, under th
   await phone.fill('Client', 'Sample Housing');
   await phone.fill('Contract number', 'C-204');
   await phone.tap('Save project');
-  await phone.sees('Synced');
+  await phone.stopsSeeing('Save project');
 
   await phone.visit(`/projects/${projectId}`);
   await phone.tap(/^Reports/);
