@@ -81,7 +81,9 @@ export async function buildHttp(
     contentSecurityPolicy: { useDefaults: false, directives: PAGE_POLICY },
   });
   await http.register(compress, {
-    encodings: ['gzip'],
+    encodings: ['br', 'gzip'],
+    // As quick as gzip's fastest, and a third smaller on records.
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
     requestEncodings: ['gzip'],
     zlibOptions: { level: constants.Z_BEST_SPEED },
   });

@@ -5,7 +5,7 @@ export type Pause = () => Promise<void>;
 
 /** Gives long work a few records at a time, with a pause between. */
 export async function* inBatches<T>(all: readonly T[], pause: Pause) {
-  for (const batch of chunked(all, 100)) {
+  for (const batch of chunked(all, 20)) {
     await pause();
     yield batch;
   }
@@ -14,7 +14,7 @@ export async function* inBatches<T>(all: readonly T[], pause: Pause) {
 export async function flatMapInBatches<T, Mapped>(
   all: readonly T[],
   pause: Pause,
-  map: (one: T) => Mapped | Mapped[],
+  map: (one: T) => readonly Mapped[],
 ): Promise<Mapped[]> {
   const mapped: Mapped[] = [];
   for await (const batch of inBatches(all, pause)) {

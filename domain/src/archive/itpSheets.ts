@@ -29,11 +29,12 @@ import {
 import type { Project } from '../projects';
 import { grouped, type RecordWrite } from '../records';
 import { conflictType } from '../sync/conflict';
+import { flatMapInBatches, type Pause } from './batches';
 import type { Catalogue } from './catalogue';
 import type { RowContext } from './columns';
 import type { Cell } from './csv';
 
-type Source = Pick<RowContext, 'catalogue' | 'pathOf'>;
+type Source = Pick<RowContext, 'catalogue' | 'pathOf'> & { pause: Pause };
 
 /** It draws on all that the device holds, whatever dates the archive covers. */
 async function readStandings(catalogue: Catalogue, projectId: string) {
@@ -55,11 +56,12 @@ async function readStandings(catalogue: Catalogue, projectId: string) {
 
 async function standingRows(
   itps: readonly Itp[],
-  { catalogue }: Source,
+  { catalogue, pause }: Source,
   standings: Map<string, LotStanding>,
 ) {
   const rows: Cell[][] = [];
   for (const { id, location, name, reference } of itps) {
+    await pause();
     const line = await catalogue.get(itpSummaryType, itpSummaryId(id));
     const { outstanding = [] } = standings.get(id) ?? {};
     rows.push([
@@ -135,7 +137,8 @@ export async function itpSheets(
   const stages = (chosen(itpStageResultType) as ItpStageResult[]).filter(
     ({ results }) => results.some(one => one.rows),
   );
-  const { catalogue } = source;
+  const { catalogue, pause } = source;
+  await pause();
   const standings = itps[0]
     ? await readStandings(catalogue, project.id)
     : new Map<string, LotStanding>();
@@ -174,7 +177,7 @@ export async function itpSheets(
         'Later result',
         'Later outcome',
       ],
-      rows: stages.flatMap(stage => [
+      rows: await flatMapInBatches(stages, pause, stage => [
         ...tableCells(stage, source, project, {
           ...standings.get(stage.itpId),
           tests: tests.get(stage.itpId),

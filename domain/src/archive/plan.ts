@@ -87,8 +87,9 @@ export async function planArchive(
     const { type, record } = one;
     const now = { type, record: type.asOf?.(record, exportedAt) ?? record };
     catalogue.add(now);
-    return now;
+    return [now];
   });
+  await pause();
   const company = titleOf(all.find(one => one.type === companyType));
   const projects = all
     .filter(one => one.type === projectType)
