@@ -1,11 +1,19 @@
-import { chunked } from '../records';
-
 /** Lets the screen draw and sync run. It throws to cancel the export. */
 export type Pause = () => Promise<void>;
 
-/** Gives long work a few records at a time, with a pause between. */
-export async function* inBatches<T>(all: readonly T[], pause: Pause) {
-  for (const batch of chunked(all, 20)) {
+const BATCH = 50;
+
+/** Gives long work a few records or rows at a time, with a pause between. */
+export async function* inBatches<T>(all: Iterable<T>, pause: Pause) {
+  let batch: T[] = [];
+  for (const one of all) {
+    if (batch.push(one) === BATCH) {
+      await pause();
+      yield batch;
+      batch = [];
+    }
+  }
+  if (batch.length > 0) {
     await pause();
     yield batch;
   }

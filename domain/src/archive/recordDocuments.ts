@@ -86,8 +86,7 @@ export class RecordDocuments {
     const texts = new Map([[own.name, [csvHeading(own.headings)]]]);
     for await (const batch of inBatches(records, this.parts.pause)) {
       for (const sheet of sheetsOf(type, batch, this.parts)) {
-        const rows = [...sheet.rows()];
-        if (rows.length > 0) {
+        for await (const rows of inBatches(sheet.rows(), this.parts.pause)) {
           const text = texts.get(sheet.name) ?? [csvHeading(sheet.headings)];
           text.push(csvRows(rows));
           texts.set(sheet.name, text);
