@@ -7,6 +7,7 @@ import {
   numbered,
   numberFields,
   onlyFields,
+  RecordOverlay,
   sameValue,
   STAFF,
   type DiaryEvent,
@@ -153,6 +154,7 @@ function enterOnLine(
   if (!sameValue(next, line)) {
     put(itpSummaryType, next);
   }
+  return next;
 }
 
 // They leave out the number, so that a diary signed offline does not differ once it arrives.
@@ -231,8 +233,10 @@ export const ncrType = defineRecord(fields, {
       { ...decided, status: decided.locked ? 'closed' : unclosed },
       context,
     );
-    await followNcrRequests(ncr, context);
-    enterOnLine(ncr, itp, line, context);
+    // A condition goes on the same line, so it must be added to the new one.
+    const written = new RecordOverlay(reader);
+    written.put(itpSummaryType, enterOnLine(ncr, itp, line, context));
+    await followNcrRequests(ncr, { ...context, reader: written });
     return ncr;
   },
   diary: ncrEvents,
