@@ -25,6 +25,8 @@ export function usePages<Args extends unknown[], Data>(
   const { data, error, refetch } = useReadWith(read, [limit, ...args], {
     enabled: useIsShown(),
     placeholderData: keepPreviousData,
+    // Each longer read holds all the rows of the one before it.
+    ...(limit > FIRST_ROWS && { gcTime: 0 }),
   });
   const showMore = (shown: number) =>
     setLimit(now => (shown >= now ? shown * 2 : now));

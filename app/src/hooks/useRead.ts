@@ -65,7 +65,11 @@ export const trackedRead =
 export function useReadWith<Args extends unknown[], Data>(
   read: Read<Args, Data>,
   args: Args,
-  options?: { enabled: boolean; placeholderData?: typeof keepPreviousData },
+  options?: {
+    enabled: boolean;
+    placeholderData?: typeof keepPreviousData;
+    gcTime?: number;
+  },
 ) {
   const { db } = useDevice();
   return useQuery({

@@ -52,10 +52,14 @@ export async function readConflictedStages(
 export async function standingsOf(
   records: LocalRecords,
   lines: ItpSummary[],
+  /** All the project's lines, where the caller has read them already. */
+  every?: ItpSummary[],
 ): Promise<ItpStanding[]> {
-  const kin = await records.list(itpSummaryType, {
-    by: { place: lines.map(line => line.place) },
-  });
+  const kin =
+    every ??
+    (await records.list(itpSummaryType, {
+      by: { place: lines.map(line => line.place) },
+    }));
   const all = new Map([...lines, ...kin].map(line => [line.itpId, line]));
   const itpIds = [...all.keys()];
   const conflicted = (

@@ -95,6 +95,7 @@ export async function readItpsAt(
   return standingsOf(
     records,
     lines.filter(line => line.status !== 'withdrawn'),
+    ids ? undefined : lines,
   );
 }
 
