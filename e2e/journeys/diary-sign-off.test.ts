@@ -60,7 +60,10 @@ test('a day is written and signed offline, gains an addendum from a late sync, a
     .waitFor();
   expect(await phone.testId('addendum').count()).toBe(1);
   await phone.tap('Open PDF');
-  const sealed = await shownPdfText(phone);
+  const sealed = [
+    await shownPdfText(phone),
+    await phone.role('img', /^Page 2 of \d+\. \S/).getAttribute('aria-label'),
+  ].join(' ');
   expect(sealed).toMatch(
     /Wednesday 4 March 2026.*Storm.*4 people.*Sample Steel.*Delay: rain, 2\.5 h/s,
   );

@@ -1,25 +1,17 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { screen, waitFor } from '@testing-library/react-native';
 import { whileAwake } from '../../app/src/infrastructure/device/whileAwake';
 import { openSqlite } from '../../app/src/infrastructure/database/openSqlite';
 import { renderApp } from '../../app/src/testing/renderApp';
-import { sampleJob } from '../../server/src/testing/sampleJob';
 import { cutPower } from './fakes/disk';
 import { hardware } from './fakes/hardware';
 import { collectGarbage, openConnections } from './fakes/sqlite';
 import { setNativePhone } from './nativePhone';
 
 const phone = setNativePhone();
-
-async function openJob(pathOf) {
-  const email = `admin-${randomUUID()}@example.com`;
-  const api = await phone.server.api(email);
-  const job = await sampleJob(api);
-  await phone.signIn(email, pathOf(job));
-  return { api, ...job };
-}
+const { openJob } = phone;
 
 describe('the database', () => {
   test('outlives the collection of another handle on its file', async () => {

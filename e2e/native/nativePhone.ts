@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -8,7 +9,7 @@ import { StyleSheet } from 'react-native-css-interop';
 import 'react-native-css-interop/dist/runtime/components';
 import { pressFound, typeInFound } from '../../app/src/testing/gestures';
 import { renderApp } from '../../app/src/testing/renderApp';
-import { signatureBytes } from '../../server/src/testing/sampleJob';
+import { sampleJob, signatureBytes } from '../../server/src/testing/sampleJob';
 import { serve } from '../support/serve';
 import { hardware, installAfresh } from './fakes/hardware';
 
@@ -50,6 +51,15 @@ export function setNativePhone() {
       await phone.tap('Send code');
       await phone.fill('Code', await phone.server.codeFor(email));
       await phone.tap('Sign in');
+    },
+
+    /** Signs in to a new company's job, at a path made from its ids. */
+    async openJob(pathOf) {
+      const email = `admin-${randomUUID()}@example.com`;
+      const api = await phone.server.api(email);
+      const job = await sampleJob(api);
+      await phone.signIn(email, pathOf(job));
+      return { api, ...job };
     },
   };
 

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   appendFileSync,
   readdirSync,
@@ -19,21 +18,13 @@ import {
   ScrollView,
 } from 'react-native';
 import { renderApp } from '../../app/src/testing/renderApp';
-import { sampleJob, signatureBytes } from '../../server/src/testing/sampleJob';
+import { signatureBytes } from '../../server/src/testing/sampleJob';
 import { turnPicker } from './fakes/datePicker';
 import { hardware, newCachePath } from './fakes/hardware';
 import { setNativePhone } from './nativePhone';
 
 const phone = setNativePhone();
-
-/** Signs in to a new company's job, at a path made from its ids. */
-async function openJob(pathOf) {
-  const email = `admin-${randomUUID()}@example.com`;
-  const api = await phone.server.api(email);
-  const job = await sampleJob(api);
-  await phone.signIn(email, pathOf(job));
-  return { api, ...job };
-}
+const { openJob } = phone;
 
 const system = (event, detail) =>
   act(() => DeviceEventEmitter.emit(event, detail));
