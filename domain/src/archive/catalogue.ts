@@ -1,4 +1,5 @@
 import { projectType } from '../projects';
+import { itpStageResultType, type ItpStageResult } from '../itp';
 import {
   asBag,
   dotted,
@@ -172,10 +173,14 @@ export class Catalogue implements RecordReader {
   }
 }
 
+/** A stage is always under its ITP here, so its title need not name the lot. */
+const ownTitle = ({ type, record }: RecordWrite) =>
+  type === itpStageResultType
+    ? (record as ItpStageResult).stageTitle
+    : type.title(record);
+
 export const titleOf = (one: RecordWrite | undefined): string =>
-  one
-    ? dotted(one.record.withdrawn && 'Withdrawn', one.type.title(one.record))
-    : '';
+  one ? dotted(one.record.withdrawn && 'Withdrawn', ownTitle(one)) : '';
 
 /** Whether a field holds the id of a stage, an item or a record of any type. */
 export const isKeyField = (fields: Fields, name: string) =>

@@ -1,4 +1,4 @@
-import type { Mail } from '../mail';
+import type { Mail } from '../mail/mail';
 import { counted } from '../records';
 import { addDays, formatAtSite, siteDate, siteInstant, weekOf } from '../time';
 import type { ReleaseRequest } from './releaseRequest';
