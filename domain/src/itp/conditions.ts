@@ -1,3 +1,4 @@
+import { NIL } from 'uuid';
 import { refuse } from '../errors';
 import {
   defineRecord,
@@ -109,7 +110,6 @@ export const releaseConditionType = defineRecord(fields, {
 type Imposed = Pick<
   ReleaseCondition,
   | 'companyId'
-  | 'createdBy'
   | 'createdAt'
   | 'projectId'
   | 'itpId'
@@ -134,6 +134,8 @@ export async function imposeCondition(imposed: Imposed, writing: Writing) {
   }
   const condition: ReleaseCondition = {
     ...imposed,
+    // Its author has no account.
+    createdBy: NIL,
     id: derivedId(itpId, JSON.stringify([stageId, party, text, alike.length])),
     status: 'open',
     evidence: '',

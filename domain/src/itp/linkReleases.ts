@@ -71,7 +71,6 @@ export const imposeAnswer = (
   imposeCondition(
     {
       companyId: request.companyId,
-      createdBy: request.createdBy,
       createdAt: at,
       projectId: request.projectId,
       itpId: request.itpId,
@@ -86,12 +85,12 @@ export const imposeAnswer = (
 
 async function imposeNewConditions(stage: Stage, context: RuleContext<Stage>) {
   const held = everHeld(context.before);
-  const { companyId, createdBy, projectId, itpId, stageId } = stage;
+  const { companyId, projectId, itpId, stageId } = stage;
   for (const { id, party, name, signedAt, link } of stage.countersignatures) {
     if (link?.conditions && !held.has(id) && context.receipt) {
       await imposeCondition(
         {
-          ...{ companyId, createdBy, projectId, itpId, stageId, party, name },
+          ...{ companyId, projectId, itpId, stageId, party, name },
           createdAt: signedAt,
           kind: 'condition',
           text: link.conditions,

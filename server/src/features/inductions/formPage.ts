@@ -8,6 +8,7 @@ import {
   type InductionForm,
   type Project,
 } from '@site-records/domain';
+import { errorAt, signaturePad, validity } from '../../publicPages/formParts';
 import { html, type Html } from '../../publicPages/html';
 import { notice, PAD_SCRIPT, pageFrame } from '../../publicPages/pageFrame';
 
@@ -27,12 +28,6 @@ export interface FormView {
   /** Above the form. */
   lead?: Html;
 }
-
-const errorAt = (name: string, { errors }: FormView) =>
-  errors[name] && html`<p class="error" id="${name}-error">${errors[name]}</p>`;
-
-const validity = (name: string, { errors }: FormView) =>
-  errors[name] && html`aria-invalid="true" aria-describedby="${name}-error"`;
 
 const INPUTS = {
   personName: html`autocomplete="name" autocapitalize="words" required`,
@@ -137,16 +132,7 @@ export function formPage(project: Project, view: FormView): Html {
         <datalist id="firms">
           ${view.firms.map(name => html`<option value="${name}"></option>`)}
         </datalist>
-        ${input('phone', view)}
-        <h2>Signature</h2>
-        <div class="pad">
-          <canvas role="img" aria-label="Signature pad"></canvas>
-          ${form.signature && html`<img src="${form.signature}" alt="Your signature" />`}
-          <button type="button">Clear</button>
-          <input type="hidden" name="signature" value="${form.signature}" />
-        </div>
-        ${errorAt('signature', view)}
-        <noscript>${notice('hold', 'Turn on JavaScript to sign.')}</noscript>
+        ${input('phone', view)} ${signaturePad(form.signature, view)}
         <p class="quiet">${SIGNING_MEANS}</p>
         <button>Finish and sign in</button>
       </form>

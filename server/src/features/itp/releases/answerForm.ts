@@ -5,8 +5,12 @@ import {
   type Decision,
   type ReleaseRequest,
 } from '@site-records/domain';
+import {
+  errorAt,
+  signaturePad,
+  validity,
+} from '../../../publicPages/formParts';
 import { html, type Html } from '../../../publicPages/html';
-import { notice } from '../../../publicPages/pageFrame';
 import { PAGE_WORDS } from './pageWords';
 
 export interface FormView {
@@ -15,12 +19,6 @@ export interface FormView {
   errors: Record<string, string>;
   seen: string;
 }
-
-const errorAt = (name: string, { errors }: FormView) =>
-  errors[name] && html`<p class="error" id="${name}-error">${errors[name]}</p>`;
-
-const validity = (name: string, { errors }: FormView) =>
-  errors[name] && html`aria-invalid="true" aria-describedby="${name}-error"`;
 
 const INPUTS = {
   name: html`autocomplete="name" required`,
@@ -83,16 +81,7 @@ ${form.note}</textarea>
       ${errorAt('note', view)}
     </div>
     ${input('name', view)} ${input('company', view)}
-    ${input('registration', view)}
-    <h2>Signature</h2>
-    <div class="pad">
-      <canvas role="img" aria-label="Signature pad"></canvas>
-      ${signature && html`<img src="${signature}" alt="Your signature" />`}
-      <button type="button">Clear</button>
-      <input type="hidden" name="signature" value="${signature}" />
-    </div>
-    ${errorAt('signature', view)}
-    <noscript>${notice('hold', 'Turn on JavaScript to sign.')}</noscript>
+    ${input('registration', view)} ${signaturePad(signature, view)}
     <p class="quiet">
       No account is needed.
       ${getsCopy ? 'You get a copy of the sealed record.' : 'The sealed record will be at this link.'}

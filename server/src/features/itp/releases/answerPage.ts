@@ -218,8 +218,11 @@ function standingPill(request: ReleaseRequest): SubjectLine['pill'] {
     const tone = last.decision === 'refuse' ? 'fail' : 'pass';
     return { text: ANSWER_WORDS[kind][last.decision], tone };
   }
-  return status === 'closed' || releasedAt
-    ? { text: 'Signed', tone: 'quiet' }
+  if (status === 'closed' || releasedAt) {
+    return { text: 'Signed', tone: 'quiet' };
+  }
+  return kind === 'witness' && !last
+    ? undefined
     : { text: last ? 'Changed' : 'To answer', tone: 'hold' };
 }
 
