@@ -18,7 +18,7 @@ interface Signed extends SiteRecord {
 export async function imposeMissingParties(
   { id: itpId, projectId, templateId, templateVersion }: Itp,
   signed: Signed,
-  context: Pick<RuleContext<never>, 'reader' | 'put' | 'actor' | 'at'>,
+  context: Pick<RuleContext<never>, 'reader' | 'put' | 'at'>,
 ) {
   const { companyId, stageId, countersignatures } = signed;
   const asked =
@@ -31,7 +31,6 @@ export async function imposeMissingParties(
     await imposeCondition(
       {
         ...{ companyId, projectId, itpId, stageId, party },
-        createdBy: context.actor.memberId,
         createdAt: context.at,
         kind: 'unsigned',
         name: `Version ${templateVersion} of the plan`,
