@@ -15,6 +15,7 @@ import {
 } from '@site-records/domain';
 import { and, eq, inArray, min } from 'drizzle-orm';
 import { strToU8 } from 'fflate';
+import { breather } from '../breather';
 import { readSetting } from '../database/settings';
 import type { LocalDatabase, Transaction } from '../database/localDatabase';
 import { outboxItems } from '../database/schema';
@@ -119,7 +120,11 @@ export class RecordWriter {
       const actor = await localActor(reader, this.signedIn);
       const clockSkewMs = await readSetting<number>(tx.sql, CLOCK_SKEW_SETTING);
       const items: (typeof outboxItems.$inferInsert)[] = [];
+      const breathe = breather();
       for (const edit of edits) {
+        if (items.length > 0) {
+          await breathe();
+        }
         const { op, type, recordId } = edit;
         const payload = JSON.stringify(edit.payload);
         if (
