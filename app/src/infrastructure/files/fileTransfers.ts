@@ -60,6 +60,7 @@ export class FileTransfers {
       let start = offset;
       do {
         this.sent.set(file.id, start);
+        this.report();
         const piece = { start, end: Math.min(start + pace.size, file.size) };
         const elapsed = stopwatch();
         const status = await this.api
@@ -143,6 +144,10 @@ export class FileTransfers {
     return () => this.listeners.delete(listener);
   };
 
+  private report(): void {
+    this.listeners.forEach(listener => listener());
+  }
+
   /** Returns how much of the file is here, and throws unless the rest would fit. */
   private async checkRoom(file: Moving, reserve: number): Promise<number> {
     const held = await this.storage.downloadedSize(storageName(file));
@@ -158,10 +163,9 @@ export class FileTransfers {
     start: number,
     move: (reached: (bytes: number, moved: () => void) => void) => Promise<T>,
   ): Promise<T> {
-    const report = () => this.listeners.forEach(listener => listener());
     const show = (bytes: number) => {
       this.percents.set(id, Math.floor((100 * bytes) / (size || 1)));
-      report();
+      this.report();
     };
     show(start);
     try {
@@ -175,7 +179,7 @@ export class FileTransfers {
       );
     } finally {
       this.percents.delete(id);
-      report();
+      this.report();
     }
   }
 }
