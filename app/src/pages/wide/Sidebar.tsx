@@ -23,7 +23,6 @@ function Link({ link, current, onPress }: LinkProps) {
   return (
     <Tappable
       role="button"
-      aria-label={link.title}
       aria-current={current ? 'page' : undefined}
       onPress={onPress}
       className={`min-h-12 flex-row items-center gap-3 rounded-xl px-3 active:opacity-70 ${current ? TINT.primary : ''}`}
