@@ -1,8 +1,14 @@
 import { itemKey, ncrType, type Disposition } from '@site-records/domain';
 import { useDevice } from '../../../hooks/useDevice';
 import { useDraftForm } from '../../../hooks/useDraftForm';
+import { useRead } from '../../../hooks/useRead';
 import { useGo, useParams } from '../../../navigation/useGo';
-import { raiseNcr, type NcrSources } from '../application/ncrs';
+import { raiseNcr, readNcrSources, type NcrSources } from '../application/ncrs';
+
+export type { NcrSources };
+
+export const useNcrSources = () =>
+  useRead(readNcrSources, useParams<'NewNcr'>().itpId);
 
 const WHOLE_LOT = 'lot';
 

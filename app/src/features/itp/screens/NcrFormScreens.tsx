@@ -5,10 +5,8 @@ import { FormScreen } from '../../../components/FormScreen';
 import { Notice } from '../../../components/Notice';
 import { EditRecordScreen } from '../../../components/records/RecordForms';
 import { WaitingScreen } from '../../../components/Waiting';
-import { useRead } from '../../../hooks/useRead';
 import { useGo, useParams } from '../../../navigation/useGo';
-import { readNcrSources, type NcrSources } from '../application/ncrs';
-import { useNewNcr } from '../hooks/useNewNcr';
+import { useNcrSources, useNewNcr, type NcrSources } from '../hooks/useNewNcr';
 
 const ASKED = [
   'description',
@@ -51,7 +49,7 @@ function NewNcrForm({ sources }: { sources: NcrSources }) {
 }
 
 export function NewNcrScreen() {
-  const read = useRead(readNcrSources, useParams<'NewNcr'>().itpId);
+  const read = useNcrSources();
   const { back } = useGo();
   return read.data ? (
     <NewNcrForm sources={read.data} />

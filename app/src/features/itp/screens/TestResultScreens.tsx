@@ -18,10 +18,8 @@ import { Notice } from '../../../components/Notice';
 import { Pill } from '../../../components/Pill';
 import { RecordScreen } from '../../../components/records/RecordScreen';
 import { WaitingScreen } from '../../../components/Waiting';
-import { useRead } from '../../../hooks/useRead';
 import { useRecordList, useSiteZone } from '../../../hooks/useRecords';
-import { useGo, useParams } from '../../../navigation/useGo';
-import { readTestResult, type TestInHand } from '../application/testResults';
+import { useGo } from '../../../navigation/useGo';
 import { BarButtons } from '../components/BarButtons';
 import {
   ReportFields,
@@ -31,9 +29,10 @@ import {
 import { testLook } from '../components/resultLooks';
 import { NcrRow, TestRow } from '../components/ResultRows';
 import { useCorrectResult } from '../hooks/useCorrectResult';
+import { useTestResult, type TestInHand } from '../hooks/useTestResult';
 
 function WithTest({ children }: { children(held: TestInHand): ReactElement }) {
-  const read = useRead(readTestResult, useParams<'TestResult'>().resultId);
+  const read = useTestResult();
   const { back } = useGo();
   return read.data ? (
     children(read.data)
