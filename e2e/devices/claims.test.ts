@@ -18,6 +18,7 @@ import {
 import { dispatching } from '../../app/src/infrastructure/records/sending';
 import { setArchives, verifyByCommand } from '../support/archives';
 import { signatureOf } from '../support/devices';
+import { eventually } from '../support/eventually';
 import {
   attachedPdfs,
   CLIENT,
@@ -253,4 +254,69 @@ test('evidence that two devices link stays, and what one unlinks goes', async ()
   expect(draft.links.map(link => link.id)).toContain(rfiId);
   expect(daysLost).toBe(2.13);
   expect(await site.admin.all('conflict')).toEqual([]);
+});
+
+test('a claim says when each RFI was needed and answered, how late a release is, and what notice was given', async () => {
+  const { admin, projectId, job } = site;
+  const links = [];
+  async function linked(table, payload, ...changes) {
+    const id = await admin.create(table, payload);
+    for (const change of changes) {
+      await admin.update(table, id, change);
+    }
+    links.push({ id, table });
+  }
+  const rfi = (question, ...changes) =>
+    linked('rfi', { projectId, question, requiredBy: DAYS[1] }, ...changes);
+  await rfi('Which lintel?', { response: `A 200 PFC. Ring ${PHONE}` });
+  await rfi('Which bolts?', { response: 'M16', status: 'closed' });
+  await rfi('Which grout?', { response: 'Any' }, { response: null });
+  const request = (hours, more) =>
+    linked('releaseRequest', {
+      itpId: job.itpId,
+      stageId: 'pre-pour',
+      party: 'Engineer',
+      name: 'Sample Engineer',
+      inspectAt: new Date(Date.now() + hours * 3_600_000).toISOString(),
+      ...more,
+    });
+  await request(-5.5);
+  await request(-3.5, { email: 'engineer@example.com' });
+  await request(30);
+  await eventually(async () =>
+    expect(await admin.all('releaseRequest')).toContainEqual(
+      expect.objectContaining({ mailedAt: expect.any(String) }),
+    ),
+  );
+  await site.admitWorker(new Date().toISOString());
+  const eventId = await site.create(delayEventType, {
+    title: 'Held',
+    date: DAYS[0],
+    cause: 'design',
+    workHeldUp: 'Frame',
+    links,
+  });
+  await site.outcomes(
+    await send(await letterOf(eventId, 'claim'), { daysSought: 1 }),
+  );
+
+  const [{ words, context }] = await site.received();
+  const needed =
+    'A request for information. Its answer was needed by 6 Mar 2026.';
+  const held =
+    'Work could not pass this hold point without a release. It was still held';
+  const remarks = context.days
+    .flatMap(day => day.lines.map(line => line.remark))
+    .filter(Boolean);
+  expect(remarks).toEqual([
+    needed,
+    'Answer: A 200 PFC. Ring [phone number]',
+    needed,
+    'Answer: M16',
+    needed,
+    `${held} 5 hours after the time asked for. No record shows that the request was sent.`,
+    `${held} 3 hours after the time asked for. Notice after the inspection time.`,
+  ]);
+  remarks.forEach(remark => expect(words).toContain(remark));
+  expect(words).toContain('RFI 2 closed');
 });

@@ -5,6 +5,8 @@ import {
   hoursText,
   isWorkingDay,
   lateRelease,
+  noticeGivenAt,
+  noticeLength,
   peopleText,
   releaseRequestType,
   rfiType,
@@ -97,8 +99,12 @@ async function remarkOn(line: DiaryLine, { reader, project }: DocumentSource) {
   if (request && line.at === request.createdAt) {
     const late = lateRelease(request, new Date().toISOString());
     const state = late?.releasedAt ? 'It was released' : 'It was still held';
+    const givenAt = noticeGivenAt(request);
+    const notice = givenAt
+      ? noticeLength(request, givenAt)?.text
+      : 'No record shows that the request was sent';
     return late
-      ? `Work could not pass this hold point without a release. ${state} ${late.lateBy} after the time asked for.`
+      ? `Work could not pass this hold point without a release. ${state} ${late.lateBy} after the time asked for. ${notice}.`
       : '';
   }
   const rfi =
@@ -106,11 +112,17 @@ async function remarkOn(line: DiaryLine, { reader, project }: DocumentSource) {
   if (!rfi) {
     return '';
   }
-  if (line.at === rfi.history[0]?.at) {
-    return `A request for information. Its answer was needed by ${formatDay(rfi.requiredBy)}.`;
-  }
-  const answered = rfi.history.findLast(({ status }) => status === 'answered');
-  return line.at === answered?.at ? `Answer: ${rfi.response}` : '';
+  // One that is closed as its response is entered is never just answered.
+  const answered =
+    rfi.history.findLast(({ status }) => status === 'answered') ??
+    rfi.history.at(-1);
+  return [
+    line.at === rfi.history[0]?.at &&
+      `A request for information. Its answer was needed by ${formatDay(rfi.requiredBy)}.`,
+    line.at === answered?.at && rfi.response && `Answer: ${rfi.response}`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** Each day of the event as the client may have it. All of this goes into `record.json`. */
