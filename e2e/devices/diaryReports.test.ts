@@ -1,9 +1,17 @@
-import { delayType, deliveryType, internalMarkId } from '@site-records/domain';
+import {
+  addDays,
+  delayType,
+  deliveryType,
+  diaryDayId,
+  internalMarkId,
+  siteDate,
+} from '@site-records/domain';
 import { readSiteDay } from '../../app/src/features/diary/application/readSiteDay';
 import {
   signOffDay,
   writeOnDay,
 } from '../../app/src/features/diary/application/writeDiary';
+import { markInternal } from '../../app/src/features/sending/application/internal';
 import { describeRange } from '../../server/src/features/diary/describeRange';
 import { sealableDay } from '../../server/src/features/diary/sealableDay';
 import { pictureIds } from '../../server/src/pdf/document';
@@ -244,4 +252,80 @@ test('a delay report can be limited by cause or event, and has linked instructio
     /Delay event 1: Lintel.*All causes\|2 h.*Hold the frame/,
   );
   await expect(report({ eventId: own })).rejects.toThrow('That delay event');
+});
+
+test('no report holds an internal entry, signed or not, unless that is asked for', async () => {
+  const admin = await site.server.newCompany();
+  const { projectId, itpId } = await sampleJob(admin);
+  const device = await site.deviceOf(admin);
+  const at = time => `${SIGNED}T${time}:00+11:00`;
+  const write = changed =>
+    writeOnDay(device, { projectId, date: SIGNED, seq: 0 }, changed);
+  const mark = (table, recordId, part = '') =>
+    markInternal(device, projectId, { table, recordId, part }, true);
+  const delay = (from, to, more) =>
+    device.writer.create(delayType, {
+      ...{ projectId, cause: 'rain', from: at(from), to: at(to) },
+      ...more,
+    });
+  const photoId = await device.files.keep(
+    projectId,
+    'photo',
+    dataUri(await photoBytes()),
+  );
+  await delay('07:00', '08:00');
+  const hidden = { workAffected: 'Secret delay', photoIds: [photoId] };
+  const delayId = await delay('09:00', '12:00', hidden);
+  await write({
+    crews: [
+      { id: 'c', company: 'Tilers', people: 2, hours: 8, work: 'Secret crew' },
+    ],
+    work: [{ id: 'w', company: 'Secret firm', text: 'Secret work' }],
+    plant: [{ id: 'p', name: 'Crane', workingHours: 5, note: 'Secret plant' }],
+  });
+  await signOffDay(
+    device,
+    await readSiteDay(device.records, projectId, 'Australia/Sydney', SIGNED),
+    await signatureOf('Sample Signer'),
+  );
+  await write({ note: 'Secret note', internal: true });
+  await mark('delay', delayId);
+  for (const part of 'cwp') {
+    await mark('diaryDay', diaryDayId(projectId, SIGNED), part);
+  }
+  await device.sync.syncNow();
+  // An NCR's request for approval is an entry of its own, on the day that it is made.
+  const ncrId = await admin.create('ncr', { itpId, description: 'Secret' });
+  await admin.create('releaseRequest', {
+    ...{ itpId, ncrId, party: 'Engineer', name: 'Secret Engineer' },
+  });
+  await mark('ncr', ncrId);
+  await device.sync.syncNow();
+
+  const { companyId } = admin.member;
+  const { ledger } = site.server.context;
+  const report = async (name, more) =>
+    describeRange(
+      { report: name, first: SIGNED, last: SIGNED, ...more },
+      await documentSourceOf(ledger.read(companyId), { companyId, projectId }),
+    );
+  for (const name of ['diary', 'delays', 'labour']) {
+    const plain = await report(name);
+    expect(wordsOf(plain)).toContain('marked internal are left out');
+    expect(wordsOf(plain)).not.toMatch(/Secret|Signed as|\|4 h/);
+    expect(pictureIds(plain)).not.toContain(photoId);
+    expect(wordsOf(await report(name, { withInternal: true }))).toMatch(
+      /Internal entries are included.*Secret/,
+    );
+  }
+  expect(wordsOf(await report('diary'))).toContain('Delay|1 h');
+  expect(wordsOf(await report('labour'))).toMatch(
+    /Labour\|16 h.*Plant working\|5 h/,
+  );
+  const first = siteDate(new Date().toISOString(), 'Australia/Sydney');
+  const today = { first: addDays(first, -1), last: first };
+  expect(wordsOf(await report('diary', today))).not.toMatch(/Secret|NCR/);
+  expect(
+    wordsOf(await report('diary', { ...today, withInternal: true })),
+  ).toContain('Approval requested');
 });

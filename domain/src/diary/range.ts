@@ -22,6 +22,7 @@ export const diaryRangeFields = {
   }),
   first: field.date('First day'),
   last: field.date('Last day'),
+  withInternal: field.flag('Include internal entries').sparse(),
   /** These two limit a delay report. */
   cause: field.choice('Cause', DELAY_CAUSES).sparse(),
   eventId: field.ref('Delay event', 'delayEvent').sparse(),

@@ -12,6 +12,7 @@ export {
   InternalField,
   InternalRecordField,
   LeftOut,
+  WithInternalField,
 } from './components/Internal';
 export { SendTo } from './components/SendTo';
 export { SentTo } from './components/SentTo';

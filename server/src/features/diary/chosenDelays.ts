@@ -4,9 +4,6 @@ import {
   delaySpan,
   delayType,
   dotted,
-  internalMarkType,
-  internalSubjects,
-  isInternal,
   minutesCovered,
   readEvidence,
   refuse,
@@ -17,13 +14,17 @@ import {
   type SiteDay,
 } from '@site-records/domain';
 import type { DocumentSource } from '../../sealing/sealable';
+import { leftOutOf } from './sending/withheld';
+import { dayWithoutInternal } from './withoutInternal';
 
 /** The days of a delay report with only the delays that it asks for, and the instructions that their events link. */
 export async function chooseDelays(
   all: readonly SiteDay[],
-  { cause, eventId }: DiaryRange,
-  { reader, project }: DocumentSource,
+  range: DiaryRange,
+  source: DocumentSource,
 ) {
+  const { cause, eventId } = range;
+  const { reader, project } = source;
   const projectId = project.id;
   const events = (await reader.list(delayEventType, { projectId }))
     .filter(({ id }) => !eventId || id === eventId)
@@ -32,16 +33,13 @@ export async function chooseDelays(
     throw refuse.notFound('That delay event');
   }
   const linked = new Set(events.flatMap(one => one.links.map(({ id }) => id)));
-  const internal = new Set(
-    internalSubjects(await reader.list(internalMarkType, { projectId })),
-  );
+  const internal = await leftOutOf(range, source);
   const days = all
+    .map(day => dayWithoutInternal(day, internal))
     .map(day => {
       const delays = day.delays.filter(
         one =>
-          !internal.has(one.id) &&
-          (!cause || one.cause === cause) &&
-          (!eventId || linked.has(one.id)),
+          (!cause || one.cause === cause) && (!eventId || linked.has(one.id)),
       );
       const delayMinutes = minutesCovered(delays.map(delaySpan), day.span);
       return { ...day, delays, delayMinutes };
@@ -52,7 +50,7 @@ export async function chooseDelays(
     .filter(event => event.links.some(({ id }) => chosen.has(id)))
     .flatMap(event => event.links)
     .filter(one => one.table === siteInstructionType.table)
-    .filter(({ id }) => !internal.has(id));
+    .filter(({ id }) => !internal.subjects.has(id));
   const limit = dotted(
     cause && `Cause: ${DELAY_CAUSES[cause]}`,
     eventId && events[0] && delayEventType.title(events[0]),
@@ -64,8 +62,7 @@ export async function chooseDelays(
     limit,
     /** Whether a line, which may have been removed since it was signed, is the report's to tell of. */
     tellsOf: (line: DiaryLine) =>
-      !isInternal(line, internal) &&
-      (line.table !== delayType.table || !limit || chosen.has(line.recordId)),
+      line.table !== delayType.table || !limit || chosen.has(line.recordId),
   };
 }
 

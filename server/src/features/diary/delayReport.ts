@@ -110,13 +110,7 @@ export async function delayBlocks(
     source,
   );
   const { days, limit } = chosen;
-  const scope: MaybeBlock = {
-    kind: 'text',
-    lines: [
-      !!limit && strong(limit),
-      quiet('Entries that are marked internal are left out.'),
-    ],
-  };
+  const scope: MaybeBlock = !!limit && { kind: 'text', lines: [strong(limit)] };
   if (days.length === 0) {
     return [
       scope,

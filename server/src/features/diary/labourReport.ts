@@ -25,11 +25,17 @@ import {
   type Paragraph,
 } from '../../pdf/document';
 import type { DocumentSource } from '../../sealing/sealable';
+import { leftOutOf } from './sending/withheld';
+import { labourWithoutInternal } from './withoutInternal';
 
-export const readLabourIn = (
-  range: DiaryRange,
-  { reader, project }: DocumentSource,
-) => readLabour(reader, project, datesOfRange(range), letOthersIn);
+export async function readLabourIn(range: DiaryRange, source: DocumentSource) {
+  const { reader, project } = source;
+  const internal = await leftOutOf(range, source);
+  const dates = datesOfRange(range);
+  return (await readLabour(reader, project, dates, letOthersIn)).map(day =>
+    labourWithoutInternal(day, project.id, internal),
+  );
+}
 
 const figure = (value: number) =>
   value.toLocaleString('en-AU', { maximumFractionDigits: 2 });

@@ -6,11 +6,11 @@ import { Labelled } from '../../../components/fields/Labelled';
 import { SubmitBar } from '../../../components/FormScreen';
 import { Notice } from '../../../components/Notice';
 import { Words } from '../../../components/Words';
+import { WithInternalField } from '../../sending';
 import type { useShareDiary } from '../hooks/useShareDiary';
 
 const HOLDS = {
-  diary:
-    'Each day whole, internal entries included, with its photos and sign-off.',
+  diary: 'Each day with its photos, sign-ins, incidents and sign-off.',
   delays: 'Hours lost by cause, with each day’s evidence.',
   labour: 'Hours by firm and day, with plant.',
 };
@@ -71,6 +71,10 @@ export function RangeFields(props: Props) {
       {form.values.report !== 'labour' && (
         <FormField form={form} name="withoutPhotos" />
       )}
+      <WithInternalField
+        projectId={props.projectId}
+        {...bound<boolean>(form, 'withInternal')}
+      />
       <Words kind="caption" ink="quiet">
         The server makes the PDF from what has synced, so this needs a signal.
       </Words>

@@ -31,7 +31,7 @@ export function useLabourReport({ id, timeZone, startDate }: Project) {
   });
   const form = useFieldsForm({
     fields: diaryRangeFields,
-    initial: { ...monthOf(date), format: 'pdf' },
+    initial: { ...monthOf(date), format: 'pdf', withInternal: false },
     async onSubmit({ format, ...days }) {
       const asked = { report: 'labour' as const, ...days };
       // Refuses a bad range before any wait for the network.

@@ -39,6 +39,7 @@ export function useShareDiary({ projectId, date, today, ...sharing }: Sharing) {
       first: date,
       last: date,
       withoutPhotos: false,
+      withInternal: false,
       ...sharing.initial,
     },
     async onSubmit(range) {
@@ -65,6 +66,7 @@ export function useShareDiary({ projectId, date, today, ...sharing }: Sharing) {
   const events = useRecordList(delayEventType, { projectId }).data ?? [];
   return {
     form,
+    projectId,
     events: events.map(one => [one.id, delayEventType.title(one)] as const),
     /** Widens the days to all that the event can have. */
     chooseEvent(eventId: string) {

@@ -4,6 +4,7 @@ import { ChipsField } from '../../../components/fields/ChipsField';
 import { bound, FormField } from '../../../components/fields/FormField';
 import { FormScreen } from '../../../components/FormScreen';
 import { Words } from '../../../components/Words';
+import { WithInternalField } from '../../sending';
 import { forProject, type ProjectProps } from '../components/screenMakers';
 import { useLabourReport } from '../hooks/useLabourReport';
 
@@ -24,6 +25,10 @@ function LabourReport({ project, onBack }: ProjectProps) {
         label="Format"
         choices={Object.entries(REPORT_FORMATS)}
         {...bound<string>(form, 'format')}
+      />
+      <WithInternalField
+        projectId={project.id}
+        {...bound<boolean>(form, 'withInternal')}
       />
       <Words kind="caption" ink="quiet">
         Hours by firm and day, from what has synced, so this needs a signal.

@@ -1,6 +1,7 @@
 import {
   counted,
   dotted,
+  internalMarkType,
   isInternal,
   isMarkable,
   markedBy,
@@ -12,6 +13,7 @@ import { Button } from '../../../components/Button';
 import { CheckField } from '../../../components/fields/CheckField';
 import { Sheet } from '../../../components/Sheet';
 import { Words } from '../../../components/Words';
+import { useRecordList } from '../../../hooks/useRecords';
 import { useHasRecipients, useInternal } from '../hooks/useInternal';
 
 interface LinesProps {
@@ -116,6 +118,19 @@ export function InternalField({ projectId, value, onChange }: FieldProps) {
     <CheckField
       label="Internal"
       hint="Left out of what the client gets"
+      value={!!value}
+      onChange={onChange}
+    />
+  ) : null;
+}
+
+/** For a report's form, once the project has anything internal. */
+export function WithInternalField({ projectId, value, onChange }: FieldProps) {
+  const marks = useRecordList(internalMarkType, { projectId }).data;
+  return marks?.some(mark => mark.internal) ? (
+    <CheckField
+      label="Include internal entries"
+      hint="For your own team only"
       value={!!value}
       onChange={onChange}
     />

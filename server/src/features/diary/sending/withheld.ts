@@ -7,22 +7,29 @@ import {
   internalSubjects,
   linksOf,
   missingPhotosType,
+  ncrType,
   phoneRemover,
   readWorkersPhones,
+  releaseRequestType,
   type ClientCopy,
+  type DiaryRange,
   type DiarySignoff,
+  type Ncr,
   type RecordReader,
   type Withheld,
 } from '@site-records/domain';
+import type { DocumentSource } from '../../../sealing/sealable';
 import type { LedgerTransaction } from '../../../storage/ledger';
 
-/** All that a project keeps from its client, as things stand. `dates` are the days that are to be told of. */
-export async function readWithheld(
+export type Internal = Required<Pick<Withheld, 'subjects' | 'photoIds'>>;
+
+/** What a project has marked internal, with its photos. */
+export async function readInternal(
   reader: RecordReader,
   projectId: string,
-  dates: readonly string[],
-): Promise<Required<Withheld>> {
+): Promise<Internal> {
   const marks = await reader.list(internalMarkType, { projectId });
+  const subjects = new Set(internalSubjects(marks));
   const photoIds = new Set<string>();
   for (const { table, recordId, internal, part } of marks) {
     const type = findRecordType(table);
@@ -33,11 +40,35 @@ export async function readWithheld(
         photoIds.add(file.id);
       }
     }
+    // An NCR's approval by link is in the diary through its request.
+    if (record && type === ncrType) {
+      const by = { itpId: (record as Ncr).itpId };
+      (await reader.list(releaseRequestType, { by }))
+        .filter(({ ncrId }) => ncrId === recordId)
+        .forEach(({ id }) => subjects.add(id));
+    }
   }
+  return { subjects, photoIds };
+}
+
+/** What a report leaves out. One is made to be passed on, so it holds nothing internal unless asked. */
+export const leftOutOf = async (
+  { withInternal }: DiaryRange,
+  { reader, project }: DocumentSource,
+): Promise<Internal> =>
+  withInternal
+    ? { subjects: new Set(), photoIds: new Set() }
+    : readInternal(reader, project.id);
+
+/** All that a project keeps from its client, as things stand. `dates` are the days that are to be told of. */
+export async function readWithheld(
+  reader: RecordReader,
+  projectId: string,
+  dates: readonly string[],
+): Promise<Required<Withheld>> {
   const phones = await readWorkersPhones(reader, projectId, dates);
   return {
-    subjects: new Set(internalSubjects(marks)),
-    photoIds,
+    ...(await readInternal(reader, projectId)),
     removePhones: phoneRemover(phones),
   };
 }
