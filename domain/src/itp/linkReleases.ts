@@ -18,6 +18,11 @@ interface Stage extends Countersigned, SiteRecord {
   locked: boolean;
 }
 
+type Following = Pick<
+  RuleContext<Stage>,
+  'before' | 'reader' | 'put' | 'receipt'
+>;
+
 const everHeld = (stage: Stage | undefined) =>
   new Map(
     [
@@ -83,7 +88,7 @@ export const imposeAnswer = (
     writing,
   );
 
-async function imposeNewConditions(stage: Stage, context: RuleContext<Stage>) {
+async function imposeNewConditions(stage: Stage, context: Following) {
   const held = everHeld(context.before);
   const { companyId, projectId, itpId, stageId } = stage;
   for (const { id, party, name, signedAt, link } of stage.countersignatures) {
@@ -101,10 +106,24 @@ async function imposeNewConditions(stage: Stage, context: RuleContext<Stage>) {
   }
 }
 
+function releasedAt(party: string, given: readonly Countersignature[]) {
+  const times = given
+    .filter(one => one.party === party)
+    .map(one => one.signedAt);
+  return times.sort().at(-1) ?? null;
+}
+
+/** A request's refusal that no countersignature of its party has followed. Cancelling the request does not answer it. */
+export const refusalAgainst = (
+  request: ReleaseRequest,
+  given: readonly Countersignature[],
+) =>
+  standingRefusal({ ...request, releasedAt: releasedAt(request.party, given) });
+
 /** Keeps a stage's open requests in step with its countersignatures, and closes them with its signature. */
 export async function followRequests(
   stage: Stage,
-  context: RuleContext<Stage>,
+  context: Following,
 ): Promise<void> {
   const { before, reader, put } = context;
   const { itpId, stageId, locked, countersignatures } = stage;
@@ -116,23 +135,17 @@ export async function followRequests(
   }
   await imposeNewConditions(stage, context);
   const all = await reader.list(releaseRequestType, { by: { itpId } });
-  for (const request of all) {
-    if (request.stageId !== stageId || request.status !== 'open') {
-      continue;
+  for (const request of all.filter(one => one.stageId === stageId)) {
+    const refusal = locked && refusalAgainst(request, countersignatures);
+    if (refusal) {
+      await imposeAnswer(request, refusal, context);
     }
-    const times = countersignatures
-      .filter(({ party }) => party === request.party)
-      .map(one => one.signedAt);
     const next: ReleaseRequest = {
       ...request,
-      releasedAt: times.sort().at(-1) ?? null,
+      releasedAt: releasedAt(request.party, countersignatures),
       status: locked ? 'closed' : 'open',
     };
-    const refusal = locked && standingRefusal(next);
-    if (refusal) {
-      await imposeAnswer(next, refusal, context);
-    }
-    if (!sameValue(next, request)) {
+    if (request.status === 'open' && !sameValue(next, request)) {
       put(releaseRequestType, next);
     }
   }

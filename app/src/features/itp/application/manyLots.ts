@@ -4,9 +4,15 @@ import {
   itpSummaryType,
   itpType,
   missingCountersigners,
+  ncrsHolding,
+  outstandingText,
   readEarlierHolds,
+  refusalAgainst,
   registerPlace,
+  releaseRequestType,
+  resultsByItem,
   stageInTheWay,
+  tallyResults,
   unfinishedItems,
   unsignedKey,
   UNSIGNED_STATES,
@@ -104,19 +110,57 @@ export async function readStagesToSign(
     const held =
       stageInTheWay(itp.stages, index, new Set(signed?.map(({ id }) => id))) ??
       (await readEarlierHolds(records, itp))[scope.stageId];
-    if (standing && !held) {
+    if (standing && !held && !ncrsHolding(standing.family, scope.stageId)[0]) {
       const { failsKnown, outstanding, line } = standing;
       const conflicts = await records.count(conflictType, {
         by: { recordId: seen.id },
         statuses: ['open'],
       });
-      ready.push({ ...one, failsKnown, outstanding, line, conflicts });
+      const refusals = (
+        await records.list(releaseRequestType, { by: { itpId: itp.id } })
+      )
+        .filter(request => request.stageId === scope.stageId)
+        .flatMap(
+          request => refusalAgainst(request, seen.countersignatures) ?? [],
+        );
+      ready.push({
+        ...one,
+        failsKnown,
+        outstanding,
+        line,
+        conflicts,
+        refusals,
+      });
     }
   }
   return ready.sort((a, b) => (a.line.place < b.line.place ? -1 : 1));
 }
 
 export type StageToSign = Awaited<ReturnType<typeof readStagesToSign>>[number];
+
+/** What the sign sheet of one stage would point out. A stage with any of these is left out until it is ticked. */
+export function cautionsOn(one: StageToSign): string[] {
+  const { itp, stage, seen, outstanding, conflicts, refusals } = one;
+  const attendance = seen.witness?.attendance ?? 'awaited';
+  const last = seen.submissions?.at(-1);
+  const shown = resultsByItem(seen.results);
+  const overruled = last?.results.some(
+    ({ itemId, outcome }) =>
+      outcome === 'fail' && shown.get(itemId)?.outcome !== outcome,
+  );
+  return [
+    tallyResults(seen.results).fail > 0 || outstanding[0]
+      ? outstandingText(outstanding) || 'An item failed'
+      : '',
+    ...new Set(refusals.map(({ name }) => `Refused by ${name}`)),
+    overruled && 'The subcontractor failed an item',
+    conflicts > 0 && 'A conflict is not settled',
+    last?.returned && 'Returned, and not submitted again',
+    !last && itp.assigneeMemberId && 'Not submitted by the subcontractor',
+    stage.witnessPoint && attendance === 'awaited' && 'No witness is recorded',
+    itp.details.some(({ value }) => !value) && 'Lot details are blank',
+  ].filter(text => typeof text === 'string' && text !== '') as string[];
+}
 
 /** Signs each stage on its own with one signature, so that one refusal leaves the rest. Returns those that were refused. */
 export async function signTogether(

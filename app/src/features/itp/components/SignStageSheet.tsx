@@ -90,7 +90,10 @@ export function SignStageSheet({ view, open, shown }: Props) {
           text="This stage has a conflict that is not settled."
         />
       )}
-      <RequestWarnings view={view} />
+      <RequestWarnings
+        view={view}
+        countersignatures={shown.countersignatures}
+      />
       {stage.witnessPoint &&
         (shown.witness?.attendance ?? 'awaited') === 'awaited' && (
           <Notice

@@ -1,8 +1,10 @@
 import {
   partiesWith,
+  refusalAgainst,
   releaseConditionType,
   requestStanding,
   siteDateTime,
+  type Countersignature,
 } from '@site-records/domain';
 import Eye from 'lucide-react-native/icons/eye';
 import Flag from 'lucide-react-native/icons/flag';
@@ -132,13 +134,20 @@ export function NoticesGiven({
 }
 
 /** What whoever is about to sign should know of the outside parties. */
-export function RequestWarnings({ view }: { view: StageView }) {
+export function RequestWarnings({
+  view,
+  countersignatures,
+}: {
+  view: StageView;
+  countersignatures: readonly Countersignature[];
+}) {
   const now = useNow();
   return useStageRequests(view)?.map(({ request }) => {
-    const { id, kind, name, inspectAt, answers } = request;
+    const { id, kind, name, inspectAt } = request;
     const standing = requestStanding(request, now);
-    if (standing === 'refused') {
-      const text = `${name} refused: ${answers.at(-1)?.note}`;
+    const refusal = refusalAgainst(request, countersignatures);
+    if (refusal) {
+      const text = `${refusal.name} refused: ${refusal.note}`;
       return <Notice key={id} tone="fail" text={text} />;
     }
     return (

@@ -1,4 +1,4 @@
-import { counted, outstandingText, tallyResults } from '@site-records/domain';
+import { counted } from '@site-records/domain';
 import { useMemo, useState } from 'react';
 import { tell } from '../../../hooks/useAction';
 import { useDevice } from '../../../hooks/useDevice';
@@ -7,27 +7,11 @@ import { useSiteZone } from '../../../hooks/useRecords';
 import type { Signature } from '../../../infrastructure/files/keepSignature';
 import { useGo, useParams } from '../../../navigation/useGo';
 import {
+  cautionsOn,
   readStagesToSign,
   signTogether,
   type StageToSign,
 } from '../application/manyLots';
-
-/** What the sign sheet of one stage would point out. A stage with any of these is left out until it is ticked. */
-export function cautionsOn(one: StageToSign): string[] {
-  const { itp, stage, seen, outstanding, conflicts } = one;
-  const attendance = seen.witness?.attendance ?? 'awaited';
-  const last = seen.submissions?.at(-1);
-  return [
-    tallyResults(seen.results).fail > 0 || outstanding[0]
-      ? outstandingText(outstanding) || 'An item failed'
-      : '',
-    conflicts > 0 && 'A conflict is not settled',
-    last?.returned && 'Returned, and not submitted again',
-    !last && itp.assigneeMemberId && 'Not submitted by the subcontractor',
-    stage.witnessPoint && attendance === 'awaited' && 'No witness is recorded',
-    itp.details.some(({ value }) => !value) && 'Lot details are blank',
-  ].filter(text => typeof text === 'string' && text !== '') as string[];
-}
 
 export function useSignTogether() {
   const { projectId, templateId, stageId } = useParams<'SignTogether'>();

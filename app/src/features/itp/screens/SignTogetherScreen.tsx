@@ -19,9 +19,9 @@ import { NothingYet } from '../../../components/NothingYet';
 import { Notice } from '../../../components/Notice';
 import { Pill } from '../../../components/Pill';
 import { Words } from '../../../components/Words';
-import type { StageToSign } from '../application/manyLots';
+import { cautionsOn, type StageToSign } from '../application/manyLots';
 import { Tally } from '../components/Tally';
-import { cautionsOn, useSignTogether } from '../hooks/useSignTogether';
+import { useSignTogether } from '../hooks/useSignTogether';
 
 type Review = ReturnType<typeof useSignTogether>;
 
