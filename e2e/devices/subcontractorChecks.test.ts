@@ -13,6 +13,10 @@ import {
   stageResultId,
 } from '@site-records/domain';
 import { assignItps } from '../../app/src/features/itp/application/checkStage';
+import {
+  cautionsOn,
+  readStagesToSign,
+} from '../../app/src/features/itp/application/manyLots';
 import { SLAB_STAGES } from '../../domain/src/testing/sampleRecords';
 import { watchSeals } from '../../server/src/testing/printedWords';
 import { photoBytes, sampleJob } from '../../server/src/testing/sampleJob';
@@ -246,6 +250,34 @@ test.each([
     expect(await next.all('itp')).toHaveLength(1);
   },
 );
+
+test('a Fail that was submitted and returned, unseen by the signer, is outstanding', async () => {
+  const { admin, job, ours, theirs } = await assignedLot();
+  const colleague = ours.on(
+    await site.deviceOf(await site.server.newMember(admin, 'member')),
+  );
+  await theirs.mark({ grid: 'fail', levels: 'pass' });
+  await theirs.submit();
+  await syncInTurn(theirs, colleague);
+  await sendBack(colleague, 'Set it out again');
+  await ours.mark(PASSED);
+  await ours.sign();
+  await syncInTurn(colleague, ours);
+  expect(await ours.outstanding()).toMatchObject([
+    { itemId: 'grid', fails: [{ itpId: job.itpId }] },
+  ]);
+});
+
+test('a subcontractor’s Fail under the site team’s Pass is not signed with other lots until it is ticked', async () => {
+  const { job, ours, theirs } = await assignedLot();
+  await ours.mark(PASSED);
+  await theirs.mark({ grid: 'fail', levels: 'pass' });
+  await theirs.submit();
+  await syncInTurn(ours, theirs, ours);
+  const scope = { ...job, stageId: 'set-out' };
+  const lots = await readStagesToSign(ours.device.records, scope);
+  expect(lots.map(cautionsOn)).toEqual([['The subcontractor failed an item']]);
+});
 
 test('a return that meets a signature is kept as a conflict, and returns nothing', async () => {
   const { admin, ours, theirs, stageId } = await assignedLot();

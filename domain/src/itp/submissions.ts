@@ -100,15 +100,15 @@ export function unsignedState({ submissions = [] }: Submitted) {
   return last.returned ? 'returned' : 'submitted';
 }
 
-/** Of a signed stage: the submission that its signer verified, and a later one that they never saw. */
+/** Of a signed stage: the submission that its signer verified, and a later one that they never saw, returned or not. */
 export function submissionsAsSigned(signed: Submitted) {
   const seen = signed.submissions?.find(
     ({ id }) => id === signed.submissionSeen,
   );
-  const standing = standingSubmission(signed);
+  const last = signed.submissions?.at(-1);
   return {
     verified: seen?.returned ? undefined : seen,
-    unseen: standing === seen ? undefined : standing,
+    unseen: last === seen ? undefined : last,
   };
 }
 
