@@ -10,6 +10,7 @@ import {
 import { stagesField } from './checklist';
 import { settleCountersignatures } from './countersignatures';
 import { itpType, type Itp } from './itp';
+import { followRequests } from './linkReleases';
 import { fillDetails } from './lotDetails';
 import { carryResults, withStrandedFails, type Carried } from './setAside';
 import { checkMoved, sameItems, stageCheckType } from './stageCheck';
@@ -61,13 +62,14 @@ const whyFailStays = ({ failsLeft: [item] }: Carried): string | null =>
     ? `“${item.text}” has failed, and the newer version lacks it. The ITP keeps its version while that item is a Fail.`
     : null;
 
-function moveResults(
+async function moveResults(
   itp: Itp,
   line: ItpSummary,
   to: Wording,
   recorded: ItpStageResult[],
-  { put, actor, at }: RuleContext<ItpMove>,
+  context: RuleContext<ItpMove>,
 ) {
+  const { put, actor, at } = context;
   const { kept, setAside } = carryResults(itp, to.stages, recorded);
   const records = new Map(recorded.map(one => [one.stageId, one]));
   for (const stageId of new Set([...records.keys(), ...kept.keys()])) {
@@ -97,6 +99,7 @@ function moveResults(
     );
     records.set(stageId, moved);
     put(itpStageResultType, moved);
+    await followRequests(moved, { ...context, before });
   }
   const stages = to.stages.map(stage => {
     const record = records.get(stage.id);
@@ -143,7 +146,7 @@ export const itpMoveType = defineRecord(fields, {
       ...new Set([...itp.otherVersions, from, version]),
     ].filter(one => one !== (applied ? version : from));
     if (applied) {
-      moveResults(itp, line, to, recorded, context);
+      await moveResults(itp, line, to, recorded, context);
       const by = { itpId: itp.id };
       for (const check of await reader.list(stageCheckType, { by })) {
         const [was, now] = [itp, to].map(({ stages }) =>
