@@ -97,7 +97,8 @@ export const needsAnotherApprover = ({ disposition }: NcrTerms): boolean =>
 export function standingDecisions(ncr: Decided): NcrDecision[] {
   const fingerprint = ncrFingerprint(ncr);
   const onThese = ncr.decisions.filter(one => one.covers === fingerprint);
-  const whose = (one: NcrDecision) => one.by ?? one.link?.mailedTo ?? 'link';
+  const whose = ({ by, link }: NcrDecision) =>
+    by ?? link?.mailedTo ?? `shared with ${link?.party}`;
   return [...new Map(onThese.map(one => [whose(one), one])).values()];
 }
 

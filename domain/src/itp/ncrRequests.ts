@@ -1,4 +1,9 @@
-import { sameValue, type RuleContext, type SiteRecord } from '../records';
+import {
+  sameValue,
+  seeingOwnWrites,
+  type RuleContext,
+  type SiteRecord,
+} from '../records';
 import { imposeCondition } from './conditions';
 import { standingDecisions, type Decided } from './ncrApproval';
 import { releaseRequestType, type ReleaseRequest } from './releaseRequest';
@@ -10,22 +15,31 @@ interface Asked extends Decided, SiteRecord {
   locked: boolean;
 }
 
-/** Keeps an NCR's requests for approval in step with it, and makes an approval's conditions outstanding on the lot. */
+/**
+ * Keeps an NCR's requests for approval in step with it.
+ * An outside party's conditions are outstanding on the lot, and so is their refusal of an NCR that is then withdrawn.
+ */
 export async function followNcrRequests<R extends Asked>(
   ncr: R,
-  context: RuleContext<R>,
+  given: RuleContext<R>,
 ): Promise<void> {
+  const context = seeingOwnWrites(given);
   const { before, reader, put } = context;
-  const { companyId, createdBy, projectId, itpId } = ncr;
+  const { companyId, projectId, itpId } = ncr;
   const added = ncr.decisions.slice(before?.decisions.length ?? 0);
-  for (const { link, name, note: text, at: createdAt } of added) {
-    if (link?.conditional) {
+  const withdrawing = ncr.withdrawn && !before?.withdrawn;
+  const binding = [
+    ...added.filter(one => one.link?.conditional),
+    ...standingDecisions(ncr).filter(one => withdrawing && !one.approved),
+  ];
+  for (const { link, name, approved, note: text, at: createdAt } of binding) {
+    if (link) {
       const { party } = link;
       const stageId = ncr.stageId ?? '';
       await imposeCondition(
         {
-          ...{ companyId, createdBy, createdAt, projectId, itpId, stageId },
-          ...{ kind: 'condition', text, party, name },
+          ...{ companyId, createdAt, projectId, itpId, stageId },
+          ...{ kind: approved ? 'condition' : 'refusal', text, party, name },
         },
         context,
       );
@@ -37,10 +51,10 @@ export async function followNcrRequests<R extends Asked>(
     if (request.ncrId !== ncr.id || request.cancelled) {
       continue;
     }
-    const given = approvals.find(one => one.link?.requestId === request.id);
+    const approval = approvals.find(one => one.link?.requestId === request.id);
     const next: ReleaseRequest = {
       ...request,
-      releasedAt: given?.at ?? null,
+      releasedAt: approval?.at ?? null,
       status: ncr.locked || ncr.withdrawn ? 'closed' : 'open',
     };
     if (!sameValue(next, request)) {

@@ -30,11 +30,11 @@ const lineOf = (
 
 export async function ncrSubject(
   reader: RecordReader,
-  { id: requestId, ncrId, party }: ReleaseRequest,
+  { id: requestId, itpId, ncrId, party }: ReleaseRequest,
 ): Promise<Subject | undefined> {
   const ncr = await reader.get(ncrType, ncrId ?? '');
   const found = ncr && (await readNcrFindings(reader, ncr));
-  if (!ncr || !found || ncr.withdrawn) {
+  if (!ncr || !found || ncr.withdrawn || ncr.itpId !== itpId) {
     return undefined;
   }
   const { itp, stageTitle, item, tests } = found;
