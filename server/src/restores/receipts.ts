@@ -10,6 +10,7 @@ import {
 import { insertMany } from '../storage/database/insertMany';
 import type { Installation } from '../storage/database/installation';
 import type { LedgerTransaction } from '../storage/ledger';
+import { repeatsTruly } from './repeatedAnswers';
 
 /** 128 bits, as hex. */
 const MAC_LENGTH = 32;
@@ -74,18 +75,21 @@ export class ReceiptWriter {
     return after;
   }
 
-  /** A resent change keeps its first receipt, and so its place, through any later restore. */
+  /** A resent change keeps its first receipt, and so its place, through any later restore. One that misquotes an answer gets none. */
   async issue(
     change: Change,
     applied: AppliedChange,
     sent: Pick<ChangeReceipt, 'at' | 'device'>,
     seen: readonly Stamp[],
-  ): Promise<ChangeReceipt> {
+  ): Promise<ChangeReceipt | undefined> {
     const { installation, memberId, tx } = this;
     const after = await this.follow(change, applied);
     const first = change.resent?.receipt;
     if (first && first.mac === macOf(installation, memberId, change, first)) {
       return first;
+    }
+    if (!(await repeatsTruly(tx, change))) {
+      return undefined;
     }
     const own = applied.writes.find(w => w.record.id === change.recordId);
     const number = own?.type.issuedNumber?.(own.record);

@@ -25,6 +25,7 @@ import { noteFileClaims } from '../files/claims';
 import type { Installation } from '../storage/database/installation';
 import type { LedgerTransaction } from '../storage/ledger';
 import { firstSeqOf, macOf } from './receipts';
+import { repeatedAnswers } from './repeatedAnswers';
 import { restoreWindow, type RestoreWindow } from './restoreWindow';
 
 type Context = Required<ChangeContext>;
@@ -63,7 +64,7 @@ function trustedReceipt(
   const receipt = change.resent?.receipt;
   const trusted = receipt?.mac
     ? receipt.mac === macOf(installation, memberId, change, receipt)
-    : !window.latest.signedReceipts;
+    : !window.latest.signedReceipts && !repeatedAnswers(change)[0];
   return window.open && trusted ? receipt : undefined;
 }
 
