@@ -12,6 +12,7 @@ import { posterRoutes } from './features/inductions/poster';
 import { inductionRoutes } from './features/inductions/routes';
 import { sealableNcr } from './features/itp/results/ncrDocument';
 import { sealableTest } from './features/itp/results/testDocument';
+import { cancelStranded } from './features/itp/releases/cancelStranded';
 import { mailNotices } from './features/itp/releases/mailNotices';
 import { noteMailedNotices } from './features/itp/releases/noticeGiven';
 import { answerRoutes } from './features/itp/releases/pageRoutes';
@@ -55,7 +56,7 @@ const features: Record<string, ServerFeature> = {
   releases: {
     routes: [shareRoutes],
     openRoutes: [answerRoutes],
-    watchers: [() => noteMailedNotices, mailNotices],
+    watchers: [() => noteMailedNotices, () => cancelStranded, mailNotices],
   },
   reports: { routes: [reportRoutes] },
   team: { routes: [logoRoutes], watchers: [mailInvitations] },

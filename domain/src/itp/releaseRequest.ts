@@ -10,12 +10,13 @@ import {
   type DiaryEvent,
   type RecordOf,
   type RecordReader,
+  type RuleContext,
 } from '../records';
 import { memberType } from '../team';
 import { itpType } from './itp';
 import { answersField, shownField } from './releaseAnswer';
 import { ANSWER_WORDS, requestEvents } from './releaseDiary';
-import { itpSummaryId, itpSummaryType } from './summary';
+import { itpSummaryId, itpSummaryType, withStatus } from './summary';
 
 export const USUAL_NOTICE_HOURS = 24;
 
@@ -74,6 +75,12 @@ const fields = {
   receivedAt: field.instant('Received by server').optional().serverSet(),
   /** Whether its mail held a link. A server that does not know its own address sends notice alone. */
   linkMailed: field.flag('Link is in the mail').serverSet(),
+  /** Each mail that listed it, until one was accepted. A mail leaves out the lots of its notice that await nothing. */
+  mailIds: field
+    .list(field.key('In mails'), { max: Number.MAX_SAFE_INTEGER })
+    .serverSet()
+    .secret()
+    .bookkeeping(),
   /** When the mail server accepted the notice. */
   mailedAt: field.instant('Mailed').optional().serverSet(),
   /** When a member first took the link to pass on. */
@@ -155,6 +162,19 @@ async function aboutNcr(
   };
 }
 
+/** As any work on an ITP does, so that nobody is sent a link that opens nothing. */
+async function putBack(
+  itpId: string,
+  { reader, put }: RuleContext<ReleaseRequest>,
+) {
+  const itp = await reader.get(itpType, itpId);
+  const line = await reader.get(itpSummaryType, itpSummaryId(itpId));
+  if (itp?.withdrawn && line) {
+    put(itpType, { ...itp, withdrawn: false, status: 'open' });
+    put(itpSummaryType, { ...line, ...withStatus(line.stages) });
+  }
+}
+
 export const releaseRequestType = defineRecord(fields, {
   table: 'releaseRequest',
   noun: 'request',
@@ -184,6 +204,9 @@ export const releaseRequestType = defineRecord(fields, {
         merged,
         reader,
       );
+      if (about.status === 'open') {
+        await putBack(merged.itpId, context);
+      }
       const notice = [noticeId ?? id, createdBy, party, name, email, inspectAt];
       const project = await reader.get(projectType, about.projectId);
       request = {

@@ -92,8 +92,8 @@ export class MailQueue {
     readonly send: SendMail | undefined,
   ) {}
 
-  /** Queues a mail with the write that causes it. A `mail` record tells the sender how it goes. */
-  async add(tx: LedgerTransaction, mail: OutgoingMail): Promise<void> {
+  /** Queues a mail with the write that causes it. A `mail` record, whose id this returns, tells the sender how it goes. */
+  async add(tx: LedgerTransaction, mail: OutgoingMail): Promise<string> {
     const { projectId, aboutId, senderId, toOutsider, ...message } = mail;
     const { companyId, trx } = tx;
     const [id, now] = [nextId(), fromNow(0)];
@@ -129,6 +129,7 @@ export class MailQueue {
         .execute();
       tx.afterCommit.push(this.nudge);
     }
+    return id;
   }
 
   /** The company's mail that no mail server has taken or refused yet. */

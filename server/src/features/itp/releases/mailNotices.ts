@@ -69,7 +69,7 @@ async function mailAbout(
   const project = first && (await tx.get(projectType, first.projectId));
   if (first?.email && company && project && project.status !== 'deleted') {
     const sender = await nameOfMember(tx, first.createdBy);
-    await context.mail.add(tx, {
+    return context.mail.add(tx, {
       ...write({ company, project, sender, requests: [first, ...rest] }),
       to: first.email,
       projectId: project.id,
@@ -92,11 +92,15 @@ async function mailNotice(
 ) {
   const awaited = requests.filter(isAwaited);
   const url = awaited[0] && mailedUrl(mailing, awaited[0].linkId);
-  await mailAbout(mailing, awaited, 'linkId', notice =>
+  const mailId = await mailAbout(mailing, awaited, 'linkId', notice =>
     noticeMail(notice, occasion, url),
   );
-  for (const one of awaited.filter(({ linkMailed }) => url && !linkMailed)) {
-    mailing.tx.put(releaseRequestType, { ...one, linkMailed: true });
+  for (const one of awaited) {
+    const linkMailed = one.linkMailed || !!url;
+    if (mailId && (!one.mailedAt || linkMailed !== one.linkMailed)) {
+      const mailIds = [...one.mailIds, mailId];
+      mailing.tx.put(releaseRequestType, { ...one, linkMailed, mailIds });
+    }
   }
 }
 

@@ -47,12 +47,12 @@ export async function noteNoticeGiven(
 /** Notice counts from when the mail server takes it, however long ago it was entered. */
 export const noteMailedNotices: LedgerWatcher = async (writes, tx) => {
   for (const { record } of writes.filter(one => one.type === mailType)) {
-    const { status, aboutId: linkId, createdAt, settledAt } = record as Mail;
+    const { id, status, aboutId: linkId, settledAt } = record as Mail;
     if (status !== 'accepted' || !settledAt) {
       continue;
     }
     for (const one of await tx.list(releaseRequestType, { by: { linkId } })) {
-      if (!one.mailedAt && (one.receivedAt ?? '') <= createdAt) {
+      if (!one.mailedAt && one.mailIds.includes(id)) {
         await noteNoticeGiven(tx, { ...one, mailedAt: settledAt }, settledAt);
       }
     }
