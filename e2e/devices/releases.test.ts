@@ -281,6 +281,46 @@ describe('a restore between the request and its answer', () => {
     await releasesAndSeals(link);
   });
 
+  test('a refusal that the backup lacks can be given again, though the stage comes back signed', async () => {
+    const link = await site.linkToFinished();
+    const lose = await site.server.backUp();
+    await site.work().countersign();
+    await site.answer(link, 'refuse', 'Wrong bar size');
+    await site.work().sign();
+    await site.sync();
+    await site.restore(lose);
+    await site.sync();
+    const page = await openLink(link);
+    expect(page.text).toContain('has been signed on site');
+    expect(page.asks).toBe(true);
+    expect((await page.answer('refuse', 'Wrong bar size')).asks).toBe(false);
+    await site.sync();
+    expect(await site.outstanding()).toBe('1 condition open');
+    expect(await site.conditions()).toHaveLength(1);
+  });
+
+  test('a signature that had synced keeps its release and conditions, and is sealed once the lost image is declared missing', async () => {
+    const link = await site.linkToFinished();
+    const lose = await site.server.backUp();
+    await site.answer(link, 'conditions', 'Tie the laps');
+    await site.sync();
+    await site.work().sign();
+    await site.sync();
+    await site.restore(lose);
+    await site.sync();
+    const [{ id, countersignatures }] = await site.admin.all('itpStageResult');
+    await site.admin.create('missingPhotos', {
+      projectId: site.projectId,
+      recordId: id,
+      fileIds: [countersignatures[0].signatureImageId],
+      reason: 'Lost with the server',
+    });
+    const { words } = await site.sealed();
+    expect(words).toContain('Lost with the server');
+    expect(words).toContain(`mailed to ${ENGINEER}`);
+    expect(await site.outstanding()).toBe('1 condition open');
+  });
+
   test('an answer that the backup lacks is asked for again, and a signature that rests on it waits', async () => {
     const link = await site.linkToFinished();
     const lose = await site.server.backUp();

@@ -107,7 +107,10 @@ function stateOf(request: ReleaseRequest, subject: Subject, changed: boolean) {
     return notice('pass', `${said}. Thank you: your answer is recorded.`);
   }
   if (subject.locked) {
-    return notice('quiet', 'This has been signed, and needs no answer.');
+    return notice(
+      'quiet',
+      'This has been signed on site, and needs no answer. If you object or have conditions that are not shown here, you can still say so.',
+    );
   }
   if (subject.notReady) {
     return notice('quiet', subject.notReady);
@@ -160,7 +163,8 @@ export function answerPage(
     .at(-1);
   const { name = request.name, company = '', registration = '' } = last ?? {};
   const { errors = {} } = sent ?? {};
-  const asks = !accepted && (locked ? !!sent : !notReady);
+  const asks =
+    !accepted && (locked ? !request.answers.at(-1)?.late : !notReady);
   const form = answerForm(
     request,
     {
