@@ -28,9 +28,10 @@ const mail = nth =>
 /** Counts the taps that `steps` makes. */
 async function tapsIn({ page }, steps) {
   let taps = 0;
-  await page.exposeFunction('tapped', () => taps++);
+  const name = `tapped${Date.now()}`;
+  await page.exposeFunction(name, () => taps++);
   await page.evaluate(
-    "addEventListener('click', e => e.target.tagName === 'CANVAS' || tapped(), true)",
+    `addEventListener('click', e => e.target.tagName === 'CANVAS' || ${name}(), true)`,
   );
   await steps();
   return taps;
@@ -156,7 +157,14 @@ test('from assignment to a sealed PDF with three names, through a return and a r
   expect(releasing).toBeLessThanOrEqual(3);
 
   await office.sees(/^Signed by a mailed link/);
-  await signOpenStage(office);
+  await office.visit('/projects');
+  const verifying = await tapsIn(office, async () => {
+    await office.tap('Today', 'tab');
+    await office.tap(/^Verify .*Lot 4/);
+    await signOpenStage(office);
+  });
+  // The first tap only opened Today.
+  expect(verifying - 1).toBeLessThanOrEqual(3);
   const path = join(server.dataDir, 'copy.pdf');
   writeFileSync(path, attachedPdfs(await mail(3))[0]);
   const text = (await pageTexts(path)).join(' ');
