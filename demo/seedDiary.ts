@@ -41,6 +41,7 @@ export async function seedDiary(
         people: 4,
         hours: 8,
         work: 'Edge boards, Lot 4',
+        copied: false,
       },
     ],
     plant: [

@@ -14,7 +14,13 @@ import {
   type RecordOf,
 } from '../records';
 import { formatDay } from '../time';
-import { plantText, resourceFields, stillThere, workText } from './resources';
+import {
+  allSignedIn,
+  plantText,
+  resourceFields,
+  stillThere,
+  workText,
+} from './resources';
 
 export const noteFields = { text: field.text('Note', { long: true }) };
 
@@ -78,9 +84,13 @@ export function writtenFacts(day: DiaryDay | undefined): Map<string, Fact> {
   if (day.workforce !== null) {
     put('headcount', "Supervisor's count", peopleText(day.workforce));
   }
-  for (const { id, company, people, hours, work } of stillThere(day.crews)) {
+  for (const crew of stillThere(day.crews)) {
+    const { id, company, people, hours, work } = crew;
     const each = hours !== null && `${hours} h each`;
-    put('crew', `Crew: ${company}`, dotted(peopleText(people), each, work), id);
+    const who = allSignedIn(crew)
+      ? 'Signed in at the gate'
+      : dotted(peopleText(people), each);
+    put('crew', `Crew: ${company}`, dotted(who, work), id);
   }
   for (const row of stillThere(day.work)) {
     put('work', `Work: ${row.company}`, workText(row), row.id);

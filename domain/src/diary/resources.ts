@@ -17,6 +17,8 @@ export const crewFields = {
   people: field.count('People', LIMITS.workforce),
   hours: field.number('Hours each', Joi.number().min(0).max(24)).optional(),
   work: field.note('Work done', { long: false }),
+  /** From an earlier day, and so perhaps before its people reached the gate. */
+  copied: field.flag('Copied').addedLater(),
 };
 
 export const workFields = {
@@ -58,6 +60,9 @@ export const plantText = (item: Plant) =>
     item.standbyHours !== null && `${item.standbyHours} h standby`,
     item.note,
   );
+
+/** Whether a copied crew, as it counts, has nobody left who did not sign in. */
+export const allSignedIn = ({ copied, people }: Crew) => copied && !people;
 
 export const workText = ({ text, locations }: WorkDone) =>
   dotted(text, locations.map(one => one.name).join(', '));

@@ -23,6 +23,7 @@ import { byTime } from './line';
 import { minutesCovered } from './hours';
 import { signoffsOn, type DiarySignoff } from './signoff';
 import {
+  countedCrews,
   registerFact,
   visitsInDiary,
   workforceOf,
@@ -107,7 +108,11 @@ export async function composeDay(
   const written = await reader.get(diaryDayType, dayId);
   const visits = await visitsReader(reader, projectId)(span);
   const register = dayOnSite(visitsInDiary(visits, span), span, span.until);
-  const { notes, facts } = await writtenLines(written, timeZone, reader);
+  const { notes, facts } = await writtenLines(
+    written && { ...written, crews: countedCrews(register, written) },
+    timeZone,
+    reader,
+  );
   if (register.people.length > 0) {
     facts.splice(
       facts.filter(({ kind }) => ['noWork', 'weather'].includes(kind)).length,

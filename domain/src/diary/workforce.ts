@@ -1,9 +1,10 @@
 import { dotted } from '../records';
 import type { DayOnSite, PersonOnSite, SiteAttendance } from '../safety';
+import { looseName } from '../safety/looseName';
 import type { Span } from '../time';
 import { peopleText, type DiaryDay } from './diaryDay';
 import { roughHours } from './hours';
-import { stillThere } from './resources';
+import { stillThere, type Crew } from './resources';
 
 export interface Workforce {
   /** Null where nobody has said: blank is not zero. */
@@ -31,12 +32,32 @@ export const visitsInDiary = (
         };
   });
 
+/**
+ * A day's crews as they count: those of a firm who sign in are taken off its copied crew.
+ * It goes by the names as typed, since merging spellings must change no signed day.
+ */
+export function countedCrews(
+  { companies }: DayOnSite,
+  written: DiaryDay | undefined,
+): Crew[] {
+  const atGate = new Map(
+    companies.map(one => [looseName(one.company), one.people.length]),
+  );
+  return stillThere(written?.crews).map(crew => {
+    const firm = looseName(crew.company);
+    const left = atGate.get(firm) ?? 0;
+    const signedIn = crew.copied ? Math.min(left, crew.people) : 0;
+    atGate.set(firm, left - signedIn);
+    return { ...crew, people: crew.people - signedIn };
+  });
+}
+
 export function workforceOf(
   register: DayOnSite,
   written: DiaryDay | undefined,
 ): Workforce {
   const signedIn = register.people.length;
-  const inCrews = stillThere(written?.crews).reduce(
+  const inCrews = countedCrews(register, written).reduce(
     (sum, crew) => sum + crew.people,
     0,
   );

@@ -1,4 +1,6 @@
 import {
+  allSignedIn,
+  countedCrews,
   roughHours,
   stillThere,
   workText,
@@ -40,7 +42,7 @@ export function labourDay(
   names: ProjectNames,
 ): LabourDay {
   const { people } = register;
-  const crews = stillThere(written?.crews);
+  const crews = countedCrews(register, written);
   const work = stillThere(written?.work);
   const keyOf = (row: { company: string }) => names.firms.key(row.company);
   const firms = [...grouped([...work, ...crews, ...people], keyOf)]
@@ -98,8 +100,13 @@ export function gateText(labour: Labour): string {
 }
 
 /** "7 counted · 8 h each" */
-export const crewText = ({ people, hours }: Crew) =>
-  dotted(`${people} counted`, hours === null ? 'no hours' : `${hours} h each`);
+export const crewText = (crew: Crew) =>
+  allSignedIn(crew)
+    ? 'Copied crew, since signed in'
+    : dotted(
+        `${crew.people} counted`,
+        crew.hours === null ? 'no hours' : `${crew.hours} h each`,
+      );
 
 /** "14 people · 104 h" */
 export function labourText(labour: Labour): string {

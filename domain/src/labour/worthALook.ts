@@ -77,15 +77,15 @@ function unwrittenWork(day: SiteDay, labour: LabourDay): Hint[] {
 const doubleCounts = ({ firms }: LabourDay): Hint[] =>
   firms.flatMap(firm => {
     const { signedIn, inCrews } = labourFigures(firm);
-    const alike = [...grouped(firm.crews, crew => crew.people).values()];
-    const crews =
-      signedIn > 0 ? firm.crews : alike.flatMap(same => same.slice(1));
+    const listed = firm.crews.filter(crew => crew.people > 0);
+    const alike = [...grouped(listed, crew => crew.people).values()];
+    const crews = signedIn > 0 ? listed : alike.flatMap(same => same.slice(1));
     return crews.slice(0, 1).map(() => ({
       key: `countedTwice ${firm.key}`,
       title: `${firm.name} may be counted twice`,
       detail: dotted(
         signedIn > 0 && `${signedIn} signed in`,
-        `${inCrews} in ${counted(firm.crews.length, 'crew')}`,
+        `${inCrews} in ${counted(listed.length, 'crew')}`,
       ),
       fix: { is: 'countedTwice' as const, firm: firm.name, crews },
     }));

@@ -52,38 +52,48 @@ export type DayWriting = Partial<
     note?: string;
     /** Whether that note is. */
     internal?: boolean;
+    /** The ids of those of its rows that are. */
+    internalRows?: string[];
   };
 
 /** Give only what changed: whatever is sent replaces what others wrote. */
 export function writeOnDay(
   { writer }: Device,
   { projectId, date, seq }: DayInHand,
-  { note, internal, ...changed }: DayWriting,
+  { note, internal, internalRows = [], ...changed }: DayWriting,
 ) {
   const [id, part] = [diaryDayId(projectId, date), newId()];
   const notes = note ? [{ id: part, text: note }] : undefined;
-  const marked = { table: diaryDayType.table, recordId: id, part };
+  const marked = { table: diaryDayType.table, recordId: id };
   return writer.commit([
-    ...(internal ? [marking(projectId, marked)] : []),
+    ...[...(internal ? [part] : []), ...internalRows].map(one =>
+      marking(projectId, { ...marked, part: one }),
+    ),
     updating(diaryDayType, { id, seq }, { projectId, date, ...changed, notes }),
   ]);
 }
 
-/** Rows keep their ids, so two devices that both copy make one list. What was done that day is left behind. */
-export const copyResources = (
+/** Rows keep their ids, so two devices that both copy make one list. What was done that day is left behind, and what was internal stays so. */
+export async function copyResources(
   device: Device,
   day: DayInHand,
-  { crews, plant }: { crews: Crew[]; plant: Plant[] },
-) =>
-  writeOnDay(device, day, {
-    crews: crews.map(crew => ({ ...crew, work: '' })),
+  { date, crews, plant }: { date?: string; crews: Crew[]; plant: Plant[] },
+) {
+  const recordId = date ? diaryDayId(day.projectId, date) : '';
+  const internal = await readInternal(device.records, [recordId]);
+  return writeOnDay(device, day, {
+    crews: crews.map(crew => ({ ...crew, work: '', copied: true })),
     plant: plant.map(item => ({
       ...item,
       note: '',
       workingHours: null,
       standbyHours: null,
     })),
+    internalRows: [...crews, ...plant]
+      .map(({ id }) => id)
+      .filter(part => internal.includes(subjectOf({ recordId, part }))),
   });
+}
 
 /** For crews whose people are already counted. What they did becomes their firm's work. */
 export const removeCrewsKeepingWork = (

@@ -62,7 +62,15 @@ export function FixSheet({
           title={`Is ${fix.firm} counted twice?`}
           consequence={`If this crew (${fix.crews.map(crewText).join('; ')}) is people who are already counted, remove it. Its work done is kept. If they are other people, close this.`}
           confirmLabel="Remove the crew"
-          onConfirm={() => removeCrewsKeepingWork(device, day, fix.crews)}
+          onConfirm={() =>
+            removeCrewsKeepingWork(
+              device,
+              day,
+              (day.written?.crews ?? []).filter(({ id }) =>
+                fix.crews.some(crew => crew.id === id),
+              ),
+            )
+          }
           onClose={onClose}
         />
       );

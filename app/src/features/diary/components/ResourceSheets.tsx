@@ -42,7 +42,7 @@ function CrewSheet({ crew, ...props }: DaySheetProps & { crew?: Crew }) {
       {signedIn > 0 && (
         <Notice
           tone="hold"
-          text={`${signedIn} from this firm signed in, and ${signedIn > 1 ? 'are' : 'is'} counted already. To say what they did, use Add work done.`}
+          text={`${signedIn} from this firm signed in, and ${signedIn > 1 ? 'are' : 'is'} counted already. ${crew?.copied ? 'This crew was copied, so it adds only the people beyond that.' : 'To say what they did, use Add work done.'}`}
         />
       )}
       <SideBySide form={form} names={['people', 'hours']} />

@@ -148,7 +148,7 @@ export function useCopyResources({ day, onClose }: DaySheetProps) {
     useNames(day.projectId),
   );
   const copy = useAction(() =>
-    copyResources(device, day, { crews, plant }).then(onClose),
+    copyResources(device, day, { ...read.data, crews, plant }).then(onClose),
   );
   return { read, crews, plant, already, copy };
 }

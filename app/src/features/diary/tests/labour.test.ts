@@ -1,5 +1,8 @@
 import {
   delayType,
+  diaryDayId,
+  diarySignoffType,
+  clientDay,
   itpTemplateType,
   itpType,
   labourFigures,
@@ -11,9 +14,14 @@ import {
 import { SLAB_STAGES } from '../../../../../domain/src/testing/sampleRecords';
 import { saveServerRows } from '../../../infrastructure/records/saveRows';
 import { readNameList } from '../../../infrastructure/records/typedNames';
+import { markInternal } from '../../sending/application/internal';
 import { mergeSpelling, partSpelling } from '../application/mergeSpellings';
 import { readHints, readLabourDay } from '../application/readLabourDay';
-import { removeCrewsKeepingWork } from '../application/writeDiary';
+import { readLastResources } from '../application/readCalendar';
+import {
+  copyResources,
+  removeCrewsKeepingWork,
+} from '../application/writeDiary';
 import { DATE, sydney } from './diaryDevice';
 import { gateDevice } from './gateDevice';
 
@@ -240,4 +248,52 @@ test('a hold point that ran late is worth a look on each day that it held work, 
     to: sydney('15:00'),
   });
   expect(await hints()).toEqual([]);
+});
+
+async function copyLastDay() {
+  const { device, projectId } = site;
+  const last = await readLastResources(device.records, projectId, DATE);
+  await copyResources(device, { projectId, date: DATE, seq: 0 }, last);
+}
+
+test('a copied crew that then signs in is counted once', async () => {
+  const crew = { company: 'Sample Steel', people: 2, hours: 8 };
+  await site.write({ crews: [{ id: 'a', ...crew }] }, '2027-01-05');
+  await copyLastDay();
+  const signIn = name =>
+    site.visit(name, 'sample steel', sydney('07:00'), sydney('12:00'));
+  const project = { id: site.projectId, timeZone: site.timeZone };
+  async function standing() {
+    const { workforce, facts } = await site.read();
+    const { detail } = facts.find(({ kind }) => kind === 'crew');
+    const [day] = await readLabour(site.device.records, project, [DATE]);
+    const doubted = (await titles()).some(title => title.includes('twice'));
+    return [workforce.total, labourFigures(day).hours, detail, doubted];
+  }
+  expect(await standing()).toEqual([2, 16, '2 people · 8 h each', false]);
+  await signIn('One');
+  expect(await standing()).toEqual([2, 13, '1 person · 8 h each', true]);
+  await signIn('Two');
+  await signIn('Three');
+  expect(await standing()).toEqual([3, 15, 'Signed in at the gate', false]);
+
+  await site.write({ crews: [{ id: 'b', ...crew }] });
+  expect((await site.read()).workforce.total).toBe(5);
+});
+
+test('an internal crew or machine is still internal on the day that it is copied to', async () => {
+  const { device, projectId } = site;
+  const plant = [
+    { id: 'a', name: 'Secret crane' },
+    { id: 'b', name: 'Roller' },
+  ];
+  await site.write({ plant }, '2027-01-05');
+  const recordId = diaryDayId(projectId, '2027-01-05');
+  const marked = { table: 'diaryDay', recordId, part: 'a' };
+  await markInternal(device, projectId, marked, true);
+  await copyLastDay();
+  const signoff = await device.records.get(diarySignoffType, await site.sign());
+  expect(clientDay(signoff, { subjects: new Set() }).facts).toMatchObject([
+    { title: 'Plant: Roller' },
+  ]);
 });
