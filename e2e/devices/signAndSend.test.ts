@@ -2,8 +2,11 @@ import {
   defectType,
   delayType,
   deliveryType,
+  dispatchType,
   incidentType,
+  recipientType,
   sitePhotoType,
+  undelivered,
 } from '@site-records/domain';
 import { sealOf } from '../../server/src/testing/sealing';
 import {
@@ -125,4 +128,23 @@ test('an addendum follows, with its day for anyone who lacks that, unless all of
     'Site diary 4 Mar 2026, client’s copy',
   ]);
   expect(site.smtp.inbox).toHaveLength(3);
+
+  await write({ weather: 'Hail' });
+  await site.outcomes(await site.sign(DATE, [ARCHITECT]));
+  expect(await received(1, ARCHITECT)).toHaveLength(1);
+});
+
+test('a refusal stays on Today though the day then goes to someone else', async () => {
+  await site.create(recipientType, CLIENT);
+  site.smtp.treat[CLIENT.email] = 'refuse';
+  const signoffId = await site.sign(DATE, [CLIENT]);
+  await site.outcomes(signoffId);
+  await site.create(dispatchType, {
+    signoffId,
+    name: 'Sample Architect',
+    email: 'architect@example.com',
+  });
+  expect(await site.today(undelivered)).toHaveLength(1);
+  await site.create(dispatchType, { signoffId, ...CLIENT });
+  expect(await site.today(undelivered)).toEqual([]);
 });

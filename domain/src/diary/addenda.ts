@@ -8,6 +8,11 @@ export type DayLines = Pick<DiarySignoff, 'facts' | 'entries'>;
 
 export const linesOf = ({ facts, entries }: DayLines) => [...facts, ...entries];
 
+/** The last version of each line that any of these holds. An addendum quotes even those that have gone. */
+export const everyLineOf = (versions: readonly DayLines[]) => [
+  ...new Map(versions.flatMap(linesOf).map(line => [line.key, line])).values(),
+];
+
 const ADDENDUM_WORDS = {
   added: 'Added',
   changed: 'Changed',

@@ -4,6 +4,7 @@ import { dotted, type RecordType } from '../records';
 import { addDays } from '../time';
 import type { TodaySource } from '../today/todayLine';
 import { dispatchType } from './dispatch';
+import { recipientType } from './recipient';
 
 const SHOWN_DAYS = 14;
 
@@ -18,13 +19,22 @@ export const undelivered: TodaySource = {
       failed.push(...(await reader.list(dispatchType, filter)));
     }
     const since = addDays(today, -SHOWN_DAYS);
+    const recipients = await reader.list(recipientType, {
+      projectId: project.id,
+    });
     const lines = [];
     for (const one of failed.filter(({ createdAt }) => createdAt >= since)) {
       const type: RecordType = one.signoffId ? diarySignoffType : letterType;
       const aboutId = one.signoffId ?? one.letterId ?? '';
       const record = await reader.get(type, aboutId);
       const all = await reader.list(dispatchType, { by: { aboutId } });
-      if (record && !all.some(({ createdAt }) => createdAt > one.createdAt)) {
+      // Sending it to another address helps only where this one is no longer wanted.
+      const wanted = recipients.some(({ email }) => email === one.email);
+      const sentAgain = all.some(
+        ({ createdAt, email }) =>
+          createdAt > one.createdAt && (email === one.email || !wanted),
+      );
+      if (record && !sentAgain) {
         lines.push({
           key: one.id,
           title: type.title(record),

@@ -16,7 +16,7 @@ export {
 } from './components/Internal';
 export { SendTo } from './components/SendTo';
 export { SentTo } from './components/SentTo';
-export { useAddressees } from './hooks/useAddressees';
+export { useAddressees, useDayAddressees } from './hooks/useAddressees';
 export { useInternal } from './hooks/useInternal';
 
 declare module '../../navigation/routes' {

@@ -2,6 +2,7 @@ import {
   addendumDate,
   diaryDayType,
   dotted,
+  everyLineOf,
   linesOf,
   provenance,
   signoffTitle,
@@ -157,7 +158,12 @@ export function DayRowView({ row, view }: { row: DayRow; view: SiteDayView }) {
           >
             <LeftOut
               projectId={project.id}
-              lines={linesOf(row.signoff)}
+              lines={everyLineOf([
+                ...(view.day?.signoffs ?? []).filter(({ id }) =>
+                  row.signoff.follows.includes(id),
+                ),
+                row.signoff,
+              ])}
               frozen={row.signoff.internal}
             />
           </SentTo>

@@ -3,14 +3,14 @@ import {
   dotted,
   formatDay,
   hoursText,
-  linesOf,
+  everyLineOf,
   peopleText,
   type Hint,
   type SiteDay,
 } from '@site-records/domain';
 import { SignSheet } from '../../../components/media/SignSheet';
 import { Notice } from '../../../components/Notice';
-import { LeftOut, SendTo, useAddressees } from '../../sending';
+import { LeftOut, SendTo, useDayAddressees } from '../../sending';
 import type { SiteDayView } from '../hooks/useSiteDay';
 import { WorthALook } from './WorthALook';
 
@@ -40,7 +40,7 @@ interface Props {
 export function SignDaySheet({ view, shown, hints, onClose }: Props) {
   const verb = shown.signoffs.length > 0 ? 'Sign addendum to' : 'Sign off';
   const { projectId } = shown;
-  const to = useAddressees(projectId);
+  const to = useDayAddressees(shown);
   return !to.ready ? null : (
     <SignSheet
       title={`${verb} ${formatDay(shown.date, 'ddd D MMMM')}`}
@@ -57,7 +57,10 @@ export function SignDaySheet({ view, shown, hints, onClose }: Props) {
       />
       {to.recipients.length > 0 && (
         <SendTo to={to}>
-          <LeftOut projectId={projectId} lines={linesOf(shown)} />
+          <LeftOut
+            projectId={projectId}
+            lines={everyLineOf([...shown.signoffs, shown])}
+          />
         </SendTo>
       )}
     </SignSheet>

@@ -1,10 +1,11 @@
 import {
+  deliveryType,
   diarySignoffType,
   dispatchType,
   internalMarkType,
   recipientType,
 } from '@site-records/domain';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { press, pressFound, sees, type } from '../../../testing/gestures';
 import { renderApp } from '../../../testing/renderApp';
 import { diaryDevice, sydney } from './diaryDevice';
@@ -62,6 +63,34 @@ test('entries are marked internal as they are written or signed, and a day can b
   expect((await records.list(diarySignoffType))[0].internal).toHaveLength(2);
   expect(await records.count(internalMarkType)).toBe(2);
   expect(await records.count(dispatchType)).toBe(0);
+});
+
+test('a day goes again, and its addendum goes, unasked only to those who are due them', async () => {
+  const site = await siteWithClient();
+  const architect = { name: 'Sample Architect', email: 'a@example.com' };
+  await site.create(recipientType, architect);
+  const gone = await site.deliver('Withdrawn Supplies', sydney('09:00'));
+  await site.create(dispatchType, {
+    signoffId: await site.sign(),
+    ...architect,
+  });
+  await site.change(deliveryType, gone, { withdrawn: true });
+  const ticked = () =>
+    ['Sample Client', architect.name].filter(name =>
+      screen.queryByRole('checkbox', { name, checked: true }),
+    );
+  renderApp(site.device, 'diary');
+
+  await press('Sign addendum');
+  await press('Choose internal entries');
+  expect(ticked()).toEqual([architect.name]);
+  await press(/^Internal: Delivery: Withdrawn Supplies/, 'checkbox');
+  await sees('1 internal entry is left out of their copy.');
+  await press('Close');
+
+  await press('Send again');
+  await sees('Send the client’s copy');
+  await waitFor(() => expect(ticked()).toEqual(['Sample Client']));
 });
 
 test('a project with no recipients is shown nothing of sending', async () => {

@@ -42,12 +42,19 @@ interface Props {
 
 interface SheetProps extends Props {
   someoneElse?: Address;
+  /** The addresses that have it, or that it is on its way to. */
+  reached: readonly string[];
   onClose(): void;
 }
 
-function SendSheet({ what, children, someoneElse, onClose }: SheetProps) {
+function SendSheet(props: SheetProps) {
+  const { what, children, someoneElse, reached, onClose } = props;
   const { writer } = useDevice();
-  const to = useAddressees(what.projectId, someoneElse);
+  const to = useAddressees(
+    what.projectId,
+    someoneElse,
+    ({ email }) => !reached.includes(email),
+  );
   const send = useAction(async () => {
     if (!to.any) {
       throw new Error('Choose who it goes to.');
@@ -129,6 +136,9 @@ export function SentTo(props: Props) {
         <SendSheet
           {...props}
           someoneElse={someoneElse}
+          reached={rows
+            .filter(row => row.tone !== 'fail')
+            .map(row => row.email)}
           onClose={() => setSending(false)}
         />
       )}

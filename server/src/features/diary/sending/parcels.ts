@@ -48,8 +48,15 @@ async function dayParcel(
 ): Promise<Parcel> {
   const withheld = await readWithheld(tx, signoff.projectId, [signoff.date]);
   const copies = [await currentCopy(tx, signoff, withheld)];
-  for (const earlier of await signoffsOf(tx, signoff.follows)) {
-    if (earlier.pdfId && !(await wentTo(tx, earlier.id, email))) {
+  const followed = await signoffsOf(tx, signoff.follows);
+  const theirs = new Set<string>();
+  for (const { id, follows } of followed) {
+    if (await wentTo(tx, id, email)) {
+      [id, ...follows].forEach(one => theirs.add(one));
+    }
+  }
+  for (const earlier of followed) {
+    if (earlier.pdfId && !theirs.has(earlier.id)) {
       copies.push(await currentCopy(tx, earlier, withheld));
     }
   }
