@@ -342,7 +342,7 @@ test('drawings are fetched ahead for the projects opened in the last 30 days, th
   await open('old', 31);
   await open('earlier', 29);
   await open('open', 0);
-  const fetching = jest.spyOn(device.files, 'open');
+  const fetching = jest.spyOn(device.files, 'fetchAhead');
   const expectFetched = (...order) =>
     eventually(() =>
       expect(fetching.mock.calls.map(([fileId]) => names[fileId])).toEqual(

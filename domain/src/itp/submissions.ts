@@ -1,4 +1,3 @@
-import Joi from 'joi';
 import { refuse } from '../errors';
 import {
   dotted,
@@ -46,15 +45,15 @@ const submissionFields = {
 export type Submission = Sparse<ValuesOf<typeof submissionFields>>;
 
 /** What a stage's record holds of its subcontractor's part. */
+const submissionList = field
+  .list(field.group('Submissions', submissionFields), { max: MOST_SUBMISSIONS })
+  .sparse().is;
+
 export const verificationFields = {
   /** Only the rules of a check write it. It is not `serverSet`, since the seal must wait for its files. */
   submissions: new Field<Submission[] | undefined, never>({
-    ...field
-      .list(field.group('Submissions', submissionFields), {
-        max: MOST_SUBMISSIONS,
-      })
-      .sparse().is,
-    schema: Joi.any().strip(),
+    ...submissionList,
+    schema: submissionList.schema.strip(),
     bookkeeping: true,
   }),
   /** Sent with a signature: the last submission that its signer was shown. */

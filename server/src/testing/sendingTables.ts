@@ -46,9 +46,10 @@ export const SENDING_TABLES = {
   },
   letter: {
     writers: 'staff',
-    create: ({ projectId, eventId }) => ({
+    create: ({ projectId, eventId, photoId }) => ({
       projectId,
       eventId,
+      photoIds: photoId ? [photoId] : [],
       kind: 'notice',
       subject: 'Frame held for a lintel',
       happenedOn: '2026-03-02',

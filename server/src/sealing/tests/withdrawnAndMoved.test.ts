@@ -249,7 +249,7 @@ describe('an ITP that has moved to another version', () => {
       }),
     );
     const { words } = await sealed();
-    expect(words).toContain('Fail in version 1, Pour 2: Formwork is clean');
+    expect(words).toContain('Fail in Pour 2: Formwork is clean');
     expect(words).not.toContain('no failed items');
   });
 
