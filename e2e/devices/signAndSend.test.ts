@@ -148,3 +148,15 @@ test('a refusal stays on Today though the day then goes to someone else', async 
   await site.create(dispatchType, { signoffId, ...CLIENT });
   expect(await site.today(undelivered)).toEqual([]);
 });
+
+test('a day that waits on a photo from another phone is on Today by the morning', async () => {
+  const photoIds = [crypto.randomUUID()];
+  await site.create(sitePhotoType, { takenAt: at('09:00'), photoIds });
+  await site.sign(DATE, [CLIENT]);
+  await site.sync();
+  expect(await site.today(undelivered)).toEqual([]);
+  const tomorrow = new Date(Date.now() + 25 * 3_600_000).toISOString();
+  expect(await site.today(undelivered, tomorrow)).toMatchObject([
+    { flag: 'Not sent', detail: expect.stringContaining('not sealed yet') },
+  ]);
+});
