@@ -138,3 +138,25 @@ test('a restored server does not mail again what devices resend', async () => {
   ]);
   expect(site.smtp.mailsTo(CLIENT.email)).toHaveLength(1);
 });
+
+test('nor what was still waiting for its files when the backup was taken', async () => {
+  await write({ weather: 'Fine' });
+  const lost = crypto.randomUUID();
+  await site.create(sitePhotoType, { takenAt: at('09:00'), photoIds: [lost] });
+  const recordId = await site.sign(DATE, [CLIENT]);
+  await site.sync();
+  const restore = await site.server.backUp();
+  await site.create(missingPhotosType, {
+    recordId,
+    fileIds: [lost],
+    reason: 'Phone lost',
+  });
+  expect(await site.outcomes(recordId)).toEqual([SENT]);
+  await site.restore(restore);
+  await eventually(async () =>
+    expect(await site.outcomes(recordId)).toEqual([
+      expect.stringContaining('restored from a backup'),
+    ]),
+  );
+  expect(site.smtp.mailsTo(CLIENT.email)).toHaveLength(1);
+});

@@ -39,6 +39,13 @@ export type Dispatch = RecordOf<typeof fields>;
 /** How long the link to PDFs that were too large to attach works. */
 export const PDF_LINK_DAYS = 90;
 
+export const stoppedByRestore = (dispatch: Dispatch): Dispatch => ({
+  ...dispatch,
+  state: 'stopped',
+  reason:
+    'The server was restored from a backup, and no longer knows whether this went. Send it again if it did not arrive.',
+});
+
 export const dispatchType = defineRecord(fields, {
   table: 'dispatch',
   noun: 'dispatch',
@@ -55,14 +62,7 @@ export const dispatchType = defineRecord(fields, {
       throw refuse.invalid('A dispatch takes either signoffId or letterId.');
     }
     // Mailing all that devices resend would give the client up to a month of repeats.
-    return !before && receipt?.first
-      ? {
-          ...dispatch,
-          state: 'stopped',
-          reason:
-            'The server was restored from a backup, and no longer knows whether this went. Send it again if it did not arrive.',
-        }
-      : dispatch;
+    return !before && receipt?.first ? stoppedByRestore(dispatch) : dispatch;
   },
   diary: notInDiary,
 });

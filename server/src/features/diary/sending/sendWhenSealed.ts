@@ -5,8 +5,10 @@ import {
   letterType,
   mailType,
   projectOf,
+  restorationsIn,
   sealType,
   siteInstructionType,
+  stoppedByRestore,
   type Dispatch,
   type Mail,
 } from '@site-records/domain';
@@ -20,6 +22,11 @@ async function advance(
   tx: LedgerTransaction,
   dispatch: Dispatch,
 ) {
+  // What was waiting when a backup was taken may have gone since.
+  const restores = await restorationsIn(tx);
+  if (restores.some(({ backupAt }) => dispatch.createdAt < backupAt)) {
+    return tx.put(dispatchType, stoppedByRestore(dispatch));
+  }
   const parcel = await parcelFor(tx, dispatch);
   if (parcel && 'sealed' in parcel) {
     const sealIds = [];
