@@ -13,10 +13,14 @@ test('the simulation catches a server that lets a member keep a project', async 
     begin update projectAccess set held = 1 where rowid = new.rowid; end`.execute(
     server.context.db,
   );
-  const { violations } = await simulate(server, 2, {
-    upheavals: ['accessChange'],
-  });
-  const broken = violations.filter(one => one.promise === 5);
+  const caught = [];
+  for (const seed of [1, 2, 3]) {
+    const { violations } = await simulate(server, seed, {
+      upheavals: ['accessChange'],
+    });
+    caught.push(...violations);
+  }
+  const broken = caught.filter(one => one.promise === 5);
   expect(broken.map(one => one.what)).toEqual(
     expect.arrayContaining([
       expect.stringContaining('was sent'),

@@ -16,7 +16,13 @@ const tries = fc.array(
 test('whatever is tried, history is an unbroken chain in which only staff close or reopen', async () => {
   await fc.assert(
     fc.asyncProperty(tries, async entries => {
-      let defect = { status: 'open', history: [], closedBy: null };
+      let defect = {
+        status: 'open',
+        location: '',
+        locationId: null,
+        history: [],
+        closedBy: null,
+      };
       for (const { role: by, ...entry } of entries) {
         const merged = {
           ...defect,
