@@ -89,6 +89,7 @@ export function MainTabs() {
         headerShown: false,
         tabBarButton,
         tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
         tabBarInactiveTintColor: colours.quiet,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
         tabBarLabelStyle: {
