@@ -71,8 +71,15 @@ function fieldColumns(fields: Fields, name: string, field: Field): Column[] {
     },
   });
   const [show, isId] = reading(fields, name, field);
+  // Beside a name as it was typed, that of the record which it stands for.
+  const twinned = archivedFields(fields).some(
+    ([other, { is }]) => other !== name && is.label === label,
+  );
   return isId
-    ? [column(label, show), column(`${label} id`, plain)]
+    ? [
+        column(twinned ? `${label} now` : label, show),
+        column(`${label} id`, plain),
+      ]
     : [column(label, show)];
 }
 

@@ -48,9 +48,14 @@ const HEAD_FIELDS: Fields = {
 
 function sheetOf({ name, fields, lead, rows }: Level): Sheet {
   const columns = columnsOf(fields);
+  const taken = columns.map(column => column.heading);
   return {
     name,
-    headings: [...lead, ...columns.map(column => column.heading), 'Time zone'],
+    headings: [
+      ...lead.map(one => (taken.includes(one) ? `${one} title` : one)),
+      ...taken,
+      taken.includes('Time zone') ? 'Time zone of this row' : 'Time zone',
+    ],
     *rows() {
       for (const { lead: cells, values, context } of rows()) {
         const own = columns.map(column => column.cell(values, context));
