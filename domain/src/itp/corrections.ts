@@ -1,15 +1,21 @@
 import { refuse } from '../errors';
 import { sameValue } from '../records';
-import type { Stage } from './checklist';
+import type { ChecklistItem, Stage } from './checklist';
 import type { Countersignature } from './countersignatures';
+import type { AwaitedValue } from './laterResults';
+import { outsideLimits } from './reading';
 import { resultsByItem, type ItemResult } from './results';
 import { sameValueAddress } from './samples';
 import type { ItpSummary, StageSummary } from './summary';
+import { cellOf, cellOutside, cellValue, NOT_TESTED } from './tableValues';
 
 // A correction is an ITP of one stage, which restates that stage of the ITP that it follows from.
 
 const stageIn = (line: ItpSummary | undefined, stageId: string) =>
   line?.stages.find(({ id }) => id === stageId);
+
+const except = (values: AwaitedValue[], others: AwaitedValue[]) =>
+  values.filter(value => !others.some(one => sameValueAddress(one, value)));
 
 /** What an ITP that follows from another is called; null for any other. */
 export function followUpKind(
@@ -60,6 +66,28 @@ export function originalOf(
   return previous ? originalOf(family, previous) : line;
 }
 
+/** A stage's number, from 1. A correction's is the one that it has in the original. */
+export const stageNumberIn = (
+  family: readonly ItpSummary[],
+  line: ItpSummary,
+  stageId: string,
+): number =>
+  originalOf(family, line).stages.findIndex(({ id }) => id === stageId) + 1;
+
+/** The values that were awaited in the stage that a correction restates, or in any that this restates in turn. */
+export function awaitedBefore(
+  family: readonly ItpSummary[],
+  line: ItpSummary | undefined,
+  stageId: string,
+): AwaitedValue[] {
+  const previous = family.find(one => one.itpId === line?.previousItpId);
+  if (!line?.correction || !previous) {
+    return [];
+  }
+  const own = stageIn(previous, stageId)?.awaited ?? [];
+  return [...own, ...except(awaitedBefore(family, previous, stageId), own)];
+}
+
 /** The stage that a correction starts with: word for word the original's, with each party that signed that. */
 export const stageToCorrect = (
   stage: Stage,
@@ -107,20 +135,60 @@ export function checkSameParties(
   }
 }
 
+/** Each of an item's values that is outside its limits, with where it is. */
+const valuesOutside = (item: ChecklistItem, result?: ItemResult) => [
+  ...(outsideLimits(item.measurement, result?.reading)
+    ? [`${result?.reading}`]
+    : []),
+  ...(result?.rows ?? []).flatMap(row =>
+    (item.table?.columns ?? [])
+      .filter(column => cellOutside(row, column))
+      .map(column => `${row.id}/${column.id}/${cellValue(row, column)}`),
+  ),
+];
+
+/** Another outcome, or a Fail with a value outside its limits that the original did not have. */
+function isNewFinding(item: ChecklistItem, was?: ItemResult, now?: ItemResult) {
+  const known = valuesOutside(item, was);
+  return (
+    (now?.outcome ?? null) !== (was?.outcome ?? null) ||
+    (now?.outcome === 'fail' &&
+      valuesOutside(item, now).some(value => !known.includes(value)))
+  );
+}
+
+/** Whether the results still say that there is a sample for this value. */
+function hasSample({ rowId, columnId }: AwaitedValue, result?: ItemResult) {
+  const row = result?.rows?.find(({ id }) => id === rowId);
+  return (
+    result?.outcome !== 'na' &&
+    (!rowId || (!!row && cellOf(row, columnId)?.value !== NOT_TESTED))
+  );
+}
+
 /**
- * A correction's summary holds only the outcomes that it changes: one that it repeats is no new finding.
+ * A correction's summary holds only the findings that it changes: one that it repeats is not new.
  * A pass that it puts in answers what the original could have, the Fails of the ITPs before that.
+ * A value that was awaited still is, whatever it types there, since only a sealed result answers that.
  */
 export function amendmentsOnly(
   summary: StageSummary,
+  { items }: Stage,
   results: { now: readonly ItemResult[]; was: readonly ItemResult[] },
   family: readonly ItpSummary[],
   own: ItpSummary,
 ): StageSummary {
-  const was = resultsByItem(results.was);
-  const amended = results.now
-    .filter(one => one.outcome !== (was.get(one.itemId)?.outcome ?? null))
-    .map(one => one.itemId);
+  const [was, now] = [resultsByItem(results.was), resultsByItem(results.now)];
+  const amended = items
+    .filter(item => isNewFinding(item, was.get(item.id), now.get(item.id)))
+    .map(item => item.id);
+  const blanks = summary.awaited ?? [];
+  const awaited = [
+    ...blanks,
+    ...except(awaitedBefore(family, own, summary.id), blanks).filter(value =>
+      hasSample(value, now.get(value.itemId)),
+    ),
+  ];
   const before = (line: ItpSummary): string[] => {
     const previous = family.find(one => one.itpId === line.previousItpId);
     return previous ? [previous.itpId, ...before(previous)] : [];
@@ -137,6 +205,7 @@ export function amendmentsOnly(
   return {
     ...summary,
     amended,
+    ...(awaited[0] && { awaited }),
     failed: summary.failed.filter(isAmended),
     passed: summary.passed
       .filter(isAmended)
@@ -168,9 +237,6 @@ function correctedStage(
   };
   const standing = supersededBy(family, line.itpId, stage.id);
   const stillAwaited = standing.flatMap(one => one.stages[0]?.awaited ?? []);
-  const previous = family.find(one => one.itpId === line.previousItpId);
-  const inherited =
-    (line.correction && stageIn(previous, stage.id)?.awaited) || [];
   const own = line.correction && !isSigned(line) ? [] : (stage.awaited ?? []);
   return {
     ...stage,
@@ -182,15 +248,15 @@ function correctedStage(
       one => !keeps(line.itpId, one.itemId).includes(false),
     ),
     // A value is awaited once, where it first was, so that its due date holds.
-    awaited: own
-      .filter(value => !inherited.some(one => sameValueAddress(one, value)))
-      .flatMap(value => {
+    awaited: except(own, awaitedBefore(family, line, stage.id)).flatMap(
+      value => {
         const latest = stillAwaited.find(one => sameValueAddress(one, value));
         if (!standing[0]) {
           return [value];
         }
         return latest ? [value.rowId ? latest : value] : [];
-      }),
+      },
+    ),
   };
 }
 

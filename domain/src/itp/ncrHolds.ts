@@ -1,17 +1,20 @@
+import { originalOf } from './corrections';
 import type { ItpSummary, NcrSummary } from './summary';
 
 /**
  * The lot's NCRs whose approval a stage waits for, approved or not. Each binds the stages of its ITP that come
  * after its own and that its author saw unsigned, and binds them in a re-inspection too.
+ * One on a correction is as if on the original.
  */
 export const ncrsBinding = (
   family: readonly ItpSummary[],
   stageId: string,
 ): NcrSummary[] =>
-  family.flatMap(({ stages, ncrs = [] }) => {
+  family.flatMap(line => {
+    const { stages } = originalOf(family, line);
     const placeOf = (id: string | null) =>
       stages.findIndex(stage => stage.id === id);
-    return ncrs.filter(
+    return (line.ncrs ?? []).filter(
       ncr =>
         placeOf(stageId) > placeOf(ncr.stageId) &&
         !ncr.signedStageIds.includes(stageId),

@@ -261,8 +261,10 @@ export function lotStandings(facts: LotFacts): Map<string, LotStanding> {
         withLater(originalOf(lines, line)).map(one => one.itpId),
       );
       const span = lines.filter(one => spanned.has(one.itpId));
-      const isOwn = ({ stageId }: Outstanding) =>
-        !line.correction || stageId === line.stages[0]?.id;
+      const isOwn = (one: Outstanding) =>
+        !line.correction ||
+        one.stageId === line.stages[0]?.id ||
+        ('itpId' in one && one.itpId === line.itpId);
       const failures = lotFailures
         .filter(isOwn)
         .filter(({ fails }) =>

@@ -1,7 +1,7 @@
 import { refuse } from '../errors';
 import { isBag, type RecordReader } from '../records';
 import { conflictType } from '../sync/conflict';
-import { supersededBy } from './corrections';
+import { awaitedBefore, supersededBy } from './corrections';
 import { itpType } from './itp';
 import { readFamily } from './readLot';
 import type { ItemResultPatch } from './results';
@@ -79,15 +79,12 @@ export async function readTestAsked(reader: RecordReader, test: SampleAddress) {
     );
   }
   const family = await readFamily(reader, itpId);
-  const stageIn = (id: string | null) =>
-    family
-      .find(line => line.itpId === id)
-      ?.stages.find(one => one.id === stageId);
-  if (stageIn(itpId)?.progress !== 'signed') {
+  const line = family.find(one => one.itpId === itpId);
+  if (line?.stages.find(({ id }) => id === stageId)?.progress !== 'signed') {
     throw refuse.waitingFor('its stage to be signed first');
   }
-  const inherited = itp.correction ? stageIn(itp.previousItpId)?.awaited : [];
-  if (inherited?.some(value => sameValueAddress(value, test))) {
+  const inherited = awaitedBefore(family, line, stageId);
+  if (inherited.some(value => sameValueAddress(value, test))) {
     throw refuse.invalid(
       'This value is awaited in the ITP that was corrected. Enter its result there.',
     );

@@ -94,6 +94,7 @@ export async function updateSummary(
   const summary = original
     ? amendmentsOnly(
         whole,
+        stage,
         { now: recorded.results, was: original.results },
         await readFamily(reader, itp.id),
         line,

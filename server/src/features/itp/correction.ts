@@ -54,7 +54,6 @@ export async function readCorrection(
   return {
     itpId: earlier.id,
     reference: earlier.reference,
-    stageNumber: earlier.stages.findIndex(({ id }) => id === stage.id) + 1,
     signerName: original.signerName ?? '',
     signedAt: original.signedAt ?? original.createdAt,
     sealId: seal?.id ?? null,
@@ -68,7 +67,7 @@ export async function readCorrection(
 
 export const correctionBlocks = (
   corrects: Awaited<ReturnType<typeof readCorrection>>,
-  prefix: string,
+  stageNumber: number,
   timeZone: string,
 ): MaybeBlock[] =>
   corrects
@@ -78,7 +77,7 @@ export const correctionBlocks = (
           tone: 'hold',
           lines: [
             strong(
-              `This corrects and supersedes stage ${corrects.stageNumber} of ${corrects.reference}.`,
+              `This corrects and supersedes stage ${stageNumber} of ${corrects.reference}.`,
             ),
             [
               'That was signed by ',
@@ -90,7 +89,10 @@ export const correctionBlocks = (
           ],
         },
         { kind: 'heading', text: 'What was corrected' },
-        changesTable(corrects.changes, prefix, ['Original', 'Corrected']),
+        changesTable(corrects.changes, `${stageNumber}.`, [
+          'Original',
+          'Corrected',
+        ]),
       ]
     : [];
 

@@ -12,6 +12,7 @@ import {
   refuse,
   releaseConditionType,
   releaseRequestType,
+  stageNumberIn,
   testResultType,
   type ItpSummary,
   type RecordReader,
@@ -21,7 +22,11 @@ import {
 const oldestFirst = <R extends SiteRecord>(records: R[]) =>
   records.sort((a, b) => a.createdAt.localeCompare(b.createdAt));
 
-async function readInspection(reader: RecordReader, line: ItpSummary) {
+async function readInspection(
+  reader: RecordReader,
+  line: ItpSummary,
+  lines: readonly ItpSummary[],
+) {
   const itp = await reader.get(itpType, line.itpId);
   if (!itp) {
     throw refuse.notFound('That ITP');
@@ -32,9 +37,9 @@ async function readInspection(reader: RecordReader, line: ItpSummary) {
     itp,
     line,
     wordings: await readWordings(reader, itp),
-    stages: itp.stages.map((stage, index) => ({
+    stages: itp.stages.map(stage => ({
       stage,
-      number: index + 1,
+      number: stageNumberIn(lines, line, stage.id),
       result: results.find(one => one.stageId === stage.id),
     })),
     setAside: results.flatMap(({ stageId, stageTitle, setAside }) =>
@@ -58,7 +63,7 @@ export async function readLot(reader: RecordReader, itpId: string) {
   const lines = await readFamily(reader, itpId);
   const family: Inspection[] = [];
   for (const line of lines) {
-    family.push(await readInspection(reader, line));
+    family.push(await readInspection(reader, line, lines));
   }
   const first = family.find(one => one.itp.id === itpId);
   if (!first) {

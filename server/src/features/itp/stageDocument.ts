@@ -115,7 +115,7 @@ export const sealableStage: Sealable<ItpStageResult> = {
       source,
     );
     const place = corrects
-      ? `Correction of stage ${corrects.stageNumber}`
+      ? `Correction of stage ${stageNumber}`
       : `Stage ${stageNumber} of ${stageCount}`;
     const subtitle = `${place}: ${stageName(stage)}`;
     return {
@@ -147,7 +147,7 @@ export const sealableStage: Sealable<ItpStageResult> = {
         ),
         blocks: [
           facts(signed, context, source),
-          ...correctionBlocks(corrects, prefix, timeZone),
+          ...correctionBlocks(corrects, stageNumber, timeZone),
           unseenSubmissionNotice(verification),
           ...heldNotices(context, stage.items, prefix),
           ...conditionNotices(context.conditions),

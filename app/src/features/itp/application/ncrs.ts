@@ -10,6 +10,7 @@ import {
   newId,
   readFamily,
   readNcrFindings,
+  stageNumberIn,
   stageResultId,
   stagesSignedOn,
   testFindingText,
@@ -32,10 +33,14 @@ import { defectFor } from './defectFor';
 import { readItp, readStanding } from './readItps';
 
 /** What was found on a failed item, for a new NCR to start with. */
-async function readFound(records: LocalRecords, itp: Itp, failure: Failure) {
+async function readFound(
+  records: LocalRecords,
+  itp: Itp,
+  failure: Failure,
+  stageNumber: number,
+) {
   const { stageId, itemId } = failure;
-  const at = itp.stages.findIndex(({ id }) => id === stageId);
-  const items = itp.stages[at]?.items ?? [];
+  const items = itp.stages.find(({ id }) => id === stageId)?.items ?? [];
   const item = items.find(({ id }) => id === itemId);
   const lines: string[] = [];
   const photoIds: string[] = [];
@@ -58,7 +63,7 @@ async function readFound(records: LocalRecords, itp: Itp, failure: Failure) {
     stageId,
     itemId,
     label: item
-      ? `${at + 1}.${items.indexOf(item) + 1} ${item.text}`
+      ? `${stageNumber}.${items.indexOf(item) + 1} ${item.text}`
       : 'An item of another version',
     description: [...lines.join('\n')].slice(0, LIMITS.textCharacters).join(''),
     photoIds: [...new Set(photoIds)].slice(0, LIMITS.itemPhotos),
@@ -75,7 +80,12 @@ export async function readNcrSources(records: LocalRecords, itpId: string) {
   const failed = [];
   for (const failure of failedItems(lot.outstanding)) {
     failed.push({
-      ...(await readFound(records, itp, failure)),
+      ...(await readFound(
+        records,
+        itp,
+        failure,
+        stageNumberIn(lot.family, lot.line, failure.stageId),
+      )),
       failsKnown: lot.failsKnown[itemKey(failure)] ?? {},
     });
   }

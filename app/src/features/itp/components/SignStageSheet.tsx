@@ -47,12 +47,12 @@ interface Props {
 }
 
 export function SignStageSheet({ view, open, shown }: Props) {
-  const { stage, index, failedElsewhere, conflictedStageIds } = view;
+  const { stage, number, failedElsewhere, conflictedStageIds } = view;
   const blank = view.itp.details.filter(one => !one.value);
   const checked = standingSubmission(shown);
   return (
     <SignSheet
-      title={`Sign stage ${index + 1}: ${stage.title}`}
+      title={`Sign stage ${number}: ${stage.title}`}
       consequence="Once signed, this stage cannot be changed."
       timeZone={view.timeZone}
       onSign={open.sign}

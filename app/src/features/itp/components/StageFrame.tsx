@@ -30,6 +30,7 @@ const StageChoice = memo(({ view }: { view: StageView }) => (
   <View className="flex-row items-center gap-1">
     <StageStrip
       stages={view.itp.stages}
+      firstNumber={view.number - view.index}
       openId={view.stage.id}
       signedIds={view.signedIds}
       onOpen={view.openStage}
@@ -78,7 +79,7 @@ export function StageFrame({ view, locked, children, ...list }: Props) {
     >
       {stage.title.length > SHORT_TITLE_CHARACTERS && (
         <Words role="heading" aria-level={2} kind="strong">
-          {`${view.index + 1}. ${stage.title}`}
+          {`${view.number}. ${stage.title}`}
         </Words>
       )}
       {children}

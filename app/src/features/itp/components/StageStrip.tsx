@@ -24,12 +24,19 @@ export function StageBar({
 
 interface Props {
   stages: readonly Stage[];
+  firstNumber: number;
   openId: string;
   signedIds: ReadonlySet<string>;
   onOpen(stageId: string): void;
 }
 
-export function StageStrip({ stages, openId, signedIds, onOpen }: Props) {
+export function StageStrip({
+  stages,
+  firstNumber,
+  openId,
+  signedIds,
+  onOpen,
+}: Props) {
   const strip = useRef<ScrollView>(null);
   const bringIntoView = ({ nativeEvent }: LayoutChangeEvent) =>
     strip.current?.scrollTo({
@@ -54,7 +61,7 @@ export function StageStrip({ stages, openId, signedIds, onOpen }: Props) {
             key={id}
             role="tab"
             aria-selected={open}
-            aria-label={`Stage ${index + 1}: ${title}${signed ? ', signed' : ''}`}
+            aria-label={`Stage ${firstNumber + index}: ${title}${signed ? ', signed' : ''}`}
             onPress={() => onOpen(id)}
             onLayout={open ? bringIntoView : undefined}
             className={`min-h-12 min-w-14 grow justify-center gap-1.5 active:opacity-70 ${open ? 'max-w-56' : 'max-w-32'}`}

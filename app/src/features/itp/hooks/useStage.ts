@@ -5,6 +5,7 @@ import {
   grouped,
   ncrType,
   releaseConditionType,
+  stageNumberIn,
   type ChecklistItem,
   type Outstanding,
   type Stage,
@@ -20,6 +21,7 @@ export function useStage(run: ItpInHand, stage: Stage) {
   const { itemId: linkedItemId } = useParams<'ItpRun'>();
   const go = useGo();
   const index = itp.stages.indexOf(stage);
+  const number = stageNumberIn(run.family, line, stage.id);
   const defects = grouped(
     (
       useRecordList(defectType, { by: { sourceItpId: itp.id } }).data ?? []
@@ -39,6 +41,7 @@ export function useStage(run: ItpInHand, stage: Stage) {
     ...run,
     stage,
     index,
+    number,
     /** After the last stage, one that was skipped. */
     next: itp.stages[index + 1] ?? currentStage(line),
     signedIds: new Set(
@@ -50,7 +53,7 @@ export function useStage(run: ItpInHand, stage: Stage) {
     ),
     /** The row that a link asked for. */
     firstRow: linkedRow > 0 ? linkedRow : undefined,
-    numberOf: (row: number) => `${index + 1}.${row + 1}`,
+    numberOf: (row: number) => `${number}.${row + 1}`,
     defectsOn: (item: ChecklistItem) => defects.get(item.id) ?? [],
     failureOn: (item: ChecklistItem) =>
       lotFailures.find(

@@ -1,4 +1,4 @@
-import { dotted, planNumber } from '@site-records/domain';
+import { dotted, planNumber, stageNumberIn } from '@site-records/domain';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -61,7 +61,7 @@ export function CountersignScreen(place: GuestStage) {
           <LockedItem
             projectId={run.itp.projectId}
             item={item}
-            number={`${index + 1}.${row + 1}`}
+            number={`${stageNumberIn(run.family, run.line, stage.id)}.${row + 1}`}
             result={view.byItem.get(item.id)}
           />
         )}

@@ -14,11 +14,13 @@ import {
   outsideCount,
   photosOf,
   planNumber,
+  readFamily,
   readingText,
   resultsByItem,
   resultsFingerprint,
   rowsText,
   shownTo,
+  stageNumberIn,
   stageResultId,
   tableLimits,
   unfinishedItems,
@@ -118,7 +120,9 @@ export async function stageSubject(
   const { results = [] } =
     (record && shownTo(actor, itpStageResultType, record)) ?? {};
   const byItem = resultsByItem(results);
-  const prefix = `${itp.stages.indexOf(stage) + 1}.`;
+  const family = await readFamily(reader, itpId);
+  const line = family.find(one => one.itpId === itpId);
+  const prefix = `${line ? stageNumberIn(family, line, stage.id) : 1}.`;
   const left = unfinishedItems(stage.items, results).length;
 
   const countersignatureOf = (answer: ReleaseAnswer): Countersignature => ({
