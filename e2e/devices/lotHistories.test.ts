@@ -62,6 +62,7 @@ const step = fc.record({
     raise: 2,
     moveDefect: 4,
     reinspect: 2,
+    correct: 5,
     sync: 2,
   }),
   who: fc.nat(1),
@@ -186,6 +187,30 @@ test.each(SEEDS)(
       }
     }
 
+    /** Once everyone has seen the stage signed: two corrections made apart have tests of their own. */
+    async function correct(person, lot, itp, item, outcome) {
+      const stage = stageOf(item);
+      const settled = people.every(one =>
+        lotIn(shownTo(one), lot).itps.get(itp.id)?.signed.has(stage),
+      );
+      const same = act => act.itp === itp.id && act.kind !== 'result';
+      if (
+        !settled ||
+        contested(person, same) ||
+        Object.keys(itp.cells.get(item).lastWords)[0] ||
+        ncrsBefore(lotIn(shownTo(person), lot), stage)[0]
+      ) {
+        return;
+      }
+      const latest = itp.corrections.findLast(act => act.stage === stage);
+      const from = workOn(person.device, latest?.correction ?? itp.id, stage);
+      const work = await from.correct();
+      await work.mark({ [item]: outcome });
+      await work.sign();
+      const act = { kind: 'correct', lot, itp: itp.id, stage, item, outcome };
+      did(person, { ...act, correction: work.itpId });
+    }
+
     async function play({ kind, who, lot, hoursOut, dice: [a, b, c] }) {
       const person = Object.assign(people[who], { hoursOut });
       const { itps, defects } = lotIn(shownTo(person), lot);
@@ -205,6 +230,8 @@ test.each(SEEDS)(
         await work.record({ itemId: item, note: `Note ${c}` });
       } else if (kind === 'sign' && unsigned[0]) {
         await sign(person, lot, itp.id, pick(unsigned, c % 2 ? 0 : b));
+      } else if (kind === 'correct') {
+        await correct(person, lot, itp, item, pick(['pass', 'fail', 'na'], c));
       } else if (kind === 'raise' && failed[0]) {
         const one = pick(failed, b);
         const defect = await work.in(stageOf(one)).raiseDefect(one);
@@ -239,14 +266,18 @@ test.each(SEEDS)(
       new Map(
         Array.from({ length: LOTS }, (_, lot) => lotIn(acts, lot)).flatMap(
           lot =>
-            [...lot.itps.values()].map(itp => [
-              itp.id,
-              {
-                items: outstandingItems(lot, itp.id),
-                toCome: stillToCome(lot, itp.id),
-                complete: itp.signed.size === stagesIn(itp).length,
-              },
-            ]),
+            [...lot.itps.values()].flatMap(itp =>
+              [{}, ...itp.corrections].map(({ correction, stage }) => [
+                correction ?? itp.id,
+                {
+                  items: outstandingItems(lot, itp.id).filter(
+                    item => !stage || stageOf(item) === stage,
+                  ),
+                  toCome: stillToCome(lot, itp.id, stage),
+                  complete: !!stage || itp.signed.size === stagesIn(itp).length,
+                },
+              ]),
+            ),
         ),
       );
 
@@ -313,7 +344,7 @@ test.each(SEEDS)(
     expect(failedIds.length).toBeGreaterThan(0);
     expect(failedIds.length).toBeLessThan(model.size);
     expect(arrived.map(act => act.kind)).toEqual(
-      expect.arrayContaining(['result', 'closeNcr']),
+      expect.arrayContaining(['result', 'closeNcr', 'correct']),
     );
     const ledger = site.server.context.ledger.read(admin.member.companyId);
     for (const person of people) {
@@ -366,7 +397,9 @@ test.each(SEEDS)(
       one => one.locked,
     );
     for (const { itpId, stageId } of signed) {
-      const { lot } = arrived.find(act => act.itp === itpId);
+      const { lot } = arrived.find(act =>
+        [act.itp, act.correction].includes(itpId),
+      );
       expect(holdsBefore(lotIn(arrived, lot), stageId)).toEqual([]);
     }
   },

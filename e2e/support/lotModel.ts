@@ -32,6 +32,8 @@ function takeLate(cell, outcome, act) {
   cell.lastWords[act.by] = outcome;
 }
 
+const outcomeOf = cell => (cell?.corrected ?? cell)?.outcome;
+
 const APPLY = {
   start(lot, { itp, from, items }) {
     const cell = () => ({ fails: [], lateFails: [], lastWords: {} });
@@ -41,6 +43,7 @@ const APPLY = {
       signed: new Set(),
       signings: new Map(),
       tests: new Map(),
+      corrections: [],
       cells: new Map(items.map(item => [item, cell()])),
     });
   },
@@ -69,6 +72,14 @@ const APPLY = {
     }
     signed.add(act.stage);
   },
+  correct(lot, act) {
+    const { cells, corrections } = lot.itps.get(act.itp);
+    corrections.push(act);
+    const cell = cells.get(act.item);
+    if (outcomeOf(cell) !== act.outcome) {
+      cell.corrected = act;
+    }
+  },
   result(lot, act) {
     const { tests } = lot.itps.get(act.itp);
     act.corrects.forEach(id => tests.delete(id));
@@ -94,7 +105,11 @@ export function replay(acts) {
 
 /** The Fails that something must have known of to clear this item here; none if no Fail stands. */
 function standingFails({ cells }, item) {
-  const { outcome, fails, lateFails, lastWords = {} } = cells.get(item) ?? {};
+  const cell = cells.get(item);
+  if (cell?.corrected) {
+    return outcomeOf(cell) === 'fail' ? [cell.corrected] : [];
+  }
+  const { outcome, fails, lateFails, lastWords = {} } = cell ?? {};
   if (outcome === 'fail') {
     return fails;
   }
@@ -119,8 +134,8 @@ const findingsOn = (itp, item) =>
 function passesOn(itp, item) {
   const [cell, tests] = [itp.cells.get(item), testsOn(itp, item)];
   return [
-    ...(itp.signed.has(stageOf(item)) && cell?.outcome === 'pass'
-      ? [cell.act]
+    ...(itp.signed.has(stageOf(item)) && outcomeOf(cell) === 'pass'
+      ? [cell.corrected ?? cell.act]
       : []),
     ...(tests.some(test => test.failed) ? [] : tests),
   ];
@@ -129,9 +144,14 @@ function passesOn(itp, item) {
 function isCleared(lot, failedIn, item, { fails, tested }) {
   const knewAll = act => fails.every(fail => act.knew.has(fail.id));
   const defects = [...lot.defects.values()].filter(one => one.item === item);
+  // A correction's pass answers only the checklists that came before its own.
+  const answers = (itp, pass) =>
+    pass.kind === 'correct'
+      ? !tested && follows(lot, lot.itps.get(itp.from), failedIn.id)
+      : itp !== failedIn || fails[0].kind === 'correct';
   return (
-    [...lot.itps.values()].some(
-      itp => itp !== failedIn && passesOn(itp, item).some(knewAll),
+    [...lot.itps.values()].some(itp =>
+      passesOn(itp, item).some(pass => knewAll(pass) && answers(itp, pass)),
     ) ||
     [...lot.ncrs.values()].some(
       ({ raised, closed }) => closed && raised.item === item && knewAll(raised),
@@ -162,16 +182,24 @@ export function outstandingItems(lot, id) {
 
 /** Whether an ITP's later result has yet to be entered. */
 export const awaits = ({ signed, cells, tests }) =>
-  signed.has(stageOf(LATER)) && !cells.get(LATER).outcome && tests.size === 0;
+  signed.has(stageOf(LATER)) &&
+  !cells.get(LATER).outcome &&
+  outcomeOf(cells.get(LATER)) !== 'na' &&
+  tests.size === 0;
 
-/** How many results are awaited, and NCRs open, in this ITP and those that follow from it. */
-export const stillToCome = (lot, id) => ({
+/** How many results are awaited, and NCRs open, in this ITP and those that follow from it: on one stage, or on any. */
+export const stillToCome = (lot, id, stage) => ({
   awaited: [...lot.itps.values()].filter(
-    itp => follows(lot, itp, id) && awaits(itp),
+    itp =>
+      follows(lot, itp, id) &&
+      awaits(itp) &&
+      (!stage || stage === stageOf(LATER)),
   ).length,
   ncrs: [...lot.ncrs.values()].filter(
     ({ raised, closed }) =>
-      !closed && follows(lot, lot.itps.get(raised.itp), id),
+      !closed &&
+      follows(lot, lot.itps.get(raised.itp), id) &&
+      (!stage || stage === stageOf(raised.item ?? '')),
   ).length,
 });
 
