@@ -34,6 +34,9 @@ test('an engineer refuses, is shown what changed, and approves with conditions t
     status: 'open',
     decisions: [{ by: null, approved: false }],
   });
+  await expect(
+    ncr.change({ withdrawn: true, withdrawnReason: 'They said no' }),
+  ).rejects.toThrow('cannot be withdrawn');
 
   const stale = await openLink(link);
   await ncr.change({ disposition: 'repair', proposal: 'Coat the slab' });

@@ -219,6 +219,12 @@ export const ncrType = defineRecord(fields, {
     if (!before) {
       await checkSource(merged, itp, context);
     }
+    const withdrawing = merged.withdrawn && before && !before.withdrawn;
+    if (withdrawing && before.decisions.some(one => one.link)) {
+      throw refuse.invalid(
+        'An outside party has answered this NCR, so it cannot be withdrawn. Close it instead.',
+      );
+    }
     const placed = { ...merged, projectId: itp.projectId };
     const decided = witnessDecisions(
       await asKnown(await numbered(ncrType, placed, context), family, context),
