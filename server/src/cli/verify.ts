@@ -62,7 +62,10 @@ function verifyReport(report: ReportCheck, trust: Trust): number {
       intact += 1;
       fingerprints.add(check.fingerprint);
       const { title, notices = [] } = check.sealed;
-      lines.push(`Intact: ${name} (${title})`);
+      const sealer = trust.fingerprints.includes(check.fingerprint)
+        ? ''
+        : ', but its sealer is UNCONFIRMED';
+      lines.push(`Intact${sealer}: ${name} (${title})`);
       lines.push(...notices.map(notice => `  Notice: ${notice}`));
     } else {
       faults += 1;
@@ -71,7 +74,7 @@ function verifyReport(report: ReportCheck, trust: Trust): number {
   }
   const problem = report.fingerprint
     ? faults > 0 && `${counted(faults, 'file')} inside it failed.`
-    : 'The report was changed after it was made, so trust only the originals that are intact, and not its pages.';
+    : 'The report was changed after it was made, so trust only the originals that are intact and confirmed, and not its pages.';
   const ours = [...fingerprints].every(one => trust.fingerprints.includes(one));
   const verdict = ours ? `Intact, and sealed by ${trust.name}.` : UNCONFIRMED;
   say(problem ? `NOT VERIFIED. ${problem}` : verdict);

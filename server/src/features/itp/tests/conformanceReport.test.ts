@@ -200,6 +200,15 @@ test('the sealed originals are inside it byte for byte, and verify checks each o
     code: 1,
     printed: expect.stringMatching(/report was changed[^]*intact: 7/),
   });
+  const { printed } = await siteRecords([
+    'verify',
+    saved,
+    '--fingerprint',
+    '0'.repeat(64),
+  ]);
+  expect(printed.match(/Intact, but its sealer is UNCONFIRMED/g)).toHaveLength(
+    7,
+  );
 
   const bytes = readFileSync(path);
   const original = await admin.download(units[3].seals[1].pdfId);
