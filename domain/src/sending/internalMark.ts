@@ -41,8 +41,10 @@ export const markedBy = ({
 export const subjectOf = ({ recordId, part }: Omit<Marked, 'table'>) =>
   part ? `${recordId}/${part}` : recordId;
 
-export const internalMarkId = (projectId: string, marked: Marked) =>
-  derivedId(projectId, `internal ${subjectOf(marked)}`);
+export const internalMarkId = (
+  projectId: string,
+  marked: Omit<Marked, 'table'>,
+) => derivedId(projectId, `internal ${subjectOf(marked)}`);
 
 /** The subjects that these marks keep from the client. */
 export const internalSubjects = (marks: readonly InternalMark[]) =>

@@ -17,7 +17,8 @@ import type { ServerContext } from '../../context';
 import { intactBytes } from '../../files/pictures';
 import { printPdf } from '../../files/printPdf';
 import { itpSummary, type Enclosures } from './summaryDocument';
-import { readLot, type Lot } from './itpLot';
+import type { Lot } from './itpLot';
+import { readClientsLot } from './reports/clientsLot';
 import { inspectionName } from './reports/telling';
 import { documentSourceOf } from '../../sealing/documentSource';
 
@@ -80,7 +81,7 @@ export async function itpBundle(
   itpId: string,
 ) {
   const reader = context.ledger.read(companyId);
-  const lot = await readLot(reader, itpId);
+  const lot = await readClientsLot(reader, itpId);
   const { itp } = lot.first;
   const found = await enclosuresOf(lot, reader);
   const size = found.reduce((sum, { file }) => sum + file.size, 0);

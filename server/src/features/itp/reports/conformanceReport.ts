@@ -16,7 +16,8 @@ import {
 import type { Fact } from '../../../pdf/document';
 import type { ReportKind, Section } from '../../../reports/reportKind';
 import type { DocumentSource } from '../../../sealing/sealable';
-import { readLot, type Lot } from '../itpLot';
+import type { Lot } from '../itpLot';
+import { readClientsLot } from './clientsLot';
 import { conformanceIndex, type IndexedLot } from './conformanceIndex';
 import { lotSection, settingOf } from './lotRecord';
 
@@ -120,7 +121,7 @@ export const conformanceReport: ReportKind<ConformanceChoices> = {
     const lots: IndexedLot[] = [];
     for (const [done, { itpId }] of lines.entries()) {
       await source.progress(done, lines.length);
-      const lot = await readLot(source.afresh().reader, itpId);
+      const lot = await readClientsLot(source.afresh().reader, itpId);
       if (hasWorkOn(choices, lot, setting.timeZone)) {
         const at = lots.length;
         const { section, ...told } = lotSection(

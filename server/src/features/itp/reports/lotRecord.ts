@@ -18,8 +18,9 @@ import type {
   Section,
 } from '../../../reports/reportKind';
 import type { DocumentSource } from '../../../sealing/sealable';
-import { readLot, type Lot } from '../itpLot';
+import type { Lot } from '../itpLot';
 import { planFacts, templateFact } from '../planFacts';
+import { readClientsLot } from './clientsLot';
 import { repairPhotos } from './failureTables';
 import { lotEnclosures } from './lotEnclosures';
 import { lotTables } from './lotTables';
@@ -134,7 +135,7 @@ export const lotRecord: ReportKind<LotRecordChoices> = {
     dotted('Lot record', itpTitle(await firstItp(choices, source))),
   async describe(choices, source) {
     const { id } = await firstItp(choices, source);
-    const lot = await readLot(source.reader, id);
+    const lot = await readClientsLot(source.reader, id);
     return { sections: [lotSection(lot, await settingOf(source)).section] };
   },
 };
