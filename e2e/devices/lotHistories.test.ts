@@ -4,6 +4,7 @@ import {
   failedItems,
   openNcrs,
   Refusal,
+  readLocationTree,
 } from '@site-records/domain';
 import fc from 'fast-check';
 import {
@@ -17,6 +18,8 @@ import {
 } from '../../app/src/features/itp/application/register';
 import { shareRegister } from '../../app/src/features/itp/application/shareRegister';
 import { startItps } from '../../app/src/features/itp/application/startItps';
+import { countLots } from '../../app/src/features/locations/application/lotGrid';
+import { readLots } from '../../app/src/features/locations/application/readLots';
 import { readLot } from '../../server/src/features/itp/itpLot';
 import { lotBadge } from '../../server/src/features/itp/summaryDocument';
 import { sampleJob } from '../../server/src/testing/sampleJob';
@@ -365,6 +368,20 @@ test.each(SEEDS)(
           [...model.values()].filter(one => one.toCome[name] > 0).length,
         );
       }
+      const { projectId } = scope;
+      const tree = await readLocationTree(device.records, projectId);
+      const every = await readLots(
+        device.records,
+        projectId,
+        tree.all.map(one => one.id),
+      );
+      const having = state =>
+        every.filter(one => one.states.includes(state)).length;
+      expect(await countLots(device.records, { projectId })).toMatchObject({
+        total: every.length,
+        complete: having('complete'),
+        passing: expect.arrayContaining([['results', having('result')]]),
+      });
       await shareRegister(device, scope, 'all');
       const register = await readRegister(
         device.records,

@@ -1,7 +1,7 @@
 /** Lets the screen draw and sync run. It throws to cancel the export. */
 export type Pause = () => Promise<void>;
 
-const BATCH = 50;
+const BATCH = 10;
 
 /** Gives long work a few records or rows at a time, with a pause between. */
 export async function* inBatches<T>(all: Iterable<T>, pause: Pause) {

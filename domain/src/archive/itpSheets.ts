@@ -30,28 +30,44 @@ import type { Project } from '../projects';
 import { grouped, type RecordWrite } from '../records';
 import { conflictType } from '../sync/conflict';
 import { flatMapInBatches, type Pause } from './batches';
-import type { Catalogue } from './catalogue';
 import type { RowContext } from './columns';
 import type { Cell } from './csv';
 
 type Source = Pick<RowContext, 'catalogue' | 'pathOf'> & { pause: Pause };
 
 /** It draws on all that the device holds, whatever dates the archive covers. */
-async function readStandings(catalogue: Catalogue, projectId: string) {
+async function readStandings({ catalogue, pause }: Source, projectId: string) {
   const by = { table: itpStageResultType.table };
   const conflicts = await catalogue.list(conflictType, { projectId, by });
-  return lotStandings({
-    lines: await catalogue.list(itpSummaryType, { projectId }),
-    defects: await catalogue.list(defectType, { projectId }),
-    unseenFails: [...grouped(conflicts, one => one.recordId)].flatMap(
-      ([id, some]) => {
-        const stage = catalogue.find(by.table, id)?.record as
-          ItpStageResult | undefined;
-        const { itpId = '', stageId = '' } = stage ?? {};
-        return unseenFails(some).map(one => ({ ...one, itpId, stageId }));
-      },
-    ),
-  });
+  const unseen = grouped(
+    [...grouped(conflicts, one => one.recordId)].flatMap(([id, some]) => {
+      const stage = catalogue.find(by.table, id)?.record as
+        ItpStageResult | undefined;
+      const { itpId = '', stageId = '' } = stage ?? {};
+      return unseenFails(some).map(one => ({ ...one, itpId, stageId }));
+    }),
+    one => one.itpId,
+  );
+  await pause();
+  const defects = grouped(
+    await catalogue.list(defectType, { projectId }),
+    one => one.sourceItpId,
+  );
+  await pause();
+  // An ITP shares its place with all that follow from it.
+  const places = grouped(
+    await catalogue.list(itpSummaryType, { projectId }),
+    line => line.place,
+  );
+  return new Map(
+    await flatMapInBatches([...places.values()], pause, lines => [
+      ...lotStandings({
+        lines,
+        defects: lines.flatMap(line => defects.get(line.itpId) ?? []),
+        unseenFails: lines.flatMap(line => unseen.get(line.itpId) ?? []),
+      }),
+    ]),
+  );
 }
 
 async function standingRows(
@@ -140,7 +156,7 @@ export async function itpSheets(
   const { catalogue, pause } = source;
   await pause();
   const standings = itps[0]
-    ? await readStandings(catalogue, project.id)
+    ? await readStandings(source, project.id)
     : new Map<string, LotStanding>();
   const tests = grouped(
     await catalogue.list(testResultType, { projectId: project.id }),

@@ -25,12 +25,23 @@ const { at, fileId, itpId, itemId, locationId } = photoMarks;
 const ITP_JSON = sql.raw('coalesce(itp.local, itp.server)');
 
 /** An item's wording is on its ITP, and not on the record that holds the photo. */
-const ITP_WORDS = sql`(
-  select ' ' || (${ITP_JSON} ->> 'name') || ' ' || (${ITP_JSON} ->> 'location') || ' ' || coalesce((
-    select item.value ->> 'text'
-    from json_each(${ITP_JSON}, '$.stages') as stage, json_each(stage.value, '$.items') as item
-    where item.value ->> 'id' = ${itemId}), '')
-  from records as itp where itp.tableName = ${itpType.table} and itp.id = ${itpId})`;
+const itpHolds = (word: string) => sql`exists (
+  select 1 from records as itp
+  where itp.tableName = ${itpType.table} and itp.id = ${itpId} and
+    ' ' || (${ITP_JSON} ->> 'name') || ' ' || (${ITP_JSON} ->> 'location') || ' ' || coalesce((
+      select item.value ->> 'text'
+      from json_each(${ITP_JSON}, '$.stages') as stage, json_each(stage.value, '$.items') as item
+      where item.value ->> 'id' = ${itemId}), '') glob ${holding(word)})`;
+
+/** Letters and digits stand in JSON as they are, so the longest run of them rules most ITPs out at a glance. */
+function mayHold(projectId: string, word: string) {
+  const [run = ''] = (word.match(/[a-z0-9]+/g) ?? []).sort(
+    (a, b) => b.length - a.length,
+  );
+  return sql`${itpId} in (
+    select id from records as itp
+    where itp.tableName = ${itpType.table} and itp.projectId = ${projectId} and ${ITP_JSON} like ${`%${run}%`})`;
+}
 
 function isAt(ids: readonly string[]) {
   const itsLocation = recordRows[keyColumn(itpType, 'locationId')];
@@ -46,12 +57,10 @@ const matching = (filter: PhotoFilter) =>
     filter.source && eq(photoMarks.source, filter.source),
     filter.tables && among(photoMarks.table, filter.tables),
     filter.locationIds && isAt(filter.locationIds),
-    ...wordsOf(filter.search ?? '')
-      .map(holding)
-      .map(
-        word =>
-          sql`(' ' || ${photoMarks.words} glob ${word} or ${ITP_WORDS} glob ${word})`,
-      ),
+    ...wordsOf(filter.search ?? '').map(
+      word =>
+        sql`(' ' || ${photoMarks.words} glob ${holding(word)} or (${mayHold(filter.projectId, word)} and ${itpHolds(word)}))`,
+    ),
   );
 
 /** A photo that two records show comes once. */

@@ -28,6 +28,8 @@ export interface LocalFilter<Index extends string = string> extends Omit<
   ids?: readonly string[];
   /** No index serves this, so each record that the rest of the filter lets through is looked into. */
   search?: TextSearch;
+  /** Leaves out records whose `locationId` is another. Release 0.1.0 stored none. No index serves this either. */
+  mayBeAt?: readonly string[];
 }
 
 /** A record as the user sees it. */
@@ -81,7 +83,7 @@ function isWithdrawn({ withdrawn }: LocalFilter) {
 
 /** The condition on `recordRows` that a filter stands for. */
 export function matching(type: RecordType, filter: LocalFilter) {
-  const { projectId, by = {}, ids, statuses, search } = filter;
+  const { projectId, by = {}, ids, statuses, search, mayBeAt } = filter;
   const keys = Object.entries(by).flatMap(([index, match]) =>
     match === undefined ? [] : [{ column: keyOf(type, index), match }],
   );
@@ -97,6 +99,8 @@ export function matching(type: RecordType, filter: LocalFilter) {
     ...keys.map(({ column, match }) => hasKey(column, match)),
     statuses && inArray(recordRows.status, [...statuses]),
     type.withdrawable || filter.withdrawn ? isWithdrawn(filter) : undefined,
+    mayBeAt &&
+      among(sql`coalesce(${shownJson} ->> 'locationId', '')`, ['', ...mayBeAt]),
     ...(search ? hasWords(search) : []),
   );
 }

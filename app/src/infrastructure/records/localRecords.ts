@@ -188,6 +188,22 @@ export class LocalRecords implements RecordReader {
     return rows.flatMap(row => row.key ?? []);
   }
 
+  /** Those of the keys that more than one of these records has. */
+  async sharedKeys<Index extends string>(
+    type: RecordType<SiteRecord, object, Index>,
+    filter: LocalFilter<NoInfer<Index>>,
+    index: NoInfer<Index>,
+  ): Promise<string[]> {
+    const key = keyOf(type, index);
+    const rows = await this.db
+      .select({ key })
+      .from(recordRows)
+      .where(this.matching(type, filter))
+      .groupBy(key)
+      .having(gt(count(), 1));
+    return rows.flatMap(row => row.key ?? []);
+  }
+
   /** How many there are of each status. */
   async countByStatus<Index extends string>(
     type: RecordType<SiteRecord, object, Index>,

@@ -3,14 +3,19 @@ import {
   defectType,
   grouped,
   itpStageResultType,
+  itpSummaryId,
   itpSummaryType,
   lotStandings,
+  ncrType,
   NOTHING_OUTSTANDING,
+  releaseConditionType,
   supersededBy,
   unseenFails,
   type ItpSummary,
   type LotStanding,
+  type Outstanding,
 } from '@site-records/domain';
+import type { LocalFilter } from './localFilter';
 import type { LocalRecords } from './localRecords';
 
 /** How one ITP stands. */
@@ -22,10 +27,7 @@ export interface ItpStanding extends LotStanding {
 }
 
 /** The stages of a project's ITPs that have had a conflict. */
-export async function readConflictedStages(
-  records: LocalRecords,
-  projectId: string,
-) {
+async function readConflictedStages(records: LocalRecords, projectId: string) {
   const by = { table: itpStageResultType.table };
   const byStage = grouped(
     await records.list(conflictType, { projectId, by }),
@@ -48,11 +50,58 @@ export async function readConflictedStages(
   });
 }
 
+export type LineFilter = LocalFilter<'place' | 'heldIn' | 'awaitingIn'>;
+
+export const linesOf = (itpIds: readonly string[]): LineFilter => ({
+  ids: itpIds.map(itpSummaryId),
+});
+
+type Suspects = (
+  records: LocalRecords,
+  projectId: string,
+) => Promise<LineFilter[]>;
+
+/** For each kind: the only lines on whose lots any can be outstanding. */
+export const SUSPECTS: Record<Outstanding['kind'], Suspects> = {
+  async failure(records, projectId) {
+    const unseen = (await readConflictedStages(records, projectId)).filter(
+      stage => stage.unseenFails.length > 0,
+    );
+    return [
+      { statuses: ['open_failed', 'held_failed', 'complete_failed'] },
+      linesOf(unseen.map(stage => stage.itpId)),
+    ];
+  },
+  result: async (_records, awaitingIn) => [{ by: { awaitingIn } }],
+  ncr: async (records, openIn) => [
+    linesOf(await records.keys(ncrType, { by: { openIn } }, 'itpId')),
+  ],
+  condition: async (records, openIn) => [
+    linesOf(
+      await records.keys(releaseConditionType, { by: { openIn } }, 'itpId'),
+    ),
+  ],
+};
+
+/** The places in the register of the lines that pass any of these filters. */
+export async function placesOf(
+  records: LocalRecords,
+  within: LineFilter,
+  filters: readonly LineFilter[],
+) {
+  const places: string[] = [];
+  for (const one of filters) {
+    const filter = { ...within, ...one, by: { ...within.by, ...one.by } };
+    places.push(...(await records.keys(itpSummaryType, filter, 'place')));
+  }
+  return places;
+}
+
 /** How each of these ITPs of one project stands. */
 export async function standingsOf(
   records: LocalRecords,
   lines: ItpSummary[],
-  /** All the project's lines, where the caller has read them already. */
+  /** Every line in their places, where the caller has read them already. */
   every?: ItpSummary[],
 ): Promise<ItpStanding[]> {
   const kin =

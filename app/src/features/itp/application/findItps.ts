@@ -1,18 +1,16 @@
 import {
-  itpSummaryId,
   itpSummaryType,
-  ncrType,
   registerPlace,
   type ItpSummary,
   type Outstanding,
 } from '@site-records/domain';
-import { type LocalFilter } from '../../../infrastructure/records/localFilter';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
 import {
-  readConflictedStages,
-  standingsOf,
-  type ItpStanding,
-} from './readItps';
+  placesOf,
+  SUSPECTS,
+  type LineFilter,
+} from '../../../infrastructure/records/lotStandings';
+import { standingsOf, type ItpStanding } from './readItps';
 
 /** A project's ITPs, newest first; or with a template, its register in lot order. */
 export interface ItpScope {
@@ -32,11 +30,11 @@ const CURRENT: ItpSummary['status'][] = [
 
 const STATUSES = {
   all: CURRENT,
+  failed: CURRENT,
   awaited: CURRENT,
   ncr: CURRENT,
   open: ['open', 'open_failed', 'held', 'held_failed'],
   hold: ['open', 'open_failed', 'held', 'held_failed'],
-  failed: ['open_failed', 'held_failed', 'complete_failed'],
   complete: ['complete', 'complete_failed'],
   withdrawn: ['withdrawn'],
 } satisfies Record<string, ItpSummary['status'][]>;
@@ -53,8 +51,6 @@ export const ITP_FILTERS: Record<ItpFilter, string> = {
   complete: 'Complete',
   withdrawn: 'Withdrawn',
 };
-
-type LineFilter = LocalFilter<'place' | 'heldIn' | 'awaitingIn'>;
 
 function within({ projectId, templateId, search = '' }: ItpScope): LineFilter {
   const from =
@@ -90,38 +86,11 @@ const readLines = (
     ? records.inOrder(itpSummaryType, filter, limit, 'place')
     : records.newest(itpSummaryType, filter, limit, 'place');
 
-type Suspects = (
-  records: LocalRecords,
-  scope: ItpScope,
-) => Promise<LineFilter[]>;
-
-/** For each filter of what is outstanding: its kind, and the only lines on whose lots there can be any. */
 const OUTSTANDING = {
-  failed: {
-    kind: 'failure',
-    async suspects(records, scope) {
-      const ids = (await readConflictedStages(records, scope.projectId))
-        .filter(stage => stage.unseenFails.length > 0)
-        .map(stage => itpSummaryId(stage.itpId));
-      return [passing(scope, 'failed'), { ...within(scope), ids }];
-    },
-  },
-  awaited: {
-    kind: 'result',
-    async suspects(_records, scope) {
-      const { by, ...rest } = within(scope);
-      return [{ ...rest, by: { ...by, awaitingIn: scope.projectId } }];
-    },
-  },
-  ncr: {
-    kind: 'ncr',
-    async suspects(records, scope) {
-      const by = { openIn: scope.projectId };
-      const itpIds = await records.keys(ncrType, { by }, 'itpId');
-      return [{ ...within(scope), ids: itpIds.map(itpSummaryId) }];
-    },
-  },
-} satisfies Record<string, { kind: Outstanding['kind']; suspects: Suspects }>;
+  failed: 'failure',
+  awaited: 'result',
+  ncr: 'ncr',
+} satisfies Record<string, Outstanding['kind']>;
 
 type OutstandingFilter = keyof typeof OUTSTANDING;
 
@@ -133,11 +102,12 @@ async function findOutstanding(
   scope: ItpScope,
   filter: OutstandingFilter,
 ) {
-  const { kind, suspects } = OUTSTANDING[filter];
-  const place: string[] = [];
-  for (const some of await suspects(records, { ...scope, search: '' })) {
-    place.push(...(await records.keys(itpSummaryType, some, 'place')));
-  }
+  const kind = OUTSTANDING[filter];
+  const place = await placesOf(
+    records,
+    within({ ...scope, search: '' }),
+    await SUSPECTS[kind](records, scope.projectId),
+  );
   const suspect = { ...passing(scope, 'all'), by: { place } };
   const itps = place[0]
     ? await standingsOf(

@@ -10,8 +10,15 @@ import {
 } from '@site-records/domain';
 import type { LocalFilter } from '../../../infrastructure/records/localFilter';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
+import { readBranch } from '../../../infrastructure/records/readBranch';
 import { readFirstLocations } from './readFirstLocations';
-import { byUrgency, readLots, type Lot, type LotState } from './readLots';
+import {
+  byUrgency,
+  readLots,
+  readUnsettledLots,
+  type Lot,
+  type LotState,
+} from './readLots';
 
 export const LOT_FILTERS = {
   all: { title: 'All', states: null },
@@ -50,6 +57,16 @@ const idsOf = (locations: readonly PlacedLocation[]) =>
 
 const idsWithin = (tree: LocationTree, id?: string) =>
   id ? idsOf(tree.within(id)) : undefined;
+
+/** Given no locations, it only counts the lots that are plainly complete, as `others`. */
+const lotsIn = async (
+  records: LocalRecords,
+  projectId: string,
+  locationIds?: string[],
+) =>
+  locationIds
+    ? { lots: await readLots(records, projectId, locationIds), others: 0 }
+    : readUnsettledLots(records, projectId);
 
 /** The templates that are in use there, by their document numbers, and then in the order that they were added. */
 async function readColumns(
@@ -103,7 +120,11 @@ export async function readGrid(
   const scope = idsWithin(tree, locationId);
   const within = tree.within(locationId);
   const shown = whole ? within.slice(0, limit) : within;
-  const lots = await readLots(records, projectId, whole ? idsOf(shown) : scope);
+  const { lots } = await lotsIn(
+    records,
+    projectId,
+    whole ? idsOf(shown) : scope,
+  );
   const at = grouped(
     lots
       .filter(passes(filter))
@@ -132,16 +153,18 @@ export async function countLots(
   { projectId, locationId }: GridScope,
 ) {
   const scope = locationId
-    ? idsWithin(await readLocationTree(records, projectId), locationId)
+    ? idsWithin(await readBranch(records, locationId), locationId)
     : undefined;
-  const lots = await readLots(records, projectId, scope);
+  const { lots, others } = await lotsIn(records, projectId, scope);
   const filters = Object.keys(LOT_FILTERS) as LotFilter[];
+  const total = lots.length + others;
   return {
     passing: filters.map(
-      one => [one, lots.filter(passes(one)).length] as const,
+      one =>
+        [one, one === 'all' ? total : lots.filter(passes(one)).length] as const,
     ),
-    total: lots.length,
-    complete: lots.filter(lot => lot.states[0] === 'complete').length,
+    total,
+    complete: others + lots.filter(lot => lot.states[0] === 'complete').length,
   };
 }
 

@@ -2,7 +2,6 @@ import {
   defectType,
   diaryDayType,
   locationOf,
-  readLocationTree,
   stillThere,
 } from '@site-records/domain';
 import {
@@ -10,6 +9,7 @@ import {
   findPhotos,
 } from '../../../infrastructure/records/findPhotos';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
+import { readBranch } from '../../../infrastructure/records/readBranch';
 import { readItpsAt } from './readLots';
 
 const PHOTOS_SHOWN = 6;
@@ -17,11 +17,12 @@ const PHOTOS_SHOWN = 6;
 async function readDefects(
   records: LocalRecords,
   projectId: string,
-  there: ReadonlySet<string | null>,
+  locationIds: readonly string[],
 ) {
+  const there = new Set<string | null>(locationIds);
   const all = await records.pick(
     defectType,
-    { projectId },
+    { projectId, mayBeAt: locationIds },
     'id',
     'location',
     'locationId',
@@ -56,7 +57,7 @@ export async function readLocation(
   projectId: string,
   id: string,
 ) {
-  const tree = await readLocationTree(records, projectId);
+  const tree = await readBranch(records, id);
   const inside = tree.within(id).filter(one => one.id !== id);
   const locationIds = [id, ...inside.map(one => one.id)];
   const there = new Set(locationIds);
@@ -66,7 +67,7 @@ export async function readLocation(
     parent: tree.get(tree.get(id)?.parentId),
     children: inside.filter(one => one.parentId === id),
     itps: await readItpsAt(records, projectId, locationIds),
-    defects: await readDefects(records, projectId, there),
+    defects: await readDefects(records, projectId, locationIds),
     work: await readWork(records, projectId, there),
     photoIds: (await findPhotos(records, PHOTOS_SHOWN, photos)).map(
       one => one.id,

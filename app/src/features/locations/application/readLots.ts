@@ -3,17 +3,20 @@ import {
   grouped,
   isHolding,
   itpStageResultType,
-  itpSummaryId,
   itpSummaryType,
   itpType,
   locationOf,
   releaseRequestType,
   unsignedKey,
+  type ItpSummary,
   type Outstanding,
 } from '@site-records/domain';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
 import {
+  linesOf,
+  placesOf,
   standingsOf,
+  SUSPECTS,
   type ItpStanding,
 } from '../../../infrastructure/records/lotStandings';
 
@@ -81,31 +84,65 @@ async function readWaiting(records: LocalRecords, projectId: string) {
   );
 }
 
-/** How the ITPs at these locations stand or, given none, all the project's. */
+const isCurrent = (line: ItpSummary) => line.status !== 'withdrawn';
+
+/** How the ITPs at these locations stand. */
 export async function readItpsAt(
   records: LocalRecords,
   projectId: string,
-  locationIds?: readonly string[],
+  locationId: readonly string[],
 ): Promise<ItpStanding[]> {
-  const there =
-    locationIds &&
-    (await records.pick(itpType, { by: { locationId: locationIds } }, 'id'));
-  const ids = there?.map(itp => itpSummaryId(itp.id));
-  const lines = await records.list(itpSummaryType, { projectId, ids });
-  return standingsOf(
-    records,
-    lines.filter(line => line.status !== 'withdrawn'),
-    ids ? undefined : lines,
-  );
+  const there = await records.pick(itpType, { by: { locationId } }, 'id');
+  const filter = { projectId, ...linesOf(there.map(itp => itp.id)) };
+  const lines = await records.list(itpSummaryType, filter);
+  return standingsOf(records, lines.filter(isCurrent));
 }
 
-export async function readLots(
+export const readLots = async (
   records: LocalRecords,
   projectId: string,
-  locationIds?: readonly string[],
-): Promise<Lot[]> {
-  const itps = await readItpsAt(records, projectId, locationIds);
+  locationIds: readonly string[],
+) =>
+  lotsOf(
+    await readItpsAt(records, projectId, locationIds),
+    await readWaiting(records, projectId),
+  );
+
+/** Each of a project's lots that may have something left to do, and how many others there are. Those are complete. */
+export async function readUnsettledLots(
+  records: LocalRecords,
+  projectId: string,
+) {
   const waiting = await readWaiting(records, projectId);
+  const suspects = [
+    linesOf([...waiting.keys()]),
+    { statuses: ['open', 'held'] },
+  ];
+  for (const find of Object.values(SUSPECTS)) {
+    suspects.push(...(await find(records, projectId)));
+  }
+  const place = [
+    ...(await placesOf(records, { projectId }, suspects)),
+    // So that each line which is left unread is a lot of its own.
+    ...(await records.sharedKeys(itpSummaryType, { projectId }, 'place')),
+  ];
+  const lines = await records.list(itpSummaryType, { by: { place } });
+  const complete = { projectId, statuses: ['complete'] };
+  return {
+    lots: lotsOf(
+      await standingsOf(records, lines.filter(isCurrent), lines),
+      waiting,
+    ),
+    others:
+      (await records.count(itpSummaryType, complete)) -
+      lines.filter(line => line.status === 'complete').length,
+  };
+}
+
+function lotsOf(
+  itps: readonly ItpStanding[],
+  waiting: Awaited<ReturnType<typeof readWaiting>>,
+): Lot[] {
   const after = grouped(itps, ({ line }) => line.previousItpId);
   const family = (itpId: string): string[] => [
     itpId,

@@ -7,7 +7,6 @@ import {
   itpTitle,
   itpType,
   projectType,
-  readLocationTree,
   recordTypeOf,
   siteDate,
   siteDaysSpan,
@@ -21,6 +20,7 @@ import {
 } from '../../../infrastructure/records/findPhotos';
 import type { LocalRecords } from '../../../infrastructure/records/localRecords';
 import { PHOTO_TYPES } from '../../../infrastructure/records/photoMarks';
+import { readBranch } from '../../../infrastructure/records/readBranch';
 
 const NAMED = {
   itps: [...PHOTO_TYPES.values()]
@@ -65,7 +65,7 @@ async function filterFor(records: LocalRecords, sought: Sought) {
   const { timeZone = 'UTC' } =
     (await records.get(projectType, projectId)) ?? {};
   const { source, tables }: Source = SOURCES[sought.source ?? 'any'];
-  const tree = locationId && (await readLocationTree(records, projectId));
+  const tree = locationId && (await readBranch(records, locationId));
   const filter: PhotoFilter = {
     projectId,
     source,
