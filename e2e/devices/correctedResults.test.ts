@@ -1,5 +1,6 @@
 import { awaitedResults, stageResultId } from '@site-records/domain';
 import { readNcrSources } from '../../app/src/features/itp/application/ncrs';
+import { readLots } from '../../app/src/features/locations/application/readLots';
 import { rowOf, STRENGTH, TRUCKS } from '../../domain/src/testing/samplePlans';
 import { watchSeals } from '../../server/src/testing/printedWords';
 import { setDevices } from '../support/devices';
@@ -121,4 +122,20 @@ test('a correction’s items keep their numbers', async () => {
   expect(words).toContain('Correction of stage 2');
   expect(words).toContain('2.1\nCover');
   expect(words).not.toContain('1.1\nCover');
+});
+
+test('the grid shows a lot as open while its correction is unsigned, as its lot record does', async () => {
+  const { projectId, a } = await lotOf(site, [stage('steel', COVER)]);
+  const lots = () => readLots(a.device.records, projectId);
+  await signed(a, { itemId: 'cover', outcome: 'pass', reading: 45 });
+  const correction = await a.correct();
+  expect(await lots()).toMatchObject([
+    {
+      states: ['open'],
+      stage: 'Correction',
+      opens: { itpId: correction.itpId },
+    },
+  ]);
+  await correction.sign();
+  expect(await lots()).toMatchObject([{ states: ['complete'] }]);
 });

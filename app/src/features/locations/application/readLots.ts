@@ -1,5 +1,6 @@
 import {
   currentStage,
+  followUpKind,
   grouped,
   isHolding,
   itpStageResultType,
@@ -50,7 +51,7 @@ export interface Lot {
   templateId: string;
   /** All that are true of it, the most pressing first. */
   states: [LotState, ...LotState[]];
-  /** "Stage 2 of 4", while there is one to sign. */
+  /** "Stage 2 of 4" or "Correction", while there is one to sign. */
   stage: string;
   /** Whom it is with. */
   party: string;
@@ -144,16 +145,20 @@ function lotsOf(
   waiting: Awaited<ReturnType<typeof readWaiting>>,
 ): Lot[] {
   const after = grouped(itps, ({ line }) => line.previousItpId);
-  const family = (itpId: string): string[] => [
-    itpId,
-    ...(after.get(itpId) ?? []).flatMap(({ line }) => family(line.itpId)),
+  const family = (line: ItpSummary): ItpSummary[] => [
+    line,
+    ...(after.get(line.itpId) ?? []).flatMap(one => family(one.line)),
   ];
   const held = new Set(itps.map(({ line }) => line.itpId));
   const firsts = itps.filter(({ line }) => !held.has(line.previousItpId ?? ''));
   return firsts.map(({ line, outstanding }) => {
-    const { itpId, templateId, stages } = line;
-    const stage = currentStage(line);
-    const waits = family(itpId).flatMap(id => waiting.get(id) ?? []);
+    const { itpId, templateId } = line;
+    const lines = family(line);
+    // As in its lot record, a re-inspection or correction under way is unfinished too.
+    const current = lines.find(currentStage) ?? line;
+    const { stages } = current;
+    const stage = currentStage(current);
+    const waits = lines.flatMap(one => waiting.get(one.itpId) ?? []);
     const unfinished = stages.some(isHolding) ? 'hold' : 'open';
     const found: LotState[] = [
       ...outstanding.map(one => one.kind),
@@ -170,11 +175,12 @@ function lotsOf(
       templateId,
       states: [state, ...more],
       stage: stage
-        ? `Stage ${stages.indexOf(stage) + 1} of ${stages.length}`
+        ? (current !== line && followUpKind(current)) ||
+          `Stage ${stages.indexOf(stage) + 1} of ${stages.length}`
         : '',
       party: wait?.party ?? '',
       opens: {
-        itpId: wait?.itpId ?? itpId,
+        itpId: wait?.itpId ?? (where ? itpId : current.itpId),
         stageId: where?.stageId ?? undefined,
       },
     };
