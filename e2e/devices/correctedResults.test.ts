@@ -126,7 +126,8 @@ test('a correction’s items keep their numbers', async () => {
 
 test('the grid shows a lot as open while its correction is unsigned, as its lot record does', async () => {
   const { projectId, a } = await lotOf(site, [stage('steel', COVER)]);
-  const lots = () => readLots(a.device.records, projectId);
+  const { locationId } = await a.itp();
+  const lots = () => readLots(a.device.records, projectId, [locationId]);
   await signed(a, { itemId: 'cover', outcome: 'pass', reading: 45 });
   const correction = await a.correct();
   expect(await lots()).toMatchObject([
