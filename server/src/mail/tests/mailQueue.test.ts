@@ -77,7 +77,7 @@ test('a refused invitation says why, and goes again to a corrected address', asy
   await admin.update('member', id, { displayName: 'Renamed' });
   await admin.update('member', id, { invitedAt: new Date().toISOString() });
   await eventually(() => expect(smtp.mailsTo(BOB)).toHaveLength(2));
-  expect(await admin.all('mail')).toHaveLength(3);
+  await eventually(async () => expect(await admin.all('mail')).toHaveLength(3));
 
   expect((await smtp.signIn(server.url, BOB)).member.id).toBe(id);
   await admin.update('member', id, { email: ANN }).catch(() => {});
