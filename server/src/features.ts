@@ -19,6 +19,7 @@ import { answerRoutes } from './features/itp/releases/pageRoutes';
 import { shareRoutes } from './features/itp/releases/shareRoutes';
 import { conformanceReport } from './features/itp/reports/conformanceReport';
 import { lotRecord } from './features/itp/reports/lotRecord';
+import { noteRefusedCertificates } from './features/itp/refusedCertificates';
 import { itpRoutes } from './features/itp/routes';
 import { sealableStage } from './features/itp/stageDocument';
 import { addEarlierLots } from './features/locations/addEarlierLots';
@@ -48,6 +49,7 @@ const features: Record<string, ServerFeature> = {
     reports: [conformanceReport, lotRecord],
     routes: [itpRoutes],
     sealables: [sealableStage],
+    watchers: [() => noteRefusedCertificates],
   },
   locations: { upgrade: addEarlierLots },
   notifications: { routes: [seePulledMessages], start: startMailingUnseen },

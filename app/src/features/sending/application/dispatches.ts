@@ -32,7 +32,8 @@ function outcomeOf(
     };
   }
   if (mail?.status === 'no_server') {
-    const words = 'Not sent: this server sends no mail. Share the PDF instead.';
+    const words =
+      'Not sent: this server sends no mail. Open the client’s copy, and share that.';
     return { tone: 'fail', words };
   }
   const when = seq > 0 ? 'it is sealed' : 'this device has synced';

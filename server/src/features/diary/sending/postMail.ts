@@ -55,7 +55,7 @@ export async function postMail(
   const attached = !asLink && (await fitsInMail(tx, seals));
   if (!attached && !settings.publicUrl) {
     const reason =
-      'It is too large to mail, and the server has no public address for a link. Share the PDF instead.';
+      'It is too large to mail, and the server has no public address for a link. Open the client’s copy, and share that.';
     return tx.put(dispatchType, { ...dispatch, state: 'stopped', reason });
   }
   const linkToken = attached ? null : newId();
