@@ -10,6 +10,18 @@ export interface TaskLimits {
   megabytes: number;
 }
 
+interface TaskOptions {
+  limits?: TaskLimits;
+  given?: Uint8Array | undefined;
+}
+
+/** Small Buffers share their memory with others. */
+const movable = (bytes?: Uint8Array) =>
+  bytes?.buffer instanceof ArrayBuffer &&
+  bytes.length === bytes.buffer.byteLength
+    ? [bytes.buffer]
+    : [];
+
 const USUAL_LIMITS: TaskLimits = { ms: 5 * 60_000, megabytes: Infinity };
 
 const WATCH_MS = 100;
@@ -35,12 +47,15 @@ export class Printer {
     private readonly youngMegabytes = YOUNG_MEGABYTES,
   ) {}
 
+  /** `given` is moved to the thread, and not copied, so it is empty afterwards. */
   run<Name extends keyof PrinterTasks>(
     name: Name,
     input: Parameters<PrinterTasks[Name]>[0],
-    limits = USUAL_LIMITS,
+    { limits = USUAL_LIMITS, given }: TaskOptions = {},
   ) {
-    const result = this.last.then(() => this.ask({ name, input }, limits));
+    const result = this.last.then(() =>
+      this.ask({ name, input }, limits, given),
+    );
     this.last = result.catch(() => {});
     return result as ReturnType<PrinterTasks[Name]>;
   }
@@ -53,7 +68,11 @@ export class Printer {
     await this.worker?.terminate();
   }
 
-  private async ask(task: object, limits: TaskLimits): Promise<unknown> {
+  private async ask(
+    task: object,
+    limits: TaskLimits,
+    given?: Uint8Array,
+  ): Promise<unknown> {
     if (this.stopped) {
       throw new Error('The printer has stopped.');
     }
@@ -74,7 +93,7 @@ export class Printer {
     );
     this.stopping.signal.addEventListener('abort', giveUp);
     try {
-      worker.postMessage(task);
+      worker.postMessage(task, movable(given));
       const [result] = await once(worker, 'message', {
         signal: waiting.signal,
       });

@@ -129,7 +129,7 @@ export class Examiner {
       return { way: 'photo', size: Math.ceil(size * 1.2) };
     }
     const binding = await this.printer
-      .run('tryBinding', bytes, READING_LIMITS)
+      .run('tryBinding', bytes, { limits: READING_LIMITS, given: bytes })
       .catch(() => null);
     if (!binding || binding.size > LARGEST_BOUND) {
       return { way: 'embedded', size };

@@ -67,7 +67,8 @@ async function writeVolume(
     await printer.run('startVolume', { ...start, fd: file.fd });
     for await (const part of parts) {
       await writing;
-      writing = printer.run('addToVolume', part);
+      const given = 'bytes' in part ? part.bytes : undefined;
+      writing = printer.run('addToVolume', part, { given });
       writing.catch(() => {});
     }
     await writing;
