@@ -1,7 +1,7 @@
 import { fileType } from '../files';
 import { counted, dotted, grouped } from '../records';
 import { formatDay, siteDateTime } from '../time';
-import { oldestFirst, titleOf } from './catalogue';
+import { ageKey, titleOf } from './catalogue';
 import type { PlacedFile, TypeFolder } from './layout';
 import {
   OMISSION_REASONS,
@@ -50,19 +50,31 @@ export function rangeInWords({ from, to }: DateRange): string {
   return to ? `Up to ${formatDay(to)}` : 'All dates';
 }
 
-const listed = (files: readonly PlacedFile[]) =>
-  files.length > 0 ? `<ul>${files.map(fileItem).join('')}</ul>` : '';
+function* listed(files: readonly PlacedFile[]) {
+  if (files.length > 0) {
+    yield '<ul>';
+    for (const file of files) {
+      yield fileItem(file);
+    }
+    yield '</ul>';
+  }
+}
 
 /** A record's sealed PDFs in plain view, with the photos and signatures behind them folded away. */
-function subjectPart(files: readonly PlacedFile[]): string {
+function* subjectPart(files: readonly PlacedFile[]) {
   const subject = files[0]?.subject;
   const title = subject?.type === fileType ? '' : titleOf(subject);
-  const heading = title ? `<h3>${escaped(title)}</h3>` : '';
+  yield title ? `<h3>${escaped(title)}</h3>` : '';
   const sealed = files.filter(file => file.sealed);
   const rest = files.filter(file => !file.sealed);
-  return sealed.length > 0 && rest.length > 0
-    ? `${heading}${listed(sealed)}<details><summary>${counted(rest.length, 'other file')}</summary>${listed(rest)}</details>`
-    : heading + listed(files);
+  if (sealed.length > 0 && rest.length > 0) {
+    yield* listed(sealed);
+    yield `<details><summary>${counted(rest.length, 'other file')}</summary>`;
+    yield* listed(rest);
+    yield '</details>';
+  } else {
+    yield* listed(files);
+  }
 }
 
 const folderOf = ({ path }: PlacedFile) => path.slice(0, path.lastIndexOf('/'));
@@ -70,15 +82,15 @@ const folderOf = ({ path }: PlacedFile) => path.slice(0, path.lastIndexOf('/'));
 const hasSeals = ({ files }: TypeFolder) => files.some(file => file.sealed);
 
 function* folderPart(folder: TypeFolder, omitted: ReadonlySet<string>) {
-  const files = folder.files
-    .filter(file => !omitted.has(file.id))
-    .sort((a, b) =>
-      a.subject === b.subject ? 0 : oldestFirst(a.subject, b.subject),
-    );
+  const files = folder.files.filter(file => !omitted.has(file.id));
   if (files.length > 0) {
     yield `<details${hasSeals(folder) ? ' open' : ''}><summary>${escaped(folder.name)} <small>${counted(files.length, 'file')}</small></summary>\n`;
-    for (const some of grouped(files, folderOf).values()) {
-      yield subjectPart(some);
+    const byAge = grouped(files, file => ageKey(file.subject));
+    const oldestFirst = [...byAge.keys()]
+      .sort()
+      .flatMap(key => byAge.get(key) ?? []);
+    for (const some of grouped(oldestFirst, folderOf).values()) {
+      yield* subjectPart(some);
     }
     yield '</details>\n';
   }

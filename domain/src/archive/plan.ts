@@ -191,11 +191,17 @@ export async function planArchive(
       chosen.length * BYTES_PER_RECORD,
     ),
     files,
-    unsealed: chosen.filter(isUnsealed).map(one => ({
-      id: one.record.id,
-      what: catalogue.fullTitle(one),
-      reason: 'unsealed',
-    })),
+    unsealed: await flatMapInBatches(chosen, pause, (one): Omission[] =>
+      isUnsealed(one)
+        ? [
+            {
+              id: one.record.id,
+              what: catalogue.fullTitle(one),
+              reason: 'unsealed',
+            },
+          ]
+        : [],
+    ),
     documents,
   };
 }

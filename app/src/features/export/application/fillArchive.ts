@@ -77,12 +77,15 @@ export async function fillArchive(
   for await (const { path, text } of plan.documents(omissions)) {
     sums.push(sumLine(await writer.addText(path, text), path));
   }
-  for (const { id, path, file } of plan.files) {
-    if (file && !missing.has(id)) {
-      sums.push(sumLine(file.sha256, path));
+  function* allSums() {
+    yield* sums;
+    for (const { id, path, file } of plan.files) {
+      if (file && !missing.has(id)) {
+        yield sumLine(file.sha256, path);
+      }
     }
   }
-  await writer.addText(ROOT_FILES.sums, sums);
+  await writer.addText(ROOT_FILES.sums, allSums());
   const uri = await writer.finish();
   stopIfCancelled(watch);
   return { uri, omissions, fileCount: total - missing.size };
