@@ -179,7 +179,7 @@ describe.each(BAD_PDFS)('a PDF that %s', (problem, bytes) => {
       reason: 'It would not open',
     });
     expect((await sealedOf(admin, recordId)).words).toMatch(
-      /with proof missing.*1 certificate declared missing/s,
+      /with conditions open.*1 certificate declared missing/s,
     );
     expect((await sealedOf(admin, await job.sign('c'))).words).toContain(
       'the server could not open the certificate given for Engineer',
