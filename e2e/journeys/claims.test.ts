@@ -44,6 +44,7 @@ test('a site manager sets up a job, sends a day, confirms an instruction, and ta
     receivedAt: at('12:00'),
   });
   const phone = await scene.phone(ADMIN);
+  await phone.sees('Harbour Townhouses');
   // Signing in is simpler without mail, so that comes with a restart.
   await scene.server.halt();
   Object.assign(env, smtp.settings(), { PUBLIC_URL: scene.server.url });
