@@ -83,7 +83,10 @@ export async function startApp(platform, url = '') {
     /** Waits until the screen has drawn what it read. */
     async settled() {
       let [before, now] = [null, ''];
-      while (before !== now || queries.isFetching({ queryKey: ['read'] })) {
+      const busy = () =>
+        queries.isFetching({ queryKey: ['read'] }) ||
+        app.text().includes('Exporting');
+      while (before !== now || busy()) {
         await device.db.idle();
         await pause(10);
         [before, now] = [now, app.text().join()];

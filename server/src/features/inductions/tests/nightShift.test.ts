@@ -36,7 +36,13 @@ beforeEach(async () => {
       'clearTimeout',
     ],
   });
-  server = await testServer();
+  // An S3 store refuses requests that are signed by a wrong clock.
+  server = await testServer({
+    S3_BUCKET: undefined,
+    S3_ENDPOINT: undefined,
+    S3_ACCESS_KEY_ID: undefined,
+    S3_SECRET_ACCESS_KEY: undefined,
+  });
   admin = await server.newCompany();
   site = await sampleInduction(admin);
   worker = webVisitor(server.url + site.path);
