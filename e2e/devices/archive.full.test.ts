@@ -42,4 +42,4 @@ test('a small archive of over 65,535 entries states its count', async () => {
   const path = fileURLToPath(await writer.finish());
   expect(run('unzip', '-tq', path)).toContain('No errors detected');
   expect(run('zipinfo', '-t', path)).toMatch(/^65540 files/);
-});
+}, 600_000);

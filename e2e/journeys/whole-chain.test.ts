@@ -159,7 +159,7 @@ test('from assignment to a sealed PDF with three names, through a return and a r
   await office.sees(/^Signed by a mailed link/);
   await office.visit('/projects');
   const verifying = await tapsIn(office, async () => {
-    await office.tap('Today', 'tab');
+    await office.tap(/Today$/, 'tab');
     await office.tap(/^Verify .*Lot 4/);
     await signOpenStage(office);
   });

@@ -110,7 +110,7 @@ test.each([
       await phone.setOffline(false);
       await eventually(async () => {
         await phone.visit('/');
-        await phone.role('tab', 'Today').waitFor({ timeout: 5000 });
+        await phone.role('tab', /Today$/).waitFor({ timeout: 5000 });
       }, 120_000);
       await phone.tap(/Harbour Townhouses/);
       await phone.sees('Synced');

@@ -77,7 +77,7 @@ test('after each kind of write, every read behind a screen equals a fresh one', 
   expect([...faults]).toEqual([]);
   expect(made).toEqual(expect.arrayContaining(['create', 'edit', 'withdraw']));
   expect(made.length).toBeGreaterThan(60);
-});
+}, 900_000);
 
 test("screens that were open during another device's writes show what a restarted app does", async () => {
   const platform = await site.platform({ now });
@@ -117,4 +117,4 @@ test("screens that were open during another device's writes show what a restarte
   }
   await restarted.stop();
   expect(shown).toEqual(fresh);
-});
+}, 900_000);

@@ -53,7 +53,12 @@ function tabScreen({ name, title, icon: Drawn, isFor }: (typeof TABS)[number]) {
     name,
     isFor,
     component: TabStack,
-    options: { title, tabBarIcon, tabBarAccessibilityLabel: title },
+    // Today is named by what it shows, its count included.
+    options: {
+      title,
+      tabBarIcon,
+      tabBarAccessibilityLabel: name === 'TodayTab' ? undefined : title,
+    },
   };
 }
 

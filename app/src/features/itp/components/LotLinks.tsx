@@ -41,7 +41,7 @@ export function ReviewLots({ view }: { view: StageView }) {
     <Button
       kind="link"
       label={`Review ${count}`}
-      spoken={`Review and sign ${count} lots together`}
+      spoken={`Review ${count} lots and sign them together`}
       onPress={() => go.instead('SignTogether', scope)}
     />
   ) : null;

@@ -13,6 +13,8 @@ import {
   type StageToSign,
 } from '../application/manyLots';
 
+export type { StageToSign };
+
 export function useSignTogether() {
   const { projectId, templateId, stageId } = useParams<'SignTogether'>();
   const device = useDevice();
@@ -30,6 +32,7 @@ export function useSignTogether() {
   return {
     read,
     chosen,
+    cautionsOn,
     refused,
     signing,
     timeZone: useSiteZone(projectId) ?? 'UTC',

@@ -19,9 +19,8 @@ import { NothingYet } from '../../../components/NothingYet';
 import { Notice } from '../../../components/Notice';
 import { Pill } from '../../../components/Pill';
 import { Words } from '../../../components/Words';
-import { cautionsOn, type StageToSign } from '../application/manyLots';
 import { Tally } from '../components/Tally';
-import { useSignTogether } from '../hooks/useSignTogether';
+import { useSignTogether, type StageToSign } from '../hooks/useSignTogether';
 
 type Review = ReturnType<typeof useSignTogether>;
 
@@ -61,7 +60,7 @@ function LotCard({ one, review }: { one: StageToSign; review: Review }) {
         />
       </View>
       <Tally items={stage.items} results={seen.results} />
-      {cautionsOn(one).map(label => (
+      {review.cautionsOn(one).map(label => (
         <View key={label} className="flex-row">
           <Pill tone="hold" label={label} />
         </View>
