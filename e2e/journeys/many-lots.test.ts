@@ -46,7 +46,7 @@ test('ten lots are inspected and signed once with no signal, one is refused, and
   for (let unit = 1; unit <= 10; unit++) {
     await phone.sees(`Unit ${unit} · version 1`);
     await phone.tap('Pass the rest');
-    await phone.tap(unit < 10 ? 'Next lot' : /^Review and sign 10 lots/);
+    await phone.tap(unit < 10 ? 'Next lot' : /^Review 10 lots/);
   }
   await phone.tap('Sign 10 stages');
   await phone.drawSignature();
