@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useIsFocused } from '@react-navigation/native';
+import { createContext, useContext } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { guarded } from '../../components/ScreenGuard';
@@ -20,9 +21,12 @@ const Tabs = createBottomTabNavigator();
 // Any lower, and the labels clip.
 const BAR_HEIGHT = 58;
 
+/** Within the bar, focus is that of each button's own tab. */
+const TabsInFront = createContext(true);
+
 const TodayBadge = () => (
   <View className="absolute -top-1 left-4 w-10 items-start">
-    <TodayCount shown={useIsFocused()} />
+    <TodayCount shown={useContext(TabsInFront)} />
   </View>
 );
 
@@ -86,34 +90,36 @@ export function MainTabs() {
   const { colours } = useLook();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Tabs.Navigator
-      // A browser's Back goes to the page that was last seen.
-      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
-      tabBar={useWide() ? noBar : undefined}
-      screenOptions={{
-        headerShown: false,
-        tabBarButton,
-        tabBarAllowFontScaling: false,
-        tabBarLabelPosition: 'below-icon',
-        tabBarInactiveTintColor: colours.quiet,
-        tabBarStyle: { height: BAR_HEIGHT + bottom },
-        tabBarLabelStyle: {
-          fontFamily: 'Inter',
-          fontSize: 12,
-          fontWeight: '500',
-        },
-      }}
-    >
-      {TAB_SCREENS.filter(({ isFor }) => isFor(actor)).map(
-        ({ name, component, options }) => (
-          <Tabs.Screen
-            key={name}
-            name={name}
-            component={component}
-            options={options}
-          />
-        ),
-      )}
-    </Tabs.Navigator>
+    <TabsInFront value={useIsFocused()}>
+      <Tabs.Navigator
+        // A browser's Back goes to the page that was last seen.
+        backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+        tabBar={useWide() ? noBar : undefined}
+        screenOptions={{
+          headerShown: false,
+          tabBarButton,
+          tabBarAllowFontScaling: false,
+          tabBarLabelPosition: 'below-icon',
+          tabBarInactiveTintColor: colours.quiet,
+          tabBarStyle: { height: BAR_HEIGHT + bottom },
+          tabBarLabelStyle: {
+            fontFamily: 'Inter',
+            fontSize: 12,
+            fontWeight: '500',
+          },
+        }}
+      >
+        {TAB_SCREENS.filter(({ isFor }) => isFor(actor)).map(
+          ({ name, component, options }) => (
+            <Tabs.Screen
+              key={name}
+              name={name}
+              component={component}
+              options={options}
+            />
+          ),
+        )}
+      </Tabs.Navigator>
+    </TabsInFront>
   );
 }

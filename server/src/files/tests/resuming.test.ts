@@ -43,8 +43,9 @@ async function upload(size) {
     async stallAt(end) {
       const headers = { 'upload-offset': 0, 'content-length': bytes.length };
       const stalled = request(url, { method: 'PATCH', headers });
-      stalled.on('error', () => {}).write(bytes.subarray(0, end));
-      await sleep(400);
+      stalled.on('error', () => {});
+      await new Promise(sent => stalled.write(bytes.subarray(0, end), sent));
+      await sleep(end > MEGABYTE ? 2000 : 400);
       return stalled;
     },
     parts: () =>

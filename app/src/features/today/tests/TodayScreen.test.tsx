@@ -1,7 +1,7 @@
 import { defectType, projectType, TODAY_SOURCES } from '@site-records/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { FEATURES } from '../../../pages/features';
-import { press, sees } from '../../../testing/gestures';
+import { press, pressFound, sees } from '../../../testing/gestures';
 import { offlineDevice } from '../../../testing/offlineDevice';
 import { runApp } from '../../../testing/renderApp';
 
@@ -12,9 +12,8 @@ test('a feature draws each kind of line that the morning mail tells', () => {
   );
 });
 
-test('offline, Today counts and folds its lines, and each opens its record', async () => {
-  const { device } = await runApp(await offlineDevice(), 'today');
-  await sees('Nothing is waiting');
+test('offline, Today is counted from another tab, folds its lines, and each opens its record', async () => {
+  const { device } = await runApp(await offlineDevice(), 'account');
   const projectId = await device.writer.create(projectType, { name: 'Hall' });
   for (const n of [1, 2, 3, 4, 5]) {
     await device.writer.create(defectType, {
@@ -24,10 +23,11 @@ test('offline, Today counts and folds its lines, and each opens its record', asy
       dueDate: `2090-01-0${n}`,
     });
   }
-  await sees('For you (5)');
   await waitFor(() =>
     expect(screen.getAllByTestId('today-count')[0]).toHaveTextContent('5'),
   );
+  await pressFound(() => screen.getByText('Today'));
+  await sees('For you (5)');
   expect(screen.queryByText('Crack 4')).toBeNull();
   await press('2 more defects to fix');
   await press(/Crack 4/);
