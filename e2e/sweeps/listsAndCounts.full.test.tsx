@@ -13,6 +13,13 @@ const HELD_STILL = /fill-form|switch-company/;
 const start = new Date();
 const now = () => start;
 
+/** With the clock held still, a long run is warned of it, by more minutes each time. */
+const textOn = app =>
+  app
+    .text()
+    .filter(text => !/^This device's clock is/.test(text))
+    .sort();
+
 /** Unlike JSON, it shows what a Map or a Set holds. */
 const spelt = value =>
   inspect(value, { depth: null, maxArrayLength: null, sorted: true });
@@ -103,7 +110,7 @@ test("screens that were open during another device's writes show what a restarte
   const shown = {};
   for (const { path } of screens.toReversed()) {
     await app.settled();
-    shown[path] = app.text().sort();
+    shown[path] = textOn(app);
     app.goBack();
   }
   await app.stop();
@@ -113,7 +120,7 @@ test("screens that were open during another device's writes show what a restarte
   const fresh = {};
   for (const { path, url } of screens) {
     await restarted.open(url);
-    fresh[path] = restarted.text().sort();
+    fresh[path] = textOn(restarted);
   }
   await restarted.stop();
   expect(shown).toEqual(fresh);
