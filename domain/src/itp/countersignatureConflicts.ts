@@ -1,6 +1,7 @@
 import {
   asBag,
   rowsIn,
+  wholeClash,
   type Clash,
   type RuleContext,
   type SiteRecord,
@@ -33,16 +34,12 @@ function lostCountersignatures(
     const taker = before?.edits?.find(edit => edit.path === path)?.by;
     return lost
       ? [
-          {
+          wholeClash({
             reason: patch.locked ? 'unseen_by_signer' : 'results_changed',
-            path: '',
             label: 'Countersignature',
-            standing: null,
-            standingBy: null,
             other: { countersignatures: [one] },
             otherBy: stood ? (taker ?? settled.createdBy) : actor.memberId,
-            restore: null,
-          },
+          }),
         ]
       : [];
   });

@@ -4,6 +4,7 @@ import {
   idSchema,
   LIMITS,
   sameValue,
+  wholeClash,
   type Field,
   type Merge,
   type Sparse,
@@ -163,16 +164,15 @@ function asSigned(before: ItemResult, seen: ItemResultPatch, merge: Merge) {
   for (const id of photoIds.filter(one => !before.photoIds.includes(one))) {
     const remover = merge.unseen(pathOf(itemId, id));
     if (remover) {
-      merge.clashes.push({
-        reason: 'unseen_by_signer',
-        path: '',
-        label: resultFields.photoIds.is.label,
-        standing: null,
-        standingBy: merge.origin.stamp.by,
-        other: { results: [{ itemId, removedPhotoIds: [id] }] },
-        otherBy: remover.by,
-        restore: null,
-      });
+      merge.clashes.push(
+        wholeClash({
+          reason: 'unseen_by_signer',
+          label: resultFields.photoIds.is.label,
+          standingBy: merge.origin.stamp.by,
+          other: { results: [{ itemId, removedPhotoIds: [id] }] },
+          otherBy: remover.by,
+        }),
+      );
     }
   }
   return attributed(before, signed, merge);

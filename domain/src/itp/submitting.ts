@@ -1,5 +1,10 @@
 import { refuse } from '../errors';
-import { derivedId, type Clash, type RuleContext } from '../records';
+import {
+  derivedId,
+  wholeClash,
+  type Clash,
+  type RuleContext,
+} from '../records';
 import { conflictType } from '../sync/conflict';
 import type { StageCheck } from './checkFields';
 import { resultsFingerprint } from './countersignatures';
@@ -39,16 +44,8 @@ export const notApplied = (
   reason: Clash['reason'],
   label: string,
   { patch, actor }: Context,
-): Clash => ({
-  reason,
-  path: '',
-  label,
-  standing: null,
-  standingBy: null,
-  other: patch,
-  otherBy: actor.memberId,
-  restore: null,
-});
+): Clash =>
+  wholeClash({ reason, label, other: patch, otherBy: actor.memberId });
 
 /** Results as a change would give them, so that a table's rows reach the diary as dockets. */
 function asPatches(was: readonly ItemResult[], now: readonly ItemResult[]) {
@@ -100,15 +97,13 @@ function keepAfterSigning(
     projectId: check.projectId,
     table: itpStageResultType.table,
     recordId: stageResultId(check.itpId, check.stageId),
-    reason: 'after_signing',
-    path: '',
-    label: check.title,
-    standing: null,
-    standingBy: null,
-    other: { results },
-    otherBy: by,
+    ...wholeClash({
+      reason: 'after_signing',
+      label: check.title,
+      other: { results },
+      otherBy: by,
+    }),
     sharedWith: by,
-    restore: null,
     arrival,
     status: 'open',
     settledBy: null,

@@ -40,6 +40,18 @@ export interface Clash {
   restore: Bag | null;
 }
 
+/** Work that lost as a whole: `other` is a change, and no one field's value stands against it. */
+export const wholeClash = (
+  lost: Pick<Clash, 'reason' | 'label' | 'other' | 'otherBy'> &
+    Partial<Pick<Clash, 'standingBy' | 'restore'>>,
+): Clash => ({
+  path: '',
+  standing: null,
+  standingBy: null,
+  restore: null,
+  ...lost,
+});
+
 /** Stands in for `baseSeq` where a change was made before a restore, when the server counted differently. */
 export interface ResentOrigin extends Pick<Stamp, 'first' | 'firstDevice'> {
   saw(stamp: Stamp): boolean;

@@ -1,4 +1,5 @@
 import { refuse } from '../../errors';
+import { wholeClash } from '../../records';
 import type { Edit } from '../changeContext';
 import { conflictType } from '../conflict';
 import { conflictWrites } from './keepConflicts';
@@ -53,16 +54,13 @@ export async function keepLateChange(
   const { type, patch, actor } = edit;
   const { label, lost } = LATE[reason](type.noun);
   const signed = reason === 'after_signing';
-  const clash = {
+  const clash = wholeClash({
     reason,
-    path: '',
     label,
-    standing: null,
-    standingBy: null,
     other: patch,
     otherBy: actor.memberId,
     restore: signed ? null : patch,
-  };
+  });
   const arrival = signed ? (await conflictsOn(edit)).length + 1 : 0;
   return { writes: conflictWrites(edit, projectId, [clash], arrival), lost };
 }

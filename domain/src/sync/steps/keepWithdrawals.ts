@@ -1,6 +1,7 @@
 import {
   asBag,
   findPart,
+  wholeClash,
   withdrawalOf,
   type Clash,
   type SiteRecord,
@@ -24,16 +25,14 @@ export function keepWithdrawals(
   if (!type.isLocked?.(merged) || (before && type.isLocked(before))) {
     return { record: withoutWithdrawn(type.fields, merged), clashes: [] };
   }
-  const overruled = (other: Withdrawals, by = actor.memberId): Clash => ({
-    reason: 'unseen_by_signer',
-    path: '',
-    label: 'Withdrawal',
-    standing: null,
-    standingBy: actor.memberId,
-    other,
-    otherBy: by,
-    restore: null,
-  });
+  const overruled = (other: Withdrawals, by = actor.memberId) =>
+    wholeClash({
+      reason: 'unseen_by_signer',
+      label: 'Withdrawal',
+      standingBy: actor.memberId,
+      other,
+      otherBy: by,
+    });
   const signed = withdrawnParts.filter(({ id }) =>
     findPart(type.fields, asBag(merged), id),
   );
